@@ -1,0 +1,133 @@
+const { existsSync, readdirSync } = require('node:fs');
+const { join } = require('node:path');
+
+const foldersIn = path =>
+  existsSync(join(__dirname, path))
+    ? readdirSync(join(__dirname, path), { withFileTypes: true })
+        .filter(entry => entry.isDirectory())
+        .map(entry => entry.name)
+    : [];
+
+const NOT_SHIPPED = ['dev', 'test', 'bench'];
+const SHARED_BY_FEATURES = ['platform', 'providers'];
+const serverFeatures = foldersIn('server').filter(
+  name => !SHARED_BY_FEATURES.includes(name),
+);
+
+function featuresOpenTo(name) {
+  const closed = {
+    payments: ['ledger'],
+    ledger: [],
+    platform: [],
+    providers: [],
+  };
+  return closed[name] ?? serverFeatures;
+}
+
+// Who may import what. docs/architecture.md gives the reasons.
+const zones = [
+  { target: 'rules', from: ['app', 'console', 'server', ...NOT_SHIPPED] },
+  { target: 'app', from: ['console', 'server', ...NOT_SHIPPED] },
+  { target: 'console', from: ['app', 'server', ...NOT_SHIPPED] },
+  { target: ['server', 'bin'], from: ['app', 'console', ...NOT_SHIPPED] },
+  ...foldersIn('server').map(name => ({
+    target: `server/${name}`,
+    from: 'server',
+    except: [
+      ...new Set([name, ...SHARED_BY_FEATURES]),
+      ...featuresOpenTo(name).map(other => `${other}/index.js`),
+    ],
+  })),
+  ...foldersIn('app/src/screens').map(name => ({
+    target: `app/src/screens/${name}`,
+    from: 'app/src/screens',
+    except: [name],
+  })),
+  ...foldersIn('app/src')
+    .filter(layer => !['screens', 'navigation'].includes(layer))
+    .map(layer => ({ target: `app/src/${layer}`, from: 'app/src/screens' })),
+];
+
+const NATIVE_MODULES = [
+  'react-native-*',
+  '@react-native-*/*',
+  '@notifee/*',
+  '@gorhom/*',
+];
+
+const noRealClock = [
+  'error',
+  {
+    selector:
+      "NewExpression[callee.name='Date'][arguments.length=0], MemberExpression[object.name='Date'][property.name='now']",
+    message: 'Take the time from ctx.clock, or as an argument.',
+  },
+];
+
+module.exports = {
+  root: true,
+  extends: ['eslint:recommended', '@react-native'],
+  plugins: ['import'],
+  env: { es2022: true },
+  ignorePatterns: ['dist/', '.data/', '!.eslintrc.cjs'],
+  reportUnusedDisableDirectives: true,
+  settings: {
+    'import/ignore': ['node_modules'],
+    'import/resolver': {
+      node: { preserveSymlinks: false, extensions: ['.js', '.jsx'] },
+    },
+  },
+  rules: {
+    curly: 'error',
+    'no-unused-vars': [
+      'error',
+      { argsIgnorePattern: '^_', ignoreRestSiblings: true },
+    ],
+    'import/named': 'error',
+    'import/no-cycle': ['error', { ignoreExternal: true }],
+    'import/no-duplicates': 'error',
+    'import/no-restricted-paths': ['error', { basePath: __dirname, zones }],
+    'react/react-in-jsx-scope': 'off',
+  },
+  overrides: [
+    {
+      files: ['*.js', '*.jsx', '*.cjs', '*.mjs'],
+      parser: 'espree',
+      parserOptions: {
+        ecmaVersion: 'latest',
+        sourceType: 'module',
+        ecmaFeatures: { jsx: true },
+      },
+    },
+    { files: ['{server,bin,dev,test,bench}/**', '*.cjs'], env: { node: true } },
+    { files: ['{console,dev/web,test/browser}/**'], env: { browser: true } },
+    {
+      files: ['test/**'],
+      excludedFiles: ['test/screens/**'],
+      env: { jest: false, 'jest/globals': false },
+    },
+    {
+      files: ['{rules,server}/**'],
+      excludedFiles: ['server/platform/clock.js'],
+      rules: { 'no-restricted-syntax': noRealClock },
+    },
+    { files: ['rules/**'], rules: { 'import/no-nodejs-modules': 'error' } },
+    {
+      files: ['app/src/screens/**'],
+      rules: {
+        'no-restricted-imports': [
+          'error',
+          {
+            patterns: [
+              {
+                group: NATIVE_MODULES,
+                message:
+                  'A screen reaches native code through device/ or components/.',
+              },
+            ],
+          },
+        ],
+      },
+    },
+  ],
+};

@@ -1,0 +1,57 @@
+import { formatRupees, rupees } from './money.js';
+import { Refusal } from './refusal.js';
+
+export const PAY_METHODS = [
+  'wallet',
+  'upi',
+  'card',
+  'emi',
+  'netbanking',
+  'cod',
+];
+export const COD_LIMIT_P = rupees(50_000);
+export const EMI_MINIMUM_P = rupees(3_000);
+
+/** Why `method` cannot pay `amountP`, or null when it can. */
+export function methodRefusal(method, amountP) {
+  if (method === 'cod' && amountP > COD_LIMIT_P) {
+    return new Refusal(
+      'codAboveLimit',
+      `Cash on delivery is for orders up to ${formatRupees(COD_LIMIT_P)}.`,
+    );
+  }
+  if (method === 'emi' && amountP < EMI_MINIMUM_P) {
+    return new Refusal(
+      'emiBelowMinimum',
+      `EMI needs a card payment of ${formatRupees(EMI_MINIMUM_P)} or more.`,
+    );
+  }
+  return null;
+}
+
+export const methodsFor = amountP =>
+  PAY_METHODS.filter(method => !methodRefusal(method, amountP));
+
+/** Reducing-balance EMI, worked in whole numbers and rounded to the nearest paisa. */
+export function emiPlan(principalP, { months, yearlyRateBp }) {
+  const scale = BigInt(12 * 10_000);
+  const rate = BigInt(yearlyRateBp);
+  let grown = BigInt(1);
+  let discounted = BigInt(0);
+  for (let month = 0; month < months; month++) {
+    discounted = (discounted + grown) * scale;
+    grown *= scale + rate;
+  }
+  const two = BigInt(2);
+  const monthlyP = Number(
+    (BigInt(principalP) * grown * two + discounted) / (discounted * two),
+  );
+  const totalP = yearlyRateBp === 0 ? principalP : monthlyP * months;
+  return {
+    months,
+    yearlyRateBp,
+    monthlyP,
+    totalP,
+    interestP: totalP - principalP,
+  };
+}

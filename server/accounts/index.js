@@ -1,0 +1,7 @@
+export { startSignIn } from './signIns.js';
+export {
+  findOrCreateUser,
+  getUser,
+  setMemberUntil,
+  updateProfile,
+} from './users.js';

@@ -1,0 +1,37 @@
+import { found } from '../platform/errors.js';
+import { newId } from '../platform/ids.js';
+
+export async function getUser({ db, clock }, userId) {
+  const user = await db.one`
+    select id, phone, name, email, language, member_until, created_at,
+      coalesce(member_until > ${clock.now()}, false) as is_member,
+      coalesce(wallet.balance_p, 0) as wallet_balance_paise
+    from users
+    left join ledger_accounts wallet on wallet.user_id = id and wallet.account = 'wallet'
+    where id = ${userId}`;
+  return found(user, 'account');
+}
+
+export async function findOrCreateUser(ctx, phone) {
+  const { id } = await ctx.db.one`
+    insert into users (id, phone, created_at) values (${newId()}, ${phone}, ${ctx.clock.now()})
+    on conflict (phone) do update set phone = excluded.phone
+    returning id`;
+  return getUser(ctx, id);
+}
+
+/** Changes the fields that are given. An `email` of null removes it. */
+export async function updateProfile(ctx, userId, { name, email, language }) {
+  await ctx.db.run`
+    update users set
+      name = coalesce(${name ?? null}, name),
+      language = coalesce(${language ?? null}, language),
+      email = case when ${email === undefined} then email else ${
+    email ?? null
+  } end
+    where id = ${userId}`;
+  return getUser(ctx, userId);
+}
+
+export const setMemberUntil = ({ db }, userId, memberUntil) =>
+  db.run`update users set member_until = ${memberUntil} where id = ${userId}`;

@@ -1,0 +1,46 @@
+import swagger from '@fastify/swagger';
+import swaggerUi from '@fastify/swagger-ui';
+import { named } from './platform/features.js';
+import { createHttpServer } from './platform/http/server.js';
+
+const openapi = {
+  info: { title: 'Potli API', version: '1' },
+  components: {
+    securitySchemes: { token: { type: 'http', scheme: 'bearer' } },
+  },
+};
+
+/** Puts every route behind the guard that its `config.access` names: a shopper's, unless it says otherwise. */
+const closedByDefault = (guards, featureName) => route => {
+  const access = route.config?.access ?? 'shopper';
+  const isPublic = access === 'public';
+  route.schema = {
+    tags: [featureName],
+    security: isPublic ? [] : [{ token: [] }],
+    'x-access': access,
+    ...route.schema,
+  };
+  if (!isPublic) {
+    route.onRequest = [guards[access], route.onRequest ?? []].flat();
+  }
+};
+
+export async function buildApi(ctx, options) {
+  const app = createHttpServer(ctx.log, options);
+  await app.register(swagger, { openapi });
+  await app.register(swaggerUi, { routePrefix: '/docs' });
+
+  const guards = Object.fromEntries(
+    Object.entries(named(ctx.features, 'guards')).map(([access, create]) => [
+      access,
+      create(app, ctx),
+    ]),
+  );
+  for (const { name, routes } of ctx.features) {
+    app.register(async scope => {
+      scope.addHook('onRoute', closedByDefault(guards, name));
+      await routes?.(scope, ctx);
+    });
+  }
+  return app;
+}

@@ -1,0 +1,33 @@
+import { Command } from 'commander';
+import { openContext } from './context.js';
+import { OperatorError } from './platform/errors.js';
+import { importEach } from './platform/features.js';
+
+/** Runs `work(ctx)` on the database, with no providers and no job workers. */
+async function withContext(work) {
+  const ctx = await openContext({
+    env: process.env,
+    logDestination: process.stderr,
+  });
+  try {
+    return await work(ctx);
+  } finally {
+    await ctx.close();
+  }
+}
+
+export function reportFailure(error) {
+  console.error(error instanceof OperatorError ? error.message : error);
+  process.exitCode = 1;
+}
+
+/** A feature adds commands with a commands.js, whose default export has `define(program, withContext)`. */
+export async function runCli() {
+  const program = new Command('potli');
+  const modules = await importEach(
+    new URL('./', import.meta.url),
+    'commands.js',
+  );
+  modules.forEach(({ define }) => define(program, withContext));
+  await program.parseAsync().catch(reportFailure);
+}

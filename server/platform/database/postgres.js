@@ -1,0 +1,95 @@
+import { randomUUID } from 'node:crypto';
+import pg from 'pg';
+import { columnParsers, isScript, namedRows } from './rows.js';
+
+const CHANNEL = 'potli';
+const MAX_PREPARED_STATEMENTS = 1000;
+const RECONNECT_MS = 1000;
+
+const types = {
+  getTypeParser: oid => columnParsers[oid] ?? pg.types.getTypeParser(oid),
+};
+
+const statementNames = new Map();
+
+// A named statement is parsed and planned once for each connection.
+function statementName(text) {
+  if (
+    !statementNames.has(text) &&
+    statementNames.size < MAX_PREPARED_STATEMENTS
+  ) {
+    statementNames.set(text, `s${statementNames.size}`);
+  }
+  return statementNames.get(text);
+}
+
+const asConnection = client => ({
+  release: () => client.release(),
+  async query(text, values) {
+    if (isScript(text, values)) {
+      await client.query(text);
+      return { rows: [] };
+    }
+    const name = statementName(text);
+    const result = await client.query({ name, text, values, rowMode: 'array' });
+    const { command, rowCount } = result;
+    return { command, rowCount, rows: namedRows(result) };
+  },
+});
+
+async function keepListening(config, onMessage) {
+  let client;
+  let retry;
+  let stopped = false;
+  async function connect() {
+    client = new pg.Client(config);
+    client.on('notification', ({ payload }) => onMessage(JSON.parse(payload)));
+    client.on('error', () => {});
+    client.once('end', () => {
+      retry = stopped ? null : setTimeout(connect, RECONNECT_MS);
+    });
+    const attempt = client;
+    await attempt
+      .connect()
+      .then(() => attempt.query(`listen ${CHANNEL}`))
+      .catch(() => attempt.end());
+  }
+  await connect();
+  return () => {
+    stopped = true;
+    clearTimeout(retry);
+    return client.end();
+  };
+}
+
+export async function openPostgres(settings, log, deliver) {
+  const config = {
+    connectionString: settings.DATABASE_URL,
+    connectionTimeoutMillis: 10_000,
+    keepAlive: true,
+    types,
+  };
+  const pool = new pg.Pool({ ...config, max: settings.DATABASE_POOL_SIZE });
+  const warn = err => log.warn({ err }, 'lost a database connection');
+  pool.on('error', warn);
+  // A connection that drops while lent out would otherwise end the process.
+  pool.on('connect', client => client.on('error', warn));
+
+  const self = randomUUID();
+  const stopListening = await keepListening(
+    config,
+    ({ from, topic, message }) => {
+      if (from !== self) {
+        deliver(topic, message);
+      }
+    },
+  );
+  return {
+    pool: { connect: async () => asConnection(await pool.connect()) },
+    tellOtherProcesses(topic, message) {
+      const payload = JSON.stringify({ from: self, topic, message });
+      pool.query('select pg_notify($1, $2)', [CHANNEL, payload]).catch(warn);
+    },
+    close: () => Promise.all([stopListening(), pool.end()]),
+  };
+}

@@ -1,0 +1,3 @@
+import { bookChecks } from './bookChecks.js';
+
+export default { bookChecks };

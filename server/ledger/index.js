@@ -1,0 +1,3 @@
+export { postMovement } from './movements.js';
+export { walletBalance } from './balances.js';
+export { checkBooks } from './bookChecks.js';

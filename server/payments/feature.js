@@ -1,0 +1,32 @@
+import { DAY_S } from '../../rules/time.js';
+import { wholeNumber } from '../platform/settings.js';
+import { bookChecks } from './bookChecks.js';
+import { callbackRoutes } from './callbackRoutes.js';
+import { followReversal, followUp } from './followUp.js';
+import { notices } from './notices.js';
+import { optionRoutes } from './optionRoutes.js';
+import { reconcile } from './reconcile.js';
+import { sendRefundToBank } from './refunds.js';
+import { paymentRoutes } from './routes.js';
+
+export default {
+  needs: ['bank'],
+  settings: { BANK_PAYMENTS_PER_MINUTE: wholeNumber({ default: 120 }) },
+  routes(app, ctx) {
+    paymentRoutes(app, ctx);
+    optionRoutes(app, ctx);
+    app.register(async scope => callbackRoutes(scope, ctx));
+  },
+  jobs: {
+    'payments.followUp': followUp,
+    'payments.reverse': followReversal,
+    'payments.refund': sendRefundToBank,
+    'payments.reconcile': reconcile,
+    'payments.forgetCard': async (ctx, card) => {
+      await ctx.providers.bank.forgetCard(card);
+    },
+  },
+  schedules: { 'payments.reconcile': DAY_S },
+  notices,
+  bookChecks,
+};

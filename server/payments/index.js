@@ -1,0 +1,11 @@
+export { getBankOffers } from './bankOffers.js';
+export {
+  findPaidPayment,
+  hasPendingPayment,
+  listPaymentsFor,
+} from './queries.js';
+export { recordPayment } from './record.js';
+export { listRefundsFor, refundPayment } from './refunds.js';
+export { payment as paymentSchema, refund as refundSchema } from './schemas.js';
+export { paymentView } from './view.js';
+export { bankReturnUrl } from './start.js';

@@ -1,0 +1,43 @@
+import { json } from '../platform/database/index.js';
+import { found } from '../platform/errors.js';
+import { newId } from '../platform/ids.js';
+
+export function insertPayment({ db, clock }, payment) {
+  const now = clock.now();
+  return db.one`
+    insert into payments (user_id, id, client_request_id, request_fingerprint, purpose, ref_id,
+      title, method, amount_p, wallet_p, stage, source, bank_request, gateway_ref, history, created_at)
+    values (${payment.userId}, ${newId()}, ${payment.clientRequestId}, ${
+    payment.requestFingerprint
+  },
+      ${payment.purpose}, ${payment.refId ?? null}, ${payment.title}, ${
+    payment.method
+  },
+      ${payment.amountP}, ${payment.walletP}, ${payment.stage}, ${json(
+    payment.source ?? {},
+  )},
+      ${json(payment.bankRequest ?? null)}, ${payment.gatewayRef ?? null},
+      ${json([{ stage: payment.stage, at: now }])}, ${now})
+    returning *`;
+}
+
+export const getPayment = async ({ db }, userId, id) =>
+  found(
+    await db.one`select * from payments where user_id = ${userId} and id = ${id}`,
+    'payment',
+  );
+
+export const findPaymentById = ({ db }, id) =>
+  db.one`select * from payments where id = ${id}`;
+
+/** Every attempt to pay for one thing, oldest first. */
+export const listPaymentsFor = ({ db }, { userId, refId }) =>
+  db.many`select * from payments where user_id = ${userId} and ref_id = ${refId} order by id`;
+
+const findInStage = ({ db }, { userId, refId }, stage) => db.one`
+  select * from payments where user_id = ${userId} and ref_id = ${refId} and stage = ${stage}`;
+
+export const findPaidPayment = (ctx, ref) => findInStage(ctx, ref, 'paid');
+
+export const hasPendingPayment = async (ctx, ref) =>
+  Boolean(await findInStage(ctx, ref, 'pending'));

@@ -1,0 +1,80 @@
+import { validate as isId } from 'uuid';
+import { addSeconds, HOUR_S } from '../../rules/time.js';
+import { enquire } from './followUp.js';
+import { findPaymentById } from './queries.js';
+
+// Each run looks back a little further, in case the two clocks differ.
+const OVERLAP_S = HOUR_S;
+
+/** Those of the bank's lines that our books contradict. A refund on its way may be on either side. */
+const findDifferences = ({ db }, lines) => db.many`
+  with ours as (
+    select line.payment_id, line.banks_p,
+      case when p.stage in ('paid', 'reversing', 'paidLate', 'refundedLate')
+        then p.amount_p - p.wallet_p else 0 end - coalesce(r.landed_p, 0) as ours_p,
+      coalesce(r.on_its_way_p, 0) as on_its_way_p
+    from unnest(
+      ${lines.map(line => line.paymentId)}::text[],
+      ${lines.map(line =>
+        isId(line.paymentId) ? line.paymentId : null,
+      )}::uuid[],
+      ${lines.map(
+        line => line.netDebitP,
+      )}::bigint[]) as line (payment_id, id, banks_p)
+    left join payments p on p.id = line.id
+    cross join lateral (
+      select sum(amount_p - wallet_p) filter (where landed_at is not null) as landed_p,
+        sum(amount_p - wallet_p) filter (where landed_at is null) as on_its_way_p
+      from refunds where user_id = p.user_id and payment_id = p.id) r)
+  select payment_id, ours_p, banks_p as net_debit_p from ours
+  where banks_p not between ours_p - on_its_way_p and ours_p`;
+
+/** Asks the bank again about each payment that differs, and gives those that still do. */
+async function settleDifferences(ctx, lines) {
+  const differing = await findDifferences(ctx, lines);
+  for (const { paymentId } of differing) {
+    const payment = isId(paymentId) && (await findPaymentById(ctx, paymentId));
+    if (payment) {
+      await enquire(ctx, payment).catch(err =>
+        ctx.log.warn({ err, paymentId }, 'a status check failed'),
+      );
+    }
+  }
+  return findDifferences(ctx, differing);
+}
+
+const recordDifferences = ({ db, clock }, lines, differences) =>
+  db.transaction(async () => {
+    await db.run`delete from bank_differences where payment_id = any(${lines.map(
+      line => line.paymentId,
+    )})`;
+    for (const { paymentId, oursP, netDebitP } of differences) {
+      await db.run`
+        insert into bank_differences (payment_id, ours_p, banks_p, found_at)
+        values (${paymentId}, ${oursP}, ${netDebitP}, ${clock.now()}) on conflict do nothing`;
+    }
+  });
+
+/** Compares the bank's statement since the last run with our books. */
+export async function reconcile(ctx) {
+  const { db, clock, providers } = ctx;
+  const { through } =
+    await db.one`select max(through) as through from reconciliations`;
+  const period = {
+    from: through ? addSeconds(through, -OVERLAP_S) : new Date(0),
+    to: clock.now(),
+  };
+  const totals = { payments: 0, differences: 0 };
+  let cursor;
+  do {
+    const page = await providers.bank.statement({ ...period, cursor });
+    const differences = await settleDifferences(ctx, page.items);
+    await recordDifferences(ctx, page.items, differences);
+    totals.payments += page.items.length;
+    totals.differences += differences.length;
+    cursor = page.cursor;
+  } while (cursor);
+  await db.run`
+    insert into reconciliations (through, payments, differences)
+    values (${period.to}, ${totals.payments}, ${totals.differences}) on conflict do nothing`;
+}

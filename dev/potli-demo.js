@@ -1,0 +1,27 @@
+#!/usr/bin/env node
+import closeWithGrace from 'close-with-grace';
+import { reportFailure } from '../server/cli.js';
+import { logFileOf, openLogFile, startDemo } from './demo.js';
+
+try {
+  const { env } = process;
+  const logDestination = openLogFile(env);
+  const { urls, close } = await startDemo({ env, logDestination });
+  closeWithGrace(async ({ err }) => {
+    if (err) {
+      reportFailure(err);
+    }
+    await close();
+  });
+  console.log(`Potli is running on stand-ins: no real money moves.
+
+  App            ${urls.api}/app/
+  Staff console  ${urls.api}/console/
+  API reference  ${urls.api}/docs
+  Controls       ${urls.controls}
+  Bank           ${urls.bank}
+  Log            ${logFileOf(env)}
+`);
+} catch (error) {
+  reportFailure(error);
+}

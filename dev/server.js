@@ -1,0 +1,63 @@
+import { buildApi } from '../server/api.js';
+import { openContext } from '../server/context.js';
+import { importEach, named } from '../server/platform/features.js';
+import { servingSettings } from '../server/platform/settings.js';
+import { openMovableClock } from './support/movableClock.js';
+import { demoSecret } from './support/secrets.js';
+
+export const demoUrls = (env, port) => ({
+  api: env.PUBLIC_URL ?? `http://localhost:${port}`,
+  controls: `http://localhost:${port + 1}`,
+  bank: `http://localhost:${port + 2}`,
+});
+
+/**
+ * The real server on the stand-ins. Each folder of standIns/ exports `open(place)`, which gives any of:
+ *
+ *   providers, settings               handed to the server
+ *   start(), close()                  what runs beside the server, such as the bank's process
+ *   seed(ctx, {sampleData})           at each start, before the server listens
+ *   routes(app, ctx)                  added to the API's port
+ *   controls(app, ctx)                added to the controls' port
+ *   equipShopper(ctx, user, wishes)   gives fields for the reply of POST /shoppers
+ *   clockMoved()                      after POST /clock, before the due jobs run
+ */
+export async function openDemoServer({ env, port, dataDir, logDestination }) {
+  const clock = openMovableClock(dataDir);
+  const urls = demoUrls(env, port);
+  const place = { env, port, dataDir, clock, urls };
+  const modules = await importEach(
+    new URL('standIns/', import.meta.url),
+    'index.js',
+  );
+  const standIns = await Promise.all(modules.map(({ open }) => open(place)));
+
+  const ctx = await openContext({
+    env: {
+      PUBLIC_URL: urls.api,
+      SIGNING_SECRET: demoSecret(dataDir, 'signing'),
+      ...named(standIns, 'settings'),
+      ...env,
+    },
+    moreSettings: servingSettings,
+    providers: named(standIns, 'providers'),
+    clock,
+    logDestination,
+  });
+
+  async function callStandIns(hook, ...args) {
+    const results = [];
+    for (const standIn of standIns) {
+      results.push(await standIn[hook]?.(...args));
+    }
+    return results;
+  }
+
+  const api = await buildApi(ctx);
+  for (const { routes } of standIns.filter(standIn => standIn.routes)) {
+    api.register(async scope => {
+      await routes(scope, ctx);
+    });
+  }
+  return { ctx, api, urls, callStandIns };
+}

@@ -1,0 +1,56 @@
+import { rupees } from '../../../../rules/money.js';
+import { madeUpName } from '../../../support/names.js';
+
+export const TEST_PIN = '1234';
+export const TEST_CARD = '4111 1111 1111 1111';
+export const DECLINED_CARD = '4000 0000 0000 0002';
+export const TEST_PASSWORD = 'potli';
+
+/** Every mobile number has an account at each bank that lists an opening balance. */
+export const BANKS = [
+  {
+    id: 'tamra',
+    name: 'Tamra Bank',
+    openingP: rupees(10_00_000),
+    pin: TEST_PIN,
+  },
+  { id: 'neelam', name: 'Neelam Bank', openingP: rupees(25_000) },
+  { id: 'kesar', name: 'Kesar Co-operative Bank' },
+  { id: 'panna', name: 'Panna Small Finance Bank' },
+  { id: 'sagwan', name: 'Sagwan Gramin Bank' },
+];
+
+export const EMI_RATES = [
+  { months: 3, yearlyRateBp: 1600 },
+  { months: 6, yearlyRateBp: 1600 },
+  { months: 9, yearlyRateBp: 1550 },
+  { months: 12, yearlyRateBp: 1500 },
+];
+
+export const mainAccountRef = phone => `tamra:${phone}`;
+
+const HANDLES =
+  /^(tamra|neelam|upi|ybl|ibl|axl|apl|paytm|pt\w+|fbpe|sbi|icici|kotak|ok\w+|\w*(hdfc|axis|yes|idfc)bank|\w+\.ifsc\.npci)$/;
+
+const titleCase = word => word[0].toUpperCase() + word.slice(1);
+
+/** Payees at other banks are made up from the address. `nobody@…` and numbers ending in 99 do not exist. */
+export function outsidePayee({ vpa, phone }) {
+  if (phone) {
+    return phone.endsWith('99')
+      ? null
+      : outsidePayee({ vpa: `${phone}@tamra` });
+  }
+  const [local, handle] = vpa.split('@');
+  if (!HANDLES.test(handle) || local.startsWith('nobody')) {
+    return null;
+  }
+  const words = local.match(/[a-z]+/g) ?? [];
+  const readsAsName = words.some(word => word.length > 2);
+  return {
+    vpa,
+    name: readsAsName
+      ? words.slice(0, 3).map(titleCase).join(' ')
+      : madeUpName(local),
+  };
+}

@@ -1,0 +1,4 @@
+import { installWhatIsMissing } from './support/install.js';
+
+installWhatIsMissing();
+await import('./potli-demo.js');

@@ -1,0 +1,224 @@
+import assert from 'node:assert/strict';
+import { afterEach, test } from 'node:test';
+import { sendJson } from '../../../dev/support/http.js';
+import { demoSecret } from '../../../dev/support/secrets.js';
+import { signCallback } from '../../../dev/standIns/bank/adapter.js';
+import { DAY_S, HOUR_S } from '../../../rules/time.js';
+import { potliForTests } from '../../support/suite.js';
+
+const potli = await potliForTests();
+const { bank } = potli;
+afterEach(() => bank.post('/behaviour', {}));
+
+const TOP_UP = { purpose: 'addMoney', amountP: 199_010, method: 'upi' };
+
+async function startTopUp(request) {
+  const shopper = await potli.shopper();
+  const payment = await shopper.pay({ ...TOP_UP, ...request });
+  return {
+    shopper,
+    payment,
+    answer: (outcome, more) =>
+      bank.post('/answer', { paymentId: payment.id, outcome, ...more }),
+    read: () => shopper.get(`/payments/${payment.id}`),
+    bankItems: async () =>
+      (await bank.get(`/statement?phone=${shopper.phone}`)).items.map(
+        item => item.amountP,
+      ),
+  };
+}
+
+function callBack(report, secret = demoSecret(potli.env.DATA_DIR, 'bank')) {
+  const signature = signCallback(secret, JSON.stringify(report));
+  return sendJson('POST', `${potli.urls.api}/bank/callback`, report, {
+    'x-bank-signature': signature,
+  });
+}
+
+test('only the bank’s success credits, to the paisa, however often it is told', async () => {
+  await bank.post('/behaviour', { repeatedCallbacks: 1 });
+  const { shopper, payment, answer, read, bankItems } = await startTopUp();
+  assert.equal(payment.status, 'pending');
+  assert.ok(payment.nextAction.url.startsWith(potli.urls.bank));
+  assert.equal(await shopper.walletP(), 0);
+  await answer('success');
+  await potli.advance(HOUR_S);
+  assert.equal((await read()).status, 'success');
+  assert.match((await read()).gatewayRef, /^\d{12}$/);
+  assert.equal(await shopper.walletP(), 199_010);
+  assert.deepEqual(await bankItems(), [-199_010]);
+});
+
+test('one request sent ten times at once makes one payment', async () => {
+  const shopper = await potli.shopper();
+  const request = { ...TOP_UP, clientRequestId: 'same' };
+  const payments = await Promise.all(
+    Array.from({ length: 10 }, () => shopper.pay(request)),
+  );
+  assert.equal(new Set(payments.map(({ id }) => id)).size, 1);
+  await assert.rejects(shopper.pay({ ...request, amountP: 100 }), {
+    status: 409,
+    code: 'requestIdReused',
+  });
+  assert.equal((await shopper.get('/payments')).items.length, 1);
+});
+
+test('a debit that ends in failure is reversed, and the wallet is unchanged', async () => {
+  const { shopper, answer, read, bankItems } = await startTopUp();
+  await answer('debitedThenFailed', { delayS: 20 });
+  assert.equal((await read()).status, 'pending');
+  await potli.advance(21);
+  const { status, reversed } = await read();
+  assert.deepEqual({ status, reversed }, { status: 'failed', reversed: true });
+  assert.deepEqual(await bankItems(), [-199_010, 199_010]);
+  assert.equal(await shopper.walletP(), 0);
+});
+
+test('a reversal is followed until the bank confirms it', async () => {
+  const { answer, read } = await startTopUp();
+  await bank.post('/behaviour', { slowReversals: 1 });
+  await answer('debitedThenFailed');
+  await potli.advance(HOUR_S);
+  assert.equal((await read()).reversed, false);
+  assert.match((await read()).reversalDueOn, /^\d{4}-\d\d-\d\d$/);
+  await bank.post('/behaviour', {});
+  await potli.advance(3 * HOUR_S);
+  assert.equal((await read()).reversed, true);
+});
+
+test('the server chases a payment whose callback never comes', async () => {
+  await bank.post('/behaviour', { lostCallbacks: 1 });
+  const { answer, read } = await startTopUp();
+  await answer('success');
+  assert.equal((await read()).status, 'pending');
+  await potli.advance(91);
+  assert.equal((await read()).status, 'success');
+});
+
+test('a silent payment fails after five minutes, and a top-up that then succeeds is credited', async () => {
+  const { shopper, answer, read } = await startTopUp();
+  await answer('silent');
+  await potli.advance(240);
+  assert.equal((await read()).status, 'pending');
+  await potli.advance(61);
+  assert.equal((await read()).status, 'failed');
+  await answer('success');
+  assert.equal((await read()).status, 'success');
+  assert.equal(await shopper.walletP(), 199_010);
+});
+
+test('a lost reply leaves the payment pending, and sending it again gives the bank’s page', async () => {
+  const shopper = await potli.shopper();
+  const request = { ...TOP_UP, clientRequestId: 'kept' };
+  await bank.post('/behaviour', { lostReplies: 1 });
+  const first = await shopper.pay(request);
+  assert.deepEqual([first.status, first.needsResend], ['pending', true]);
+  await bank.post('/behaviour', {});
+  const second = await shopper.pay(request);
+  assert.equal(second.id, first.id);
+  assert.ok(second.nextAction.url);
+});
+
+test('a payment that never reached the bank is closed there and fails', async () => {
+  const shopper = await potli.shopper();
+  await bank.post('/behaviour', { lostRequests: 1 });
+  const { id } = await shopper.pay(TOP_UP);
+  await bank.post('/behaviour', {});
+  await potli.advance(91);
+  assert.equal((await shopper.get(`/payments/${id}`)).stage, 'declined');
+  await assert.rejects(
+    bank.post('/answer', { paymentId: id, outcome: 'success' }),
+    { status: 409 },
+  );
+});
+
+test('cancelling works only while the bank confirms that nothing was debited', async () => {
+  const untouched = await startTopUp();
+  assert.equal(
+    (await untouched.shopper.post(`/payments/${untouched.payment.id}/cancel`))
+      .status,
+    'failed',
+  );
+
+  const approved = await startTopUp();
+  await approved.answer('success', { delayS: 30 });
+  const kept = await approved.shopper.post(
+    `/payments/${approved.payment.id}/cancel`,
+  );
+  assert.deepEqual([kept.status, kept.nextAction], ['pending', undefined]);
+  await potli.advance(31);
+  assert.equal((await approved.read()).status, 'success');
+});
+
+test('a callback with a wrong signature or amount changes nothing', async () => {
+  const { payment, read } = await startTopUp();
+  const report = {
+    paymentId: payment.id,
+    outcome: 'success',
+    amountP: 199_010,
+  };
+  assert.equal((await callBack(report, 'another secret')).status, 401);
+  assert.equal((await callBack({ ...report, amountP: 1 })).status, 409);
+  assert.equal((await callBack({ ...report, amountP: undefined })).status, 409);
+  assert.equal((await read()).status, 'pending');
+});
+
+test('an old failure notice does not undo a success', async () => {
+  const { payment, answer, read } = await startTopUp();
+  await answer('success');
+  await callBack({
+    paymentId: payment.id,
+    outcome: 'declined',
+    amountP: 199_010,
+  });
+  assert.equal((await read()).status, 'success');
+});
+
+test('the daily reconciliation finds a declined payment that the bank later took', async () => {
+  const { shopper, answer, read } = await startTopUp();
+  await answer('declined');
+  await potli.advance(2 * DAY_S);
+  await bank.post('/behaviour', { lostCallbacks: 1 });
+  await answer('success');
+  assert.equal((await read()).status, 'failed');
+  await potli.advance(DAY_S + 1);
+  assert.equal(await shopper.walletP(), 199_010);
+});
+
+test('U16 is described as a risk check', async () => {
+  const { answer, read } = await startTopUp({ amountP: 1000 });
+  await answer('declined', { code: 'U16' });
+  assert.match((await read()).message, /risk check/);
+});
+
+test('another user’s payment is not found', async () => {
+  const { payment } = await startTopUp();
+  const stranger = await potli.shopper();
+  await assert.rejects(stranger.get(`/payments/${payment.id}`), {
+    status: 404,
+  });
+  await assert.rejects(stranger.post(`/payments/${payment.id}/cancel`), {
+    status: 404,
+  });
+});
+
+test('a request that makes no sense names its field and records nothing', async () => {
+  const shopper = await potli.shopper({ walletP: 500_000 });
+  for (const [field, value] of [
+    ['amountP', 0],
+    ['amountP', 10.5],
+    ['amountP', '100'],
+    ['amountP', true],
+    ['method', 'wallet'],
+    ['method', 'cod'],
+    ['walletP', 100],
+    ['purpose', 'membership'],
+    ['purpose', 'constructor'],
+  ]) {
+    await assert.rejects(shopper.pay({ ...TOP_UP, [field]: value }), {
+      status: 400,
+      field,
+    });
+  }
+  assert.deepEqual((await shopper.get('/payments')).items, []);
+});

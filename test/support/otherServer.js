@@ -1,0 +1,15 @@
+import { readPlace } from '../../dev/demo.js';
+import { openDemoServer } from '../../dev/server.js';
+import { runAsChild } from '../../dev/support/childProcess.js';
+
+await runAsChild(async ({ env, ownPort }) => {
+  const { ctx, api } = await openDemoServer({ env, ...readPlace(env) });
+  api.post('/clock-moved', async () => {
+    ctx.clock.reload();
+    await ctx.jobs.runDue();
+    return {};
+  });
+  await ctx.jobs.start();
+  await api.listen({ host: '127.0.0.1', port: ownPort });
+  return { close: () => api.close().then(ctx.close) };
+});

@@ -1,0 +1,16 @@
+import assert from 'node:assert/strict';
+import { after } from 'node:test';
+import { checkBooks } from '../../server/ledger/index.js';
+import { startPotli } from './potli.js';
+
+export const onPostgres = Boolean(process.env.TEST_POSTGRES_URL);
+
+/** One Potli for a test file. Whatever the file's tests did, the books must agree at its end. */
+export async function potliForTests(options) {
+  const potli = await startPotli(options);
+  after(async () => {
+    const differences = await checkBooks(potli.ctx).finally(potli.close);
+    assert.deepEqual(differences, []);
+  });
+  return potli;
+}

@@ -1,0 +1,19 @@
+export { addRating, updateProduct } from './changes.js';
+export { claimDeals, releaseDeals } from './dealClaims.js';
+export { createDeal, endDeal, listDeals } from './deals.js';
+export { addPicture, MAX_PICTURE_BYTES, removePicture } from './pictures.js';
+export { joinDeal, productColumns, productsByIds } from './products.js';
+export { saveProducts } from './save.js';
+export {
+  newDealSchema,
+  productChangesSchema,
+  productFields,
+  productSchema,
+} from './schemas.js';
+export {
+  holdStock,
+  releaseHeldStock,
+  restock,
+  sellHeldStock,
+  sellStock,
+} from './stock.js';

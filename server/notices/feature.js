@@ -1,0 +1,4 @@
+import { deliverNotice } from './deliver.js';
+import { routes } from './routes.js';
+
+export default { routes, jobs: { 'notices.send': deliverNotice } };

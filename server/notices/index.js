@@ -1,0 +1,2 @@
+export { NOTICE_SENT } from './deliver.js';
+export { registerDevice } from './devices.js';

@@ -1,0 +1,62 @@
+import { callMessage, Connection } from './connection.js';
+
+const MAX_CONNECTIONS_PER_USER = 100;
+
+/** This process's connections, by user. One timer serves them all. */
+export function openHub({ clock }) {
+  const byUser = new Map();
+
+  const forEachConnection = visit =>
+    byUser.forEach(connections => connections.forEach(visit));
+
+  const timer = setInterval(() => {
+    const now = clock.now();
+    forEachConnection(connection => connection.passSecond(now));
+  }, 1000).unref();
+
+  function leave(connection) {
+    const { userId } = connection.signIn;
+    const connections = byUser.get(userId);
+    if (connections?.delete(connection) && connections.size === 0) {
+      byUser.delete(userId);
+    }
+  }
+
+  return {
+    join(socket, signIn) {
+      const connection = new Connection(socket, signIn);
+      const connections = byUser.get(signIn.userId) ?? new Set();
+      byUser.set(signIn.userId, connections.add(connection));
+      socket.on('close', () => leave(connection));
+      if (connections.size > MAX_CONNECTIONS_PER_USER) {
+        const [oldest] = connections;
+        leave(oldest);
+        oldest.close({ allowReconnect: false });
+      }
+    },
+
+    call(userId, method, argument) {
+      byUser
+        .get(userId)
+        ?.forEach(connection =>
+          connection.send(callMessage(method, argument), clock.now()),
+        );
+    },
+
+    endSignIn: signInId =>
+      forEachConnection(connection => {
+        if (connection.signIn.id === signInId) {
+          connection.close({ allowReconnect: false });
+        }
+      }),
+
+    close() {
+      clearInterval(timer);
+      // A phone in a tunnel never answers a polite close, and would hold up the shutdown.
+      forEachConnection(connection => {
+        connection.close({ allowReconnect: true });
+        connection.socket.terminate();
+      });
+    },
+  };
+}

@@ -36,26 +36,19 @@ export function readRefreshToken({ settings }, token) {
   return { id, generation };
 }
 
-export function createAccessReader({ settings, clock }) {
-  // Expiry is checked below, by the server's own clock.
+/** Checks the signature only. Expiry is the guard's to check, by the server's own clock. */
+export function createAccessReader({ settings }) {
   const verify = createVerifier({
     key: accessKey(settings),
     algorithms: ['HS256'],
     ignoreExpiration: true,
   });
-  function claimsOf(token) {
+  return token => {
     try {
-      return verify(token);
+      const { sub, sid, exp } = verify(token);
+      return { id: sid, userId: sub, expiresAt: new Date(exp * 1000) };
     } catch {
       throw signedOut();
     }
-  }
-  return token => {
-    const { sub, sid, exp } = claimsOf(token);
-    const expiresAt = new Date(exp * 1000);
-    if (expiresAt <= clock.now()) {
-      throw signedOut();
-    }
-    return { id: sid, userId: sub, expiresAt };
   };
 }

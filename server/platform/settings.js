@@ -26,6 +26,7 @@ export const secret = makeValidator(text => {
 export const storageSettings = {
   DATA_DIR: str({ default: '.data' }),
   DATABASE_URL: str({ default: undefined }),
+  REPLICA_URL: str({ default: undefined }),
   DATABASE_POOL_SIZE: wholeNumber({ default: 16 }),
   LOG_LEVEL: str({
     default: 'info',

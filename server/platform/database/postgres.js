@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import pg from 'pg';
-import { columnParsers, isScript, namedRows } from './rows.js';
+import { columnParsers, isScript, readResult } from './rows.js';
 
 const CHANNEL = 'potli';
 const MAX_PREPARED_STATEMENTS = 1000;
@@ -23,19 +23,27 @@ function statementName(text) {
   return statementNames.get(text);
 }
 
-const asConnection = client => ({
-  release: () => client.release(),
-  async query(text, values) {
-    if (isScript(text, values)) {
-      await client.query(text);
-      return { rows: [] };
-    }
-    const name = statementName(text);
-    const result = await client.query({ name, text, values, rowMode: 'array' });
-    const { command, rowCount } = result;
-    return { command, rowCount, rows: namedRows(result) };
-  },
-});
+const queryOn = client => (text, values) =>
+  isScript(text, values)
+    ? client.query(text).then(() => ({ rows: [] }))
+    : client
+        .query({ name: statementName(text), text, values, rowMode: 'array' })
+        .then(readResult);
+
+function openPool(config, warn) {
+  const pool = new pg.Pool(config);
+  pool.on('error', warn);
+  // A connection that drops while lent out would otherwise end the process.
+  pool.on('connect', client => client.on('error', warn));
+  return {
+    query: queryOn(pool),
+    async connect() {
+      const client = await pool.connect();
+      return { query: queryOn(client), release: () => client.release() };
+    },
+    end: () => pool.end(),
+  };
+}
 
 async function keepListening(config, onMessage) {
   let client;
@@ -66,14 +74,16 @@ export async function openPostgres(settings, log, deliver) {
   const config = {
     connectionString: settings.DATABASE_URL,
     connectionTimeoutMillis: 10_000,
+    idleTimeoutMillis: 300_000,
+    max: settings.DATABASE_POOL_SIZE,
     keepAlive: true,
     types,
   };
-  const pool = new pg.Pool({ ...config, max: settings.DATABASE_POOL_SIZE });
   const warn = err => log.warn({ err }, 'lost a database connection');
-  pool.on('error', warn);
-  // A connection that drops while lent out would otherwise end the process.
-  pool.on('connect', client => client.on('error', warn));
+  const pool = openPool(config, warn);
+  const replicaPool =
+    settings.REPLICA_URL &&
+    openPool({ ...config, connectionString: settings.REPLICA_URL }, warn);
 
   const self = randomUUID();
   const stopListening = await keepListening(
@@ -85,11 +95,12 @@ export async function openPostgres(settings, log, deliver) {
     },
   );
   return {
-    pool: { connect: async () => asConnection(await pool.connect()) },
+    pool,
+    replicaPool,
     tellOtherProcesses(topic, message) {
       const payload = JSON.stringify({ from: self, topic, message });
       pool.query('select pg_notify($1, $2)', [CHANNEL, payload]).catch(warn);
     },
-    close: () => Promise.all([stopListening(), pool.end()]),
+    close: () => Promise.all([stopListening(), pool.end(), replicaPool?.end()]),
   };
 }

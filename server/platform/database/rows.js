@@ -8,7 +8,7 @@ function camelCase(column) {
   return camelNames.get(column);
 }
 
-export function namedRows({ fields, rows }) {
+function namedRows({ fields, rows }) {
   const names = fields.map(field => camelCase(field.name));
   return rows.map(values => {
     const row = {};
@@ -18,6 +18,12 @@ export function namedRows({ fields, rows }) {
     return row;
   });
 }
+
+export const readResult = result => ({
+  command: result.command,
+  rowCount: result.rowCount,
+  rows: namedRows(result),
+});
 
 const BIGINT = 20;
 const DATE = 1082;

@@ -1,0 +1,79 @@
+import { AsyncLocalStorage } from 'node:async_hooks';
+import { Kysely, PostgresDialect, sql } from 'kysely';
+
+// Stands in for a rolled-back transaction's connection, so that no straggler commits by itself.
+const ABANDONED = {
+  query: () => Promise.reject(new Error('The transaction was rolled back')),
+};
+
+/**
+ * Queries are tagged templates, and rows come back with camelCase keys.
+ * A query made anywhere inside `transaction` joins it, as does a nested `transaction`.
+ */
+export function createQueries(pool) {
+  const kysely = new Kysely({ dialect: new PostgresDialect({ pool }) });
+  const storage = new AsyncLocalStorage();
+
+  // Work that outlives a committed transaction is no longer part of it.
+  const current = () =>
+    storage.getStore()?.connection ? storage.getStore() : null;
+
+  function execute(strings, values) {
+    const query = sql(strings, ...values).compile(kysely);
+    return (current()?.connection ?? pool).query(query.sql, query.parameters);
+  }
+
+  async function begin(work) {
+    const connection = await pool.connect();
+    const open = { connection, afterwards: [], lockedUsers: new Set() };
+    let result;
+    try {
+      await connection.query('begin', []);
+      result = await storage.run(open, work);
+      open.connection = null;
+      const { command } = await connection.query('commit', []);
+      if (command === 'ROLLBACK') {
+        throw new Error(
+          'A query failed unnoticed, so the transaction was rolled back',
+        );
+      }
+    } catch (error) {
+      open.connection = ABANDONED;
+      await connection.query('rollback', []).catch(() => {});
+      throw error;
+    } finally {
+      connection.release();
+    }
+    open.afterwards.forEach(step => step());
+    return result;
+  }
+
+  const transaction = async work => (current() ? work() : begin(work));
+
+  /** Gives the number of rows changed. */
+  const run = (strings, ...values) =>
+    execute(strings, values).then(({ rowCount }) => rowCount ?? 0);
+
+  return {
+    kysely,
+    many: (strings, ...values) =>
+      execute(strings, values).then(({ rows }) => rows),
+    one: (strings, ...values) =>
+      execute(strings, values).then(({ rows }) => rows[0]),
+    run,
+    transaction,
+    inTransaction: () => Boolean(current()),
+    afterCommit: step => (current() ? current().afterwards.push(step) : step()),
+
+    /** A transaction that waits for this user's others. All that moves their money starts with it. */
+    transactionFor: (userId, work) =>
+      transaction(async () => {
+        const { lockedUsers } = current();
+        if (!lockedUsers.has(userId)) {
+          await run`select pg_advisory_xact_lock(uuid_hash_extended(${userId}::uuid, 0))`;
+          lockedUsers.add(userId);
+        }
+        return work();
+      }),
+  };
+}

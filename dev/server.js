@@ -40,6 +40,7 @@ export async function openDemoServer({ env, port, dataDir, logDestination }) {
       ...env,
     },
     moreSettings: servingSettings,
+    stamp: 'demo',
     providers: named(standIns, 'providers'),
     clock,
     logDestination,

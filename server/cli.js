@@ -24,6 +24,20 @@ export function reportFailure(error) {
 /** A feature adds commands with a commands.js, whose default export has `define(program, withContext)`. */
 export async function runCli() {
   const program = new Command('potli');
+  program
+    .command('serve')
+    .description('run the API and the job worker in production')
+    .option('--no-jobs', 'leave the jobs to other processes')
+    .option('--no-api', 'run only the jobs')
+    .action(async roles =>
+      (await import('./serve.js')).serve(process.env, roles),
+    );
+  program
+    .command('migrate')
+    .description('bring the database up to date, as every command also does')
+    .action(() =>
+      withContext(() => console.log('The database is up to date.')),
+    );
   const modules = await importEach(
     new URL('./', import.meta.url),
     'commands.js',

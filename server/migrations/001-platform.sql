@@ -17,3 +17,8 @@ create unlogged table rate_limits (
   resets_at timestamptz not null,
   primary key (name, subject)
 );
+
+create table database_stamp (
+  only_row boolean primary key default true check (only_row),
+  stamp text not null
+);

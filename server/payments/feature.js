@@ -3,6 +3,7 @@ import { wholeNumber } from '../platform/settings.js';
 import { bookChecks } from './bookChecks.js';
 import { callbackRoutes } from './callbackRoutes.js';
 import { followReversal, followUp } from './followUp.js';
+import { gauges } from './gauges.js';
 import { notices } from './notices.js';
 import { optionRoutes } from './optionRoutes.js';
 import { reconcile } from './reconcile.js';
@@ -29,4 +30,5 @@ export default {
   schedules: { 'payments.reconcile': DAY_S },
   notices,
   bookChecks,
+  gauges,
 };

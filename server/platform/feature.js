@@ -1,4 +1,6 @@
 import { MINUTE_S } from '../../rules/time.js';
+import { sql } from './database/index.js';
+import { ageGauge } from './gauges.js';
 import { forgetSpentLimits } from './rateLimits.js';
 
 async function tidy(ctx) {
@@ -12,6 +14,12 @@ async function tidy(ctx) {
 export default {
   jobs: { 'platform.tidy': tidy },
   schedules: { 'platform.tidy': 30 * MINUTE_S },
+  gauges: {
+    oldest_due_job_age_seconds: ageGauge(
+      'How long the oldest due job has waited',
+      sql`select min(run_at) from jobs`,
+    ),
+  },
   routes(app, ctx) {
     app.get(
       '/health',

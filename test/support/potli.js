@@ -12,7 +12,9 @@ import { reservePorts } from './ports.js';
 import { createDatabase } from './postgres.js';
 import { shopperClient } from './shopper.js';
 
-const CLI = fileURLToPath(new URL('../../bin/potli.js', import.meta.url));
+export const CLI = fileURLToPath(
+  new URL('../../bin/potli.js', import.meta.url),
+);
 
 /** Runs `potli …` and gives `{code, stdout, stderr}`. */
 export const runCommand = (env, ...args) =>

@@ -1,0 +1,50 @@
+import { readdirSync } from 'node:fs';
+import { basename } from 'node:path';
+import { pathToFileURL } from 'node:url';
+import { OperatorError } from './platform/errors.js';
+
+const INTERFACES = new URL('providers/', import.meta.url);
+const ESSENTIAL = ['bank', 'sms'];
+
+const providerNames = () =>
+  readdirSync(INTERFACES)
+    .filter(file => file.endsWith('.js'))
+    .map(file => basename(file, '.js'));
+
+async function gapsIn([name, adapter]) {
+  if (!providerNames().includes(name)) {
+    return [`${name} is not one of ${providerNames().join(', ')}`];
+  }
+  const { default: methods } = await import(new URL(`${name}.js`, INTERFACES));
+  return Object.keys(methods)
+    .filter(
+      method =>
+        methods[method] === 'required' &&
+        typeof adapter?.[method] !== 'function',
+    )
+    .map(method => `${name}.${method} is missing`);
+}
+
+/** The operator's module default-exports a function of the environment that gives the adapters by name. */
+export async function loadAdapters(file, env) {
+  let adapters;
+  try {
+    adapters = { ...(await (await import(pathToFileURL(file))).default(env)) };
+  } catch (error) {
+    throw new OperatorError(
+      `ADAPTERS_MODULE could not be loaded: ${error.message}`,
+    );
+  }
+  const gaps = [
+    ...ESSENTIAL.filter(name => !(name in adapters)).map(
+      name => `${name} is missing`,
+    ),
+    ...(await Promise.all(Object.entries(adapters).map(gapsIn))).flat(),
+  ];
+  if (gaps.length > 0) {
+    throw new OperatorError(
+      [`Check the adapters in ${file}:`, ...gaps].join('\n  '),
+    );
+  }
+  return adapters;
+}

@@ -1,0 +1,198 @@
+import assert from 'node:assert/strict';
+import { execFileSync, spawn } from 'node:child_process';
+import { EventEmitter, once } from 'node:events';
+import { readFileSync } from 'node:fs';
+import { join } from 'node:path';
+import { text } from 'node:stream/consumers';
+import { after, test } from 'node:test';
+import { fileURLToPath } from 'node:url';
+import Fastify from 'fastify';
+import { Agent, request } from 'undici';
+import { clientFor } from '../../../dev/support/http.js';
+import { demoSecret } from '../../../dev/support/secrets.js';
+import { eventually } from '../../support/eventually.js';
+import { reservePorts } from '../../support/ports.js';
+import { startPostgres } from '../../support/postgres.js';
+import { CLI, runCommand, startPotli } from '../../support/potli.js';
+import { potliForTests } from '../../support/suite.js';
+
+const demo = await potliForTests();
+const postgres = await startPostgres({ fsync: 'off' });
+
+const smsSender = Fastify({ forceCloseConnections: true });
+const sms = new EventEmitter();
+smsSender.post('/', ({ body }, reply) => {
+  sms.emit('message', body, () => reply.send({}));
+});
+const SMS_URL = await smsSender.listen({ host: '127.0.0.1', port: 0 });
+after(() => Promise.all([smsSender.close(), postgres.close()]));
+
+const SETTINGS = {
+  DATABASE_URL: postgres.url,
+  PUBLIC_URL: 'https://potli.example',
+  SIGNING_SECRET: demoSecret(demo.env.DATA_DIR, 'production'),
+  ADAPTERS_MODULE: fileURLToPath(new URL('adapters.js', import.meta.url)),
+  TRUSTED_PROXIES: '127.0.0.1',
+  BANK_URL: demo.urls.bank,
+  BANK_SECRET: demoSecret(demo.env.DATA_DIR, 'bank'),
+  SMS_URL,
+};
+
+async function serve(t, settings) {
+  const port = await reservePorts();
+  const env = { ...SETTINGS, PORT: port, METRICS_PORT: port + 1, ...settings };
+  const child = spawn(process.execPath, [CLI, 'serve'], {
+    env,
+    stdio: ['ignore', 'pipe', 'inherit'],
+  });
+  const ended = Promise.all([once(child, 'exit'), text(child.stdout)]);
+  t.after(() => child.kill('SIGKILL'));
+  const api = clientFor(`http://127.0.0.1:${port}`);
+  return {
+    port,
+    api,
+    ready: () => eventually(() => api.get('/health')),
+    async stop() {
+      child.kill('SIGTERM');
+      const [[code], log] = await ended;
+      return { code, log };
+    },
+  };
+}
+
+test('all that is missing is named at once', async () => {
+  const { code, stderr } = await runCommand({ PORT: 'eighty' }, 'serve');
+  assert.equal(code, 1);
+  for (const name of [
+    'DATABASE_URL',
+    'PUBLIC_URL',
+    'SIGNING_SECRET',
+    'ADAPTERS_MODULE',
+    'PORT',
+    'TLS_CERT_FILE',
+  ]) {
+    assert.match(stderr, new RegExp(name));
+  }
+});
+
+test('servers that start together on an empty database all come up', async t => {
+  const servers = await Promise.all([serve(t), serve(t), serve(t)]);
+  for (const { features } of await Promise.all(
+    servers.map(server => server.ready()),
+  )) {
+    assert.ok(features.includes('payments'));
+    assert.ok(
+      !features.includes('flights'),
+      'a feature with no adapter is off',
+    );
+  }
+});
+
+test('production and the demo refuse each other’s database', async () => {
+  const { code, stderr } = await runCommand(
+    { ...SETTINGS, DATABASE_URL: demo.env.DATABASE_URL },
+    'serve',
+  );
+  assert.equal(code, 1);
+  assert.match(stderr, /belongs to the demo/);
+  await assert.rejects(
+    startPotli({ settings: { DATABASE_URL: postgres.url } }),
+    /belongs to production/,
+  );
+});
+
+test('it serves HTTPS itself', async t => {
+  const [cert, key] = ['cert.pem', 'key.pem'].map(name =>
+    join(demo.env.DATA_DIR, name),
+  );
+  const selfSigned =
+    'req -x509 -newkey rsa:2048 -nodes -subj /CN=potli -addext subjectAltName=IP:127.0.0.1';
+  execFileSync(
+    'openssl',
+    [...selfSigned.split(' '), '-out', cert, '-keyout', key],
+    { stdio: 'ignore' },
+  );
+  const { port } = await serve(t, {
+    TLS_CERT_FILE: cert,
+    TLS_KEY_FILE: key,
+    TRUSTED_PROXIES: '',
+  });
+  const dispatcher = new Agent({ connect: { ca: readFileSync(cert) } });
+  const { body } = await eventually(() =>
+    request(`https://127.0.0.1:${port}/health`, { dispatcher }),
+  );
+  assert.equal((await body.json()).status, 'ok');
+});
+
+test('one server’s life', async t => {
+  const { api, port, ready, stop } = await serve(t);
+  await ready();
+  const phone = '9876543210';
+  const secrets = [phone];
+
+  await t.test(
+    'a shopper signs in through the operator’s SMS sender',
+    async () => {
+      const requested = api.post('/auth/otp/request', { phone });
+      const [message, accept] = await once(sms, 'message');
+      accept();
+      await requested;
+      const [code] = /\d{6}/.exec(message.text);
+      const { accessToken, refreshToken } = await api.post('/auth/otp/verify', {
+        phone,
+        code,
+      });
+      secrets.push(`\\b${code}\\b`, accessToken, refreshToken);
+      await assert.rejects(api.get(`/me?access_token=${accessToken}`), {
+        status: 401,
+      });
+      await assert.rejects(api.get(`/users/${phone}`), { status: 404 });
+    },
+  );
+
+  await t.test(
+    'metrics are on their own port only, and the demo’s pages on none',
+    async () => {
+      const metrics = await clientFor(`http://127.0.0.1:${port + 1}`).get(
+        '/metrics',
+      );
+      assert.match(metrics, /^potli_oldest_pending_payment_age_seconds 0$/m);
+      assert.match(
+        metrics,
+        /potli_request_duration_seconds_count\{.*otp\/verify.*\} 1/,
+      );
+      await assert.rejects(api.get('/metrics'), { status: 404 });
+      await assert.rejects(api.get('/app/'), { status: 404 });
+    },
+  );
+
+  await t.test(
+    'without its database it answers 503, and then recovers',
+    async () => {
+      await postgres.stop('immediate');
+      await assert.rejects(api.get('/health'), { status: 503 });
+      await assert.rejects(api.post('/auth/otp/request', { phone }), {
+        status: 503,
+        code: 'unavailable',
+      });
+      await postgres.start();
+      await ready();
+    },
+  );
+
+  await t.test(
+    'SIGTERM finishes the request in hand, and the log holds no secret',
+    async () => {
+      const requested = api.post('/auth/otp/request', { phone });
+      const [, accept] = await once(sms, 'message');
+      const stopped = stop();
+      await eventually(() => assert.rejects(api.get('/health')));
+      accept();
+      assert.deepEqual(await requested, { expiresInS: 300 });
+      const { code, log } = await stopped;
+      assert.equal(code, 0);
+      assert.match(log, /"reqId":"[\w-]{36}".*"route":"\/auth\/otp\/verify"/);
+      secrets.forEach(secret => assert.doesNotMatch(log, new RegExp(secret)));
+    },
+  );
+});

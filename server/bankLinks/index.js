@@ -1,1 +1,2 @@
-export { linkAccount } from './links.js';
+export { findPrimaryLink, linkAccount } from './links.js';
+export { bankLink as bankLinkSchema } from './schemas.js';

@@ -1,0 +1,42 @@
+import { formatRupees, rupees } from './money.js';
+import { Refusal } from './refusal.js';
+
+export const TRANSFER_LIMIT_P = rupees(1_00_000);
+export const MAX_NOTE_LENGTH = 140;
+
+/** The amount that a scanned code fixes, or null. A minimum makes its amount a suggestion. */
+export const lockedAmountP = code =>
+  code && !code.minAmountP ? code.amountP : null;
+
+/** Gives back an amount that may be sent. `code` is what parseUpiQr read, if anything was scanned. */
+export function checkTransferAmount(amountP, code) {
+  const lockedP = lockedAmountP(code);
+  if (lockedP && amountP !== lockedP) {
+    throw new Refusal(
+      'amountLocked',
+      `This code is for exactly ${formatRupees(lockedP)}.`,
+    );
+  }
+  if (code?.minAmountP > amountP) {
+    throw new Refusal(
+      'belowCodeMinimum',
+      `This code asks for at least ${formatRupees(code.minAmountP)}.`,
+    );
+  }
+  if (amountP > TRANSFER_LIMIT_P) {
+    throw new Refusal(
+      'aboveTransferLimit',
+      `UPI allows up to ${formatRupees(TRANSFER_LIMIT_P)} in one transfer.`,
+    );
+  }
+  return amountP;
+}
+
+/** A note as one line. A scanned code's can hold anything, at any length. */
+export const cleanNote = text =>
+  [...(text ?? '')]
+    .slice(0, MAX_NOTE_LENGTH)
+    .map(letter => (letter < ' ' ? ' ' : letter))
+    .join('')
+    .replace(/\s+/g, ' ')
+    .trim();

@@ -1,0 +1,29 @@
+import { boolean, count, object, oneOf, string } from '../platform/schemas.js';
+
+const accountFields = {
+  bankName: string,
+  maskedAccount: string,
+  accountType: string,
+  hasPin: boolean,
+};
+
+export const bank = object({ id: string, name: string });
+
+export const foundAccount = object({
+  ...accountFields,
+  accountRef: string,
+  isLinked: boolean,
+});
+
+export const bankLink = object({
+  ...accountFields,
+  id: string,
+  userId: string,
+  vpa: string,
+  isPrimary: boolean,
+});
+
+export const actionResult = object(
+  { status: oneOf(['pending', 'success', 'failed']) },
+  { code: string, balanceP: count },
+);

@@ -1,0 +1,41 @@
+import { bankLinkSchema, findPrimaryLink } from '../bankLinks/index.js';
+import { walletBalance } from '../ledger/index.js';
+import { array, count, nullable, object } from '../platform/schemas.js';
+import { listTransactions, transactionSchema } from '../transactions/index.js';
+import { listRecentPayees, payeeSchema } from '../transfers/index.js';
+
+const RECENT_TRANSACTIONS = 5;
+
+const hub = object({
+  walletP: count,
+  bankLink: nullable(bankLinkSchema),
+  payees: array(payeeSchema),
+  transactions: array(transactionSchema),
+});
+
+async function readHub(ctx, userId) {
+  const [walletP, bankLink = null, payees, transactions] = await Promise.all([
+    walletBalance(ctx, userId),
+    findPrimaryLink(ctx, userId),
+    listRecentPayees(ctx, userId),
+    listTransactions(ctx, userId, {}, RECENT_TRANSACTIONS),
+  ]);
+  return { walletP, bankLink, payees, transactions };
+}
+
+export default {
+  needs: ['bank'],
+  routes(app, ctx) {
+    app.get(
+      '/pay-hub',
+      {
+        schema: {
+          summary:
+            'The wallet, the primary account, and recent payees and transactions',
+          response: { 200: hub },
+        },
+      },
+      ({ userId }) => readHub(ctx, userId),
+    );
+  },
+};

@@ -1,0 +1,66 @@
+import { paymentView } from '../payments/index.js';
+import { sql } from '../platform/database/index.js';
+import { PAGE_ROWS } from '../platform/paging.js';
+import { inPeriod, matches, transactionId } from './filters.js';
+
+const OF_PAYMENT = sql`p.id as payment_id, p.purpose, p.title, p.stage, p.refunded_p, p.bank_request`;
+
+const SOURCES = {
+  payment: (userId, { type }) => sql`
+    select 'payment' as kind, p.id as key, p.created_at, p.amount_p, p.method,
+      true as has_landed, ${OF_PAYMENT}
+    from payments p
+    where p.user_id = ${userId} ${type ? sql`and p.purpose = ${type}` : sql``}`,
+  refund: userId => sql`
+    select 'refund' as kind, t.id as key, t.created_at, t.amount_p,
+      case when t.wallet_p = t.amount_p then 'wallet' else p.method end as method,
+      t.landed_at is not null as has_landed, ${OF_PAYMENT}
+    from refunds t join payments p on (p.user_id, p.id) = (t.user_id, t.payment_id)
+    where t.user_id = ${userId}`,
+  cashback: userId => sql`
+    select 'cashback' as kind, lpad(to_hex(t.id), 32, '0')::uuid as key, t.created_at, t.amount_p,
+      'wallet' as method, true as has_landed, ${OF_PAYMENT}
+    from ledger_entries t left join payments p on (p.user_id, p.id) = (t.user_id, t.payment_id)
+    where t.user_id = ${userId} and t.account = 'wallet' and t.reason = 'cashback'`,
+};
+const KINDS = Object.keys(SOURCES);
+
+function kindsOf(type) {
+  if (!type) {
+    return KINDS;
+  }
+  return KINDS.includes(type) ? [type] : ['payment'];
+}
+
+function statusOf(row) {
+  if (row.kind === 'payment') {
+    return paymentView(row).status;
+  }
+  return row.hasLanded ? 'success' : 'pending';
+}
+
+const transactionView = row => ({
+  ...row,
+  id: transactionId(row),
+  status: statusOf(row),
+  isScanned: Boolean(row.bankRequest?.payee?.qrText),
+});
+
+/** Payments, refunds and cashback, newest first. `filters.type` is a purpose, `refund` or `cashback`. */
+export async function listTransactions(
+  { db },
+  userId,
+  filters,
+  limit = PAGE_ROWS,
+) {
+  const newestFirst = sql`order by created_at desc, key desc limit ${limit}`;
+  const pages = kindsOf(filters.type).map(kind => {
+    const source = SOURCES[kind](userId, filters);
+    return sql`(
+      select * from (${source} and ${matches(kind, filters)}) as source
+      where ${inPeriod(filters)} ${newestFirst})`;
+  });
+  const merged = sql.join(pages, sql` union all `);
+  const rows = await db.many`select * from (${merged}) as pages ${newestFirst}`;
+  return rows.map(transactionView);
+}

@@ -1,0 +1,2 @@
+export { listTransactions } from './history.js';
+export { transaction as transactionSchema } from './schemas.js';

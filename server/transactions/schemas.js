@@ -1,0 +1,38 @@
+import { pageQuery } from '../platform/paging.js';
+import {
+  boolean,
+  count,
+  day,
+  nullable,
+  object,
+  oneOf,
+  string,
+  text,
+  time,
+} from '../platform/schemas.js';
+import { STATUS_CONDITIONS, TRANSACTION_ID } from './filters.js';
+
+const recentDay = { ...day, pattern: '^[12]' };
+
+export const historyQuery = pageQuery({
+  cursor: { ...string, pattern: TRANSACTION_ID },
+  type: text(40),
+  status: oneOf(Object.keys(STATUS_CONDITIONS)),
+  from: recentDay,
+  to: recentDay,
+  q: text(80, 0),
+});
+
+export const transaction = object({
+  id: string,
+  kind: oneOf(['payment', 'refund', 'cashback']),
+  paymentId: nullable(string),
+  purpose: nullable(string),
+  title: nullable(string),
+  amountP: count,
+  method: string,
+  status: string,
+  stage: nullable(string),
+  isScanned: boolean,
+  createdAt: time,
+});

@@ -1,0 +1,2 @@
+export { listRecentPayees } from './payees.js';
+export { payee as payeeSchema } from './schemas.js';

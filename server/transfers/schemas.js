@@ -1,0 +1,27 @@
+import {
+  boolean,
+  count,
+  nullable,
+  object,
+  oneOf,
+  string,
+  time,
+} from '../platform/schemas.js';
+
+export const payee = object({ vpa: string, name: string });
+
+export const transfer = object(
+  {
+    id: string,
+    payerId: string,
+    payeeVpa: string,
+    payeeName: string,
+    amountP: count,
+    note: nullable(string),
+    status: oneOf(['awaitingPayment', 'pending', 'success', 'failed']),
+    upiRef: nullable(string),
+    paymentId: nullable(string),
+    createdAt: time,
+  },
+  { repeats: object({ paymentId: string, isPaid: boolean, createdAt: time }) },
+);

@@ -1,0 +1,198 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+import { addDays, DAY_S, istDay } from '../../../rules/time.js';
+import { postMovement } from '../../../server/ledger/index.js';
+import {
+  recordPayment,
+  refundPayment,
+} from '../../../server/payments/index.js';
+import { potliForTests } from '../../support/suite.js';
+import { sendMoney, startTransfer } from '../../support/transfers.js';
+
+const potli = await potliForTests();
+
+const startTopUp = (shopper, amountP, method = 'upi') =>
+  shopper.pay({ purpose: 'addMoney', amountP, method });
+
+async function topUp(...request) {
+  const { id } = await startTopUp(...request);
+  await potli.bank.post('/answer', { paymentId: id, outcome: 'success' });
+}
+
+async function buyAndReturnSome({ userId }, key = 'basket', ctx = potli.ctx) {
+  const purchase = {
+    purpose: 'order',
+    title: 'Toor dal',
+    amountP: 210_000,
+    method: 'cod',
+  };
+  const { id: paymentId } = await recordPayment(ctx, {
+    userId,
+    key,
+    ...purchase,
+  });
+  const legs = { cashback: -21_000, wallet: 21_000 };
+  await postMovement(ctx, {
+    userId,
+    movement: key,
+    reason: 'cashback',
+    paymentId,
+    legs,
+  });
+  await refundPayment(ctx, {
+    userId,
+    paymentId,
+    amountP: 5000,
+    key,
+    reason: 'returned',
+  });
+}
+
+async function readAll(shopper, path) {
+  const items = [];
+  let cursor = '';
+  do {
+    const page = await shopper.get(`${path}?${cursor}`);
+    items.push(...page.items);
+    cursor = page.nextCursor && `cursor=${page.nextCursor}`;
+  } while (cursor);
+  return items;
+}
+
+test('top-ups, by any bank method and even all at once, stop at ₹10,000.00', async () => {
+  const shopper = await potli.shopper({ walletP: 100_000 });
+  for (const method of ['upi', 'card', 'netbanking']) {
+    await topUp(shopper, 100_000, method);
+  }
+  assert.deepEqual(await shopper.get('/wallet'), {
+    balanceP: 400_000,
+    roomP: 600_000,
+    limitP: 1_000_000,
+  });
+  await assert.rejects(startTopUp(shopper, 600_001), {
+    status: 409,
+    code: 'walletLimit',
+    roomP: 600_000,
+  });
+  const tries = await Promise.allSettled(
+    [1, 2, 3].map(() => topUp(shopper, 600_000)),
+  );
+  assert.equal(tries.filter(({ status }) => status === 'fulfilled').length, 1);
+  assert.equal(await shopper.walletP(), 1_000_000);
+});
+
+test('a cancelled top-up gives its room back, and refunds and cashback land in a full wallet', async () => {
+  const shopper = await potli.shopper();
+  const { id } = await startTopUp(shopper, 1_000_000);
+  assert.equal((await shopper.get('/wallet')).roomP, 0);
+  await shopper.post(`/payments/${id}/cancel`);
+  await topUp(shopper, 1_000_000);
+  await buyAndReturnSome(shopper);
+  assert.deepEqual(await shopper.get('/wallet'), {
+    balanceP: 1_026_000,
+    roomP: 0,
+    limitP: 1_000_000,
+  });
+});
+
+test('pages miss and repeat nothing, even when everything happened at one moment', async () => {
+  const shopper = await potli.shopper();
+  const moment = potli.ctx.clock.now();
+  for (let n = 0; n < 15; n++) {
+    await buyAndReturnSome(shopper, `basket ${n}`, {
+      ...potli.ctx,
+      clock: { now: () => moment },
+    });
+  }
+  const history = await readAll(shopper, '/transactions');
+  assert.deepEqual(
+    [history.length, new Set(history.map(({ id }) => id)).size],
+    [45, 45],
+  );
+
+  const statement = (await readAll(shopper, '/wallet/statement')).reverse();
+  let balanceP = 0;
+  for (const entry of statement) {
+    balanceP += entry.amountP;
+    assert.deepEqual([entry.balanceP, entry.title], [balanceP, 'Toor dal']);
+  }
+  assert.deepEqual([statement.length, balanceP], [30, await shopper.walletP()]);
+});
+
+test('the history is filtered and searched', async () => {
+  const shopper = await potli.shopper();
+  await buyAndReturnSome(shopper);
+  await potli.advance(3 * DAY_S);
+  const { transfer } = await sendMoney(potli, shopper, {
+    amountP: 245_000,
+    note: 'कूर्ग trip, 50% share',
+  });
+  await sendMoney(
+    potli,
+    shopper,
+    { payeeVpa: 'kabir@ybl' },
+    { outcome: 'declined' },
+  );
+  await startTransfer(shopper, { payeeVpa: 'zoya@ybl' });
+  const { upiRef, createdAt } = await shopper.get(`/transfers/${transfer.id}`);
+  const yesterday = addDays(istDay(createdAt), -1);
+  const rohan = ['payment Rohan Kulkarni'];
+  const basket = ['cashback Toor dal', 'payment Toor dal', 'refund Toor dal'];
+  const transfers = ['payment Kabir', ...rohan, 'payment Zoya'];
+  const expected = [
+    [{ type: 'transfer' }, transfers],
+    [{ type: 'refund' }, ['refund Toor dal']],
+    [{ type: 'cashback' }, ['cashback Toor dal']],
+    [{ status: 'failed' }, ['payment Kabir']],
+    [{ status: 'pending' }, ['payment Zoya']],
+    [{ status: 'success', type: 'transfer' }, rohan],
+    [{ from: yesterday }, transfers],
+    [{ to: yesterday }, basket],
+    [{ q: 'DAL' }, basket],
+    ...[
+      'kulk roh',
+      '@tamra',
+      'कूर्ग',
+      '₹ 2,450',
+      'Rs.2450.00',
+      '%',
+      upiRef,
+    ].map(q => [{ q }, rohan]),
+    ...['_', '\\', "'; --"].map(q => [{ q }, []]),
+  ];
+  for (const [filters, titles] of expected) {
+    const { items } = await shopper.get(
+      `/transactions?${new URLSearchParams(filters)}`,
+    );
+    assert.deepEqual(
+      items.map(({ kind, title }) => `${kind} ${title}`).sort(),
+      titles,
+      JSON.stringify(filters),
+    );
+  }
+  assert.deepEqual(
+    (await (await potli.shopper()).get(`/transactions?q=${upiRef}`)).items,
+    [],
+  );
+});
+
+test('a bad filter or cursor is refused by name', async () => {
+  const shopper = await potli.shopper();
+  const bad = [
+    ['from', '2027-02-30'],
+    ['to', '9999-12-31'],
+    ['status', 'lost'],
+    ['cursor', '1_2'],
+    ['q', '%00'],
+  ];
+  for (const [field, value] of bad) {
+    await assert.rejects(shopper.get(`/transactions?${field}=${value}`), {
+      status: 400,
+      field,
+    });
+  }
+  await assert.rejects(shopper.get('/wallet/statement?cursor=1e30'), {
+    status: 400,
+    field: 'cursor',
+  });
+});

@@ -1,0 +1,32 @@
+/** Prepares a transfer and starts its payment. Takes the fields of POST /transfers. */
+export async function startTransfer(shopper, fields) {
+  const transfer = await shopper.post('/transfers', {
+    payeeVpa: 'rohan.kulkarni@tamra',
+    amountP: 25_050,
+    ...fields,
+  });
+  const pay = more =>
+    shopper.pay({
+      purpose: 'transfer',
+      refId: transfer.id,
+      amountP: transfer.amountP,
+      method: 'upi',
+      ...more,
+    });
+  return { transfer, pay, payment: await pay() };
+}
+
+/** The same, answered at the bank. `answer` is what the bank's POST /answer takes. */
+export async function sendMoney(
+  potli,
+  shopper,
+  fields,
+  answer = { outcome: 'success' },
+) {
+  const started = await startTransfer(shopper, fields);
+  await potli.bank.post('/answer', {
+    paymentId: started.payment.id,
+    ...answer,
+  });
+  return started;
+}

@@ -1,0 +1,4 @@
+import { routes } from './routes.js';
+import { settings } from './settings.js';
+
+export default { settings, routes };

@@ -1,0 +1,67 @@
+import { cartLine, cartTotals } from '../../rules/cart.js';
+import { sumOf } from '../../rules/money.js';
+import { methodsFor } from '../../rules/payMethods.js';
+import { productsByIds } from '../catalogue/index.js';
+import { found } from '../platform/errors.js';
+
+/** The stored lines, and `ownHolds`: the lines of the unpaid orders that the next order will replace. */
+export async function storedCart({ db, clock }, userId) {
+  const cart = await db.one`
+    select users.id as user_id, coalesce(lines, '[]') as lines, coalesce(version, 0) as version,
+      coalesce(member_until > ${clock.now()}, false) as is_member,
+      (select coalesce(json_agg(json_build_object('productId', product_id, 'dealId', deal_id, 'qty', qty)), '[]')
+       from orders o join order_lines l on (l.user_id, l.order_id) = (o.user_id, o.id)
+       where o.user_id = users.id and o.status = 'awaitingPayment' and not exists (
+         select from payments p where (p.user_id, p.ref_id) = (o.user_id, o.id) and stage = 'pending')
+      ) as own_holds
+    from users left join carts on carts.user_id = users.id where users.id = ${userId}`;
+  return found(cart, 'account');
+}
+
+/** The product as it will be once the shopper's own unpaid order has given back what it holds. */
+function withoutOwnHolds({ clock }, product, { ownHolds, isMember }) {
+  const holds = ownHolds.filter(hold => hold.productId === product.id);
+  const stock = product.stock + sumOf(holds, hold => hold.qty);
+  const { deal } = product;
+  const claimed = sumOf(holds, hold =>
+    hold.dealId === deal?.id ? hold.qty : 0,
+  );
+  if (claimed === 0) {
+    return { ...product, stock };
+  }
+  const applies = isMember || new Date(deal.startsAt) <= clock.now();
+  return {
+    ...product,
+    stock,
+    priceP: applies ? deal.priceP : product.priceP,
+    deal: {
+      ...deal,
+      applies,
+      left: deal.left + claimed,
+      leftForYou: deal.leftForYou + claimed,
+    },
+  };
+}
+
+/** Prices `cart.lines` as they stand now. Lines of unknown products are left out. */
+export async function priceCart(ctx, cart) {
+  const stored = new Map(cart.lines.map(line => [line.productId, line]));
+  const products = await productsByIds(ctx, {
+    userId: cart.userId,
+    ids: [...stored.keys()],
+  });
+  const lines = products.map(product => {
+    const { qty, addedAtP } = stored.get(product.id);
+    const line = cartLine(withoutOwnHolds(ctx, product, cart), qty);
+    return { ...line, addedAtP: addedAtP ?? line.priceP };
+  });
+  return { ...cart, lines };
+}
+
+export const getCart = async (ctx, userId) =>
+  priceCart(ctx, await storedCart(ctx, userId));
+
+export function cartView(cart) {
+  const totals = cartTotals(cart.lines, cart.isMember);
+  return { ...cart, ...totals, payMethods: methodsFor(totals.totalP) };
+}

@@ -1,0 +1,14 @@
+import { wholeNumber } from '../platform/settings.js';
+import { bookChecks } from './bookChecks.js';
+import { cancelExpiredOrders } from './holds.js';
+import { orderPurpose } from './payment.js';
+import { routes } from './routes.js';
+
+export default {
+  settings: { ORDER_HOLD_MINUTES: wholeNumber({ default: 15 }) },
+  routes,
+  purposes: { order: orderPurpose },
+  jobs: { 'orders.cancelExpired': cancelExpiredOrders },
+  schedules: { 'orders.cancelExpired': 10 },
+  bookChecks,
+};

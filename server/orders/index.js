@@ -1,0 +1,4 @@
+export { giveBackHolds } from './holds.js';
+export { getOrder, getOrderById, orderColumns } from './queries.js';
+export { order as orderSchema, orderView } from './schemas.js';
+export { ORDER_STATUSES, setOrderStatus } from './status.js';

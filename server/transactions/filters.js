@@ -49,14 +49,14 @@ function hasWord(word) {
   const figures = cleanTyped(word).replace(/^(?:₹|rs\.?)|,/gi, '');
   const wanted = /^[\d.]*$/.test(figures) ? figures : word;
   const pattern = `%${wanted.replace(/[\\%_]/g, '\\$&')}%`;
-  const inWords = sql`payment_words(p.title, p.bank_request, p.amount_p) ilike ${pattern}`;
+  const inWords = sql`payment_words(title, bank_request, amount_p) ilike ${pattern}`;
   return /^\d{12}$/.test(wanted)
-    ? sql`(p.gateway_ref = ${wanted} or ${inWords})`
+    ? sql`(gateway_ref = ${wanted} or ${inWords})`
     : inWords;
 }
 
-export const matches = (kind, { status, q = '' }) =>
-  allOf([
-    STATUS_CONDITIONS[status]?.[kind],
-    ...q.split(/\s+/).filter(Boolean).map(hasWord),
-  ]);
+export const hasWords = ({ q = '' }) =>
+  allOf(q.split(/\s+/).filter(Boolean).map(hasWord));
+
+export const hasStatus = (kind, { status }) =>
+  STATUS_CONDITIONS[status]?.[kind] ?? ALWAYS;

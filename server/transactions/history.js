@@ -1,9 +1,11 @@
 import { paymentView } from '../payments/index.js';
 import { sql } from '../platform/database/index.js';
 import { PAGE_ROWS } from '../platform/paging.js';
-import { inPeriod, matches, transactionId } from './filters.js';
+import { hasStatus, hasWords, inPeriod, transactionId } from './filters.js';
 
-const OF_PAYMENT = sql`p.id as payment_id, p.purpose, p.title, p.stage, p.refunded_p, p.bank_request`;
+const NEARBY_ROWS = 300;
+
+const OF_PAYMENT = sql`p.id as payment_id, p.purpose, p.title, p.stage, p.refunded_p, p.bank_request, p.gateway_ref`;
 
 const SOURCES = {
   payment: (userId, { type }) => sql`
@@ -32,6 +34,27 @@ function kindsOf(type) {
   return KINDS.includes(type) ? [type] : ['payment'];
 }
 
+const newest = (rows, limit) =>
+  sql`(${rows} order by created_at desc, key desc limit ${sql.lit(limit)})`;
+
+/**
+ * A common word fills the page from the latest rows. A rare one is left to the index of words:
+ * `offset 0` stops the planner from walking the whole history in order instead.
+ */
+function searched(rows, isMatch, limit) {
+  const nearby = sql`select * from ${newest(
+    rows,
+    NEARBY_ROWS,
+  )} as latest where ${isMatch}`;
+  const anywhere = sql`
+    select * from (${rows} and ${isMatch} offset 0) as matches
+    where (select count(*) from nearby) < ${limit}`;
+  return sql`(
+    with nearby as ${newest(nearby, limit)}
+    select * from nearby where (select count(*) from nearby) = ${limit}
+    union all ${newest(anywhere, limit)})`;
+}
+
 function statusOf(row) {
   if (row.kind === 'payment') {
     return paymentView(row).status;
@@ -53,14 +76,21 @@ export async function listTransactions(
   filters,
   limit = PAGE_ROWS,
 ) {
-  const newestFirst = sql`order by created_at desc, key desc limit ${limit}`;
   const pages = kindsOf(filters.type).map(kind => {
-    const source = SOURCES[kind](userId, filters);
-    return sql`(
-      select * from (${source} and ${matches(kind, filters)}) as source
-      where ${inPeriod(filters)} ${newestFirst})`;
+    const rows = sql`
+      select * from (${SOURCES[kind](userId, filters)} and ${hasStatus(
+      kind,
+      filters,
+    )}) as source
+      where ${inPeriod(filters)}`;
+    return filters.q
+      ? searched(rows, hasWords(filters), limit)
+      : newest(rows, limit);
   });
-  const merged = sql.join(pages, sql` union all `);
-  const rows = await db.many`select * from (${merged}) as pages ${newestFirst}`;
+  const merged = sql`select * from (${sql.join(
+    pages,
+    sql` union all `,
+  )}) as pages`;
+  const rows = await db.many`${newest(merged, limit)}`;
   return rows.map(transactionView);
 }

@@ -77,6 +77,8 @@ export async function openPostgres(settings, log, deliver) {
     idleTimeoutMillis: 300_000,
     max: settings.DATABASE_POOL_SIZE,
     keepAlive: true,
+    // Compiling a query costs far more than running any of ours.
+    options: '-c jit=off',
     types,
   };
   const warn = err => log.warn({ err }, 'lost a database connection');

@@ -20,6 +20,12 @@ class RequestLog extends LogController {
   }
 }
 
+// Node closes only the connections that are idle when closing starts, and waits out the rest's keep-alive.
+function hangUpAsRequestsFinish(server) {
+  const sweep = setInterval(() => server.closeIdleConnections(), 100).unref();
+  server.once('close', () => clearInterval(sweep));
+}
+
 /** A Fastify server with Potli's validation, error shape and request log. */
 export function createHttpServer(log, options) {
   const app = Fastify({
@@ -47,5 +53,6 @@ export function createHttpServer(log, options) {
     }
     done();
   });
+  app.addHook('preClose', async () => hangUpAsRequestsFinish(app.server));
   return app;
 }

@@ -1,30 +1,13 @@
 import { badField, conflict, found } from '../platform/errors.js';
 import { newId } from '../platform/ids.js';
-import { integer, object } from '../platform/schemas.js';
 import { changeProduct } from './changes.js';
+import { FULL_WIDTH } from './pictureRoute.js';
 
 export const MAX_PICTURE_BYTES = 10 * 1024 * 1024;
 export const MAX_PICTURES = 12;
 
 const MAX_PIXELS = 50_000_000;
 const FORMATS = ['jpeg', 'png', 'webp'];
-
-// A few widths, so that caches hold few copies.
-const WIDTHS = [96, 192, 360, 540, 720, 1080, 1440];
-const FULL_WIDTH = WIDTHS.at(-1);
-
-export const pictureQuery = object({}, { w: integer(1, 10_000) });
-
-export const servedWidth = (asked = 720) =>
-  WIDTHS.find(width => width >= asked) ?? FULL_WIDTH;
-
-/** A picture's address never shows another picture, so it may be kept for good. */
-export const sendPicture = (reply, type, bytes) =>
-  reply
-    .type(type)
-    .header('cache-control', 'public, max-age=31536000, immutable')
-    .header('x-content-type-options', 'nosniff')
-    .send(bytes);
 
 // Loaded on first use, so that commands start without it.
 async function openPicture(bytes) {

@@ -65,3 +65,7 @@ export const lockProduct = async ({ db }, id) =>
     await db.one`select * from products where id = ${id} for no key update`,
     'product',
   );
+
+/** For a transaction that will move stock twice, and so must lock both sets at once. */
+export const lockProducts = ({ db }, ids) =>
+  db.run`select from products where id = any(${ids}::uuid[]) order by id for no key update`;

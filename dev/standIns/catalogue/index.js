@@ -1,0 +1,32 @@
+import { MINUTE_S } from '../../../rules/time.js';
+import { saveProducts } from '../../../server/catalogue/index.js';
+import { topUpDeals } from './deals.js';
+import { pictureRoutes } from './pictures/routes.js';
+import { demoProducts } from './products.js';
+
+const TOP_UP_MS = 10 * MINUTE_S * 1000;
+
+export default {
+  open() {
+    let topUp;
+    let timer;
+    return {
+      routes: pictureRoutes,
+      async seed(ctx, { sampleData }) {
+        if (!sampleData) {
+          return;
+        }
+        const products = demoProducts();
+        if (!(await ctx.db.one`select id from products limit 1`)) {
+          await saveProducts(ctx, products);
+        }
+        topUp = () => topUpDeals(ctx, products);
+        await topUp();
+        const warn = err => ctx.log.warn({ err }, 'could not add demo deals');
+        timer = setInterval(() => topUp().catch(warn), TOP_UP_MS).unref();
+      },
+      clockMoved: () => topUp?.(),
+      close: () => clearInterval(timer),
+    };
+  },
+};

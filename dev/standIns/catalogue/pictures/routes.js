@@ -1,0 +1,41 @@
+import sharp from 'sharp';
+import { pictureRoute } from '../../../../server/catalogue/index.js';
+import { object, oneOf } from '../../../../server/platform/schemas.js';
+import { KINDS } from '../products.js';
+import { PAINTS } from './colours.js';
+import { drawPicture, partsOf, UNPAINTED, VIEWS } from './drawing.js';
+import { poseEmoji, readEmoji } from './emoji.js';
+
+const PICTURES = [...new Set(KINDS.map(kind => kind.picture))];
+
+let bodies;
+
+async function emojiNamed(name) {
+  bodies ??= readEmoji(
+    PICTURES.flatMap(picture => partsOf(picture).emoji ?? []),
+  );
+  return poseEmoji(name, (await bodies)[name]);
+}
+
+async function render({ picture, colour, view }, width) {
+  const { pack, emoji: name } = partsOf(picture);
+  const emoji = name && (await emojiNamed(name));
+  const svg = drawPicture({ pack, emoji, colour, view, width });
+  return sharp(Buffer.from(svg)).png().toBuffer();
+}
+
+export function pictureRoutes(app) {
+  app.get(
+    '/demo-pictures/:picture/:colour/:view',
+    pictureRoute({
+      summary: 'A picture of a demo product',
+      params: object({
+        picture: oneOf(PICTURES),
+        colour: oneOf([UNPAINTED, ...Object.keys(PAINTS)]),
+        view: oneOf(Object.keys(VIEWS)),
+      }),
+      type: 'image/png',
+      render,
+    }),
+  );
+}

@@ -1,0 +1,12 @@
+import { MINUTE_S } from '../../rules/time.js';
+import { learnFromOrders, queueOrder } from './learning.js';
+import { routes } from './routes.js';
+import { reshelve } from './shelves.js';
+
+export default {
+  routes,
+  productsChanged: reshelve,
+  orderStatusChanged: queueOrder,
+  jobs: { 'recommendations.learn': learnFromOrders },
+  schedules: { 'recommendations.learn': MINUTE_S },
+};

@@ -3,7 +3,8 @@ import { conflict } from '../platform/errors.js';
 import { listed } from '../platform/features.js';
 import { orderColumns } from './queries.js';
 
-// An order can be returned in parts, so the last three statuses lead back to earlier ones.
+// A return can be rejected, or be of a part and followed by another, so some statuses lead back.
+// The purchase guarantee can refund an order in full at any time after dispatch.
 const TRANSITIONS = {
   awaitingPayment: ['placed', 'cancelled'],
   placed: ['packed', 'cancelled'],
@@ -13,7 +14,7 @@ const TRANSITIONS = {
   cancelled: [],
   delivered: ['returnRequested', 'refunded'],
   returnRequested: ['returned', 'delivered', 'refunded'],
-  returned: ['refunded', 'returnRequested'],
+  returned: ['refunded'],
   refunded: ['returnRequested'],
 };
 

@@ -1,0 +1,5 @@
+import { bookChecks } from './bookChecks.js';
+import { mailedNotices, notices } from './notices.js';
+import { routes } from './routes.js';
+
+export default { routes, notices, mailedNotices, bookChecks };

@@ -1,0 +1,93 @@
+import { sql } from '../platform/database/index.js';
+import { entryFor } from './entries.js';
+import { soundOf } from './text/sounds.js';
+import { isNumber } from './text/words.js';
+
+const wording = sql`hashtextextended(
+  row(p.group_id, p.title, p.brand, p.category, p.subcategory, p.options, p.barcode, p.is_grocery)::text, 0)`;
+
+// `offset 0` keeps each look-up on its index while an import is outgrowing the statistics.
+const rewordedProducts = ({ db }, groupIds) => db.many`
+  select p.* from unnest(${groupIds}::uuid[]) as changed (id), lateral (
+    select p.id, p.group_id, p.title, p.brand, p.category, p.subcategory, p.options, p.barcode, p.is_grocery
+    from products p
+    where p.group_id = changed.id
+      and ${wording} is distinct from (select wording from search_entries where product_id = p.id)
+    offset 0) p
+  order by p.id`;
+
+const removeEntries = ({ db }, ids) => db.many`
+  delete from search_entries where product_id = any((select ${ids}::uuid[])::uuid[])
+  returning shelf, tsvector_to_array(terms) as terms`;
+
+const addEntries = ({ db }, rows) => db.run`
+  insert into search_entries (product_id, group_id, price_p, wording, shelf, standing, rating_rank,
+    traits, brevity, terms, brand, deal_until)
+  select entry.*
+  from json_to_recordset(${JSON.stringify(rows)}::text::json)
+    as given (id uuid, shelf bigint, brevity integer, terms tsvector),
+  lateral (
+    select p.id, p.group_id, p.price_p, ${wording}, shelf, search_standing(p), search_rating_rank(p),
+      search_traits(p), brevity, terms, p.brand, (select max(ends_at) from deals where product_id = p.id)
+    from products p where p.id = given.id offset 0) entry`;
+
+function createTally(keyName) {
+  const rows = new Map();
+  return {
+    add(key, change, describe) {
+      if (!rows.has(key)) {
+        rows.set(key, { [keyName]: key, products: 0, ...describe?.() });
+      }
+      rows.get(key).products += change;
+    },
+    toJson: () => JSON.stringify([...rows.values()]),
+  };
+}
+
+function recordCounts({ db }, added, removed) {
+  const words = createTally('term');
+  const shelves = createTally('id');
+  for (const { product, entry } of added) {
+    shelves.add(entry.row.shelf, 1, () => ({
+      category: product.category,
+      subcategory: product.subcategory,
+      is_grocery: product.isGrocery,
+    }));
+    for (const [term, word] of entry.words) {
+      words.add(term, 1, () => ({
+        word,
+        sound: isNumber(term) ? '' : soundOf(term),
+      }));
+    }
+  }
+  for (const { shelf, terms } of removed) {
+    shelves.add(shelf, -1);
+    terms
+      .filter(term => !term.startsWith('#'))
+      .forEach(term => words.add(term, -1));
+  }
+  return db.run`
+    insert into search_count_changes
+    values (${words.toJson()}::text::json, ${shelves.toJson()}::text::json)`;
+}
+
+/** Indexes the products of these groups whose words are new. Triggers follow prices and stock. */
+export async function indexProducts(ctx, { groupIds }) {
+  const products = await rewordedProducts(ctx, [...new Set(groupIds)]);
+  if (products.length === 0) {
+    return;
+  }
+  const removed = await removeEntries(
+    ctx,
+    products.map(({ id }) => id),
+  );
+  const added = products.map(product => ({
+    product,
+    entry: entryFor(product),
+  }));
+  await addEntries(
+    ctx,
+    added.map(({ entry }) => entry.row),
+  );
+  await recordCounts(ctx, added, removed);
+}

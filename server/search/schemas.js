@@ -1,0 +1,72 @@
+import { productSchema } from '../catalogue/index.js';
+import {
+  array,
+  boolean,
+  count,
+  integer,
+  listOf,
+  MAX_AMOUNT_P,
+  nullable,
+  object,
+  oneOf,
+  string,
+  text,
+} from '../platform/schemas.js';
+import { MIN_RATINGS } from './facets.js';
+
+const MAX_PAGE = 100_000;
+
+const q = text(200, 0);
+const name = text(200, 0);
+const priceP = integer(0, MAX_AMOUNT_P);
+
+export const searchQuery = object(
+  {},
+  {
+    q,
+    category: name,
+    brand: { ...array(name, 40), default: [] },
+    grocery: boolean,
+    minPriceP: priceP,
+    maxPriceP: priceP,
+    minRating: { type: 'integer', enum: MIN_RATINGS },
+    inStock: boolean,
+    primeEligible: boolean,
+    exact: boolean,
+    sort: {
+      ...oneOf(['relevance', 'priceAsc', 'priceDesc', 'rating']),
+      default: 'relevance',
+    },
+    page: { ...integer(1, MAX_PAGE), default: 1 },
+  },
+);
+
+const namedCounts = array(object({ name: string, count }));
+
+export const searchResults = object({
+  items: array(productSchema),
+  total: count,
+  totalIsEstimate: boolean,
+  nextPage: nullable(count),
+  facets: object({
+    categories: namedCounts,
+    subcategories: namedCounts,
+    brands: namedCounts,
+    prices: array(
+      object({ minPriceP: count, maxPriceP: nullable(count), count }),
+    ),
+    ratings: array(object({ minRating: count, count })),
+    inStock: count,
+    primeEligible: count,
+  }),
+  correctedTo: nullable(string),
+  priceInWords: object({}, { minPriceP: count, maxPriceP: count }),
+  closestFrom: nullable(count),
+  broader: array(string),
+});
+
+export const suggestionsQuery = object({}, { q, grocery: boolean });
+
+export const suggestions = listOf(
+  object({ text: string, kind: oneOf(['query', 'brand', 'category']) }),
+);

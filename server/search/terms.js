@@ -1,0 +1,37 @@
+import { fold } from './text/words.js';
+
+/** Writes tsvector and tsquery literals. Every term is quoted, so no text is ever an operator. */
+
+export const quote = term => `'${term.replace(/['\\]/g, '$&$&')}'`;
+
+/** Where in a product a word stands, as a tsvector weight. */
+export const ZONE = { thing: 'A', name: 'B', category: 'C', elsewhere: 'D' };
+
+const nameKey = name => fold(name).replace(/\s+/g, ' ').trim().slice(0, 200);
+
+/** Terms that no word can equal, with which the one index also serves the filters. */
+export const tag = {
+  brand: name => quote(`#brand:${nameKey(name)}`),
+  category: name => quote(`#category:${nameKey(name)}`),
+  thing: term => quote(`#is:${term}`),
+  grocery: isGrocery => quote(isGrocery ? '#grocery' : '#goods'),
+  sample: oneIn => quote(`#1/${oneIn}`),
+  accessory: quote('#accessory'),
+};
+
+/** The samples that a product may be in: one product in 4, one in 16, and so on. */
+export const SAMPLES = [4, 16, 64, 256, 1024, 4096, 16384];
+
+/** A reading is one or more terms with spaces between, which must stand in that order. */
+export const phrase = (reading, zones) =>
+  reading
+    .split(' ')
+    .map(term => quote(term) + (zones ? `:${zones}` : ''))
+    .join('<->');
+
+export const anyOf = queries => `(${queries.join('|')})`;
+
+export const allOf = queries => queries.join('&');
+
+export const anyReading = (readings, zones) =>
+  anyOf(readings.map(reading => phrase(reading, zones)));

@@ -1,0 +1,29 @@
+import { readFileSync } from 'node:fs';
+import { plainSpelling } from './sounds.js';
+import { termsOf } from './words.js';
+
+/** The lines of a file in data/, each as its comma-separated phrases, each as its terms. */
+export const readWordList = file =>
+  readFileSync(new URL(`../data/${file}`, import.meta.url), 'utf8')
+    .split('\n')
+    .filter(line => line.trim() && !line.startsWith('#'))
+    .map(line => line.split(',').map(phrase => termsOf(phrase).join(' ')));
+
+const LINES = readWordList('equivalents.txt');
+
+function lookUpBy(keyOf) {
+  const byKey = new Map();
+  for (const phrases of LINES) {
+    for (const key of phrases.map(keyOf)) {
+      byKey.set(key, [...new Set([...(byKey.get(key) ?? []), ...phrases])]);
+    }
+  }
+  return phrase =>
+    (byKey.get(keyOf(phrase)) ?? []).filter(other => other !== phrase);
+}
+
+/** Other names for the same thing, in English and Hindi. */
+export const equivalentsOf = lookUpBy(phrase => phrase);
+
+/** The same, for a Hindi word that is spelt otherwise than in the list. */
+export const equivalentsBySound = lookUpBy(plainSpelling);

@@ -1,0 +1,32 @@
+// The first rule that fits is used. A term need not be a real word, only the same for both
+// forms: `hoodie` and `hoodies` are both `hoody`.
+const SINGULAR_RULES = [
+  [/^(bus|gas|lens|canvas|thermos)(es)?$/, '$1'],
+  [/(kni|wi)ves$/, '$1fe'],
+  [/(al|el|ar|ea|oa)ves$/, '$1f'],
+  [/(..)ies?$/, '$1y'],
+  [/(...o)es?$/, '$1'],
+  [/(ch|sh|ss|..x|zz)es?$/, '$1'],
+  [/(.[^su])s$/, '$1'],
+];
+
+export function singular(word) {
+  if (!word.endsWith('s') && !word.endsWith('e')) {
+    return word;
+  }
+  const rule = SINGULAR_RULES.find(([ending]) => ending.test(word));
+  return rule ? word.replace(...rule) : word;
+}
+
+/** Spellings that may be other forms of a term: `print`, `printed`, `printing`, `printer`. */
+export function relatedForms(term) {
+  const root = term.replace(/(?<=...)(ing|ed|er|e)$/, '');
+  if (!/^[a-z]{3,}$/.test(root)) {
+    return [];
+  }
+  const roots = [root, root + root.at(-1), root.replace(/(.)\1$/, '$1')];
+  const forms = roots.flatMap(start =>
+    ['', 'e', 'ed', 'er', 'ing'].map(ending => start + ending),
+  );
+  return [...new Set(forms)].filter(form => form !== term);
+}

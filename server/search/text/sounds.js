@@ -1,0 +1,81 @@
+const lettersOf = table =>
+  new Map(
+    table
+      .trim()
+      .split(/\s+/)
+      .map(pair => [pair[0], pair.slice(1)]),
+  );
+
+const CONSONANTS = lettersOf(`
+  कk खkh गg घgh ङn चch छchh जj झjh ञn टt ठth डd ढdh णn तt थth दd धdh नn
+  पp फph बb भbh मm यy रr लl ळl वv शsh षsh सs हh`);
+const VOWELS = lettersOf(`
+  अa आaa इi ईi उu ऊu ऋri एe ऐe ओo औo ऑo ऍe \u0902n \u0903h`);
+const VOWEL_SIGNS = lettersOf(`
+  \u093eaa \u093fi \u0940i \u0941u \u0942u \u0943ri \u0945e \u0947e \u0948a
+  \u0949o \u094bo \u094co \u094d`);
+
+export const isDevanagari = word => /^[\u0900-\u097f]/.test(word);
+
+/** Devanagari in Roman letters. A consonant carries an `a`, except at the end of the word. */
+export const romanise = word =>
+  [...word]
+    .map((letter, at) => {
+      const next = word[at + 1];
+      return CONSONANTS.has(letter)
+        ? CONSONANTS.get(letter) + (next && !VOWEL_SIGNS.has(next) ? 'a' : '')
+        : VOWELS.get(letter) ?? VOWEL_SIGNS.get(letter) ?? letter;
+    })
+    .join('');
+
+const rewrite = (word, rules) =>
+  rules.reduce((spelling, rule) => spelling.replace(...rule), word);
+
+const ENGLISH_SPELLING = [
+  [/^kn/, 'n'],
+  [/^wr/, 'r'],
+  [/[ts]ion/g, 'shan'],
+  [/ture/g, 'char'],
+  [/tch/g, 'ch'],
+  [/igh/g, 'ai'],
+  [/dg/g, 'j'],
+  [/(?<=s)ch|ch(?=[rnl])/g, 'k'],
+  [/c(?=[eiy])/g, 's'],
+  [/c(?!h)/g, 'k'],
+  [/qu/g, 'kv'],
+  [/^x/, 'sh'],
+  [/x/g, 'ks'],
+  [/ge/g, 'je'],
+  [/ea/g, 'i'],
+  [/i([^aeiou])e$/, 'ai$1'],
+  [/(?<=[aeiouy].*[^aeiou])e$/, ''],
+  [/(?<=[aeo])w(?![aeiou])/g, 'u'],
+];
+
+const FREE_SPELLING = [
+  [/ee|y$/g, 'i'],
+  [/oo/g, 'u'],
+  [/ph/g, 'f'],
+  [/w/g, 'v'],
+  [/z/g, 'j'],
+  [/q/g, 'k'],
+  [/(.)\1+/g, '$1'],
+];
+
+/** One spelling for the many ways of typing a Hindi word: `chawal`, `chaaval`, `चावल`. */
+export const plainSpelling = word => rewrite(romanise(word), FREE_SPELLING);
+
+/** Roughly how a word is said, whichever script it is in. */
+export const pronounce = word =>
+  plainSpelling(isDevanagari(word) ? word : rewrite(word, ENGLISH_SPELLING));
+
+const SKELETON = [
+  [/^[aeiou]+/, 'A'],
+  [/(?<!^)[aeiouyh]/g, ''],
+  [/j/g, 'g'],
+  [/m(?=[pbfs])/g, 'n'],
+  [/(.)\1+/g, '$1'],
+];
+
+/** The consonants that are heard. `mobile` and `मोबाइल` are both `mbl`. */
+export const soundOf = word => rewrite(pronounce(word), SKELETON);

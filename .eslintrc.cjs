@@ -99,8 +99,12 @@ module.exports = {
         ecmaFeatures: { jsx: true },
       },
     },
-    { files: ['{server,bin,dev,test,bench}/**', '*.cjs'], env: { node: true } },
+    {
+      files: ['{server,bin,dev,test,bench}/**', 'app/*.config.js', '*.cjs'],
+      env: { node: true },
+    },
     { files: ['{console,dev/web,test/browser}/**'], env: { browser: true } },
+    { files: ['test/screens/**'], env: { jest: true } },
     {
       files: ['test/**'],
       excludedFiles: ['test/screens/**'],

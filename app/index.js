@@ -1,0 +1,3 @@
+import { registerApp } from './App';
+
+registerApp({ apiUrl: process.env.POTLI_API_URL });

@@ -1,0 +1,58 @@
+import { onlineManager } from '@tanstack/react-query';
+import axios from 'axios';
+import { config } from '../config';
+import { recheckNetwork } from '../device/network';
+
+export const http = axios.create({
+  timeout: 15_000,
+  transitional: { clarifyTimeoutError: true },
+});
+
+/** The server's `{code, message, ...details}` with its `status`, which is 0 when no reply came. */
+export class RequestError extends Error {
+  constructor(status, { message, ...details }) {
+    super(message);
+    Object.assign(this, details, { name: 'RequestError', status });
+  }
+
+  /** The server turned the request down. After any other error, a write may have taken effect. */
+  get isRefusal() {
+    return this.status >= 400 && this.status < 500;
+  }
+}
+
+function asRequestError({ response, code }) {
+  if (response?.status) {
+    // A proxy's error page has no code.
+    return new RequestError(
+      response.status,
+      response.data?.code ? response.data : { code: 'noAnswer' },
+    );
+  }
+  return new RequestError(0, {
+    code: code === 'ETIMEDOUT' ? 'timeout' : 'noAnswer',
+  });
+}
+
+/** One request, with no refresh. Gives the reply's body or throws a RequestError. */
+export async function send(request, accessToken) {
+  if (request.method !== 'get' && !onlineManager.isOnline()) {
+    throw new RequestError(0, { code: 'offline' });
+  }
+  try {
+    const { data } = await http.request({
+      ...request,
+      baseURL: config.apiUrl,
+      headers: accessToken ? { Authorization: `Bearer ${accessToken}` } : {},
+    });
+    return data;
+  } catch (error) {
+    if (axios.isCancel(error)) {
+      throw error;
+    }
+    if (!error.response && onlineManager.isOnline()) {
+      recheckNetwork();
+    }
+    throw asRequestError(error);
+  }
+}

@@ -1,0 +1,48 @@
+import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
+import { QueryClient } from '@tanstack/react-query';
+import { version } from '../../package.json';
+import { storage } from '../device/storage';
+import { showError } from '../stores/alerts';
+
+const MAX_RETRIES = 1;
+
+// After a time-out the user has waited long enough, and is offered Retry instead.
+const retry = (failures, error) =>
+  failures < MAX_RETRIES && !error.isRefusal && error.code !== 'timeout';
+
+export const queryClient = new QueryClient({
+  defaultOptions: {
+    queries: { retry },
+    // A write is never queued for later: offline, it fails at once.
+    mutations: { networkMode: 'always', onError: showError },
+  },
+});
+
+/** Spread into a query whose last answer should open offline, even from a cold start. */
+export const keptOffline = { meta: { keptOffline: true }, gcTime: Infinity };
+
+/** Spread into a mutation whose screen shows the error, in place of the usual toast. */
+export const errorShownInline = { onError: undefined };
+
+const persister = createAsyncStoragePersister({
+  storage,
+  key: 'queries',
+  throttleTime: 250,
+});
+
+export const persistOptions = {
+  persister,
+  buster: version,
+  maxAge: Infinity,
+  dehydrateOptions: {
+    shouldDehydrateQuery: ({ meta, state }) =>
+      Boolean(meta?.keptOffline) && state.data !== undefined,
+    shouldDehydrateMutation: () => false,
+  },
+  hydrateOptions: { defaultOptions: { queries: { gcTime: Infinity } } },
+};
+
+export function forgetQueries() {
+  queryClient.clear();
+  return persister.removeClient();
+}

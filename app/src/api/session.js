@@ -1,0 +1,84 @@
+import { create } from 'zustand';
+import { forgetTokens, loadTokens, saveTokens } from '../device/keychain';
+import { dismissDialog, showError } from '../stores/alerts';
+import { newRequestId } from '../utils/requestId';
+import { RequestError, send } from './http';
+import { forgetQueries } from './queryClient';
+
+/** `signIn` is one `{accessToken, refreshing}` for as long as a sign-in lasts, and otherwise null. */
+export const useSession = create(() => ({ isRestored: false, signIn: null }));
+
+export const currentSignIn = () => useSession.getState().signIn;
+
+/** A reply that arrives after its user has left must not reach whoever signs in next. */
+export function requireCurrent(signIn) {
+  if (signIn !== currentSignIn()) {
+    throw new RequestError(401, { code: 'signedOut' });
+  }
+}
+
+const forgetters = [forgetQueries, dismissDialog];
+
+/** Registers how a feature forgets what it holds about the user. */
+export const onSignOut = forget => {
+  forgetters.push(forget);
+};
+
+const forgetUser = () =>
+  Promise.allSettled(forgetters.map(async forget => forget()));
+
+export async function restoreSession() {
+  // A keychain that cannot be read, as after a restore onto a new phone, means signing in again.
+  const tokens = await loadTokens().catch(() => null);
+  useSession.setState({
+    isRestored: true,
+    signIn: tokens && { accessToken: tokens.accessToken },
+  });
+}
+
+/** `prepare` runs once all traces of an earlier user are gone, before any screen sees the new one. */
+export async function startSession({ accessToken, refreshToken }, prepare) {
+  await forgetUser();
+  await saveTokens({ accessToken, refreshToken });
+  prepare?.();
+  useSession.setState({ signIn: { accessToken } });
+}
+
+export async function endSession() {
+  useSession.setState({ signIn: null });
+  await forgetTokens().finally(forgetUser);
+}
+
+async function replaceTokens(signIn) {
+  const tokens = { clientRequestId: newRequestId(), ...(await loadTokens()) };
+  requireCurrent(signIn);
+  // Saved first: if the reply is lost, only the same id lets the spent token be sent again.
+  await saveTokens(tokens);
+  const { refreshToken, clientRequestId } = tokens;
+  const fresh = await send({
+    method: 'post',
+    url: '/auth/refresh',
+    data: { refreshToken, clientRequestId },
+  });
+  requireCurrent(signIn);
+  await saveTokens(fresh);
+  signIn.accessToken = fresh.accessToken;
+}
+
+async function endIfRefused(signIn, error) {
+  if ([400, 401].includes(error.status) && signIn === currentSignIn()) {
+    await endSession();
+    showError({ code: 'signedOut' });
+  }
+  throw error;
+}
+
+/** All callers share one refresh. Only the server's refusal of it signs the user out. */
+export function refreshSignIn(signIn) {
+  signIn.refreshing ??= replaceTokens(signIn)
+    .catch(error => endIfRefused(signIn, error))
+    .finally(() => {
+      signIn.refreshing = null;
+    });
+  return signIn.refreshing;
+}

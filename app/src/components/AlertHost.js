@@ -1,0 +1,14 @@
+import { useAlerts } from '../stores/alerts';
+import { Dialog } from './Dialog';
+import { Toast } from './Toast';
+
+/** Shows what `confirm` and `showToast` ask for. The app has one, at its root. */
+export function AlertHost() {
+  const { toast, dialog } = useAlerts();
+  return (
+    <>
+      {toast && <Toast toast={toast} />}
+      {dialog && <Dialog {...dialog} />}
+    </>
+  );
+}

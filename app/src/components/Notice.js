@@ -1,0 +1,74 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { colors, radii, space, tones } from '../constants/theme';
+import { errorMessage } from '../i18n';
+import { Icon } from './Icon';
+import { LinkButton } from './LinkButton';
+import { Row } from './Row';
+import { Text } from './Text';
+
+const ICONS = {
+  caution: 'alert-outline',
+  negative: 'alert-circle-outline',
+  positive: 'check-circle-outline',
+  neutral: 'information-outline',
+};
+
+/** `action` is `{label, onPress}`. */
+export function Notice({
+  tone = 'caution',
+  icon = ICONS[tone],
+  title,
+  message,
+  action,
+  style,
+}) {
+  const { ink, ground } = tones[tone];
+  return (
+    <Row
+      gap="md"
+      role={tone === 'negative' ? 'alert' : 'status'}
+      aria-live="polite"
+      style={[styles.notice, { backgroundColor: colors[ground] }, style]}
+    >
+      <Icon name={icon} color={ink} />
+      <View style={styles.words}>
+        {Boolean(title) && (
+          <Text variant="strong" color={ink}>
+            {title}
+          </Text>
+        )}
+        {Boolean(message) && <Text variant="caption">{message}</Text>}
+      </View>
+      {action && <LinkButton inline style={styles.action} {...action} />}
+    </Row>
+  );
+}
+
+/** A failed request in words, or nothing while there is no `error`. */
+export function ErrorNotice({ error, onRetry, style }) {
+  const { t } = useTranslation('common');
+  if (!error) {
+    return null;
+  }
+  return (
+    <Notice
+      tone="negative"
+      message={errorMessage(error)}
+      action={onRetry && { label: t('retry'), onPress: onRetry }}
+      style={style}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  notice: {
+    paddingHorizontal: space.lg,
+    paddingVertical: space.md,
+    borderRadius: radii.card,
+    borderWidth: 1,
+    borderColor: colors.hairline,
+  },
+  words: { flex: 1 },
+  action: { maxWidth: '32%' },
+});

@@ -1,0 +1,64 @@
+import { FlatList, StyleSheet } from 'react-native';
+import { space } from '../constants/theme';
+import { usePullToRefresh } from '../hooks/usePullToRefresh';
+import { useBottomSpace } from './Footer';
+import { ErrorNotice } from './Notice';
+import { QueryState } from './QueryState';
+import { Loading, SkeletonRows } from './Skeleton';
+
+function NextPage({ query }) {
+  if (query.isFetchingNextPage) {
+    return (
+      <Loading>
+        <SkeletonRows count={1} />
+      </Loading>
+    );
+  }
+  return (
+    query.isFetchNextPageError && (
+      <ErrorNotice error={query.error} onRetry={query.fetchNextPage} />
+    )
+  );
+}
+
+/** A FlatList of an infinite query whose `data` is its items, with every state and pull to refresh. */
+export function PagedList({
+  query,
+  skeleton,
+  empty,
+  contentContainerStyle,
+  ...list
+}) {
+  const paddingBottom = useBottomSpace();
+  const refreshControl = usePullToRefresh(query.refetch);
+  const canLoadMore =
+    query.hasNextPage && !query.isFetching && !query.isFetchNextPageError;
+  return (
+    <FlatList
+      data={query.data}
+      keyboardShouldPersistTaps="handled"
+      refreshControl={refreshControl}
+      onEndReached={canLoadMore ? () => query.fetchNextPage() : undefined}
+      onEndReachedThreshold={1}
+      ListEmptyComponent={
+        <QueryState query={query} skeleton={skeleton} empty={empty} />
+      }
+      ListFooterComponent={<NextPage query={query} />}
+      contentContainerStyle={[
+        styles.content,
+        { paddingBottom },
+        contentContainerStyle,
+      ]}
+      {...list}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  content: {
+    flexGrow: 1,
+    gap: space.md,
+    paddingTop: space.md,
+    paddingHorizontal: space.gutter,
+  },
+});

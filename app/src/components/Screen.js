@@ -1,0 +1,68 @@
+import {
+  KeyboardAvoidingView,
+  ScrollView,
+  StyleSheet,
+  View,
+} from 'react-native';
+import { colors, space } from '../constants/theme';
+import { usePullToRefresh } from '../hooks/usePullToRefresh';
+import { Footer, useBottomSpace } from './Footer';
+import { Header } from './Header';
+import { OfflineBanner } from './OfflineBanner';
+
+/** With `scroll={false}` the children fill the screen with no padding, as a list needs. */
+export function Screen({
+  title,
+  right,
+  back,
+  onBack,
+  header = <Header title={title} right={right} back={back} onBack={onBack} />,
+  footer,
+  scroll = true,
+  scrollRef,
+  onRefresh,
+  savedAt,
+  offlineBanner = true,
+  ground = 'canvas',
+  contentStyle,
+  children,
+}) {
+  const bottomSpace = useBottomSpace();
+  const refreshControl = usePullToRefresh(onRefresh);
+  return (
+    <KeyboardAvoidingView
+      behavior="padding"
+      style={[styles.fill, { backgroundColor: colors[ground] }]}
+    >
+      {header}
+      {offlineBanner && <OfflineBanner savedAt={savedAt} />}
+      {scroll ? (
+        <ScrollView
+          ref={scrollRef}
+          keyboardShouldPersistTaps="handled"
+          refreshControl={refreshControl}
+          contentContainerStyle={[
+            styles.content,
+            !footer && { paddingBottom: bottomSpace },
+            contentStyle,
+          ]}
+        >
+          {children}
+        </ScrollView>
+      ) : (
+        <View style={[styles.fill, contentStyle]}>{children}</View>
+      )}
+      {footer && <Footer>{footer}</Footer>}
+    </KeyboardAvoidingView>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  content: {
+    flexGrow: 1,
+    gap: space.md,
+    paddingHorizontal: space.gutter,
+    paddingVertical: space.md,
+  },
+});

@@ -1,0 +1,58 @@
+import { Refusal } from '@potli/rules';
+import { useForm } from 'react-hook-form';
+import { errorMessage } from '../i18n';
+import { showError } from '../stores/alerts';
+
+/** A parser that also takes an empty field, as `empty`. */
+export const optional = (parse, empty) => text =>
+  text?.trim() ? parse(text) : empty;
+
+const fieldError = error => ({
+  type: error.code,
+  message: errorMessage(error),
+});
+
+function parseAll(parsers, typed) {
+  const values = { ...typed };
+  const errors = {};
+  for (const [name, parse] of Object.entries(parsers)) {
+    try {
+      values[name] = parse(typed[name] ?? '');
+    } catch (error) {
+      if (!(error instanceof Refusal)) {
+        throw error;
+      }
+      errors[name] = fieldError(error);
+    }
+  }
+  return { values: Object.keys(errors).length ? {} : values, errors };
+}
+
+/**
+ * react-hook-form with a parser from rules/ for each field. `submit(save)` makes the handler that
+ * gives `save` the parsed values, and shows what it throws beside the field that the error names.
+ */
+export function useParsedForm(parsers, defaultValues) {
+  const form = useForm({
+    defaultValues,
+    resolver: typed => parseAll(parsers, typed),
+  });
+
+  function showFailure(error) {
+    if (error.field in parsers) {
+      form.setError(error.field, fieldError(error), { shouldFocus: true });
+    } else {
+      showError(error);
+    }
+  }
+
+  const { isSubmitting } = form.formState;
+  const submit = save => async () => {
+    if (!isSubmitting) {
+      await form
+        .handleSubmit(values => save(values))()
+        .catch(showFailure);
+    }
+  };
+  return { ...form, submit };
+}

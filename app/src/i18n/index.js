@@ -1,0 +1,33 @@
+import 'intl-pluralrules';
+import { formatRupees } from '@potli/rules';
+import { createInstance } from 'i18next';
+import { initReactI18next } from 'react-i18next';
+import * as en from './en';
+import * as hi from './hi';
+
+/** Each language by its own name for itself. */
+export const LANGUAGES = { en: 'English', hi: 'हिन्दी' };
+
+export const i18n = createInstance();
+
+i18n.use(initReactI18next).init({
+  resources: { en: { ...en }, hi: { ...hi } },
+  lng: 'en',
+  fallbackLng: 'en',
+  defaultNS: 'common',
+  initAsync: false,
+  interpolation: { escapeValue: false },
+});
+i18n.services.formatter.add('rupees', formatRupees);
+i18n.services.formatter.add('minutes', seconds => Math.ceil(seconds / 60));
+
+/** Words a server's or a rule's error by its code, with its details as the values. */
+export const errorMessage = error =>
+  i18n.t(`errors.${error.code}`, {
+    ns: ['common', ...Object.keys(en)],
+    replace: { ...error, message: error.message },
+    defaultValue:
+      error.code && error.message
+        ? '{{message}}'
+        : i18n.t('common:unexpectedError'),
+  });

@@ -1,0 +1,36 @@
+import { useIsRestoring, usePrefetchQuery } from '@tanstack/react-query';
+import { useMe } from '../api/account';
+import { featuresQuery } from '../api/features';
+import { useSession } from '../api/session';
+import { Splash } from '../components/Splash';
+import { nameRoutes, signInRoutes } from '../screens/SignIn';
+import { TABS_ROUTE } from './actions';
+import { hosts, stackRoutes } from './routes';
+import { Stack } from './Stack';
+import { Tabs } from './Tabs';
+
+const appRoutes = [{ name: TABS_ROUTE, component: Tabs }, ...stackRoutes];
+
+function SignedIn() {
+  usePrefetchQuery(featuresQuery);
+  const isNewUser = useMe().data?.name === '';
+  if (isNewUser) {
+    return <Stack key="name" routes={nameRoutes} />;
+  }
+  return (
+    <Stack key="app" routes={appRoutes}>
+      {hosts.map((Host, index) => (
+        <Host key={index} />
+      ))}
+    </Stack>
+  );
+}
+
+export function RootNavigator() {
+  const { isRestored, signIn } = useSession();
+  const isRestoringQueries = useIsRestoring();
+  if (!isRestored || isRestoringQueries) {
+    return <Splash />;
+  }
+  return signIn ? <SignedIn /> : <Stack routes={signInRoutes} />;
+}

@@ -1,0 +1,28 @@
+import { features } from './features';
+
+const TAB_ICONS = {
+  Shop: 'shopping',
+  Grocery: 'basket',
+  Pay: 'wallet',
+  Video: 'play-circle',
+  Account: 'account',
+};
+
+// A feature's `screens` gives each route name a component, or the props of a Stack.Screen.
+const routes = features
+  .flatMap(feature => Object.entries(feature.screens))
+  .map(([name, screen]) => ({
+    name,
+    ...(screen.component ? screen : { component: screen }),
+  }));
+
+export const stackRoutes = routes.filter(({ name }) => !(name in TAB_ICONS));
+
+export const tabRoutes = Object.entries(TAB_ICONS).flatMap(([name, icon]) =>
+  routes
+    .filter(route => route.name === name)
+    .map(route => ({ ...route, options: { icon } })),
+);
+
+/** What features keep mounted, above every screen, while someone is signed in. */
+export const hosts = features.flatMap(feature => feature.Host ?? []);

@@ -1,0 +1,45 @@
+import { useFeatures } from '../../api/features';
+import { useRouteNames } from '../../navigation/actions';
+
+const SECTIONS = [
+  {
+    name: 'shopping',
+    icon: 'shopping-outline',
+    links: [
+      { route: 'Orders', icon: 'package-variant-closed' },
+      { route: 'Addresses', icon: 'map-marker-outline' },
+      { route: 'Trips', icon: 'airplane', feature: 'flights' },
+      { route: 'Membership', icon: 'crown-outline', feature: 'membership' },
+    ],
+  },
+  {
+    name: 'payments',
+    icon: 'wallet-outline',
+    links: [
+      { route: 'BankAccounts', icon: 'bank-outline' },
+      { route: 'SavedCards', icon: 'credit-card-outline' },
+    ],
+  },
+  {
+    name: 'help',
+    icon: 'cog-outline',
+    hasLanguage: true,
+    links: [
+      { route: 'Notices', icon: 'bell-outline' },
+      { route: 'Support', icon: 'headset' },
+      { route: 'Passkeys', icon: 'fingerprint', feature: 'passkeys' },
+    ],
+  },
+];
+
+/** The Account tab's links, less those whose screen or server feature is missing. */
+export function useSections() {
+  const routeNames = useRouteNames();
+  const features = useFeatures();
+  const leadsSomewhere = ({ route, feature }) =>
+    routeNames.includes(route) && (!feature || features.includes(feature));
+  return SECTIONS.map(section => ({
+    ...section,
+    links: section.links.filter(leadsSomewhere),
+  })).filter(section => section.links.length > 0 || section.hasLanguage);
+}

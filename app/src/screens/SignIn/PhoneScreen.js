@@ -1,0 +1,40 @@
+import { parseMobile } from '@potli/rules';
+import { useTranslation } from 'react-i18next';
+import { useRequestCode } from '../../api/account';
+import { Button, FormField, Hint } from '../../components';
+import { useParsedForm } from '../../hooks/useParsedForm';
+import { SignInStep } from './SignInStep';
+
+export function PhoneScreen({ navigation }) {
+  const { t } = useTranslation('signIn');
+  const form = useParsedForm({ phone: parseMobile }, { phone: '' });
+  const requestCode = useRequestCode();
+
+  const send = form.submit(async ({ phone }) => {
+    await requestCode.mutateAsync(phone);
+    navigation.navigate('SignInCode', { phone });
+  });
+
+  return (
+    <SignInStep title={t('phone.title')} intro={t('phone.message')}>
+      <FormField
+        form={form}
+        name="phone"
+        label={t('phone.label')}
+        icon="cellphone"
+        prefix="+91"
+        inputMode="tel"
+        autoComplete="tel"
+        autoFocus
+        onSubmitEditing={send}
+      />
+      <Button
+        needsNetwork
+        label={t('phone.send')}
+        loading={requestCode.isPending}
+        onPress={send}
+      />
+      <Hint>{t('phone.hint')}</Hint>
+    </SignInStep>
+  );
+}

@@ -1,0 +1,2 @@
+/** The stand-ins that the browser's and a phone's debug entries hand the app: its `push` and `billing`. */
+export const standInServices = _urls => ({});

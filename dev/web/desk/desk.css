@@ -1,0 +1,95 @@
+.desk {
+  display: flex;
+  flex: 1;
+  gap: clamp(16px, 4vw, 56px);
+  align-items: center;
+  justify-content: center;
+  padding: 0 16px;
+  overflow: auto;
+  background: var(--well);
+  color: var(--quiet);
+  font: 14px/1.5 Poppins-Regular, sans-serif;
+}
+
+.desk iframe {
+  flex: none;
+  width: 390px;
+  height: min(844px, 100vh - 56px);
+  padding-top: 12px;
+  border: 6px solid var(--night);
+  border-radius: 40px;
+  background: var(--navy);
+  box-shadow: 0 24px 60px -24px var(--scrim);
+}
+
+.desk aside {
+  display: grid;
+  gap: 16px;
+  width: 380px;
+}
+
+.desk header {
+  display: flex;
+  gap: 16px;
+  align-items: center;
+}
+
+.desk img {
+  width: 64px;
+  height: 64px;
+}
+
+.desk h1 {
+  margin: 0;
+  color: var(--navy);
+  font: 22px Poppins-Bold;
+}
+
+.desk section {
+  overflow: hidden;
+  border-radius: 18px;
+  background: var(--paper);
+}
+
+.desk h2 {
+  margin: 0;
+  padding: 9px 16px;
+  background: var(--band);
+  color: var(--brass);
+  font: 12px/18px Poppins-Bold;
+  letter-spacing: 0.6px;
+  text-transform: uppercase;
+}
+
+.desk p,
+.desk dl {
+  display: grid;
+  gap: 8px;
+  margin: 16px;
+}
+
+.desk output {
+  color: var(--navy);
+  font: 44px/1 Poppins-Bold;
+  letter-spacing: 6px;
+  user-select: all;
+}
+
+.desk dl div,
+.desk nav {
+  display: flex;
+  flex-wrap: wrap;
+  gap: 0 16px;
+  justify-content: space-between;
+}
+
+.desk dd {
+  margin: 0;
+  color: var(--navy);
+  font-family: Poppins-Medium;
+}
+
+.desk a {
+  color: var(--link);
+  font-family: Poppins-Bold;
+}

@@ -1,0 +1,18 @@
+<!DOCTYPE html>
+<html lang="en">
+  <head>
+    <meta charset="utf-8" />
+    <meta
+      name="viewport"
+      content="width=device-width, initial-scale=1, viewport-fit=cover, interactive-widget=resizes-content"
+    />
+    <meta name="theme-color" content="#1A1A2E" />
+    <title>Potli</title>
+    <link rel="icon" href="../../app/src/assets/mark.svg" />
+    <link rel="stylesheet" href="./page.css" />
+  </head>
+  <body>
+    <main id="root"></main>
+    <script type="module" src="./main.js"></script>
+  </body>
+</html>

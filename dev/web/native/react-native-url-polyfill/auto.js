@@ -1,0 +1,2 @@
+// A browser's own URL needs no polyfill.
+export {};

@@ -1,0 +1,32 @@
+import { useEffect, useEffectEvent } from 'react';
+import { Modal as WebModal, TextInput } from 'react-native-web';
+import { BackHandler } from '../system/backButton.js';
+
+export * from 'react-native-web';
+export { Linking } from '../system/linking.js';
+export { BackHandler };
+
+// Imported on every platform, and called only on Android.
+export const PermissionsAndroid = {};
+
+// A bottom sheet's input asks for this by its name in React Native.
+TextInput.State.currentlyFocusedInput = TextInput.State.currentlyFocusedField;
+
+/** As on Android, an open Modal takes the back button. */
+export function Modal(props) {
+  const { visible = true, onRequestClose } = props;
+  const requestClose = useEffectEvent(() => {
+    onRequestClose?.();
+    return true;
+  });
+  useEffect(
+    () =>
+      visible
+        ? BackHandler.addEventListener('hardwareBackPress', () =>
+            requestClose(),
+          ).remove
+        : undefined,
+    [visible],
+  );
+  return <WebModal {...props} />;
+}

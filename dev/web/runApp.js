@@ -1,0 +1,25 @@
+import { AppRegistry, BackHandler } from 'react-native';
+import { registerApp } from '../../app/App';
+import { name } from '../../app/app.json';
+import { i18n } from '../../app/src/i18n';
+import { navigationRef } from '../../app/src/navigation/actions';
+import { standInServices } from '../phone/services/index.js';
+import { remote } from './remote.js';
+import { apiUrl, controlsUrl } from './urls.js';
+
+// React Navigation listens to the back button only on a phone.
+BackHandler.addEventListener('hardwareBackPress', () => {
+  const canGoBack = navigationRef.isReady() && navigationRef.canGoBack();
+  if (canGoBack) {
+    navigationRef.goBack();
+  }
+  return canGoBack;
+});
+
+i18n.on('languageChanged', language => {
+  document.documentElement.lang = language;
+});
+
+window.potli = remote;
+registerApp({ apiUrl, ...standInServices({ apiUrl, controlsUrl }) });
+AppRegistry.runApplication(name, { rootTag: document.getElementById('root') });

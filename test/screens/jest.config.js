@@ -1,0 +1,34 @@
+import { fileURLToPath } from 'node:url';
+import { packageFiles } from '../../dev/support/packageFiles.js';
+
+const at = path => fileURLToPath(new URL(path, import.meta.url));
+
+const mocks = packageFiles(at('mocks')).map(([name, path]) => [
+  `^${name}$`,
+  path,
+]);
+
+const projectFor = platform => ({
+  displayName: platform,
+  preset: '@react-native/jest-preset',
+  rootDir: at('../..'),
+  roots: ['<rootDir>/test/screens', '<rootDir>/app/src'],
+  haste: { defaultPlatform: platform, platforms: [platform, 'native'] },
+  moduleNameMapper: Object.fromEntries(mocks),
+  transform: {
+    '^.+\\.(js|ts|tsx)$': [
+      'babel-jest',
+      { configFile: at('../../app/babel.config.js') },
+    ],
+  },
+  transformIgnorePatterns: [
+    'node_modules/(?!@?react-native|@react-navigation|@gorhom|@notifee)',
+  ],
+  setupFiles: ['react-native-gesture-handler/jestSetup'],
+  setupFilesAfterEnv: [at('support/setup.js')],
+});
+
+export default {
+  projects: ['ios', 'android'].map(projectFor),
+  testTimeout: 120_000,
+};

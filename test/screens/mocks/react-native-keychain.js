@@ -1,0 +1,21 @@
+const entries = new Map();
+
+export const ACCESSIBLE = {
+  AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY:
+    'AccessibleAfterFirstUnlockThisDeviceOnly',
+};
+
+export const setGenericPassword = jest.fn(
+  async (username, password, { service }) => {
+    entries.set(service, { username, password });
+    return { service };
+  },
+);
+
+export const getGenericPassword = jest.fn(
+  async ({ service }) => entries.get(service) ?? false,
+);
+
+export const resetGenericPassword = jest.fn(async ({ service }) =>
+  entries.delete(service),
+);

@@ -1,0 +1,5 @@
+import { View } from 'react-native';
+
+export const useReducedMotion = () => true;
+
+export default { View };

@@ -1,0 +1,29 @@
+import { QueryClientProvider } from '@tanstack/react-query';
+import { renderAsync } from '@testing-library/react-native';
+import { queryClient } from '../../../app/src/api/queryClient';
+import { startSession } from '../../../app/src/api/session';
+import { AlertHost } from '../../../app/src/components/AlertHost';
+import { navigationRef } from '../../../app/src/navigation/actions';
+import { Stack } from '../../../app/src/navigation/Stack';
+
+const Elsewhere = () => null;
+
+export const currentRoute = () => navigationRef.getCurrentRoute();
+
+export const renderInApp = children =>
+  renderAsync(
+    <QueryClientProvider client={queryClient}>
+      {children}
+      <AlertHost />
+    </QueryClientProvider>,
+  );
+
+/** Shows one screen to a signed-in user. `leadsTo` names the routes that it may open. */
+export async function renderScreen(component, { params, leadsTo = [] } = {}) {
+  await startSession({ accessToken: 'access', refreshToken: 'refresh' });
+  const routes = [
+    { name: 'UnderTest', component, initialParams: params },
+    ...leadsTo.map(name => ({ name, component: Elsewhere })),
+  ];
+  return renderInApp(<Stack routes={routes} />);
+}

@@ -1,0 +1,41 @@
+import { notifyManager, onlineManager } from '@tanstack/react-query';
+import { act, cleanup, configure } from '@testing-library/react-native';
+import { queryClient } from '../../../app/src/api/queryClient';
+import { endSession } from '../../../app/src/api/session';
+import { i18n } from '../../../app/src/i18n';
+import { hideToast } from '../../../app/src/stores/alerts';
+
+// The mocks that libraries publish. Our own are the files of ../mocks.
+jest.mock('@gorhom/bottom-sheet', () => require('@gorhom/bottom-sheet/mock'));
+jest.mock('@react-native-async-storage/async-storage', () =>
+  require('@react-native-async-storage/async-storage/jest'),
+);
+jest.mock('@react-native-clipboard/clipboard', () =>
+  require('@react-native-clipboard/clipboard/jest/clipboard-mock'),
+);
+jest.mock('@react-native-community/netinfo', () =>
+  require('@react-native-community/netinfo/jest/netinfo-mock'),
+);
+jest.mock(
+  'react-native-safe-area-context',
+  () => require('react-native-safe-area-context/jest/mock').default,
+);
+
+configure({ asyncUtilTimeout: 20_000 });
+notifyManager.setNotifyFunction(notify => act(notify));
+
+// No waiting between tries, and no timer left to hold the process open.
+const { queries, mutations } = queryClient.getDefaultOptions();
+queryClient.setDefaultOptions({
+  queries: { ...queries, retryDelay: 0, gcTime: Infinity },
+  mutations: { ...mutations, gcTime: Infinity },
+});
+
+afterEach(async () => {
+  cleanup();
+  jest.useRealTimers();
+  await endSession();
+  hideToast();
+  onlineManager.setOnline(true);
+  await i18n.changeLanguage('en');
+});

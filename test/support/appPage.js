@@ -1,0 +1,121 @@
+import webApp from '../../dev/standIns/webApp/index.js';
+
+function signedInState(origin, { accessToken, refreshToken }) {
+  const password = JSON.stringify({ accessToken, refreshToken });
+  const entry = {
+    name: 'keychain:potli.signIn',
+    value: JSON.stringify({ password }),
+  };
+  return { cookies: [], origins: [{ origin, localStorage: [entry] }] };
+}
+
+function driverOf(page) {
+  const remote = (name, ...args) =>
+    page.evaluate(call => globalThis.potli[call.name](...call.args), {
+      name,
+      args,
+    });
+  const untilReady = () =>
+    page.waitForFunction(() => globalThis.potli?.isReady());
+  const untilOnlineIs = wanted =>
+    page.waitForFunction(
+      isOnline => globalThis.potli.isOnline() === isOnline,
+      wanted,
+    );
+  const shown = locator => locator.filter({ visible: true });
+  const text = words => shown(page.getByText(words));
+  // An installed app starts with no connection, so its own files stay within reach.
+  const isServerCall = ({ pathname }) => !pathname.startsWith('/app/');
+  let isOffline = false;
+
+  return {
+    page,
+    untilReady,
+    text,
+    see: words => text(words).first().waitFor(),
+    gone: words => text(words).first().waitFor({ state: 'detached' }),
+    tap: (name, role = 'button') =>
+      page.getByRole(role, { name, exact: true }).last().click(),
+    fill: (label, value) =>
+      shown(page.getByRole('textbox', { name: label, exact: true })).fill(
+        value,
+      ),
+    go: (name, params) => remote('go', name, params),
+    route: () => remote('route'),
+    pressBack: () => remote('pressBack'),
+    openLink: url => remote('openLink', url),
+    chooseLanguage: language => remote('chooseLanguage', language),
+
+    /** Waits until nothing is loading: requests, skeletons, pictures and fonts. */
+    settle: () =>
+      page.waitForFunction(() => {
+        const { document, potli } = globalThis;
+        const isBusy = [...document.querySelectorAll('[aria-busy=true]')].some(
+          element => element.checkVisibility(),
+        );
+        return (
+          potli.isIdle() &&
+          !isBusy &&
+          document.fonts.status === 'loaded' &&
+          [...document.images].every(image => image.complete)
+        );
+      }),
+
+    async setOffline(offline) {
+      isOffline = offline;
+      await page.unroute(isServerCall);
+      await page.context().setOffline(offline);
+      await untilOnlineIs(!offline);
+    },
+
+    /** Kills the app and starts it cold, still offline if it was. */
+    async restart() {
+      await remote('saveQueries');
+      const address = page.url();
+      await page.goto('about:blank');
+      if (isOffline) {
+        await page.route(isServerCall, route => route.abort());
+        await page.context().setOffline(false);
+      }
+      await page.goto(address);
+      await untilReady();
+      await untilOnlineIs(!isOffline);
+    },
+  };
+}
+
+export async function openApp(
+  potli,
+  newPage,
+  {
+    shopper,
+    route,
+    params,
+    language,
+    link,
+    width = 390,
+    height = 844,
+    beforeLoad,
+    ...options
+  } = {},
+) {
+  await webApp.site.build();
+  const page = await newPage({
+    viewport: { width, height },
+    storageState: shopper && signedInState(potli.urls.api, shopper),
+    ...options,
+  });
+  await beforeLoad?.(page);
+  await page.goto(
+    `${potli.urls.api}/app/${link ? `?${new URLSearchParams({ link })}` : ''}`,
+  );
+  const app = driverOf(page);
+  await app.untilReady();
+  if (language) {
+    await app.chooseLanguage(language);
+  }
+  if (route) {
+    await app.go(route, params);
+  }
+  return app;
+}

@@ -1,0 +1,35 @@
+import { productFields } from '../../catalogue/index.js';
+import {
+  array,
+  count,
+  object,
+  oneOf,
+  string,
+  time,
+} from '../../platform/schemas.js';
+
+export const staffDeal = object(
+  {
+    id: string,
+    productId: string,
+    state: oneOf(['upcoming', 'membersOnly', 'running', 'soldOut']),
+    priceP: count,
+    startsAt: time,
+    endsAt: time,
+    quantity: count,
+    claimed: count,
+    limitPerShopper: count,
+  },
+  { title: string, sku: string },
+);
+
+/** `priceP` is the usual price here, whatever deal is running. */
+export const staffProduct = object(
+  {},
+  { ...productFields, onHand: count, held: count, sold: count },
+);
+
+export const productDetail = object(
+  { variants: array(staffProduct), deals: array(staffDeal), asOf: time },
+  staffProduct.properties,
+);

@@ -1,0 +1,1 @@
+export { addStaff, listStaff } from './accounts/members.js';

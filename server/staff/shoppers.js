@@ -1,0 +1,16 @@
+import { sql } from '../platform/database/index.js';
+import {
+  boolean,
+  count,
+  nullable,
+  object,
+  string,
+} from '../platform/schemas.js';
+
+export const shopperSchema = object(
+  { name: string, phone: string },
+  { email: nullable(string), isMember: boolean, walletBalancePaise: count },
+);
+
+/** A `shopper` column, for a query that joins `users u`. */
+export const SHOPPER = sql`json_build_object('name', u.name, 'phone', u.phone) as shopper`;

@@ -1,0 +1,90 @@
+import { mdiCompassOffOutline } from '@mdi/js';
+import { Redirect, Route, Switch } from 'wouter';
+import { useRecord } from './api/queries.js';
+import { useSession } from './api/session.js';
+import { ActionDialog } from './components/Action.jsx';
+import { Page } from './components/Page.jsx';
+import { Sidebar } from './components/Sidebar.jsx';
+import { Empty } from './components/States.jsx';
+import { Toast } from './components/Toast.jsx';
+import { Deals } from './pages/Catalogue/Deals.jsx';
+import { Import } from './pages/Catalogue/Import.jsx';
+import { Product } from './pages/Catalogue/Product.jsx';
+import { Products } from './pages/Catalogue/Products.jsx';
+import { Log } from './pages/Log/Log.jsx';
+import { Order } from './pages/Orders/Order.jsx';
+import { Orders } from './pages/Orders/Orders.jsx';
+import { Payment } from './pages/Payments/Payment.jsx';
+import { Payments } from './pages/Payments/Payments.jsx';
+import { Problems } from './pages/Payments/Problems.jsx';
+import { SignIn } from './pages/SignIn/SignIn.jsx';
+import { Ticket } from './pages/Tickets/Ticket.jsx';
+import { Tickets } from './pages/Tickets/Tickets.jsx';
+
+const FOR_AGENTS = {
+  '/tickets': Tickets,
+  '/tickets/:id': Ticket,
+  '/orders': Orders,
+  '/orders/:id': Order,
+  '/payments': Payments,
+  '/payments/:id': Payment,
+  '/problems': Problems,
+};
+
+const PAGES = {
+  agent: FOR_AGENTS,
+  admin: {
+    ...FOR_AGENTS,
+    '/products': Products,
+    '/products/import': Import,
+    '/products/:id': Product,
+    '/deals': Deals,
+    '/log': Log,
+  },
+};
+
+function Workspace({ signedInAs }) {
+  const staff = useRecord('/me').data ?? signedInAs;
+  return (
+    <div className="frame">
+      <Sidebar staff={staff} />
+      <main>
+        <Switch>
+          <Route path="/">
+            <Redirect to="/tickets" replace />
+          </Route>
+          {Object.entries(PAGES[staff.role]).map(([path, Content]) => (
+            <Route key={path} path={path}>
+              {({ id }) => <Content key={id} id={encodeURIComponent(id)} />}
+            </Route>
+          ))}
+          <Route>
+            <Page title="Not found">
+              <Empty
+                icon={mdiCompassOffOutline}
+                title="Nothing here"
+                text="This page does not exist, or it is for administrators. Choose one from the menu."
+              />
+            </Page>
+          </Route>
+        </Switch>
+        <ActionDialog />
+        <Toast />
+      </main>
+    </div>
+  );
+}
+
+export function App() {
+  const { token, staff } = useSession();
+  return (
+    <>
+      {!token && <SignIn returning={staff} />}
+      {staff && (
+        <div key={staff.id} hidden={!token}>
+          <Workspace signedInAs={staff} />
+        </div>
+      )}
+    </>
+  );
+}

@@ -1,0 +1,52 @@
+import {
+  MutationCache,
+  QueryClient,
+  useInfiniteQuery,
+  useQuery,
+} from '@tanstack/react-query';
+import { api } from './client.js';
+import { useSession } from './session.js';
+
+const REFRESH_MS = 15_000;
+
+export const queryClient = new QueryClient({
+  // A refusal also refreshes the page, since it mostly means that someone else got there first.
+  mutationCache: new MutationCache({
+    onSettled: () => queryClient.invalidateQueries(),
+  }),
+  defaultOptions: {
+    queries: {
+      refetchInterval: REFRESH_MS,
+      retry: false,
+      networkMode: 'always',
+    },
+    // Offline, an action fails at once: it must not wait and move money later.
+    mutations: { networkMode: 'always' },
+  },
+});
+
+useSession.subscribe((session, before) => {
+  if (session.staff?.id !== before.staff?.id) {
+    queryClient.removeQueries();
+  }
+});
+
+const useIsSignedIn = () => useSession(({ token }) => Boolean(token));
+
+export const useRecord = (path, params) =>
+  useQuery({
+    queryKey: [path, params],
+    queryFn: () => api.get(path, params),
+    enabled: useIsSignedIn(),
+  });
+
+/** Its `data` is the items of every page loaded so far. */
+export const useList = (path, params) =>
+  useInfiniteQuery({
+    queryKey: [path, params, 'pages'],
+    queryFn: ({ pageParam }) => api.get(path, { ...params, cursor: pageParam }),
+    initialPageParam: null,
+    getNextPageParam: page => page.nextCursor,
+    select: ({ pages }) => pages.flatMap(page => page.items),
+    enabled: useIsSignedIn(),
+  });

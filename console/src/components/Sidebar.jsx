@@ -1,0 +1,89 @@
+import {
+  mdiAlertOutline,
+  mdiCurrencyInr,
+  mdiForumOutline,
+  mdiHistory,
+  mdiLightningBoltOutline,
+  mdiLogout,
+  mdiPackageVariantClosed,
+  mdiTagOutline,
+} from '@mdi/js';
+import { useMutation } from '@tanstack/react-query';
+import { Link, useLocation } from 'wouter';
+import { api } from '../api/client.js';
+import { useRecord } from '../api/queries.js';
+import { useSession } from '../api/session.js';
+import { ROLES } from '../utils/words.js';
+import { Brand } from './Brand.jsx';
+import { Button } from './Button.jsx';
+import { Count } from './Filters.jsx';
+import { Icon } from './Icon.jsx';
+import { TwoLines } from './Table.jsx';
+
+function Item({ href, icon, count, children }) {
+  const [path] = useLocation();
+  return (
+    <Link href={href} aria-current={path.startsWith(href) && 'page'}>
+      <Icon path={icon} /> {children} <Count value={count} />
+    </Link>
+  );
+}
+
+export function Sidebar({ staff }) {
+  const { data: counts = {} } = useRecord('/counts');
+  const signOut = useMutation({
+    mutationFn: () =>
+      api
+        .post('/sign-out')
+        .finally(() => useSession.setState({ token: null, staff: null })),
+  });
+  return (
+    <header className="sidebar">
+      <div>
+        <Brand />
+        <nav aria-label="Main">
+          <Item href="/tickets" icon={mdiForumOutline} count={counts.tickets}>
+            Tickets
+          </Item>
+          <Item
+            href="/orders"
+            icon={mdiPackageVariantClosed}
+            count={counts.placed}
+          >
+            Orders
+          </Item>
+          <Item href="/payments" icon={mdiCurrencyInr}>
+            Payments
+          </Item>
+          <Item href="/problems" icon={mdiAlertOutline} count={counts.problems}>
+            Problems
+          </Item>
+          {staff.role === 'admin' && (
+            <>
+              <Item href="/products" icon={mdiTagOutline}>
+                Catalogue
+              </Item>
+              <Item href="/deals" icon={mdiLightningBoltOutline}>
+                Deals
+              </Item>
+              <Item href="/log" icon={mdiHistory}>
+                Action log
+              </Item>
+            </>
+          )}
+        </nav>
+        <div className="account">
+          <TwoLines below={ROLES[staff.role]}>{staff.name}</TwoLines>
+          <Button
+            kind="quiet"
+            icon={mdiLogout}
+            busy={signOut.isPending}
+            onClick={() => signOut.mutate()}
+          >
+            Sign out
+          </Button>
+        </div>
+      </div>
+    </header>
+  );
+}

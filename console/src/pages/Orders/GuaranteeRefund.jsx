@@ -1,0 +1,100 @@
+import { mdiShieldCheckOutline } from '@mdi/js';
+import { formatRupees, parseAmount, Refusal } from '@potli/rules';
+import { guaranteeRefund } from '@potli/rules/refunds.js';
+import { parseMessage } from '@potli/rules/tickets.js';
+import { useWatch } from 'react-hook-form';
+import { api } from '../../api/client.js';
+import { Action } from '../../components/Action.jsx';
+import { Field } from '../../components/Form.jsx';
+import { Notice } from '../../components/States.jsx';
+
+const amountUpTo = limitP => text => {
+  const amountP = parseAmount(text);
+  if (amountP > limitP) {
+    throw new Refusal(
+      'refundTooLarge',
+      `Only ${formatRupees(limitP)} is left to refund.`,
+    );
+  }
+  return amountP;
+};
+
+/** What the amount typed so far would do, or null while it is not one that can be refunded. */
+function useOutcome(order) {
+  const typed = useWatch({ name: 'amountP' });
+  try {
+    const amountP = amountUpTo(order.refundableP)(typed);
+    return {
+      ...guaranteeRefund(order, amountP),
+      isAll: amountP === order.refundableP,
+    };
+  } catch {
+    return null;
+  }
+}
+
+function ConfirmLabel({ order }) {
+  const outcome = useOutcome(order);
+  return outcome ? `Refund ${formatRupees(outcome.refundP)}` : 'Refund';
+}
+
+function Consequences({ order }) {
+  const { cashbackP, isAll } = useOutcome(order) ?? {};
+  return (
+    <>
+      {cashbackP > 0 && (
+        <Notice>
+          {formatRupees(cashbackP)} of this was already given as cashback, so it
+          comes off the refund.
+        </Notice>
+      )}
+      {isAll && order.canCancel && (
+        <Notice>Refunding all of it also cancels the order.</Notice>
+      )}
+    </>
+  );
+}
+
+export function GuaranteeRefund({ order }) {
+  const { id, number, refundableP } = order;
+  return (
+    refundableP > 0 && (
+      <div className="row">
+        <Action
+          label="Refund under the guarantee"
+          icon={mdiShieldCheckOutline}
+          title={`Refund on ${number}`}
+          confirm={<ConfirmLabel order={order} />}
+          parsers={{ amountP: amountUpTo(refundableP), reason: parseMessage }}
+          send={(typed, clientRequestId) =>
+            api.post(`/orders/${id}/refund`, {
+              ...typed,
+              refundableP,
+              clientRequestId,
+            })
+          }
+          done="Refund made"
+        >
+          <p>
+            The money goes back the way it came, and cash goes to the wallet. A
+            refund cannot be undone.
+          </p>
+          <Field
+            name="amountP"
+            label="Amount (₹)"
+            inputMode="decimal"
+            hint={`Up to ${formatRupees(refundableP)}`}
+          />
+          <Field
+            as="textarea"
+            name="reason"
+            label="Reason"
+            rows={3}
+            hint="For the action log. The shopper does not see it."
+          />
+          <Consequences order={order} />
+        </Action>
+      </div>
+    )
+  );
+}

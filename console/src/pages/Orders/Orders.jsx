@@ -1,0 +1,108 @@
+import { mdiCheckAll, mdiPackageVariantClosed } from '@mdi/js';
+import { formatRupees } from '@potli/rules';
+import { formatAddress } from '@potli/rules/address.js';
+import { useList, useRecord } from '../../api/queries.js';
+import { SearchBox, Tabs, useFilters } from '../../components/Filters.jsx';
+import { Page } from '../../components/Page.jsx';
+import { Pill } from '../../components/Pill.jsx';
+import { PagedTable, RowLink, TwoLines } from '../../components/Table.jsx';
+import { formatDay } from '../../utils/time.js';
+import { joinFacts, METHODS, ORDER_STATES } from '../../utils/words.js';
+import { speedOf } from './parts.jsx';
+import { hasNextStep, NextStep } from './Steps.jsx';
+
+const TABS = {
+  placed: 'To pack',
+  packed: 'To ship',
+  shipped: 'Shipped',
+  outForDelivery: 'Out for delivery',
+  returnRequested: 'Returns',
+  all: 'All',
+};
+
+const COLUMNS = [
+  {
+    title: 'Order',
+    cell: ({ id, number, totalP, payMethod }) => (
+      <TwoLines below={joinFacts(formatRupees(totalP), METHODS[payMethod])}>
+        <RowLink href={`/orders/${id}`}>{number}</RowLink>
+      </TwoLines>
+    ),
+  },
+  {
+    title: 'Items',
+    cell: ({ lines }) => (
+      <span className="clamped typed">
+        {lines.map(({ qty, title }) => `${qty} × ${title}`).join(', ')}
+      </span>
+    ),
+  },
+  {
+    title: 'Deliver to',
+    cell: ({ address }) => (
+      <TwoLines below={formatAddress(address)}>{address.name}</TwoLines>
+    ),
+  },
+  {
+    title: 'Due',
+    cell: order => (
+      <TwoLines below={speedOf(order)}>{formatDay(order.deliveryDay)}</TwoLines>
+    ),
+  },
+];
+
+const statusOf = ({ status }) => <Pill words={ORDER_STATES} value={status} />;
+
+const QUEUE = {
+  columns: [
+    ...COLUMNS,
+    {
+      title: 'Next',
+      end: true,
+      cell: order =>
+        hasNextStep(order.status) ? (
+          <NextStep order={order} />
+        ) : (
+          statusOf(order)
+        ),
+    },
+  ],
+  empty: {
+    icon: mdiCheckAll,
+    title: 'Nothing is waiting here',
+    text: 'Orders appear here by themselves, soonest due first.',
+  },
+};
+
+const FOUND = {
+  columns: [...COLUMNS, { title: 'Status', end: true, cell: statusOf }],
+  empty: {
+    icon: mdiPackageVariantClosed,
+    title: 'No order found',
+    text: 'Enter an order number such as PT-100001, or the shopper’s whole mobile number.',
+  },
+};
+
+export function Orders() {
+  const { q, status = q ? 'all' : 'placed' } = useFilters();
+  const isQueue = status !== 'all';
+  const list = useList(
+    isQueue ? '/orders/queue' : '/orders',
+    isQueue ? { status } : { q },
+  );
+  const { data: counts } = useRecord('/counts');
+  const tabs = Object.entries(TABS).map(([key, title]) => ({
+    title,
+    status: key,
+    count: counts?.[key],
+  }));
+  return (
+    <Page
+      title="Orders"
+      actions={<SearchBox path="/orders" label="Order or mobile number" />}
+    >
+      <Tabs path="/orders" tabs={tabs} current={status} />
+      <PagedTable label="Orders" list={list} {...(isQueue ? QUEUE : FOUND)} />
+    </Page>
+  );
+}

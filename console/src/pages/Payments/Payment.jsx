@@ -1,0 +1,85 @@
+import { mdiHistory, mdiReceiptTextOutline } from '@mdi/js';
+import { formatRupees } from '@potli/rules';
+import { Link } from 'wouter';
+import { useRecord } from '../../api/queries.js';
+import { Card } from '../../components/Card.jsx';
+import { Facts } from '../../components/Facts.jsx';
+import { Page } from '../../components/Page.jsx';
+import { ShopperCard } from '../../components/Shopper.jsx';
+import { Loaded, Notice } from '../../components/States.jsx';
+import { Timeline } from '../../components/Timeline.jsx';
+import { formatDay } from '../../utils/time.js';
+import {
+  joinFacts,
+  PAYMENT_STATES,
+  rupeesIfAny,
+  WHERE_THE_MONEY_IS,
+} from '../../utils/words.js';
+import { methodOf, PaymentPill, RefundsCard } from './parts.jsx';
+
+const factsOf = payment => ({
+  For:
+    payment.purpose === 'order' ? (
+      <Link href={`/orders/${payment.refId}`}>{payment.title}</Link>
+    ) : (
+      payment.title
+    ),
+  Amount: formatRupees(payment.amountP),
+  'From the wallet': rupeesIfAny(payment.walletP),
+  Refunded: rupeesIfAny(payment.refundedP),
+  Method: joinFacts(
+    methodOf(payment),
+    payment.source.label,
+    payment.source.vpa,
+  ),
+  'Bank’s reference': payment.gatewayRef,
+  'Bank’s answer': joinFacts(payment.responseCode, payment.message),
+  'Reversal due by': payment.reversalDueOn && formatDay(payment.reversalDueOn),
+  'Payment id': payment.id,
+});
+
+const eventOf = ({ stage, at }) => ({
+  label: PAYMENT_STATES[stage][0],
+  note: WHERE_THE_MONEY_IS[stage],
+  at,
+});
+
+export function Payment({ id }) {
+  const query = useRecord(`/payments/${id}`);
+  const payment = query.data;
+  return (
+    <Page
+      title={
+        payment ? `Payment of ${formatRupees(payment.amountP)}` : 'Payment'
+      }
+      back={{ href: '/payments', label: 'payments' }}
+      badge={payment && <PaymentPill payment={payment} />}
+    >
+      <Loaded query={query}>
+        {({ difference, history, refunds, shopper }) => (
+          <div className="split">
+            <div className="stack">
+              {difference && (
+                <Notice>
+                  The bank’s statement shows a net debit of{' '}
+                  {formatRupees(difference.banksP)}, and our books show{' '}
+                  {formatRupees(difference.oursP)}. Take it up with the bank.
+                </Notice>
+              )}
+              <Card icon={mdiReceiptTextOutline} title="Details">
+                <Facts facts={factsOf(payment)} />
+              </Card>
+              <RefundsCard refunds={refunds} />
+            </div>
+            <div className="stack">
+              <Card icon={mdiHistory} title="What happened">
+                <Timeline events={history.map(eventOf)} />
+              </Card>
+              <ShopperCard shopper={shopper} />
+            </div>
+          </div>
+        )}
+      </Loaded>
+    </Page>
+  );
+}

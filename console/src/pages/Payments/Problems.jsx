@@ -1,0 +1,124 @@
+import {
+  mdiBankOutline,
+  mdiCashRefund,
+  mdiCheckAll,
+  mdiCogOutline,
+  mdiTimerSand,
+} from '@mdi/js';
+import { useRecord } from '../../api/queries.js';
+import { Card } from '../../components/Card.jsx';
+import { Page } from '../../components/Page.jsx';
+import { shopperColumn } from '../../components/Shopper.jsx';
+import { Empty, Loaded } from '../../components/States.jsx';
+import {
+  moneyColumn,
+  RowLink,
+  Table,
+  timeColumn,
+} from '../../components/Table.jsx';
+import { formatTime } from '../../utils/time.js';
+import { formatCount } from '../../utils/words.js';
+import { PAYMENT_COLUMNS } from './Payments.jsx';
+
+const paymentColumn = {
+  title: 'Payment',
+  cell: ({ paymentId }) =>
+    paymentId && (
+      <RowLink href={`/payments/${encodeURIComponent(paymentId)}`}>
+        {paymentId}
+      </RowLink>
+    ),
+};
+
+const KINDS = {
+  differences: {
+    icon: mdiBankOutline,
+    title: 'Differences with the bank',
+    advice: 'These need a person: take each up with the bank.',
+    columns: [
+      paymentColumn,
+      moneyColumn('Our books', 'oursP'),
+      moneyColumn('The bank', 'banksP'),
+      timeColumn('Found', 'foundAt'),
+    ],
+  },
+  payments: {
+    icon: mdiTimerSand,
+    title: 'Stuck payments',
+    advice:
+      'The bank has given no final answer or reversal. Potli keeps asking.',
+    columns: PAYMENT_COLUMNS,
+  },
+  refunds: {
+    icon: mdiCashRefund,
+    title: 'Refunds not landed',
+    advice:
+      'Potli sends each again until the bank takes it. Do not refund it a second time.',
+    columns: [
+      paymentColumn,
+      shopperColumn,
+      moneyColumn('Amount', 'amountP'),
+      timeColumn('Started', 'createdAt'),
+    ],
+  },
+  jobs: {
+    icon: mdiCogOutline,
+    title: 'Jobs that keep failing',
+    advice: 'Each is retried until it passes. The server’s log has the cause.',
+    columns: [
+      { title: 'Job', cell: job => job.name },
+      paymentColumn,
+      { title: 'Failures', end: true, cell: job => job.failures },
+      timeColumn('Next try', 'runAt'),
+    ],
+  },
+};
+
+function Kind({ icon, title, advice, columns, items, total }) {
+  const note =
+    total > items.length
+      ? `The oldest ${items.length} of ${formatCount(total)}`
+      : total;
+  return (
+    <Card icon={icon} title={title} note={note}>
+      <p>{advice}</p>
+      <Table label={title} columns={columns} rows={items} />
+    </Card>
+  );
+}
+
+function Report({ problems }) {
+  const kinds = Object.keys(KINDS).filter(kind => problems[kind].total > 0);
+  return (
+    <>
+      <p>
+        {problems.reconciledAt
+          ? `Last compared with the bank’s statement on ${formatTime(
+              problems.reconciledAt,
+            )}.`
+          : 'The first daily comparison with the bank’s statement has yet to run.'}
+      </p>
+      {kinds.map(kind => (
+        <Kind key={kind} {...KINDS[kind]} {...problems[kind]} />
+      ))}
+      {kinds.length === 0 && (
+        <Empty
+          icon={mdiCheckAll}
+          title="Nothing is stuck"
+          text="Payments and refunds that are still open after five minutes appear here, as do differences with the bank."
+        />
+      )}
+    </>
+  );
+}
+
+export function Problems() {
+  const query = useRecord('/problems');
+  return (
+    <Page title="Problems">
+      <Loaded query={query}>
+        {problems => <Report problems={problems} />}
+      </Loaded>
+    </Page>
+  );
+}

@@ -1,0 +1,78 @@
+import './Conversation.css';
+import { mdiForumOutline, mdiSendOutline } from '@mdi/js';
+import { parseMessage } from '@potli/rules/tickets.js';
+import { useRef } from 'react';
+import { api, newRequestId } from '../../api/client.js';
+import { Card } from '../../components/Card.jsx';
+import { Field, Form, Submit } from '../../components/Form.jsx';
+import { nameOf } from '../../components/Shopper.jsx';
+import { formatTime } from '../../utils/time.js';
+import { joinFacts } from '../../utils/words.js';
+
+// By ticket, so that a half-written reply outlives a look at the order.
+const drafts = new Map();
+
+function sendOnControlEnter({ key, ctrlKey, metaKey, repeat, target }) {
+  if (key === 'Enter' && (ctrlKey || metaKey) && !repeat) {
+    target.form.querySelector('[type=submit]').click();
+  }
+}
+
+function ReplyForm({ ticketId }) {
+  const lastTry = useRef(null);
+
+  function send({ text }) {
+    if (lastTry.current?.text !== text) {
+      lastTry.current = { text, clientRequestId: newRequestId() };
+    }
+    return api.post(`/tickets/${ticketId}/reply`, lastTry.current);
+  }
+
+  function startAfresh(_ticket, form) {
+    lastTry.current = null;
+    drafts.delete(ticketId);
+    form.setValue('text', '');
+  }
+
+  return (
+    <Form
+      initial={{ text: drafts.get(ticketId) }}
+      parsers={{ text: parseMessage }}
+      send={send}
+      done="Reply sent"
+      onDone={startAfresh}
+    >
+      <Field
+        as="textarea"
+        name="text"
+        label="Your reply"
+        hint="The shopper gets a notification and sees your first name. Ctrl+Enter sends."
+        rows={4}
+        onInput={({ target }) => drafts.set(ticketId, target.value)}
+        onKeyDown={sendOnControlEnter}
+      />
+      <div className="row end">
+        <Submit icon={mdiSendOutline}>Send reply</Submit>
+      </div>
+    </Form>
+  );
+}
+
+export const Conversation = ({ ticket }) => (
+  <Card icon={mdiForumOutline} title="Conversation" note={ticket.about}>
+    <ol className="messages">
+      {ticket.messages.map(({ from, agent = 'Support', text, at }, index) => (
+        <li key={index} className={from}>
+          <p className="typed">{text}</p>
+          <small>
+            {joinFacts(
+              from === 'user' ? nameOf(ticket.shopper) : agent,
+              formatTime(at),
+            )}
+          </small>
+        </li>
+      ))}
+    </ol>
+    <ReplyForm ticketId={ticket.id} />
+  </Card>
+);

@@ -1,0 +1,86 @@
+import { mdiCheck, mdiPackageVariantClosed } from '@mdi/js';
+import { Link } from 'wouter';
+import { api } from '../../api/client.js';
+import { useRecord } from '../../api/queries.js';
+import { Action } from '../../components/Action.jsx';
+import { Card } from '../../components/Card.jsx';
+import { Facts } from '../../components/Facts.jsx';
+import { Page } from '../../components/Page.jsx';
+import { Pill } from '../../components/Pill.jsx';
+import { nameOf, ShopperCard } from '../../components/Shopper.jsx';
+import { Loaded, Notice } from '../../components/States.jsx';
+import {
+  CLAIMS,
+  joinFacts,
+  ORDER_STATES,
+  TICKET_STATES,
+} from '../../utils/words.js';
+import { GuaranteeRefund } from '../Orders/GuaranteeRefund.jsx';
+import { dueText, Lines, totalsOf } from '../Orders/parts.jsx';
+import { PaymentsCard } from '../Payments/parts.jsx';
+import { Conversation } from './Conversation.jsx';
+
+const CloseTicket = ({ id }) => (
+  <Action
+    label="Close ticket"
+    icon={mdiCheck}
+    title="Close this ticket?"
+    confirm="Close ticket"
+    send={() => api.post(`/tickets/${id}/close`)}
+    done="Ticket closed"
+  >
+    <p>It opens again if the shopper writes back.</p>
+  </Action>
+);
+
+const OrderCard = ({ order }) => (
+  <Card
+    icon={mdiPackageVariantClosed}
+    title="Order"
+    note={<Link href={`/orders/${order.id}`}>{order.number}</Link>}
+  >
+    <Lines lines={order.lines} />
+    <Facts
+      facts={{
+        Status: <Pill words={ORDER_STATES} value={order.status} />,
+        Due: dueText(order),
+        Courier: joinFacts(order.courier, order.trackingNumber),
+        ...totalsOf(order),
+      }}
+    />
+    <GuaranteeRefund order={order} />
+  </Card>
+);
+
+export function Ticket({ id }) {
+  const query = useRecord(`/tickets/${id}`);
+  const ticket = query.data;
+  return (
+    <Page
+      title={ticket ? `Ticket from ${nameOf(ticket.shopper)}` : 'Ticket'}
+      back={{ href: '/tickets', label: 'tickets' }}
+      badge={ticket && <Pill words={TICKET_STATES} value={ticket.status} />}
+      actions={ticket && ticket.status !== 'closed' && <CloseTicket id={id} />}
+    >
+      <Loaded query={query}>
+        {({ claim, order, payments, paymentId, shopper }) => (
+          <div className="split">
+            <div className="stack">
+              {claim && (
+                <Notice>
+                  A claim under the purchase guarantee: <b>{CLAIMS[claim]}</b>
+                </Notice>
+              )}
+              <Conversation ticket={ticket} />
+            </div>
+            <div className="stack">
+              {order && <OrderCard order={order} />}
+              <PaymentsCard payments={payments} askedAbout={paymentId} />
+              <ShopperCard shopper={shopper} />
+            </div>
+          </div>
+        )}
+      </Loaded>
+    </Page>
+  );
+}

@@ -1,0 +1,66 @@
+import { formatRupees } from '@potli/rules';
+import { formatTime } from './time.js';
+import { formatCount, joinFacts, ORDER_STATES, ROLES } from './words.js';
+
+const fromTo = (name, oldP, newP) =>
+  oldP !== newP &&
+  `${name} from ${formatRupees(oldP)} to ${formatRupees(newP)}`;
+
+/** Each gives a label, then the facts to show under it. */
+const WORDING = {
+  'staff.added': ({ role }) => ['Added an account', ROLES[role]],
+  'staff.removed': () => ['Removed an account'],
+  'staff.roleChanged': ({ role }) => ['Changed a role', ROLES[role]],
+  'staff.passwordChanged': () => ['Changed a password'],
+  'staff.signedIn': ({ address }) => ['Signed in', `From ${address}`],
+  'ticket.answered': () => ['Replied'],
+  'ticket.closed': () => ['Closed a ticket'],
+  'order.advanced': ({ status, courier, trackingNumber }) => [
+    `Marked ${ORDER_STATES[status][0].toLowerCase()}`,
+    courier,
+    trackingNumber,
+  ],
+  'order.deliveryFailed': ({ reason }) => [
+    'Recorded a failed delivery',
+    reason,
+  ],
+  'order.returnReceived': () => ['Received a return'],
+  'order.returnRejected': ({ reason }) => ['Rejected a return', reason],
+  'order.refunded': ({ reason }) => ['Refunded under the guarantee', reason],
+  'product.repriced': ({ oldPriceP, priceP, oldMrpP, mrpP }) => [
+    'Changed a price',
+    fromTo('Price', oldPriceP, priceP),
+    fromTo('MRP', oldMrpP, mrpP),
+  ],
+  'product.restocked': ({ change }) => [
+    'Changed stock',
+    `${formatCount(Math.abs(change))} ${change < 0 ? 'fewer' : 'more'}`,
+  ],
+  'product.pictureAdded': () => ['Added a picture'],
+  'product.pictureRemoved': ({ image }) => ['Removed a picture', image],
+  'product.dealCreated': ({ priceP, quantity, startsAt }) => [
+    'Set up a deal',
+    `${formatCount(quantity)} at ${formatRupees(priceP)} from ${formatTime(
+      startsAt,
+    )}`,
+  ],
+  'product.dealEnded': ({ priceP }) => ['Ended a deal', formatRupees(priceP)],
+  'catalogue.imported': ({ added, updated, skippedCount }) => [
+    'Imported products',
+    `${formatCount(added)} added`,
+    `${formatCount(updated)} updated`,
+    `${formatCount(skippedCount)} skipped`,
+  ],
+  'catalogue.exported': () => ['Exported the catalogue'],
+};
+
+export function describeAction({ action, details, staffName }) {
+  const [label, ...facts] = WORDING[action]?.(details) ?? [action];
+  const refund =
+    details.refundedP && `${formatRupees(details.refundedP)} refunded`;
+  return {
+    label,
+    facts: joinFacts(refund, ...facts),
+    who: staffName ?? 'Command line',
+  };
+}

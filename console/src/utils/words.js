@@ -1,0 +1,104 @@
+import { formatRupees } from '@potli/rules';
+
+// A state is `[label, tone]`, as `Pill` shows it.
+
+export const ORDER_STATES = {
+  awaitingPayment: ['Awaiting payment', 'caution'],
+  placed: ['Placed'],
+  packed: ['Packed'],
+  shipped: ['Shipped'],
+  outForDelivery: ['Out for delivery'],
+  delivered: ['Delivered', 'positive'],
+  cancelled: ['Cancelled', 'negative'],
+  returnRequested: ['Return requested', 'caution'],
+  returned: ['Returned'],
+  refunded: ['Refunded'],
+};
+
+export const RETURN_STATES = {
+  open: ['Open', 'caution'],
+  received: ['Received', 'positive'],
+  rejected: ['Rejected', 'negative'],
+};
+
+export const TICKET_STATES = {
+  open: ['Waiting', 'caution'],
+  answered: ['Answered', 'positive'],
+  closed: ['Closed'],
+};
+
+export const PAYMENT_STATES = {
+  pending: ['Pending', 'caution'],
+  paid: ['Paid', 'positive'],
+  declined: ['Declined', 'negative'],
+  timedOut: ['Timed out', 'caution'],
+  reversing: ['Being reversed', 'caution'],
+  reversed: ['Reversed'],
+  paidLate: ['Paid too late', 'caution'],
+  refundedLate: ['Refunded'],
+  refunded: ['Refunded'],
+  partlyRefunded: ['Part refunded'],
+};
+
+export const REFUND_STATES = {
+  landed: ['Landed', 'positive'],
+  onItsWay: ['On its way', 'caution'],
+};
+
+export const DEAL_STATES = {
+  upcoming: ['Upcoming'],
+  membersOnly: ['Members only', 'caution'],
+  running: ['Running', 'positive'],
+  soldOut: ['Sold out', 'negative'],
+};
+
+export const WHERE_THE_MONEY_IS = {
+  pending: 'Waiting for the payer or the bank.',
+  paid: 'The money arrived.',
+  declined: 'Nothing was taken.',
+  timedOut: 'No answer in five minutes. Potli keeps asking the bank.',
+  reversing: 'Debited, then failed. The bank was asked to send it back.',
+  reversed: 'The bank sent the money back.',
+  paidLate: 'Debited after it had failed. A refund was started.',
+  refundedLate: 'The refund reached the bank.',
+};
+
+export const METHODS = {
+  wallet: 'Wallet',
+  upi: 'UPI',
+  card: 'Card',
+  emi: 'EMI',
+  netbanking: 'Net banking',
+  cod: 'Cash on delivery',
+  store: 'App store',
+};
+
+export const DELIVERY_TYPES = {
+  standard: 'Standard',
+  oneDay: '1-day',
+  twoDay: '2-day',
+};
+
+export const CLAIMS = {
+  notArrived: 'Did not arrive',
+  notAsDescribed: 'Not as described',
+};
+
+export const REFUND_REASONS = {
+  cancelled: 'Cancelled',
+  deliveryFailed: 'Failed delivery',
+  returned: 'Return',
+  guarantee: 'Purchase guarantee',
+  paidLate: 'Paid too late',
+};
+
+export const ROLES = { agent: 'Agent', admin: 'Administrator' };
+
+export const formatCount = count => count.toLocaleString('en-IN');
+
+export const rupeesIfAny = paise => paise > 0 && formatRupees(paise);
+
+export const joinFacts = (...facts) => facts.filter(Boolean).join(' · ');
+
+export const describeVariant = ({ sku, options }) =>
+  joinFacts(...Object.entries(options).map(pair => pair.join(' ')), sku);

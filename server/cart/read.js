@@ -10,9 +10,9 @@ export async function storedCart({ db, clock }, userId) {
     select users.id as user_id, coalesce(lines, '[]') as lines, coalesce(version, 0) as version,
       coalesce(member_until > ${clock.now()}, false) as is_member,
       (select coalesce(json_agg(json_build_object('productId', product_id, 'dealId', deal_id, 'qty', qty)), '[]')
-       from orders o join order_lines l on (l.user_id, l.order_id) = (o.user_id, o.id)
-       where o.user_id = users.id and o.status = 'awaitingPayment' and not exists (
-         select from payments p where (p.user_id, p.ref_id) = (o.user_id, o.id) and stage = 'pending')
+       from order_lines where user_id = ${userId} and order_id = any(array(
+         select id from orders o where user_id = ${userId} and status = 'awaitingPayment' and not exists (
+           select from payments p where (p.user_id, p.ref_id) = (o.user_id, o.id) and stage = 'pending')))
       ) as own_holds
     from users left join carts on carts.user_id = users.id where users.id = ${userId}`;
   return found(cart, 'account');

@@ -1,7 +1,6 @@
 import { isShort, maxQtyOf } from '../../rules/cart.js';
 import { json } from '../platform/database/index.js';
 import { ApiError, badField, conflict } from '../platform/errors.js';
-import { listed } from '../platform/features.js';
 import { priceCart, storedCart } from './read.js';
 
 function refuseRepeats(lines) {
@@ -94,17 +93,7 @@ export async function replaceCart(ctx, userId, { lines, version }) {
   refuseUnknown(lines, cart.lines);
   cart.lines.filter(line => line.qty > qtyBefore(line)).forEach(refuseTooMany);
 
-  const savedVersion = await saveLines(ctx, cart, version);
-  const added = cart.lines.filter(line => qtyBefore(line) === 0);
-  if (added.length > 0) {
-    for (const addedToCart of listed(ctx.features, 'addedToCart')) {
-      await addedToCart(ctx, {
-        userId,
-        products: added.map(line => line.product),
-      });
-    }
-  }
-  return { ...cart, version: savedVersion };
+  return { ...cart, version: await saveLines(ctx, cart, version) };
 }
 
 /** Takes these quantities out of the cart, and leaves whatever else is in it. */

@@ -23,10 +23,11 @@ create table orders (
   created_at timestamptz not null,
   placed_at timestamptz,
   primary key (user_id, id),
-  unique (user_id, client_request_id)
+  -- Led by user_id, it would pass for the primary key until the table has statistics.
+  unique (client_request_id, user_id)
 );
 create index orders_unpaid on orders (user_id) where status = 'awaitingPayment';
-create index orders_by_status on orders (status, id);
+create index orders_by_status on orders (status, delivery_day, id);
 
 -- A copy of each product as it was bought. No foreign key reaches products: its share lock would
 -- make the buyers of a popular item wait on each other.
@@ -52,7 +53,7 @@ create table order_lines (
 
 -- A row for each place taken, not a counter, so that giving one back needs no lock on the slot.
 create table slot_places (
-  order_id uuid primary key,
+  order_id uuid primary key references orders (id),
   slot_start timestamptz not null
 );
 create index slot_places_by_slot on slot_places (slot_start);

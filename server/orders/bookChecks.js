@@ -56,10 +56,8 @@ async function dealsMatchOrders({ db }) {
 
 async function slotsMatchOrders({ db }) {
   const rows = await db.many`
-    select coalesce(number, order_id::text) as number
-    from (select * from orders where status <> 'cancelled' and slot_start is not null) o
-    full join slot_places place on order_id = id
-    where place.slot_start is distinct from o.slot_start`;
+    select number from orders o left join slot_places place on order_id = id
+    where place.slot_start is distinct from case when status <> 'cancelled' then o.slot_start end`;
   return rows.map(
     ({ number }) =>
       `Order ${number} and its place in a delivery slot do not match.`,

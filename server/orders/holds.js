@@ -1,6 +1,7 @@
 import {
   claimDeals,
   holdStock,
+  lockProducts,
   releaseDeals,
   releaseHeldStock,
   restock,
@@ -28,21 +29,22 @@ export async function giveBackHolds(ctx, order) {
   }
 }
 
-const cancelUnpaid = async (ctx, order) =>
-  giveBackHolds(ctx, await setOrderStatus(ctx, order, 'cancelled'));
-
 export async function cancelReplacedOrders(ctx, replaced, newOrder) {
   if (replaced.length === 0) {
     return;
   }
-  // Locked together, since one order's products and then another's would not be in id order.
-  const orderIds = [...replaced, newOrder].map(order => order.id);
-  await ctx.db.run`
-    select from products where id in (
-      select product_id from order_lines where user_id = ${newOrder.userId} and order_id = any(${orderIds}::uuid[]))
-    order by id for no key update`;
+  const cancelled = [];
   for (const order of replaced) {
-    await cancelUnpaid(ctx, order);
+    cancelled.push(await setOrderStatus(ctx, order, 'cancelled'));
+  }
+  // Locked together, since one order's products and then another's would not be in id order.
+  const lines = [...cancelled, newOrder].flatMap(order => order.lines);
+  await lockProducts(
+    ctx,
+    lines.map(line => line.productId),
+  );
+  for (const order of cancelled) {
+    await giveBackHolds(ctx, order);
   }
 }
 
@@ -56,7 +58,7 @@ export const cancelIfExpired = (ctx, userId, id) =>
       isHoldOver(ctx, order) &&
       !(await hasPendingPayment(ctx, { userId, refId: id }))
     ) {
-      await cancelUnpaid(ctx, order);
+      await giveBackHolds(ctx, await setOrderStatus(ctx, order, 'cancelled'));
     }
   });
 

@@ -9,13 +9,14 @@ export async function storedCart({ db, clock }, userId) {
   const cart = await db.one`
     select users.id as user_id, coalesce(lines, '[]') as lines, coalesce(version, 0) as version,
       coalesce(member_until > ${clock.now()}, false) as is_member,
-      (select coalesce(json_agg(json_build_object('productId', product_id, 'dealId', deal_id, 'qty', qty)), '[]')
-       from order_lines where user_id = ${userId} and order_id = any(array(
-         select id from orders o where user_id = ${userId} and status = 'awaitingPayment' and not exists (
-           select from payments p where (p.user_id, p.ref_id) = (o.user_id, o.id) and stage = 'pending')))
+      (select json_agg((
+         select json_agg(json_build_object('productId', product_id, 'dealId', deal_id, 'qty', qty))
+         from order_lines l where (l.user_id, l.order_id) = (o.user_id, o.id)))
+       from orders o where unpaid_by = users.id and not exists (
+         select from payments p where (p.user_id, p.ref_id) = (o.user_id, o.id) and stage = 'pending')
       ) as own_holds
     from users left join carts on carts.user_id = users.id where users.id = ${userId}`;
-  return found(cart, 'account');
+  return { ...found(cart, 'account'), ownHolds: cart.ownHolds?.flat() ?? [] };
 }
 
 /** The product as it will be once the shopper's own unpaid order has given back what it holds. */

@@ -22,11 +22,13 @@ create table orders (
   hold_until timestamptz not null,
   created_at timestamptz not null,
   placed_at timestamptz,
+  -- Asking by this column, not user_id, never reads a shopper's other orders.
+  unpaid_by uuid generated always as (case when status = 'awaitingPayment' then user_id end) stored,
   primary key (user_id, id),
   -- Led by user_id, it would pass for the primary key until the table has statistics.
   unique (client_request_id, user_id)
 );
-create index orders_unpaid on orders (user_id) where status = 'awaitingPayment';
+create index orders_unpaid on orders (unpaid_by) where unpaid_by is not null;
 create index orders_by_status on orders (status, delivery_day, id);
 
 -- A copy of each product as it was bought. No foreign key reaches products: its share lock would

@@ -34,7 +34,7 @@ export const unpaidOrRequested = (
   from (
     select * from orders where user_id = ${userId} and client_request_id = ${clientRequestId}
     union all
-    select * from orders where user_id = ${userId} and status = 'awaitingPayment') o`;
+    select * from orders where unpaid_by = ${userId}) o`;
 
 const lineRow = ({ product, qty, priceP, dealId }, position) => ({
   product_id: product.id,

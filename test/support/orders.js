@@ -65,3 +65,15 @@ export async function placeOrder(shopper, lines, { walletP, ...choices } = {}) {
 
 export const makeMember = ({ ctx }, shopper) =>
   setMemberUntil(ctx, shopper.userId, addSeconds(ctx.clock.now(), 365 * DAY_S));
+
+/** The cart as `{[productId]: qty}`. */
+export async function cartQuantities(shopper) {
+  const { lines } = await shopper.get('/cart');
+  return Object.fromEntries(lines.map(line => [line.productId, line.qty]));
+}
+
+export const statusOf = async (shopper, order) =>
+  (await shopper.get(`/orders/${order.id}`)).status;
+
+export const stockOf = async (shopper, product) =>
+  (await shopper.get(`/products/${product.id}`)).stock;

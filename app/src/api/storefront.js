@@ -1,0 +1,47 @@
+import { useQuery } from '@tanstack/react-query';
+import { api } from './client';
+import { keptOffline, queryClient } from './queryClient';
+import { setServerClock } from './serverClock';
+
+const STOREFRONT = 'storefront';
+
+const page = (path, params) => ({
+  queryKey: [STOREFRONT, path, params],
+  queryFn: () => api.get(path, params),
+});
+
+const timedPage = path => ({
+  ...page(path),
+  queryFn: () => api.get(path).then(setServerClock),
+});
+
+/** For when prices or ratings on show may have changed. */
+export const refreshStorefront = () =>
+  queryClient.invalidateQueries(
+    { queryKey: [STOREFRONT] },
+    { cancelRefetch: false },
+  );
+
+/** `front` is home or grocery. */
+export const useFront = front =>
+  useQuery({ ...timedPage(`/${front}`), ...keptOffline });
+
+export const useWholeRow = (front, kind) =>
+  useQuery(page(`/${front}/rows/${kind}`));
+
+export const useCategory = (name, grocery) =>
+  useQuery(page('/categories', { name, grocery }));
+
+export const useDeals = () => useQuery(timedPage('/deals'));
+
+export const useProduct = id => useQuery(page(`/products/${id}`));
+
+export const useRelated = id => useQuery(timedPage(`/products/${id}/related`));
+
+export const useDeliveryEstimate = (productId, pincode) =>
+  useQuery({
+    ...page('/delivery', { productId, pincode }),
+    // Another variant's dates may stand in for a moment, but never another pincode's.
+    placeholderData: last =>
+      !pincode || last?.pincode === pincode ? last : undefined,
+  });

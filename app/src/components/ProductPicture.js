@@ -1,0 +1,52 @@
+import { useState } from 'react';
+import { Image, PixelRatio, StyleSheet, View } from 'react-native';
+import { pictureUrl } from '../api/client';
+import { colors, radii } from '../constants/theme';
+import { Disc } from './Disc';
+import { Icon } from './Icon';
+
+/**
+ * A picture `size` points square, or a placeholder when it is missing or broken. With `wide` its
+ * ground stretches across the parent. It is decoration: the product's name is always beside it.
+ */
+export function ProductPicture({
+  image,
+  size,
+  wide,
+  ground = 'paper',
+  radius = 'field',
+  placeholderIcon = 'shopping-outline',
+  style,
+}) {
+  const [brokenImage, setBrokenImage] = useState(null);
+  const frame = {
+    width: wide ? undefined : size,
+    height: size,
+    borderRadius: radii[radius],
+    backgroundColor: colors[ground],
+  };
+  return (
+    <View aria-hidden style={[styles.frame, frame, style]}>
+      {image && image !== brokenImage ? (
+        <Image
+          testID="picture"
+          source={{
+            uri: pictureUrl(image, PixelRatio.getPixelSizeForLayoutSize(size)),
+          }}
+          resizeMode="contain"
+          onError={() => setBrokenImage(image)}
+          style={styles.picture}
+        />
+      ) : (
+        <Disc testID="placeholder" size={size * 0.7} color="canvas">
+          <Icon name={placeholderIcon} size={size * 0.38} color="brass" />
+        </Disc>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  frame: { alignItems: 'center', justifyContent: 'center', overflow: 'hidden' },
+  picture: { width: '100%', height: '100%' },
+});

@@ -30,7 +30,7 @@ function refuseUnknown(wanted, priced) {
 function refuseTooMany(line) {
   const { title, stock } = line.product;
   const maxQty = maxQtyOf(line.product);
-  const details = { productIds: [line.productId], title, maxQty };
+  const details = { productIds: [line.productId], title, stock, maxQty };
   if (stock === 0) {
     throw conflict('soldOut', `${title} has sold out.`, details);
   }

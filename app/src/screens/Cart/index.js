@@ -1,1 +1,3 @@
 export const screens = {};
+
+export { CartLoader as Host } from './CartLoader';

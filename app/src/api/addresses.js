@@ -1,0 +1,41 @@
+import { useMutation, useQuery } from '@tanstack/react-query';
+import { api } from './client';
+import { errorShownInline, keptOffline, queryClient } from './queryClient';
+
+const ADDRESSES = ['addresses'];
+
+const refreshAddresses = () =>
+  queryClient.invalidateQueries({ queryKey: ADDRESSES });
+
+const sendAddress = ({ id, ...fields }) =>
+  id ? api.put(`/addresses/${id}`, fields) : api.post('/addresses', fields);
+
+/** The default comes first. */
+export const useAddresses = () =>
+  useQuery({
+    queryKey: ADDRESSES,
+    queryFn: async () => (await api.get('/addresses')).items,
+    ...keptOffline,
+  });
+
+export const useSaveAddress = () =>
+  useMutation({
+    mutationFn: sendAddress,
+    onSuccess: refreshAddresses,
+    ...errorShownInline,
+  });
+
+export const useMakeDefaultAddress = () =>
+  useMutation({
+    mutationFn: address => sendAddress({ ...address, isDefault: true }),
+    onSuccess: refreshAddresses,
+  });
+
+export const useDeleteAddress = () =>
+  useMutation({
+    mutationFn: ({ id }) => api.delete(`/addresses/${id}`),
+    onSuccess: refreshAddresses,
+  });
+
+/** Gives `{city, state}`. */
+export const findPlace = pincode => api.get(`/pincodes/${pincode}`);

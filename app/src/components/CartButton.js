@@ -1,0 +1,18 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { useCart } from '../stores/cart';
+import { IconButton } from './IconButton';
+
+export function CartButton() {
+  const { t } = useTranslation('cart');
+  const navigation = useNavigation();
+  const { itemCount } = useCart();
+  return (
+    <IconButton
+      icon="cart-outline"
+      label={t('open', { count: itemCount })}
+      badge={itemCount}
+      onPress={() => navigation.navigate('Cart')}
+    />
+  );
+}

@@ -1,0 +1,7 @@
+import { useCartQuery } from '../../stores/cart';
+
+/** Keeps the cart at hand for the badges and steppers of every screen. */
+export function CartLoader() {
+  useCartQuery();
+  return null;
+}

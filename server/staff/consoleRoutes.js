@@ -3,7 +3,7 @@ import fastifyStatic from '@fastify/static';
 import { ApiError } from '../platform/errors.js';
 import { object } from '../platform/schemas.js';
 
-const BUILT = new URL('../../console/dist/', import.meta.url);
+const BUILT = new URL('../../dist/console/', import.meta.url);
 
 const HEADERS = {
   'content-security-policy': [

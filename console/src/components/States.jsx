@@ -17,7 +17,7 @@ export const Notice = ({ tone = 'caution', children }) => (
     role={tone === 'negative' ? 'alert' : 'note'}
   >
     <Icon path={mdiAlertCircleOutline} />
-    <p>{children}</p>
+    <p className="typed">{children}</p>
   </div>
 );
 

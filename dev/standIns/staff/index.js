@@ -1,4 +1,11 @@
 import { addStaff, listStaff } from '../../../server/staff/index.js';
+import { builtSite } from '../../support/builtSite.js';
+
+const site = builtSite({
+  name: 'console',
+  configFile: 'console/vite.config.js',
+  sources: ['console/index.html', 'console/src', 'rules'],
+});
 
 const password = 'open the potli';
 
@@ -16,9 +23,24 @@ async function seed(ctx, { sampleData }) {
   await Promise.all(missing.map(login => addStaff(ctx, login)));
 }
 
+// The server itself serves the console. This only builds it first, when the front page is asked for.
+function routes(app) {
+  app.get('/console/', { schema: { hide: true } }, async (_request, reply) => {
+    await site.build();
+    const page = await app.inject('/console/index.html');
+    return reply
+      .code(page.statusCode)
+      .headers(page.headers)
+      .send(page.rawPayload);
+  });
+}
+
 export default {
-  open: () => ({
+  site,
+  open: ({ env }) => ({
+    start: () => site.start(env),
     seed,
+    routes,
     controls(app) {
       app.get('/staff-logins', async () => ({ items: TEST_LOGINS }));
     },

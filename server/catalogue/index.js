@@ -23,3 +23,5 @@ export {
   sellHeldStock,
   sellStock,
 } from './stock.js';
+export { exportCatalogue } from './export.js';
+export { importCatalogue } from './import/importCatalogue.js';

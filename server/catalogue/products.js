@@ -1,6 +1,6 @@
-import { GROCERY_DISCOUNT_CAP_PERCENT } from '../../rules/pricing.js';
 import { sql } from '../platform/database/index.js';
 import { found } from '../platform/errors.js';
+import { lowestGroceryPrice } from './prices.js';
 
 /** A Product's columns, for `select ${productColumns} from products p ${joinDeal(ctx, userId)}`. */
 export const productColumns = sql`
@@ -9,8 +9,8 @@ export const productColumns = sql`
   p.rating, p.rating_count, p.is_grocery, p.prime_eligible, p.try_on_model_url, offer.deal`;
 
 // The MRP may have risen since the deal was made, so the grocery cap is applied on reading too.
-const cappedDealPrice = sql.raw(`greatest(d.price_p, case when p.is_grocery
-  then (p.mrp_p * ${100 - GROCERY_DISCOUNT_CAP_PERCENT} + 99) / 100 end)`);
+const cappedDealPrice = sql`greatest(d.price_p,
+  case when p.is_grocery then ${lowestGroceryPrice(sql`p.mrp_p`)} end)`;
 
 /** Joins the running or next deal of `p`, as it stands for this shopper. */
 export const joinDeal = ({ clock }, userId) => sql`

@@ -14,7 +14,7 @@ export function routes(app, ctx) {
         response: { 200: productPageSchema },
       },
     },
-    ({ userId, params }) => productPage(ctx, { userId, id: params.id }),
+    ({ userId, params }) => productPage(ctx.replica, { userId, id: params.id }),
   );
 
   app.get(

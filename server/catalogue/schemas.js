@@ -1,3 +1,4 @@
+import { rupees } from '../../rules/money.js';
 import {
   array,
   boolean,
@@ -6,12 +7,14 @@ import {
   integer,
   nullable,
   object,
-  paise,
   string,
   time,
 } from '../platform/schemas.js';
 
 export const MAX_STOCK = 1_000_000_000;
+export const MAX_PRICE_P = rupees(10_000_000);
+
+const price = integer(1, MAX_PRICE_P);
 
 const deal = object({
   id: string,
@@ -60,8 +63,8 @@ export const productPageSchema = object({
 export const productChangesSchema = object(
   {},
   {
-    priceP: paise,
-    mrpP: paise,
+    priceP: price,
+    mrpP: price,
     onHand: integer(0, MAX_STOCK),
     primeEligible: boolean,
   },
@@ -69,7 +72,7 @@ export const productChangesSchema = object(
 
 export const newDealSchema = object({
   productId: id,
-  priceP: paise,
+  priceP: price,
   startsAt: time,
   endsAt: time,
   quantity: integer(1, MAX_STOCK),

@@ -1,0 +1,91 @@
+import { stripVTControlCharacters } from 'node:util';
+import { unguardText } from '../spreadsheetText.js';
+import { refuse } from './problems.js';
+
+const MAX_ADDRESS_LENGTH = 2000;
+
+// Joiners are not among these: Indian scripts spell with them.
+const UNPRINTED =
+  /[^\P{Cc}\s]|[\u00ad\u200b\u200e\u200f\u202a-\u202e\u2060\ufeff]/gu;
+const UNUSUAL = /[^ -~]/;
+const ROUNDED_BY_SPREADSHEET = /^\d([.,]\d+)?E\+\d+$/i;
+const NOTHING = /^([-–—]*|n\/?a|n\.a\.|nan|null|none)$/i;
+const WEB_ADDRESS = /^https?:\/\/[^/\s]/i;
+const OWN_PATH = /^\/\w[\w./-]*$/;
+const PICTURE_FILE = /\.(jpe?g|png|webp|gif)$/i;
+
+export const printable = cell =>
+  UNUSUAL.test(cell)
+    ? stripVTControlCharacters(cell).replace(UNPRINTED, '').normalize('NFC')
+    : cell;
+
+/** A cell as one tidy line. The other readers take what this gives. */
+export const tidy = cell =>
+  unguardText(
+    printable(cell)
+      .replace(/\s{2,}|[^\S ]/g, ' ')
+      .trim(),
+  ).replace(/&(amp;)+/g, '&');
+
+export const meansNothing = text => NOTHING.test(text);
+
+export const textUpTo = length => text =>
+  text.length > length ? refuse(`is longer than ${length} characters`) : text;
+
+/** A SKU or an id. Shops put an apostrophe before one that is all digits. */
+export function readCode(text) {
+  if (ROUNDED_BY_SPREADSHEET.test(text)) {
+    refuse('has lost digits in a spreadsheet; format the column as text');
+  }
+  if (/^#(N\/A|[A-Z/0]+[!?])$/.test(text)) {
+    refuse('is a spreadsheet error');
+  }
+  return meansNothing(text)
+    ? ''
+    : textUpTo(100)(text.replace(/^'+(?=\d+$)/, ''));
+}
+
+export function readBarcode(text) {
+  const barcode = readCode(text).replace(/[ -]|\.0$/g, '');
+  return /^([\da-z]{4,48})?$/i.test(barcode)
+    ? barcode
+    : refuse('is not a barcode');
+}
+
+const YES = /^(y|yes|t|true|1|1\.0|in[ _]?stock|available|active|backorder)$/i;
+const NO =
+  /^(n|no|f|false|0|0\.0|-1|out[ _]?of[ _]?stock|sold out|unavailable|not available)$/i;
+
+export const isFlag = text => YES.test(text) || NO.test(text);
+
+export function readFlag(text) {
+  if (meansNothing(text)) {
+    return undefined;
+  }
+  return isFlag(text) ? YES.test(text) : refuse('is neither yes nor no');
+}
+
+export function readAddress(text) {
+  if (meansNothing(text)) {
+    return '';
+  }
+  const address = text.replace(/^\/\//, 'https://').replaceAll(' ', '%20');
+  const isOurs = OWN_PATH.test(address) && !PICTURE_FILE.test(address);
+  return WEB_ADDRESS.test(address) || isOurs
+    ? textUpTo(MAX_ADDRESS_LENGTH)(address)
+    : refuse('is not a web address');
+}
+
+/** Addresses may hold commas, so a list is split only where another address starts. */
+export const readAddresses = text =>
+  text
+    .replace(/^\[["']?|["']?\]$/g, '')
+    .split(/["']?[ ,;|]{1,3}["']?(?=https?:\/\/|\/)/i)
+    .map(readAddress)
+    .filter(Boolean);
+
+/** `Clothing > Men > Shirts` is the category Clothing and the subcategory Shirts. */
+export function readCategoryPath(text) {
+  const [category, ...below] = text.split(/ ?>+ ?/).map(textUpTo(200));
+  return { category, subcategory: below.at(-1) };
+}

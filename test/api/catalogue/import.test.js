@@ -1,0 +1,289 @@
+import assert from 'node:assert/strict';
+import { createReadStream, writeFileSync } from 'node:fs';
+import { join } from 'node:path';
+import { PassThrough } from 'node:stream';
+import { text } from 'node:stream/consumers';
+import { test } from 'node:test';
+import * as catalogue from '../../../server/catalogue/index.js';
+import { eventually } from '../../support/eventually.js';
+import { runCommand, startPotli } from '../../support/potli.js';
+import { potliForTests } from '../../support/suite.js';
+
+const potli = await potliForTests();
+const { ctx } = potli;
+const shopper = await potli.shopper();
+
+const load = (lines, options, into = ctx) =>
+  catalogue.importCatalogue(into, [Buffer.from(lines.join('\n'))], options);
+const loadFile = (name, options) =>
+  catalogue.importCatalogue(
+    ctx,
+    createReadStream(new URL(`files/${name}`, import.meta.url)),
+    options,
+  );
+const counts = ({ added, updated, unchanged, skippedCount }) => [
+  added,
+  updated,
+  unchanged,
+  skippedCount,
+];
+const variantsOf = ({ variants }) =>
+  variants.map(({ options, priceP, mrpP, stock }) => [
+    options,
+    priceP,
+    mrpP,
+    stock,
+  ]);
+
+async function page(skuOrTitle) {
+  const { id } = await ctx.db
+    .one`select id from products where ${skuOrTitle} in (sku, title) order by id`;
+  return shopper.get(`/products/${id}`);
+}
+
+async function exported(from = ctx) {
+  const stream = new PassThrough();
+  const [csv] = await Promise.all([
+    text(stream),
+    catalogue.exportCatalogue(from, stream),
+  ]);
+  return csv;
+}
+
+test('a Shopify export gives its variants, pictures and plain descriptions', async () => {
+  const report = await loadFile('shopify.csv');
+  assert.deepEqual(report.skipped, [
+    { line: 6, reason: 'It is not published in Shopify.' },
+  ]);
+  const kurta = await page('KK-L');
+  assert.deepEqual(variantsOf(kurta), [
+    [{ Size: 'S', Colour: 'White' }, 89_900, 129_900, 4],
+    [{ Size: 'L', Colour: 'Indigo' }, 94_900, 94_900, 0],
+  ]);
+  assert.deepEqual(
+    [kurta.title, kurta.brand, kurta.category],
+    ['Khadi kurta', 'Bunkari', 'Kurtas'],
+  );
+  assert.equal(kurta.description, 'Hand spun.\n• Cool\n• Light');
+  assert.deepEqual(
+    kurta.images.map(image => image.split('/').at(-1)),
+    ['indigo.jpg', 'kurta.jpg', 'back.jpg'],
+  );
+  assert.equal(kurta.variants[0].barcode, '0012345678905');
+  assert.deepEqual(variantsOf(await page('Brass diya')), [
+    [{}, 25_000, 25_000, 9],
+  ]);
+  assert.deepEqual(counts(await loadFile('shopify.csv')), [0, 0, 3, 1]);
+});
+
+test('a WooCommerce export gives its variations, and only the sales that are on', async () => {
+  const report = await loadFile('woocommerce.csv', { stock: 7 });
+  assert.deepEqual(
+    report.skipped.map(({ line }) => line),
+    [6, 7],
+  );
+  const tee = await page('tee-red');
+  assert.deepEqual(variantsOf(tee), [
+    [{ Colour: 'Green' }, 49_900, 49_900, 0],
+    [{ Colour: 'Red' }, 39_900, 49_900, 3],
+  ]);
+  assert.deepEqual(
+    [tee.title, tee.category, tee.subcategory, tee.description],
+    ['Cotton tee', 'Clothing', 'Tees', 'Soft.\nWashes well.'],
+  );
+  assert.equal((await page('cap')).priceP, 29_900);
+});
+
+test('importing again updates, and leaves held stock and what the file does not mention', async () => {
+  await load([
+    'sku,title,brand,price,mrp,stock,rating,rating count',
+    'H1,Copper jug,Aangana,500,800,10,4,1',
+  ]);
+  const { id } = await page('H1');
+  const lines = [{ productId: id, qty: 3 }];
+  await catalogue.holdStock(ctx, lines);
+  await catalogue.addRating(ctx, { productId: id, stars: 5 });
+
+  assert.deepEqual(
+    counts(
+      await load(['sku,title,price,rating', 'H1,Copper surahi,450,4'], {
+        stock: 99,
+      }),
+    ),
+    [0, 1, 0, 0],
+  );
+  const {
+    items: [found],
+  } = await shopper.get('/products?q=surahi');
+  assert.deepEqual(
+    [
+      found.id,
+      found.brand,
+      found.priceP,
+      found.mrpP,
+      found.stock,
+      found.rating,
+    ],
+    [id, 'Aangana', 45_000, 80_000, 7, 4.5],
+  );
+
+  const { notes } = await load([
+    'sku,title,price,stock',
+    'H1,Copper surahi,450,1',
+  ]);
+  assert.match(notes[0].text, /Unpaid orders hold 3/);
+  assert.equal((await page('H1')).stock, 0);
+  await catalogue.releaseHeldStock(ctx, lines);
+});
+
+test('with no SKU, a product is known by its link, or by title, brand and variant', async () => {
+  const linked = (title, link) =>
+    load(['name,price,link', `${title},10,https://shop.example/${link}`]);
+  await linked('Lamp', 'p?id=1&utm_source=mail');
+  assert.deepEqual(counts(await linked('Desk lamp', 'p?id=1')), [0, 1, 0, 0]);
+  assert.deepEqual(counts(await linked('Desk lamp', 'p?id=2')), [1, 0, 0, 0]);
+
+  const rows = [
+    'name,brand,size,price',
+    'Vest,Silvat,S,100',
+    'Vest,Silvat,M,110',
+    'Vest,Silvat,S,100',
+    'Vest,SILVAT,M,120',
+    'Vest,Taanka,S,90',
+  ];
+  const report = await load(rows);
+  assert.deepEqual(report.skipped, [
+    { line: 4, reason: 'It repeats the product on line 2.' },
+    {
+      line: 5,
+      reason:
+        'It clashes with line 3, which was kept: the same product with another price.',
+    },
+  ]);
+  assert.deepEqual(
+    (await page('Vest')).variants.map(({ priceP }) => priceP),
+    [10_000, 11_000],
+  );
+  assert.match(report.doubts[0], /sold out.*: 3/);
+  assert.deepEqual(counts(await load(rows)), [0, 0, 3, 2]);
+});
+
+test('products that a shopper could not tell apart are not variants', async () => {
+  const header = 'id,name,colour,price';
+  const [first, twin, red] = [
+    'T1,Tote,Blue,100',
+    'T2,Tote,Blue,200',
+    'T3,Tote,Red,100',
+  ];
+  await load([header, first, twin, red]);
+  assert.deepEqual(
+    (await page('T1')).variants.map(({ sku }) => sku),
+    ['T1', 'T3'],
+  );
+  assert.deepEqual(
+    counts(await load([header, twin, red, first])),
+    [0, 0, 3, 0],
+  );
+});
+
+test('a grocery price is raised to the cap, also when a later file does not say grocery', async () => {
+  for (const options of [{ grocery: true }, {}]) {
+    const { notes } = await load(
+      ['sku,title,price,mrp', 'G1,Poha,50,100.01', 'G2,Rava,65,100'],
+      options,
+    );
+    assert.deepEqual(notes, [
+      {
+        line: 2,
+        text: 'The price was raised from ₹50.00 to ₹65.01, the 35% grocery cap.',
+      },
+    ]);
+    assert.equal((await page('G1')).priceP, 6501);
+  }
+});
+
+test('an import that fails part of the way changes nothing', async () => {
+  const before = await exported();
+  const many = Array.from(
+    { length: 4500 },
+    (_, n) => `F${n},Filler ${'x'.repeat(60)},10\n`,
+  );
+  const steps = [];
+  async function* brokenUpload() {
+    yield Buffer.from(`sku,title,price\nH1,Changed,1\n${many.join('')}`);
+    await eventually(() => assert.ok(steps.includes('reading')));
+    throw new Error('The connection dropped');
+  }
+  const onProgress = ({ step }) => steps.push(step);
+  await assert.rejects(
+    catalogue.importCatalogue(ctx, brokenUpload(), { onProgress }),
+    /connection dropped/,
+  );
+  assert.equal(await exported(), before);
+});
+
+test('the export reads back to the same catalogue, and its cells stay text', async () => {
+  await load([
+    'sku,title,brand,price,barcode,member delivery,description',
+    '007,"=SUM(1,2) ""mug""",@home,12.50,8901234567890,no,<p>Use &lt;b&gt; for bold</p><p>चाय</p>',
+  ]);
+  const csv = await exported();
+  assert.match(csv, /^sku,title,brand,category,price,mrp,stock,/);
+  assert.match(
+    csv,
+    /^'007,"'=SUM\(1,2\) ""mug""",'@home,,12.50,12.50,0,.*,'8901234567890,/m,
+  );
+
+  const again = await load([csv]);
+  assert.deepEqual(
+    [again.added, again.updated, again.skipped, again.notes, again.doubts],
+    [0, 0, [], [], []],
+  );
+  const empty = await startPotli();
+  try {
+    await load([csv], {}, empty.ctx);
+    assert.equal(await exported(empty.ctx), csv);
+  } finally {
+    await empty.close();
+  }
+});
+
+test('the commands work with the server stopped, and exit 1 when nothing can be loaded', () =>
+  potli.restart(async () => {
+    const file = join(potli.env.DATA_DIR, 'list.csv');
+    const run = (...args) => runCommand(potli.env, ...args);
+    writeFileSync(
+      file,
+      'Thing,Offer,Price\nSteel tiffin,299,399\nSteel plate,free,99',
+    );
+
+    const loaded = await run(
+      'catalogue:import',
+      file,
+      '--map',
+      'title=Thing',
+      '--stock',
+      '6',
+    );
+    assert.equal(loaded.code, 0);
+    assert.match(
+      loaded.stdout,
+      /Line 3: Offer “free”.*Price → mrp.*1 added, 0 updated/s,
+    );
+    assert.match(
+      (await run('catalogue:export')).stdout,
+      /,Steel tiffin,,,299.00,399.00,6,/,
+    );
+
+    const refused = await run(
+      'catalogue:import',
+      file,
+      '--map',
+      'title=Offer,price=Thing',
+    );
+    assert.equal(refused.code, 1);
+    assert.match(
+      refused.stderr,
+      /^No row could be used.*Line 2: Thing.*Nothing was changed/s,
+    );
+  }));

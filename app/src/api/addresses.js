@@ -37,5 +37,11 @@ export const useDeleteAddress = () =>
     onSuccess: refreshAddresses,
   });
 
-/** Gives `{city, state}`. */
-export const findPlace = pincode => api.get(`/pincodes/${pincode}`);
+/** The `{city, state}` of a pincode. */
+export const usePlace = (pincode, enabled) =>
+  useQuery({
+    queryKey: ['pincode', pincode],
+    queryFn: () => api.get(`/pincodes/${pincode}`),
+    staleTime: Infinity,
+    enabled,
+  });

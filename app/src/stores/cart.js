@@ -90,6 +90,14 @@ export function setCartQty(product, qty, position) {
   saving = saving.then(sendUntilSaved);
 }
 
+/** Gives the function that puts the line back where it was. */
+export function removeFromCart(product) {
+  const { lines } = useCartStore.getState();
+  const line = lineOf(lines, product.id);
+  setCartQty(product, 0);
+  return () => setCartQty(product, line.qty, lines.indexOf(line));
+}
+
 /** Loads the server's cart into the store, and gives the query. */
 export function useCartQuery() {
   const query = useQuery(cartQuery);

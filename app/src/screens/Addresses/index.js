@@ -1,1 +1,7 @@
-export const screens = {};
+import { AddressesScreen } from './AddressesScreen';
+import { AddressFormScreen } from './AddressFormScreen';
+
+export const screens = {
+  Addresses: AddressesScreen,
+  AddressForm: AddressFormScreen,
+};

@@ -1,3 +1,5 @@
-export const screens = {};
+import { CartScreen } from './CartScreen';
+
+export const screens = { Cart: CartScreen };
 
 export { CartLoader as Host } from './CartLoader';

@@ -7,6 +7,16 @@ import { chooseLanguage } from '../../app/src/stores/language';
 import { pressBack } from './system/backButton.js';
 import { openLink } from './system/linking.js';
 
+// The persister is throttled, so its promise does not say that the write has happened.
+async function saveQueries() {
+  const askedAt = Date.now();
+  await persistQueryClientSave({ queryClient, ...persistOptions });
+  let saved;
+  do {
+    saved = await persistOptions.persister.restoreClient();
+  } while (!saved || saved.timestamp < askedAt);
+}
+
 /** `window.potli`: how tests and the browser's console drive the app. */
 export const remote = {
   isReady: () => navigationRef.isReady(),
@@ -22,7 +32,7 @@ export const remote = {
       throw new Error(`No screen is named ${name}.`);
     }
   },
-  saveQueries: () => persistQueryClientSave({ queryClient, ...persistOptions }),
+  saveQueries,
   chooseLanguage,
   pressBack,
   openLink,

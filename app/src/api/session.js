@@ -10,10 +10,12 @@ export const useSession = create(() => ({ isRestored: false, signIn: null }));
 
 export const currentSignIn = () => useSession.getState().signIn;
 
+const signedOut = () => new RequestError(401, { code: 'signedOut' });
+
 /** A reply that arrives after its user has left must not reach whoever signs in next. */
 export function requireCurrent(signIn) {
   if (signIn !== currentSignIn()) {
-    throw new RequestError(401, { code: 'signedOut' });
+    throw signedOut();
   }
 }
 
@@ -66,11 +68,18 @@ async function replaceTokens(signIn) {
 }
 
 async function endIfRefused(signIn, error) {
-  if ([400, 401].includes(error.status) && signIn === currentSignIn()) {
-    await endSession();
-    showError({ code: 'signedOut' });
+  requireCurrent(signIn);
+  if (![400, 401].includes(error.status)) {
+    // The request that is waiting was never judged, and must not look refused.
+    throw new RequestError(0, {
+      code: 'noAnswer',
+      ...error,
+      message: error.message,
+    });
   }
-  throw error;
+  await endSession();
+  showError(signedOut());
+  throw signedOut();
 }
 
 /** All callers share one refresh. Only the server's refusal of it signs the user out. */

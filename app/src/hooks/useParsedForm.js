@@ -1,5 +1,7 @@
 import { Refusal } from '@potli/rules';
+import { useEffect, useEffectEvent, useRef } from 'react';
 import { useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
 import { errorMessage } from '../i18n';
 import { showError } from '../stores/alerts';
 
@@ -37,6 +39,15 @@ export function useParsedForm(parsers, defaultValues) {
     defaultValues,
     resolver: typed => parseAll(parsers, typed),
   });
+  const isSaving = useRef(false);
+
+  // Errors on show are worded again when the language changes.
+  const { language } = useTranslation().i18n;
+  const { isSubmitted } = form.formState;
+  const reword = useEffectEvent(() => isSubmitted && form.trigger());
+  useEffect(() => {
+    reword();
+  }, [language]);
 
   function showFailure(error) {
     if (error.field in parsers) {
@@ -46,12 +57,13 @@ export function useParsedForm(parsers, defaultValues) {
     }
   }
 
-  const { isSubmitting } = form.formState;
   const submit = save => async () => {
-    if (!isSubmitting) {
+    if (!isSaving.current) {
+      isSaving.current = true;
       await form
         .handleSubmit(values => save(values))()
         .catch(showFailure);
+      isSaving.current = false;
     }
   };
   return { ...form, submit };

@@ -80,9 +80,11 @@ export function formatTimeRange(start, end) {
   const [from, to] = [start, end]
     .map(partsOf)
     .map(({ clock, period }) => ({ clock: clock.replace(':00', ''), period }));
-  return from.period === to.period
-    ? withPeriod({ ...from, clock: `${from.clock}–${to.clock}` })
-    : `${withPeriod(from)}–${withPeriod(to)}`;
+  const range =
+    from.period === to.period
+      ? withPeriod({ ...from, clock: `${from.clock}–${to.clock}` })
+      : `${withPeriod(from)}–${withPeriod(to)}`;
+  return t('dates.range', { range });
 }
 
 /** 0:24, or 1:02:05 */

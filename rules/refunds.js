@@ -56,3 +56,9 @@ export function guaranteeRefund(order, amountP) {
 /** The order's cashback, or less if the guarantee has already paid back most of it. */
 export const cashbackAtDelivery = order =>
   Math.min(order.cashbackP, order.totalP - order.refundedP);
+
+/** How much of a refund goes to the wallet: its own part first, and all of any cash. */
+export const walletShareOfRefund = ({ method, walletP, refundedP }, amountP) =>
+  method === 'cod'
+    ? amountP
+    : Math.min(amountP, Math.max(walletP - refundedP, 0));

@@ -1,1 +1,4 @@
-export const screens = {};
+import { NoticesScreen } from './NoticesScreen';
+
+export const screens = { Notices: NoticesScreen };
+export { LiveUpdates as Host } from './LiveUpdates';

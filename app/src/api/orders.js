@@ -1,0 +1,54 @@
+import { useMutation, useQuery } from '@tanstack/react-query';
+import { refreshMe } from './account';
+import { api } from './client';
+import { usePagedQuery } from './paging';
+import { keptOffline, queryClient } from './queryClient';
+
+const ORDERS = ['orders'];
+
+export const refreshOrders = () =>
+  queryClient.invalidateQueries({ queryKey: ORDERS });
+
+export const useOrders = () =>
+  usePagedQuery({ queryKey: ORDERS, path: '/orders', ...keptOffline });
+
+/** Starts from the list's copy, so that any listed order opens at once, and offline. */
+export const useOrder = id =>
+  useQuery({
+    queryKey: [...ORDERS, id],
+    queryFn: () => api.get(`/orders/${id}`),
+    initialData: () =>
+      queryClient
+        .getQueryData(ORDERS)
+        ?.pages.flatMap(page => page.items)
+        .find(order => order.id === id),
+    initialDataUpdatedAt: () =>
+      queryClient.getQueryState(ORDERS)?.dataUpdatedAt,
+    ...keptOffline,
+  });
+
+// After a refusal too, since that means the order is not as the screen shows it.
+const showsTheChange = {
+  onSuccess: order => queryClient.setQueryData([...ORDERS, order.id], order),
+  onSettled() {
+    refreshOrders();
+    refreshMe();
+  },
+};
+
+async function cancelOrder({ id, payments }) {
+  const pending = payments.find(({ status }) => status === 'pending');
+  if (pending) {
+    await api.post(`/payments/${pending.id}/cancel`);
+  }
+  return api.post(`/orders/${id}/cancel`);
+}
+
+export const useCancelOrder = () =>
+  useMutation({ mutationFn: cancelOrder, ...showsTheChange });
+
+export const useRequestReturn = orderId =>
+  useMutation({
+    mutationFn: request => api.post(`/orders/${orderId}/return`, request),
+    ...showsTheChange,
+  });

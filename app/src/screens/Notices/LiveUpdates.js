@@ -1,0 +1,80 @@
+import { useEffect, useState } from 'react';
+import { refreshMe } from '../../api/account';
+import { stayOnHub } from '../../api/hub';
+import { refreshNotices, useDeviceRegistration } from '../../api/notices';
+import { refreshOrders } from '../../api/orders';
+import { onSignOut } from '../../api/session';
+import { refreshTickets } from '../../api/support';
+import { config } from '../../config';
+import {
+  askToNotify,
+  clearNotifications,
+  onNotificationTap,
+  showNotification,
+} from '../../device/notifications';
+import { useIsOnline } from '../../hooks/useIsOnline';
+import { openSubject } from './subjects';
+
+const POLL_MS = 30_000;
+
+const shownIds = new Set();
+
+onSignOut(clearNotifications);
+
+function catchUp() {
+  refreshOrders();
+  refreshTickets();
+  refreshNotices();
+}
+
+// The same notice comes by the hub and by push, in either order.
+function onNotice(notice) {
+  if (!shownIds.has(notice.id)) {
+    shownIds.add(notice.id);
+    showNotification(notice);
+    refreshMe();
+    catchUp();
+  }
+}
+
+function onOrderStatus({ status }) {
+  refreshOrders();
+  if (status === 'placed') {
+    askToNotify();
+  }
+}
+
+function useIsOnHub() {
+  const isOnline = useIsOnline();
+  const [isConnected, setConnected] = useState(false);
+  useEffect(() => {
+    if (isOnline) {
+      return stayOnHub({
+        onOrderStatus,
+        onNotice,
+        onDisconnected: () => setConnected(false),
+        onConnected() {
+          setConnected(true);
+          catchUp();
+        },
+      });
+    }
+  }, [isOnline]);
+  return isConnected;
+}
+
+/** Keeps orders, tickets and notices fresh: by the hub, by push, and failing the hub by polling. */
+export function LiveUpdates() {
+  const isOnHub = useIsOnHub();
+  useEffect(() => {
+    if (!isOnHub) {
+      const poll = setInterval(catchUp, POLL_MS);
+      return () => clearInterval(poll);
+    }
+  }, [isOnHub]);
+
+  useDeviceRegistration(config.push);
+  useEffect(() => config.push?.onMessage(onNotice), []);
+  useEffect(() => onNotificationTap(openSubject), []);
+  return null;
+}

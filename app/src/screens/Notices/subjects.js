@@ -1,0 +1,23 @@
+import { StackActions } from '@react-navigation/native';
+import { navigationRef } from '../../navigation/actions';
+
+const SUBJECTS = [
+  { key: 'orderId', route: 'Order', icon: 'package-variant-closed' },
+  { key: 'paymentId', route: 'Payment', icon: 'currency-inr' },
+  { key: 'ticketId', route: 'Ticket', icon: 'headset' },
+];
+
+export const subjectOf = about => SUBJECTS.find(({ key }) => about?.[key]);
+
+/** Opens the order, payment or ticket that a notice is about, unless it is already showing. */
+export function openSubject(about) {
+  const subject = subjectOf(about);
+  if (!subject) {
+    return;
+  }
+  const id = about[subject.key];
+  const { name, params } = navigationRef.getCurrentRoute();
+  if (name !== subject.route || params?.id !== id) {
+    navigationRef.dispatch(StackActions.push(subject.route, { id }));
+  }
+}

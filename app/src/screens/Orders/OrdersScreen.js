@@ -1,0 +1,75 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { useOrders } from '../../api/orders';
+import {
+  BandedCard,
+  PagedList,
+  Row,
+  Screen,
+  SkeletonRows,
+  StatusPill,
+  Text,
+  Touchable,
+} from '../../components';
+import { useRefetchOnFocus } from '../../hooks/useRefetchOnFocus';
+import { goToTab } from '../../navigation/actions';
+import { formatDay } from '../../utils/dates';
+import { LinesAndTotal, unitsIn } from './Lines';
+import { headlineOf, pillOf } from './progress';
+
+function OrderCard({ order }) {
+  const { t } = useTranslation('orders');
+  const navigation = useNavigation();
+  const { id, number, lines, createdAt } = order;
+  return (
+    <Touchable onPress={() => navigation.navigate('Order', { id })}>
+      <BandedCard
+        icon="package-variant-closed"
+        title={t('numbered', { number })}
+        note={formatDay(createdAt)}
+      >
+        <View>
+          <Row spread wrap gap="xs">
+            <Text variant="heading">{headlineOf(order)}</Text>
+            <StatusPill {...pillOf(order)} />
+          </Row>
+          <Text variant="caption" color="quiet" numberOfLines={1}>
+            {lines.map(line => line.title).join(', ')}
+          </Text>
+        </View>
+        <LinesAndTotal
+          order={order}
+          caption={t('items', { count: unitsIn(lines) })}
+        />
+      </BandedCard>
+    </Touchable>
+  );
+}
+
+const renderOrder = ({ item }) => <OrderCard order={item} />;
+
+export function OrdersScreen() {
+  const { t } = useTranslation('orders');
+  const orders = useOrders();
+  useRefetchOnFocus(orders);
+  return (
+    <Screen
+      title={t('list.title')}
+      scroll={false}
+      savedAt={orders.dataUpdatedAt}
+    >
+      <PagedList
+        query={orders}
+        renderItem={renderOrder}
+        skeleton={<SkeletonRows count={4} height={160} />}
+        empty={{
+          icon: 'package-variant',
+          title: t('list.emptyTitle'),
+          message: t('list.emptyMessage'),
+          action: { label: t('list.shop'), onPress: () => goToTab('Shop') },
+        }}
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,97 @@
+import { rupees } from '../../../rules/money.js';
+import { advanceTo } from '../../support/afterSale.js';
+import { placeOrder, startOrder } from '../../support/orders.js';
+
+async function find(shopper, q, qty) {
+  const { items } = await shopper.get(`/products?q=${q}`);
+  return { productId: items.find(({ stock }) => stock > 20).id, qty };
+}
+
+/** An order from the demo catalogue, paid partly from the wallet and moved on to `status`. */
+export async function orderThatIs(potli, status) {
+  const walletP = rupees(250);
+  const shopper = await potli.shopper({ walletP });
+  const lines = [
+    await find(shopper, 'shoes', 1),
+    await find(shopper, 'basmati', 2),
+    await find(shopper, 'ghee', 3),
+  ];
+  const order = await placeOrder(shopper, lines, {
+    walletP,
+    deliveryType: 'oneDay',
+  });
+  return { shopper, lines, order: await advanceTo(potli, order, status) };
+}
+
+async function openOrder({ potli, open }, status) {
+  const { shopper, order } = await orderThatIs(potli, status);
+  return open({ shopper, route: 'Order', params: { id: order.id } });
+}
+
+const scrollToEnd = (app, t) =>
+  app.text(t('orders:getHelp')).scrollIntoViewIfNeeded();
+
+export default {
+  async list({ potli, open }) {
+    const { shopper, lines } = await orderThatIs(potli, 'delivered');
+    await advanceTo(
+      potli,
+      await placeOrder(shopper, [lines[0]]),
+      'returnRequested',
+    );
+    await advanceTo(
+      potli,
+      await placeOrder(shopper, lines.slice(1)),
+      'outForDelivery',
+    );
+    await startOrder(shopper, [lines[0]]);
+    await open({ shopper, route: 'Orders' });
+  },
+
+  empty: ({ open }) => open({ route: 'Orders' }),
+
+  shipped: scene => openOrder(scene, 'shipped'),
+
+  async details(scene) {
+    const app = await openOrder(scene, 'packed');
+    await app.tap(scene.t('orders:bill.details'));
+  },
+
+  async unpaid({ potli, open }) {
+    const shopper = await potli.shopper();
+    const { id } = await startOrder(shopper, [await find(shopper, 'shoes', 1)]);
+    await open({ shopper, route: 'Order', params: { id } });
+  },
+
+  cancelled: scene => openOrder(scene, 'cancelled'),
+
+  delivered: async scene =>
+    scrollToEnd(await openOrder(scene, 'delivered'), scene.t),
+
+  async returning({ potli, open, t }) {
+    const { shopper, order } = await orderThatIs(potli, 'delivered');
+    const app = await open({
+      shopper,
+      route: 'Return',
+      params: { orderId: order.id },
+    });
+    await app.tap(/3 ×/, 'checkbox');
+    await app.tap(t('orders:return.reason.damaged'), 'radio');
+    await app.text(t('orders:return.when')).scrollIntoViewIfNeeded();
+  },
+
+  async refunded({ potli, open, t }) {
+    const { shopper, order, lines } = await orderThatIs(potli, 'delivered');
+    await shopper.post(`/orders/${order.id}/return`, {
+      reason: 'Damaged',
+      lines: [lines[2]],
+    });
+    await advanceTo(potli, order, 'refunded');
+    const app = await open({
+      shopper,
+      route: 'Order',
+      params: { id: order.id },
+    });
+    await app.text(t('orders:refunds.to.wallet')).scrollIntoViewIfNeeded();
+  },
+};

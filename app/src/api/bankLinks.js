@@ -1,0 +1,52 @@
+import { useMutation, useQuery } from '@tanstack/react-query';
+import { api } from './client';
+import { refreshPaymentOptions } from './payments';
+import { errorShownInline } from './queryClient';
+import { refreshPayHub } from './wallet';
+
+const refreshLinks = () =>
+  Promise.all([refreshPaymentOptions(), refreshPayHub()]);
+
+export const useBanks = () =>
+  useQuery({
+    queryKey: ['banks'],
+    queryFn: async () => (await api.get('/banks')).items,
+  });
+
+export const useFindAccounts = () =>
+  useMutation({
+    mutationFn: async bank =>
+      (await api.get(`/banks/${encodeURIComponent(bank.id)}/accounts`)).items,
+    ...errorShownInline,
+  });
+
+export const useLinkAccount = () =>
+  useMutation({
+    mutationFn: ({ accountRef }) => api.post('/bank-links', { accountRef }),
+    onSuccess: refreshLinks,
+    ...errorShownInline,
+  });
+
+export const useMakePrimary = () =>
+  useMutation({
+    mutationFn: id => api.post(`/bank-links/${id}/primary`),
+    onSuccess: refreshLinks,
+  });
+
+export const useUnlink = () =>
+  useMutation({
+    mutationFn: id => api.delete(`/bank-links/${id}`),
+    onSuccess: refreshLinks,
+  });
+
+/** `visit(url)` shows the bank's page. Only the bank knows what happened there, however it was left. */
+export const useRunAccountAction = visit =>
+  useMutation({
+    async mutationFn({ link, action }) {
+      const path = `/bank-links/${link.id}/actions`;
+      const { id, url } = await api.post(path, { action });
+      await visit(url);
+      return api.get(`${path}/${encodeURIComponent(id)}`);
+    },
+    onSuccess: refreshLinks,
+  });

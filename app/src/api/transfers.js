@@ -1,0 +1,20 @@
+import { useQuery } from '@tanstack/react-query';
+import { api } from './client';
+
+/** `address` is `{vpa}` or `{phone}`. The bank is asked afresh for each payment, since numbers get recycled. */
+export const usePayee = address =>
+  useQuery({
+    queryKey: ['payee', address],
+    queryFn: () => api.post('/upi/resolve', address),
+    staleTime: 'static',
+    gcTime: 0,
+  });
+
+export const createTransfer = fields => api.post('/transfers', fields);
+
+export const useTransferOf = payment =>
+  useQuery({
+    queryKey: ['transfer', payment.refId],
+    queryFn: () => api.get(`/transfers/${payment.refId}`),
+    enabled: payment.purpose === 'transfer',
+  });

@@ -1,0 +1,21 @@
+import { Modal } from 'react-native';
+import { BankPage } from '../../device/BankPage';
+
+/** The bank's page for a `useAccountAction`, above the screen that asked for it. */
+export function AccountActionPage({ page }) {
+  return (
+    page && (
+      <Modal
+        statusBarTranslucent
+        navigationBarTranslucent
+        onRequestClose={page.answer}
+      >
+        <BankPage
+          url={page.subject}
+          onFinish={page.answer}
+          onClose={page.answer}
+        />
+      </Modal>
+    )
+  );
+}

@@ -1,0 +1,81 @@
+import { formatRupees } from '@potli/rules';
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { formatWhen, titleOf } from '../../utils/payments';
+import { ListRow, StatusPill, Text } from '..';
+
+const ICONS = {
+  refund: 'cash-refund',
+  cashback: 'basket-outline',
+  transfer: 'send-outline',
+  order: 'shopping-outline',
+  addMoney: 'wallet-plus-outline',
+  recharge: 'cellphone',
+  bill: 'receipt-text-outline',
+  flight: 'airplane',
+  membership: 'crown-outline',
+};
+const TONES = {
+  pending: 'caution',
+  failed: 'negative',
+  refunded: 'neutral',
+  timedOut: 'caution',
+};
+
+function iconOf({ kind, purpose, stage, isScanned }) {
+  if (stage === 'reversed') {
+    return 'undo-variant';
+  }
+  return isScanned
+    ? 'storefront-outline'
+    : ICONS[kind] ?? ICONS[purpose] ?? 'currency-inr';
+}
+
+export function SignedAmount({ amountP }) {
+  return (
+    <Text variant="strong" color={amountP > 0 ? 'positive' : 'navy'}>
+      {(amountP > 0 ? '+' : '−') + formatRupees(Math.abs(amountP))}
+    </Text>
+  );
+}
+
+/** Only money that has moved gets a sign. Anything else says where it stands. */
+function Amount({ transaction: { kind, purpose, status, stage, amountP } }) {
+  const { t } = useTranslation('transactions');
+  if (status === 'success') {
+    const isCredit = kind !== 'payment' || purpose === 'addMoney';
+    return <SignedAmount amountP={isCredit ? amountP : -amountP} />;
+  }
+  const standing = stage === 'timedOut' ? stage : status;
+  return (
+    <>
+      <Text variant="strong">{formatRupees(amountP)}</Text>
+      <StatusPill label={t(`status.${standing}`)} tone={TONES[standing]} />
+    </>
+  );
+}
+
+export function TransactionRow({ transaction }) {
+  const { t } = useTranslation('transactions');
+  const navigation = useNavigation();
+  const { kind, stage, method, paymentId, createdAt } = transaction;
+  const isReturned = stage === 'reversed' || stage === 'reversing';
+  const remark = isReturned
+    ? t(`returned.${stage}`)
+    : t(`payment:methods.${method}`);
+  return (
+    <ListRow
+      icon={iconOf(transaction)}
+      iconTile
+      title={t(`kinds.${kind}`, { title: titleOf(transaction) })}
+      subtitle={`${formatWhen(createdAt, {
+        withTime: !isReturned,
+      })} · ${remark}`}
+      numberOfLines={1}
+      right={<Amount transaction={transaction} />}
+      onPress={
+        paymentId && (() => navigation.navigate('Payment', { id: paymentId }))
+      }
+    />
+  );
+}

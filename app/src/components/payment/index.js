@@ -1,0 +1,8 @@
+export { AccountActionPage } from './AccountActionPage';
+export { AmountField } from './AmountField';
+export { LinkAccountSheet } from './LinkAccount';
+export { PayButton } from './PayButton';
+export { PayFromCard } from './PayFromCard';
+export { PayMethodPicker } from './PayMethodPicker';
+export { RecentPayees } from './RecentPayees';
+export { SignedAmount, TransactionRow } from './TransactionRow';

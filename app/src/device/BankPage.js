@@ -1,0 +1,73 @@
+import { useRef } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { WebView } from 'react-native-webview';
+import { EmptyState, IconButton, Screen } from '../components';
+import { colors } from '../constants/theme';
+
+const isReturn = url => /^[^?#]*\/bank\/return(?:[?#]|$)/.test(url);
+
+/**
+ * Where PINs, card numbers and passwords are typed, out of the app's sight. A bank's native PIN pad
+ * can take its place. `onFinish` says that the page ended, never that a payment succeeded.
+ */
+export function BankPage({ url, onFinish, onClose }) {
+  const { t } = useTranslation('payment');
+  const { bottom } = useSafeAreaInsets();
+  const page = useRef(null);
+
+  function mayLoad(request) {
+    if (isReturn(request.url)) {
+      onFinish();
+    }
+    return !isReturn(request.url);
+  }
+
+  const renderError = () => (
+    <View style={styles.failure}>
+      <EmptyState
+        icon="bank-off-outline"
+        title={t('bankPage.failed')}
+        message={t('bankPage.failedHint')}
+        action={{
+          label: t('common:retry'),
+          onPress: () => page.current.reload(),
+        }}
+      />
+    </View>
+  );
+
+  return (
+    <Screen
+      title={t('bankPage.title')}
+      back={false}
+      right={
+        <IconButton
+          icon="close"
+          label={t('bankPage.close')}
+          onPress={onClose}
+        />
+      }
+      scroll={false}
+      ground="paper"
+      contentStyle={{ paddingBottom: bottom }}
+    >
+      <WebView
+        ref={page}
+        accessibilityLabel={t('bankPage.title')}
+        source={{ uri: url }}
+        incognito
+        startInLoadingState
+        renderError={renderError}
+        onShouldStartLoadWithRequest={mayLoad}
+        // Android does not ask before it follows a form's POST.
+        onNavigationStateChange={mayLoad}
+      />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  failure: { position: 'absolute', inset: 0, backgroundColor: colors.canvas },
+});

@@ -1,0 +1,56 @@
+import { StackActions } from '@react-navigation/native';
+import { onlineManager, useMutation } from '@tanstack/react-query';
+import { RequestError } from '../api/http';
+import { refreshAfterPayment, startPayment } from '../api/payments';
+import { errorShownInline, queryClient } from '../api/queryClient';
+import { navigationRef } from '../navigation/actions';
+import { forgetAttempt } from '../stores/paymentAttempt';
+
+const mutationKey = ['pay'];
+
+/** Shows the caller's own ending, with no way back to the forms that led to it. */
+export function openSuccess({ success }) {
+  const [tabs] = navigationRef.getRootState().routes;
+  navigationRef.reset({ index: 1, routes: [tabs, success] });
+}
+
+async function payAndFollow({ request, success, replace }) {
+  // Refused before it is saved, so that the next start does not send it.
+  if (!onlineManager.isOnline()) {
+    throw new RequestError(0, { code: 'offline' });
+  }
+  const { attempt, payment } = await startPayment(request, success);
+  if (success && payment?.status === 'success') {
+    openSuccess(attempt);
+    refreshAfterPayment();
+    await forgetAttempt(attempt);
+    return;
+  }
+  const open = replace ? StackActions.replace : StackActions.push;
+  navigationRef.dispatch(
+    open('Payment', {
+      id: attempt.paymentId,
+      attempt,
+      opensBank: Boolean(payment),
+    }),
+  );
+}
+
+/**
+ * The one way to pay. `pay(request, {success, replace})` takes the body of POST /payments without
+ * its clientRequestId, and hands over to the Payment screen, which ends on the receipt or on the
+ * route `success`. It throws what the caller should show; calling it again is always safe.
+ */
+export function usePayment() {
+  const { mutateAsync, isPending } = useMutation({
+    mutationKey,
+    mutationFn: payAndFollow,
+    ...errorShownInline,
+  });
+  async function pay(request, options) {
+    if (!queryClient.isMutating({ mutationKey })) {
+      await mutateAsync({ request, ...options });
+    }
+  }
+  return { pay, isPaying: isPending };
+}

@@ -1,0 +1,104 @@
+import {
+  knownResponseCode,
+  RESPONSE_CODES,
+} from '@potli/rules/responseCodes.js';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { Button, LinkButton, Row } from '../../components';
+import { AccountActionPage } from '../../components/payment';
+import { useAccountAction } from '../../hooks/useAccountAction';
+import { usePayment } from '../../hooks/usePayment';
+import { showError } from '../../stores/alerts';
+import { bankPartP } from '../../utils/payments';
+
+/** The next step that the bank's response code calls for. */
+function AfterFailure({ payment, flow: { attempt, chooseAgain } }) {
+  const { t } = useTranslation('payment');
+  const { pay, isPaying } = usePayment();
+  const accountAction = useAccountAction();
+  const tryAgain = () =>
+    pay(attempt.request, { success: attempt.success, replace: true }).catch(
+      showError,
+    );
+
+  async function resetPin() {
+    if (await accountAction.run({ id: payment.source.bankLinkId }, 'setPin')) {
+      await tryAgain();
+    }
+  }
+
+  const retry = {
+    label: t('tryAgain'),
+    amountP: bankPartP(payment),
+    onPress: tryAgain,
+  };
+  const otherMethod = {
+    label:
+      payment.purpose === 'transfer' ? t('otherAccount') : t('otherMethod'),
+    onPress: chooseAgain,
+  };
+  const steps = {
+    otherMethod,
+    resetPin: { label: t('resetPin'), onPress: resetPin },
+  };
+  const first =
+    steps[RESPONSE_CODES[knownResponseCode(payment.responseCode)].next] ??
+    retry;
+  const isBusy = isPaying || accountAction.isRunning;
+  return (
+    <>
+      <Button needsNetwork loading={isBusy} {...first} />
+      <LinkButton
+        disabled={isBusy}
+        {...(first === otherMethod ? retry : otherMethod)}
+      />
+      <AccountActionPage page={accountAction.page} />
+    </>
+  );
+}
+
+export function PaymentActions({ payment, flow, onShare }) {
+  const { t } = useTranslation('payment');
+  if (flow.canRetry) {
+    return <AfterFailure payment={payment} flow={flow} />;
+  }
+  if (flow.awaitsPayer || payment.needsResend) {
+    return (
+      <>
+        {flow.awaitsPayer && (
+          <Button
+            needsNetwork
+            label={t('continueToBank')}
+            disabled={flow.isCancelling}
+            onPress={flow.openBank}
+          />
+        )}
+        <LinkButton
+          label={t('cancelPayment')}
+          disabled={flow.isCancelling}
+          onPress={flow.cancel}
+        />
+      </>
+    );
+  }
+  return (
+    <Row gap="md">
+      {payment.status !== 'pending' && (
+        <Button
+          variant="secondary"
+          icon="share-variant-outline"
+          label={t('share')}
+          onPress={onShare}
+          style={styles.half}
+        />
+      )}
+      <Button
+        label={t('common:done')}
+        onPress={flow.leave}
+        style={styles.half}
+      />
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({ half: { flex: 1 } });

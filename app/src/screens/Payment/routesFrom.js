@@ -1,0 +1,22 @@
+/** The form on which the same thing can be paid afresh, filled in. */
+export function formRouteOf({ purpose, refId, amountP }, transfer) {
+  return {
+    order: { name: 'PayOrder', params: { orderId: refId } },
+    addMoney: { name: 'AddMoney', params: { amountP } },
+    transfer: transfer && {
+      name: 'Amount',
+      params: { vpa: transfer.payeeVpa, amountP, note: transfer.note },
+    },
+    recharge: { name: 'Recharge' },
+    bill: { name: 'Bills' },
+  }[purpose];
+}
+
+/** Where to see what was bought. */
+export function purchaseRouteOf({ purpose, refId }) {
+  return {
+    order: { name: 'Order', params: { id: refId } },
+    flight: { name: 'Trips' },
+    membership: { name: 'Membership' },
+  }[purpose];
+}

@@ -79,6 +79,11 @@ const asRow = (product, place) => ({
   try_on_model_url: product.tryOnModelUrl,
 });
 
+function stageRows(db, rows) {
+  const text = JSON.stringify(rows);
+  return db.run`insert into incoming select * from json_populate_recordset(null::incoming, ${text}::text::json)`;
+}
+
 /** Fills `incoming` from a list or a stream, then waits for any other save. Call it in a transaction. */
 export async function stageProducts({ db }, products, onProgress) {
   await db.run`
@@ -87,21 +92,16 @@ export async function stageProducts({ db }, products, onProgress) {
       category text, subcategory text, description text, options jsonb, images text[], barcode text,
       price_p bigint, mrp_p bigint, stock integer, sold integer, rating real, rating_count integer,
       is_grocery boolean, prime_eligible boolean, try_on_model_url text)`;
-  const stage = rows => db.run`
-    insert into incoming
-    select * from json_populate_recordset(null::incoming, ${JSON.stringify(
-      rows,
-    )}::text::json)`;
   const batch = [];
   let done = 0;
   for await (const product of products) {
     batch.push(asRow(product, ++done));
     if (batch.length === BATCH_ROWS) {
-      await stage(batch.splice(0));
+      await stageRows(db, batch.splice(0));
       onProgress?.({ step: 'reading', done });
     }
   }
-  await stage(batch);
+  await stageRows(db, batch);
   await db.run`analyze incoming (line, id, sku, group_id, group_is_guessed)`;
   await db.run`select pg_advisory_xact_lock(hashtext('saving products'), 0)`;
   return done;

@@ -1,67 +1,18 @@
 import {
-  bareKeyOf,
   FIELD_NAMES,
   IMAGE_NAME,
-  keyOf,
   OPTION_NAMES,
   OPTION_PAIR_NAME,
   PRICE_NAMES,
   QUANTITY_NAMES,
 } from './columnNames.js';
 import { resolveMap } from './map.js';
+import { addOption, assign, emptyPlan, setField, unread } from './plan.js';
 import { badFile, quoted, quotedNames } from './problems.js';
-import { isFlag, meansNothing, tidy } from './textCells.js';
+import { isFlag } from './textCells.js';
 
 const MEASURE =
   /\d ?(k?g|gms?|grams?|ml|l|ltrs?|litres?|liters?)\b|pack|combo|dozen/i;
-
-/** The file's named columns, each with the first of its values. */
-export const columnsOf = ({ header, sample }) =>
-  header
-    .map(tidy)
-    .map((name, index) => ({
-      name,
-      index,
-      key: keyOf(name),
-      bareKey: bareKeyOf(name),
-      get values() {
-        return sample
-          .map(cells => tidy(cells[index] ?? ''))
-          .filter(text => !meansNothing(text));
-      },
-    }))
-    .filter(({ name }) => name);
-
-const unread = (plan, keys) => [
-  ...new Set(
-    keys.flatMap(wanted =>
-      [...plan.unread].filter(
-        ({ key, bareKey }) => key === wanted || bareKey === wanted,
-      ),
-    ),
-  ),
-];
-
-function assign(plan, column, field) {
-  plan.unread.delete(column);
-  plan.uses.push({ column, field });
-  return column;
-}
-
-function setField(plan, field, columns) {
-  if (columns.length > 0) {
-    plan.fields[field] = columns.map(column => assign(plan, column, field));
-  }
-}
-
-function addOption(plan, column, name) {
-  const unit = /^weight.*g/.test(column.bareKey) ? 'g' : '';
-  plan.options.push({
-    name,
-    unit,
-    column: assign(plan, column, `variant (${name})`),
-  });
-}
 
 function planMapped(
   plan,
@@ -197,14 +148,7 @@ function checkPlan(plan, columns) {
 
 /** Decides which column is what: first by the operator's map, then by the usual names. */
 export function planColumns(columns, layout, map) {
-  const plan = {
-    fields: {},
-    prices: [],
-    options: [],
-    uses: [],
-    doubts: [],
-    unread: new Set(columns),
-  };
+  const plan = emptyPlan(columns);
   const mapped = resolveMap(map, columns);
   planMapped(plan, mapped);
   planQuantities(plan);

@@ -1,7 +1,7 @@
 import escapeHtml from 'escape-html';
 import { Parser } from 'htmlparser2';
 import { unguardText } from '../spreadsheetText.js';
-import { printable, textUpTo } from './textCells.js';
+import { printable, textUpTo, UNUSUAL_SPACE } from './textCells.js';
 
 const MAX_LENGTH = 20_000;
 
@@ -38,7 +38,7 @@ function textOfHtml(html) {
 export function readDescription(cell) {
   const written = unguardText(cell);
   const text = LOOKS_LIKE_HTML.test(written) ? textOfHtml(written) : written;
-  const spaced = printable(text).replace(/\s{2,}|[^\S ]/g, gap =>
+  const spaced = printable(text).replace(UNUSUAL_SPACE, gap =>
     /[\r\n]/.test(gap) ? '\n' : ' ',
   );
   return textUpTo(MAX_LENGTH)(spaced.trim());

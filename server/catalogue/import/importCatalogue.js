@@ -1,11 +1,12 @@
 import { mergeStaged, stageProducts } from '../save.js';
 import { isUsualName } from './columnNames.js';
-import { columnsOf, planColumns } from './columns.js';
+import { planColumns } from './columns.js';
 import { createFindings } from './findings.js';
 import { plain } from './layouts/plain.js';
 import { shopify } from './layouts/shopify.js';
 import { wooCommerce } from './layouts/wooCommerce.js';
 import { isMappedName, parseMap } from './map.js';
+import { columnsOf, describeColumns } from './plan.js';
 import { badFile } from './problems.js';
 import { reviewStaged } from './review.js';
 import { createPriceReader, priceDoubts } from './rowPrices.js';
@@ -21,24 +22,6 @@ async function* asGroceries(products) {
     product.isGrocery ??= true;
     yield product;
   }
-}
-
-function describeColumns(columns, { uses }) {
-  const fieldsOf = column => [
-    ...new Set(
-      uses.filter(use => use.column === column).map(({ field }) => field),
-    ),
-  ];
-  const described = columns.map(column => ({
-    column: column.name,
-    field: fieldsOf(column).join(' and '),
-  }));
-  return {
-    columns: described.filter(({ field }) => field),
-    ignored: described
-      .filter(({ field }) => !field)
-      .map(({ column }) => column),
-  };
 }
 
 /** Gives the file's products as a stream, and how its columns were read. It needs no database. */

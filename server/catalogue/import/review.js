@@ -8,6 +8,8 @@ import { quoted } from './problems.js';
 
 // These checks compare staged rows (`i`) with each other, or with stored products (`p`).
 
+const MAX_VARIANTS = 2048;
+
 async function forEachRow(ctx, query, visit) {
   let count = 0;
   for await (const rows of inBatches(ctx, query)) {
@@ -62,6 +64,17 @@ const separateLookalikes = ({ db }) => db.run`
   )
   update incoming i set group_id = ${ownGroupId}
   from places where places.line = i.line and places.sku <> holder`;
+
+async function separateCrowds({ db }, findings) {
+  const count = await db.run`
+    update incoming i set group_id = ${ownGroupId}
+    where group_id in (select group_id from incoming group by group_id having count(*) > ${MAX_VARIANTS})`;
+  if (count > 0) {
+    findings.doubt(
+      `An item has at most ${MAX_VARIANTS} variants, so ${count} rows became separate products. Check the group column.`,
+    );
+  }
+}
 
 const belowGroceryCap = sql`
   select * from (
@@ -133,6 +146,7 @@ async function doubtMissingStock({ db }, findings, { stock }) {
 export async function reviewStaged(ctx, findings, options) {
   await dropRepeats(ctx, findings);
   await separateLookalikes(ctx);
+  await separateCrowds(ctx, findings);
   await capGroceryDiscounts(ctx, findings);
   await noteSurprisingUpdates(ctx, findings);
   await doubtMissingStock(ctx, findings, options);

@@ -35,34 +35,39 @@ function checkOrder(row, amounts, priceP, mrpP) {
   );
 }
 
-/** Gives `pricesOf(row, isCounted)`: the lowest of a row's selling prices, and the highest as its MRP. */
-export function createPriceReader(plan, { paise }) {
+function amountsOf(row, prices) {
+  const amounts = prices.map(price => {
+    const { column, kind, isMapped } = price;
+    const paise = row.readColumns([column], text => readAmount(text, price));
+    return { column, kind, isMapped, paise };
+  });
+  return amounts.filter(({ paise }) => paise);
+}
+
+/**
+ * Gives `pricesOf(row, charged)`: the lowest of a row's selling prices, and the highest as its MRP.
+ * A layout may pass `charged(amounts)` to leave out those that its shop software ignores.
+ */
+export function createPriceReader(plan, options) {
   const prices = plan.prices.map(price => ({
     ...price,
-    readMoney: paise || saysPaise(price.column.name) ? readPaise : readRupees,
+    readMoney:
+      options.paise || saysPaise(price.column.name) ? readPaise : readRupees,
   }));
-  const givesMrp = prices.length > 1 || prices[0].kind === 'mrp';
+  const [main] = prices;
+  const givesMrp = prices.length > 1 || main.kind === 'mrp';
 
-  return (row, chooseAmounts = all => all) => {
-    const amounts = chooseAmounts(
-      prices
-        .map(price => ({
-          ...price,
-          paise: row.readColumns([price.column], text =>
-            readAmount(text, price),
-          ),
-        }))
-        .filter(amount => amount.paise),
-    );
+  return (row, charged = all => all) => {
+    const amounts = charged(amountsOf(row, prices));
     if (amounts.length === 0) {
       refuse('It has no price, or a price of zero');
     }
-    const priceP = Math.min(...amounts.map(amount => amount.paise));
-    const mrpP = Math.max(...amounts.map(amount => amount.paise));
+    const priceP = Math.min(...amounts.map(({ paise }) => paise));
+    const mrpP = Math.max(...amounts.map(({ paise }) => paise));
     checkOrder(row, amounts, priceP, mrpP);
-    if (prices[0].kind === 'price' && amounts[0].kind !== 'price') {
+    if (main.kind === 'price' && amounts[0].kind !== 'price') {
       row.note(
-        `${prices[0].column.name} is empty, so it sells at ${amounts[0].column.name}`,
+        `${main.column.name} is empty, so it sells at ${amounts[0].column.name}`,
       );
     }
     return { priceP, mrpP: givesMrp ? mrpP : undefined };

@@ -6,6 +6,7 @@ import { badFile } from './problems.js';
 const DELIMITERS = [',', ';', '\t', '|'];
 const HEAD_LENGTH = 128 * 1024;
 const HEADER_WITHIN_ROWS = 50;
+const MAX_COLUMNS = 1000;
 const MAX_ROW_BYTES = 1024 * 1024;
 
 export const LINE_END = /\r\n|\n|\r/g;
@@ -109,6 +110,9 @@ export async function openTable(bytes, isColumnName) {
   const { head, text } = await peek(decode(bytes));
   const found = findHeader(head, isColumnName);
   const { header, delimiter, place } = found;
+  if (header.filter(Boolean).length > MAX_COLUMNS) {
+    throw badFile(`The file has more than ${MAX_COLUMNS} columns.`);
+  }
   const sample = firstRows(head, delimiter)
     .slice(place + 1)
     .filter(isFilled);

@@ -7,7 +7,8 @@ const MAX_ADDRESS_LENGTH = 2000;
 // Joiners are not among these: Indian scripts spell with them.
 const UNPRINTED =
   /[^\P{Cc}\s]|[\u00ad\u200b\u200e\u200f\u202a-\u202e\u2060\ufeff]/gu;
-const UNUSUAL = /[^ -~]/;
+const BEYOND_ASCII = /[^ -~]/;
+export const UNUSUAL_SPACE = /\s{2,}|[^\S ]/g;
 const ROUNDED_BY_SPREADSHEET = /^\d([.,]\d+)?E\+\d+$/i;
 const NOTHING = /^([-–—]*|n\/?a|n\.a\.|nan|null|none)$/i;
 const WEB_ADDRESS = /^https?:\/\/[^/\s]/i;
@@ -15,17 +16,15 @@ const OWN_PATH = /^\/\w[\w./-]*$/;
 const PICTURE_FILE = /\.(jpe?g|png|webp|gif)$/i;
 
 export const printable = cell =>
-  UNUSUAL.test(cell)
+  BEYOND_ASCII.test(cell)
     ? stripVTControlCharacters(cell).replace(UNPRINTED, '').normalize('NFC')
     : cell;
 
 /** A cell as one tidy line. The other readers take what this gives. */
-export const tidy = cell =>
-  unguardText(
-    printable(cell)
-      .replace(/\s{2,}|[^\S ]/g, ' ')
-      .trim(),
-  ).replace(/&(amp;)+/g, '&');
+export function tidy(cell) {
+  const line = printable(cell).replace(UNUSUAL_SPACE, ' ').trim();
+  return unguardText(line).replace(/&(amp;)+/g, '&');
+}
 
 export const meansNothing = text => NOTHING.test(text);
 

@@ -1,0 +1,58 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+import * as catalogue from '../../server/catalogue/index.js';
+import { addProducts } from '../support/products.js';
+import { potliForTests } from '../support/suite.js';
+
+const potli = await potliForTests();
+const { ctx } = potli;
+
+const times = (count, make) => Array.from({ length: count }, (_, n) => make(n));
+const load = rows =>
+  catalogue.importCatalogue(ctx, [
+    Buffer.from(`sku,title,price\n${rows.join('\n')}`),
+  ]);
+
+test('the same file imported four times at once adds each product once', async () => {
+  const rows = times(50, n => `ONCE-${n},Steel tumbler,90`);
+  const reports = await Promise.all(times(4, () => load(rows)));
+  assert.deepEqual(reports.map(({ added }) => added).sort(), [0, 0, 0, 50]);
+});
+
+test('imports amid sales in every order neither deadlock nor lose a sale', async () => {
+  const products = await addProducts(
+    potli,
+    times(6, () => ({ stock: 25 })),
+  );
+  const lines = products.map(({ id }) => ({ productId: id, qty: 1 }));
+  const sell = n =>
+    catalogue.sellStock(ctx, n % 2 ? lines : lines.toReversed()).then(
+      () => 'sold',
+      error => error.code,
+    );
+  async function sellInTurn(n) {
+    return [await sell(n), await sell(n + 1), await sell(n), await sell(n + 1)];
+  }
+  const reprice = n =>
+    load(
+      products
+        .toReversed()
+        .map(({ sku, title }) => `${sku},${title},${100 + n}`),
+    );
+
+  const [, outcomes] = await Promise.all([
+    Promise.all(times(3, reprice)),
+    Promise.all(times(10, sellInTurn)),
+  ]);
+  assert.deepEqual(outcomes.flat().sort(), [
+    ...times(25, () => 'sold'),
+    ...times(15, () => 'soldOut'),
+  ]);
+  const after = await catalogue.productsByIds(ctx, {
+    ids: products.map(({ id }) => id),
+  });
+  assert.deepEqual(
+    after.map(({ stock }) => stock),
+    times(6, () => 0),
+  );
+});

@@ -15,6 +15,8 @@ const timedPage = path => ({
   queryFn: () => api.get(path).then(setServerClock),
 });
 
+const itemsOf = ({ items }) => items;
+
 /** For when prices or ratings on show may have changed. */
 export const refreshStorefront = () =>
   queryClient.invalidateQueries(
@@ -27,14 +29,37 @@ export const useFront = front =>
   useQuery({ ...timedPage(`/${front}`), ...keptOffline });
 
 export const useWholeRow = (front, kind) =>
-  useQuery(page(`/${front}/rows/${kind}`));
+  useQuery({ ...page(`/${front}/rows/${kind}`), select: itemsOf });
 
 export const useCategory = (name, grocery) =>
   useQuery(page('/categories', { name, grocery }));
 
-export const useDeals = () => useQuery(timedPage('/deals'));
+/** Every category whose name holds `typed`. */
+export const useCategoriesNamed = (typed, grocery) =>
+  useQuery({
+    ...page('/categories', { grocery }),
+    select: ({ categories }) =>
+      categories.filter(({ name }) =>
+        name.toLowerCase().includes(typed.trim().toLowerCase()),
+      ),
+  });
 
-export const useProduct = id => useQuery(page(`/products/${id}`));
+export const useDeals = () =>
+  useQuery({ ...timedPage('/deals'), select: itemsOf });
+
+/** On a change to another variant, what the last reply said of it shows at once. */
+export const useProduct = id =>
+  useQuery({
+    ...page(`/products/${id}`),
+    placeholderData(last) {
+      const variant = last?.variants.find(each => each.id === id);
+      return variant && { ...last, ...variant };
+    },
+  });
+
+/** A view that goes unreported costs the shopper nothing, so they are not told. */
+export const reportView = id =>
+  api.post(`/products/${id}/views`).catch(() => {});
 
 export const useRelated = id => useQuery(timedPage(`/products/${id}/related`));
 

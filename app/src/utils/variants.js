@@ -1,31 +1,58 @@
 /** "Blue · M", or '' for a product without options. */
 export const describeOptions = options => Object.values(options).join(' · ');
 
+/** The title with the options, which tells one variant from another. */
+export const fullTitle = ({ title, options }) =>
+  [title, ...Object.values(options)].join(', ');
+
 const unique = values => [...new Set(values)];
 
-/** Of the variants that have `value`, the one that differs least from `chosen`. */
-function nearestWith(axis, value, chosen, variants) {
-  const distance = ({ options }) =>
-    Object.keys(options).filter(name => options[name] !== chosen.options[name])
-      .length;
-  const nearestFirst = variants
-    .filter(({ options }) => options[axis] === value)
-    .sort((a, b) => distance(a) - distance(b) || b.stock - a.stock);
-  return nearestFirst[0];
+/** The values of `variant`'s options that differ from `chosen`'s. */
+export const changesFrom = (chosen, { options }) =>
+  Object.keys(options)
+    .filter(name => options[name] !== chosen.options[name])
+    .map(name => options[name]);
+
+/** Of some variants, one in stock if there is any, that differs least from `chosen`. */
+function nearestTo(chosen, variants) {
+  const distance = variant => changesFrom(chosen, variant).length;
+  const inStock = variants.filter(({ stock }) => stock > 0);
+  return (inStock.length > 0 ? inStock : variants).reduce((best, variant) =>
+    distance(variant) < distance(best) ? variant : best,
+  );
 }
 
-/** Each option of a product, such as Size, with its `choices`: a value and the variant that it leads to. */
-export const optionAxes = (chosen, variants) =>
-  unique(variants.flatMap(({ options }) => Object.keys(options))).map(name => ({
-    name,
-    choices: unique(variants.flatMap(({ options }) => options[name] ?? [])).map(
-      value => ({
-        value,
-        isChosen: value === chosen.options[name],
-        variant:
-          value === chosen.options[name]
-            ? chosen
-            : nearestWith(name, value, chosen, variants),
+const choicesOn = (name, chosen, variants) =>
+  unique(variants.flatMap(({ options }) => options[name] ?? [])).map(value => {
+    const isChosen = value === chosen.options[name];
+    const having = variants.filter(({ options }) => options[name] === value);
+    return {
+      value,
+      isChosen,
+      variant: isChosen ? chosen : nearestTo(chosen, having),
+    };
+  });
+
+/**
+ * Each option of a product, such as Size, with its `choices`: a value and the variant that it
+ * leads to. Variants that their options do not tell apart share one axis with no name.
+ */
+export function optionAxes(chosen, variants) {
+  const areToldApartBy = describe =>
+    unique(variants.map(describe)).length === variants.length;
+  if (areToldApartBy(({ options }) => describeOptions(options))) {
+    return unique(variants.flatMap(({ options }) => Object.keys(options))).map(
+      name => ({
+        name,
+        choices: choicesOn(name, chosen, variants),
       }),
-    ),
+    );
+  }
+  const describe = areToldApartBy(fullTitle) ? fullTitle : ({ sku }) => sku;
+  const choices = variants.map(variant => ({
+    value: describe(variant),
+    isChosen: variant.id === chosen.id,
+    variant,
   }));
+  return [{ name: null, choices }];
+}

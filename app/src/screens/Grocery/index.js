@@ -1,1 +1,3 @@
-export const screens = {};
+import { GroceryScreen } from './GroceryScreen';
+
+export const screens = { Grocery: GroceryScreen };

@@ -1,1 +1,4 @@
-export const screens = {};
+import { ProductScreen } from './ProductScreen';
+import { RateScreen } from './RateScreen';
+
+export const screens = { Product: ProductScreen, Rate: RateScreen };

@@ -1,0 +1,70 @@
+import { maxQtyOf } from '@potli/rules/cart.js';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { colors, radii, sizes, space } from '../constants/theme';
+import { haptics } from '../device/haptics';
+import { setCartQty, useCartQty } from '../stores/cart';
+import { fullTitle } from '../utils/variants';
+import { Icon } from './Icon';
+import { Stepper } from './Stepper';
+import { Touchable } from './Touchable';
+
+export function PlusButton({ label, disabled, onPress }) {
+  return (
+    <Touchable
+      label={label}
+      disabled={disabled}
+      onPress={onPress}
+      style={styles.target}
+    >
+      <View style={[styles.square, disabled && styles.disabled]}>
+        <Icon name="plus" color={disabled ? 'quiet' : 'brass'} />
+      </View>
+    </Touchable>
+  );
+}
+
+/** A plus that becomes a stepper once the product is in the cart. */
+export function AddToCart({ product, stepperStyle }) {
+  const { t } = useTranslation('product');
+  const qty = useCartQty(product.id);
+  const title = fullTitle(product);
+  if (qty > 0) {
+    return (
+      <Stepper
+        label={title}
+        value={qty}
+        min={0}
+        max={maxQtyOf(product)}
+        onChange={next => setCartQty(product, next)}
+        style={stepperStyle}
+      />
+    );
+  }
+  return (
+    <PlusButton
+      label={t('cart.addNamed', { title })}
+      disabled={product.stock === 0}
+      onPress={() => {
+        haptics.tap();
+        setCartQty(product, 1);
+      }}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  target: {
+    height: sizes.touch,
+    marginHorizontal: -space.xs,
+    padding: space.xs,
+  },
+  square: {
+    flex: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radii.field,
+    backgroundColor: colors.navy,
+  },
+  disabled: { backgroundColor: colors.hairline },
+});

@@ -1,0 +1,29 @@
+import { StyleSheet, useWindowDimensions } from 'react-native';
+import { space } from '../constants/theme';
+import { ProductCard } from './ProductCard';
+import { Row } from './Row';
+import { Skeleton } from './Skeleton';
+
+/** The props that make a FlatList of products two cards across. */
+export function useProductGrid() {
+  const width = (useWindowDimensions().width - 2 * space.gutter - space.md) / 2;
+  return {
+    numColumns: 2,
+    columnWrapperStyle: styles.pair,
+    keyExtractor: product => product.id,
+    renderItem: ({ item }) => <ProductCard product={item} width={width} />,
+  };
+}
+
+export const ProductGridSkeleton = ({ rows = 2 }) =>
+  Array.from({ length: rows }, (_, index) => (
+    <Row key={index} gap="md">
+      <Skeleton height={250} radius="product" style={styles.half} />
+      <Skeleton height={250} radius="product" style={styles.half} />
+    </Row>
+  ));
+
+const styles = StyleSheet.create({
+  pair: { gap: space.md },
+  half: { flex: 1 },
+});

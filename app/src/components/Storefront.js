@@ -1,0 +1,69 @@
+import { useNavigation, useScrollToTop } from '@react-navigation/native';
+import { useRef } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useRefetchOnFocus } from '../hooks/useRefetchOnFocus';
+import { DealCarousel } from './DealCard';
+import { ProductGridSkeleton } from './ProductGrid';
+import { ProductRows } from './ProductRows';
+import { QueryState } from './QueryState';
+import { Row } from './Row';
+import { Screen } from './Screen';
+import { Skeleton } from './Skeleton';
+
+export const StorefrontSkeleton = () => (
+  <>
+    <Row spread>
+      {Array.from({ length: 5 }, (_, index) => (
+        <Skeleton key={index} width={60} height={60} radius="card" />
+      ))}
+    </Row>
+    <Skeleton width={140} height={24} />
+    <Skeleton height={156} radius="product" />
+    <Skeleton width={140} height={24} />
+    <ProductGridSkeleton rows={1} />
+  </>
+);
+
+/** What Home and Grocery share. `query` is `useFront(front)`, and `children(page)` go above the deals. */
+export function Storefront({ front, query, children, ...screen }) {
+  const { t } = useTranslation('shop');
+  const navigation = useNavigation();
+  const scroll = useRef(null);
+  useScrollToTop(scroll);
+  useRefetchOnFocus(query);
+
+  const grocery = front === 'grocery' || undefined;
+  const seeAll = ({ kind, about }) =>
+    kind === 'category'
+      ? navigation.navigate('Search', { category: about, grocery })
+      : navigation.navigate('Picks', { front, kind });
+
+  return (
+    <Screen
+      scrollRef={scroll}
+      onRefresh={query.refetch}
+      savedAt={query.dataUpdatedAt}
+      {...screen}
+    >
+      <QueryState
+        query={query}
+        skeleton={<StorefrontSkeleton />}
+        isEmpty={page => page.rows.length + page.categories.length === 0}
+        empty={{
+          icon: 'storefront-outline',
+          title: t('empty.title'),
+          message: t('empty.message'),
+          action: { label: t('empty.action'), onPress: query.refetch },
+        }}
+      >
+        {page => (
+          <>
+            {children(page)}
+            {page.deals.length > 0 && <DealCarousel products={page.deals} />}
+            <ProductRows rows={page.rows} onSeeAll={seeAll} />
+          </>
+        )}
+      </QueryState>
+    </Screen>
+  );
+}

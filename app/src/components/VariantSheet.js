@@ -1,0 +1,65 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useProduct } from '../api/storefront';
+import { space } from '../constants/theme';
+import { describeOptions } from '../utils/variants';
+import { AddToCart } from './AddToCart';
+import { Button } from './Button';
+import { Card } from './Card';
+import { Price } from './Price';
+import { ProductPicture } from './ProductPicture';
+import { QueryState } from './QueryState';
+import { Row } from './Row';
+import { Sheet } from './Sheet';
+import { StatusPill } from './StatusPill';
+import { Text } from './Text';
+
+function VariantRow({ variant }) {
+  const { t } = useTranslation('product');
+  return (
+    <Row gap="md" style={styles.row}>
+      <ProductPicture image={variant.images[0]} size={48} />
+      <View style={styles.words}>
+        <Text variant="label">
+          {describeOptions(variant.options) || variant.title}
+        </Text>
+        <Price inline priceP={variant.priceP} mrpP={variant.mrpP} />
+      </View>
+      {variant.stock > 0 ? (
+        <AddToCart product={variant} />
+      ) : (
+        <StatusPill tone="negative" label={t('soldOut')} />
+      )}
+    </Row>
+  );
+}
+
+/** Every size or pack of a product, each with its price, to add without leaving the list. */
+export function VariantSheet({ product, onClose }) {
+  const { t } = useTranslation('product');
+  const query = useProduct(product.id);
+  return (
+    <Sheet
+      visible
+      onClose={onClose}
+      title={product.isGrocery ? t('cart.choosePack') : t('cart.chooseOption')}
+      subtitle={product.title}
+      footer={<Button label={t('common:done')} onPress={onClose} />}
+    >
+      <QueryState query={query} compact>
+        {({ variants }) => (
+          <Card divided>
+            {variants.map(variant => (
+              <VariantRow key={variant.id} variant={variant} />
+            ))}
+          </Card>
+        )}
+      </QueryState>
+    </Sheet>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { paddingVertical: space.md },
+  words: { flex: 1 },
+});

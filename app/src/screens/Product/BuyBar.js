@@ -1,0 +1,69 @@
+import { maxQtyOf } from '@potli/rules/cart.js';
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { Button, Row } from '../../components';
+import { AddToCart } from '../../components/AddToCart';
+import { Stepper } from '../../components/Stepper';
+import { space } from '../../constants/theme';
+import { haptics } from '../../device/haptics';
+import { setCartQty, useCartQty } from '../../stores/cart';
+import { fullTitle } from '../../utils/variants';
+
+/** Once the product is in the cart the stepper is the cart's own, so nothing is added twice. */
+export function BuyBar({ product }) {
+  const { t } = useTranslation('product');
+  const navigation = useNavigation();
+  const [wanted, setWanted] = useState(1);
+  const isInCart = useCartQty(product.id) > 0;
+  const max = maxQtyOf(product);
+  const qty = Math.min(wanted, max);
+
+  function add() {
+    haptics.success();
+    setCartQty(product, qty);
+    setWanted(1);
+  }
+
+  if (isInCart) {
+    return (
+      <Row gap="md">
+        <AddToCart product={product} stepperStyle={styles.stepper} />
+        <Button
+          icon="cart-check"
+          variant="brass"
+          label={t('cart.goTo')}
+          onPress={() => navigation.navigate('Cart')}
+          style={styles.button}
+        />
+      </Row>
+    );
+  }
+  if (max === 0) {
+    return <Button disabled label={t('soldOut')} />;
+  }
+  return (
+    <Row gap="md">
+      <Stepper
+        label={fullTitle(product)}
+        value={qty}
+        min={1}
+        max={max}
+        onChange={setWanted}
+        style={styles.stepper}
+      />
+      <Button
+        icon="cart-plus"
+        label={t('cart.add')}
+        onPress={add}
+        style={styles.button}
+      />
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  stepper: { alignSelf: 'stretch', paddingHorizontal: space.xs },
+  button: { flex: 1 },
+});

@@ -1,0 +1,67 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useServerNow } from '../../api/serverClock';
+import { useDeals } from '../../api/storefront';
+import {
+  PagedList,
+  Screen,
+  SectionTitle,
+  SkeletonRows,
+} from '../../components';
+import { CartButton } from '../../components/CartButton';
+import { DealCard } from '../../components/DealCard';
+import { DealCountdown } from '../../components/DealStatus';
+import { space } from '../../constants/theme';
+import { useRefetchOnFocus } from '../../hooks/useRefetchOnFocus';
+import { formatTime } from '../../utils/dates';
+
+const hoursOf = product => `${product?.deal.startsAt} ${product?.deal.endsAt}`;
+
+function Heading({ deal }) {
+  const { t } = useTranslation('shop');
+  const hasStarted = new Date(deal.startsAt) <= useServerNow();
+  return (
+    <SectionTitle
+      title={
+        hasStarted
+          ? t('onNow')
+          : t('startsAt', { time: formatTime(deal.startsAt) })
+      }
+    >
+      <DealCountdown deal={deal} />
+    </SectionTitle>
+  );
+}
+
+export function DealsScreen({ navigation }) {
+  const { t } = useTranslation('shop');
+  const query = useDeals();
+  useRefetchOnFocus(query);
+  const renderDeal = ({ item, index }) => (
+    <View style={styles.deal}>
+      {hoursOf(item) !== hoursOf(query.data[index - 1]) && (
+        <Heading deal={item.deal} />
+      )}
+      <DealCard product={item} />
+    </View>
+  );
+  return (
+    <Screen title={t('deals')} right={<CartButton />} scroll={false}>
+      <PagedList
+        query={query}
+        renderItem={renderDeal}
+        skeleton={<SkeletonRows height={156} />}
+        empty={{
+          icon: 'flash-outline',
+          title: t('noDeals.title'),
+          message: t('noDeals.message'),
+          action: { label: t('keepShopping'), onPress: navigation.goBack },
+        }}
+      />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  deal: { gap: space.md },
+});

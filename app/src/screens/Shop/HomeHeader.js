@@ -1,0 +1,81 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import {
+  Icon,
+  IconButton,
+  Logo,
+  Row,
+  SearchButton,
+  TabHeader,
+  Text,
+  Touchable,
+} from '../../components';
+import { CartButton } from '../../components/CartButton';
+
+function DeliverTo({ address }) {
+  const { t } = useTranslation('shop');
+  const navigation = useNavigation();
+  return (
+    <Touchable
+      onPress={() => navigation.navigate(address ? 'Addresses' : 'AddressForm')}
+      style={styles.deliverTo}
+    >
+      <Text variant="caption" color="dim" numberOfLines={1}>
+        {address
+          ? t('deliverTo', {
+              name: address.name.split(' ')[0],
+              label: address.label,
+            })
+          : t('welcome')}
+      </Text>
+      <Row gap="xs">
+        <Text
+          variant="label"
+          color="white"
+          numberOfLines={1}
+          style={styles.place}
+        >
+          {address ? `${address.city}, ${address.pincode}` : t('addAddress')}
+        </Text>
+        <Icon name="chevron-down" size={18} color="brass" />
+      </Row>
+    </Touchable>
+  );
+}
+
+/** `address` is null for a shopper who has none, and undefined until that is known. */
+export function HomeHeader({ address }) {
+  const { t } = useTranslation('shop');
+  const navigation = useNavigation();
+  return (
+    <TabHeader
+      left={
+        <Row>
+          <Logo size={36} />
+          {address !== undefined && <DeliverTo address={address} />}
+        </Row>
+      }
+      right={
+        <>
+          <IconButton
+            icon="package-variant-closed"
+            label={t('orders')}
+            onPress={() => navigation.navigate('Orders')}
+          />
+          <CartButton />
+        </>
+      }
+    >
+      <SearchButton
+        label={t('search')}
+        onPress={() => navigation.navigate('Search')}
+      />
+    </TabHeader>
+  );
+}
+
+const styles = StyleSheet.create({
+  deliverTo: { flex: 1, justifyContent: 'center' },
+  place: { flexShrink: 1 },
+});

@@ -1,0 +1,48 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { useFront } from '../../api/storefront';
+import { Carousel } from '../../components/Carousel';
+import { CategoryTile, PictureTile } from '../../components/CategoryTiles';
+import { Storefront } from '../../components/Storefront';
+import { HomeHeader } from './HomeHeader';
+
+const SHORT_NAME = 8;
+
+function CategoryStrip({ categories }) {
+  const { t } = useTranslation('common');
+  const navigation = useNavigation();
+  const hasLongNames = categories.some(({ name }) => name.length > SHORT_NAME);
+  const look = { size: 60, width: hasLongNames ? 80 : 60 };
+  return (
+    <Carousel
+      data={categories}
+      gap={hasLongNames ? 'xs' : 'sm'}
+      initialNumToRender={categories.length}
+      keyExtractor={category => category.name}
+      renderItem={({ item }) => <CategoryTile category={item} {...look} />}
+      ListFooterComponent={
+        <PictureTile
+          name={t('seeAll')}
+          icon="view-grid-outline"
+          onPress={() => navigation.navigate('Categories')}
+          {...look}
+        />
+      }
+    />
+  );
+}
+
+export function HomeScreen() {
+  const query = useFront('home');
+  return (
+    <Storefront
+      front="home"
+      query={query}
+      header={<HomeHeader address={query.data?.address} />}
+    >
+      {({ categories }) =>
+        categories.length > 0 && <CategoryStrip categories={categories} />
+      }
+    </Storefront>
+  );
+}

@@ -1,0 +1,35 @@
+import { useTranslation } from 'react-i18next';
+import { useWholeRow } from '../../api/storefront';
+import { PagedList, Screen } from '../../components';
+import { CartButton } from '../../components/CartButton';
+import {
+  ProductGridSkeleton,
+  useProductGrid,
+} from '../../components/ProductGrid';
+
+/** The whole of one row of Home or Grocery. */
+export function PicksScreen({ navigation, route }) {
+  const { t } = useTranslation('shop');
+  const { front, kind } = route.params;
+  const query = useWholeRow(front, kind);
+  const grid = useProductGrid();
+  return (
+    <Screen
+      title={t(`product:rows.${kind}`)}
+      right={<CartButton />}
+      scroll={false}
+    >
+      <PagedList
+        query={query}
+        skeleton={<ProductGridSkeleton />}
+        empty={{
+          icon: 'storefront-outline',
+          title: t('empty.title'),
+          message: t('empty.message'),
+          action: { label: t('keepShopping'), onPress: navigation.goBack },
+        }}
+        {...grid}
+      />
+    </Screen>
+  );
+}

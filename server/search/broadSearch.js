@@ -5,7 +5,7 @@ import {
   NUMBERS,
   passesFilters,
 } from './matches.js';
-import { PAGE_SIZE, readResults } from './results.js';
+import { PAGE_SIZE, readCounts, readItems } from './results.js';
 import { allOf, anyOf, SAMPLES, tag } from './terms.js';
 
 // For searches with too many matches to read them all. Only the counts are estimated.
@@ -14,17 +14,16 @@ const WANTED_SAMPLE = 150;
 const LEAST_SAMPLE = 60;
 const SHORTLIST_PART = sql.lit(150);
 const IS_POPULAR = sql`standing >= 1500`;
-const PAST_THE_END = 1e8;
 
 async function countInSample(ctx, search, likely) {
-  const unranked = { ...search, sort: 'rating', page: PAST_THE_END };
+  const unranked = { ...search, sort: 'rating' };
   const sparsestFirst = SAMPLES.filter(
     oneIn => likely / oneIn >= WANTED_SAMPLE,
   ).reverse();
   const count = query =>
-    readResults(
+    readCounts(
       ctx,
-      unranked,
+      search,
       matchesAmong(ctx, unranked, entriesMatching([query])),
     );
   for (const oneIn of sparsestFirst) {
@@ -97,7 +96,7 @@ function shortlist(ctx, search) {
 }
 
 async function readPage(ctx, search) {
-  const read = async matches => (await readResults(ctx, search, matches)).items;
+  const read = matches => readItems(ctx, search, matches);
   if (search.isWholeShelves) {
     return read(matchesAmong(ctx, search, frontOfShelves(ctx, search)));
   }

@@ -20,7 +20,7 @@ const fieldsOf = (product, title) => [
   [wordsOf(product.subcategory || product.category), ZONE.category],
   [wordsOf(product.subcategory && product.category), ZONE.elsewhere],
   [title.purpose, ZONE.elsewhere],
-  [wordsOf(product.barcode ?? ''), ZONE.elsewhere],
+  [wordsOf(product.barcode), ZONE.elsewhere],
   [impliedBy([...title.name, ...title.details]), ZONE.elsewhere],
 ];
 

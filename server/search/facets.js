@@ -1,7 +1,7 @@
 /* eslint-disable no-bitwise */
 import { rupees, sumOf } from '../../rules/money.js';
 import { sql } from '../platform/database/index.js';
-import { tag } from './terms.js';
+import { nameKey } from './terms.js';
 
 /** The bits that search_traits() sets. One for each price band follows them. */
 const TRAIT = { inStock: 1, primeEligible: 2, rated3: 4, rated4: 8 };
@@ -30,9 +30,10 @@ export const traitsWanted = ({ inStock, primeEligible, minRating }) =>
 function countByName(pairs) {
   const counts = new Map();
   for (const [name, count] of pairs.filter(([named]) => named)) {
-    const key = tag.category(name);
+    const key = nameKey(name);
     const counted = counts.get(key) ?? { name, count: 0 };
-    counts.set(key, { ...counted, count: counted.count + count });
+    counted.count += count;
+    counts.set(key, counted);
   }
   return [...counts.values()].sort(
     (a, b) => b.count - a.count || (a.name < b.name ? -1 : 1),

@@ -3,6 +3,8 @@ import { entryFor } from './entries.js';
 import { soundOf } from './text/sounds.js';
 import { isNumber } from './text/words.js';
 
+const PART_SIZE = 400;
+
 const wording = sql`hashtextextended(
   row(p.group_id, p.title, p.brand, p.category, p.subcategory, p.options, p.barcode, p.is_grocery)::text, 0)`;
 
@@ -30,6 +32,25 @@ const addEntries = ({ db }, rows) => db.run`
     select p.id, p.group_id, p.price_p, ${wording}, shelf, search_standing(p), search_rating_rank(p),
       search_traits(p), brevity, terms, p.brand, (select max(ends_at) from deals where product_id = p.id)
     from products p where p.id = given.id offset 0) entry`;
+
+/** Reads the words of each part while the database stores the part before it. */
+async function analyseAndAdd(ctx, products) {
+  const added = [];
+  let storing;
+  for (let start = 0; start < products.length; start += PART_SIZE) {
+    const part = products
+      .slice(start, start + PART_SIZE)
+      .map(product => ({ product, entry: entryFor(product) }));
+    await storing;
+    storing = addEntries(
+      ctx,
+      part.map(({ entry }) => entry.row),
+    );
+    added.push(...part);
+  }
+  await storing;
+  return added;
+}
 
 function createTally(keyName) {
   const rows = new Map();
@@ -81,13 +102,5 @@ export async function indexProducts(ctx, { groupIds }) {
     ctx,
     products.map(({ id }) => id),
   );
-  const added = products.map(product => ({
-    product,
-    entry: entryFor(product),
-  }));
-  await addEntries(
-    ctx,
-    added.map(({ entry }) => entry.row),
-  );
-  await recordCounts(ctx, added, removed);
+  await recordCounts(ctx, await analyseAndAdd(ctx, products), removed);
 }

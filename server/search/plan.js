@@ -55,7 +55,7 @@ export function planSearch(
       priceInWords.maxPriceP ?? MAX_AMOUNT_P,
     ),
     hasCategories,
-    relevance: relevanceOf(words, { hasCategories }),
+    relevance: relevanceOf({ words, hasCategories }),
     shelves,
     isWholeShelves: words.length === 0 && !hasBrand,
     atMost: Math.min(onShelves, ...words.map(word => word.products)),

@@ -3,18 +3,24 @@ import { sql } from '../platform/database/index.js';
 import { anyOf, anyReading, phrase, tag, ZONE } from './terms.js';
 import { isAccessory } from './text/titles.js';
 
-/** In points, of which a product that has every word of the query gets 10,000. */
-export const POINTS = {
+// What an entry scores, on top of its standing: 1,000 for being in stock, and a few hundred for
+// ratings and sales. The first six are shared out among the query's words.
+const POINTS = {
   words: 10_000,
-  asMeant: 1500,
-  asTyped: 500,
+  partOfWord: 7000,
+  asMeant: 2500,
+  asTyped: 1500,
   inName: 1000,
   inCategory: 1500,
-  sideBySide: 2000,
-  isTheThing: 1500,
+  eachPairSideBySide: 1500,
+  isTheThing: 1200,
   accessory: -2500,
   eachDoublingOfLength: -700,
 };
+
+const LEAST_WEIGHT = 3;
+const TRUST_IN_CORRECTION = 0.6;
+const TRUST_IN_QUANTITY = 1.2;
 
 const NAME = ZONE.thing + ZONE.name;
 const SIGNALS_IN_A_STEP = 3;
@@ -31,11 +37,14 @@ const rarityOf = (products, allProducts) =>
 
 /** Gives each word its `share` of the query's meaning: the rarer the word, the larger. */
 export function weigh(words, allProducts) {
-  const rarities = words.map(
-    word => rarityOf(word.looseProducts, allProducts) + (POINTS.flat ?? 1),
+  const weights = words.map(
+    ({ looseProducts, correction, isQuantity }) =>
+      (LEAST_WEIGHT + rarityOf(looseProducts, allProducts)) *
+      (correction ? TRUST_IN_CORRECTION : 1) *
+      (isQuantity ? TRUST_IN_QUANTITY : 1),
   );
-  const total = sumOf(rarities, rarity => rarity);
-  return words.map((word, at) => ({ ...word, share: rarities[at] / total }));
+  const total = sumOf(weights, weight => weight);
+  return words.map((word, at) => ({ ...word, share: weights[at] / total }));
 }
 
 export const strictly = (word, zones) =>
@@ -54,6 +63,11 @@ function wordSignals(word, { isClosest, hasCategories }) {
     ],
     isClosest && hasLooseReadings && [strictly(word), POINTS.asMeant],
     word.readings.length > 1 && [phrase(word.readings[0]), POINTS.asTyped],
+    isClosest &&
+      word.parts.length > 0 && [
+        `${anyReading(word.parts)}&!${loosely(word)}`,
+        POINTS.partOfWord,
+      ],
     [within(word, NAME), POINTS.inName],
     hasCategories && [within(word, ZONE.category), POINTS.inCategory],
   ]
@@ -69,7 +83,7 @@ function pairSignals(words, { isClosest }) {
       `${readingsOf(words[at])}<->${readingsOf(word)}`,
       ...word.withPrevious.map(reading => phrase(reading)),
     ]),
-    points: POINTS.sideBySide / (words.length - 1),
+    points: POINTS.eachPairSideBySide,
   }));
 }
 
@@ -77,7 +91,7 @@ function thingSignals(words) {
   const wantsAccessory = words.some(word => word.readings.some(isAccessory));
   return [
     {
-      query: anyOf(words.map(word => strictly(word, ZONE.thing))),
+      query: anyOf(words.slice(-2).map(word => strictly(word, ZONE.thing))),
       points: POINTS.isTheThing,
     },
     ...(wantsAccessory
@@ -87,7 +101,7 @@ function thingSignals(words) {
 }
 
 /** SQL for how well entry `e` answers the words. */
-export function relevanceOf(words, options) {
+export function relevanceOf({ words, ...options }) {
   if (words.length === 0) {
     return sql`e.standing`;
   }

@@ -4,34 +4,51 @@ import {
   soundsToLookUp,
   transliterations,
 } from './spelling.js';
-import { equivalentsBySound, equivalentsOf } from './text/equivalents.js';
-import { relatedForms } from './text/inflections.js';
+import {
+  equivalentsBySound,
+  equivalentsByStart,
+  equivalentsOf,
+} from './text/equivalents.js';
+import { halvesOf, relatedForms } from './text/inflections.js';
 import { isNumber } from './text/words.js';
-import { countProductsWith, findCandidates } from './wordLookUp.js';
+import {
+  countProductsWith,
+  findCandidates,
+  MAX_COUNTED,
+} from './wordLookUp.js';
 
 const MUCH_COMMONER = 10;
+const MAX_SPELLINGS = 4;
+const SMALL_SLIP = 0.5;
 
 const productsIn = candidates => sumOf(candidates, ({ products }) => products);
 
-const distinctTerms = candidates => [
-  ...new Set(candidates.map(({ term }) => term)),
+const distinct = candidates => [
+  ...new Map(candidates.map(each => [each.term, each])).values(),
 ];
 
 async function gatherCandidates(ctx, typed) {
   const { term } = typed;
-  const lists = [
-    [term],
-    equivalentsOf(term),
-    equivalentsBySound(term),
-    relatedForms(term),
-  ];
+  const lists = {
+    itself: [term],
+    equivalents: equivalentsOf(term),
+    heardAs: equivalentsBySound(term),
+    startOf: equivalentsByStart(term),
+    forms: relatedForms(term),
+    halves: halvesOf(typed.word).filter(reading =>
+      /^\S{4,} \S{3,}$/.test(reading),
+    ),
+  };
   const found = await findCandidates(ctx, typed, {
-    terms: lists.flat().flatMap(reading => reading.split(' ')),
+    terms: Object.values(lists)
+      .flat()
+      .flatMap(reading => reading.split(' ')),
     sounds: soundsToLookUp(term),
   });
-  const ofKind = wanted => found.filter(({ kind }) => kind === wanted);
+  const ofKind = (...kinds) =>
+    distinct(found.filter(({ kind }) => kinds.includes(kind)));
   const counts = new Map(ofKind('named').map(row => [row.term, row.products]));
-  const [itself, equivalents, heardAs, forms] = lists.map(readings =>
+  const inCatalogue = readings =>
     readings
       .map(reading => ({
         term: reading,
@@ -39,40 +56,43 @@ async function gatherCandidates(ctx, typed) {
           ...reading.split(' ').map(part => counts.get(part) ?? 0),
         ),
       }))
-      .filter(({ products }) => products > 0),
-  );
+      .filter(({ products }) => products > 0);
   return {
-    itself,
-    equivalents,
-    heardAs,
-    forms,
+    ...Object.fromEntries(
+      Object.entries(lists).map(([name, list]) => [name, inCatalogue(list)]),
+    ),
     splits: ofKind('split'),
     completions: ofKind('longer'),
     otherScript: transliterations(typed, ofKind('sounds')),
     // A listed word is spelt right, even when the shop has nothing of the kind.
     spellings:
-      lists[1].length > 0
+      lists.equivalents.length > 0
         ? []
-        : likelySpellings(typed, [...ofKind('near'), ...ofKind('sounds')]),
+        : likelySpellings(typed, ofKind('near', 'sounds')).slice(
+            0,
+            MAX_SPELLINGS,
+          ),
   };
 }
 
-/** What a word that no product has was meant to be. */
-function guess({ heardAs, forms, completions, spellings }, mayBeUnfinished) {
+/** What a word that no product has was meant to be. Only a change of spelling is a `correction`. */
+function guess({ heardAs, startOf, forms, completions, spellings }, isLast) {
   const [spelling] = spellings;
-  const isSmallSlip = spelling?.slips < 0.5;
-  const looksUnfinished =
-    mayBeUnfinished &&
-    productsIn(completions) * MUCH_COMMONER > (spelling?.products ?? 0);
-  const unannounced = [
-    !isSmallSlip && heardAs,
-    looksUnfinished && completions,
-    !spelling && forms,
-    !spelling && completions,
-  ].find(meant => meant.length > 0);
-  return unannounced
-    ? { meant: unannounced }
-    : { meant: spellings.slice(0, 1), correction: spelling };
+  const ifLikelier = unfinished =>
+    isLast && productsIn(unfinished) * MUCH_COMMONER > spelling.products
+      ? unfinished
+      : [];
+  const rivals = spelling
+    ? [
+        spelling.slips > SMALL_SLIP ? heardAs : [],
+        ifLikelier(completions),
+        ifLikelier(startOf),
+      ]
+    : [heardAs, completions, forms, isLast ? startOf : []];
+  const meant = rivals.find(candidates => candidates.length > 0);
+  return meant
+    ? { meant }
+    : { meant: spellings.slice(0, 1), correction: spelling?.word };
 }
 
 function choose(candidates, { isLast, exact }) {
@@ -86,56 +106,64 @@ function choose(candidates, { isLast, exact }) {
     completions,
   } = candidates;
   const own = productsIn(itself);
-  const certain = [
+  const certain = distinct([
     ...itself,
     ...equivalents,
-    ...splits.filter(({ products }) => products * 20 > Math.min(own, 300)),
+    ...splits.filter(
+      ({ products }) => products * 20 > Math.min(own, MAX_COUNTED),
+    ),
     ...(own > 0 || equivalents.length === 0 ? otherScript : []),
-  ];
-  const { meant, correction } =
-    certain.length > 0 || exact
-      ? { meant: certain }
-      : guess(candidates, isLast);
-  const muchCommoner = ({ products }) => products > own * MUCH_COMMONER;
+  ]);
+  const isMuchCommoner = ({ products }) => products > own * MUCH_COMMONER;
   const possible = [
     ...forms,
-    ...spellings.filter(muchCommoner).slice(0, 3),
-    ...(isLast ? completions.filter(muchCommoner) : []),
+    ...[...spellings, ...(isLast ? completions : [])].filter(isMuchCommoner),
   ];
-  return { meant, correction, possible: exact ? [] : possible };
+  return {
+    ...(certain.length > 0 || exact
+      ? { meant: certain }
+      : guess(candidates, isLast)),
+    possible: exact ? [] : possible,
+  };
 }
 
-async function readNumber(ctx, { term }) {
-  const products = await countProductsWith(ctx, term);
-  return {
-    readings: [term],
-    looseReadings: [term],
-    products,
-    looseProducts: products,
-    completions: [],
-  };
+async function interpret(ctx, typed, place) {
+  if (isNumber(typed.term)) {
+    return {
+      meant: [{ ...typed, products: await countProductsWith(ctx, typed.term) }],
+    };
+  }
+  const candidates = await gatherCandidates(ctx, typed);
+  return { ...candidates, ...choose(candidates, place) };
 }
 
 /**
  * What a typed word means in this catalogue. A product matches when it has one of the
- * `readings`, and is a close match with one of the `looseReadings`.
+ * `readings`. It is a close match with one of the `looseReadings`, and less so with a `part`.
  */
 export async function readWord(ctx, typed, place) {
-  if (isNumber(typed.term)) {
-    return { ...typed, ...(await readNumber(ctx, typed)) };
-  }
-  const candidates = await gatherCandidates(ctx, typed);
-  const { meant, correction, possible } = choose(candidates, place);
-  const loose = [
-    ...new Map([...meant, ...possible].map(each => [each.term, each])).values(),
-  ];
+  const {
+    meant,
+    correction,
+    possible = [],
+    spellings = [],
+    completions = [],
+    halves = [],
+  } = await interpret(ctx, typed, place);
+  const loose = distinct([...meant, ...possible]);
+  const termsOf = found =>
+    (found.length > 0 ? found : [typed]).map(({ term }) => term);
   return {
     ...typed,
-    correction: correction?.word,
-    readings: distinctTerms(meant.length > 0 ? meant : [typed]),
-    looseReadings: distinctTerms(loose.length > 0 ? loose : [typed]),
+    correction,
+    spellings,
+    readings: termsOf(meant),
     products: productsIn(meant),
+    looseReadings: termsOf(loose),
     looseProducts: productsIn(loose),
-    completions: distinctTerms(candidates.completions),
+    parts: halves.flatMap(({ term }) => term.split(' ')),
+    completions: completions.map(({ term }) => term),
+    compounds: [],
+    withPrevious: [],
   };
 }

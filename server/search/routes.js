@@ -20,12 +20,7 @@ export function routes(app, { replica: ctx }) {
         response: { 200: searchResults },
       },
     },
-    ({ query, userId }) => {
-      const request = { ...query, brand: query.brand.filter(Boolean), userId };
-      return withVocabulary(vocabulary =>
-        searchProducts(ctx, vocabulary, request),
-      );
-    },
+    ({ query, userId }) => withVocabulary(searchProducts, { ...query, userId }),
   );
 
   app.get(
@@ -38,9 +33,7 @@ export function routes(app, { replica: ctx }) {
       },
     },
     async ({ query }) => ({
-      items: await withVocabulary(vocabulary =>
-        suggest(ctx, vocabulary, query),
-      ),
+      items: await withVocabulary(suggest, query),
     }),
   );
 }

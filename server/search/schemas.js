@@ -1,4 +1,4 @@
-import { productSchema } from '../catalogue/index.js';
+import { productFields } from '../catalogue/index.js';
 import {
   array,
   boolean,
@@ -13,6 +13,7 @@ import {
   text,
 } from '../platform/schemas.js';
 import { MIN_RATINGS } from './facets.js';
+import { MAX_BRANDS } from './results.js';
 
 const MAX_PAGE = 100_000;
 
@@ -25,7 +26,7 @@ export const searchQuery = object(
   {
     q,
     category: name,
-    brand: { ...array(name, 40), default: [] },
+    brand: array(name, MAX_BRANDS),
     grocery: boolean,
     minPriceP: priceP,
     maxPriceP: priceP,
@@ -33,18 +34,15 @@ export const searchQuery = object(
     inStock: boolean,
     primeEligible: boolean,
     exact: boolean,
-    sort: {
-      ...oneOf(['relevance', 'priceAsc', 'priceDesc', 'rating']),
-      default: 'relevance',
-    },
-    page: { ...integer(1, MAX_PAGE), default: 1 },
+    sort: oneOf(['relevance', 'priceAsc', 'priceDesc', 'rating']),
+    page: integer(1, MAX_PAGE),
   },
 );
 
 const namedCounts = array(object({ name: string, count }));
 
 export const searchResults = object({
-  items: array(productSchema),
+  items: array(object({ ...productFields, variantCount: count })),
   total: count,
   totalIsEstimate: boolean,
   nextPage: nullable(count),

@@ -1,23 +1,27 @@
 import { sql } from '../platform/database/index.js';
 import { searchBroadly } from './broadSearch.js';
-import { closestTiers, T } from './closest.js';
+import { addClosest, canLoosen, FEW_MATCHES, findClosest } from './closest.js';
 import { facetsOf } from './facets.js';
 import { entriesMatching, matchesAmong } from './matches.js';
 import { planSearch } from './plan.js';
 import { understand } from './query.js';
-import { relevanceOf } from './ranking.js';
 import { PAGE_SIZE, readResults } from './results.js';
 import { broaderQueries } from './suggestions.js';
-import { allOf } from './terms.js';
 
-/** In a catalogue up to this size, every match is ranked and counted. */
-export const SMALL_CATALOGUE = 25_000;
 const MAX_MATCHES_READ = 1000;
+const FILTERS = [
+  'category',
+  'minPriceP',
+  'maxPriceP',
+  'minRating',
+  'inStock',
+  'primeEligible',
+];
 
 async function findExact(ctx, search) {
   const { vocabulary, match, atLeast, atMost } = search;
   const matches = matchesAmong(ctx, search, entriesMatching([match]));
-  if (vocabulary.products <= SMALL_CATALOGUE) {
+  if (vocabulary.products <= ctx.settings.SEARCH_EXACT_COUNTS_UP_TO) {
     return readResults(ctx, search, matches);
   }
   if (atLeast < MAX_MATCHES_READ) {
@@ -34,84 +38,51 @@ async function findExact(ctx, search) {
   return searchBroadly(ctx, search, likely);
 }
 
-function findClosest(ctx, search, leastShare) {
-  const { words, tags, hasCategories } = search;
-  const tiers = closestTiers(words, leastShare).map(tier =>
-    allOf([tier, ...tags]),
-  );
-  const relevance = relevanceOf(words, { isClosest: true, hasCategories });
-  const matches = matchesAmong(
-    ctx,
-    { ...search, relevance },
-    entriesMatching(tiers),
-  );
-  return readResults(ctx, search, sql`${matches} limit ${sql.lit(T.rows)}`);
-}
-
-const NARROWING = [
-  'category',
-  'minPriceP',
-  'maxPriceP',
-  'minRating',
-  'inStock',
-  'primeEligible',
-];
-
 const isPlain = request =>
   request.sort === 'relevance' &&
   request.brand.length === 0 &&
-  !NARROWING.some(filter => request[filter]);
-
-/** Fills the first page up with close matches. The filters' counts stay those of the exact ones. */
-async function addClosest(ctx, search, exact) {
-  const close = await findClosest(ctx, search, T.share);
-  const shown = new Set(exact.items.map(({ groupId }) => groupId));
-  const others = close.items.filter(({ groupId }) => !shown.has(groupId));
-  const items = [...exact.items, ...others].slice(0, T.few);
-  return {
-    ...exact,
-    items,
-    total: items.length,
-    closestFrom: others.length > 0 ? exact.total : null,
-  };
-}
+  !FILTERS.some(filter => request[filter]);
 
 async function find(ctx, search, request) {
   const exact = await findExact(ctx, search);
-  const { words } = search;
-  const canLoosen =
-    words.length > 1 ||
-    words[0]?.looseReadings.length > words[0]?.readings.length;
-  if (canLoosen && exact.total === 0) {
-    return { ...(await findClosest(ctx, search, 0)), closestFrom: 0 };
+  if (exact.total >= FEW_MATCHES || !canLoosen(search.words)) {
+    return exact;
   }
-  return canLoosen &&
-    exact.total < T.few &&
-    exact.items.length > 0 &&
-    isPlain(request)
+  if (exact.total === 0) {
+    return findClosest(ctx, search);
+  }
+  return request.page === 1 && isPlain(request)
     ? addClosest(ctx, search, exact)
     : exact;
 }
 
-export async function searchProducts(ctx, vocabulary, request) {
+export async function searchProducts(
+  ctx,
+  vocabulary,
+  { sort = 'relevance', page = 1, brand = [], ...rest },
+) {
+  const request = { ...rest, sort, page, brand: brand.filter(Boolean) };
   const query = await understand(ctx, vocabulary, request);
   const search = planSearch(vocabulary, request, query);
   const results = await find(ctx, search, request);
-  const { items, total } = results;
+  const { items, total, closestFrom = null } = results;
   const totalIsEstimate = results.oneIn > 1;
   const hasMore = totalIsEstimate
     ? items.length === PAGE_SIZE
-    : request.page * PAGE_SIZE < total;
-  const closestFrom = search.lacksWords ? 0 : results.closestFrom;
+    : page * PAGE_SIZE < total;
   return {
     items,
     total,
     totalIsEstimate,
-    nextPage: hasMore ? request.page + 1 : null,
+    nextPage: hasMore ? page + 1 : null,
     facets: facetsOf(results, vocabulary),
     correctedTo: query.correctedTo,
     priceInWords: query.priceInWords,
-    closestFrom: total > 0 ? closestFrom ?? null : null,
-    broader: total > 0 ? [] : broaderQueries(vocabulary, request, query),
+    ...(total > 0
+      ? { closestFrom: search.lacksWords ? 0 : closestFrom, broader: [] }
+      : {
+          closestFrom: null,
+          broader: broaderQueries(vocabulary, request, query),
+        }),
   };
 }

@@ -1,7 +1,7 @@
 import { sql } from '../platform/database/index.js';
 import { entriesMatching } from './matches.js';
 import { filterTags, shelvesFor } from './plan.js';
-import { understand } from './query.js';
+import { asShown, understand } from './query.js';
 import { strictly } from './ranking.js';
 import { allOf, phrase } from './terms.js';
 import { readTitle } from './text/titles.js';
@@ -12,8 +12,6 @@ const MAX_SUGGESTIONS = 8;
 const MAX_BROADER = 6;
 const MAX_ENDINGS = 5;
 const TITLES_FOR_EACH = sql.lit(30);
-
-const shown = ({ correction, word }) => correction ?? word;
 
 /** A few products for each query, and how many it has, counting no further than 200. */
 async function sampleProducts({ db }, vocabulary, queries) {
@@ -71,7 +69,7 @@ function phrasesFrom(product, earlier, ending) {
     name[at] === thing && isWord(before) && [...earlier, before, ...last],
   ]
     .filter(Boolean)
-    .map(words => ({ text: words.map(shown).join(' '), kind: 'query' }));
+    .map(words => ({ text: words.map(asShown).join(' '), kind: 'query' }));
 }
 
 /** The product's brand and categories, where the whole query is part of their name. */
@@ -130,7 +128,7 @@ export async function suggest(ctx, vocabulary, request) {
 export function broaderQueries(vocabulary, { q = '', grocery }, { words }) {
   const known = words
     .filter(({ products, term }) => products > 0 && !isNumber(term))
-    .map(shown);
+    .map(asShown);
   const categories = shelvesFor(vocabulary, { grocery })
     .sort((a, b) => b.products - a.products)
     .map(shelf => shelf.subcategory || shelf.category);

@@ -7,7 +7,8 @@ export const quote = term => `'${term.replace(/['\\]/g, '$&$&')}'`;
 /** Where in a product a word stands, as a tsvector weight. */
 export const ZONE = { thing: 'A', name: 'B', category: 'C', elsewhere: 'D' };
 
-const nameKey = name => fold(name).replace(/\s+/g, ' ').trim().slice(0, 200);
+export const nameKey = name =>
+  fold(name).replace(/\s+/g, ' ').trim().slice(0, 200).toWellFormed();
 
 /** Terms that no word can equal, with which the one index also serves the filters. */
 export const tag = {
@@ -22,12 +23,11 @@ export const tag = {
 /** The samples that a product may be in: one product in 4, one in 16, and so on. */
 export const SAMPLES = [4, 16, 64, 256, 1024, 4096, 16384];
 
-/** A reading is one or more terms with spaces between, which must stand in that order. */
-export const phrase = (reading, zones) =>
-  reading
-    .split(' ')
-    .map(term => quote(term) + (zones ? `:${zones}` : ''))
-    .join('<->');
+/** A reading is terms, of letters and digits only, with spaces between. They must stand in that order. */
+export function phrase(reading, zones) {
+  const close = zones ? `':${zones}` : "'";
+  return `'${reading.replaceAll(' ', `${close}<->'`)}${close}`;
+}
 
 export const anyOf = queries => `(${queries.join('|')})`;
 

@@ -41,9 +41,9 @@ export function keepVocabulary(ctx) {
     }
     return known;
   }
-  return async function withVocabulary(work) {
+  return async function withVocabulary(answer, request) {
     const vocabulary = await current();
-    const result = await work(vocabulary);
-    return vocabulary.isStale ? work(await current()) : result;
+    const result = await answer(ctx, vocabulary, request);
+    return vocabulary.isStale ? answer(ctx, await current(), request) : result;
   };
 }

@@ -27,3 +27,13 @@ export const equivalentsOf = lookUpBy(phrase => phrase);
 
 /** The same, for a Hindi word that is spelt otherwise than in the list. */
 export const equivalentsBySound = lookUpBy(plainSpelling);
+
+/** The same, for a word of the list that is still being typed. */
+export const equivalentsByStart = start =>
+  start.length < 3
+    ? []
+    : LINES.filter(phrases =>
+        phrases.some(
+          phrase => phrase.startsWith(start) && !phrase.includes(' '),
+        ),
+      ).flat();

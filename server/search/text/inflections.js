@@ -30,3 +30,15 @@ export function relatedForms(term) {
   );
   return [...new Set(forms)].filter(form => form !== term);
 }
+
+/** Every way to read a word as two: `t shirt`, `ts hirt` and so on. */
+export function halvesOf(word) {
+  const letters = [...word];
+  return letters
+    .slice(1)
+    .map((_, at) =>
+      [letters.slice(0, at + 1), letters.slice(at + 1)]
+        .map(half => singular(half.join('')))
+        .join(' '),
+    );
+}

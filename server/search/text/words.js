@@ -7,6 +7,9 @@ const WORD = new RegExp(
   `\\d{1,${MAX_WORD_LENGTH}}(?:[./]\\d{1,4})?|\\p{L}[\\p{L}\\p{M}]{0,${MAX_WORD_LENGTH}}`,
   'gu',
 );
+const BETWEEN_DIMENSIONS =
+  /x(?= ?\d)(?<=\d ?(?:in|inch|ft|feet|cm|mm)?\.? *[dhlw]? ?x)/g;
+const BARCODE_PADDING = /\b0+(?=\d{10,13}\b)/g;
 const PLAIN_ASCII = /^[ -~]*$/;
 
 const FILLERS = new Set(
@@ -32,10 +35,12 @@ export const isNumber = term => term.charCodeAt(0) <= 57;
 
 const spelledOut = text =>
   fold(text)
+    .replace(BARCODE_PADDING, '')
     .replace(/(?<=\d),(?=(\d\d,)*\d{3}\b)/g, '')
     .replace(/(?<=\d)(?:"|'')/g, ' inch ')
     .replace(/(?<=\d)'(?!s)/g, ' feet ')
     .replace(/['`]/g, '')
+    .replace(BETWEEN_DIMENSIONS, ' ')
     .replace(/\bt(?:ee)?[- ]+(?=shirt)/g, 't');
 
 /**
@@ -43,7 +48,7 @@ const spelledOut = text =>
  * digits are separate words, so `5kg` and `5 kg` read alike.
  */
 export function wordsOf(text) {
-  const written = spelledOut(text).match(WORD) ?? [];
+  const written = (text && spelledOut(text).match(WORD)) || [];
   const words = written.map(word => ({ word, term: singular(word) }));
   return normaliseQuantities(words).filter(({ term }) => !FILLERS.has(term));
 }

@@ -1,1 +1,9 @@
-export const screens = {};
+import { CheckoutScreen } from './CheckoutScreen';
+import { OrderPlacedScreen } from './OrderPlacedScreen';
+import { PayOrderScreen } from './PayOrderScreen';
+
+export const screens = {
+  Checkout: CheckoutScreen,
+  PayOrder: PayOrderScreen,
+  OrderPlaced: OrderPlacedScreen,
+};

@@ -1,0 +1,99 @@
+import { PAY_METHODS } from '@potli/rules/payMethods.js';
+import { useTranslation } from 'react-i18next';
+import { useCheckout } from '../../api/checkout';
+import { Notice, QueryState, Screen, SkeletonRows } from '../../components';
+import { PayMethodPicker } from '../../components/payment';
+import { usePayChoice } from '../../hooks/usePayChoice';
+import { useRefetchOnFocus } from '../../hooks/useRefetchOnFocus';
+import { goToTab } from '../../navigation/actions';
+import { AddressSheet } from './AddressSheet';
+import { CheckoutAction } from './CheckoutAction';
+import { DeliveryCard } from './DeliveryCard';
+import { OrderProblem } from './OrderProblem';
+import { SlotSheet } from './SlotSheet';
+import { useDelivery } from './useDelivery';
+import { usePlaceOrder } from './usePlaceOrder';
+
+export function CheckoutScreen({ navigation, route }) {
+  const { t } = useTranslation('checkout');
+  const group = route.params?.group;
+  const query = useCheckout(group);
+  useRefetchOnFocus(query);
+  const page = query.data;
+  const hasGoods = page?.cart.lines.length > 0;
+  const delivery = useDelivery(page);
+  const choice = usePayChoice({
+    amountP: hasGoods ? delivery.totalP : undefined,
+    methods: PAY_METHODS,
+    preferred: page?.lastPayMethod,
+  });
+  const placing = usePlaceOrder();
+
+  async function placeOrder() {
+    const how = await choice.confirm();
+    if (how) {
+      const request = {
+        group,
+        addressId: delivery.address.id,
+        deliveryType: delivery.option.type,
+        slotStart: delivery.slot?.start,
+        payMethod: how.method,
+        totalP: delivery.totalP,
+      };
+      placing.mutate({ request, how, lines: page.cart.lines });
+    }
+  }
+
+  const footer = (hasGoods || placing.isError) && (
+    <>
+      <OrderProblem placing={placing} />
+      {hasGoods && (
+        <CheckoutAction
+          cart={page.cart}
+          delivery={delivery}
+          choice={choice}
+          isPlacing={placing.isPending}
+          onPlace={placeOrder}
+        />
+      )}
+    </>
+  );
+
+  return (
+    <Screen title={t('title')} footer={footer}>
+      <QueryState
+        query={query}
+        skeleton={<SkeletonRows count={2} height={240} />}
+        isEmpty={() => !hasGoods}
+        empty={{
+          icon: 'cart-outline',
+          title: t('empty.title'),
+          message: t('empty.message'),
+          action: { label: t('keepShopping'), onPress: () => goToTab('Shop') },
+        }}
+      >
+        {({ pendingPaymentId }) => (
+          <>
+            {pendingPaymentId && (
+              <Notice
+                title={t('pending.title')}
+                message={t('pending.message')}
+                action={{
+                  label: t('pending.action'),
+                  onPress: () =>
+                    navigation.navigate('Payment', { id: pendingPaymentId }),
+                }}
+              />
+            )}
+            <DeliveryCard cart={page.cart} delivery={delivery} />
+            <PayMethodPicker choice={choice} />
+            <AddressSheet addresses={page.addresses} delivery={delivery} />
+            {delivery.sheet === 'slot' && (
+              <SlotSheet page={page} delivery={delivery} />
+            )}
+          </>
+        )}
+      </QueryState>
+    </Screen>
+  );
+}

@@ -1,0 +1,32 @@
+import { formatRupees } from '@potli/rules';
+import { sumOf } from '@potli/rules/money.js';
+import { useTranslation } from 'react-i18next';
+import { BandedCard, ListRow, Text } from '../../components';
+import { ProductPicture } from '../../components/ProductPicture';
+import { describeOptions } from '../../utils/variants';
+
+export function OrderSummary({ order: { number, lines }, children }) {
+  const { t } = useTranslation('checkout');
+  return (
+    <BandedCard
+      divided
+      icon="package-variant-closed"
+      title={t('order', { number })}
+      note={t('cart:items', { count: sumOf(lines, line => line.qty) })}
+    >
+      {lines.map(({ productId, image, title, options, qty, priceP }) => (
+        <ListRow
+          key={productId}
+          left={<ProductPicture image={image} size={44} />}
+          title={title}
+          subtitle={[describeOptions(options), t('qty', { qty })]
+            .filter(Boolean)
+            .join(' · ')}
+          numberOfLines={2}
+          right={<Text variant="label">{formatRupees(priceP * qty)}</Text>}
+        />
+      ))}
+      {children}
+    </BandedCard>
+  );
+}

@@ -1,0 +1,98 @@
+import { PAY_METHODS } from '@potli/rules/payMethods.js';
+import { useMutation } from '@tanstack/react-query';
+import { useTranslation } from 'react-i18next';
+import { useOrder } from '../../api/orders';
+import {
+  ErrorNotice,
+  Notice,
+  QueryState,
+  Screen,
+  SkeletonRows,
+} from '../../components';
+import { PayButton, PayMethodPicker } from '../../components/payment';
+import { usePayChoice } from '../../hooks/usePayChoice';
+import { useRefetchOnFocus } from '../../hooks/useRefetchOnFocus';
+import { formatTime } from '../../utils/dates';
+import { AmountToPay } from './AmountToPay';
+import { OrderSummary } from './OrderSummary';
+import { refreshIfRefused, useSettleOrder } from './useSettleOrder';
+
+export function PayOrderScreen({ navigation, route }) {
+  const { t } = useTranslation('checkout');
+  const { orderId } = route.params;
+  const query = useOrder(orderId);
+  useRefetchOnFocus(query);
+  const order = query.data;
+  const isUnpaid = order?.status === 'awaitingPayment';
+  const choice = usePayChoice({
+    amountP: order?.totalP,
+    methods: PAY_METHODS,
+    preferred: order?.payMethod,
+  });
+  const settle = useSettleOrder({ replace: false });
+  const paying = useMutation({
+    mutationFn: how => settle(order, how),
+    onError: refreshIfRefused,
+  });
+
+  async function pay() {
+    const how = await choice.confirm();
+    if (how) {
+      paying.mutate(how);
+    }
+  }
+
+  const placed = {
+    icon: 'check-bold',
+    title: t('placed.title'),
+    message: t('errors.alreadyPlaced'),
+    action: {
+      label: t('placed.track'),
+      onPress: () => navigation.popTo('Order', { id: orderId }),
+    },
+  };
+  const expired = {
+    icon: 'timer-sand-complete',
+    title: t('payOrder.expired'),
+    message: t('errors.orderExpired'),
+    action: {
+      label: t('payOrder.toCart'),
+      onPress: () => navigation.popTo('Cart'),
+    },
+  };
+  const footer = isUnpaid && (
+    <>
+      <ErrorNotice error={paying.error} />
+      <AmountToPay
+        subtotalP={order.subtotalP}
+        deliveryFeeP={order.deliveryFeeP}
+        walletP={choice.walletP}
+      />
+      <PayButton choice={choice} loading={paying.isPending} onPress={pay} />
+    </>
+  );
+
+  return (
+    <Screen title={t('payOrder.title')} footer={footer}>
+      <QueryState
+        query={query}
+        skeleton={<SkeletonRows count={2} height={240} />}
+        isEmpty={() => !isUnpaid}
+        empty={order?.placedAt ? placed : expired}
+      >
+        {({ payBy }) => (
+          <>
+            <Notice
+              tone="neutral"
+              icon="timer-sand"
+              title={t('payOrder.held', { time: formatTime(payBy) })}
+              message={t('payOrder.choose')}
+            />
+            <PayMethodPicker choice={choice} />
+            <OrderSummary order={order} />
+          </>
+        )}
+      </QueryState>
+    </Screen>
+  );
+}

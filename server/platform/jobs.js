@@ -3,7 +3,7 @@ import { json } from './database/index.js';
 import { named } from './features.js';
 
 const LEASE_S = 60;
-const MAX_AT_ONCE = 8;
+const MAX_AT_ONCE = 16;
 const POLL_MS = 1000;
 
 const retryDelayS = failures => Math.min(2 ** failures, HOUR_S);

@@ -87,11 +87,11 @@ export async function startPotli({
     },
 
     /** Another server process on the same PostgreSQL and bank. Reach it with `shopper.at(url)`. */
-    async addServer() {
-      const ownPort = await reservePorts();
+    async addServer({ ownPort, plugin } = {}) {
+      ownPort ??= await reservePorts();
       const child = await startChild(
         new URL('otherServer.js', import.meta.url),
-        { env, ownPort },
+        { env, ownPort, plugin },
       );
       const server = {
         pid: child.pid,

@@ -1,0 +1,163 @@
+import assert from 'node:assert/strict';
+import { randomUUID } from 'node:crypto';
+
+const FAIR_REFUSALS = [
+  'soldOut',
+  'notEnoughStock',
+  'cartEmpty',
+  'totalChanged',
+  'walletTooLow',
+  'walletLimit',
+  'tooManyUnpaidOrders',
+  'orderExpired',
+  'alreadyPlaced',
+  'alreadyPaid',
+  'paymentInProgress',
+];
+
+/** What a payer and the bank do once the bank's page is open. */
+export const ENDINGS = {
+  approves: ({ answer }) => answer('success'),
+  approvesSlowly: ({ answer }) => answer('success', 45),
+  approvesTooSlowly: ({ answer }) => answer('success', 400),
+  isDeclined: ({ answer }) => answer('declined'),
+  isDebitedInVain: ({ answer }) => answer('debitedThenFailed'),
+  isDebitedInVainSlowly: ({ answer }) => answer('debitedThenFailed', 400),
+  closesThePage: ({ cancel }) => cancel(),
+  closesWhileApproving: ({ answer, cancel }) =>
+    Promise.all([cancel(), answer('success')]),
+  walksAway: () => {},
+  hearsNothingUntilLater: ({ answer, later }) => answer('silent').then(later),
+  isDeclinedYetDebitedLater: ({ answer, later }) =>
+    answer('declined').then(later),
+};
+
+async function pay(market, shopper, request, { ending, doubleTap }) {
+  const body = { ...request, clientRequestId: randomUUID() };
+  const replies = await Promise.allSettled(
+    (doubleTap ? [body, body] : [body]).map(() =>
+      shopper.post('/payments', body),
+    ),
+  );
+  const [payment, twin = payment] = replies.flatMap(({ value }) => value ?? []);
+  if (!payment) {
+    throw replies[0].reason;
+  }
+  assert.equal(twin.id, payment.id, 'one request made two payments');
+  market.paymentIds.add(payment.id);
+
+  if (payment.status === 'pending') {
+    const answer = (outcome, delayS) =>
+      market.bank.send('POST', '/answer', {
+        paymentId: payment.id,
+        outcome,
+        delayS,
+      });
+    await ENDINGS[ending]({
+      answer,
+      cancel: () => shopper.post(`/payments/${payment.id}/cancel`),
+      later: () => market.lateAnswers.push(() => answer('success')),
+    });
+  }
+  return shopper.get(`/payments/${payment.id}`);
+}
+
+/** An impatient payer tries again under a new id as soon as the first try has not succeeded. */
+async function payAndRetry(market, shopper, request, whim) {
+  const first = await pay(market, shopper, request, whim);
+  return first.status !== 'success' && whim.retries
+    ? pay(market, shopper, request, { ending: 'approves' })
+    : first;
+}
+
+async function buy(market, shopper, whim) {
+  const { method, walletP } = whim;
+  const chosen = new Set(
+    whim.picks.map(pick => market.products[pick % market.products.length]),
+  );
+  const lines = [...chosen].map(({ id }) => ({ productId: id, qty: whim.qty }));
+  const { totalP } = await shopper.put('/cart', { lines });
+  const { addressId } = shopper;
+  const { id } = await shopper.post('/orders', {
+    addressId,
+    deliveryType: 'standard',
+    payMethod: method,
+    totalP,
+    clientRequestId: randomUUID(),
+  });
+  market.orders.set(id, 'made');
+
+  const request = {
+    purpose: 'order',
+    refId: id,
+    amountP: totalP,
+    method,
+    walletP: method === 'wallet' ? 0 : walletP,
+  };
+  if (
+    method === 'cod' ||
+    (await payAndRetry(market, shopper, request, whim)).status === 'success'
+  ) {
+    market.orders.set(id, 'placed');
+    if (whim.regrets) {
+      await shopper.post(`/orders/${id}/cancel`);
+      market.orders.set(id, 'cancelled');
+    }
+  }
+}
+
+async function sendMoney(market, shopper, whim) {
+  const { amountP } = whim;
+  const { id } = await shopper.post('/transfers', {
+    payeeVpa: 'rohan.k@tamra',
+    amountP,
+  });
+  await payAndRetry(
+    market,
+    shopper,
+    { purpose: 'transfer', refId: id, amountP, method: 'upi' },
+    whim,
+  );
+}
+
+const topUp = (market, shopper, whim) =>
+  pay(
+    market,
+    shopper,
+    { purpose: 'addMoney', amountP: whim.amountP, method: 'card' },
+    whim,
+  );
+
+const ERRANDS = { buy, sendMoney, topUp };
+
+/** The choices that make up an errand. A value listed twice is twice as likely. */
+export const WHIMS = {
+  errand: ['buy', 'buy', 'sendMoney', 'topUp'],
+  ending: [...Object.keys(ENDINGS), ...Array(8).fill('approves')],
+  method: ['wallet', 'upi', 'upi', 'card', 'netbanking', 'cod'],
+  walletP: [0, 0, 1, 2_550],
+  amountP: [1, 999, 25_050, 39_910],
+  picks: [
+    [0],
+    [1, 2],
+    [2, 1],
+    [3, 4, 5],
+    [5, 4, 3],
+    [6, 7],
+    [8, 1],
+    [9, 10],
+    [11, 10, 7],
+  ],
+  qty: [1, 1, 2],
+  doubleTap: [false, false, true],
+  retries: [false, true],
+  regrets: [false, false, true],
+};
+
+export async function runErrand(market, shopper, whim) {
+  await ERRANDS[whim.errand](market, shopper, whim).catch(error => {
+    if (!FAIR_REFUSALS.includes(error.code)) {
+      throw error;
+    }
+  });
+}

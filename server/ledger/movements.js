@@ -18,7 +18,8 @@ export function postMovement(
   const amounts = accounts.map(account => legs[account]);
   const post = () => db.run`
     with legs as (
-      select * from unnest(${accounts}::text[], ${amounts}::bigint[]) as legs (account, amount_p)
+      select * from unnest((select ${accounts}::text[]), (select ${amounts}::bigint[]))
+        as legs (account, amount_p)
     ), changed as (
       update ledger_accounts a set balance_p = a.balance_p + legs.amount_p from legs
       where a.user_id = ${userId} and a.account = legs.account

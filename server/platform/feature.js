@@ -1,5 +1,6 @@
 import { MINUTE_S } from '../../rules/time.js';
 import { sql } from './database/index.js';
+import { analyseGrownTables } from './database/statistics.js';
 import { ageGauge } from './gauges.js';
 import { forgetSpentLimits } from './rateLimits.js';
 
@@ -12,8 +13,8 @@ async function tidy(ctx) {
 }
 
 export default {
-  jobs: { 'platform.tidy': tidy },
-  schedules: { 'platform.tidy': 30 * MINUTE_S },
+  jobs: { 'platform.tidy': tidy, 'platform.analyse': analyseGrownTables },
+  schedules: { 'platform.tidy': 30 * MINUTE_S, 'platform.analyse': 5 },
   gauges: {
     oldest_due_job_age_seconds: ageGauge(
       'How long the oldest due job has waited',

@@ -1,7 +1,7 @@
 module.exports = {
   presets: ['module:@react-native/babel-preset'],
   plugins: [
-    ['transform-inline-environment-variables', { include: ['POTLI_API_URL'] }],
+    ['transform-inline-environment-variables', { include: ['POTLI_HOST'] }],
     'react-native-worklets/plugin',
   ],
 };

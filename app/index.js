@@ -1,3 +1,3 @@
 import { registerApp } from './App';
 
-registerApp({ apiUrl: process.env.POTLI_API_URL });
+registerApp({ apiUrl: `https://${process.env.POTLI_HOST}` });

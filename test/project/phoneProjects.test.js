@@ -1,0 +1,105 @@
+import assert from 'node:assert/strict';
+import { existsSync, readdirSync, readFileSync } from 'node:fs';
+import { test } from 'node:test';
+
+const APP = new URL('../../app/', import.meta.url);
+const read = path => readFileSync(new URL(path, APP), 'utf8');
+const filesIn = (folder, ending) =>
+  readdirSync(new URL(folder, APP), { recursive: true }).filter(file =>
+    file.endsWith(ending),
+  );
+const captures = (text, pattern) =>
+  [...text.matchAll(pattern)].map(match => match[1]);
+const without = (items, known) => items.filter(item => !known.includes(item));
+
+const MAIN = 'android/app/src/main/';
+const xcodeProject = read('ios/Potli.xcodeproj/project.pbxproj');
+const infoPlist = read('ios/Potli/Info.plist');
+
+test('both projects start the component that the app registers', () => {
+  const { name } = JSON.parse(read('app.json'));
+  assert.ok(
+    read(`${MAIN}java/com/potli/app/MainActivity.kt`).includes(
+      `String = "${name}"`,
+    ),
+  );
+  assert.ok(
+    read('ios/Potli/AppDelegate.swift').includes(`withModuleName: "${name}"`),
+  );
+});
+
+test('iOS has the version that the app shows', () => {
+  const { version } = JSON.parse(read('package.json'));
+  assert.deepEqual(captures(xcodeProject, /MARKETING_VERSION = (.*);/g), [
+    version,
+    version,
+  ]);
+});
+
+test('iOS packs and declares every font', () => {
+  const fonts = filesIn('src/assets/fonts', '.ttf').sort();
+  assert.deepEqual(
+    captures(xcodeProject, /(\S+\.ttf) in Resources \*\/,/g).sort(),
+    fonts,
+  );
+  assert.deepEqual(captures(infoPlist, />(.+\.ttf)</g).sort(), [
+    'MaterialDesignIcons.ttf',
+    ...fonts,
+  ]);
+});
+
+test('iOS gives each reason for a permission in both languages', () => {
+  const english = captures(
+    infoPlist,
+    /(NS\w+UsageDescription)<\/key>\s*<string>\w/g,
+  );
+  const hindi = captures(
+    read('ios/Potli/hi.lproj/InfoPlist.strings'),
+    /"(NS\w+)" = ".+";/g,
+  );
+  assert.deepEqual(
+    without(
+      ['NSCameraUsageDescription', 'NSContactsUsageDescription'],
+      english,
+    ),
+    [],
+  );
+  assert.deepEqual(hindi.sort(), english.sort());
+});
+
+test('the Xcode project refers only to objects and files that exist', () => {
+  const defined = captures(xcodeProject, /^\t\t([0-9A-F]{24}) /gm);
+  assert.deepEqual(
+    without(captures(xcodeProject, /\b([0-9A-F]{24})\b/g), defined),
+    [],
+  );
+
+  const paths = captures(xcodeProject, / path = "?((?:Potli|\.\.)\/[^";]+)/g);
+  assert.ok(paths.includes('Potli/AppDelegate.swift'));
+  assert.deepEqual(
+    paths.filter(path => !existsSync(new URL(`ios/${path}`, APP))),
+    [],
+  );
+});
+
+test('Android refers only to resources that exist', () => {
+  const files = filesIn(`${MAIN}res`, '.xml');
+  const xml = [
+    read(`${MAIN}AndroidManifest.xml`),
+    ...files.map(file => read(`${MAIN}res/${file}`)),
+  ].join('');
+  const declared = (text, pattern) =>
+    [...text.matchAll(pattern)].map(([, kind, name]) => `${kind}/${name}`);
+  const defined = [
+    ...declared(files.join('\n'), /^([a-z]+).*[\\/](\w+)\.xml$/gm),
+    ...declared(xml, /<(string|color|style) name="(\w+)"/g),
+    ...declared(read('android/app/build.gradle'), /resValue "(\w+)", "(\w+)"/g),
+  ];
+  assert.deepEqual(
+    without(
+      [...captures(xml, /[">]@(\w+\/\w+)/g), 'drawable/ic_notification'],
+      defined,
+    ),
+    [],
+  );
+});

@@ -1,0 +1,72 @@
+import {
+  act,
+  fireEvent,
+  screen,
+  userEvent,
+} from '@testing-library/react-native';
+import { loadTokens } from '../../app/src/device/keychain';
+import { Stack } from '../../app/src/navigation/Stack';
+import { signInRoutes } from '../../app/src/screens/SignIn';
+import { renderInApp } from './support/render';
+import { refuse, serve, USER } from './support/server';
+
+const REQUEST = 'POST /auth/otp/request';
+const TOKENS = { accessToken: 'access', refreshToken: 'refresh' };
+
+async function enterNumber(typed) {
+  await renderInApp(<Stack routes={signInRoutes} />);
+  fireEvent.changeText(screen.getByLabelText('Mobile number'), typed);
+  await userEvent.press(screen.getByRole('button', { name: 'Send code' }));
+}
+
+test('a bad number is explained in the language on show, and not sent', async () => {
+  const requests = serve();
+  await enterNumber('12345');
+  expect(await screen.findByRole('alert')).toHaveTextContent(/10-digit/);
+
+  await userEvent.press(screen.getByRole('button', { name: 'हिन्दी' }));
+  expect(screen.getByRole('alert')).toHaveTextContent(/10 अंकों/);
+  expect(requests).toEqual([]);
+});
+
+test('too many requests say how long to wait', async () => {
+  serve({ [REQUEST]: refuse(429, 'tooManyRequests', { retryAfterS: 61 }) });
+  await enterNumber('9876543210');
+  expect(
+    await screen.findByText('Too many tries. Try again in 2 min.'),
+  ).toBeOnTheScreen();
+});
+
+test('the sixth digit signs in, once, and the tokens go to the keychain', async () => {
+  let answer;
+  const requests = serve({
+    [REQUEST]: {},
+    'POST /auth/otp/verify': () => new Promise(resolve => (answer = resolve)),
+  });
+  await enterNumber('९८७६५ ४३२१०');
+  await userEvent.type(await screen.findByLabelText('6-digit code'), '482916', {
+    submitEditing: true,
+  });
+  await act(async () => answer({ ...TOKENS, user: USER }));
+
+  expect(requests.map(({ body }) => body)).toEqual([
+    { phone: '9876543210' },
+    { phone: '9876543210', code: '482916' },
+  ]);
+  expect(await loadTokens()).toEqual(TOKENS);
+});
+
+test('a new code can be asked for after 30 seconds', async () => {
+  jest.useFakeTimers();
+  const requests = serve({ [REQUEST]: {} });
+  await enterNumber('9876543210');
+  fireEvent.changeText(await screen.findByLabelText('6-digit code'), '48');
+  await act(() => jest.advanceTimersByTimeAsync(6000));
+  expect(screen.getByText('Resend code in 0:24')).toBeOnTheScreen();
+
+  await act(() => jest.advanceTimersByTimeAsync(24_000));
+  await userEvent.press(screen.getByRole('button', { name: 'Resend code' }));
+  expect(await screen.findByText('Resend code in 0:30')).toBeOnTheScreen();
+  expect(screen.getByLabelText('6-digit code')).toHaveDisplayValue('');
+  expect(requests).toHaveLength(2);
+});

@@ -1,5 +1,6 @@
 import { formatRupees, rupees } from './money.js';
 import { Refusal } from './refusal.js';
+import { parseUpiQr } from './upiQr.js';
 
 export const TRANSFER_LIMIT_P = rupees(1_00_000);
 export const MAX_NOTE_LENGTH = 140;
@@ -18,10 +19,12 @@ export function checkTransferAmount(amountP, code) {
     );
   }
   if (code?.minAmountP > amountP) {
-    throw new Refusal(
-      'belowCodeMinimum',
-      `This code asks for at least ${formatRupees(code.minAmountP)}.`,
-    );
+    const message = `This code asks for at least ${formatRupees(
+      code.minAmountP,
+    )}.`;
+    throw Object.assign(new Refusal('belowCodeMinimum', message), {
+      minAmountP: code.minAmountP,
+    });
   }
   if (amountP > TRANSFER_LIMIT_P) {
     throw new Refusal(
@@ -30,6 +33,13 @@ export function checkTransferAmount(amountP, code) {
     );
   }
   return amountP;
+}
+
+/** parseUpiQr, which also refuses a code that asks for more than one transfer may carry. */
+export function parsePayableCode(text) {
+  const code = parseUpiQr(text);
+  checkTransferAmount(lockedAmountP(code) ?? code.minAmountP ?? 1, code);
+  return code;
 }
 
 /** A note as one line. A scanned code's can hold anything, at any length. */

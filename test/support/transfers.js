@@ -30,3 +30,14 @@ export async function sendMoney(
   });
   return started;
 }
+
+/** Makes a shopper like one who has just signed up. */
+export async function withoutBankLink(shopper) {
+  const { bankLink } = await shopper.get('/pay-hub');
+  await shopper.delete(`/bank-links/${bankLink.id}`);
+  return shopper;
+}
+
+/** What the bank's own books show for a shopper's main account, debits negative. */
+export const bankAmounts = async ({ bank }, { phone }) =>
+  (await bank.get(`/statement?phone=${phone}`)).items.map(item => item.amountP);

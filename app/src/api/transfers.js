@@ -1,5 +1,6 @@
-import { useQuery } from '@tanstack/react-query';
+import { useMutation, useQuery } from '@tanstack/react-query';
 import { api } from './client';
+import { errorShownInline } from './queryClient';
 
 /** `address` is `{vpa}` or `{phone}`. The bank is asked afresh for each payment, since numbers get recycled. */
 export const usePayee = address =>
@@ -10,7 +11,11 @@ export const usePayee = address =>
     gcTime: 0,
   });
 
-export const createTransfer = fields => api.post('/transfers', fields);
+export const useCreateTransfer = () =>
+  useMutation({
+    mutationFn: fields => api.post('/transfers', fields),
+    ...errorShownInline,
+  });
 
 export const useTransferOf = payment =>
   useQuery({

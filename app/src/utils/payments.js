@@ -1,4 +1,6 @@
+import { formatRupees, parseAmount } from '@potli/rules';
 import { knownResponseCode } from '@potli/rules/responseCodes.js';
+import { tryParse } from '@potli/rules/tryParse.js';
 import { i18n } from '../i18n';
 import { formatDay, formatShortDate, formatTime } from './dates';
 
@@ -23,3 +25,11 @@ export function formatWhen(time, { withTime = true } = {}) {
   const day = formatDay(time, formatShortDate);
   return withTime ? `${day}, ${formatTime(time)}` : day;
 }
+
+export const codeRefusalMessage = ({ code }) =>
+  i18n.t([`scan:refusals.${code}`, `scan:errors.${code}`]);
+
+export const typedAmountP = text => tryParse(parseAmount, text).value;
+
+export const amountAsTyped = amountP =>
+  amountP ? formatRupees(amountP).replace(/[₹,]|\.00$/g, '') : '';

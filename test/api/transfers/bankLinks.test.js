@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { potliForTests } from '../../support/suite.js';
-import { sendMoney } from '../../support/transfers.js';
+import { sendMoney, withoutBankLink } from '../../support/transfers.js';
 
 const potli = await potliForTests();
 
@@ -68,10 +68,7 @@ test('one account is always the primary one, and pays unless another is chosen',
 });
 
 test('with no account linked, UPI asks for one', async () => {
-  const shopper = await potli.shopper();
-  await shopper.delete(
-    `/bank-links/${(await shopper.get('/pay-hub')).bankLink.id}`,
-  );
+  const shopper = await withoutBankLink(await potli.shopper());
   assert.equal((await shopper.get('/pay-hub')).bankLink, null);
   await assert.rejects(sendMoney(potli, shopper), { code: 'noBankLink' });
 });

@@ -2,16 +2,17 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { HOUR_S, MINUTE_S } from '../../../rules/time.js';
 import { potliForTests } from '../../support/suite.js';
-import { sendMoney, startTransfer } from '../../support/transfers.js';
+import {
+  bankAmounts,
+  sendMoney,
+  startTransfer,
+} from '../../support/transfers.js';
 
 const LOOKUPS = 20;
 const potli = await potliForTests({
   settings: { PAYEE_LOOKUPS_PER_HOUR: String(LOOKUPS) },
 });
 const { bank } = potli;
-
-const bankItems = async ({ phone }) =>
-  (await bank.get(`/statement?phone=${phone}`)).items.map(item => item.amountP);
 
 test('a payee is found by UPI ID or number, however it is typed, and need not use Potli', async () => {
   const [shopper, friend] = [
@@ -85,7 +86,7 @@ test('a transfer goes from bank to bank, once, and leaves both wallets alone', a
   assert.match(sent.upiRef, /^\d{12}$/);
   await assert.rejects(pay(), { status: 409, code: 'alreadyPaid' });
   assert.deepEqual(
-    [await bankItems(shopper), await bankItems(friend)],
+    [await bankAmounts(potli, shopper), await bankAmounts(potli, friend)],
     [[-25_050], [25_050]],
   );
   assert.deepEqual(
@@ -191,7 +192,10 @@ test('a debited but failed transfer is reversed, and can be paid again', async (
     (await shopper.get(`/transfers/${transfer.id}`)).status,
     'success',
   );
-  assert.deepEqual(await bankItems(shopper), [-25_050, 25_050, -25_050]);
+  assert.deepEqual(
+    await bankAmounts(potli, shopper),
+    [-25_050, 25_050, -25_050],
+  );
 });
 
 test('a timed-out transfer cannot be paid again, warns of a new one, and may yet succeed', async () => {
@@ -215,7 +219,7 @@ test('a timed-out transfer cannot be paid again, warns of a new one, and may yet
     (await shopper.get(`/transfers/${transfer.id}`)).status,
     'success',
   );
-  assert.deepEqual(await bankItems(shopper), [-25_050]);
+  assert.deepEqual(await bankAmounts(potli, shopper), [-25_050]);
 });
 
 test('only the same amount to the same payee within minutes counts as a repeat', async () => {

@@ -3,7 +3,7 @@ import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, TextInput, View } from 'react-native';
 import { colors, sizes, space, type } from '../../constants/theme';
-import { typedAmountP } from '../../utils/typed';
+import { typedAmountP } from '../../utils/payments';
 import { FieldError, Row, Text } from '..';
 
 const MAX_LENGTH = 20;

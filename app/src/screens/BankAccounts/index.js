@@ -1,1 +1,7 @@
-export const screens = {};
+import { BankAccountsScreen } from './BankAccountsScreen';
+import { SavedCardsScreen } from './SavedCardsScreen';
+
+export const screens = {
+  BankAccounts: BankAccountsScreen,
+  SavedCards: SavedCardsScreen,
+};

@@ -1,1 +1,3 @@
-export const screens = {};
+import { ScanScreen } from './ScanScreen';
+
+export const screens = { Scan: ScanScreen };

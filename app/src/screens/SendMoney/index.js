@@ -1,1 +1,6 @@
-export const screens = {};
+import { AmountScreen } from './AmountScreen';
+import { SendMoneyScreen } from './SendMoneyScreen';
+
+export { UpiLinks as Host } from './UpiLinks';
+
+export const screens = { SendMoney: SendMoneyScreen, Amount: AmountScreen };

@@ -1,1 +1,3 @@
-export const screens = {};
+import { TransactionsScreen } from './TransactionsScreen';
+
+export const screens = { Transactions: TransactionsScreen };

@@ -1,0 +1,60 @@
+import { useEffect, useState, useSyncExternalStore } from 'react';
+import { AppState, StyleSheet } from 'react-native';
+import {
+  Camera,
+  useCameraDevice,
+  useCameraPermission,
+  useCodeScanner,
+} from 'react-native-vision-camera';
+
+function watchAppState(onChange) {
+  const subscription = AppState.addEventListener('change', onChange);
+  return () => subscription.remove();
+}
+
+/** Asks for the back camera. `status` is `asking`, `denied`, `missing` or `ready`. */
+export function useBackCamera() {
+  const { hasPermission, requestPermission } = useCameraPermission();
+  const [hasAsked, setAsked] = useState(hasPermission);
+  const device = useCameraDevice('back');
+
+  useEffect(() => {
+    if (!hasAsked) {
+      const done = () => setAsked(true);
+      requestPermission().then(done, done);
+    }
+  }, [hasAsked, requestPermission]);
+
+  if (!hasPermission) {
+    return { status: hasAsked ? 'denied' : 'asking' };
+  }
+  return {
+    status: device ? 'ready' : 'missing',
+    device,
+    hasTorch: device?.hasTorch,
+  };
+}
+
+/** Fills its parent, and calls `onRead(text)` many times a second while a QR code is in view. */
+export function QrCamera({ camera, isTorchOn, onRead, onError }) {
+  const isInFront = useSyncExternalStore(
+    watchAppState,
+    () => AppState.currentState === 'active',
+  );
+  const codeScanner = useCodeScanner({
+    codeTypes: ['qr'],
+    onCodeScanned: codes =>
+      codes.forEach(({ value }) => value && onRead(value)),
+  });
+  return (
+    <Camera
+      device={camera.device}
+      isActive={isInFront}
+      torch={isTorchOn && isInFront ? 'on' : 'off'}
+      codeScanner={codeScanner}
+      enableZoomGesture
+      onError={onError}
+      style={StyleSheet.absoluteFill}
+    />
+  );
+}

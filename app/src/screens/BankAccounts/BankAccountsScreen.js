@@ -1,0 +1,69 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { usePaymentOptions } from '../../api/payments';
+import {
+  Button,
+  Hint,
+  QueryState,
+  Screen,
+  SkeletonRows,
+} from '../../components';
+import { AccountActionPage, LinkAccountSheet } from '../../components/payment';
+import { useAccountAction } from '../../hooks/useAccountAction';
+import { showToast } from '../../stores/alerts';
+import { accountLabel } from '../../utils/payments';
+import { AccountCard } from './AccountCard';
+
+export function BankAccountsScreen() {
+  const { t } = useTranslation('bankAccounts');
+  const options = usePaymentOptions();
+  const action = useAccountAction();
+  const [isLinking, setLinking] = useState(false);
+  const links = options.data?.bankLinks;
+
+  function finishLinking(link) {
+    setLinking(false);
+    showToast(t('link.done', { account: accountLabel(link) }));
+  }
+
+  return (
+    <Screen
+      title={t('title')}
+      onRefresh={options.refetch}
+      footer={
+        links && (
+          <Button
+            needsNetwork
+            icon="plus"
+            label={links.length ? t('link.another') : t('link.title')}
+            onPress={() => setLinking(true)}
+          />
+        )
+      }
+    >
+      <QueryState
+        query={options}
+        skeleton={<SkeletonRows count={1} height={280} />}
+        isEmpty={() => links.length === 0}
+        empty={{
+          icon: 'bank-outline',
+          title: t('empty.title'),
+          message: t('empty.message'),
+        }}
+      >
+        {() =>
+          links.map(link => (
+            <AccountCard key={link.id} link={link} action={action} />
+          ))
+        }
+      </QueryState>
+      <Hint icon="lock-outline">{t('pinHint')}</Hint>
+      <LinkAccountSheet
+        visible={isLinking}
+        onClose={() => setLinking(false)}
+        onLinked={finishLinking}
+      />
+      <AccountActionPage page={action.page} />
+    </Screen>
+  );
+}

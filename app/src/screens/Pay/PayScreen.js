@@ -1,0 +1,81 @@
+import { useIsFocused } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { usePayHub } from '../../api/wallet';
+import {
+  BandedCard,
+  Divided,
+  IconButton,
+  QueryState,
+  Screen,
+  TabHeader,
+} from '../../components';
+import { RecentPayees, TransactionRow } from '../../components/payment';
+import { useRefetchOnFocus } from '../../hooks/useRefetchOnFocus';
+import { ServiceTiles } from './ServiceTiles';
+import { WalletCard } from './WalletCard';
+
+export function PayScreen({ navigation }) {
+  const { t } = useTranslation('pay');
+  const hub = usePayHub({ polls: useIsFocused() });
+  useRefetchOnFocus(hub);
+
+  const header = (
+    <TabHeader
+      title={t('common:tabs.Pay')}
+      right={
+        <>
+          <IconButton
+            icon="qrcode"
+            label={t('myQr.title')}
+            onPress={() => navigation.navigate('MyQr')}
+          />
+          <IconButton
+            icon="headset"
+            label={t('support')}
+            onPress={() => navigation.navigate('Support')}
+          />
+        </>
+      }
+    >
+      <WalletCard hub={hub} />
+    </TabHeader>
+  );
+  return (
+    <Screen header={header} onRefresh={hub.refetch} savedAt={hub.dataUpdatedAt}>
+      <ServiceTiles />
+      <RecentPayees payees={hub.data?.payees} />
+      <BandedCard
+        divided
+        icon="history"
+        title={t('recent')}
+        action={{
+          label: t('common:seeAll'),
+          spokenLabel: t('seeAll'),
+          onPress: () => navigation.navigate('Transactions'),
+        }}
+      >
+        <QueryState
+          compact
+          query={hub}
+          isEmpty={({ transactions }) => transactions.length === 0}
+          empty={{
+            icon: 'receipt-text-outline',
+            title: t('transactions:empty.title'),
+            message: t('transactions:empty.message'),
+          }}
+        >
+          {({ transactions }) => (
+            <Divided>
+              {transactions.map(transaction => (
+                <TransactionRow
+                  key={transaction.id}
+                  transaction={transaction}
+                />
+              ))}
+            </Divided>
+          )}
+        </QueryState>
+      </BandedCard>
+    </Screen>
+  );
+}

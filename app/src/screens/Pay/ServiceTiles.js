@@ -1,0 +1,49 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { useFeatures } from '../../api/features';
+import { Row, ServiceTile } from '../../components';
+import { useRouteNames } from '../../navigation/actions';
+
+const ACROSS = 4;
+const SERVICES = [
+  { route: 'SendMoney', icon: 'send-outline' },
+  { route: 'Scan', icon: 'qrcode-scan' },
+  { route: 'Recharge', icon: 'cellphone', feature: 'recharge' },
+  { route: 'Bills', icon: 'receipt-text-outline', feature: 'bills' },
+  { route: 'FlightSearch', icon: 'airplane', feature: 'flights' },
+];
+// Each of these has another way in, so only as many are shown as fill the last row.
+const SHORTCUTS = [
+  { route: 'BankAccounts', icon: 'bank-outline' },
+  { route: 'WalletStatement', icon: 'wallet-outline' },
+  { route: 'SavedCards', icon: 'credit-card-outline' },
+];
+
+export function ServiceTiles() {
+  const { t } = useTranslation('pay');
+  const navigation = useNavigation();
+  const features = useFeatures();
+  const routes = useRouteNames();
+  const services = SERVICES.filter(
+    ({ route, feature }) =>
+      routes.includes(route) && (!feature || features.includes(feature)),
+  );
+  const tiles = [...services, ...SHORTCUTS];
+  return Array.from(
+    { length: Math.ceil(services.length / ACROSS) },
+    (_, row) => (
+      <Row key={row}>
+        {tiles
+          .slice(row * ACROSS, (row + 1) * ACROSS)
+          .map(({ route, icon }) => (
+            <ServiceTile
+              key={route}
+              icon={icon}
+              label={t(`tiles.${route}`)}
+              onPress={() => navigation.navigate(route)}
+            />
+          ))}
+      </Row>
+    ),
+  );
+}

@@ -1,0 +1,111 @@
+import { parseVpa } from '@potli/rules';
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Linking, ScrollView, StyleSheet, View } from 'react-native';
+import {
+  EmptyState,
+  FormField,
+  IconButton,
+  Screen,
+  Text,
+  useBottomSpace,
+} from '../../components';
+import { colors, radii, space } from '../../constants/theme';
+import { useBackCamera } from '../../device/camera';
+import { useParsedForm } from '../../hooks/useParsedForm';
+import { Viewfinder } from './Viewfinder';
+
+function TypeInstead() {
+  const { t } = useTranslation('scan');
+  const navigation = useNavigation();
+  const paddingBottom = useBottomSpace();
+  const form = useParsedForm({ vpa: parseVpa }, { vpa: '' });
+  const proceed = form.submit(({ vpa }) =>
+    navigation.navigate('Amount', { vpa }),
+  );
+  return (
+    <View style={[styles.panel, { paddingBottom }]}>
+      <Text variant="label">{t('wontScan')}</Text>
+      <FormField
+        form={form}
+        name="vpa"
+        hideLabel
+        label={t('typeInstead')}
+        placeholder={t('typeInstead')}
+        icon="at"
+        inputMode="email"
+        autoCapitalize="none"
+        autoCorrect={false}
+        enterKeyHint="go"
+        onSubmitEditing={proceed}
+        right={
+          <IconButton
+            icon="chevron-right"
+            variant="plain"
+            label={t('common:continue')}
+            onPress={proceed}
+          />
+        }
+      />
+    </View>
+  );
+}
+
+function NoCamera({ problem, onRetry }) {
+  const { t } = useTranslation('scan');
+  const actions = {
+    denied: {
+      label: t('sendMoney:openSettings'),
+      onPress: () => Linking.openSettings(),
+    },
+    failed: { label: t('common:retry'), onPress: onRetry },
+  };
+  return (
+    <ScrollView contentContainerStyle={styles.grows}>
+      <EmptyState
+        icon="camera-off-outline"
+        title={t(`camera.${problem}.title`)}
+        message={t(`camera.${problem}.message`)}
+        action={actions[problem]}
+      />
+    </ScrollView>
+  );
+}
+
+export function ScanScreen() {
+  const { t } = useTranslation('scan');
+  const camera = useBackCamera();
+  const [hasFailed, setFailed] = useState(false);
+  const status = hasFailed ? 'failed' : camera.status;
+  const hasProblem = status !== 'ready' && status !== 'asking';
+  return (
+    <Screen
+      title={t('title')}
+      scroll={false}
+      ground={hasProblem ? 'canvas' : 'night'}
+    >
+      <View style={styles.fill}>
+        {status === 'ready' && (
+          <Viewfinder camera={camera} onError={() => setFailed(true)} />
+        )}
+        {hasProblem && (
+          <NoCamera problem={status} onRetry={() => setFailed(false)} />
+        )}
+      </View>
+      <TypeInstead />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  grows: { flexGrow: 1 },
+  panel: {
+    gap: space.sm,
+    padding: space.gutter,
+    borderTopLeftRadius: radii.sheet,
+    borderTopRightRadius: radii.sheet,
+    backgroundColor: colors.canvas,
+  },
+});

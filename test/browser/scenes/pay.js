@@ -1,0 +1,116 @@
+import { enterPin } from '../../support/bankPage.js';
+import { phoneBook } from '../../support/phoneBook.js';
+import { sendMoney, withoutBankLink } from '../../support/transfers.js';
+
+const ROHAN = {
+  vpa: 'rohan.vasant.kulkarni@tamra',
+  amountP: 245_000,
+  note: 'Coorg trip share',
+};
+
+async function payer(potli) {
+  const shopper = await potli.shopper({ walletP: 75_000, name: 'Meera Nair' });
+  for (const name of [
+    'tenzin.dorjee',
+    'zoya.mirza',
+    'lata.nair',
+    'kabir.sethi',
+    'venkatalakshmi.subrahmanyam.chakravarthy',
+  ]) {
+    await sendMoney(potli, shopper, {
+      payeeVpa: `${name}@tamra`,
+      amountP: name.length * 12_500,
+    });
+  }
+  await sendMoney(
+    potli,
+    shopper,
+    { payeeVpa: 'kabir.sethi@tamra' },
+    { outcome: 'debitedThenFailed' },
+  );
+  const { id } = await shopper.pay({
+    purpose: 'addMoney',
+    amountP: 50_000,
+    method: 'card',
+  });
+  await potli.bank.post('/answer', { paymentId: id, outcome: 'success' });
+  const payeeVpa = 'gulmohar.tea.stall@tamra';
+  await sendMoney(
+    potli,
+    shopper,
+    { payeeVpa, amountP: 6000, qrText: `upi://pay?pa=${payeeVpa}` },
+    { outcome: 'silent' },
+  );
+  await potli.advance(0);
+  return shopper;
+}
+
+const ofPayer =
+  (route, options) =>
+  async ({ potli, open }) =>
+    open({ shopper: await payer(potli), route, ...options });
+
+const ofNewUser =
+  (route, params) =>
+  async ({ potli, open }) =>
+    open({
+      shopper: await withoutBankLink(await potli.shopper()),
+      route,
+      params,
+    });
+
+const tapPay = (app, t) =>
+  app.tap(new RegExp(t('sendMoney:payName', { name: 'Rohan' })));
+
+const transferEnding =
+  (headline, behaviour) =>
+  async ({ potli, open, t }) => {
+    await potli.bank.post('/behaviour', behaviour);
+    const app = await open({ route: 'Amount', params: ROHAN });
+    await tapPay(app, t);
+    await enterPin(app);
+    await app.see(t(`payment:headlines.${headline}`));
+    await potli.advance(0);
+    await potli.bank.post('/behaviour', {});
+  };
+
+/** Films a plain counter, since the screenshots' browser has no camera. */
+const counterCamera = page =>
+  page.addInitScript(() => {
+    navigator.mediaDevices.getUserMedia = async () => {
+      const counter = document.createElement('canvas').getContext('2d');
+      const stream = counter.canvas.captureStream();
+      counter.fillStyle = '#6b5943';
+      counter.fillRect(0, 0, 300, 150);
+      return stream;
+    };
+  });
+
+export default {
+  hub: ofPayer('Pay'),
+  send: ofPayer('SendMoney', { beforeLoad: phoneBook('authorized') }),
+  amount: ({ open }) => open({ route: 'Amount', params: ROHAN }),
+  async scan({ open, t }) {
+    const app = await open({ route: 'Scan', beforeLoad: counterCamera });
+    await app.see(t('scan:point'));
+  },
+  receipt: transferEnding('success', {}),
+  pending: transferEnding('pending', { afterApproval: { outcome: 'silent' } }),
+  reversal: transferEnding('failed', {
+    afterApproval: { outcome: 'debitedThenFailed' },
+    slowReversals: 1,
+  }),
+  transactions: ofPayer('Transactions'),
+  addMoney: ({ open }) => open({ route: 'AddMoney' }),
+  statement: ofPayer('WalletStatement'),
+  myQr: ({ open }) => open({ route: 'MyQr' }),
+  bankAccounts: ({ open }) => open({ route: 'BankAccounts' }),
+  newUser: ofNewUser('Pay'),
+  async linking(scene) {
+    const app = await ofNewUser('Amount', ROHAN)(scene);
+    await tapPay(app, scene.t);
+    await app.see('Tamra Bank');
+  },
+  contactsDenied: ({ open }) =>
+    open({ route: 'SendMoney', beforeLoad: phoneBook('denied') }),
+};

@@ -1,0 +1,5 @@
+export default {
+  checkPermission: jest.fn(async () => 'denied'),
+  requestPermission: jest.fn(async () => 'denied'),
+  getAllWithoutPhotos: jest.fn(async () => []),
+};

@@ -17,11 +17,15 @@ const SHELVES = [
 const startOf = wave => new Date((wave * WAVE_S - IST_OFFSET_S) * 1000);
 const waveAt = time => Math.floor((time / 1000 + IST_OFFSET_S) / WAVE_S);
 
+// Deals are shown on a dark card.
+const suitsDeal = ({ stock, options }) =>
+  stock > 50 && !['Black', 'Navy'].includes(options.Colour);
+
 const skusOf = (wave, products) =>
   SHELVES.map(shelves => {
     const shelf = shelves[wave % shelves.length];
     const stocked = products.filter(
-      ({ subcategory, stock }) => subcategory === shelf && stock > 50,
+      product => product.subcategory === shelf && suitsDeal(product),
     );
     return stocked[(wave * 7) % stocked.length].sku;
   });

@@ -5,7 +5,12 @@ import sharp from 'sharp';
 
 const PRINTER = fileURLToPath(new URL('printEmoji.js', import.meta.url));
 const SIZE = 32;
-const TURNS = { 'running-shoe': -32 };
+const POSES = {
+  'running-shoe': 'translate(1 1.6) scale(.9) rotate(-37 16 16)',
+};
+
+// The set's shadows multiply alpha by 127, which makes edges jagged at small sizes.
+const smoothed = body => body.replaceAll(' 127 0"', ' 1 0"');
 
 /** Gives each name's SVG. The whole set is 100 MB of JSON, so a short-lived process reads it. */
 export async function readEmoji(names) {
@@ -31,7 +36,7 @@ const median = values =>
 
 /** Stands an emoji level in the middle of its square, and finds its main colour. */
 export async function poseEmoji(name, body) {
-  const level = `<g transform="rotate(${TURNS[name] ?? 0} 16 16)">${body}</g>`;
+  const level = `<g transform="${POSES[name] ?? ''}">${smoothed(body)}</g>`;
   const pixels = await solidPixels(level);
   const drop = (SIZE - 1 - pixels[0].row - pixels.at(-1).row) / 2;
   return {

@@ -24,12 +24,15 @@ export async function signInStaff(potli, login) {
   return { ...login, ...staff, ...at(potli.urls.api), token, at, upload };
 }
 
-/** A new account of that role, signed in. */
-export async function staffClient(potli, role) {
+export async function addLogin(potli, role) {
   const login = newLogin(role);
   await addStaff(potli.ctx, login);
-  return signInStaff(potli, login);
+  return login;
 }
+
+/** A new account of that role, signed in. */
+export const staffClient = async (potli, role) =>
+  signInStaff(potli, await addLogin(potli, role));
 
 /** The items on every page of a list. */
 export async function everyItem(staff, path, params) {
@@ -91,7 +94,7 @@ export async function openConsole(
     },
   };
   await desk.go(path);
-  await desk.signIn(staff ?? (await staffClient(potli, role)));
+  await desk.signIn(staff ?? (await addLogin(potli, role)));
   await page.getByRole('navigation', { name: 'Main' }).waitFor();
   return desk;
 }

@@ -1,9 +1,19 @@
 import { MAX_PICTURE_BYTES } from '../../catalogue/index.js';
 import { badField } from '../../platform/errors.js';
-import { idParams } from '../../platform/schemas.js';
+import {
+  boolean,
+  idParams,
+  integer,
+  object,
+  string,
+  text,
+} from '../../platform/schemas.js';
 import { forAdmins } from '../access.js';
-import { addPicture } from './actions.js';
-import { productDetail } from './schemas.js';
+import { addPicture, MAX_STOCK } from './actions.js';
+import { exportFile, importFile } from './files.js';
+import { importReport, productDetail } from './schemas.js';
+
+const MAX_CSV_BYTES = 50 * 2 ** 20;
 
 function fileOf({ body }) {
   if (!Buffer.isBuffer(body)) {
@@ -36,5 +46,37 @@ export function fileRoutes(app, ctx) {
     },
     request =>
       addPicture(ctx, request.staff, request.params.id, fileOf(request)),
+  );
+
+  app.post(
+    '/staff/catalogue/import',
+    {
+      bodyLimit: MAX_CSV_BYTES,
+      ...forAdmins('Import the CSV file that is the request’s body', {
+        querystring: object(
+          {},
+          {
+            name: text(255),
+            map: text(2000),
+            grocery: boolean,
+            paise: boolean,
+            stock: integer(0, MAX_STOCK),
+          },
+        ),
+        reply: importReport,
+      }),
+    },
+    request => importFile(ctx, request.staff, fileOf(request), request.query),
+  );
+
+  app.get(
+    '/staff/catalogue/export',
+    forAdmins('The catalogue, as a CSV file that the import reads back', {
+      reply: { content: { 'text/csv': { schema: string } } },
+    }),
+    async ({ staff }, reply) => {
+      const csv = await exportFile(ctx, staff);
+      return reply.type('text/csv; charset=utf-8').send(csv);
+    },
   );
 }

@@ -10,12 +10,24 @@ async function latestProducts({ db }, query) {
   );
 }
 
-export async function findProducts(ctx, query) {
+/** The product with that SKU, or else the best matches that shoppers would get from `search`. */
+export async function findProducts(ctx, search, query) {
+  const { db } = ctx;
   const q = query.q?.trim();
   if (!q) {
     return latestProducts(ctx, query);
   }
-  return pageOf(await ctx.db.many`select * from products where sku = ${q}`);
+  const bySku =
+    await db.many`select * from products where sku in (${q}, upper(${q}))`;
+  if (bySku.length > 0) {
+    return pageOf(bySku);
+  }
+  const ids = (await search(q)).map(({ id }) => id);
+  return pageOf(
+    await db.many`
+      select * from unnest(${ids}::uuid[]) with ordinality as hits (id, place)
+      join products using (id) order by place`,
+  );
 }
 
 const unendedDeals = now => sql`

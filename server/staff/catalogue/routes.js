@@ -8,6 +8,7 @@ import {
   paise,
   text,
 } from '../../platform/schemas.js';
+import { createProductFinder } from '../../search/index.js';
 import { forAdmins } from '../access.js';
 import { lookUpQuery } from '../lookUp.js';
 import {
@@ -52,13 +53,15 @@ const CHANGES = {
 };
 
 export function catalogueRoutes(app, ctx) {
+  const search = createProductFinder(ctx);
+
   app.get(
     '/staff/products',
-    forAdmins('Products by SKU, barcode or name, or the latest', {
+    forAdmins('Products by SKU or words, or the latest', {
       querystring: lookUpQuery,
       reply: pageSchema(staffProduct),
     }),
-    ({ query }) => findProducts(ctx, query),
+    ({ query }) => findProducts(ctx, search, query),
   );
 
   app.get(

@@ -33,3 +33,16 @@ export const productDetail = object(
   { variants: array(staffProduct), deals: array(staffDeal), asOf: time },
   staffProduct.properties,
 );
+
+export const importReport = object({
+  added: count,
+  updated: count,
+  unchanged: count,
+  skippedCount: count,
+  skipped: array(object({ line: count, reason: string })),
+  noteCount: count,
+  notes: array(object({ line: count, text: string })),
+  columns: array(object({ column: string, field: string })),
+  ignored: array(string),
+  doubts: array(string),
+});

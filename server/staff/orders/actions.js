@@ -42,7 +42,8 @@ export const advance = (ctx, request) =>
   advanceOrder(ctx, {
     ...request,
     courier: cleanTyped(request.courier) || null,
-    trackingNumber: cleanTyped(request.trackingNumber) || null,
+    trackingNumber:
+      request.trackingNumber && cleanTyped(request.trackingNumber),
   });
 
 /** `refundableP` is what the agent was shown. It stops two agents from both settling one claim. */

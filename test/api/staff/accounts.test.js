@@ -11,7 +11,12 @@ import {
   setRole,
 } from '../../../server/staff/accounts/members.js';
 import { addStaff, listStaff } from '../../../server/staff/index.js';
-import { newLogin, signInStaff, staffClient } from '../../support/staff.js';
+import {
+  addLogin,
+  newLogin,
+  signInStaff,
+  staffClient,
+} from '../../support/staff.js';
 import { potliForTests } from '../../support/suite.js';
 
 const potli = await potliForTests();
@@ -92,7 +97,7 @@ test('the catalogue and the log are for administrators, and a new role holds at 
 test('the commands take a password from a pipe, and store only its hash', async () => {
   const [email, password] = ['meera@potli.test', 'मेरा long pass phrase'];
   const add = ['staff:add', ' Meera@Potli.test', '--name', 'Meera Nair'];
-  const leaver = await addStaff(potli.ctx, newLogin());
+  const leaver = await addLogin(potli);
   await potli.restart(async () => {
     assert.deepEqual(await pipeInto('short\n', ...add), [
       1,
@@ -152,8 +157,7 @@ test('a sign-in ends on sign-out, on a new password, on removal and after 12 hou
 });
 
 test('after ten tries even the right password waits a quarter of an hour', async () => {
-  const login = newLogin();
-  await addStaff(potli.ctx, login);
+  const login = await addLogin(potli);
   const guess = () =>
     potli.api.send('POST', '/staff/sign-in', {
       ...login,

@@ -103,6 +103,18 @@ test('each step is logged once with who and when, and the shopper sees the track
   );
 });
 
+test('a wrong tracking number can be taken away', async () => {
+  const { shopper, path } = await orderAt('packed');
+  for (const trackingNumber of ['DX1', '']) {
+    await agent.post(`${path}/advance`, {
+      status: 'shipped',
+      courier: 'Own rider',
+      trackingNumber,
+    });
+    assert.equal((await shopper.get(path)).trackingNumber, trackingNumber);
+  }
+});
+
 test('an action whose log entry cannot be written does not happen', async t => {
   const { shopper, path } = await orderAt('delivered');
   const { db } = potli.ctx;

@@ -5,7 +5,7 @@ import {
   useQuery,
 } from '@tanstack/react-query';
 import { api } from './client.js';
-import { useSession } from './session.js';
+import { useIsSignedIn, useSession } from './session.js';
 
 const REFRESH_MS = 15_000;
 
@@ -30,8 +30,6 @@ useSession.subscribe((session, before) => {
     queryClient.removeQueries();
   }
 });
-
-const useIsSignedIn = () => useSession(({ token }) => Boolean(token));
 
 export const useRecord = (path, params) =>
   useQuery({

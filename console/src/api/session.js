@@ -6,4 +6,6 @@ export const useSession = create(
   persist(() => ({ token: null, staff: null }), { name: 'potli.console' }),
 );
 
+export const useIsSignedIn = () => useSession(({ token }) => Boolean(token));
+
 window.addEventListener('storage', () => useSession.persist.rehydrate());

@@ -1,8 +1,9 @@
+import { useIsMutating } from '@tanstack/react-query';
 import { useEffect, useId, useRef } from 'react';
 import { useLocation } from 'wouter';
 import { create } from 'zustand';
 import { newRequestId } from '../api/client.js';
-import { useSession } from '../api/session.js';
+import { useIsSignedIn } from '../api/session.js';
 import { Button } from './Button.jsx';
 import { Form, Submit } from './Form.jsx';
 
@@ -32,7 +33,9 @@ export const Action = ({ label, name, icon, kind, ...dialog }) => (
 function Dialog({ title, confirm, send, requestId, children, ...form }) {
   const id = useId();
   const dialog = useRef(null);
-  const isSignedIn = useSession(({ token }) => Boolean(token));
+  const isSignedIn = useIsSignedIn();
+  // What has been sent cannot be called back, so the dialog stays for the answer.
+  const isSending = useIsMutating({ mutationKey: [requestId] }) > 0;
   const close = () => dialog.current?.close();
   useEffect(() => {
     // It steps aside for the sign-in form, and comes back with what was typed.
@@ -43,13 +46,21 @@ function Dialog({ title, confirm, send, requestId, children, ...form }) {
     <dialog
       ref={dialog}
       aria-labelledby={id}
+      onCancel={event => isSending && event.preventDefault()}
       onClose={() => isSignedIn && forget()}
     >
       <h2 id={id}>{title}</h2>
-      <Form {...form} send={values => send(values, requestId)} onDone={close}>
+      <Form
+        {...form}
+        mutationKey={[requestId]}
+        send={values => send(values, requestId)}
+        onDone={close}
+      >
         {children}
         <div className="row end">
-          <Button onClick={close}>Cancel</Button>
+          <Button disabled={isSending} onClick={close}>
+            Cancel
+          </Button>
           <Submit>{confirm}</Submit>
         </div>
       </Form>

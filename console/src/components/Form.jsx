@@ -27,12 +27,23 @@ const resolverFor = parsers => typed => {
  * `parsers` turn each field's text into its value, or throw what is wrong with it. `send` gets
  * the values, and a refusal that names a field is shown beside that field. `done` is announced.
  */
-export function Form({ initial, parsers = {}, send, done, onDone, children }) {
+export function Form({
+  initial,
+  parsers = {},
+  send,
+  done,
+  onDone,
+  mutationKey,
+  children,
+}) {
   const form = useForm({
     defaultValues: initial,
     resolver: resolverFor(parsers),
   });
-  const { mutateAsync } = useMutation({ mutationFn: values => send(values) });
+  const { mutateAsync } = useMutation({
+    mutationKey,
+    mutationFn: values => send(values),
+  });
   const failure = form.formState.errors.root?.server;
 
   async function submit(values) {

@@ -1,7 +1,11 @@
 import { mdiChevronLeft } from '@mdi/js';
 import { useEffect, useRef } from 'react';
-import { Link } from 'wouter';
+import { Link, useLocation, useSearchParams } from 'wouter';
+import { withQuery } from '../api/client.js';
 import { Icon } from './Icon.jsx';
+
+// By path, so that going back from an order returns to the tab or search that it was opened from.
+const lastAddresses = new Map();
 
 /** Takes the focus when it opens, so that Tab and a screen reader start from its heading. */
 export function Page({ title, badge, back, actions, children }) {
@@ -9,6 +13,13 @@ export function Page({ title, badge, back, actions, children }) {
   useEffect(() => {
     heading.current.focus();
   }, []);
+
+  const [path] = useLocation();
+  const [filters] = useSearchParams();
+  useEffect(() => {
+    lastAddresses.set(path, withQuery(path, Object.fromEntries(filters)));
+  }, [path, filters]);
+
   return (
     <div className="page">
       <title>{`${title} · Potli console`}</title>
@@ -16,7 +27,7 @@ export function Page({ title, badge, back, actions, children }) {
         {back && (
           <Link
             className="back"
-            href={back.href}
+            href={lastAddresses.get(back.href) ?? back.href}
             aria-label={`Back to ${back.label}`}
           >
             <Icon path={mdiChevronLeft} />

@@ -67,6 +67,11 @@ tbody tr:has(.opens):hover {
   overflow-wrap: anywhere;
 }
 
+td:not(.end) > .two-lines {
+  min-width: 120px;
+  max-width: 36ch;
+}
+
 .two-lines small {
   display: block;
 }
@@ -98,7 +103,8 @@ tbody tr:has(.opens):hover {
 }
 
 .pill {
-  padding: 3px 10px;
+  padding: 2px 10px;
+  border: 1px solid color-mix(in srgb, currentColor 20%, transparent);
   border-radius: var(--radius-pill);
   font-size: var(--text-small);
   font-weight: 500;
@@ -108,8 +114,6 @@ tbody tr:has(.opens):hover {
 .neutral {
   background: var(--well);
   color: var(--navy);
-  outline: var(--hairline);
-  outline-offset: -1px;
 }
 
 .positive {
@@ -148,8 +152,9 @@ tbody tr:has(.opens):hover {
 }
 
 .facts dt {
+  flex: none;
+  max-width: 60%;
   color: var(--quiet);
-  white-space: nowrap;
 }
 
 .facts dd {

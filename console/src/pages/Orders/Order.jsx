@@ -17,7 +17,7 @@ import { describeAction } from '../../utils/actions.js';
 import { joinFacts, METHODS, ORDER_STATES } from '../../utils/words.js';
 import { PaymentsCard, RefundsCard } from '../Payments/parts.jsx';
 import { GuaranteeRefund } from './GuaranteeRefund.jsx';
-import { dueText, Lines, totalsOf } from './parts.jsx';
+import { arrivalOf, Lines, totalsOf } from './parts.jsx';
 import { ReturnCard } from './ReturnCard.jsx';
 import { EditTracking, FailDelivery, hasNextStep, NextStep } from './Steps.jsx';
 
@@ -43,7 +43,7 @@ const DeliveryCard = ({ order, order: { address } }) => (
     </address>
     <Facts
       facts={{
-        Due: dueText(order),
+        ...arrivalOf(order),
         Courier: order.courier,
         'Tracking number': order.trackingNumber,
         'Why it failed': order.deliveryFailure,

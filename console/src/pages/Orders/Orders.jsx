@@ -7,7 +7,7 @@ import { Page } from '../../components/Page.jsx';
 import { Pill } from '../../components/Pill.jsx';
 import { PagedTable, RowLink, TwoLines } from '../../components/Table.jsx';
 import { formatDay } from '../../utils/time.js';
-import { joinFacts, METHODS, ORDER_STATES } from '../../utils/words.js';
+import { joinFacts, ORDER_STATES } from '../../utils/words.js';
 import { speedOf } from './parts.jsx';
 import { hasNextStep, NextStep } from './Steps.jsx';
 
@@ -24,7 +24,9 @@ const COLUMNS = [
   {
     title: 'Order',
     cell: ({ id, number, totalP, payMethod }) => (
-      <TwoLines below={joinFacts(formatRupees(totalP), METHODS[payMethod])}>
+      <TwoLines
+        below={joinFacts(formatRupees(totalP), payMethod === 'cod' && 'Cash')}
+      >
         <RowLink href={`/orders/${id}`}>{number}</RowLink>
       </TwoLines>
     ),

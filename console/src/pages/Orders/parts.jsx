@@ -1,6 +1,7 @@
 import { formatRupees } from '@potli/rules';
+import { reachedAt } from '@potli/rules/returns.js';
 import { Pictured } from '../../components/Picture.jsx';
-import { formatDay, formatHours } from '../../utils/time.js';
+import { formatDay, formatHours, formatTime } from '../../utils/time.js';
 import {
   DELIVERY_TYPES,
   describeVariant,
@@ -11,8 +12,12 @@ import {
 export const speedOf = ({ deliveryType, slotStart, slotEnd }) =>
   slotStart ? formatHours(slotStart, slotEnd) : DELIVERY_TYPES[deliveryType];
 
-export const dueText = order =>
-  joinFacts(formatDay(order.deliveryDay), speedOf(order));
+export function arrivalOf(order) {
+  const deliveredAt = reachedAt(order, 'delivered');
+  return deliveredAt
+    ? { Delivered: formatTime(deliveredAt) }
+    : { Due: joinFacts(formatDay(order.deliveryDay), speedOf(order)) };
+}
 
 export const totalsOf = order => ({
   'Delivery fee': rupeesIfAny(order.deliveryFeeP),

@@ -3,13 +3,14 @@ import { mdiForumOutline, mdiSendOutline } from '@mdi/js';
 import { parseMessage } from '@potli/rules/tickets.js';
 import { useRef } from 'react';
 import { api, newRequestId } from '../../api/client.js';
+import { useSession } from '../../api/session.js';
 import { Card } from '../../components/Card.jsx';
 import { Field, Form, Submit } from '../../components/Form.jsx';
 import { nameOf } from '../../components/Shopper.jsx';
 import { formatTime } from '../../utils/time.js';
 import { joinFacts } from '../../utils/words.js';
 
-// By ticket, so that a half-written reply outlives a look at the order.
+// By agent and ticket, so that a half-written reply outlives a look at the order.
 const drafts = new Map();
 
 function sendOnControlEnter({ key, ctrlKey, metaKey, repeat, target }) {
@@ -19,6 +20,7 @@ function sendOnControlEnter({ key, ctrlKey, metaKey, repeat, target }) {
 }
 
 function ReplyForm({ ticketId }) {
+  const draftKey = useSession(({ staff }) => `${staff?.id} ${ticketId}`);
   const lastTry = useRef(null);
 
   function send({ text }) {
@@ -30,13 +32,13 @@ function ReplyForm({ ticketId }) {
 
   function startAfresh(_ticket, form) {
     lastTry.current = null;
-    drafts.delete(ticketId);
+    drafts.delete(draftKey);
     form.setValue('text', '');
   }
 
   return (
     <Form
-      initial={{ text: drafts.get(ticketId) }}
+      initial={{ text: drafts.get(draftKey) }}
       parsers={{ text: parseMessage }}
       send={send}
       done="Reply sent"
@@ -48,7 +50,7 @@ function ReplyForm({ ticketId }) {
         label="Your reply"
         hint="The shopper gets a notification and sees your first name. Ctrl+Enter sends."
         rows={4}
-        onInput={({ target }) => drafts.set(ticketId, target.value)}
+        onInput={({ target }) => drafts.set(draftKey, target.value)}
         onKeyDown={sendOnControlEnter}
       />
       <div className="row end">

@@ -16,7 +16,7 @@ import {
   TICKET_STATES,
 } from '../../utils/words.js';
 import { GuaranteeRefund } from '../Orders/GuaranteeRefund.jsx';
-import { dueText, Lines, totalsOf } from '../Orders/parts.jsx';
+import { arrivalOf, Lines, totalsOf } from '../Orders/parts.jsx';
 import { PaymentsCard } from '../Payments/parts.jsx';
 import { Conversation } from './Conversation.jsx';
 
@@ -43,7 +43,7 @@ const OrderCard = ({ order }) => (
     <Facts
       facts={{
         Status: <Pill words={ORDER_STATES} value={order.status} />,
-        Due: dueText(order),
+        ...arrivalOf(order),
         Courier: joinFacts(order.courier, order.trackingNumber),
         ...totalsOf(order),
       }}

@@ -36,6 +36,10 @@ export function cartLine(product, qty) {
   };
 }
 
+/** The values of an item's options, less any that its title already ends with, as a pack size often does. */
+export const variantWords = ({ title, options }) =>
+  Object.values(options).filter(value => !title.endsWith(` ${value}`));
+
 export const isShort = line => line.qty > line.product.stock;
 
 /** What lines come to by standard delivery. */

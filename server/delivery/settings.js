@@ -2,24 +2,28 @@ import { makeValidator } from 'envalid';
 import { rupees } from '../../rules/money.js';
 import { wholeNumber } from '../platform/settings.js';
 
-const commaList = readItem =>
-  makeValidator(text => text.split(',').map(item => readItem(item.trim())));
+const itemsOf = text => text.split(',').map(item => item.trim());
 
-const hourRanges = commaList(item => {
-  const [from, to] = /^\d+-\d+$/.test(item) ? item.split('-').map(Number) : [];
-  if (!(from < to && to <= 24)) {
-    throw new Error('must be ranges of hours, such as 7-9,18-20');
+const hourRanges = makeValidator(text => {
+  const ranges = itemsOf(text).map(item => {
+    const [, from, to] = /^(\d+)-(\d+)$/.exec(item)?.map(Number) ?? [];
+    return { from, to };
+  });
+  const endsInTime = ({ from, to }, index) =>
+    from < to && to <= (ranges[index + 1]?.from ?? 24);
+  if (!ranges.every(endsInTime)) {
+    throw new Error('must be ranges of hours in order, such as 7-9,18-20');
   }
-  return { from, to };
+  return ranges;
 });
 
-const pincodePrefixes = commaList(item => {
-  if (!/^[1-9]\d{0,5}$/.test(item)) {
+const pincodePrefixes = makeValidator(text => {
+  if (!itemsOf(text).every(item => /^[1-9]\d{0,5}$/.test(item))) {
     throw new Error(
       'must be pincodes or their first digits, such as 560,110001',
     );
   }
-  return item;
+  return itemsOf(text);
 });
 
 const twoHoursFrom = from => ({ from, to: from + 2 });

@@ -3,11 +3,17 @@ import { sellHeldStock } from '../catalogue/index.js';
 import { mailConfirmation } from './confirmationMail.js';
 import { setOrderStatus } from './status.js';
 
-/** Places an unpaid order, now that `payMethod` has paid for it or will on delivery. */
-export async function confirmOrder(ctx, { userId, id, payMethod }) {
-  const order = await setOrderStatus(ctx, { userId, id, payMethod }, 'placed');
-  await takeFromCart(ctx, userId, order.lines);
+/** All that placing an order means, but for its stock, which callers move last to hold its locks briefly. */
+export async function markPlaced(ctx, unpaid) {
+  const order = await setOrderStatus(ctx, unpaid, 'placed');
+  await takeFromCart(ctx, order.userId, order.lines);
   await mailConfirmation(ctx, order);
+  return order;
+}
+
+/** Places an order that holds its stock, now that `payMethod` has paid for it or will on delivery. */
+export async function confirmOrder(ctx, { userId, id, payMethod }) {
+  const order = await markPlaced(ctx, { userId, id, payMethod });
   await sellHeldStock(ctx, order.lines);
   return order;
 }

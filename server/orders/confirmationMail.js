@@ -1,4 +1,5 @@
 import { formatAddress } from '../../rules/address.js';
+import { variantWords } from '../../rules/cart.js';
 import { formatRupees } from '../../rules/index.js';
 import { startOfIstDay } from '../../rules/time.js';
 import { sendMail } from '../platform/outbox.js';
@@ -45,7 +46,7 @@ const amount = (label, paise) => `${label}: ${formatRupees(paise)}`;
 
 const describe = ({ qty, title, options, priceP }) =>
   amount(
-    `${qty} × ${[title, ...Object.values(options)].join(', ')}`,
+    `${qty} × ${[title, ...variantWords({ title, options })].join(', ')}`,
     qty * priceP,
   );
 

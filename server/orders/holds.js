@@ -5,15 +5,16 @@ import {
   releaseDeals,
   releaseHeldStock,
   restock,
+  sellStock,
 } from '../catalogue/index.js';
 import { releaseSlotPlace, takeSlotPlace } from '../delivery/index.js';
 import { hasPendingPayment } from '../payments/index.js';
 import { getOrder } from './queries.js';
 import { setOrderStatus } from './status.js';
 
-/** Sets aside an order's stock, deal quantity and slot. Other buyers wait on these locks, so it comes last. */
+/** Takes a new order's stock, deal quantity and slot. Other buyers wait on these locks, so it comes last. */
 export async function takeHolds(ctx, order) {
-  await holdStock(ctx, order.lines);
+  await (order.placedAt ? sellStock : holdStock)(ctx, order.lines);
   await claimDeals(ctx, order);
   if (order.slotStart) {
     await takeSlotPlace(ctx, order);

@@ -12,7 +12,7 @@ import { chosenDelivery, isServed } from '../delivery/index.js';
 import { badField, conflict } from '../platform/errors.js';
 import { newId } from '../platform/ids.js';
 import { fingerprint } from '../platform/signing.js';
-import { confirmOrder } from './confirm.js';
+import { markPlaced } from './confirm.js';
 import { cancelReplacedOrders, takeHolds } from './holds.js';
 import { checkPayMethod } from './payment.js';
 import { getOrder, insertOrder, unpaidOrRequested } from './queries.js';
@@ -95,6 +95,10 @@ async function draftOrder(ctx, userId, request) {
     totals,
     delivery,
     createdAt,
+    history:
+      request.payMethod === 'cod'
+        ? []
+        : [{ status: 'awaitingPayment', at: createdAt }],
     holdUntil: addSeconds(
       createdAt,
       ctx.settings.ORDER_HOLD_MINUTES * MINUTE_S,
@@ -109,10 +113,11 @@ async function orderFromCart(ctx, userId, request) {
     return getOrder(ctx, userId, repeat.id);
   }
   const replaced = ordersToReplace(earlier);
-  const order = await insertOrder(ctx, await draftOrder(ctx, userId, request));
+  const made = await insertOrder(ctx, await draftOrder(ctx, userId, request));
+  const order = made.payMethod === 'cod' ? await markPlaced(ctx, made) : made;
   await cancelReplacedOrders(ctx, replaced, order);
   await takeHolds(ctx, order);
-  return order.payMethod === 'cod' ? confirmOrder(ctx, order) : order;
+  return order;
 }
 
 /** A refused order changes nothing, except that lines which have sold out leave the cart. */

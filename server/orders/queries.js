@@ -55,7 +55,7 @@ const lineRow = ({ product, qty, priceP, dealId }, position) => ({
 /** Stores an unpaid order with a copy of its cart lines. */
 export function insertOrder({ db }, draft) {
   const { userId, id, request, delivery, totals, createdAt } = draft;
-  const history = json([{ status: 'awaitingPayment', at: createdAt }]);
+  const history = json(draft.history);
   const address = json(draft.address);
   const lines = json(
     draft.lines

@@ -77,3 +77,13 @@ export const statusOf = async (shopper, order) =>
 
 export const stockOf = async (shopper, product) =>
   (await shopper.get(`/products/${product.id}`)).stock;
+
+export async function onlyOrder(shopper) {
+  const { items } = await shopper.get('/orders');
+  assert.equal(items.length, 1);
+  return items[0];
+}
+
+/** The amounts on the shopper's bank statement, debits negative. */
+export const bankMovements = async ({ bank }, { phone }) =>
+  (await bank.get(`/statement?phone=${phone}`)).items.map(item => item.amountP);

@@ -2,6 +2,7 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { addDays, istDay } from '../../../rules/time.js';
 import { updateProduct } from '../../../server/catalogue/index.js';
+import { openContext } from '../../../server/context.js';
 import { checkBooks } from '../../../server/ledger/index.js';
 import {
   cartQuantities,
@@ -189,6 +190,9 @@ test('an order keeps its prices, and a repeat of its request gives the same orde
   await fillCart(shopper, [pan]);
   const request = await orderRequest(shopper, { payMethod: 'cod' });
   const order = await shopper.post('/orders', request);
+  assert.deepEqual(order.statusHistory, [
+    { status: 'placed', at: order.placedAt },
+  ]);
   await updateProduct(potli.ctx, pan.id, { priceP: 50_000 });
   assert.deepEqual(await shopper.post('/orders', request), order);
   await assert.rejects(
@@ -270,4 +274,16 @@ test('the book checks name an order that disagrees with its lines, payment, stoc
   ]) {
     assert.ok(differences.includes(difference), difference);
   }
+});
+
+test('slot hours that overlap and a pincode that is not one stop the server from starting', async () => {
+  const env = {
+    ...potli.env,
+    SLOT_HOURS: '7-10,9-11',
+    SERVED_PINCODES: '560;110',
+  };
+  await assert.rejects(
+    openContext({ env }),
+    /SLOT_HOURS: must be ranges.*\n.*SERVED_PINCODES: must be pincodes/,
+  );
 });

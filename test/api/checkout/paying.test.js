@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import {
+  bankMovements,
   cartQuantities,
   payFor,
   placeOrder,
@@ -19,11 +20,6 @@ const [mixer] = await addProducts(potli, [
 const answer = (payment, outcome, delayS) =>
   potli.bank.post('/answer', { paymentId: payment.id, outcome, delayS });
 
-const bankItems = async ({ phone }) =>
-  (await potli.bank.get(`/statement?phone=${phone}`)).items.map(
-    item => item.amountP,
-  );
-
 const payOnDelivery = (shopper, order) =>
   shopper.post(`/orders/${order.id}/pay-on-delivery`);
 
@@ -41,7 +37,7 @@ for (const [payMethod, walletLeftP, debits] of [
     const order = await placeOrder(shopper, [mixer], { payMethod });
     assert.equal(order.payMethod, payMethod);
     assert.equal(await shopper.walletP(), walletLeftP);
-    assert.deepEqual(await bankItems(shopper), debits);
+    assert.deepEqual(await bankMovements(potli, shopper), debits);
     assert.deepEqual(await cartQuantities(shopper), {});
     await assert.rejects(payFor(shopper, order, { method: 'upi' }), {
       status: 409,
@@ -73,7 +69,7 @@ test('when UPI fails, the wallet’s part comes back and another method pays the
   assert.deepEqual([paid.status, paid.payMethod], ['placed', 'card']);
   assert.equal(await shopper.walletP(), 50_000);
   assert.deepEqual(
-    (await bankItems(shopper)).sort(),
+    (await bankMovements(potli, shopper)).sort(),
     [-299_010, -349_010, 299_010],
   );
 });
@@ -123,7 +119,7 @@ for (const [outcome, status, debits] of [
       'success',
     );
     assert.equal(await statusOf(shopper, order), 'placed');
-    assert.deepEqual((await bankItems(shopper)).sort(), debits);
+    assert.deepEqual((await bankMovements(potli, shopper)).sort(), debits);
   });
 }
 
@@ -141,7 +137,10 @@ test('money that comes after the order expired is refunded, and takes no stock',
   assert.equal(await statusOf(shopper, order), 'cancelled');
   assert.equal(await stockOf(shopper, last), 1);
   assert.equal(await shopper.walletP(), 5000);
-  assert.deepEqual((await bankItems(shopper)).sort(), [-45_000, 45_000]);
+  assert.deepEqual(
+    (await bankMovements(potli, shopper)).sort(),
+    [-45_000, 45_000],
+  );
 });
 
 for (const [outcome, status] of [

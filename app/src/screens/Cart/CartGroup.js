@@ -1,8 +1,8 @@
 import { formatRupees } from '@potli/rules';
 import { isShort } from '@potli/rules/cart.js';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
-import { BandedCard, Divided, LinkButton } from '../../components';
+import { StyleSheet } from 'react-native';
+import { BandedCard, Divided, ListRow } from '../../components';
 import { TierProgress } from '../../components/TierProgress';
 import { space } from '../../constants/theme';
 import { useIsOnline } from '../../hooks/useIsOnline';
@@ -11,43 +11,48 @@ import { CartLine } from './CartLine';
 
 const ICONS = { shop: 'shopping-outline', grocery: 'basket-outline' };
 
-export function CartGroup({ group, cartItemCount, onCheckout }) {
+export function CartGroup({ group }) {
   const { t } = useTranslation('cart');
-  const isOnline = useIsOnline();
   const { lines, itemCount, subtotalP } = useCart(group);
   if (itemCount === 0) {
     return null;
   }
   return (
     <BandedCard
-      divided
       icon={ICONS[group]}
       title={`${t(`groups.${group}`)} · ${t('items', { count: itemCount })}`}
       note={formatRupees(subtotalP)}
+      bodyStyle={styles.body}
     >
-      <View>
-        {group === 'grocery' && (
-          <TierProgress groceryP={subtotalP} style={styles.tiers} />
-        )}
-        <Divided>
-          {lines.map(line => (
-            <CartLine key={line.productId} line={line} />
-          ))}
-        </Divided>
-      </View>
-      {itemCount < cartItemCount && (
-        <LinkButton
-          label={t(`checkoutOnly.${group}`)}
-          disabled={!isOnline || lines.some(isShort)}
-          onPress={() => onCheckout(group)}
-          style={styles.alone}
-        />
+      {group === 'grocery' && (
+        <TierProgress groceryP={subtotalP} style={styles.tiers} />
       )}
+      <Divided>
+        {lines.map(line => (
+          <CartLine key={line.productId} line={line} />
+        ))}
+      </Divided>
     </BandedCard>
   );
 }
 
+/** The way to order one group and leave the other in the cart. */
+export function GroupCheckout({ group, onPress }) {
+  const { t } = useTranslation('cart');
+  const isOnline = useIsOnline();
+  const { lines, itemCount, totalP } = useCart(group);
+  return (
+    <ListRow
+      icon={ICONS[group]}
+      title={t(`checkoutOnly.${group}`)}
+      subtitle={`${t('items', { count: itemCount })} · ${formatRupees(totalP)}`}
+      disabled={!isOnline || lines.some(isShort)}
+      onPress={onPress}
+    />
+  );
+}
+
 const styles = StyleSheet.create({
+  body: { gap: 0, paddingVertical: 0 },
   tiers: { marginTop: space.md },
-  alone: { marginVertical: -space.xs },
 });

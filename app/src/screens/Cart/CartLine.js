@@ -1,5 +1,5 @@
 import { discountPercent, formatRupees } from '@potli/rules';
-import { isShort, maxQtyOf } from '@potli/rules/cart.js';
+import { isShort, maxQtyOf, variantWords } from '@potli/rules/cart.js';
 import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -10,7 +10,6 @@ import { Stepper } from '../../components/Stepper';
 import { space } from '../../constants/theme';
 import { showToast } from '../../stores/alerts';
 import { removeFromCart, setCartQty } from '../../stores/cart';
-import { describeOptions } from '../../utils/variants';
 
 function stockNote(line, t) {
   const { stock } = line.product;
@@ -47,7 +46,7 @@ function Line({ line }) {
   const { product, qty, priceP, mrpP } = line;
   const percent = discountPercent(mrpP, priceP);
   const details = [
-    describeOptions(product.options) || product.brand,
+    ...variantWords(product),
     qty > 1 && t('line.each', { priceP }),
     percent > 0 && t('product:percentOff', { percent }),
   ];

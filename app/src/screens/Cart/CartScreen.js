@@ -2,6 +2,7 @@ import { CART_GROUPS, isShort } from '@potli/rules/cart.js';
 import { useTranslation } from 'react-i18next';
 import {
   Button,
+  Card,
   Notice,
   QueryState,
   Screen,
@@ -10,7 +11,7 @@ import {
 import { useRefetchOnFocus } from '../../hooks/useRefetchOnFocus';
 import { goToTab } from '../../navigation/actions';
 import { setCartQty, useCart, useCartQuery } from '../../stores/cart';
-import { CartGroup } from './CartGroup';
+import { CartGroup, GroupCheckout } from './CartGroup';
 import { CartSummary } from './CartSummary';
 
 function CartAction({ cart, onCheckout }) {
@@ -65,14 +66,20 @@ export function CartScreen({ navigation }) {
         {() => (
           <>
             {CART_GROUPS.map(group => (
-              <CartGroup
-                key={group}
-                group={group}
-                cartItemCount={cart.itemCount}
-                onCheckout={checkOut}
-              />
+              <CartGroup key={group} group={group} />
             ))}
             <CartSummary cart={cart} />
+            {cart.groceryP > 0 && !cart.allGrocery && (
+              <Card divided paper>
+                {CART_GROUPS.map(group => (
+                  <GroupCheckout
+                    key={group}
+                    group={group}
+                    onPress={() => checkOut(group)}
+                  />
+                ))}
+              </Card>
+            )}
           </>
         )}
       </QueryState>

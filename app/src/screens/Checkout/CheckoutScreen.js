@@ -1,7 +1,13 @@
 import { PAY_METHODS } from '@potli/rules/payMethods.js';
 import { useTranslation } from 'react-i18next';
 import { useCheckout } from '../../api/checkout';
-import { Notice, QueryState, Screen, SkeletonRows } from '../../components';
+import {
+  Hint,
+  Notice,
+  QueryState,
+  Screen,
+  SkeletonRows,
+} from '../../components';
 import { PayMethodPicker } from '../../components/payment';
 import { usePayChoice } from '../../hooks/usePayChoice';
 import { useRefetchOnFocus } from '../../hooks/useRefetchOnFocus';
@@ -87,6 +93,9 @@ export function CheckoutScreen({ navigation, route }) {
             )}
             <DeliveryCard cart={page.cart} delivery={delivery} />
             <PayMethodPicker choice={choice} />
+            {page.cart.cashbackP > 0 && (
+              <Hint>{t('cart:summary.cashback', page.cart)}</Hint>
+            )}
             <AddressSheet addresses={page.addresses} delivery={delivery} />
             {delivery.sheet === 'slot' && (
               <SlotSheet page={page} delivery={delivery} />

@@ -1,9 +1,9 @@
 import { formatRupees } from '@potli/rules';
+import { variantWords } from '@potli/rules/cart.js';
 import { sumOf } from '@potli/rules/money.js';
 import { useTranslation } from 'react-i18next';
 import { BandedCard, ListRow, Text } from '../../components';
 import { ProductPicture } from '../../components/ProductPicture';
-import { describeOptions } from '../../utils/variants';
 
 export function OrderSummary({ order: { number, lines }, children }) {
   const { t } = useTranslation('checkout');
@@ -19,9 +19,10 @@ export function OrderSummary({ order: { number, lines }, children }) {
           key={productId}
           left={<ProductPicture image={image} size={44} />}
           title={title}
-          subtitle={[describeOptions(options), t('qty', { qty })]
-            .filter(Boolean)
-            .join(' · ')}
+          subtitle={[
+            ...variantWords({ title, options }),
+            t('qty', { qty }),
+          ].join(' · ')}
           numberOfLines={2}
           right={<Text variant="label">{formatRupees(priceP * qty)}</Text>}
         />

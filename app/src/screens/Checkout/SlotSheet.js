@@ -30,7 +30,8 @@ function SlotChip({ slot, selected, onPress }) {
   const { t } = useTranslation('checkout');
   const { left } = slot;
   const isScarce = left > 0 && left <= FEW_PLACES;
-  const room = left === 0 ? t('slot.full') : t('slot.available');
+  const open = selected ? t('slot.selected') : t('slot.available');
+  const room = left === 0 ? t('slot.full') : open;
   return (
     <Chip
       ground="paper"

@@ -1,21 +1,12 @@
-import { hashKey, useMutation } from '@tanstack/react-query';
-import { useRef } from 'react';
+import { useMutation } from '@tanstack/react-query';
 import { createOrder } from '../../api/checkout';
-import { newRequestId } from '../../utils/requestId';
+import { useRequestId } from '../../hooks/useRequestId';
 import { refreshIfRefused, useSettleOrder } from './useSettleOrder';
 
 /** A mutation of `{request, how}`. The same request keeps its id until the server refuses it, so a retry is safe. */
 export function usePlaceOrder() {
   const settle = useSettleOrder({ replace: true });
-  const attempt = useRef(null);
-
-  function idFor(request) {
-    const key = hashKey([request]);
-    if (attempt.current?.key !== key) {
-      attempt.current = { key, id: newRequestId() };
-    }
-    return attempt.current.id;
-  }
+  const { idFor, forgetId } = useRequestId();
 
   return useMutation({
     async mutationFn({ request, how }) {
@@ -26,7 +17,7 @@ export function usePlaceOrder() {
     },
     onError(error) {
       if (error.isRefusal) {
-        attempt.current = null;
+        forgetId();
       }
       return refreshIfRefused(error);
     },

@@ -1,0 +1,110 @@
+import { cartLine } from '@potli/rules/cart.js';
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { ProductPicture } from '../../app/src/components/ProductPicture';
+import { CartScreen } from '../../app/src/screens/Cart/CartScreen';
+import { cartSaved } from '../../app/src/stores/cart';
+import { renderScreen } from './support/render';
+import { refuse, serve } from './support/server';
+
+jest.mock('../../app/src/components/ProductPicture', () => ({
+  ProductPicture: jest.fn(() => null),
+}));
+
+const productNamed = title => ({
+  id: title,
+  title,
+  brand: '',
+  options: {},
+  images: [title],
+  priceP: 10_000,
+  mrpP: 10_000,
+  stock: 50,
+});
+
+const cartOf = (lines, version) => ({
+  version,
+  lines: lines.map(({ productId, qty }) =>
+    cartLine(productNamed(productId), qty),
+  ),
+});
+
+/** Opens a cart of three lines. The server answers its writes only at `answer(refusal?)`. */
+async function openCart() {
+  let cart = cartOf(
+    ['Mug', 'Pan', 'Lamp'].map(productId => ({ productId, qty: 1 })),
+    1,
+  );
+  let release;
+  const released = new Promise(resolve => (release = resolve));
+  const writes = [];
+  serve({
+    'GET /cart': () => cart,
+    async 'PUT /cart'({ body }) {
+      writes.push(
+        body.lines.map(line => `${line.qty} ${line.productId}`).join(', '),
+      );
+      return (await released) ?? (cart = cartOf(body.lines, body.version + 1));
+    },
+  });
+  await renderScreen(CartScreen);
+  await screen.findByText('Mug');
+  const answer = refusal =>
+    act(() => {
+      release(refusal);
+      return cartSaved();
+    });
+  return { writes, answer };
+}
+
+const press = name =>
+  act(async () => fireEvent.press(screen.getByRole('button', { name })));
+
+const expectTotal = total =>
+  expect(
+    screen.getByRole('button', { name: `Go to checkout ${total}` }),
+  ).toBeOnTheScreen();
+
+test('fast taps show at once, stop at ten, and are saved in two writes', async () => {
+  const { writes, answer } = await openCart();
+  for (let tap = 0; tap < 12; tap++) {
+    await press('One more of Pan');
+  }
+  expectTotal('₹1,200.00');
+  await answer();
+  expectTotal('₹1,200.00');
+  expect(writes).toEqual(['1 Mug, 2 Pan, 1 Lamp', '1 Mug, 10 Pan, 1 Lamp']);
+});
+
+test('changing one line draws no other line again', async () => {
+  const { answer } = await openCart();
+  ProductPicture.mockClear();
+  await press('One more of Pan');
+  await answer();
+  expect(
+    new Set(ProductPicture.mock.calls.map(([{ image }]) => image)),
+  ).toEqual(new Set(['Pan']));
+});
+
+test('a change that the server refuses is taken back, with the reason', async () => {
+  const { answer } = await openCart();
+  await press('One more of Pan');
+  expectTotal('₹440.00');
+  await answer(
+    refuse(409, 'notEnoughStock', {
+      productIds: ['Pan'],
+      title: 'Pan',
+      stock: 1,
+    }),
+  );
+  expect(await screen.findByText('Only 1 left of Pan.')).toBeOnTheScreen();
+  expectTotal('₹340.00');
+});
+
+test('undo puts a removed line back where it was', async () => {
+  const { writes, answer } = await openCart();
+  await press('Remove Pan');
+  await answer();
+  await press('Undo');
+  await answer();
+  expect(writes).toEqual(['1 Mug, 1 Lamp', '1 Mug, 1 Pan, 1 Lamp']);
+});

@@ -49,6 +49,7 @@ const AS_PEOPLE_SAVE_IT = {
   ),
   'rupee signs, padding and a row of totals':
     'sku,title,price,mrp\nA, Cafe\u0301  mug ,₹249.5,399/-\nB,Wool\u00a0shawl, "Rs. 1,299/-","₹1,999"\nTotal,,1548.50,2398',
+  'spaces around quoted cells': CLEAN.replace(/[^,\n]+/g, ' "$&" '),
   'the MRP called Price':
     'Price,Cost price,Name,DiscountPrice\n399,100,Café mug,249.5\n1999,700,Wool shawl,1299',
   'prices in paise':
@@ -137,6 +138,17 @@ test('Quantity is the pack size or the stock by its values, and the report says 
   const counts = await read('name,price,quantity\nRice,90,12');
   assert.equal(counts.products[0].stock, 12);
   assert.match(counts.doubts[0], /“quantity” was read as the stock/);
+});
+
+test('numbers for titles, and a discount that was not applied, raise doubts', async () => {
+  const { products, doubts } = await read(
+    'Item,Unit,MRP,Discount\n1001,500 g,40,10%',
+  );
+  assert.deepEqual(products[0].options, { Unit: '500 g' });
+  assert.match(
+    doubts.join(),
+    /“Item” was read as the title.*Not read as prices: “Discount”/,
+  );
 });
 
 test('prices that look like paise raise a doubt', async () => {

@@ -14,6 +14,9 @@ import { isFlag } from './textCells.js';
 const MEASURE =
   /\d ?(k?g|gms?|grams?|ml|l|ltrs?|litres?|liters?)\b|pack|combo|dozen/i;
 
+const holdsPackSizes = ({ values }) =>
+  values.filter(text => MEASURE.test(text)).length > values.length / 10;
+
 function planMapped(
   plan,
   { price, mrp, variant = [], ignore = [], ...fields },
@@ -85,6 +88,9 @@ function planOptionPairs(plan) {
 }
 
 function planOptionColumns(plan) {
+  unread(plan, ['unit'])
+    .filter(holdsPackSizes)
+    .forEach(column => addOption(plan, column, 'Unit'));
   for (const [name, keys] of Object.entries(OPTION_NAMES)) {
     unread(plan, keys).forEach((column, place) =>
       addOption(plan, column, place === 0 ? name : column.name),
@@ -103,8 +109,8 @@ function planQuantities(plan) {
     setField(plan, 'stock', [counted]);
   }
   for (const column of unread(plan, QUANTITY_NAMES)) {
-    const { name, values } = column;
-    if (values.filter(text => MEASURE.test(text)).length > values.length / 10) {
+    const { name } = column;
+    if (holdsPackSizes(column)) {
       addOption(plan, column, 'Quantity');
       plan.doubts.push(
         `${quoted(
@@ -143,6 +149,14 @@ function checkPlan(plan, columns) {
   }
   if (plan.prices.length === 0) {
     throw missing('selling price (a cost is never read as one)', 'price=Offer');
+  }
+  const { name, values } = plan.fields.title[0];
+  if (values.length > 0 && !values.some(text => /\p{L}/u.test(text))) {
+    plan.doubts.push(
+      `${quoted(
+        name,
+      )} was read as the title, but holds only numbers. Choose with --map title=Column.`,
+    );
   }
 }
 

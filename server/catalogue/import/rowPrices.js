@@ -85,9 +85,10 @@ function looksLikePaise(columns) {
 export function priceDoubts(plan, { paise }) {
   const columns = plan.prices.map(({ column }) => column);
   const isInRupees = !paise && !columns.some(({ name }) => saysPaise(name));
+  const bearsOnPrice = columns.length > 1 ? /price|mrp/ : /price|mrp|discount/;
   const others = [...plan.unread].filter(
     ({ key }) =>
-      /price|mrp/.test(key) && !COST.test(key) && !key.startsWith('date'),
+      bearsOnPrice.test(key) && !COST.test(key) && !key.startsWith('date'),
   );
   return [
     isInRupees &&

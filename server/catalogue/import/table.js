@@ -54,8 +54,17 @@ async function peek(chunks) {
 
 const isFilled = cells => cells.some(cell => cell.trim());
 
+// The parser keeps a cell's quotes when spaces follow the closing one.
+const unquoted = cells => cells.map(cell => cell.replace(/^"(.*)" +$/s, '$1'));
+
 const firstRows = (head, delimiter, to) =>
-  parseText(head, { ...DIALECT, delimiter, to, skip_records_with_error: true });
+  parseText(head, {
+    ...DIALECT,
+    delimiter,
+    to,
+    skip_records_with_error: true,
+    on_record: unquoted,
+  });
 
 function findHeader(head, isColumnName) {
   const candidates = DELIMITERS.flatMap(delimiter =>
@@ -83,7 +92,7 @@ async function* rowsBelow({ delimiter, place }, text) {
     const lastLine = line + (cells.join().match(LINE_END)?.length ?? 0);
     nextLine = lastLine + 1;
     return rowsRead++ > place && isFilled(cells)
-      ? { line, lastLine, cells }
+      ? { line, lastLine, cells: unquoted(cells) }
       : null;
   }
   try {

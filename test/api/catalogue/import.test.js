@@ -186,6 +186,13 @@ test('products that a shopper could not tell apart are not variants', async () =
   );
 });
 
+test('a group too large for a product page becomes separate products', async () => {
+  const rows = Array.from({ length: 2049 }, (_, n) => `B${n},Button,5,all`);
+  const { doubts } = await load(['sku,title,price,group id', ...rows]);
+  assert.match(doubts[0], /at most 2048 variants/);
+  assert.equal((await page('B7')).variants.length, 1);
+});
+
 test('a grocery price is raised to the cap, also when a later file does not say grocery', async () => {
   for (const options of [{ grocery: true }, {}]) {
     const { notes } = await load(

@@ -57,7 +57,7 @@ export const listShelves = ({ db }, { grocery }) => db.many`
   from (select * from shelf limit ${MAX_SHELVES}) shelf, lateral (
     select coalesce(json_agg(json_build_object('groupId', group_id, 'merit', merit))
         filter (where merit > 0), '[]') as best,
-      (array_agg(picture) filter (where picture is not null))[1] as picture,
+      (array_agg(picture order by price_p desc) filter (where picture is not null))[1] as picture,
       sum(price_p) as worth_p
     from (select * from ${onShelf} limit ${BEST_ITEMS}) items) front`;
 

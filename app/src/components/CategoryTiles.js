@@ -31,7 +31,7 @@ export function PictureTile({
         weight="medium"
         align="center"
         numberOfLines={lines}
-        style={{ width }}
+        style={{ width: Math.max(size, width - space.sm) }}
       >
         {name}
       </Text>

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { colors, radii, sizes, space } from '../constants/theme';
 import { useCartQty } from '../stores/cart';
-import { describeOptions } from '../utils/variants';
+import { bareTitle, describeOptions } from '../utils/variants';
 import { AddToCart, PlusButton } from './AddToCart';
 import { Icon } from './Icon';
 import { DiscountPill, Price } from './Price';
@@ -33,7 +33,7 @@ function Summary({ product, pictureSize }) {
         image={product.images[0]}
         size={pictureSize}
         radius="card"
-        style={stock === 0 && styles.faded}
+        style={[styles.picture, stock === 0 && styles.faded]}
       />
       <View style={styles.words}>
         <Row gap="xs">
@@ -59,7 +59,7 @@ function Summary({ product, pictureSize }) {
           )}
         </Row>
         <Text variant="label" numberOfLines={2}>
-          {title}
+          {product.isGrocery ? bareTitle(product) : title}
         </Text>
       </View>
       {stock > 0 ? (
@@ -114,7 +114,7 @@ function Tile({ product, width, pictureSize = 124, style }) {
       <Row spread gap="xs" style={styles.inset}>
         {isGrocery && pack !== '' && (
           <Pack
-            title={title}
+            title={bareTitle(product)}
             pack={pack}
             onPress={hasVariants ? choose : undefined}
           />
@@ -155,6 +155,7 @@ const styles = StyleSheet.create({
     backgroundColor: colors.panel,
   },
   summary: { flexGrow: 1 },
+  picture: { paddingTop: space.lg, paddingBottom: space.xs },
   faded: { opacity: 0.5 },
   pill: { position: 'absolute', top: 6, left: 6 },
   words: { paddingTop: space.sm, paddingHorizontal: space.xs },

@@ -24,8 +24,8 @@ export const StorefrontSkeleton = () => (
   </>
 );
 
-/** What Home and Grocery share. `query` is `useFront(front)`, and `children(page)` go above the deals. */
-export function Storefront({ front, query, children, ...screen }) {
+/** What Home and Grocery share. `query` is `useFront(front)`, and `children(page)` go above the deals, but below the `leadingRow`. */
+export function Storefront({ front, query, leadingRow, children, ...screen }) {
   const { t } = useTranslation('shop');
   const navigation = useNavigation();
   const scroll = useRef(null);
@@ -58,9 +58,16 @@ export function Storefront({ front, query, children, ...screen }) {
       >
         {page => (
           <>
+            <ProductRows
+              rows={page.rows.filter(row => row.kind === leadingRow)}
+              onSeeAll={seeAll}
+            />
             {children(page)}
             {page.deals.length > 0 && <DealCarousel products={page.deals} />}
-            <ProductRows rows={page.rows} onSeeAll={seeAll} />
+            <ProductRows
+              rows={page.rows.filter(row => row.kind !== leadingRow)}
+              onSeeAll={seeAll}
+            />
           </>
         )}
       </QueryState>

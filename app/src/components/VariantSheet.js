@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useProduct } from '../api/storefront';
 import { space } from '../constants/theme';
-import { describeOptions } from '../utils/variants';
+import { bareTitle, describeOptions } from '../utils/variants';
 import { AddToCart } from './AddToCart';
 import { Button } from './Button';
 import { Card } from './Card';
@@ -43,7 +43,7 @@ export function VariantSheet({ product, onClose }) {
       visible
       onClose={onClose}
       title={product.isGrocery ? t('cart.choosePack') : t('cart.chooseOption')}
-      subtitle={product.title}
+      subtitle={bareTitle(product)}
       footer={<Button label={t('common:done')} onPress={onClose} />}
     >
       <QueryState query={query} compact>

@@ -1,9 +1,18 @@
 /** "Blue · M", or '' for a product without options. */
 export const describeOptions = options => Object.values(options).join(' · ');
 
+/** The title without any options that it lists: "Green tea" for "Green tea, 250 g". */
+export const bareTitle = ({ title, options }) =>
+  title
+    .split(', ')
+    .filter(
+      (part, index) => index === 0 || !Object.values(options).includes(part),
+    )
+    .join(', ');
+
 /** The title with the options, which tells one variant from another. */
-export const fullTitle = ({ title, options }) =>
-  [title, ...Object.values(options)].join(', ');
+export const fullTitle = product =>
+  [bareTitle(product), ...Object.values(product.options)].join(', ');
 
 const unique = values => [...new Set(values)];
 
@@ -35,18 +44,20 @@ const choicesOn = (name, chosen, variants) =>
 
 /**
  * Each option of a product, such as Size, with its `choices`: a value and the variant that it
- * leads to. Variants that their options do not tell apart share one axis with no name.
+ * leads to. Variants with missing or equal options share one axis with no name.
  */
 export function optionAxes(chosen, variants) {
   const areToldApartBy = describe =>
     unique(variants.map(describe)).length === variants.length;
-  if (areToldApartBy(({ options }) => describeOptions(options))) {
-    return unique(variants.flatMap(({ options }) => Object.keys(options))).map(
-      name => ({
-        name,
-        choices: choicesOn(name, chosen, variants),
-      }),
-    );
+  const names = unique(variants.flatMap(({ options }) => Object.keys(options)));
+  const isGrid =
+    variants.every(({ options }) => names.every(name => name in options)) &&
+    areToldApartBy(({ options }) => describeOptions(options));
+  if (isGrid) {
+    return names.map(name => ({
+      name,
+      choices: choicesOn(name, chosen, variants),
+    }));
   }
   const describe = areToldApartBy(fullTitle) ? fullTitle : ({ sku }) => sku;
   const choices = variants.map(variant => ({

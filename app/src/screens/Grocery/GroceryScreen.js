@@ -35,6 +35,7 @@ export function GroceryScreen({ navigation }) {
     <Storefront
       front="grocery"
       query={query}
+      leadingRow="buyAgain"
       header={header}
       footer={basket.itemCount > 0 && <BasketBar basket={basket} />}
     >

@@ -1,4 +1,5 @@
 import { FREE_DELIVERY_FROM_P } from '@potli/rules/delivery.js';
+import { RETURN_DAYS } from '@potli/rules/returns.js';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { create } from 'zustand';
@@ -91,7 +92,10 @@ export function DeliveryCard({ product }) {
           {estimate => <Arrival estimate={estimate} />}
         </QueryState>
         <MemberPerk isEligible={product.primeEligible} />
-        <ListRow icon="shield-check-outline" title={t('delivery.protection')} />
+        <ListRow
+          icon="shield-check-outline"
+          title={t('delivery.protection', { days: RETURN_DAYS })}
+        />
       </BandedCard>
       {isChanging && (
         <PincodeSheet

@@ -1,3 +1,4 @@
+import { addSeconds, DAY_S } from '@potli/rules/time.js';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useServerNow } from '../../api/serverClock';
@@ -13,19 +14,24 @@ import { DealCard } from '../../components/DealCard';
 import { DealCountdown } from '../../components/DealStatus';
 import { space } from '../../constants/theme';
 import { useRefetchOnFocus } from '../../hooks/useRefetchOnFocus';
-import { formatTime } from '../../utils/dates';
+import { formatShortDate, formatTime } from '../../utils/dates';
 
 const hoursOf = product => `${product?.deal.startsAt} ${product?.deal.endsAt}`;
 
 function Heading({ deal }) {
   const { t } = useTranslation('shop');
-  const hasStarted = new Date(deal.startsAt) <= useServerNow();
+  const now = useServerNow();
+  const hasStarted = new Date(deal.startsAt) <= now;
+  const when = time =>
+    new Date(time) < addSeconds(now, DAY_S)
+      ? formatTime(time)
+      : formatShortDate(time);
   return (
     <SectionTitle
       title={
         hasStarted
-          ? t('onNow')
-          : t('startsAt', { time: formatTime(deal.startsAt) })
+          ? t('until', { time: when(deal.endsAt) })
+          : t('startsAt', { time: when(deal.startsAt) })
       }
     >
       <DealCountdown deal={deal} />

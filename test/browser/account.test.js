@@ -91,6 +91,10 @@ test('Hindi is remembered, reaches the server and follows the user to a new phon
   const { shopper, app } = await openAs('Account');
   await app.tap(/Language/);
   await app.see('हिन्दी');
+  await app.go('Profile');
+  await app.gone('हिन्दी');
+  await app.pressBack();
+  await app.see('हिन्दी');
   await app.pressBack();
   await app.gone('हिन्दी');
 

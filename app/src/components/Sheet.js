@@ -3,12 +3,21 @@ import {
   BottomSheetModal,
   BottomSheetScrollView,
 } from '@gorhom/bottom-sheet';
-import { createContext, useEffect, useRef, useState } from 'react';
+import { NavigationContext } from '@react-navigation/native';
+import {
+  createContext,
+  useContext,
+  useEffect,
+  useRef,
+  useState,
+  useSyncExternalStore,
+} from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors, radii, space } from '../constants/theme';
 import { useBackButton } from '../hooks/useBackButton';
+import { navigationRef } from '../navigation/actions';
 import { Footer } from './Footer';
 import { IconButton } from './IconButton';
 import { Row } from './Row';
@@ -110,9 +119,21 @@ function OpenSheet({ title, subtitle, footer, onClose, children }) {
   );
 }
 
+const onNavigation = listener => navigationRef.addListener('state', listener);
+
+// A sheet lies above every screen, so it must step aside when a link or a notification opens another.
+function useIsCovered() {
+  const navigation = useContext(NavigationContext);
+  return useSyncExternalStore(
+    onNavigation,
+    () => navigation?.isFocused() === false,
+  );
+}
+
 /** As tall as its content, which scrolls once it fills the screen. `onClose` must turn `visible` off. */
 export function Sheet({ visible, ...props }) {
-  return visible ? <OpenSheet {...props} /> : null;
+  const isCovered = useIsCovered();
+  return visible && !isCovered ? <OpenSheet {...props} /> : null;
 }
 
 const styles = StyleSheet.create({

@@ -1,4 +1,6 @@
+import assert from 'node:assert/strict';
 import webApp from '../../dev/standIns/webApp/index.js';
+import { eventually } from './eventually.js';
 
 function signedInState(origin, { accessToken, refreshToken }) {
   const password = JSON.stringify({ accessToken, refreshToken });
@@ -9,7 +11,31 @@ function signedInState(origin, { accessToken, refreshToken }) {
   return { cookies: [], origins: [{ origin, localStorage: [entry] }] };
 }
 
+/** Runs in the page. */
+function isAtRest() {
+  const { document, potli } = globalThis;
+  const isBusy = [...document.querySelectorAll('[aria-busy=true]')].some(
+    element => element.checkVisibility(),
+  );
+  return potli.isIdle() && !isBusy && document.fonts.status === 'loaded';
+}
+
+// A picture joins the page only once it has loaded, so its request is watched instead.
+function watchPictures(page) {
+  const loading = new Set();
+  page.on(
+    'request',
+    request => request.resourceType() === 'image' && loading.add(request),
+  );
+  page.on('requestfinished', request => loading.delete(request));
+  page.on('requestfailed', request => loading.delete(request));
+  page.on('domcontentloaded', () => loading.clear());
+  page.on('close', () => loading.clear());
+  return loading;
+}
+
 function driverOf(page) {
+  const loadingPictures = watchPictures(page);
   const remote = (name, ...args) =>
     page.evaluate(call => globalThis.potli[call.name](...call.args), {
       name,
@@ -47,19 +73,10 @@ function driverOf(page) {
     chooseLanguage: language => remote('chooseLanguage', language),
 
     /** Waits until nothing is loading: requests, skeletons, pictures and fonts. */
-    settle: () =>
-      page.waitForFunction(() => {
-        const { document, potli } = globalThis;
-        const isBusy = [...document.querySelectorAll('[aria-busy=true]')].some(
-          element => element.checkVisibility(),
-        );
-        return (
-          potli.isIdle() &&
-          !isBusy &&
-          document.fonts.status === 'loaded' &&
-          [...document.images].every(image => image.complete)
-        );
-      }),
+    async settle() {
+      await page.waitForFunction(isAtRest);
+      await eventually(() => assert.equal(loadingPictures.size, 0));
+    },
 
     async setOffline(offline) {
       isOffline = offline;

@@ -61,8 +61,11 @@ section {
 }
 
 section > div {
-  max-height: 300px;
   padding: 0 16px 12px;
+}
+
+#live section > div {
+  max-height: 300px;
   overflow: auto;
 }
 

@@ -14,10 +14,11 @@
 .desk iframe {
   flex: none;
   width: 390px;
-  height: min(844px, 100vh - 56px);
-  padding-top: 12px;
-  border: 6px solid var(--night);
-  border-radius: 40px;
+  height: min(844px, 100vh - 32px);
+  border: 0;
+  outline: 8px solid var(--night);
+  outline-offset: -1px;
+  border-radius: 28px;
   background: var(--navy);
   box-shadow: 0 24px 60px -24px var(--scrim);
 }

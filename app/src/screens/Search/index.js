@@ -1,1 +1,3 @@
-export const screens = {};
+import { SearchScreen } from './SearchScreen';
+
+export const screens = { Search: SearchScreen };

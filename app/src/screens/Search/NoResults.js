@@ -1,0 +1,61 @@
+import { useTranslation } from 'react-i18next';
+import { ScrollView, StyleSheet } from 'react-native';
+import { Chip, EmptyState, Row, Text } from '../../components';
+import { space } from '../../constants/theme';
+import { ALL_CLEARED, countChosen } from './filters';
+
+function wayOut(t, search, onChange) {
+  if (countChosen(search, ALL_CLEARED) > 0) {
+    return {
+      message: t('none.filtered'),
+      action: {
+        label: t('none.clearFilters'),
+        onPress: () => onChange(ALL_CLEARED),
+      },
+    };
+  }
+  return {
+    message: t('none.message'),
+    action: search.exact && {
+      label: t('none.correct'),
+      onPress: () => onChange({ exact: undefined }),
+    },
+  };
+}
+
+export function NoResults({ search, results: { broader }, onChange }) {
+  const { t } = useTranslation('search');
+  return (
+    <ScrollView contentContainerStyle={styles.content}>
+      <EmptyState
+        icon="magnify-close"
+        title={search.q ? t('none.titleFor', { q: search.q }) : t('none.title')}
+        {...wayOut(t, search, onChange)}
+      >
+        {broader.length > 0 && (
+          <Text variant="strong" style={styles.heading}>
+            {t('none.broader')}
+          </Text>
+        )}
+        <Row wrap style={styles.chips}>
+          {broader.map(q => (
+            <Chip
+              key={q}
+              icon="magnify"
+              label={q}
+              style={styles.chip}
+              onPress={() => onChange({ ...ALL_CLEARED, exact: undefined, q })}
+            />
+          ))}
+        </Row>
+      </EmptyState>
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { flexGrow: 1 },
+  heading: { marginTop: space.lg },
+  chips: { alignSelf: 'stretch', justifyContent: 'center', rowGap: 0 },
+  chip: { maxWidth: '100%' },
+});

@@ -47,13 +47,13 @@ export function Import() {
             <Field
               name="map"
               label="Column names (optional)"
-              hint="For columns that Potli does not recognise, such as title=Name,price=Offer,mrp=Price"
+              hint="For columns that Potli does not recognise, such as title=Name,price=Offer,mrp=Price. Reports call this --map."
             />
             <Field
               name="stock"
               label="Stock for new products (optional)"
               inputMode="numeric"
-              hint="Used where a row gives none."
+              hint="Used where a row gives none. Reports call this --stock."
             />
             <Field
               name="grocery"
@@ -64,6 +64,7 @@ export function Import() {
               name="paise"
               type="checkbox"
               label="Prices are in paise, not rupees"
+              hint="Reports call this --paise."
             />
             <div className="row end">
               <Submit icon={mdiUpload}>Import</Submit>

@@ -1,4 +1,4 @@
-import { StackActions } from '@react-navigation/native';
+import { StackActions, useNavigation } from '@react-navigation/native';
 import { onlineManager, useMutation } from '@tanstack/react-query';
 import { RequestError } from '../api/http';
 import { refreshAfterPayment, startPayment } from '../api/payments';
@@ -14,7 +14,7 @@ export function openSuccess({ success }) {
   navigationRef.reset({ index: 1, routes: [tabs, success] });
 }
 
-async function payAndFollow({ request, success, replace }) {
+async function payAndFollow({ request, success, replace, navigation }) {
   // Refused before it is saved, so that the next start does not send it.
   if (!onlineManager.isOnline()) {
     throw new RequestError(0, { code: 'offline' });
@@ -26,7 +26,11 @@ async function payAndFollow({ request, success, replace }) {
     await forgetAttempt(attempt);
     return;
   }
-  const open = replace ? StackActions.replace : StackActions.push;
+  // The caller may have been left while the request was on its way.
+  const open =
+    replace && navigation.isFocused()
+      ? StackActions.replace
+      : StackActions.push;
   navigationRef.dispatch(
     open('Payment', {
       id: attempt.paymentId,
@@ -42,6 +46,7 @@ async function payAndFollow({ request, success, replace }) {
  * route `success`. It throws what the caller should show; calling it again is always safe.
  */
 export function usePayment() {
+  const navigation = useNavigation();
   const { mutateAsync, isPending } = useMutation({
     mutationKey,
     mutationFn: payAndFollow,
@@ -49,7 +54,7 @@ export function usePayment() {
   });
   async function pay(request, options) {
     if (!queryClient.isMutating({ mutationKey })) {
-      await mutateAsync({ request, ...options });
+      await mutateAsync({ request, navigation, ...options });
     }
   }
   return { pay, isPaying: isPending };

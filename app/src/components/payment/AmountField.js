@@ -1,3 +1,4 @@
+import { formatRupees } from '@potli/rules';
 import { amountInWords } from '@potli/rules/amountInWords.js';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -17,10 +18,11 @@ export function AmountField({ form, hint, locked }) {
     name: 'amountP',
   });
   const amountP = typedAmountP(field.value);
-  const variant = field.value.length > LONG_AMOUNT ? 'title' : 'amount';
+  const text = locked ? formatRupees(amountP).replace('₹', '') : field.value;
+  const variant = text.length > LONG_AMOUNT ? 'title' : 'amount';
   return (
     <View style={styles.block}>
-      <Row gap="xs">
+      <Row style={styles.line}>
         <Text aria-hidden variant={variant} allowFontScaling={false}>
           ₹
         </Text>
@@ -32,13 +34,13 @@ export function AmountField({ form, hint, locked }) {
             allowFontScaling={false}
             style={styles.copy}
           >
-            {field.value || '0'}
+            {text || '0'}
           </Text>
           <TextInput
             ref={field.ref}
             aria-label={t('amount')}
             aria-invalid={fieldState.invalid}
-            value={field.value}
+            value={text}
             onChangeText={field.onChange}
             readOnly={locked}
             autoFocus={!field.value}
@@ -70,6 +72,7 @@ export function AmountField({ form, hint, locked }) {
 
 const styles = StyleSheet.create({
   block: { alignItems: 'center', gap: space.xs, paddingVertical: space.md },
+  line: { gap: 0, paddingLeft: space.md },
   box: { minWidth: sizes.touch, minHeight: sizes.touch },
   copy: { paddingRight: space.md, opacity: 0 },
   input: {

@@ -41,6 +41,6 @@ export function RecentPayees({ payees }) {
 const styles = StyleSheet.create({
   section: { gap: space.sm },
   strip: { marginHorizontal: -space.gutter },
-  payees: { gap: space.xs, paddingHorizontal: space.sm },
-  payee: { width: 72, alignItems: 'center', gap: space.xs },
+  payees: { gap: space.md, paddingHorizontal: space.md },
+  payee: { width: 64, alignItems: 'center', gap: space.xs },
 });

@@ -4,7 +4,14 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useWatchedPayment } from '../../api/payments';
 import { useTransferOf } from '../../api/transfers';
-import { LinkButton, QueryState, Screen, SkeletonRows } from '../../components';
+import {
+  Card,
+  LinkButton,
+  ListRow,
+  QueryState,
+  Screen,
+  SkeletonRows,
+} from '../../components';
 import { colors, space } from '../../constants/theme';
 import { BankPage } from '../../device/BankPage';
 import { sharePicture } from '../../device/sharePicture';
@@ -50,6 +57,15 @@ function Payment({ query, params }) {
         <StatusBanner payment={payment} flow={flow} />
         <OutcomeNotice payment={payment} flow={flow} />
         {payment.stage !== 'paid' && <WhatHappened payment={payment} />}
+        {flow.canRetry && payment.purpose === 'order' && (
+          <Card paper divided>
+            <ListRow
+              icon="cart-outline"
+              title={t('noOrder.title')}
+              subtitle={t('noOrder.message')}
+            />
+          </Card>
+        )}
         <PaymentDetails payment={payment} transfer={transfer} />
         {payment.refunds?.length > 0 && <Refunds payment={payment} />}
       </View>

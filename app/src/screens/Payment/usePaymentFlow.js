@@ -10,6 +10,8 @@ import { responseMessage } from '../../utils/payments';
 import { formRouteOf } from './routesFrom';
 
 const CANCELLED_BY_PAYER = 'ZA';
+// A late success stands for these, so a second try could move the money twice.
+const IRREVOCABLE = ['transfer', 'addMoney'];
 
 function useOutcome({ stage, status }, attempt, isFocused) {
   const lastStage = useRef(attempt ? 'pending' : stage);
@@ -43,7 +45,7 @@ export function usePaymentFlow(payment, transfer, { attempt, opensBank }) {
   const [page, setPage] = useState(opensBank ? 'open' : 'shut');
   const isAtBank = page === 'open' && Boolean(payment.nextAction);
   const mayStillArrive =
-    payment.stage === 'timedOut' && payment.purpose === 'transfer';
+    payment.stage === 'timedOut' && IRREVOCABLE.includes(payment.purpose);
   const canRetry =
     Boolean(attempt) && payment.status === 'failed' && !mayStillArrive;
   useOutcome(payment, attempt, isFocused);

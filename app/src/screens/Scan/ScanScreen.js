@@ -100,9 +100,11 @@ export function ScanScreen() {
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
-  grows: { flexGrow: 1 },
+  grows: { flexGrow: 1, paddingBottom: radii.sheet },
   panel: {
     gap: space.sm,
+    // The picture runs on under the rounded corners.
+    marginTop: -radii.sheet,
     padding: space.gutter,
     borderTopLeftRadius: radii.sheet,
     borderTopRightRadius: radii.sheet,

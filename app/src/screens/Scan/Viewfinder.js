@@ -100,6 +100,7 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     gap: space.xxl,
     padding: space.gutter,
+    paddingBottom: space.gutter + radii.sheet,
     overflow: 'hidden',
   },
   frame: {

@@ -1,0 +1,150 @@
+import { RESPONSE_CODES } from '@potli/rules/responseCodes.js';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { AppState, PermissionsAndroid, Platform } from 'react-native';
+import Contacts from 'react-native-contacts';
+import { PayButton, PayMethodPicker } from '../../app/src/components/payment';
+import { BankPage } from '../../app/src/device/BankPage';
+import { usePayChoice } from '../../app/src/hooks/usePayChoice';
+import { ScanScreen } from '../../app/src/screens/Scan/ScanScreen';
+import { SendMoneyScreen } from '../../app/src/screens/SendMoney/SendMoneyScreen';
+import { paymentFields, workOutChoice } from '../../app/src/utils/payChoice';
+import { responseMessage } from '../../app/src/utils/payments';
+import { currentRoute, renderScreen } from './support/render';
+import { serve } from './support/server';
+
+const methods = ['wallet', 'upi', 'card', 'emi', 'netbanking', 'cod'];
+const OPTIONS = {
+  walletP: 125_000,
+  bankLinks: [
+    {
+      id: 'link',
+      bankName: 'Tamra Bank',
+      maskedAccount: '••4821',
+      hasPin: true,
+    },
+  ],
+  cards: [{ id: 'visa', network: 'Visa', last4: '7306' }],
+  banks: [],
+  emiRates: [{ months: 3, yearlyRateBp: 1600 }],
+  last: { method: 'cod', source: {} },
+};
+
+test('the wallet’s part rules out cash, and EMI on what is left', async () => {
+  serve({ 'GET /payment-options': OPTIONS });
+  const confirmed = jest.fn();
+  function Form() {
+    const choice = usePayChoice({ amountP: 400_000, methods });
+    return (
+      <>
+        <PayMethodPicker choice={choice} />
+        <PayButton
+          choice={choice}
+          onPress={() => choice.confirm().then(confirmed)}
+        />
+      </>
+    );
+  }
+  await renderScreen(Form);
+  expect(
+    await screen.findByRole('radio', { name: /Cash on delivery/ }),
+  ).toBeChecked();
+  expect(screen.getByRole('radio', { name: /EMI/ })).toBeEnabled();
+  fireEvent.press(screen.getByRole('switch'));
+  expect(
+    screen.getByRole('radio', { name: /Cash on delivery/ }),
+  ).toBeDisabled();
+  expect(screen.getByRole('radio', { name: /EMI/ })).toBeDisabled();
+  fireEvent.press(
+    screen.getByRole('button', { name: 'Pay with UPI ₹2,750.00' }),
+  );
+  await waitFor(() =>
+    expect(confirmed).toHaveBeenCalledWith({
+      method: 'upi',
+      walletP: 125_000,
+      bankLinkId: 'link',
+    }),
+  );
+});
+
+test.each([
+  [125_000, { usesWallet: true }, { method: 'wallet', walletP: 125_000 }],
+  [5_000_001, {}, { method: 'upi', bankLinkId: 'link' }],
+  [
+    300_000,
+    { method: 'emi', emiMonths: 3 },
+    { method: 'emi', cardId: 'visa', emiMonths: 3 },
+  ],
+  [
+    100,
+    { method: 'card', cardId: undefined },
+    { method: 'card', saveCard: false },
+  ],
+])('%i paise with %j is paid as %j', (amountP, picked, fields) => {
+  expect(
+    paymentFields(workOutChoice(OPTIONS, { amountP, methods }, picked)),
+  ).toEqual(fields);
+});
+
+test('the app words every bank response code as the server does', () => {
+  for (const [code, { message }] of Object.entries(RESPONSE_CODES)) {
+    expect(responseMessage(code)).toBe(message);
+  }
+});
+
+test('contacts are asked for in the platform’s own way, and limited access counts', async () => {
+  serve({ 'GET /pay-hub': { payees: [], transactions: [] } });
+  const asks = {
+    android: jest
+      .spyOn(PermissionsAndroid, 'request')
+      .mockResolvedValue('granted'),
+    ios: Contacts.requestPermission.mockResolvedValue('limited'),
+  };
+  Contacts.getAllWithoutPhotos.mockResolvedValue([
+    {
+      givenName: 'Lata',
+      familyName: 'Nair',
+      phoneNumbers: [{ number: '098123 45670' }],
+    },
+  ]);
+  await renderScreen(SendMoneyScreen, { leadsTo: ['Amount'] });
+  fireEvent.press(await screen.findByText('Lata Nair'));
+  expect(currentRoute().params).toEqual({ phone: '9812345670' });
+  expect(
+    Object.keys(asks).filter(name => asks[name].mock.calls.length),
+  ).toEqual([Platform.OS]);
+});
+
+test('the torch lights, and only the first of many reads counts', async () => {
+  serve({});
+  AppState.currentState = 'active';
+  await renderScreen(ScanScreen, { leadsTo: ['Amount'] });
+  fireEvent.press(screen.getByRole('switch', { name: 'Torch' }));
+  const { torch, codeScanner } = screen.getByTestId('camera').props;
+  expect(torch).toBe('on');
+  const values = [
+    undefined,
+    'upi://pay?pa=first@ybl',
+    'upi://pay?pa=second@ybl',
+  ];
+  act(() => codeScanner.onCodeScanned(values.map(value => ({ value }))));
+  expect(currentRoute().params).toEqual({ qrText: values[1] });
+});
+
+test.each(['shouldStartLoadWithRequest', 'navigationStateChange'])(
+  'the bank’s page ends at the return address, on %s',
+  async event => {
+    serve({});
+    const onFinish = jest.fn();
+    await renderScreen(() => (
+      <BankPage url="https://bank.test/pay" onFinish={onFinish} />
+    ));
+    const goTo = url =>
+      fireEvent(screen.getByLabelText('Your bank’s secure page'), event, {
+        url,
+      });
+    goTo('https://bank.test/otp?next=https://potli.test/bank/return');
+    expect(onFinish).not.toHaveBeenCalled();
+    goTo('https://potli.test/bank/return?ref=1');
+    expect(onFinish).toHaveBeenCalled();
+  },
+);

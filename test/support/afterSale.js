@@ -16,12 +16,8 @@ export const advanceTo = (potli, order, status) =>
   potli.controls.post(`/orders/${order.id}/advance`, { status });
 
 /** Places an order for new products, and gives the ways to move it on and look at it. */
-export async function sell(
-  potli,
-  goods,
-  { shopper: given, place = placeOrder, ...how } = {},
-) {
-  const shopper = given ?? (await potli.shopper({ walletP: how.walletP }));
+export async function sell(potli, goods, { place = placeOrder, ...how } = {}) {
+  const shopper = await potli.shopper({ walletP: how.walletP });
   const products = await addProducts(
     potli,
     goods.map(({ qty, ...product }) => ({ stock: 10, ...product })),

@@ -1,12 +1,10 @@
 import { useMutation, useQuery } from '@tanstack/react-query';
-import { useRef } from 'react';
-import { newRequestId } from '../utils/requestId';
+import { useRequestId } from '../hooks/useRequestId';
 import { api } from './client';
 import { usePagedQuery } from './paging';
 import { errorShownInline, queryClient } from './queryClient';
 
 const TICKETS = ['tickets'];
-const PAYMENTS = ['paymentsToAskAbout'];
 
 export const refreshTickets = () =>
   queryClient.invalidateQueries({ queryKey: TICKETS });
@@ -26,31 +24,17 @@ export const useTicket = id =>
   });
 
 export const usePaymentsToAskAbout = () =>
-  usePagedQuery({ queryKey: PAYMENTS, path: '/payments' });
+  usePagedQuery({ queryKey: ['payments'], path: '/payments' });
 
-export const usePaymentToAskAbout = id =>
-  useQuery({
-    queryKey: [...PAYMENTS, id],
-    queryFn: () => api.get(`/payments/${id}`),
-  });
-
-/** The same words sent again after a failure keep their request id, and so arrive once. */
 function useSendOnce(path) {
-  const unconfirmed = useRef(null);
+  const { idFor, forgetId } = useRequestId();
   return useMutation({
-    async mutationFn(body) {
-      const words = JSON.stringify(body);
-      if (unconfirmed.current?.words !== words) {
-        unconfirmed.current = { words, id: newRequestId() };
-      }
-      const ticket = await api.post(path, {
-        ...body,
-        clientRequestId: unconfirmed.current.id,
-      });
-      unconfirmed.current = null;
-      return ticket;
+    mutationFn: body =>
+      api.post(path, { ...body, clientRequestId: idFor(body) }),
+    onSuccess(ticket) {
+      forgetId();
+      rememberTicket(ticket);
     },
-    onSuccess: rememberTicket,
     ...errorShownInline,
   });
 }

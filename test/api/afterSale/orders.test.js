@@ -1,5 +1,8 @@
 import assert from 'node:assert/strict';
 import { afterEach, test } from 'node:test';
+import { signCallback } from '../../../dev/standIns/bank/adapter.js';
+import { sendJson } from '../../../dev/support/http.js';
+import { demoSecret } from '../../../dev/support/secrets.js';
 import { rupees } from '../../../rules/money.js';
 import { DAY_S, HOUR_S } from '../../../rules/time.js';
 import {
@@ -136,6 +139,25 @@ for (const [fault, behaviour] of Object.entries(FAULTS)) {
     assert.equal(await sale.spentAtBankP(), 0);
   });
 }
+
+test('word that the money went back, arriving before word that it was paid, leaves the order unpaid', async () => {
+  const { shopper, order, read } = await sell(potli, MUGS, {
+    place: startOrder,
+  });
+  const { id: paymentId, amountP } = await payFor(shopper, order);
+  const secret = demoSecret(potli.env.DATA_DIR, 'bank');
+  for (const outcome of ['reversed', 'success']) {
+    const report = { paymentId, amountP, outcome };
+    await sendJson('POST', `${potli.urls.api}/bank/callback`, report, {
+      'x-bank-signature': signCallback(secret, JSON.stringify(report)),
+    });
+  }
+  const { status, paidP, payments } = await read();
+  assert.deepEqual(
+    [status, paidP, payments[0].reversed],
+    ['awaitingPayment', 0, true],
+  );
+});
 
 test('two guarantee refunds at once cannot pass what was paid, and one sent twice pays once', async () => {
   const sale = await sell(potli, MUGS);

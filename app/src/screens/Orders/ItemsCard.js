@@ -20,13 +20,15 @@ function HowPaid({ order }) {
   const { t } = useTranslation('orders');
   const { totalP, payMethod, payments, paymentId } = order;
   const walletP = payments.find(({ id }) => id === paymentId)?.walletP ?? 0;
-  const method = t(`method.${walletP === totalP ? 'wallet' : payMethod}`);
+  const method = t(
+    `payment:methods.${walletP === totalP ? 'wallet' : payMethod}`,
+  );
   if (!paymentId && !isOnItsWay(order)) {
     return <AmountRow label={method} value={t('bill.notPaid')} />;
   }
   return walletP > 0 && walletP < totalP ? (
     <AmountRow
-      label={`${t('method.wallet')} + ${method}`}
+      label={`${t('payment:methods.wallet')} + ${method}`}
       value={[walletP, totalP - walletP].map(formatRupees).join(' + ')}
     />
   ) : (

@@ -61,7 +61,9 @@ export function LinesAndTotal({ order, caption }) {
 
 export function LineRow({ line, ...row }) {
   const details = [
-    ...Object.values(line.options),
+    ...Object.values(line.options).filter(
+      value => !line.title.endsWith(` ${value}`),
+    ),
     `${line.qty} × ${formatRupees(line.priceP)}`,
   ];
   return (

@@ -38,7 +38,7 @@ function Headline({ order }) {
   const { number, payBy, address } = order;
   const whenAndWhere = [
     isOnItsWay(order) && promisedTime(order),
-    formatAddress(address),
+    formatAddress({ ...address, line2: '' }),
   ]
     .filter(Boolean)
     .join(' · ');

@@ -35,7 +35,7 @@ function OrderCard({ order }) {
             <StatusPill {...pillOf(order)} />
           </Row>
           <Text variant="caption" color="quiet" numberOfLines={1}>
-            {lines.map(line => line.title).join(', ')}
+            {lines.map(line => line.title).join(' · ')}
           </Text>
         </View>
         <LinesAndTotal

@@ -13,29 +13,29 @@ import { formatDate, formatDay } from '../../utils/dates';
 export function ReturnCard({ order, entry }) {
   const { t } = useTranslation('orders');
   const { status, lines, reason, rejection, cashbackP, refundP } = entry;
-  const titleOf = id => order.lines.find(line => line.productId === id).title;
+  const lineOf = id => order.lines.find(line => line.productId === id);
   return (
     <BandedCard
       icon="arrow-u-left-top"
       title={t(`returns.${status}`)}
       note={formatDay(entry.createdAt)}
     >
-      <Text variant="label">
-        {lines
-          .map(({ productId, qty }) => `${qty} × ${titleOf(productId)}`)
-          .join('\n')}
-      </Text>
-      <Text variant="caption" color="quiet">
-        {reason}
-      </Text>
+      <Text variant="label">{reason}</Text>
+      {lines.map(({ productId, qty }) => (
+        <AmountRow
+          key={productId}
+          label={`${qty} × ${lineOf(productId).title}`}
+          amountP={qty * lineOf(productId).priceP}
+        />
+      ))}
       {rejection ? (
         <Notice message={rejection} />
       ) : (
         <>
-          <Divider />
           {cashbackP > 0 && (
             <AmountRow label={t('return.cashback')} amountP={-cashbackP} />
           )}
+          <Divider />
           <AmountRow
             label={
               status === 'open' ? t('returns.refundToCome') : t('return.refund')

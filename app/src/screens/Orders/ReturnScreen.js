@@ -62,8 +62,7 @@ function Reason({ reason, note, onChange }) {
   const { t } = useTranslation('orders');
   return (
     <BandedCard icon="comment-question-outline" title={t('return.why')}>
-      <Row
-        wrap
+      <View
         role="radiogroup"
         aria-label={t('return.why')}
         style={styles.reasons}
@@ -77,7 +76,7 @@ function Reason({ reason, note, onChange }) {
             onPress={() => onChange({ reason: name, note })}
           />
         ))}
-      </Row>
+      </View>
       <Field
         label={t('return.note')}
         maxLength={MAX_NOTE_LENGTH}
@@ -180,5 +179,5 @@ export function ReturnScreen({ navigation, route }) {
 
 const styles = StyleSheet.create({
   howMany: { paddingBottom: space.sm },
-  reasons: { rowGap: 0 },
+  reasons: { flexDirection: 'row', flexWrap: 'wrap', columnGap: space.sm },
 });

@@ -76,6 +76,9 @@ export function headlineOf(order) {
     return arrival(order);
   }
   const { status, refundedP, refunds } = order;
+  if (status === 'cancelled' && !order.placedAt) {
+    return t('headline.neverPlaced');
+  }
   if (status === 'refunded' && refunds.some(({ landedAt }) => !landedAt)) {
     return t('headline.refunding', { refundedP });
   }

@@ -6,7 +6,8 @@ import {
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useOrder } from '../../api/orders';
-import { useOpenTicket, usePaymentToAskAbout } from '../../api/support';
+import { useWatchedPayment } from '../../api/payments';
+import { useOpenTicket } from '../../api/support';
 import {
   BandedCard,
   Button,
@@ -57,7 +58,7 @@ function AboutOrder({ id, claim, onClaim }) {
 
 function AboutPayment({ id }) {
   return (
-    <QueryState compact query={usePaymentToAskAbout(id)}>
+    <QueryState compact query={useWatchedPayment(id)}>
       {payment => (
         <Card divided paper>
           <ListRow {...paymentRow(payment)} />

@@ -14,7 +14,7 @@ export const ICONS = {
 
 export const orderRow = ({ number, lines, createdAt }) => ({
   icon: ICONS.order,
-  title: lines.map(line => line.title).join(', '),
+  title: lines.map(line => line.title).join(' · '),
   subtitle: `${number} · ${formatDay(createdAt)}`,
   numberOfLines: 1,
 });

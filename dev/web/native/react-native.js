@@ -12,6 +12,9 @@ export const PermissionsAndroid = {};
 // A bottom sheet's input asks for this by its name in React Native.
 TextInput.State.currentlyFocusedInput = TextInput.State.currentlyFocusedField;
 
+// react-native-web's own always throws. In a browser, a view's element is its handle.
+export const findNodeHandle = view => (view instanceof Element ? view : null);
+
 /** As on Android, an open Modal takes the back button. */
 export function Modal(props) {
   const { visible = true, onRequestClose } = props;

@@ -10,6 +10,7 @@ import { Stepper } from '../../components/Stepper';
 import { space } from '../../constants/theme';
 import { showToast } from '../../stores/alerts';
 import { removeFromCart, setCartQty } from '../../stores/cart';
+import { unbroken } from '../../utils/unbroken';
 
 function stockNote(line, t) {
   const { stock } = line.product;
@@ -47,8 +48,8 @@ function Line({ line }) {
   const percent = discountPercent(mrpP, priceP);
   const details = [
     ...variantWords(product),
-    qty > 1 && t('line.each', { priceP }),
-    percent > 0 && t('product:percentOff', { percent }),
+    qty > 1 && unbroken(t('line.each', { priceP })),
+    percent > 0 && unbroken(t('product:percentOff', { percent })),
   ];
   const notes = [stockNote, priceNote, dealNote]
     .map(note => note(line, t))

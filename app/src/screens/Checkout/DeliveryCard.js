@@ -5,7 +5,10 @@ import { BandedCard, Chip, ListRow, Row } from '../../components';
 import { MemberPerkNote } from '../../components/MemberPerkNote';
 import { space } from '../../constants/theme';
 import { formatDate, formatDay, formatTimeRange } from '../../utils/dates';
+import { unbroken } from '../../utils/unbroken';
 import { AddressRow } from './AddressRow';
+
+const narrowDate = day => formatDate(day).split(', ').map(unbroken).join(', ');
 
 const feeInWords = (feeP, t) =>
   feeP > 0 ? formatRupees(feeP) : t('cart:summary.free');
@@ -70,7 +73,7 @@ export function DeliveryCard({ cart, delivery }) {
               key={type}
               ground="paper"
               label={t(`options.${type}`)}
-              detail={`${formatDay(day)}\n${feeInWords(feeP, t)}`}
+              detail={`${formatDay(day, narrowDate)}\n${feeInWords(feeP, t)}`}
               selected={type === delivery.option.type}
               onPress={() => delivery.chooseOption(type)}
               style={styles.option}
@@ -87,5 +90,5 @@ const styles = StyleSheet.create({
   body: { gap: space.xs, paddingVertical: space.xs },
   noted: { paddingBottom: space.md },
   options: { alignItems: 'stretch' },
-  option: { flexGrow: 1, flexShrink: 1 },
+  option: { flex: 1 },
 });

@@ -1,11 +1,7 @@
 import { sql } from '../platform/database/index.js';
-import {
-  entriesMatching,
-  matchesAmong,
-  NUMBERS,
-  passesFilters,
-} from './matches.js';
+import { entriesMatching, matchesAmong, NUMBERS } from './matches.js';
 import { PAGE_SIZE, readCounts, readItems } from './results.js';
+import { frontOfShelves } from './shelves.js';
 import { allOf, anyOf, SAMPLES, tag } from './terms.js';
 
 // For searches with too many matches to read them all. Only the counts are estimated.
@@ -37,42 +33,6 @@ async function countInSample(ctx, search, likely) {
     }
   }
   return count(search.match);
-}
-
-const SHELF_ORDERS = {
-  relevance: ['standing', 'desc'],
-  rating: ['rating_rank', 'desc'],
-  priceDesc: ['price_p', 'desc'],
-  priceAsc: ['price_p', 'asc'],
-};
-
-/** Reads each shelf in the order of its index, only as far as this page can reach. */
-function frontOfShelves(ctx, search) {
-  const [column, direction] = SHELF_ORDERS[search.sort];
-  const [value, beats] = [`e.${column}`, direction === 'asc' ? '<' : '>'].map(
-    text => sql.raw(text),
-  );
-  const shelves = sql`(select ${search.shelves.map(({ id }) => id)}::bigint[])`;
-  const now = sql`(select ${ctx.clock.now()}::timestamptz)`;
-  const isListed = sql`(e.deal_until > ${now}) is not true and (${passesFilters(
-    search,
-  )}) is not false`;
-  return sql`(
-    select front.* from unnest(${shelves}) as chosen (id), lateral (
-      select candidate.* from (
-        select * from search_entries e where shelf = chosen.id
-        order by ${value} ${sql.raw(direction)}, no ${sql.raw(
-    direction,
-  )} offset 0) candidate
-      where (select ${isListed} from (select candidate.*) e) and not exists (
-        select from products variant, lateral (select * from search_entries where product_id = variant.id offset 0) e
-        where variant.group_id = candidate.group_id and variant.id <> candidate.product_id and ${isListed}
-          and (${value}, e.no) ${beats} (${sql.raw(
-    `candidate.${column}`,
-  )}, candidate.no) offset 0)
-      limit (select ${search.page * PAGE_SIZE}::integer)) front
-    union all
-    select * from search_entries where deal_until > ${now} and shelf + 0 = any(${shelves}::bigint[])) e`;
 }
 
 /** The matches likeliest to rank first: popular ones, the thing itself, and what is no accessory. */

@@ -12,13 +12,28 @@ const numberFrom = text => parseInt(hash('sha1', text).slice(0, 12), 16);
 const impliedBy = words =>
   words.some(({ term }) => term === 'tshirt') ? wordsOf('shirt') : [];
 
+/** Rice that is filed under `Atta, rice & dal` is not atta. */
+function categoryWords(category, { name }) {
+  const listed = category.split(/[,&]| and /i).map(wordsOf);
+  const named = listed.filter(words =>
+    words.some(word => name.some(({ term }) => term === word.term)),
+  );
+  return (named.length > 0 ? named : listed).flat();
+}
+
 const fieldsOf = (product, title) => [
   [title.name, ZONE.name],
   [title.details, ZONE.name],
   [wordsOf(product.brand), ZONE.name],
   [wordsOf(Object.values(product.options).join(' ')), ZONE.name],
-  [wordsOf(product.subcategory || product.category), ZONE.category],
-  [wordsOf(product.subcategory && product.category), ZONE.elsewhere],
+  [
+    categoryWords(product.subcategory || product.category, title),
+    ZONE.category,
+  ],
+  [
+    categoryWords(product.subcategory && product.category, title),
+    ZONE.elsewhere,
+  ],
   [title.purpose, ZONE.elsewhere],
   [wordsOf(product.barcode), ZONE.elsewhere],
   [impliedBy([...title.name, ...title.details]), ZONE.elsewhere],

@@ -24,6 +24,18 @@ export function shelvesFor({ shelves }, { category, grocery }) {
   );
 }
 
+function priceRange(limits) {
+  const minPriceP = Math.max(...limits.map(limit => limit.minPriceP ?? 0));
+  const maxPriceP = Math.min(
+    ...limits.map(limit => limit.maxPriceP ?? MAX_AMOUNT_P),
+  );
+  return {
+    minPriceP,
+    maxPriceP,
+    hasPriceRange: minPriceP > 0 || maxPriceP < MAX_AMOUNT_P,
+  };
+}
+
 /** All that the queries need to know of a search: what matches, in which order, and about how many. */
 export function planSearch(
   vocabulary,
@@ -49,11 +61,7 @@ export function planSearch(
     tags,
     match: allOf([...words.map(word => strictly(word)), ...tags]) || EVERYTHING,
     traits: traitsWanted(request),
-    minPriceP: Math.max(request.minPriceP ?? 0, priceInWords.minPriceP ?? 0),
-    maxPriceP: Math.min(
-      request.maxPriceP ?? MAX_AMOUNT_P,
-      priceInWords.maxPriceP ?? MAX_AMOUNT_P,
-    ),
+    ...priceRange([request, priceInWords]),
     hasCategories,
     relevance: relevanceOf({ words, hasCategories }),
     shelves,

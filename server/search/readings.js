@@ -10,11 +10,13 @@ import {
   equivalentsOf,
 } from './text/equivalents.js';
 import { halvesOf, relatedForms } from './text/inflections.js';
+import { asInitials } from './text/sounds.js';
 import { isNumber } from './text/words.js';
 import {
   countProductsWith,
   findCandidates,
   MAX_COUNTED,
+  RARE_WORD_PRODUCTS,
 } from './wordLookUp.js';
 
 const MUCH_COMMONER = 10;
@@ -31,7 +33,7 @@ async function gatherCandidates(ctx, typed) {
   const { term } = typed;
   const lists = {
     itself: [term],
-    equivalents: equivalentsOf(term),
+    equivalents: [...equivalentsOf(term), ...asInitials(term)],
     heardAs: equivalentsBySound(term),
     startOf: equivalentsByStart(term),
     forms: relatedForms(term),
@@ -78,13 +80,19 @@ async function gatherCandidates(ctx, typed) {
 /** What a word that no product has was meant to be. Only a change of spelling is a `correction`. */
 function guess({ heardAs, startOf, forms, completions, spellings }, isLast) {
   const [spelling] = spellings;
+  const isSure =
+    spelling?.slips <= SMALL_SLIP && spelling.products > RARE_WORD_PRODUCTS;
   const ifLikelier = unfinished =>
-    isLast && productsIn(unfinished) * MUCH_COMMONER > spelling.products
+    isLast &&
+    !isSure &&
+    productsIn(unfinished) * MUCH_COMMONER > spelling.products
       ? unfinished
       : [];
+  const isHeardOtherwise =
+    !isSure && !heardAs.some(({ term }) => term === spelling?.term);
   const rivals = spelling
     ? [
-        spelling.slips > SMALL_SLIP ? heardAs : [],
+        isHeardOtherwise ? heardAs : [],
         ifLikelier(completions),
         ifLikelier(startOf),
       ]

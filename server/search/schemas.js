@@ -39,6 +39,10 @@ export const searchQuery = object(
   },
 );
 
+const suggestion = object({
+  text: string,
+  kind: oneOf(['query', 'brand', 'category']),
+});
 const namedCounts = array(object({ name: string, count }));
 
 export const searchResults = object({
@@ -60,11 +64,9 @@ export const searchResults = object({
   correctedTo: nullable(string),
   priceInWords: object({}, { minPriceP: count, maxPriceP: count }),
   closestFrom: nullable(count),
-  broader: array(string),
+  broader: array(suggestion),
 });
 
 export const suggestionsQuery = object({}, { q, grocery: boolean });
 
-export const suggestions = listOf(
-  object({ text: string, kind: oneOf(['query', 'brand', 'category']) }),
-);
+export const suggestions = listOf(suggestion);

@@ -1,4 +1,5 @@
 import { sql } from '../platform/database/index.js';
+import { broaderQueries } from './broader.js';
 import { searchBroadly } from './broadSearch.js';
 import { addClosest, canLoosen, FEW_MATCHES, findClosest } from './closest.js';
 import { facetsOf } from './facets.js';
@@ -6,7 +7,7 @@ import { entriesMatching, matchesAmong } from './matches.js';
 import { planSearch } from './plan.js';
 import { understand } from './query.js';
 import { PAGE_SIZE, readResults } from './results.js';
-import { broaderQueries } from './suggestions.js';
+import { shelvesInPriceRange } from './shelves.js';
 
 const MAX_MATCHES_READ = 1000;
 const FILTERS = [
@@ -20,11 +21,16 @@ const FILTERS = [
 
 async function findExact(ctx, search) {
   const { vocabulary, match, atLeast, atMost } = search;
-  const matches = matchesAmong(ctx, search, entriesMatching([match]));
+  const byPrice = search.isWholeShelves && search.hasPriceRange;
+  const matches = matchesAmong(
+    ctx,
+    search,
+    byPrice ? shelvesInPriceRange(ctx, search) : entriesMatching([match]),
+  );
   if (vocabulary.products <= ctx.settings.SEARCH_EXACT_COUNTS_UP_TO) {
     return readResults(ctx, search, matches);
   }
-  if (atLeast < MAX_MATCHES_READ) {
+  if (byPrice || atLeast < MAX_MATCHES_READ) {
     const results = await readResults(
       ctx,
       search,

@@ -2,7 +2,7 @@ import editDistance from 'damerau-levenshtein';
 import { isDevanagari, pronounce, soundOf } from './text/sounds.js';
 
 const LEAST_LIKENESS = 0.5;
-const SAME_LIKENESS = 0.06;
+const SAME_LIKENESS = 0.04;
 
 const squeeze = word => word.replace(/(.)\1/g, '$1');
 
@@ -55,7 +55,7 @@ export function transliterations(typed, candidates) {
       ),
     }))
     .filter(({ likeness }) => likeness >= LEAST_LIKENESS);
-  const fit = ({ likeness, products }) => likeness + 0.04 * Math.log(products);
+  const fit = ({ likeness, products }) => likeness + 0.025 * Math.log(products);
   const best = Math.max(...scored.map(fit));
   return scored.filter(candidate => fit(candidate) > best - SAME_LIKENESS);
 }

@@ -1,6 +1,6 @@
 import { sql } from '../platform/database/index.js';
 import { entriesMatching } from './matches.js';
-import { filterTags, shelvesFor } from './plan.js';
+import { filterTags } from './plan.js';
 import { asShown, understand } from './query.js';
 import { strictly } from './ranking.js';
 import { allOf, phrase } from './terms.js';
@@ -9,9 +9,8 @@ import { isUnit } from './text/units.js';
 import { isNumber, termsOf, wordsOf } from './text/words.js';
 
 const MAX_SUGGESTIONS = 8;
-const MAX_BROADER = 6;
 const MAX_ENDINGS = 5;
-const TITLES_FOR_EACH = sql.lit(30);
+const TITLES_FOR_EACH = sql.lit(16);
 
 /** A few products for each query, and how many it has, counting no further than 200. */
 async function sampleProducts({ db }, vocabulary, queries) {
@@ -83,7 +82,29 @@ function namesFrom(product, earlier, ending) {
     { text: product.brand, kind: 'brand' },
     { text: product.subcategory, kind: 'category' },
     { text: product.category, kind: 'category' },
-  ].filter(({ text }) => isNamedBy(termsOf(text)));
+  ].flatMap(name => {
+    const terms = termsOf(name.text);
+    return isNamedBy(terms)
+      ? { ...name, weight: (earlier.length + 1) / terms.length }
+      : [];
+  });
+}
+
+const canEnd = term => isNumber(term) || (term.length > 1 && !isUnit(term));
+
+function mostVoted(ballots) {
+  const offers = new Map();
+  for (const ballot of ballots) {
+    const key = termsOf(ballot.text).join(' ');
+    const known = offers.get(key);
+    offers.set(
+      key,
+      known ? { ...known, votes: known.votes + ballot.votes } : ballot,
+    );
+  }
+  return [...offers.values()]
+    .sort((a, b) => b.votes - a.votes)
+    .slice(0, MAX_SUGGESTIONS);
 }
 
 /** Ways to finish a query, drawn from the products that it would find. */
@@ -93,46 +114,36 @@ export async function suggest(ctx, vocabulary, request) {
     return [];
   }
   const earlier = words.slice(0, -1);
-  const { readings, completions } = words.at(-1);
-  const endings = [...new Set([...readings, ...completions])]
-    .filter(ending => ending.length > 1 || isNumber(ending))
+  const last = words.at(-1);
+  const endings = [...new Set([...last.readings, ...last.completions])]
+    .filter(canEnd)
     .slice(0, MAX_ENDINGS);
   const context = [
     ...earlier.map(word => strictly(word)),
     ...filterTags(request),
   ];
+  // The earlier words alone turn up endings that are common only beside them: `samsung g`.
+  const queries = endings.map(ending => allOf([...context, phrase(ending)]));
   const products = await sampleProducts(
     ctx,
     vocabulary,
-    endings.map(ending => allOf([...context, phrase(ending)])),
+    earlier.length > 0 ? [...queries, allOf(context)] : queries,
   );
+  const startsAsTyped = term => term.startsWith(last.term);
 
-  const offers = new Map();
-  for (const product of products) {
-    const source = [product, earlier, endings[product.place - 1]];
-    for (const offer of [...namesFrom(...source), ...phrasesFrom(...source)]) {
-      const key = termsOf(offer.text).join(' ');
-      const known = offers.get(key) ?? { ...offer, votes: 0 };
-      offers.set(key, {
-        ...known,
-        votes: known.votes + Math.log(product.products + 1),
-      });
-    }
-  }
-  return [...offers.values()]
-    .sort((a, b) => b.votes - a.votes)
-    .slice(0, MAX_SUGGESTIONS);
-}
-
-/** What to try when nothing was found: fewer words, or the largest categories. */
-export function broaderQueries(vocabulary, { q = '', grocery }, { words }) {
-  const known = words
-    .filter(({ products, term }) => products > 0 && !isNumber(term))
-    .map(asShown);
-  const categories = shelvesFor(vocabulary, { grocery })
-    .sort((a, b) => b.products - a.products)
-    .map(shelf => shelf.subcategory || shelf.category);
-  return [...new Set([known.join(' '), ...known, ...categories])]
-    .filter(text => text && text !== q.trim().toLowerCase())
-    .slice(0, MAX_BROADER);
+  return mostVoted(
+    products.flatMap(product => {
+      const ending =
+        endings[product.place - 1] ??
+        termsOf(product.title).filter(canEnd).find(startsAsTyped);
+      if (!ending || earlier.some(({ term }) => term === ending)) {
+        return [];
+      }
+      const votes =
+        Math.log(product.products + 1) * (startsAsTyped(ending) ? 2 : 1);
+      return [namesFrom, phrasesFrom]
+        .flatMap(from => from(product, earlier, ending))
+        .map(offer => ({ ...offer, votes: votes * (offer.weight ?? 1) }));
+    }),
+  );
 }

@@ -26,7 +26,10 @@ function lookUpBy(keyOf) {
 export const equivalentsOf = lookUpBy(phrase => phrase);
 
 /** The same, for a Hindi word that is spelt otherwise than in the list. */
-export const equivalentsBySound = lookUpBy(plainSpelling);
+export const equivalentsBySound = lookUpBy(phrase => {
+  const plain = plainSpelling(phrase);
+  return plain.length < 5 ? plain : plain.replace(/\Ba\B/g, '');
+});
 
 /** The same, for a word of the list that is still being typed. */
 export const equivalentsByStart = start =>

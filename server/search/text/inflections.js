@@ -1,13 +1,13 @@
 // The first rule that fits is used. A term need not be a real word, only the same for both
 // forms: `hoodie` and `hoodies` are both `hoody`.
 const SINGULAR_RULES = [
-  [/^(bus|gas|lens|canvas|thermos)(es)?$/, '$1'],
+  [/^(bus|cactus|plus|gas|lens|canvas|thermos)(es)?$/, '$1'],
   [/(kni|wi)ves$/, '$1fe'],
-  [/(al|el|ar|ea|oa)ves$/, '$1f'],
+  [/(hal|cal|el|ar|lea|oa)ves$/, '$1f'],
   [/(..)ies?$/, '$1y'],
   [/(...o)es?$/, '$1'],
   [/(ch|sh|ss|..x|zz)es?$/, '$1'],
-  [/(.[^su])s$/, '$1'],
+  [/(.[^s])s$/, '$1'],
 ];
 
 export function singular(word) {

@@ -36,7 +36,7 @@ const phrase = pattern =>
   new RegExp(`${WORD_START}(?:price )?${pattern}${WORD_END}`, 'gu');
 
 const NAMES_MONEY = new RegExp(
-  `${RUPEES}|price|between|bee?ch|बीच|tak|तक|000|\\dk`,
+  `${RUPEES}|price|between|bee?ch|बीच|tak|तक|\\dk|000\\D+[\\d,]+000`,
 );
 
 const PHRASES = [
@@ -52,13 +52,19 @@ const PHRASES = [
   { pattern: phrase(`${MIN} (?:${AT_LEAST_IN_HINDI})`) },
 ];
 
-const limitsIn = groups =>
-  ['min', 'max']
-    .filter(end => groups[end])
-    .map(end => [
-      `${end}PriceP`,
-      paiseFromDecimal(groups[end]) * (SCALES[groups[`${end}Scale`]] ?? 1),
-    ]);
+function limitsIn({ min, max, maxScale, minScale }) {
+  const paise = (digits, scale) =>
+    paiseFromDecimal(digits) * (SCALES[scale] ?? 1);
+  if (!min || !max) {
+    return min
+      ? { minPriceP: paise(min, minScale) }
+      : { maxPriceP: paise(max, maxScale) };
+  }
+  // In `10-15k` both are thousands.
+  const sharedScale = paise(min) < paise(max) ? maxScale : undefined;
+  const ends = [paise(min, minScale ?? sharedScale), paise(max, maxScale)];
+  return { minPriceP: Math.min(...ends), maxPriceP: Math.max(...ends) };
+}
 
 function isPrice(match, mustNameMoney) {
   const after = match.input.slice(match.index + match[0].length);
@@ -68,8 +74,8 @@ function isPrice(match, mustNameMoney) {
   return (
     (namesMoney || !mustNameMoney) &&
     (nextWord === 'in' || !isUnit(singular(nextWord))) &&
-    limitsIn(match.groups).every(
-      ([, priceP]) => priceP >= leastP && priceP <= MAX_AMOUNT_P,
+    Object.values(limitsIn(match.groups)).every(
+      priceP => priceP >= leastP && priceP <= MAX_AMOUNT_P,
     )
   );
 }
@@ -84,7 +90,7 @@ export function takePriceLimits(query) {
       isPrice(candidate, mustNameMoney),
     );
     if (match) {
-      Object.assign(limits, Object.fromEntries(limitsIn(match.groups)));
+      Object.assign(limits, limitsIn(match.groups));
       phrases.push(match[0]);
       rest = `${rest.slice(0, match.index)} ${rest.slice(
         match.index + match[0].length,

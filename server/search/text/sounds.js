@@ -28,6 +28,25 @@ export const romanise = word =>
     })
     .join('');
 
+const LETTER_NAMES =
+  'ए बी सी डी ई एफ जी एच आई जे के एल एम एन ओ पी क्यू आर एस टी यू वी डब्ल्यू एक्स वाई जेड'.split(
+    ' ',
+  );
+const LETTER_NAME = new RegExp(
+  LETTER_NAMES.toSorted((a, b) => b.length - a.length)
+    .map(name => `${name}(?!\\p{M})`)
+    .join('|'),
+  'gu',
+);
+
+/** Reads `एलजी` as `lg`. Gives nothing for a word that is not all names of letters. */
+export function asInitials(word) {
+  const initials = word.replace(LETTER_NAME, name =>
+    String.fromCharCode(97 + LETTER_NAMES.indexOf(name)),
+  );
+  return isDevanagari(word) && /^[a-z]+$/.test(initials) ? [initials] : [];
+}
+
 const rewrite = (word, rules) =>
   rules.reduce((spelling, rule) => spelling.replace(...rule), word);
 
@@ -37,6 +56,12 @@ const ENGLISH_SPELLING = [
   [/[ts]ion/g, 'shan'],
   [/ture/g, 'char'],
   [/tch/g, 'ch'],
+  [/a[iy](?![aeiou])/g, 'e'],
+  [/oa/g, 'o'],
+  [/(?<!q)ui/g, 'oo'],
+  [/[eiu]r(?![aeiouy])/g, 'ar'],
+  [/u(?=[^aeiou]{2}|[^aeiou]$)(?<![aeo]u)/g, 'a'],
+  [/wa(?=sh|t|l)/g, 'wo'],
   [/igh/g, 'ai'],
   [/dg/g, 'j'],
   [/(?<=s)ch|ch(?=[rnl])/g, 'k'],
@@ -47,6 +72,7 @@ const ENGLISH_SPELLING = [
   [/x/g, 'ks'],
   [/ge/g, 'je'],
   [/ea/g, 'i'],
+  [/a([^aeiou])e$/, 'e$1'],
   [/i([^aeiou])e$/, 'ai$1'],
   [/(?<=[aeiouy].*[^aeiou])e$/, ''],
   [/(?<=[aeo])w(?![aeiou])/g, 'u'],
@@ -67,7 +93,11 @@ export const plainSpelling = word => rewrite(romanise(word), FREE_SPELLING);
 
 /** Roughly how a word is said, whichever script it is in. */
 export const pronounce = word =>
-  plainSpelling(isDevanagari(word) ? word : rewrite(word, ENGLISH_SPELLING));
+  plainSpelling(
+    isDevanagari(word)
+      ? word.replace('ेयर', 'ेर')
+      : rewrite(word, ENGLISH_SPELLING),
+  );
 
 const SKELETON = [
   [/^[aeiou]+/, 'A'],

@@ -36,7 +36,7 @@ export const isNumber = term => term.charCodeAt(0) <= 57;
 const spelledOut = text =>
   fold(text)
     .replace(BARCODE_PADDING, '')
-    .replace(/(?<=\d),(?=(\d\d,)*\d{3}\b)/g, '')
+    .replace(/(?<=\d),(?=(\d\d,)*\d{3}(?!\d))/g, '')
     .replace(/(?<=\d)(?:"|'')/g, ' inch ')
     .replace(/(?<=\d)'(?!s)/g, ' feet ')
     .replace(/['`]/g, '')

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
 import { Chip, EmptyState, Row, Text } from '../../components';
 import { space } from '../../constants/theme';
-import { ALL_CLEARED, countChosen } from './filters';
+import { ALL_CLEARED, countChosen, searchOf } from './filters';
 
 function wayOut(t, search, onChange) {
   if (countChosen(search, ALL_CLEARED) > 0) {
@@ -38,13 +38,18 @@ export function NoResults({ search, results: { broader }, onChange }) {
           </Text>
         )}
         <Row wrap style={styles.chips}>
-          {broader.map(q => (
+          {broader.map(idea => (
             <Chip
-              key={q}
-              icon="magnify"
-              label={q}
+              key={idea.text}
+              label={idea.text}
               style={styles.chip}
-              onPress={() => onChange({ ...ALL_CLEARED, exact: undefined, q })}
+              onPress={() =>
+                onChange({
+                  ...ALL_CLEARED,
+                  exact: undefined,
+                  ...searchOf(idea),
+                })
+              }
             />
           ))}
         </Row>

@@ -18,6 +18,7 @@ import {
   rememberSearch,
   useRecentSearches,
 } from '../../stores/recentSearches';
+import { searchOf } from './filters';
 
 const ICONS = {
   query: 'magnify',
@@ -104,7 +105,7 @@ function Completions({ typed, grocery, onSearch, onBrowse, onFill }) {
       onSearch(text);
     } else {
       rememberSearch(text);
-      onBrowse(kind === 'brand' ? { brand: [text] } : { category: text });
+      onBrowse(searchOf({ text, kind }));
     }
   }
 
@@ -153,7 +154,7 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     gap: space.md,
-    paddingVertical: space.xs,
+    paddingVertical: space.sm,
   },
   words: { flex: 1 },
 });

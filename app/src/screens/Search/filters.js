@@ -11,6 +11,14 @@ export const ALL_CLEARED = Object.assign({}, ...Object.values(CLEARED));
 export const countChosen = (search, filters) =>
   Object.keys(filters).filter(name => search[name] !== undefined).length;
 
+/** The search that one of the server's suggestions stands for. */
+export const searchOf = ({ text, kind }) =>
+  ({
+    query: { q: text },
+    brand: { q: '', brand: [text] },
+    category: { q: '', category: text },
+  }[kind]);
+
 export function describePrices(t, { minPriceP, maxPriceP }) {
   // A band starts one paisa above the one before it.
   const fromP = minPriceP % 100 === 1 ? minPriceP - 1 : minPriceP;

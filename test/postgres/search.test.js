@@ -1,0 +1,35 @@
+import assert from 'node:assert/strict';
+import { writeFileSync } from 'node:fs';
+import { join } from 'node:path';
+import { test } from 'node:test';
+import { runCommand } from '../support/potli.js';
+import { addProducts } from '../support/products.js';
+import { titlesFound } from '../support/search.js';
+import { potliForTests } from '../support/suite.js';
+
+const potli = await potliForTests();
+const shopper = await potli.shopper();
+
+test('a running server learns the words that another process imports', async () => {
+  assert.deepEqual(await titlesFound(shopper, 'तबला'), []);
+  const file = join(potli.env.DATA_DIR, 'music.csv');
+  writeFileSync(file, 'title,price,stock\nTabla,4999,3\n');
+  assert.equal((await runCommand(potli.env, 'catalogue:import', file)).code, 0);
+  assert.deepEqual(await titlesFound(shopper, 'तबला'), ['Tabla']);
+});
+
+test('word counts agree with the index after changes made at once', async () => {
+  const titles = ['Red clay pot', 'Clay red lamp', 'Lamp and pot'];
+  await Promise.all(
+    Array.from({ length: 12 }, (_, at) =>
+      addProducts(potli, [{ sku: `CLAY-${at % 4}`, title: titles[at % 3] }]),
+    ),
+  );
+  const { db } = potli.ctx;
+  assert.deepEqual(
+    await db.many`select term, products from search_words where products <> 0 order by term`,
+    await db.many`
+      select term, count(*) as products from search_entries, unnest(tsvector_to_array(terms)) as term
+      where term not like '#%' group by term order by term collate "C"`,
+  );
+});

@@ -1,7 +1,7 @@
 import { sql } from '../platform/database/index.js';
 import { entryFor } from './entries.js';
 import { soundOf } from './text/sounds.js';
-import { isNumber } from './text/words.js';
+import { isBarcode, isNumber } from './text/words.js';
 
 const PART_SIZE = 400;
 
@@ -52,7 +52,10 @@ async function analyseAndAdd(ctx, products) {
   return added;
 }
 
-function createTally(keyName) {
+// A million barcodes would swamp the words.
+const isWord = term => !term.startsWith('#') && !isBarcode(term);
+
+function createTally(keyName, isWanted = () => true) {
   const rows = new Map();
   return {
     add(key, change, describe) {
@@ -61,12 +64,13 @@ function createTally(keyName) {
       }
       rows.get(key).products += change;
     },
-    toJson: () => JSON.stringify([...rows.values()]),
+    toJson: () =>
+      JSON.stringify([...rows.values()].filter(row => isWanted(row[keyName]))),
   };
 }
 
 function recordCounts({ db }, added, removed) {
-  const words = createTally('term');
+  const words = createTally('term', isWord);
   const shelves = createTally('id');
   for (const { product, entry } of added) {
     shelves.add(entry.row.shelf, 1, () => ({
@@ -83,9 +87,7 @@ function recordCounts({ db }, added, removed) {
   }
   for (const { shelf, terms } of removed) {
     shelves.add(shelf, -1);
-    terms
-      .filter(term => !term.startsWith('#'))
-      .forEach(term => words.add(term, -1));
+    terms.forEach(term => words.add(term, -1));
   }
   return db.run`
     insert into search_count_changes

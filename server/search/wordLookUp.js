@@ -3,6 +3,7 @@ import { entriesMatching } from './matches.js';
 import { allOf, phrase, quote } from './terms.js';
 import { halvesOf } from './text/inflections.js';
 import { isDevanagari, plainSpelling } from './text/sounds.js';
+import { isBarcode } from './text/words.js';
 
 const LAST_CHARACTER = '\u{10ffff}';
 
@@ -84,6 +85,9 @@ export const findCandidates = (
   union all ${splitsSeen(word)}`;
 
 export async function countProductsWith({ db }, term) {
+  if (isBarcode(term)) {
+    return countMatches({ db }, phrase(term));
+  }
   const known =
     await db.one`select products from search_words where term = ${term}`;
   return known?.products ?? 0;

@@ -102,6 +102,7 @@ export const pronounce = word =>
 const SKELETON = [
   [/^[aeiou]+/, 'A'],
   [/(?<!^)[aeiouyh]/g, ''],
+  [/c/g, 's'],
   [/j/g, 'g'],
   [/m(?=[pbfs])/g, 'n'],
   [/(.)\1+/g, '$1'],

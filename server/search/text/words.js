@@ -33,6 +33,8 @@ export const fold = text =>
 
 export const isNumber = term => term.charCodeAt(0) <= 57;
 
+export const isBarcode = term => /^\d{7}/.test(term);
+
 const spelledOut = text =>
   fold(text)
     .replace(BARCODE_PADDING, '')

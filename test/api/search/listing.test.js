@@ -164,13 +164,7 @@ test('sorts and filters use the price that this shopper would pay now', async ()
     [50_000, 90_000].map(priceP => ({ title: 'Kettle', priceP })),
   );
   const member = await potli.shopper();
-  await setMemberUntil(
-    ctx,
-    (
-      await member.get('/me')
-    ).id,
-    addSeconds(ctx.clock.now(), DAY_S),
-  );
+  await setMemberUntil(ctx, member.userId, addSeconds(ctx.clock.now(), DAY_S));
   const upTo = async (who, maxPriceP) =>
     idsOf(
       (await search(who, { q: 'kettle', sort: 'priceAsc', maxPriceP })).items,

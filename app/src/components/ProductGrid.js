@@ -4,9 +4,24 @@ import { ProductCard } from './ProductCard';
 import { Row } from './Row';
 import { Skeleton } from './Skeleton';
 
+const useCardWidth = () =>
+  (useWindowDimensions().width - 2 * space.gutter - space.md) / 2;
+
+/** A few products two across, inside a screen that scrolls. */
+export function ProductGrid({ products }) {
+  const width = Math.floor(useCardWidth());
+  return (
+    <Row wrap gap="md" style={styles.grid}>
+      {products.map(product => (
+        <ProductCard key={product.id} product={product} width={width} />
+      ))}
+    </Row>
+  );
+}
+
 /** The props that make a FlatList of products two cards across. */
 export function useProductGrid() {
-  const width = (useWindowDimensions().width - 2 * space.gutter - space.md) / 2;
+  const width = useCardWidth();
   return {
     numColumns: 2,
     columnWrapperStyle: styles.pair,
@@ -24,6 +39,7 @@ export const ProductGridSkeleton = ({ rows = 2 }) =>
   ));
 
 const styles = StyleSheet.create({
+  grid: { alignItems: 'stretch' },
   pair: { gap: space.md },
   half: { flex: 1 },
 });

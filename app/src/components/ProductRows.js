@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { space } from '../constants/theme';
 import { Carousel } from './Carousel';
 import { ProductCard } from './ProductCard';
+import { ProductGrid } from './ProductGrid';
 import { SectionTitle } from './SectionTitle';
 import { Text } from './Text';
 
@@ -41,7 +42,7 @@ export function Shelf({ title, subtitle, badge, onSeeAll, children }) {
 }
 
 /** One of the server's rows: `{kind, about, items}`. */
-function ProductRow({ row: { kind, about, items }, onSeeAll }) {
+function ProductRow({ row: { kind, about, items }, asGrid, onSeeAll }) {
   const { t } = useTranslation('product');
   return (
     <Shelf
@@ -49,20 +50,26 @@ function ProductRow({ row: { kind, about, items }, onSeeAll }) {
       subtitle={kind === 'becauseYouViewed' && about}
       onSeeAll={onSeeAll}
     >
-      <Carousel
-        data={items}
-        keyExtractor={item => item.groupId}
-        renderItem={renderCard}
-      />
+      {asGrid ? (
+        <ProductGrid products={items} />
+      ) : (
+        <Carousel
+          data={items}
+          keyExtractor={item => item.groupId}
+          renderItem={renderCard}
+        />
+      )}
     </Shelf>
   );
 }
 
-export const ProductRows = ({ rows, onSeeAll }) =>
+/** Each row scrolls sideways, except that of the kind `gridRow`. */
+export const ProductRows = ({ rows, gridRow, onSeeAll }) =>
   rows.map(row => (
     <ProductRow
       key={`${row.kind} ${row.about}`}
       row={row}
+      asGrid={row.kind === gridRow}
       onSeeAll={onSeeAll && (() => onSeeAll(row))}
     />
   ));

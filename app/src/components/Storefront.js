@@ -66,6 +66,8 @@ export function Storefront({ front, query, leadingRow, children, ...screen }) {
             {page.deals.length > 0 && <DealCarousel products={page.deals} />}
             <ProductRows
               rows={page.rows.filter(row => row.kind !== leadingRow)}
+              // With no categories, one row would leave the page half empty.
+              gridRow={page.categories.length === 0 && 'topSellers'}
               onSeeAll={seeAll}
             />
           </>

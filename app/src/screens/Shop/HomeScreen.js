@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
 import { useFront } from '../../api/storefront';
 import { Carousel } from '../../components/Carousel';
 import { CategoryTile, PictureTile } from '../../components/CategoryTiles';
@@ -8,11 +9,17 @@ import { HomeHeader } from './HomeHeader';
 
 const SHORT_NAME = 8;
 
+// Not a whole number, so that a cut tile shows that there are more.
+const WIDE_TILES_IN_VIEW = 3.8;
+
 function CategoryStrip({ categories }) {
   const { t } = useTranslation('common');
   const navigation = useNavigation();
   const hasLongNames = categories.some(({ name }) => name.length > SHORT_NAME);
-  const look = { size: 60, width: hasLongNames ? 80 : 60 };
+  const { width } = useWindowDimensions();
+  const look = hasLongNames
+    ? { size: 72, width: width / WIDE_TILES_IN_VIEW }
+    : { size: 60, width: 60 };
   return (
     <Carousel
       data={categories}

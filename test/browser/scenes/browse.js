@@ -1,4 +1,4 @@
-import { receive } from '../../support/browse.js';
+import { FIELD_IN_SHEET, receive } from '../../support/browse.js';
 import { fillCart } from '../../support/orders.js';
 
 async function find(shopper, q) {
@@ -14,7 +14,12 @@ const scrollTo = (app, name) =>
 async function openProduct({ potli, open }, q) {
   const shopper = await potli.shopper();
   const { id } = await find(shopper, q);
-  return open({ shopper, route: 'Product', params: { id } });
+  return open({
+    shopper,
+    route: 'Product',
+    params: { id },
+    expected: [FIELD_IN_SHEET],
+  });
 }
 
 export default {

@@ -55,7 +55,7 @@ export const listShelves = ({ db }, { grocery }) => db.many`
   select category, subcategory, front.*,
     (select count(*) from (select from ${onShelf} limit ${SIZE_COUNTED_UP_TO}) counted) as size
   from (select * from shelf limit ${MAX_SHELVES}) shelf, lateral (
-    select coalesce(json_agg(json_build_object('groupId', group_id, 'merit', merit))
+    select coalesce(json_agg(json_build_object('groupId', group_id, 'merit', merit) order by merit desc, group_id)
         filter (where merit > 0), '[]') as best,
       (array_agg(picture order by price_p desc) filter (where picture is not null))[1] as picture,
       sum(price_p) as worth_p

@@ -1,8 +1,5 @@
 import { placeOrder } from './orders.js';
 
-/** The sheet library's browser build says this of any text field inside a sheet. */
-export const FIELD_IN_SHEET = /could not find scrollable ref/;
-
 /** Buys the products and has them delivered. */
 export async function receive(potli, shopper, products) {
   const order = await placeOrder(shopper, products, { payMethod: 'cod' });

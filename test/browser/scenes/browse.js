@@ -1,4 +1,4 @@
-import { FIELD_IN_SHEET, receive } from '../../support/browse.js';
+import { receive } from '../../support/browse.js';
 import { fillCart } from '../../support/orders.js';
 
 async function find(shopper, q) {
@@ -18,7 +18,6 @@ async function openProduct({ potli, open }, q) {
     shopper,
     route: 'Product',
     params: { id },
-    expected: [FIELD_IN_SHEET],
   });
 }
 

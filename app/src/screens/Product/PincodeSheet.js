@@ -2,9 +2,8 @@ import { parsePincode } from '@potli/rules';
 import { useTranslation } from 'react-i18next';
 import { useAddresses } from '../../api/addresses';
 import { Button, Chip, FormField, Row, Sheet } from '../../components';
+import { PINCODE_MASK } from '../../constants/masks';
 import { useParsedForm } from '../../hooks/useParsedForm';
-
-const SIX_DIGITS = Array(6).fill(/\d/);
 
 export function PincodeSheet({ onChoose, onClose }) {
   const { t } = useTranslation('product');
@@ -30,7 +29,7 @@ export function PincodeSheet({ onChoose, onClose }) {
         form={form}
         name="pincode"
         label={t('delivery.pincode')}
-        mask={SIX_DIGITS}
+        mask={PINCODE_MASK}
         inputMode="numeric"
         autoComplete="postal-code"
         onSubmitEditing={check}

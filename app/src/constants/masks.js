@@ -1,0 +1,1 @@
+export const PINCODE_MASK = [/\d/, /\d/, /\d/, ' ', /\d/, /\d/, /\d/];

@@ -50,7 +50,7 @@ export function BankPage({ url, onFinish, onClose }) {
         />
       }
       scroll={false}
-      ground="paper"
+      ground="navy"
       contentStyle={{ paddingBottom: bottom }}
     >
       <WebView

@@ -18,8 +18,12 @@ export const cardLabel = ({ network, last4 }) => `${network} ••${last4}`;
 /** What the bank, and not the wallet, pays or gets back. */
 export const bankPartP = ({ amountP, walletP }) => amountP - walletP;
 
+/** The server's title, in the user's language where it is not a name. */
 export const titleOf = ({ purpose, title }) =>
-  purpose === 'addMoney' ? i18n.t('payment:wallet') : title;
+  i18n.t([`payment:titles.${purpose}`, 'payment:titles.other'], {
+    title,
+    number: title?.split(' ').pop(),
+  });
 
 export function formatWhen(time, { withTime = true } = {}) {
   const day = formatDay(time, formatShortDate);

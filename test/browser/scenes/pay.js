@@ -1,4 +1,6 @@
-import { enterPin } from '../../support/bankPage.js';
+import { sell } from '../../support/afterSale.js';
+import { bankPage, enterPin } from '../../support/bankPage.js';
+import { startOrder } from '../../support/orders.js';
 import { phoneBook } from '../../support/phoneBook.js';
 import { sendMoney, withoutBankLink } from '../../support/transfers.js';
 
@@ -74,6 +76,16 @@ const transferEnding =
     await potli.bank.post('/behaviour', {});
   };
 
+const SHOES = [{ title: 'Running shoes', priceP: 449_900 }];
+
+async function unpaidOrder({ potli, open }) {
+  const { shopper, orderId } = await sell(potli, SHOES, {
+    place: startOrder,
+    walletP: 125_000,
+  });
+  return open({ shopper, route: 'PayOrder', params: { orderId } });
+}
+
 /** Films a plain counter, since the screenshots' browser has no camera. */
 const counterCamera = page =>
   page.addInitScript(() => {
@@ -113,4 +125,27 @@ export default {
   },
   contactsDenied: ({ open }) =>
     open({ route: 'SendMoney', beforeLoad: phoneBook('denied') }),
+  async bankPad({ open, t }) {
+    const app = await open({ route: 'Amount', params: ROHAN });
+    await tapPay(app, t);
+    await bankPage(app).getByRole('heading').waitFor();
+  },
+  async emi(scene) {
+    await (await unpaidOrder(scene)).tap(/^EMI/, 'radio');
+  },
+  async wrongPin(scene) {
+    const { t } = scene;
+    const app = await unpaidOrder(scene);
+    await app.tap(new RegExp(t('payment:picker.useWallet')), 'switch');
+    await app.tap(new RegExp(t('payment:payBy.upi')));
+    await enterPin(app, '0000');
+    await app.see(t('payment:noOrder.title'));
+  },
+  async refunded({ potli, open }) {
+    const { shopper, order, cancel } = await sell(potli, SHOES, {
+      walletP: 125_000,
+    });
+    await cancel();
+    await open({ shopper, route: 'Payment', params: { id: order.paymentId } });
+  },
 };

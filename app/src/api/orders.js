@@ -6,8 +6,11 @@ import { keptOffline, queryClient } from './queryClient';
 
 const ORDERS = ['orders'];
 
-export const refreshOrders = () =>
-  queryClient.invalidateQueries({ queryKey: ORDERS });
+// Invalidating alone would keep a first fetch that left before the change.
+export async function refreshOrders() {
+  await queryClient.cancelQueries({ queryKey: ORDERS });
+  await queryClient.invalidateQueries({ queryKey: ORDERS });
+}
 
 export const useOrders = () =>
   usePagedQuery({ queryKey: ORDERS, path: '/orders', ...keptOffline });

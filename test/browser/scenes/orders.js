@@ -45,7 +45,12 @@ export default {
       'outForDelivery',
     );
     await startOrder(shopper, [lines[0]]);
-    await open({ shopper, route: 'Orders' });
+    const app = await open({ shopper, route: 'Orders' });
+    await app.page
+      .getByRole('button', { name: /PT-/ })
+      .locator('img')
+      .last()
+      .waitFor();
   },
 
   empty: ({ open }) => open({ route: 'Orders' }),

@@ -1,12 +1,13 @@
 import { sql } from '../platform/database/index.js';
 import { conflict } from '../platform/errors.js';
+import { idList, qtyList } from './lists.js';
 
 const onDeals = lines => lines.filter(line => line.dealId);
 
 const lockDeals = claims => sql`
   select deals.*, wanted.qty from deals
-  join unnest(${claims.map(claim => claim.dealId)}::uuid[],
-    ${claims.map(claim => claim.qty)}::integer[]) as wanted (id, qty) using (id)
+  join unnest(${idList(claims.map(claim => claim.dealId))},
+    ${qtyList(claims)}) as wanted (id, qty) using (id)
   order by id for no key update of deals`;
 
 /** Takes deal quantity for the lines that have a `dealId`: all of it or none. Call it inside `transactionFor`. */

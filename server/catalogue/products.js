@@ -1,5 +1,6 @@
 import { sql } from '../platform/database/index.js';
 import { found } from '../platform/errors.js';
+import { idList } from './lists.js';
 import { lowestGroceryPrice } from './prices.js';
 
 /** A Product's columns, for `select ${productColumns} from products p ${joinDeal(ctx, userId)}`. */
@@ -42,7 +43,7 @@ export async function productsByIds(ctx, { userId, ids }) {
   }
   const products = await ctx.db.many`
     select ${productColumns} from products p ${joinDeal(ctx, userId)}
-    where p.id = any(${ids}::uuid[])`;
+    where p.id = any(${idList(ids)})`;
   const byId = new Map(products.map(product => [product.id, product]));
   return ids.flatMap(id => byId.get(id) ?? []);
 }
@@ -68,4 +69,6 @@ export const lockProduct = async ({ db }, id) =>
 
 /** For a transaction that will move stock twice, and so must lock both sets at once. */
 export const lockProducts = ({ db }, ids) =>
-  db.run`select from products where id = any(${ids}::uuid[]) order by id for no key update`;
+  db.run`
+    select from products where id = any(${idList(ids)})
+    order by id for no key update`;

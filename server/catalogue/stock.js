@@ -1,4 +1,5 @@
 import { conflict } from '../platform/errors.js';
+import { idList, qtyList } from './lists.js';
 
 /**
  * Adds each line's quantity, times the given signs, to the three counts. It is one statement,
@@ -7,11 +8,11 @@ import { conflict } from '../platform/errors.js';
 const stockMove =
   ({ onHand = 0, held = 0, sold = 0 }) =>
   async ({ db }, lines) => {
-    const ids = lines.map(line => line.productId);
-    const quantities = lines.map(line => line.qty);
+    const ids = idList(lines.map(line => line.productId));
+    const quantities = qtyList(lines);
     const short = await db.many`
       with wanted as (
-        select id, sum(qty) as qty from unnest(${ids}::uuid[], ${quantities}::integer[]) as line (id, qty)
+        select id, sum(qty) as qty from unnest(${ids}, ${quantities}) as line (id, qty)
         group by id
       ), counted as materialized (
         select id, on_hand + qty * ${onHand} as on_hand, held + qty * ${held} as held,

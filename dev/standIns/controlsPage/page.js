@@ -37,6 +37,7 @@ const MISBEHAVIOURS = {
 const SHOPPERS = {
   'New shopper': {},
   'With ₹2,000 in the wallet': { walletP: rupees(2000) },
+  'A member': { member: true },
 };
 
 const bank = html`<p>Each choice replaces the one before.</p>

@@ -1,0 +1,1 @@
+export { redeemReceipt } from './subscriptions.js';

@@ -2,9 +2,10 @@ import { sumOf } from '../../rules/money.js';
 import { MAX_AMOUNT_P } from '../platform/schemas.js';
 import { traitsWanted } from './facets.js';
 import { relevanceOf, strictly, weigh } from './ranking.js';
-import { allOf, anyOf, tag } from './terms.js';
+import { allOf, anyOf, quote, tag } from './terms.js';
 
 const EVERYTHING = anyOf([tag.grocery(true), tag.grocery(false)]);
+const NOTHING = quote('#nothing');
 
 export const filterTags = ({ category, brand = [], grocery }) =>
   [
@@ -45,12 +46,15 @@ export function planSearch(
   const found = allWords.filter(word => word.products > 0);
   const words = weigh(found.length > 0 ? found : allWords, vocabulary.products);
   const tags = filterTags(request);
-  const shelves = shelvesFor(vocabulary, request);
+  const isOnlySigns =
+    Boolean(request.q?.trim()) &&
+    words.length + Object.keys(priceInWords).length === 0;
+  const shelves = isOnlySigns ? [] : shelvesFor(vocabulary, request);
   const onShelves = sumOf(shelves, shelf => shelf.products);
   const hasCategories = shelves.some(
     shelf => shelf.category || shelf.subcategory,
   );
-  const hasBrand = request.brand?.length > 0;
+  const hasBrand = request.brand.length > 0;
   return {
     vocabulary,
     userId: request.userId,
@@ -59,7 +63,9 @@ export function planSearch(
     words,
     lacksWords: words.length < allWords.length,
     tags,
-    match: allOf([...words.map(word => strictly(word)), ...tags]) || EVERYTHING,
+    match: isOnlySigns
+      ? NOTHING
+      : allOf([...words.map(word => strictly(word)), ...tags]) || EVERYTHING,
     traits: traitsWanted(request),
     ...priceRange([request, priceInWords]),
     hasCategories,

@@ -14,16 +14,17 @@ export const asShown = ({ correction, word }) => correction ?? word;
 /** Reads what a shopper typed as `{words, priceInWords, correctedTo}`. */
 export async function understand(ctx, vocabulary, { q = '', exact = false }) {
   const { rest, limits, phrases } = takePriceLimits(q);
-  const alone = await Promise.all(
+  const read = await Promise.all(
     wordsOf(rest)
       .slice(0, MAX_WORDS)
-      .map((typed, at, { length }) => {
-        const isLast = at === length - 1;
-        return vocabulary.remember(
-          `${typed.word} ${typed.term} ${isLast} ${exact}`,
-          () => readWord(ctx, typed, { isLast, exact }),
-        );
-      }),
+      .map(typed =>
+        vocabulary.remember(`${typed.word} ${typed.term} ${exact}`, () =>
+          readWord(ctx, typed, exact),
+        ),
+      ),
+  );
+  const alone = read.map((word, at) =>
+    at === read.length - 1 ? word.atEnd : word.inMiddle,
   );
   const joined = await joinCompounds(ctx, vocabulary, joinQuantities(alone));
   const isCorrected = joined.some(({ correction }) => correction);

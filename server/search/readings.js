@@ -135,29 +135,37 @@ function choose(candidates, { isLast, exact }) {
   };
 }
 
-async function interpret(ctx, typed, place) {
+/**
+ * What a typed word means in this catalogue, `inMiddle` of a query and `atEnd` of it. A product
+ * matches when it has one of the `readings`. It is a close match with one of the
+ * `looseReadings`, and less so with one of the `parts`.
+ */
+export async function readWord(ctx, typed, exact) {
   if (isNumber(typed.term)) {
-    return {
-      meant: [{ ...typed, products: await countProductsWith(ctx, typed.term) }],
-    };
+    const products = await countProductsWith(ctx, typed.term);
+    const number = describe(typed, { meant: [{ ...typed, products }] });
+    return { inMiddle: number, atEnd: number };
   }
   const candidates = await gatherCandidates(ctx, typed);
-  return { ...candidates, ...choose(candidates, place) };
+  const read = isLast =>
+    describe(typed, {
+      ...candidates,
+      ...choose(candidates, { isLast, exact }),
+    });
+  return { inMiddle: read(false), atEnd: read(true) };
 }
 
-/**
- * What a typed word means in this catalogue. A product matches when it has one of the
- * `readings`. It is a close match with one of the `looseReadings`, and less so with a `part`.
- */
-export async function readWord(ctx, typed, place) {
-  const {
+function describe(
+  typed,
+  {
     meant,
     correction,
     possible = [],
     spellings = [],
     completions = [],
     halves = [],
-  } = await interpret(ctx, typed, place);
+  },
+) {
   const loose = distinct([...meant, ...possible]);
   const termsOf = found =>
     (found.length > 0 ? found : [typed]).map(({ term }) => term);

@@ -34,14 +34,14 @@ async function sampleProducts({ db }, vocabulary, queries) {
 /** How one product's title would finish the query, whose last word is read as `ending`. */
 function phrasesFrom(product, earlier, ending) {
   const { name, thing, details } = readTitle(product.title);
-  const others = wordsOf(
-    `${product.brand} ${product.subcategory} ${product.category}`,
-  );
-  const last = ending
-    .split(' ')
-    .map(part =>
-      [...name, ...details, ...others].find(({ term }) => term === part),
+  const asWritten = wanted => {
+    const isIt = ({ term }) => term === wanted;
+    return (
+      [...name, ...details].find(isIt) ??
+      wordsOf(`${product.brand} ${product.subcategory}`).find(isIt)
     );
+  };
+  const last = ending.split(' ').map(asWritten);
   if (last.includes(undefined)) {
     return [];
   }
@@ -68,7 +68,12 @@ function phrasesFrom(product, earlier, ending) {
     name[at] === thing && isWord(before) && [...earlier, before, ...last],
   ]
     .filter(Boolean)
-    .map(words => ({ text: words.map(asShown).join(' '), kind: 'query' }));
+    .map(words => ({
+      text: words.map(asShown).join(' '),
+      kind: 'query',
+      terms: words.map(({ term }) => term),
+      weight: 1,
+    }));
 }
 
 /** The product's brand and categories, where the whole query is part of their name. */
@@ -85,7 +90,7 @@ function namesFrom(product, earlier, ending) {
   ].flatMap(name => {
     const terms = termsOf(name.text);
     return isNamedBy(terms)
-      ? { ...name, weight: (earlier.length + 1) / terms.length }
+      ? { ...name, terms, weight: (earlier.length + 1) / terms.length }
       : [];
   });
 }
@@ -95,7 +100,7 @@ const canEnd = term => isNumber(term) || (term.length > 1 && !isUnit(term));
 function mostVoted(ballots) {
   const offers = new Map();
   for (const ballot of ballots) {
-    const key = termsOf(ballot.text).join(' ');
+    const key = ballot.terms.join(' ');
     const known = offers.get(key);
     offers.set(
       key,
@@ -143,7 +148,7 @@ export async function suggest(ctx, vocabulary, request) {
         Math.log(product.products + 1) * (startsAsTyped(ending) ? 2 : 1);
       return [namesFrom, phrasesFrom]
         .flatMap(from => from(product, earlier, ending))
-        .map(offer => ({ ...offer, votes: votes * (offer.weight ?? 1) }));
+        .map(offer => ({ ...offer, votes: votes * offer.weight }));
     }),
   );
 }

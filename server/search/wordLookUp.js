@@ -12,8 +12,11 @@ export const MAX_COUNTED = 300;
 /** A word in this few products may itself be a merchant's typo. */
 export const RARE_WORD_PRODUCTS = 3;
 
+// Out of the planner's sight, so that it keeps one plan and does not plan again for each word.
+const hidden = value => sql`(select ${value}::text)`;
+
 const startsWith = start =>
-  sql`(term > ${start} and term < ${start + LAST_CHARACTER})`;
+  sql`(term > ${hidden(start)} and term < ${hidden(start + LAST_CHARACTER)})`;
 
 const commonest = (limit, kind, condition) => sql`(
   select ${sql.lit(kind)} as kind, term, word, products from search_words
@@ -78,9 +81,13 @@ export const findCandidates = (
   { word, term },
   { terms, sounds },
 ) => db.many`
-  ${commonest(500, 'named', sql`term = any(${terms}::text[])`)}
+  ${commonest(500, 'named', sql`term = any((select ${terms}::text[])::text[])`)}
   union all ${commonest(6, 'longer', isLonger(word))}
-  union all ${commonest(60, 'sounds', sql`sound = any(${sounds}::text[])`)}
+  union all ${commonest(
+    60,
+    'sounds',
+    sql`sound = any((select ${sounds}::text[])::text[])`,
+  )}
   union all ${commonest(200, 'near', isNear(term))}
   union all ${splitsSeen(word)}`;
 

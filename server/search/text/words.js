@@ -52,7 +52,11 @@ const spelledOut = text =>
 export function wordsOf(text) {
   const written = (text && spelledOut(text).match(WORD)) || [];
   const words = written.map(word => ({ word, term: singular(word) }));
-  return normaliseQuantities(words).filter(({ term }) => !FILLERS.has(term));
+  const telling = normaliseQuantities(words).filter(
+    ({ term }) => !FILLERS.has(term),
+  );
+  // On its own, `on` is more likely the start of `onion`.
+  return telling.length > 0 ? telling : words;
 }
 
 export const termsOf = text => wordsOf(text).map(({ term }) => term);

@@ -83,6 +83,7 @@ test(
     zamsung: GALAXY,
     'runing shose': SHOES,
     shamp: SHAMPOO,
+    at: ATTA,
     'basmati ri': RICE,
   }),
 );
@@ -234,6 +235,7 @@ test('any text is only text, in a query or in a product', async () => {
   ]) {
     assert.deepEqual(await titlesFound(shopper, q), [SHOES], q);
   }
+  assert.equal((await search(shopper, '&|! 🙂')).total, 0);
   const pieces = [
     ...'&|!():*<->\'"\\%_#{}, ',
     'rice',

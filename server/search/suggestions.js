@@ -31,13 +31,21 @@ async function sampleProducts({ db }, vocabulary, queries) {
   return rows.filter(row => row.place);
 }
 
+const asQuery = words => ({
+  text: words.map(asShown).join(' '),
+  kind: 'query',
+  terms: words.map(({ term }) => term),
+  weight: 1,
+});
+
 /** How one product's title would finish the query, whose last word is read as `ending`. */
 function phrasesFrom(product, earlier, ending) {
   const { name, thing, details } = readTitle(product.title);
+  const inTitle = [...name, ...details];
   const asWritten = wanted => {
     const isIt = ({ term }) => term === wanted;
     return (
-      [...name, ...details].find(isIt) ??
+      inTitle.find(isIt) ??
       wordsOf(`${product.brand} ${product.subcategory}`).find(isIt)
     );
   };
@@ -46,6 +54,10 @@ function phrasesFrom(product, earlier, ending) {
     return [];
   }
   const typed = [...earlier, ...last];
+  const next = inTitle[inTitle.indexOf(last.at(-1)) + 1];
+  if (isNumber(ending) && isUnit(next?.term)) {
+    return [asQuery([...typed, next])];
+  }
   const isNew = word =>
     word &&
     !typed.some(({ term, readings = [term] }) => readings.includes(word.term));
@@ -68,12 +80,7 @@ function phrasesFrom(product, earlier, ending) {
     name[at] === thing && isWord(before) && [...earlier, before, ...last],
   ]
     .filter(Boolean)
-    .map(words => ({
-      text: words.map(asShown).join(' '),
-      kind: 'query',
-      terms: words.map(({ term }) => term),
-      weight: 1,
-    }));
+    .map(asQuery);
 }
 
 /** The product's brand and categories, where the whole query is part of their name. */

@@ -1,5 +1,5 @@
 import { readFileSync } from 'node:fs';
-import { plainSpelling } from './sounds.js';
+import { isDevanagari, plainSpelling } from './sounds.js';
 import { termsOf } from './words.js';
 
 /** The lines of a file in data/, each as its comma-separated phrases, each as its terms. */
@@ -33,7 +33,7 @@ export const equivalentsBySound = lookUpBy(phrase => {
 
 /** The same, for a word of the list that is still being typed. */
 export const equivalentsByStart = start =>
-  start.length < 3
+  start.length < (isDevanagari(start) ? 2 : 3)
     ? []
     : LINES.filter(phrases =>
         phrases.some(

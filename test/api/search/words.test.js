@@ -222,6 +222,8 @@ test('suggestions finish words, brands and categories', async () => {
     'basmati rice',
     'Atta, rice & dal',
   ]);
+  assert.deepEqual(await texts('rice 1'), ['rice 1 kg']);
+  assert.ok((await texts('चा')).includes('rice'));
   assert.deepEqual([await texts(''), await texts('zzz')], [[], []]);
 });
 

@@ -33,9 +33,11 @@ export default {
   category: searching({ category: 'Gadgets' }),
   grocery: searching({ q: 'atta 5kg', grocery: true }),
   closest: searching({ q: 'waterproof leather laptop under 30000' }),
+  few: searching({ q: 'trail running shoes phurti' }),
   nothing: searching({ q: 'xylophone' }),
   sort: withSheet('search:sortChip.relevance'),
   categories: withSheet('search:filter.category'),
   brands: withSheet('search:filter.brand'),
+  prices: withSheet('search:filter.price'),
   moreFilters: withSheet('search:filter.more'),
 };

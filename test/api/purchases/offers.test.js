@@ -1,0 +1,250 @@
+import assert from 'node:assert/strict';
+import { describe, test } from 'node:test';
+import { rupees } from '../../../rules/money.js';
+import { addDays, DAY_S, istDay } from '../../../rules/time.js';
+import {
+  buy,
+  flightsPath,
+  newAccount,
+  partnerOrders,
+  prepare,
+  TRAVELLERS,
+  whilePartner,
+} from '../../support/purchases.js';
+import { potliForTests } from '../../support/suite.js';
+
+const potli = await potliForTests();
+const walletP = rupees(90_000);
+const newShopper = () => potli.shopper({ walletP });
+const now = () => potli.ctx.clock.now();
+const refused = (request, field, code) =>
+  assert.rejects(request, { status: 400, field, code });
+
+describe('recharge', () => {
+  test('the operator is detected from a number as people type it, and can be changed', async () => {
+    const shopper = await newShopper();
+    const plans = query =>
+      shopper.get(`/recharge/plans?${new URLSearchParams(query)}`);
+    assert.deepEqual(
+      await plans({ number: '+91 ९८७६५-43210' }),
+      await plans({ number: '9876543210' }),
+    );
+    assert.equal(
+      (await plans({ number: '10 2345 6789' })).operator,
+      'tataPlay',
+    );
+    const changed = await plans({ number: '9876543210', operator: 'bsnl' });
+    assert.deepEqual(
+      [changed.operator, changed.items[0].id],
+      ['bsnl', 'bsnl-1'],
+    );
+
+    await refused(plans({ number: '98765' }), 'number', 'badMobile');
+    await refused(
+      plans({ number: '12ab', service: 'dth' }),
+      'number',
+      'badSubscriberId',
+    );
+    await refused(plans({ number: '987654321' }), 'number', 'operatorUnknown');
+    await refused(
+      plans({ number: '1000000404' }),
+      'number',
+      'unknownSubscriber',
+    );
+    await refused(
+      prepare(potli, shopper, 'recharge', { planId: 'd2h-1' }),
+      'planId',
+      'badPlan',
+    );
+  });
+});
+
+describe('bills', () => {
+  test('each reason for having no bill has its own answer', async () => {
+    const shopper = await newShopper();
+    const fetch = fields => prepare(potli, shopper, 'bill', fields);
+    await refused(fetch({ consumerNo: '1234' }), 'consumerNo', 'badConsumerNo');
+    await refused(
+      fetch({ consumerNo: '1700 1234 0404' }),
+      'consumerNo',
+      'unknownConsumer',
+    );
+    await refused(fetch({ billerId: 'nobody' }), 'billerId', 'badBiller');
+    await assert.rejects(fetch({ consumerNo: '170012340204' }), {
+      code: 'nothingDue',
+    });
+    await assert.rejects(
+      whilePartner(potli, 'billers', { down: true }, fetch),
+      { code: 'billerUnavailable' },
+    );
+  });
+
+  test('a paid bill cannot be paid again by anyone, even before the biller has heard', async () => {
+    const [first, second] = [await newShopper(), await newShopper()];
+    const account = newAccount();
+    const bill = await prepare(potli, first, 'bill', account);
+    assert.equal((await first.post('/bills', account)).id, bill.id);
+    const same = await prepare(potli, second, 'bill', account);
+    await whilePartner(potli, 'billers', { down: true }, async () => {
+      await bill.pay();
+      await assert.rejects(same.pay(), { code: 'alreadyPaid' });
+    });
+    await assert.rejects(second.post('/bills', account), {
+      code: 'nothingDue',
+    });
+  });
+
+  test('of two people at the bank for one bill, the later is refunded', async () => {
+    const account = newAccount();
+    const late = await prepare(potli, await newShopper(), 'bill', account);
+    const { id: paymentId } = await late.pay({ method: 'upi' });
+    await buy(potli, await newShopper(), 'bill', account);
+    await potli.bank.post('/answer', { paymentId, outcome: 'success' });
+    await potli.advance(0);
+    assert.equal((await late.read()).refundP, late.dueP);
+    const orders = await partnerOrders(potli, 'billers');
+    assert.equal(
+      orders.filter(order => order.consumerNo === account.consumerNo).length,
+      1,
+    );
+  });
+
+  test('a bill that failed can be paid afresh', async () => {
+    const shopper = await newShopper();
+    const account = newAccount();
+    const pay = async () => (await buy(potli, shopper, 'bill', account)).status;
+    assert.equal(
+      await whilePartner(potli, 'billers', { fails: true }, pay),
+      'failed',
+    );
+    assert.equal(await pay(), 'success');
+  });
+
+  test('a biller is saved once, and removed only by its owner', async () => {
+    const shopper = await newShopper();
+    const save = consumerNo =>
+      shopper.post('/saved-billers', { billerId: 'resham', consumerNo });
+    const saved = await save('rf-20 4481');
+    await save('RF204481');
+    assert.deepEqual(
+      [saved.category, saved.consumerNo],
+      ['broadband', 'RF204481'],
+    );
+    assert.deepEqual((await shopper.get('/saved-billers')).items, [saved]);
+    const path = `/saved-billers/${saved.id}`;
+    await assert.rejects((await newShopper()).delete(path), { status: 404 });
+    await shopper.delete(path);
+    assert.deepEqual((await shopper.get('/saved-billers')).items, []);
+  });
+});
+
+describe('flights', () => {
+  const cancel = (shopper, { id }) => shopper.post(`/bookings/${id}/cancel`);
+
+  test('results are for the whole party, by price or time, and a bad search names its field', async () => {
+    const shopper = await newShopper();
+    const search = async query =>
+      (await shopper.get(flightsPath(now(), query))).items;
+    const fares = (await search()).map(({ fareP }) => fareP);
+    assert.deepEqual(
+      fares,
+      fares.toSorted((a, b) => a - b),
+    );
+    assert.equal(
+      (await search({ passengers: 1, from: 'del' }))[0].fareP * 2,
+      fares[0],
+    );
+    const times = (await search({ sort: 'time' })).map(
+      ({ segments }) => segments[0].depart,
+    );
+    assert.deepEqual(times, times.toSorted());
+
+    await refused(
+      search({ date: addDays(istDay(now()), -1) }),
+      'date',
+      'pastDate',
+    );
+    await refused(search({ date: '9999-01-01' }), 'date', 'dateTooFar');
+    await refused(search({ date: '2031-02-30' }), 'date', 'badRequest');
+    await refused(search({ to: 'DEL' }), 'to', 'sameAirport');
+    await refused(search({ from: 'LHR' }), 'from', 'badAirport');
+    await refused(search({ passengers: 10 }), 'passengers', 'badRequest');
+  });
+
+  test('the fare, the flight and the travellers are checked before paying', async () => {
+    const shopper = await newShopper();
+    const book = fields => prepare(potli, shopper, 'flight', fields);
+    const { fareP } = await book();
+    await assert.rejects(
+      whilePartner(potli, 'airline', { priceRiseP: 100 }, () =>
+        book({ fareP }),
+      ),
+      { code: 'fareChanged', fareP: fareP + 100 },
+    );
+    await assert.rejects(book({ cancelFeeP: 0 }), { code: 'fareChanged' });
+    await assert.rejects(book({ flightId: 'DEL_BOM_never_economy_1' }), {
+      code: 'flightGone',
+    });
+    await refused(book({ passengers: [] }), 'passengers', 'badRequest');
+    await refused(
+      book({ passengers: [TRAVELLERS[0], { name: ' ', age: 9 }] }),
+      'passengers.1.name',
+      'badName',
+    );
+  });
+
+  test('the ticket goes to the profile’s e-mail address', async () => {
+    const shopper = await newShopper();
+    await shopper.patch('/me', { email: 'flyer@example.com' });
+    const { pnr } = await buy(potli, shopper, 'flight');
+    const { items } = await potli.controls.get('/mail?to=flyer@example.com');
+    assert.deepEqual(
+      items.map(({ subject }) => subject),
+      [`Your ticket: Delhi – Mumbai, PNR ${pnr}`],
+    );
+    assert.match(items[0].text, /Kabir Nair \(8\)/);
+  });
+
+  test('Acceptance check 11: a cancelled flight refunds the fare less the stated fee, once', async () => {
+    const shopper = await newShopper();
+    const booking = await prepare(potli, shopper, 'flight');
+    await booking.pay();
+    for (const { status, refundP } of await Promise.all(
+      [1, 2, 3].map(() => cancel(shopper, booking)),
+    )) {
+      assert.deepEqual(
+        [status, refundP],
+        ['cancelled', booking.fareP - booking.cancelFeeP],
+      );
+    }
+    assert.equal(await shopper.walletP(), walletP - booking.cancelFeeP);
+  });
+
+  test('nothing is refunded until the airline has cancelled', async () => {
+    const shopper = await newShopper();
+    const booking = await buy(potli, shopper, 'flight');
+    const cancelWhile = behaviour =>
+      whilePartner(potli, 'airline', behaviour, () => cancel(shopper, booking));
+    await assert.rejects(cancelWhile({ fails: true }), {
+      code: 'cancellationRefused',
+    });
+    assert.equal((await cancelWhile({ silent: true })).status, 'cancelling');
+    assert.equal(await shopper.walletP(), walletP - booking.fareP);
+    await potli.advance(60);
+    assert.equal((await booking.read()).status, 'cancelled');
+    assert.equal(await shopper.walletP(), walletP - booking.cancelFeeP);
+  });
+
+  test('a flight cannot be cancelled unpaid or after departure, and ends as flown', async () => {
+    const shopper = await newShopper();
+    await assert.rejects(
+      cancel(shopper, await prepare(potli, shopper, 'flight')),
+      { code: 'notBooked' },
+    );
+    const booking = await buy(potli, shopper, 'flight');
+    await potli.advance((new Date(booking.segments[0].depart) - now()) / 1000);
+    await assert.rejects(cancel(shopper, booking), { code: 'flightDeparted' });
+    await potli.advance(DAY_S);
+    assert.equal((await booking.read()).status, 'flown');
+  });
+});

@@ -1,0 +1,39 @@
+import { FlatList, StyleSheet, View } from 'react-native';
+import { space } from '../constants/theme';
+import { Band, useBottomSpace } from '.';
+import { PanelItem } from './PanelItem';
+
+/**
+ * A BandedCard for any number of rows: only those near the screen are drawn. `band` is a Band's
+ * props, `above` comes before it, and `whenEmpty` stands in for the rows.
+ */
+export function BandedList({ above, band, rows, keyOf, renderRow, whenEmpty }) {
+  const paddingBottom = useBottomSpace();
+  return (
+    <FlatList
+      data={rows}
+      keyExtractor={keyOf}
+      keyboardShouldPersistTaps="handled"
+      keyboardDismissMode="on-drag"
+      windowSize={7}
+      ListHeaderComponent={
+        <View style={styles.header}>
+          {above}
+          {band && <Band note={rows.length} {...band} />}
+        </View>
+      }
+      ListEmptyComponent={band && <PanelItem isLast>{whenEmpty}</PanelItem>}
+      renderItem={({ item, index }) => (
+        <PanelItem isLast={index === rows.length - 1}>
+          {renderRow(item)}
+        </PanelItem>
+      )}
+      contentContainerStyle={[styles.list, { paddingBottom }]}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  list: { paddingTop: space.sm, paddingHorizontal: space.gutter },
+  header: { gap: space.md },
+});

@@ -1,0 +1,59 @@
+import { addSeconds, DAY_S, istDay, startOfIstDay } from '@potli/rules/time.js';
+import DateTimePicker, {
+  DateTimePickerAndroid,
+} from '@react-native-community/datetimepicker';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Platform, StyleSheet } from 'react-native';
+import { Button, Sheet } from '../components';
+import { SelectField } from '../components/SelectField';
+import { colors } from '../constants/theme';
+import { formatFullDate } from '../utils/dates';
+
+/** Picks a day of India's calendar, as YYYY-MM-DD: in Android's own dialog, or on iOS's calendar in a sheet. */
+export function DayField({ label, day, firstDay, lastDay, error, onChange }) {
+  const { t } = useTranslation('common');
+  const [isOpen, setOpen] = useState(false);
+  const close = () => setOpen(false);
+  const picker = {
+    mode: 'date',
+    timeZoneName: 'Asia/Kolkata',
+    value: startOfIstDay(day),
+    minimumDate: startOfIstDay(firstDay),
+    maximumDate: addSeconds(startOfIstDay(lastDay), DAY_S - 1),
+    onValueChange: (_event, date) => onChange(istDay(date)),
+  };
+  const open = () =>
+    Platform.OS === 'android'
+      ? DateTimePickerAndroid.open(picker)
+      : setOpen(true);
+
+  return (
+    <>
+      <SelectField
+        icon="calendar-month-outline"
+        label={label}
+        value={formatFullDate(day)}
+        error={error}
+        onPress={open}
+      />
+      <Sheet
+        visible={isOpen}
+        title={label}
+        onClose={close}
+        footer={<Button label={t('done')} onPress={close} />}
+      >
+        <DateTimePicker
+          {...picker}
+          display="inline"
+          themeVariant="light"
+          accentColor={colors.link}
+          accessibilityLabel={label}
+          style={styles.calendar}
+        />
+      </Sheet>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({ calendar: { alignSelf: 'center' } });

@@ -1,0 +1,43 @@
+import { useTranslation } from 'react-i18next';
+import { useBill } from '../../api/bills';
+import { AmountRow, BandedCard, Divider } from '../../components';
+import { PurchaseScreen } from '../../components/purchase';
+import { formatDateTime, formatFullDate } from '../../utils/dates';
+import { CATEGORY_ICONS } from './categories';
+
+export function BillStatusScreen({ route }) {
+  const { t } = useTranslation('bills');
+  const query = useBill(route.params.id);
+  const wordsOf = ({ status, statusAt, refundP }) => ({
+    title: t(`outcomes.${status}.title`),
+    message: t(`outcomes.${status}.message`, {
+      refundP,
+      time: formatDateTime(statusAt),
+    }),
+  });
+  return (
+    <PurchaseScreen
+      title={t('payment')}
+      query={query}
+      wordsOf={wordsOf}
+      referenceLabel={t('reference')}
+    >
+      {bill => (
+        <BandedCard
+          icon={CATEGORY_ICONS[bill.category]}
+          title={bill.billerName}
+        >
+          <AmountRow label={t('details.name')} value={bill.consumerName} />
+          <AmountRow label={t('details.account')} value={bill.consumerNo} />
+          <AmountRow label={t('details.billNo')} value={bill.billNo} />
+          <AmountRow
+            label={t('details.dueDate')}
+            value={formatFullDate(bill.dueDate)}
+          />
+          <Divider />
+          <AmountRow total label={t('payment:amount')} amountP={bill.dueP} />
+        </BandedCard>
+      )}
+    </PurchaseScreen>
+  );
+}

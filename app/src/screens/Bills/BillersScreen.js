@@ -1,0 +1,47 @@
+import { findPeople } from '@potli/rules/contacts.js';
+import { useTranslation } from 'react-i18next';
+import { useBillers } from '../../api/bills';
+import { Avatar, ListRow, QueryState } from '../../components';
+import { BandedList } from '../../components/BandedList';
+import { PickerScreen } from '../../components/PickerScreen';
+import { CATEGORY_ICONS } from './categories';
+
+const textOf = ({ name, area = '' }) => `${name} ${area}`.toLowerCase();
+
+export function BillersScreen({ navigation, route }) {
+  const { t } = useTranslation('bills');
+  const { category } = route.params;
+  const query = useBillers(category);
+  const rowOf = biller => (
+    <ListRow
+      left={<Avatar light name={biller.name} size={40} />}
+      title={biller.name}
+      subtitle={biller.area}
+      onPress={() => navigation.navigate('PayBill', { biller })}
+    />
+  );
+  const empty = { title: t('billers.none'), message: t('billers.noneHint') };
+  return (
+    <PickerScreen
+      title={t(`categories.${category}`)}
+      searchLabel={t('billers.search')}
+    >
+      {searched => (
+        <BandedList
+          band={{ icon: CATEGORY_ICONS[category], title: t('billers.title') }}
+          rows={findPeople(query.data ?? [], searched, textOf)}
+          keyOf={({ id }) => id}
+          renderRow={rowOf}
+          whenEmpty={
+            <QueryState
+              compact
+              query={query}
+              isEmpty={() => true}
+              empty={empty}
+            />
+          }
+        />
+      )}
+    </PickerScreen>
+  );
+}

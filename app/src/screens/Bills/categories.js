@@ -1,0 +1,8 @@
+export const CATEGORY_ICONS = {
+  electricity: 'lightning-bolt',
+  postpaid: 'cellphone-text',
+  landline: 'phone-classic',
+  broadband: 'router-wireless',
+  gas: 'fire',
+  water: 'water',
+};

@@ -1,0 +1,64 @@
+import { useTranslation } from 'react-i18next';
+import { useTrip } from '../../api/flights';
+import { BandedCard, ListRow, Text } from '../../components';
+import { PurchaseScreen } from '../../components/purchase';
+import { CancelTrip } from './CancelTrip';
+import { FareCard, RefundCard } from './FareCard';
+import { Itinerary } from './Journey';
+
+function TripDetails({ booking }) {
+  const { t } = useTranslation('flights');
+  const { passengers, status, canCancel } = booking;
+  return (
+    <>
+      <Itinerary flight={booking} />
+      <BandedCard
+        divided
+        icon="account-multiple-outline"
+        title={t('travellers')}
+      >
+        {passengers.map(({ name, age }, index) => (
+          <ListRow
+            key={index}
+            title={name}
+            right={<Text color="quiet">{t('trip.age', { age })}</Text>}
+          />
+        ))}
+      </BandedCard>
+      {['cancelling', 'cancelled'].includes(status) ? (
+        <RefundCard booking={booking} />
+      ) : (
+        <FareCard
+          flight={booking}
+          seats={passengers.length}
+          canCancel={canCancel}
+        />
+      )}
+      {canCancel && <CancelTrip booking={booking} />}
+    </>
+  );
+}
+
+export function TripScreen({ navigation, route }) {
+  const { t } = useTranslation('flights');
+  const query = useTrip(route.params.id);
+  const wordsOf = ({ status, refundP, email }) => ({
+    title: t(`outcomes.${status}.title`),
+    message: t(`outcomes.${status}.message`, {
+      refundP,
+      email,
+      context: email ? 'mailed' : undefined,
+    }),
+  });
+  return (
+    <PurchaseScreen
+      title={t('trip.title')}
+      query={query}
+      wordsOf={wordsOf}
+      referenceLabel="PNR"
+      onDone={() => navigation.popTo('Trips')}
+    >
+      {booking => <TripDetails booking={booking} />}
+    </PurchaseScreen>
+  );
+}

@@ -1,0 +1,27 @@
+import { OPERATORS, operatorsOf } from '@potli/rules/recharge.js';
+import { useTranslation } from 'react-i18next';
+import { Avatar, Card, ListRow, Sheet } from '../../components';
+
+export function OperatorSheet({ visible, service, chosen, onChoose, onClose }) {
+  const { t } = useTranslation('recharge');
+  const choose = operator => () => {
+    onChoose(operator);
+    onClose();
+  };
+  return (
+    <Sheet visible={visible} title={t('chooseOperator')} onClose={onClose}>
+      <Card divided role="radiogroup">
+        {operatorsOf(service).map(operator => (
+          <ListRow
+            key={operator}
+            left={<Avatar light name={OPERATORS[operator].name} size={40} />}
+            title={OPERATORS[operator].name}
+            control="radio"
+            checked={operator === chosen}
+            onPress={choose(operator)}
+          />
+        ))}
+      </Card>
+    </Sheet>
+  );
+}

@@ -1,5 +1,5 @@
 import { wholeNumber } from '../platform/settings.js';
-import { purposeFor } from '../purchases/index.js';
+import { purposeFor, unanswered } from '../purchases/index.js';
 import { offer } from './offer.js';
 import { routes } from './routes.js';
 
@@ -8,6 +8,10 @@ export default {
   settings: { BILL_LOOKUPS_PER_HOUR: wholeNumber({ default: 120 }) },
   routes,
   ...purposeFor(offer),
+  deletion: {
+    obstacles: { billOpen: unanswered(offer) },
+    erases: ['saved_billers'],
+  },
   notices: {
     billPaid: {
       en: ['Bill paid', 'The biller has received {amountP} for {title}.'],

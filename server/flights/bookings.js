@@ -63,6 +63,11 @@ export async function createBooking(ctx, userId, request) {
   });
 }
 
+export const findUpcoming = ({ db, clock }, userId) => db.one`
+  select id from purchases
+  where user_id = ${userId} and purpose = 'flight' and status = 'success'
+    and (details #>> '{segments,-1,arrive}')::timestamptz > ${clock.now()} limit 1`;
+
 export function bookingView(ctx, purchase) {
   const { status, details, partnerRef } = purchase;
   const isTicketed = status === 'success';

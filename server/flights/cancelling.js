@@ -5,6 +5,7 @@ import {
   askAgainLater,
   askPartner,
   deliver,
+  findPurchase,
   getPurchase,
   movePurchase,
 } from '../purchases/index.js';
@@ -14,8 +15,8 @@ import { hasDeparted, offer } from './bookings.js';
 const FOLLOW_AFTER_S = 15;
 
 export async function followCancellation(ctx, key) {
-  const booking = await getPurchase(ctx, offer, key);
-  if (booking.status !== 'cancelling') {
+  const booking = await findPurchase(ctx, offer, key);
+  if (booking?.status !== 'cancelling') {
     return null;
   }
   const { outcome } = await askPartner(

@@ -1,5 +1,5 @@
 import { addSeconds, MINUTE_S } from '../../rules/time.js';
-import { getPurchase, movePurchase } from './records.js';
+import { findPurchase, movePurchase } from './records.js';
 
 const SHORTEST_WAIT_S = 5;
 const LONGEST_WAIT_S = 15 * MINUTE_S;
@@ -50,8 +50,8 @@ const ENDINGS = { success: succeed, failed: fail };
 
 /** Orders a paid purchase from its partner. Safe to repeat, and to run twice at once. */
 export async function deliver(ctx, offer, key) {
-  const purchase = await getPurchase(ctx, offer, key);
-  if (purchase.status !== 'processing') {
+  const purchase = await findPurchase(ctx, offer, key);
+  if (purchase?.status !== 'processing') {
     return null;
   }
   const answer = await askPartner(offer.order(ctx, purchase));

@@ -18,6 +18,7 @@ async function purchasesAgreeWithPayments({ db }) {
 export default {
   jobs: { 'purchases.forgetUnpaid': forgetUnpaid },
   schedules: { 'purchases.forgetUnpaid': DAY_S },
+  deletion: { erases: ['purchases'] },
   bookChecks: [purchasesAgreeWithPayments],
   gauges: {
     oldest_unanswered_purchase_age_seconds: ageGauge(

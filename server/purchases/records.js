@@ -23,11 +23,19 @@ export function createPurchase(
     returning *`;
 }
 
-export const getPurchase = async ({ db }, { purpose }, { userId, id }) =>
-  found(
-    await db.one`select * from purchases where user_id = ${userId} and id = ${id} and purpose = ${purpose}`,
-    purpose,
-  );
+export const findPurchase = ({ db }, { purpose }, { userId, id }) =>
+  db.one`select * from purchases where user_id = ${userId} and id = ${id} and purpose = ${purpose}`;
+
+export const getPurchase = async (ctx, offer, key) =>
+  found(await findPurchase(ctx, offer, key), offer.purpose);
+
+/** Makes an obstacle to deleting an account: a purchase that its partner may yet refund. */
+export const unanswered =
+  ({ purpose }) =>
+  ({ db }, userId) =>
+    db.one`
+  select id from purchases
+  where user_id = ${userId} and purpose = ${purpose} and status in ('processing', 'cancelling') limit 1`;
 
 /**
  * Takes a purchase from the status that it was read in to `status`, together with its `refund`

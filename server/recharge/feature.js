@@ -1,4 +1,4 @@
-import { purposeFor } from '../purchases/index.js';
+import { purposeFor, unanswered } from '../purchases/index.js';
 import { offer } from './recharges.js';
 import { routes } from './routes.js';
 
@@ -6,6 +6,7 @@ export default {
   needs: ['bank', 'recharge'],
   routes,
   ...purposeFor(offer),
+  deletion: { obstacles: { rechargeOpen: unanswered(offer) } },
   notices: {
     rechargeDone: {
       en: ['Recharge done', '{title} has been recharged with {amountP}.'],

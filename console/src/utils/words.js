@@ -88,6 +88,7 @@ export const REFUND_REASONS = {
   cancelled: 'Cancelled',
   deliveryFailed: 'Failed delivery',
   returned: 'Return',
+  partnerFailed: 'Refused by the operator, biller or airline',
   guarantee: 'Purchase guarantee',
   paidLate: 'Paid too late',
 };

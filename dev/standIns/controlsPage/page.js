@@ -34,6 +34,19 @@ const MISBEHAVIOURS = {
   'Daily limit of ₹1,000': { dailyLimitP: rupees(1000) },
 };
 
+const PARTNERS = {
+  recharge: 'Operators',
+  billers: 'Billers',
+  airline: 'Airlines',
+};
+const PARTNER_MISBEHAVIOURS = {
+  behave: {},
+  refuse: { fails: true },
+  'take 20 seconds': { pendingS: 20 },
+  'stay silent': { silent: true },
+  'charge ₹100 more': { priceRiseP: rupees(100) },
+};
+
 const SHOPPERS = {
   'New shopper': {},
   'With ₹2,000 in the wallet': { walletP: rupees(2000) },
@@ -44,6 +57,12 @@ const bank = html`<p>Each choice replaces the one before.</p>
   ${Object.entries(MISBEHAVIOURS).map(([label, wishes]) =>
     button(label, '/bank/behaviour', wishes, `The bank is set to: ${label}`),
   )}`;
+
+const partners = Object.entries(PARTNERS).flatMap(([name, title]) =>
+  Object.entries(PARTNER_MISBEHAVIOURS).map(([act, wishes]) =>
+    button(`${title} ${act}`, `/${name}/behaviour`, wishes),
+  ),
+);
 
 const shoppers = urls => html`<p>
     Each comes with an address and a linked bank account.
@@ -87,6 +106,7 @@ export const frontPage = ({ urls, hints, staff, live }) => html`<!DOCTYPE html>
     <main>
       <div id="live">${live}</div>
       ${panel('The bank’s behaviour', bank)}
+      ${panel('Recharge, bills and flights', partners)}
       ${panel('Shoppers', shoppers(urls))}
       ${panel(
         'Details to try',

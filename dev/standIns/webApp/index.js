@@ -24,6 +24,8 @@ const HINTS = [
   { label: 'A UPI ID to pay', value: 'rohan.kulkarni@tamra' },
   { label: 'Card', value: TEST_CARD },
   { label: 'Net banking password', value: TEST_PASSWORD },
+  { label: 'DTH subscriber ID', value: '1023456789' },
+  { label: 'A bill’s consumer number', value: 'Any of the right length' },
 ];
 
 export default {

@@ -13,10 +13,14 @@ export function formRouteOf({ purpose, refId, amountP }, transfer) {
 }
 
 /** Where to see what was bought. */
-export function purchaseRouteOf({ purpose, refId }) {
+export function purchaseRouteOf({ purpose, refId, stage }) {
+  const params = { id: refId };
+  const oncePaid = name => (stage === 'paid' ? { name, params } : undefined);
   return {
-    order: { name: 'Order', params: { id: refId } },
-    flight: { name: 'Trips' },
+    order: { name: 'Order', params },
+    recharge: oncePaid('RechargeStatus'),
+    bill: oncePaid('BillStatus'),
+    flight: oncePaid('Trip'),
     membership: { name: 'Membership' },
   }[purpose];
 }

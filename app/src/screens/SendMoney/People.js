@@ -2,19 +2,10 @@ import { findPeople } from '@potli/rules/contacts.js';
 import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { FlatList, StyleSheet, View } from 'react-native';
 import { usePayHub } from '../../api/wallet';
-import {
-  Avatar,
-  Band,
-  BandedCard,
-  ListRow,
-  QueryState,
-  useBottomSpace,
-} from '../../components';
-import { PanelItem } from '../../components/PanelItem';
+import { Avatar, BandedCard, ListRow, QueryState } from '../../components';
+import { BandedList } from '../../components/BandedList';
 import { RecentPayees } from '../../components/payment';
-import { space } from '../../constants/theme';
 import { formatPhone, maskPhone } from '../../utils/phone';
 
 const Person = memo(({ name, vpa, phone }) => {
@@ -52,10 +43,9 @@ function Recent({ searched }) {
   );
 }
 
-/** Recent payees, then contacts. Only the rows near the screen are drawn, however many there are. */
+/** Recent payees, then contacts. */
 export const People = memo(({ contacts, searched, isAddress }) => {
   const { t } = useTranslation('sendMoney');
-  const paddingBottom = useBottomSpace();
   const found = findPeople(contacts.data ?? [], searched);
   const showsContacts = found.length > 0 || !isAddress;
   const empty = {
@@ -63,47 +53,25 @@ export const People = memo(({ contacts, searched, isAddress }) => {
     message: t('contacts.typeInstead'),
   };
   return (
-    <FlatList
-      data={found}
-      keyExtractor={({ phone }) => phone}
-      keyboardShouldPersistTaps="handled"
-      keyboardDismissMode="on-drag"
-      windowSize={7}
-      ListHeaderComponent={
-        <View style={styles.header}>
-          <Recent searched={searched} />
-          {showsContacts && (
-            <Band
-              icon="account-multiple-outline"
-              title={t('contacts.title')}
-              note={found.length}
-            />
-          )}
-        </View>
+    <BandedList
+      above={<Recent searched={searched} />}
+      band={
+        showsContacts && {
+          icon: 'account-multiple-outline',
+          title: t('contacts.title'),
+        }
       }
-      ListEmptyComponent={
-        showsContacts && (
-          <PanelItem isLast>
-            <QueryState
-              compact
-              query={contacts}
-              isEmpty={() => true}
-              empty={empty}
-            />
-          </PanelItem>
-        )
+      rows={found}
+      keyOf={({ phone }) => phone}
+      renderRow={({ name, phone }) => <Person name={name} phone={phone} />}
+      whenEmpty={
+        <QueryState
+          compact
+          query={contacts}
+          isEmpty={() => true}
+          empty={empty}
+        />
       }
-      renderItem={({ item, index }) => (
-        <PanelItem isLast={index === found.length - 1}>
-          <Person name={item.name} phone={item.phone} />
-        </PanelItem>
-      )}
-      contentContainerStyle={[styles.list, { paddingBottom }]}
     />
   );
-});
-
-const styles = StyleSheet.create({
-  list: { paddingTop: space.sm, paddingHorizontal: space.gutter },
-  header: { gap: space.md },
 });

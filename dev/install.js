@@ -1,0 +1,3 @@
+import { installWhatIsMissing } from './support/install.js';
+
+installWhatIsMissing();

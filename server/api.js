@@ -1,6 +1,7 @@
 import swagger from '@fastify/swagger';
 import swaggerUi from '@fastify/swagger-ui';
 import { named } from './platform/features.js';
+import { limitRate } from './platform/http/limits.js';
 import { createHttpServer } from './platform/http/server.js';
 
 const openapi = {
@@ -26,7 +27,14 @@ const closedByDefault = (guards, featureName) => route => {
 };
 
 export async function buildApi(ctx, options) {
-  const app = createHttpServer(ctx.log, options);
+  const { REQUEST_ARRIVAL_SECONDS, REQUESTS_PER_MINUTE } = ctx.settings;
+  const app = createHttpServer(ctx.log, {
+    arriveWithinS: REQUEST_ARRIVAL_SECONDS,
+    ...options,
+  });
+  if (REQUESTS_PER_MINUTE) {
+    app.addHook('preParsing', limitRate(ctx.clock, REQUESTS_PER_MINUTE));
+  }
   await app.register(swagger, { openapi });
   await app.register(swaggerUi, { routePrefix: '/docs' });
 

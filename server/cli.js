@@ -17,7 +17,9 @@ async function withContext(work) {
 }
 
 export function reportFailure(error) {
-  console.error(error instanceof OperatorError ? error.message : error);
+  const isMendable =
+    error instanceof OperatorError || error.syscall === 'listen';
+  console.error(isMendable ? error.message : error);
   process.exitCode = 1;
 }
 

@@ -1,13 +1,13 @@
 import { readFileSync } from 'node:fs';
-import closeWithGrace from 'close-with-grace';
-import { host, makeValidator, port, str } from 'envalid';
+import { email, host, makeValidator, port, str, url } from 'envalid';
 import pino from 'pino';
 import { loadAdapters } from './adapters.js';
 import { buildApi } from './api.js';
 import { openContext, readAllSettings } from './context.js';
 import { buildMetrics } from './metrics.js';
 import { OperatorError } from './platform/errors.js';
-import { servingSettings } from './platform/settings.js';
+import { servingSettings, wholeNumber } from './platform/settings.js';
+import { closeOnSignal } from './platform/shutdown.js';
 
 const FINISH_WITHIN_MS = 30_000;
 
@@ -19,6 +19,9 @@ const moreSettings = {
   ADAPTERS_MODULE: str({
     desc: 'the file that gives your bank and SMS adapters',
   }),
+  SMTP_URL: url({ desc: 'the mail server, as smtp://user:password@host:587' }),
+  MAIL_FROM: email({ desc: 'the address that mail is sent from' }),
+  REQUESTS_PER_MINUTE: wholeNumber({ default: 60_000 }),
   TLS_CERT_FILE: fileText({ default: undefined }),
   TLS_KEY_FILE: fileText({ default: undefined }),
   TRUSTED_PROXIES: str({ default: undefined }),
@@ -55,7 +58,7 @@ const transportOptions = ({
   TLS_KEY_FILE: key,
   TRUSTED_PROXIES,
 }) => ({
-  https: cert ? { cert, key } : null,
+  tls: cert && { cert, key },
   trustProxy: TRUSTED_PROXIES ?? false,
 });
 
@@ -90,14 +93,11 @@ export async function serve(env, roles) {
     await close();
     throw error;
   }
-  closeWithGrace(
-    { delay: FINISH_WITHIN_MS, logger: ctx.log },
-    async ({ err, signal }) => {
-      ctx.log[err ? 'error' : 'info'](
-        { err, signal },
-        'finishing the work in hand',
-      );
+  closeOnSignal(
+    async ({ err }) => {
+      ctx.log[err ? 'error' : 'info']({ err }, 'finishing the work in hand');
       await close();
     },
+    { delay: FINISH_WITHIN_MS, logger: ctx.log },
   );
 }

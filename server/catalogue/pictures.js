@@ -65,8 +65,11 @@ export const removePicture = (ctx, { productId, image }) =>
       update products set images = array_remove(images, ${image}) where id = ${productId}`,
   );
 
-export async function resizedPicture({ db }, id, width) {
-  const stored = await db.one`select jpeg from pictures where id = ${id}`;
+export async function resizedPicture(ctx, id, width) {
+  const readFrom = ({ db }) =>
+    db.one`select jpeg from pictures where id = ${id}`;
+  // The console shows a picture the moment it is added, when the replica may not have it yet.
+  const stored = (await readFrom(ctx.replica)) ?? (await readFrom(ctx));
   const picture = await openPicture(found(stored, 'picture').jpeg);
   return picture.resize({ width, withoutEnlargement: true }).jpeg().toBuffer();
 }

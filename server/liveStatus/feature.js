@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import websocket from '@fastify/websocket';
 import { NOTICE_SENT } from '../notices/index.js';
+import { LISTENING_AGAIN } from '../platform/database/index.js';
 import { array, count, object, string } from '../platform/schemas.js';
 import { openHub } from './hub.js';
 
@@ -33,6 +34,7 @@ async function routes(app, ctx) {
     hub.call(userId, 'notice', notice),
   );
   ctx.db.subscribe('signInEnded', hub.endSignIn);
+  ctx.db.subscribe(LISTENING_AGAIN, hub.reconnectAll);
   app.addHook('preClose', async () => hub.close());
 
   await app.register(websocket, {

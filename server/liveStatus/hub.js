@@ -50,6 +50,12 @@ export function openHub({ clock }) {
         }
       }),
 
+    /** A client fetches its orders afresh whenever it connects. */
+    reconnectAll: () =>
+      forEachConnection(connection =>
+        connection.close({ allowReconnect: true }),
+      ),
+
     close() {
       clearInterval(timer);
       // A phone in a tunnel never answers a polite close, and would hold up the shutdown.

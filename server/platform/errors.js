@@ -20,6 +20,14 @@ export const notFound = thing =>
 export const conflict = (code, message, details) =>
   new ApiError(409, code, message, details);
 
+export const tooManyRequests = waitMs =>
+  new ApiError(
+    429,
+    'tooManyRequests',
+    `Too many tries. Try again in ${Math.ceil(waitMs / 60_000)} min.`,
+    { retryAfterS: Math.ceil(waitMs / 1000) },
+  );
+
 export function found(record, thing) {
   if (!record) {
     throw notFound(thing);

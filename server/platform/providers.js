@@ -2,7 +2,7 @@ import { ApiError } from './errors.js';
 
 const ANSWER_WITHIN_MS = 10_000;
 
-function withinTime(promise) {
+export function withinTime(promise) {
   let timer;
   const timeUp = new Promise((_resolve, reject) => {
     timer = setTimeout(() => reject(new Error('timed out')), ANSWER_WITHIN_MS);

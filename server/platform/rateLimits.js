@@ -1,5 +1,5 @@
 import { addSeconds } from '../../rules/time.js';
-import { ApiError } from './errors.js';
+import { tooManyRequests } from './errors.js';
 
 /**
  * Counts one use of `limit` by `subject` (a user or a phone number), across all processes.
@@ -15,13 +15,7 @@ export async function spendLimit({ db, clock }, limit, subject) {
       resets_at = case when old.resets_at > ${now} then old.resets_at else excluded.resets_at end
     returning uses, resets_at`;
   if (uses > limit.max) {
-    const retryAfterS = Math.ceil((resetsAt - now) / 1000);
-    throw new ApiError(
-      429,
-      'tooManyRequests',
-      `Too many tries. Try again in ${Math.ceil(retryAfterS / 60)} min.`,
-      { retryAfterS },
-    );
+    throw tooManyRequests(resetsAt - now);
   }
 }
 

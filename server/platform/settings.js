@@ -16,6 +16,13 @@ export const wholeNumber = makeValidator(text => {
   return Number(text);
 });
 
+const atLeastOne = makeValidator(text => {
+  if (!/^[1-9]\d{0,5}$/.test(text)) {
+    throw new Error('must be a whole number from 1 to 999999');
+  }
+  return Number(text);
+});
+
 export const secret = makeValidator(text => {
   if (text.length < 32) {
     throw new Error('must have at least 32 characters');
@@ -27,7 +34,7 @@ export const storageSettings = {
   DATA_DIR: str({ default: '.data' }),
   DATABASE_URL: str({ default: undefined }),
   REPLICA_URL: str({ default: undefined }),
-  DATABASE_POOL_SIZE: wholeNumber({ default: 16 }),
+  DATABASE_POOL_SIZE: atLeastOne({ default: 16 }),
   LOG_LEVEL: str({
     default: 'info',
     choices: ['silent', 'error', 'warn', 'info', 'debug'],
@@ -39,6 +46,8 @@ export const servingSettings = {
   PORT: port({ default: 4000 }),
   PUBLIC_URL: url({ desc: 'the address at which phones reach the API' }),
   SIGNING_SECRET: secret({ desc: '32 or more random characters' }),
+  REQUEST_ARRIVAL_SECONDS: atLeastOne({ default: 300 }),
+  REQUESTS_PER_MINUTE: wholeNumber({ default: 0 }),
 };
 
 /** Checks every setting, and names all that are wrong at once. */

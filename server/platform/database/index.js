@@ -7,10 +7,13 @@ export { sql };
 /** A jsonb parameter. Without it, the driver would send an array as a SQL array. */
 export const json = value => sql`${JSON.stringify(value)}::text::jsonb`;
 
-async function openEngine(settings, log, deliver) {
+/** Heard in a process that was cut off from the others for a while, and has missed their messages. */
+export const LISTENING_AGAIN = 'listeningAgain';
+
+async function openEngine(settings, log, listeners) {
   if (settings.DATABASE_URL) {
     const { openPostgres } = await import('./postgres.js');
-    return openPostgres(settings, log, deliver);
+    return openPostgres(settings, log, listeners);
   }
   const { openEmbedded } = await import('./embedded.js');
   return openEmbedded(settings);
@@ -19,7 +22,10 @@ async function openEngine(settings, log, deliver) {
 export async function openDatabase(settings, log) {
   const topics = new EventEmitter();
   const deliver = (topic, message) => topics.emit(topic, message);
-  const engine = await openEngine(settings, log, deliver);
+  const engine = await openEngine(settings, log, {
+    deliver,
+    onListening: () => deliver(LISTENING_AGAIN),
+  });
   const queries = createQueries(engine.pool);
 
   const db = {

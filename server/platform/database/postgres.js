@@ -1,10 +1,21 @@
 import { randomUUID } from 'node:crypto';
 import pg from 'pg';
+import { isOutage } from './outage.js';
 import { columnParsers, isScript, readResult } from './rows.js';
 
 const CHANNEL = 'potli';
 const MAX_PREPARED_STATEMENTS = 1000;
 const RECONNECT_MS = 1000;
+const CANCELLED_BY_REPLAY = '40001';
+
+const SESSION_SETTINGS = [
+  // Compiling a query costs far more than running any of ours.
+  'jit=off',
+  // A machine that vanishes in a transaction keeps its locks for half a minute, not two hours.
+  'tcp_keepalives_idle=15',
+  'tcp_keepalives_interval=5',
+  'tcp_keepalives_count=3',
+];
 
 const types = {
   getTypeParser: oid => columnParsers[oid] ?? pg.types.getTypeParser(oid),
@@ -45,7 +56,22 @@ function openPool(config, warn) {
   };
 }
 
-async function keepListening(config, onMessage) {
+/** What the replica cannot answer just now, the primary does. */
+function withFallback(replica, primary, warn) {
+  const either =
+    method =>
+    (...args) =>
+      replica[method](...args).catch(error => {
+        if (!isOutage(error) && error.code !== CANCELLED_BY_REPLAY) {
+          throw error;
+        }
+        warn(error);
+        return primary[method](...args);
+      });
+  return { ...replica, query: either('query'), connect: either('connect') };
+}
+
+async function keepListening(config, { onMessage, onListening }) {
   let client;
   let retry;
   let stopped = false;
@@ -60,7 +86,7 @@ async function keepListening(config, onMessage) {
     await attempt
       .connect()
       .then(() => attempt.query(`listen ${CHANNEL}`))
-      .catch(() => attempt.end());
+      .then(onListening, () => attempt.end());
   }
   await connect();
   return () => {
@@ -70,32 +96,40 @@ async function keepListening(config, onMessage) {
   };
 }
 
-export async function openPostgres(settings, log, deliver) {
+export async function openPostgres(settings, log, { deliver, onListening }) {
   const config = {
     connectionString: settings.DATABASE_URL,
     connectionTimeoutMillis: 10_000,
     idleTimeoutMillis: 300_000,
     max: settings.DATABASE_POOL_SIZE,
     keepAlive: true,
-    // Compiling a query costs far more than running any of ours.
-    options: '-c jit=off',
+    keepAliveInitialDelayMillis: 15_000,
+    options: SESSION_SETTINGS.map(setting => `-c ${setting}`).join(' '),
     types,
   };
   const warn = err => log.warn({ err }, 'lost a database connection');
   const pool = openPool(config, warn);
   const replicaPool =
     settings.REPLICA_URL &&
-    openPool({ ...config, connectionString: settings.REPLICA_URL }, warn);
+    withFallback(
+      openPool(
+        {
+          ...config,
+          connectionString: settings.REPLICA_URL,
+          connectionTimeoutMillis: 2000,
+        },
+        warn,
+      ),
+      pool,
+      warn,
+    );
 
   const self = randomUUID();
-  const stopListening = await keepListening(
-    config,
-    ({ from, topic, message }) => {
-      if (from !== self) {
-        deliver(topic, message);
-      }
-    },
-  );
+  const stopListening = await keepListening(config, {
+    onListening,
+    onMessage: ({ from, topic, message }) =>
+      from !== self && deliver(topic, message),
+  });
   return {
     pool,
     replicaPool,

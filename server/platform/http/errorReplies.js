@@ -1,14 +1,10 @@
+import { STATUS_CODES } from 'node:http';
 import { Refusal } from '../../../rules/index.js';
+import { isOutage } from '../database/outage.js';
 import { ApiError, notFound } from '../errors.js';
 import { explainValidation } from './validation.js';
 
-const OUTAGE_CODES =
-  /^(08...|57P0.|53300|ECONNREFUSED|ECONNRESET|EPIPE|ETIMEDOUT|ENOTFOUND|EAI_AGAIN|EHOSTUNREACH)$/;
-// pg gives these no code.
-const OUTAGE_MESSAGES =
-  /^Connection terminated|timeout exceeded when trying to connect|is not queryable/;
-
-function asApiError(error) {
+function asApiError(error, request) {
   if (error instanceof ApiError) {
     return error;
   }
@@ -18,11 +14,18 @@ function asApiError(error) {
   if (error.validation) {
     return explainValidation(error);
   }
-  if (error.statusCode >= 400 && error.statusCode < 500) {
-    const code = error.statusCode === 413 ? 'tooLarge' : 'badRequest';
-    return new ApiError(error.statusCode, code, error.message);
+  if (error.statusCode === 413) {
+    const limitKb = request.routeOptions.bodyLimit / 1024;
+    return new ApiError(
+      413,
+      'tooLarge',
+      `The body is larger than ${limitKb} KB.`,
+    );
   }
-  if (OUTAGE_CODES.test(error.code) || OUTAGE_MESSAGES.test(error.message)) {
+  if (error.statusCode >= 400 && error.statusCode < 500) {
+    return new ApiError(error.statusCode, 'badRequest', error.message);
+  }
+  if (isOutage(error)) {
     return new ApiError(
       503,
       'unavailable',
@@ -37,7 +40,7 @@ function asApiError(error) {
 }
 
 export function replyWithError(error, request, reply) {
-  const { status, code, message, details } = asApiError(error);
+  const { status, code, message, details } = asApiError(error, request);
   if (status >= 500) {
     request.log.error({ err: error }, 'request failed');
   }
@@ -49,3 +52,33 @@ export function replyWithError(error, request, reply) {
 
 export const replyNotFound = (request, reply) =>
   replyWithError(notFound('page'), request, reply);
+
+const UNREADABLE = [400, 'badRequest', 'The request could not be read.'];
+const CLIENT_ERRORS = {
+  ERR_HTTP_REQUEST_TIMEOUT: [
+    408,
+    'tooSlow',
+    'The request took too long to arrive.',
+  ],
+  HPE_HEADER_OVERFLOW: [
+    431,
+    'tooLarge',
+    'The address and headers are larger than 16 KB.',
+  ],
+};
+
+/** Answers a request that Node gave up on before it reached a route. */
+export function replyOnSocket(error, socket) {
+  const [status, code, message] = CLIENT_ERRORS[error.code] ?? UNREADABLE;
+  const body = JSON.stringify({ code, message });
+  const head = [
+    `HTTP/1.1 ${status} ${STATUS_CODES[status]}`,
+    'Connection: close',
+    'Content-Type: application/json',
+    `Content-Length: ${body.length}`,
+  ];
+  if (socket.writable) {
+    socket.write([...head, '', body].join('\r\n'));
+  }
+  socket.destroy();
+}

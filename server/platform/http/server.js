@@ -1,9 +1,12 @@
 import { randomUUID } from 'node:crypto';
 import Fastify, { LogController } from 'fastify';
-import { replyNotFound, replyWithError } from './errorReplies.js';
+import {
+  replyNotFound,
+  replyOnSocket,
+  replyWithError,
+} from './errorReplies.js';
+import { arrivalLimits, MAX_BODY_BYTES, nestingError } from './limits.js';
 import { createValidatorCompiler } from './validation.js';
-
-const MAX_BODY_BYTES = 64 * 1024;
 
 // The route's pattern is logged, not its address, which can hold a token or a phone number.
 class RequestLog extends LogController {
@@ -26,14 +29,22 @@ function hangUpAsRequestsFinish(server) {
   server.once('close', () => clearInterval(sweep));
 }
 
-/** A Fastify server with Potli's validation, error shape and request log. */
-export function createHttpServer(log, options) {
+/** A Fastify server with Potli's validation, limits, error shape and request log. */
+export function createHttpServer(
+  log,
+  { arriveWithinS = 60, tls, ...options } = {},
+) {
+  const arrival = arrivalLimits(arriveWithinS);
   const app = Fastify({
     loggerInstance: log,
     logController: new RequestLog(),
     genReqId: () => randomUUID(),
     bodyLimit: MAX_BODY_BYTES,
+    requestTimeout: arrival.requestTimeout,
+    http: arrival,
+    https: tls && { ...tls, ...arrival },
     frameworkErrors: replyWithError,
+    clientErrorHandler: replyOnSocket,
     ...options,
   });
   app.setValidatorCompiler(createValidatorCompiler());
@@ -45,7 +56,10 @@ export function createHttpServer(log, options) {
   app.addContentTypeParser(
     'application/json',
     { parseAs: 'string' },
-    (request, body, done) => parseJson(request, body || '{}', done),
+    (request, body, done) =>
+      parseJson(request, body || '{}', (error, parsed) =>
+        done(error ?? nestingError(parsed), parsed),
+      ),
   );
   app.addHook('preValidation', (request, _reply, done) => {
     if (request.method !== 'GET' && request.body === undefined) {

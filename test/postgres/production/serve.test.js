@@ -33,6 +33,8 @@ const SETTINGS = {
   SIGNING_SECRET: demoSecret(demo.env.DATA_DIR, 'production'),
   ADAPTERS_MODULE: fileURLToPath(new URL('adapters.js', import.meta.url)),
   TRUSTED_PROXIES: '127.0.0.1',
+  SMTP_URL: demo.ctx.settings.SMTP_URL,
+  MAIL_FROM: 'hello@potli.example',
   BANK_URL: demo.urls.bank,
   BANK_SECRET: demoSecret(demo.env.DATA_DIR, 'bank'),
   SMS_URL,
@@ -68,6 +70,7 @@ test('all that is missing is named at once', async () => {
     'PUBLIC_URL',
     'SIGNING_SECRET',
     'ADAPTERS_MODULE',
+    'SMTP_URL',
     'PORT',
     'TLS_CERT_FILE',
   ]) {

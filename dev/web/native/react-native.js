@@ -33,3 +33,16 @@ export function Modal(props) {
   );
   return <WebModal {...props} />;
 }
+
+/** Where a phone hides its status bar, the browser goes full screen. */
+export function StatusBar({ hidden }) {
+  useEffect(() => {
+    if (!hidden || !document.fullscreenEnabled) {
+      return undefined;
+    }
+    // The browser refuses unless the user has just tapped.
+    document.documentElement.requestFullscreen().catch(() => {});
+    return () => document.fullscreenElement && document.exitFullscreen();
+  }, [hidden]);
+  return null;
+}

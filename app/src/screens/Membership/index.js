@@ -1,1 +1,3 @@
-export const screens = {};
+import { MembershipScreen } from './MembershipScreen';
+
+export const screens = { Membership: MembershipScreen };

@@ -1,0 +1,68 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Linking } from 'react-native';
+import { useMembership } from '../../api/membership';
+import {
+  Button,
+  Hint,
+  QueryState,
+  Screen,
+  SkeletonRows,
+} from '../../components';
+import { showError } from '../../stores/alerts';
+import { JoinActions } from './JoinActions';
+import { Perks } from './Perks';
+import { StandingCard } from './StandingCard';
+
+function ManageActions({ subscription: { willRenew, manageUrl }, onLeave }) {
+  const { t } = useTranslation('membership');
+  function openStore() {
+    onLeave();
+    Linking.openURL(manageUrl).catch(showError);
+  }
+  return (
+    <>
+      {willRenew && <Hint>{t('cancelHint')}</Hint>}
+      <Button
+        variant="secondary"
+        icon="open-in-new"
+        label={willRenew ? t('cancel') : t('manage')}
+        needsNetwork
+        onPress={openStore}
+      />
+    </>
+  );
+}
+
+export function MembershipScreen() {
+  const { t } = useTranslation('membership');
+  const [hasVisitedStore, setVisitedStore] = useState(false);
+  const query = useMembership({ askStore: hasVisitedStore });
+  const { isMember, subscription } = query.data ?? {};
+  const manage = subscription && (
+    <ManageActions
+      subscription={subscription}
+      onLeave={() => setVisitedStore(true)}
+    />
+  );
+  return (
+    <Screen
+      title={t('title')}
+      onRefresh={query.refetch}
+      savedAt={query.dataUpdatedAt}
+      footer={query.data && (isMember ? manage : <JoinActions />)}
+    >
+      <QueryState
+        query={query}
+        skeleton={<SkeletonRows count={2} height={180} />}
+      >
+        {membership => (
+          <>
+            <StandingCard membership={membership} />
+            <Perks />
+          </>
+        )}
+      </QueryState>
+    </Screen>
+  );
+}

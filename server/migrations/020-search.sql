@@ -19,6 +19,8 @@ create table search_entries (
   brand text collate "C" not null,
   deal_until timestamptz
 );
+-- Starting parallel workers takes longer than a search.
+alter table search_entries set (parallel_workers = 0);
 alter table search_entries alter terms set statistics 0;
 create index search_by_term on search_entries using gin (terms);
 create index search_popular_by_term on search_entries using gin (terms) where standing >= 1500;

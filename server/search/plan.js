@@ -2,10 +2,9 @@ import { sumOf } from '../../rules/money.js';
 import { MAX_AMOUNT_P } from '../platform/schemas.js';
 import { traitsWanted } from './facets.js';
 import { relevanceOf, strictly, weigh } from './ranking.js';
-import { allOf, anyOf, quote, tag } from './terms.js';
+import { allOf, anyOf, tag } from './terms.js';
 
 const EVERYTHING = anyOf([tag.grocery(true), tag.grocery(false)]);
-const NOTHING = quote('#nothing');
 
 export const filterTags = ({ category, brand = [], grocery }) =>
   [
@@ -64,7 +63,7 @@ export function planSearch(
     lacksWords: words.length < allWords.length,
     tags,
     match: isOnlySigns
-      ? NOTHING
+      ? tag.nothing
       : allOf([...words.map(word => strictly(word)), ...tags]) || EVERYTHING,
     traits: traitsWanted(request),
     ...priceRange([request, priceInWords]),

@@ -24,7 +24,7 @@ const TRUST_IN_QUANTITY = 1.2;
 
 const NAME = ZONE.thing + ZONE.name;
 const SIGNALS_IN_A_STEP = 3;
-const NO_SIGNAL = { query: null, points: 0 };
+const NO_SIGNAL = { query: tag.nothing, points: 0 };
 const ENOUGH_TO_STAY_POSITIVE = 100_000;
 
 export const brevityOf = titleWords =>

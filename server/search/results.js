@@ -8,14 +8,12 @@ export const MAX_BRANDS = 40;
 // The best variant stands for its group, which is counted under the traits of them all.
 const groupsOf = matches => sql`
   found as (
-    select max(key) as key, min(shelf) as shelf, min(brand) as brand, bit_or(traits) as traits,
-      count(*)::integer as entries
+    select max(key) as key, min(shelf) as shelf, min(brand) as brand, bit_or(traits) as traits
     from (${matches} offset 0) matches group by group_id)`;
 
 const counts = sql`(
   select json_build_object(
     'edition', (select edition from search_edition),
-    'entries', coalesce(sum(entries), 0),
     'total', coalesce(sum(products), 0),
     'kinds', coalesce(json_agg(array[shelf, traits, products]), '[]'),
     'brands', array(
@@ -24,7 +22,7 @@ const counts = sql`(
         MAX_BRANDS,
       )}))
   from (
-    select shelf, traits, count(*) as products, sum(entries) as entries from found group by shelf, traits) kinds)`;
+    select shelf, traits, count(*) as products from found group by shelf, traits) kinds)`;
 
 const listing = (ctx, { userId, page }, size) => sql`
   select page.key, product.*

@@ -1,15 +1,11 @@
-import { sql } from '../platform/database/index.js';
 import { broaderQueries } from './broader.js';
-import { searchBroadly } from './broadSearch.js';
+import { everyMatch, isBroad, searchBroadly } from './broadSearch.js';
 import { addClosest, canLoosen, FEW_MATCHES, findClosest } from './closest.js';
 import { facetsOf } from './facets.js';
-import { entriesMatching, matchesAmong } from './matches.js';
 import { planSearch } from './plan.js';
 import { understand } from './query.js';
 import { PAGE_SIZE, readResults } from './results.js';
-import { shelvesInPriceRange } from './shelves.js';
 
-const MAX_MATCHES_READ = 1000;
 const FILTERS = [
   'category',
   'minPriceP',
@@ -19,30 +15,10 @@ const FILTERS = [
   'primeEligible',
 ];
 
-async function findExact(ctx, search) {
-  const { vocabulary, match, atLeast, atMost } = search;
-  const byPrice = search.isWholeShelves && search.hasPriceRange;
-  const matches = matchesAmong(
-    ctx,
-    search,
-    byPrice ? shelvesInPriceRange(ctx, search) : entriesMatching([match]),
-  );
-  if (vocabulary.products <= ctx.settings.SEARCH_EXACT_COUNTS_UP_TO) {
-    return readResults(ctx, search, matches);
-  }
-  if (byPrice || atLeast < MAX_MATCHES_READ) {
-    const results = await readResults(
-      ctx,
-      search,
-      sql`${matches} limit ${sql.lit(MAX_MATCHES_READ)}`,
-    );
-    if (results.entries < MAX_MATCHES_READ) {
-      return results;
-    }
-  }
-  const likely = Math.sqrt(Math.max(atLeast, MAX_MATCHES_READ) * atMost);
-  return searchBroadly(ctx, search, likely);
-}
+const findExact = async (ctx, search) =>
+  (await isBroad(ctx, search))
+    ? searchBroadly(ctx, search)
+    : readResults(ctx, search, everyMatch(ctx, search));
 
 const isPlain = request =>
   request.sort === 'relevance' &&

@@ -17,6 +17,7 @@ export const tag = {
   thing: term => quote(`#is:${term}`),
   grocery: isGrocery => quote(isGrocery ? '#grocery' : '#goods'),
   sample: oneIn => quote(`#1/${oneIn}`),
+  nothing: quote('#nothing'),
   accessory: quote('#accessory'),
 };
 

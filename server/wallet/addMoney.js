@@ -9,7 +9,8 @@ export async function roomInWallet({ db, settings }, userId) {
       where user_id = ${userId} and account in ('wallet', 'held')
     ) + (
       select coalesce(sum(amount_p), 0) from payments
-      where user_id = ${userId} and ref_id is null and purpose = 'addMoney' and stage = 'pending'
+      where user_id = ${userId} and ref_id is null and purpose = 'addMoney'
+        and stage in ('pending', 'timedOut')
     ) as taken_p`;
   return Math.max(settings.WALLET_LIMIT_P - takenP, 0);
 }

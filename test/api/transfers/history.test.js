@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { addDays, DAY_S, istDay } from '../../../rules/time.js';
+import { addDays, DAY_S, istDay, MINUTE_S } from '../../../rules/time.js';
 import { refundUnderGuarantee } from '../../../server/fulfilment/index.js';
 import { advanceTo } from '../../support/afterSale.js';
 import { placeOrder } from '../../support/orders.js';
@@ -66,6 +66,20 @@ test('top-ups, by any bank method and even all at once, stop at ₹10,000.00', a
   );
   assert.equal(tries.filter(({ status }) => status === 'fulfilled').length, 1);
   assert.equal(await shopper.walletP(), 1_000_000);
+});
+
+test('a top-up that timed out keeps its room until the bank answers, since it may yet be credited', async () => {
+  const shopper = await potli.shopper();
+  const answer = ({ id }, outcome) =>
+    potli.bank.post('/answer', { paymentId: id, outcome });
+  const late = await startTopUp(shopper, 600_000);
+  const lost = await startTopUp(shopper, 400_000);
+  await potli.advance(6 * MINUTE_S);
+  await assert.rejects(startTopUp(shopper, 1), { code: 'walletLimit' });
+  await answer(late, 'success');
+  await answer(lost, 'declined');
+  const { balanceP, roomP } = await shopper.get('/wallet');
+  assert.deepEqual([balanceP, roomP], [600_000, 400_000]);
 });
 
 test('a cancelled top-up gives its room back, and refunds and cashback land in a full wallet', async () => {

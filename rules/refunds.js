@@ -57,8 +57,8 @@ export function guaranteeRefund(order, amountP) {
 export const cashbackAtDelivery = order =>
   Math.min(order.cashbackP, order.totalP - order.refundedP);
 
-/** How much of a refund goes to the wallet: its own part first, and all of any cash. */
+/** How much of a refund goes to the wallet: its own part first, and all that did not come through the bank. */
 export const walletShareOfRefund = ({ method, walletP, refundedP }, amountP) =>
-  method === 'cod'
+  ['cod', 'store'].includes(method)
     ? amountP
     : Math.min(amountP, Math.max(walletP - refundedP, 0));

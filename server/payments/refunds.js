@@ -1,3 +1,4 @@
+import { walletShareOfRefund } from '../../rules/refunds.js';
 import { addSeconds, HOUR_S } from '../../rules/time.js';
 import { postMovement } from '../ledger/index.js';
 import { json } from '../platform/database/index.js';
@@ -6,7 +7,7 @@ import { newId } from '../platform/ids.js';
 import { sendNotice } from '../platform/outbox.js';
 import { purposeOf } from './purposes.js';
 import { getPayment } from './queries.js';
-import { outsideAccount, outsidePart } from './stages.js';
+import { outsidePart } from './stages.js';
 
 const tellRefunded = (ctx, code, { userId, id, title }, amountP) =>
   sendNotice(ctx, {
@@ -42,13 +43,6 @@ export const refundLateMoney = (ctx, payment) =>
     walletP: 0,
   });
 
-function walletShare(payment, amountP) {
-  const walletLeftP = Math.max(payment.walletP - payment.refundedP, 0);
-  return outsideAccount(payment) === 'bank'
-    ? Math.min(amountP, walletLeftP)
-    : amountP;
-}
-
 /**
  * Gives back some of a paid purchase the way it came: the wallet's part first, and cash to the
  * wallet. The same `key` gives the same refund. `reason` is a code, such as `cancelled`.
@@ -79,7 +73,7 @@ export function refundPayment(
         refundableP,
       });
     }
-    const walletP = walletShare(payment, amountP);
+    const walletP = walletShareOfRefund(payment, amountP);
     const refund = await openRefund(ctx, payment, {
       key,
       reason,

@@ -28,8 +28,7 @@ export const awaitsBank = ({ stage }) =>
 export const outsidePart = ({ amountP, walletP }) => amountP - walletP;
 
 const OUTSIDE_ACCOUNTS = { cod: 'cash', store: 'store' };
-export const outsideAccount = ({ method }) =>
-  OUTSIDE_ACCOUNTS[method] ?? 'bank';
+const outsideAccount = ({ method }) => OUTSIDE_ACCOUNTS[method] ?? 'bank';
 
 /** Where a payment's money sits in a stage, as `[account, paise]` pairs that sum to zero. */
 export function position(payment, stage, { account = 'sales' }) {

@@ -29,17 +29,19 @@ function checksum(text) {
 }
 
 function readFields(text = '') {
+  const characters = [...text];
+  const slice = (from, to) => characters.slice(from, to).join('');
   const fields = {};
   let at = 0;
-  while (/^\d{4}$/.test(text.slice(at, at + 4))) {
-    const end = at + 4 + Number(text.slice(at + 2, at + 4));
-    const value = text.slice(at + 4, end).trim();
-    if (value && end <= text.length) {
-      (fields[text.slice(at, at + 2)] ??= []).push(value);
+  while (/^\d{4}$/.test(slice(at, at + 4))) {
+    const end = at + 4 + Number(slice(at + 2, at + 4));
+    const value = slice(at + 4, end).trim();
+    if (value && end <= characters.length) {
+      (fields[slice(at, at + 2)] ??= []).push(value);
     }
     at = end;
   }
-  return { whole: at === text.length, all: tag => fields[tag] ?? [] };
+  return { whole: at === characters.length, all: tag => fields[tag] ?? [] };
 }
 
 export function readBharatQr(text) {

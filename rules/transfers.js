@@ -7,7 +7,7 @@ export const MAX_NOTE_LENGTH = 140;
 
 /** The amount that a scanned code fixes, or null. A minimum makes its amount a suggestion. */
 export const lockedAmountP = code =>
-  code && !code.minAmountP ? code.amountP : null;
+  code?.minAmountP === null ? code.amountP : null;
 
 /** Gives back an amount that may be sent. `code` is what parseUpiQr read, if anything was scanned. */
 export function checkTransferAmount(amountP, code) {

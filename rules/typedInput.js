@@ -2,7 +2,9 @@ import { paiseFromDecimal } from './money.js';
 import { Refusal } from './refusal.js';
 
 const INVISIBLE_MARKS =
-  /[\u00ad\u061c\u180e\u200b-\u200f\u202a-\u202e\u2060-\u2069\ufeff]/g;
+  /[\u00ad\u061c\u180e\u200b-\u200f\u202a-\u202e\u2060-\u206f\ufeff]|\u034f|[\ufe00-\ufe0f]/g;
+const NUMBER_PUNCTUATION =
+  /[ ()[\]{}\u2010-\u2015\u2043\u2212\u2e3a\u2e3b\ufe58\ufe63\uff0d-]/g;
 const DEVANAGARI_ZERO = 0x966;
 
 export const MAX_NAME_LENGTH = 80;
@@ -25,7 +27,7 @@ function take(pattern, text, code, message) {
 export const parseMobile = text =>
   take(
     /^(?:\+91|0091|091|91|0)?([6-9]\d{9})$/,
-    cleanTyped(text).replace(/[ ()[\]\u2010-\u2015\u2212\ufe63\uff0d-]/g, ''),
+    cleanTyped(text).replace(NUMBER_PUNCTUATION, ''),
     'badMobile',
     'Enter a 10-digit Indian mobile number.',
   );

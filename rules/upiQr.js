@@ -19,7 +19,7 @@ function onlyAmount(candidates) {
   if (amounts.size > 1 || amounts.has(null)) {
     throw new Refusal('badAmount', 'The amount in this code cannot be read.');
   }
-  return [...amounts][0] || null;
+  return [...amounts][0] ?? null;
 }
 
 /** Reads a `upi://pay` link or a Bharat QR. Signatures are the bank's to check. */
@@ -38,7 +38,7 @@ export function parseUpiQr(scanned) {
   return {
     payeeVpa,
     payeeName: code.name ?? null,
-    amountP: onlyAmount(code.amounts),
+    amountP: onlyAmount(code.amounts) || null,
     minAmountP: onlyAmount(code.minimums),
     note: code.note ?? null,
     ref: code.ref ?? null,

@@ -49,7 +49,7 @@ test('a mobile number survives any prefix, spacing and invisible marks', () =>
   holds(
     mobile,
     fc.constantFrom('', '0', '91', '+91', '091', '0091', '(+91)'),
-    fc.constantFrom('', ' ', '-', '\u2013', '\u00a0', '\u200e'),
+    fc.constantFrom('', ...' -\u2013\u2e3a\ufe58\u00a0\u200e\u206a\ufe0f'),
     (number, prefix, gap) => {
       assert.equal(
         rules.parseMobile(
@@ -71,4 +71,9 @@ test('a link with two different amounts is refused', () => {
   assert.throws(() => rules.parseUpiQr('upi://pay?pa=a@ybl&am=10&am=100'), {
     code: 'badAmount',
   });
+});
+
+test('a Bharat QR’s lengths count characters, an emoji as one', () => {
+  const text = '00020126250010A0000005240107A.b@SBI53033565906Chai 🍵6304bdc5';
+  assert.equal(rules.parseUpiQr(text).payeeName, 'Chai 🍵');
 });

@@ -31,6 +31,7 @@ test('a code’s amount is locked, unless the code sets a minimum', () => {
     code: 'belowCodeMinimum',
   });
   assert.equal(checkTransferAmount(1, code('am=0')), 1);
+  assert.equal(checkTransferAmount(1, code('am=60&mam=0.00')), 1);
 });
 
 test('a note is one line, cut between characters', () => {

@@ -15,6 +15,7 @@ import {
   text,
 } from '../../server/platform/schemas.js';
 import { madeUpName } from '../support/names.js';
+import { moveClock } from './moveClock.js';
 
 async function makeShopper({ ctx, callStandIns }, wishes) {
   const phone = String(randomInt(6_000_000_000, 10_000_000_000));
@@ -71,13 +72,7 @@ export async function buildControls(server) {
         }),
       },
     },
-    async ({ body }) => {
-      await ctx.jobs.runDue();
-      ctx.clock.advance(body.advanceS);
-      await callStandIns('clockMoved');
-      await ctx.jobs.runDue();
-      return { now: ctx.clock.now() };
-    },
+    ({ body }) => moveClock(server, body.advanceS),
   );
 
   await callStandIns('controls', app, ctx);

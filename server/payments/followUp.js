@@ -3,7 +3,7 @@ import { getPayment } from './queries.js';
 import { applyReport } from './settle.js';
 import { awaitsBank } from './stages.js';
 
-const TIME_OUT_S = 5 * MINUTE_S;
+export const TIME_OUT_S = 5 * MINUTE_S;
 // NPCI allows three status checks in two hours, the first after 90 seconds.
 const CHECKS_AFTER_S = [90, TIME_OUT_S, 30 * MINUTE_S];
 

@@ -12,6 +12,11 @@ export default {
     let child;
     return {
       providers: { bank: createBankAdapter({ url: bankUrl, secret }) },
+      // A script pays far faster than a person, and this bank has no real names to guard.
+      settings: {
+        BANK_PAYMENTS_PER_MINUTE: '1000000',
+        PAYEE_LOOKUPS_PER_HOUR: '1000000',
+      },
       async start() {
         child = await startChild(new URL('process/main.js', import.meta.url), {
           dataDir,

@@ -28,6 +28,7 @@ test('a payee is found by UPI ID or number, however it is typed, and need not us
     vpa: 'kabir.sethi@oksbi',
     name: 'Kabir Sethi',
   });
+  assert.equal((await resolve({ vpa: 'kesar@barodampay' })).name, 'Kesar');
   assert.equal(
     (await resolve({ phone: '9123456780' })).vpa,
     '9123456780@tamra',

@@ -30,7 +30,16 @@ export const EMI_RATES = [
 export const mainAccountRef = phone => `tamra:${phone}`;
 
 const HANDLES =
-  /^(tamra|neelam|upi|ybl|ibl|axl|apl|paytm|pt\w+|fbpe|sbi|icici|kotak|ok\w+|\w*(hdfc|axis|yes|idfc)bank|\w+\.ifsc\.npci)$/;
+  `tamra neelam kesar panna sagwan upi ybl ibl axl apl yapl rapl paytm fbpe airtel
+  freecharge ikwik jio slice sbi icici kotak axisb barodampay pnb
+  cnrb boi uboi unionbank centralbank indianbank iob uco idbi indus federal rbl aubank postbank`.split(
+    /\s+/,
+  );
+const HANDLE_FAMILIES =
+  /^(ok|pt|wa)\w+$|\.ifsc\.npci$|(hdfc|axis|yes|idfc)bank$/;
+
+const isHandle = handle =>
+  HANDLES.includes(handle) || HANDLE_FAMILIES.test(handle);
 
 const titleCase = word => word[0].toUpperCase() + word.slice(1);
 
@@ -42,7 +51,7 @@ export function outsidePayee({ vpa, phone }) {
       : outsidePayee({ vpa: `${phone}@tamra` });
   }
   const [local, handle] = vpa.split('@');
-  if (!HANDLES.test(handle) || local.startsWith('nobody')) {
+  if (!isHandle(handle) || local.startsWith('nobody')) {
     return null;
   }
   const words = local.match(/[a-z]+/g) ?? [];

@@ -12,7 +12,7 @@ const USUAL_CODES = {
 const PENDING_STATES = ['waiting', 'silent', 'processing'];
 
 const refuse = (statusCode, message) =>
-  Object.assign(new Error(message), { statusCode });
+  Object.assign(new Error(message), { statusCode, code: 'refused' });
 
 /** A payment is `waiting` for the payer, `silent`, `processing`, or in the state that its Report names. */
 export function openPayments(bank) {
@@ -109,6 +109,10 @@ export function openPayments(bank) {
       const saved = books.get(paymentId);
       if (!saved) {
         throw refuse(404, 'The bank has no such payment.');
+      }
+      if (saved.state === outcome && outcome === 'success') {
+        await bank.callBack(report(paymentId));
+        return report(paymentId);
       }
       if (
         saved.cancelled ||

@@ -20,6 +20,7 @@ create table ledger_entries (
   primary key (user_id, account, id),
   constraint movement_posted_once unique (user_id, movement, account)
 );
+create index ledger_entries_by_time on ledger_entries using brin (created_at);
 
 create function refuse_ledger_change() returns trigger language plpgsql as $$
 begin

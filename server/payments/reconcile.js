@@ -2,6 +2,7 @@ import { validate as isId } from 'uuid';
 import { addSeconds, HOUR_S } from '../../rules/time.js';
 import { enquire } from './followUp.js';
 import { findPaymentById } from './queries.js';
+import { MOVES_MONEY } from './settle.js';
 
 // Each run looks back a little further, in case the two clocks differ.
 const OVERLAP_S = HOUR_S;
@@ -29,8 +30,19 @@ const findDifferences = ({ db }, lines) => db.many`
   select payment_id, ours_p, banks_p as net_debit_p from ours
   where banks_p not between ours_p - on_its_way_p and ours_p`;
 
+/** Money that went back after the statement was drawn up is judged on the next one. */
+async function withoutOutdated({ db }, differences, { to }) {
+  const ids = differences.map(line => line.paymentId).filter(isId);
+  const rows = await db.many`
+    select id from payments p where id = any(${ids}::uuid[]) and (
+      stage = 'reversed' and (history -> -1 ->> 'at')::timestamptz >= ${to}
+      or exists (select from refunds where user_id = p.user_id and payment_id = p.id and landed_at >= ${to}))`;
+  const outdated = new Set(rows.map(({ id }) => id));
+  return differences.filter(line => !outdated.has(line.paymentId));
+}
+
 /** Asks the bank again about each payment that differs, and gives those that still do. */
-async function settleDifferences(ctx, lines) {
+async function settleDifferences(ctx, lines, period) {
   const differing = await findDifferences(ctx, lines);
   for (const { paymentId } of differing) {
     const payment = isId(paymentId) && (await findPaymentById(ctx, paymentId));
@@ -40,7 +52,7 @@ async function settleDifferences(ctx, lines) {
       );
     }
   }
-  return findDifferences(ctx, differing);
+  return withoutOutdated(ctx, await findDifferences(ctx, differing), period);
 }
 
 const recordDifferences = ({ db, clock }, lines, differences) =>
@@ -55,6 +67,23 @@ const recordDifferences = ({ db, clock }, lines, differences) =>
     }
   });
 
+/** A line of nothing for each debit that we booked in the period and the bank does not know of. */
+async function missingLines({ db, providers }, { from, to }, statedIds) {
+  const unstated = await db.many`
+    select payment_id::text from ledger_entries
+    where created_at between ${from} and ${to} and account = 'bank' and amount_p < 0
+    except select unnest(${statedIds}::text[])`;
+  const lines = [];
+  for (const { paymentId } of unstated) {
+    // One that we heard of late was on an earlier statement.
+    const { outcome } = await providers.bank.getPayment({ paymentId });
+    if (!MOVES_MONEY.includes(outcome)) {
+      lines.push({ paymentId, netDebitP: 0 });
+    }
+  }
+  return lines;
+}
+
 /** Compares the bank's statement since the last run with our books. */
 export async function reconcile(ctx) {
   const { db, clock, providers } = ctx;
@@ -64,17 +93,23 @@ export async function reconcile(ctx) {
     from: through ? addSeconds(through, -OVERLAP_S) : new Date(0),
     to: clock.now(),
   };
-  const totals = { payments: 0, differences: 0 };
+  let differenceCount = 0;
+  async function compare(lines) {
+    const differences = await settleDifferences(ctx, lines, period);
+    await recordDifferences(ctx, lines, differences);
+    differenceCount += differences.length;
+  }
+
+  const statedIds = [];
   let cursor;
   do {
     const page = await providers.bank.statement({ ...period, cursor });
-    const differences = await settleDifferences(ctx, page.items);
-    await recordDifferences(ctx, page.items, differences);
-    totals.payments += page.items.length;
-    totals.differences += differences.length;
+    await compare(page.items);
+    page.items.forEach(line => statedIds.push(line.paymentId));
     cursor = page.cursor;
   } while (cursor);
+  await compare(await missingLines(ctx, period, statedIds));
   await db.run`
     insert into reconciliations (through, payments, differences)
-    values (${period.to}, ${totals.payments}, ${totals.differences}) on conflict do nothing`;
+    values (${period.to}, ${statedIds.length}, ${differenceCount}) on conflict do nothing`;
 }

@@ -7,7 +7,7 @@ import { getPayment } from './queries.js';
 import { refundLateMoney } from './refunds.js';
 import { awaitsBank, legsBetween, nextStage, outsidePart } from './stages.js';
 
-const MOVES_MONEY = ['success', 'debitedThenFailed', 'reversed'];
+export const MOVES_MONEY = ['success', 'debitedThenFailed', 'reversed'];
 
 // An answer that the payer waited for on the screen needs no notice.
 const NOTICES = {

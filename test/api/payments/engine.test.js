@@ -4,6 +4,10 @@ import { sendJson } from '../../../dev/support/http.js';
 import { demoSecret } from '../../../dev/support/secrets.js';
 import { signCallback } from '../../../dev/standIns/bank/adapter.js';
 import { DAY_S, HOUR_S } from '../../../rules/time.js';
+import { checkBooks } from '../../../server/ledger/index.js';
+import { reconcile } from '../../../server/payments/reconcile.js';
+import { placeOrder } from '../../support/orders.js';
+import { addProducts } from '../../support/products.js';
 import { potliForTests } from '../../support/suite.js';
 
 const potli = await potliForTests();
@@ -41,6 +45,7 @@ test('only the bank’s success credits, to the paisa, however often it is told'
   assert.equal(payment.status, 'pending');
   assert.ok(payment.nextAction.url.startsWith(potli.urls.bank));
   assert.equal(await shopper.walletP(), 0);
+  await answer('success');
   await answer('success');
   await potli.advance(HOUR_S);
   assert.equal((await read()).status, 'success');
@@ -183,6 +188,48 @@ test('the daily reconciliation finds a declined payment that the bank later took
   assert.equal((await read()).status, 'failed');
   await potli.advance(DAY_S + 1);
   assert.equal(await shopper.walletP(), 199_010);
+});
+
+test('a reversal or refund that lands while the statement is being read is no difference', async () => {
+  const { ctx } = potli;
+  const { shopper, answer, read } = await startTopUp();
+  const order = await placeOrder(shopper, await addProducts(potli, [{}]));
+  await answer('debitedThenFailed', { delayS: 200 });
+  async function statement(period) {
+    const page = await ctx.providers.bank.statement(period);
+    await shopper.post(`/orders/${order.id}/cancel`);
+    await potli.advance(200);
+    return page;
+  }
+  const { getPayment } = ctx.providers.bank;
+  await reconcile({ ...ctx, providers: { bank: { statement, getPayment } } });
+  assert.equal((await read()).reversed, true);
+  assert.deepEqual(await checkBooks(ctx), []);
+});
+
+test('the daily reconciliation names a success for which the bank took nothing', async t => {
+  t.after(() => potli.ctx.db.run`delete from bank_differences`);
+  const { payment } = await startTopUp();
+  await callBack({
+    paymentId: payment.id,
+    outcome: 'success',
+    amountP: 199_010,
+  });
+  await potli.advance(DAY_S + 1);
+  assert.deepEqual(await checkBooks(potli.ctx), [
+    `Payment ${payment.id}: the bank debited ₹0.00, and our books say ₹1,990.10.`,
+  ]);
+});
+
+test('one long move of the clock keeps a time-out and the bank’s answer in their order', async () => {
+  const [timely, late] = [await startTopUp(), await startTopUp()];
+  await timely.answer('success', { delayS: 200 });
+  await late.answer('success', { delayS: 400 });
+  await potli.advance(HOUR_S);
+  const stagesOf = async ({ read }) =>
+    (await read()).history.map(({ stage }) => stage);
+  assert.deepEqual(await stagesOf(timely), ['pending', 'paid']);
+  assert.deepEqual(await stagesOf(late), ['pending', 'timedOut', 'paid']);
 });
 
 test('U16 is described as a risk check', async () => {

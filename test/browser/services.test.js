@@ -7,6 +7,7 @@ import { enterCard, enterPin } from '../support/bankPage.js';
 import { browserForTests } from '../support/browser.js';
 import { phoneBook } from '../support/phoneBook.js';
 import { buy, whilePartner } from '../support/purchases.js';
+import { openConsole } from '../support/staff.js';
 import { potliForTests } from '../support/suite.js';
 import { bankAmounts } from '../support/transfers.js';
 
@@ -169,4 +170,26 @@ test('Acceptance check 11: a flight is booked and cancelled, for the fare less t
   await app.tap('Cancel and refund');
   await app.see(`${formatRupees(fareP - cancelFeeP)} goes back`);
   assert.equal(await shopper.walletP(), walletP - cancelFeeP);
+});
+
+test('a refused recharge is explained from its receipt, and to staff', async () => {
+  const shopper = await potli.shopper({ walletP });
+  const { paymentId } = await whilePartner(
+    potli,
+    'recharge',
+    { fails: true },
+    () => buy(potli, shopper, 'recharge'),
+  );
+  const app = await browser.openApp({ shopper, route: 'Transactions' });
+  await app.tap(new RegExp(shopper.phone));
+  await app.see('Payment refunded');
+  await app.tap('View the recharge');
+  await app.see('The operator turned it down.');
+
+  const desk = await openConsole(potli, browser, {
+    path: `/payments/${paymentId}`,
+  });
+  await desk.see(/^Recharge · /);
+  await desk.see(/^Refused$/);
+  await desk.see('Refused by the operator, biller or airline');
 });

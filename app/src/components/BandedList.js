@@ -1,13 +1,21 @@
 import { FlatList, StyleSheet, View } from 'react-native';
 import { space } from '../constants/theme';
-import { Band, useBottomSpace } from '.';
+import { Band, QueryState, useBottomSpace } from '.';
 import { PanelItem } from './PanelItem';
 
 /**
  * A BandedCard for any number of rows: only those near the screen are drawn. `band` is a Band's
- * props, `above` comes before it, and `whenEmpty` stands in for the rows.
+ * props, `above` comes before it, and with no rows it shows the state of their `query`, or `empty`.
  */
-export function BandedList({ above, band, rows, keyOf, renderRow, whenEmpty }) {
+export function BandedList({
+  above,
+  band,
+  rows,
+  keyOf,
+  renderRow,
+  query = { data: rows },
+  empty,
+}) {
   const paddingBottom = useBottomSpace();
   return (
     <FlatList
@@ -22,7 +30,18 @@ export function BandedList({ above, band, rows, keyOf, renderRow, whenEmpty }) {
           {band && <Band note={rows.length} {...band} />}
         </View>
       }
-      ListEmptyComponent={band && <PanelItem isLast>{whenEmpty}</PanelItem>}
+      ListEmptyComponent={
+        band && (
+          <PanelItem isLast>
+            <QueryState
+              compact
+              query={query}
+              isEmpty={() => true}
+              empty={empty}
+            />
+          </PanelItem>
+        )
+      }
       renderItem={({ item, index }) => (
         <PanelItem isLast={index === rows.length - 1}>
           {renderRow(item)}

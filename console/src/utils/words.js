@@ -63,6 +63,24 @@ export const WHERE_THE_MONEY_IS = {
   refundedLate: 'The refund reached the bank.',
 };
 
+export const PURPOSES = {
+  order: 'Order',
+  transfer: 'Transfer',
+  addMoney: 'Wallet top-up',
+  recharge: 'Recharge',
+  bill: 'Bill',
+  flight: 'Flight',
+  membership: 'Membership',
+};
+
+export const PARTNER_ANSWERS = {
+  processing: 'None yet. Potli keeps asking',
+  success: 'Confirmed',
+  failed: 'Refused',
+  cancelling: 'None yet to the cancellation. Potli keeps asking',
+  cancelled: 'Cancelled',
+};
+
 export const METHODS = {
   wallet: 'Wallet',
   upi: 'UPI',

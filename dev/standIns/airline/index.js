@@ -1,5 +1,6 @@
 import { AIRPORTS } from '../../../rules/airports.js';
-import { CABINS, journeyOf } from '../../../rules/flights.js';
+import { CABINS, checkFlightDay, journeyOf } from '../../../rules/flights.js';
+import { tryParse } from '../../../rules/tryParse.js';
 import { partnerStandIn } from '../../support/partner.js';
 import { seededRandom } from '../../support/random.js';
 import { flightsOn } from './timetable.js';
@@ -17,7 +18,8 @@ function getFlight(desk, { flightId, seats }) {
     AIRPORTS.has(from) &&
     AIRPORTS.has(to) &&
     from !== to &&
-    CABINS.includes(cabin);
+    CABINS.includes(cabin) &&
+    tryParse(day => checkFlightDay(day, desk.clock.now()), date).value;
   const flights = isFlown
     ? searchFlights(desk, { from, to, date, cabin, seats })
     : [];

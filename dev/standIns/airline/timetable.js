@@ -4,9 +4,9 @@ import { seededRandom } from '../../support/random.js';
 
 // Made up, with the fee in rupees for cancelling one seat.
 const AIRLINES = [
-  { airline: 'Saras Air', code: 'S0', fee: 999 },
-  { airline: 'Neelkanth Airways', code: 'N0', fee: 1250 },
-  { airline: 'Purvai', code: 'P0', fee: 750 },
+  { airline: 'Saras Air', code: 'SRS', fee: 999 },
+  { airline: 'Neelkanth Airways', code: 'NLK', fee: 1250 },
+  { airline: 'Purvai', code: 'PRV', fee: 750 },
 ];
 const HUBS = ['HYD', 'BOM', 'DEL'];
 const FLIGHTS_A_DAY = 8;

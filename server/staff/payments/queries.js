@@ -31,10 +31,12 @@ export async function paymentDetail(ctx, id) {
     await db.one`select * from payments where id = ${id}`,
     'payment',
   );
-  const [shopper, refunds, difference] = await Promise.all([
+  const [shopper, refunds, difference, purchase] = await Promise.all([
     getUser(ctx, payment.userId),
     db.many`select * from refunds where user_id = ${payment.userId} and payment_id = ${id} order by id`,
     db.one`select * from bank_differences where payment_id = ${id}`,
+    db.one`select status, partner_ref from purchases
+      where user_id = ${payment.userId} and id = ${payment.refId} and payment_id = ${id}`,
   ]);
-  return { ...paymentView(payment), shopper, refunds, difference };
+  return { ...paymentView(payment), shopper, refunds, difference, purchase };
 }

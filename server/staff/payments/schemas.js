@@ -16,12 +16,14 @@ const difference = object({
   foundAt: time,
 });
 
+const purchase = object({ status: string, partnerRef: nullable(string) });
+
 // The address of the bank's page is the payer's alone.
 const { nextAction, ...shownToStaff } = paymentSchema.properties;
 
 export const staffPayment = object(
   {},
-  { ...shownToStaff, shopper: shopperSchema, difference },
+  { ...shownToStaff, shopper: shopperSchema, difference, purchase },
 );
 
 const counted = item => listOf(item, { total: count });

@@ -4,6 +4,7 @@ import {
   buy,
   flightsPath,
   newAccount,
+  PURCHASES,
   whilePartner,
 } from '../../support/purchases.js';
 
@@ -92,6 +93,13 @@ export default {
     await app.page
       .getByRole('button', { name: scene.t('flights:cancel.keep') })
       .hover();
+  },
+  async history({ potli, open }) {
+    const shopper = await payer(potli);
+    for (const purpose of Object.keys(PURCHASES)) {
+      await buy(potli, shopper, purpose);
+    }
+    await open({ shopper, route: 'Pay' });
   },
   async trips({ potli, open }) {
     const shopper = await payer(potli);

@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { copyText } from '../../device/clipboard';
+import { formatDateTime } from '../../utils/dates';
 import {
   Button,
   Card,
@@ -38,14 +39,34 @@ function Reference({ label, value }) {
   );
 }
 
+function Outcome({
+  namespace,
+  purchase: { status, statusAt, refundP, email },
+}) {
+  const { t } = useTranslation('purchase');
+  const facts = {
+    refundP,
+    email,
+    time: formatDateTime(statusAt),
+    context: email ? 'mailed' : undefined,
+  };
+  return (
+    <PurchaseBanner
+      status={status}
+      title={t(`${namespace}:outcomes.${status}.title`)}
+      message={t(`${namespace}:outcomes.${status}.message`, facts)}
+    />
+  );
+}
+
 /**
- * Follows a paid purchase until its partner has answered. `wordsOf(purchase)` gives the banner's
- * `{title, message}`, and `children(purchase)` its details.
+ * Follows a paid purchase until its partner has answered. The banner's words are the `outcomes`
+ * of the feature's `namespace`, and `children(purchase)` gives the details.
  */
 export function PurchaseScreen({
   title,
   query,
-  wordsOf,
+  namespace,
   referenceLabel,
   onDone,
   children,
@@ -82,7 +103,7 @@ export function PurchaseScreen({
       >
         {purchase => (
           <>
-            <PurchaseBanner status={purchase.status} {...wordsOf(purchase)} />
+            <Outcome namespace={namespace} purchase={purchase} />
             {Boolean(purchase.partnerRef) && (
               <Reference label={referenceLabel} value={purchase.partnerRef} />
             )}

@@ -2,24 +2,17 @@ import { useTranslation } from 'react-i18next';
 import { useBill } from '../../api/bills';
 import { AmountRow, BandedCard, Divider } from '../../components';
 import { PurchaseScreen } from '../../components/purchase';
-import { formatDateTime, formatFullDate } from '../../utils/dates';
+import { formatFullDate } from '../../utils/dates';
 import { CATEGORY_ICONS } from './categories';
 
 export function BillStatusScreen({ route }) {
   const { t } = useTranslation('bills');
   const query = useBill(route.params.id);
-  const wordsOf = ({ status, statusAt, refundP }) => ({
-    title: t(`outcomes.${status}.title`),
-    message: t(`outcomes.${status}.message`, {
-      refundP,
-      time: formatDateTime(statusAt),
-    }),
-  });
   return (
     <PurchaseScreen
       title={t('payment')}
       query={query}
-      wordsOf={wordsOf}
+      namespace="bills"
       referenceLabel={t('reference')}
     >
       {bill => (

@@ -1,7 +1,7 @@
 import { findPeople } from '@potli/rules/contacts.js';
 import { useTranslation } from 'react-i18next';
 import { useBillers } from '../../api/bills';
-import { Avatar, ListRow, QueryState } from '../../components';
+import { Avatar, ListRow } from '../../components';
 import { BandedList } from '../../components/BandedList';
 import { PickerScreen } from '../../components/PickerScreen';
 import { CATEGORY_ICONS } from './categories';
@@ -32,14 +32,8 @@ export function BillersScreen({ navigation, route }) {
           rows={findPeople(query.data ?? [], searched, textOf)}
           keyOf={({ id }) => id}
           renderRow={rowOf}
-          whenEmpty={
-            <QueryState
-              compact
-              query={query}
-              isEmpty={() => true}
-              empty={empty}
-            />
-          }
+          query={query}
+          empty={empty}
         />
       )}
     </PickerScreen>

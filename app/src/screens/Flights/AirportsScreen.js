@@ -1,6 +1,6 @@
 import { findAirports } from '@potli/rules/airports.js';
 import { useTranslation } from 'react-i18next';
-import { EmptyState, ListRow, Text } from '../../components';
+import { ListRow, Text } from '../../components';
 import { BandedList } from '../../components/BandedList';
 import { PickerScreen } from '../../components/PickerScreen';
 
@@ -25,13 +25,7 @@ export function AirportsScreen({ navigation, route }) {
           rows={findAirports(searched)}
           keyOf={({ code }) => code}
           renderRow={rowOf}
-          whenEmpty={
-            <EmptyState
-              compact
-              title={t('airports.none')}
-              message={t('airports.noneHint')}
-            />
-          }
+          empty={{ title: t('airports.none'), message: t('airports.noneHint') }}
         />
       )}
     </PickerScreen>

@@ -36,8 +36,8 @@ export function BookingScreen({ navigation, route }) {
   return (
     <PayStep title={t('booking.title')} step={step} onPay={book}>
       <Itinerary flight={flight} />
-      <TravellerFields form={form} seats={seats} />
       <FareCard flight={flight} seats={seats} />
+      <TravellerFields form={form} seats={seats} />
     </PayStep>
   );
 }

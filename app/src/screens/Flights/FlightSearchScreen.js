@@ -81,7 +81,7 @@ export function FlightSearchScreen({ navigation, route }) {
       title={t('title')}
       right={
         <IconButton
-          icon="bag-suitcase-outline"
+          icon="ticket-confirmation-outline"
           label={t('trips.title')}
           onPress={() => navigation.navigate('Trips')}
         />

@@ -1,10 +1,10 @@
 import { cityOf } from '@potli/rules/airports.js';
 import { journeyOf, routeName } from '@potli/rules/flights.js';
 import { istDay } from '@potli/rules/time.js';
+import { Fragment } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { BandedCard, Divider, Row, Text } from '../../components';
-import { space } from '../../constants/theme';
+import { BandedCard, Divider, Row, StatusPill, Text } from '../../components';
 import { formatDate, formatShortDate, formatTime } from '../../utils/dates';
 
 export const flightName = ({ airline, segments }) =>
@@ -23,29 +23,24 @@ function End({ time, place, align }) {
   );
 }
 
-/** Take-off, length and landing, of one segment or of several in a row. */
-export function Journey({ segments }) {
-  const { t, i18n } = useTranslation('flights');
-  const { from, to, depart, arrive } = journeyOf({ segments });
-  const minutes = Math.round((arrive - depart) / 60_000);
-  const stops = segments
-    .slice(1)
-    .map(segment => cityOf(segment.from, i18n.language));
+function lengthOf(start, end, t) {
+  const minutes = Math.round((new Date(end) - new Date(start)) / 60_000);
+  return t('length', {
+    hours: Math.floor(minutes / 60),
+    minutes: minutes % 60,
+  });
+}
+
+function Leg({ leg: { from, to, depart, arrive }, remark }) {
+  const { t } = useTranslation('flights');
   const landsSameDay = istDay(arrive) === istDay(depart);
   return (
     <Row gap="md">
       <End time={depart} place={from} />
       <View style={styles.between}>
-        <Remark align="center">
-          {t('length', {
-            hours: Math.floor(minutes / 60),
-            minutes: minutes % 60,
-          })}
-        </Remark>
+        <Remark align="center">{lengthOf(depart, arrive, t)}</Remark>
         <Divider />
-        <Remark align="center">
-          {stops.length ? t('via', { stops: stops.join(', ') }) : t('nonStop')}
-        </Remark>
+        <Remark align="center">{remark}</Remark>
       </View>
       <End
         time={arrive}
@@ -56,27 +51,46 @@ export function Journey({ segments }) {
   );
 }
 
-export function Itinerary({ flight }) {
+export function Journey({ segments }) {
   const { t, i18n } = useTranslation('flights');
-  const journey = journeyOf(flight);
+  const stops = segments
+    .slice(1)
+    .map(({ from }) => cityOf(from, i18n.language))
+    .join(', ');
+  return (
+    <Leg
+      leg={journeyOf({ segments })}
+      remark={stops ? t('via', { stops }) : t('nonStop')}
+    />
+  );
+}
+
+function Layover({ before, after }) {
+  const { t, i18n } = useTranslation('flights');
+  const facts = {
+    city: cityOf(after.from, i18n.language),
+    length: lengthOf(before.arrive, after.depart, t),
+  };
+  return <StatusPill label={t('layover', facts)} style={styles.layover} />;
+}
+
+export function Itinerary({ flight: { airline, cabin, segments } }) {
+  const { t, i18n } = useTranslation('flights');
+  const journey = journeyOf({ segments });
   return (
     <BandedCard
-      divided
       icon="airplane"
       title={routeName(journey, i18n.language)}
       note={formatDate(journey.depart)}
     >
-      {flight.segments.map(segment => (
-        <View key={segment.from} accessible style={styles.segment}>
-          <Remark>
-            {[
-              flight.airline,
-              segment.flightNo,
-              t(`cabins.${flight.cabin}`),
-            ].join(' · ')}
-          </Remark>
-          <Journey segments={[segment]} />
-        </View>
+      <Remark>{[airline, t(`cabins.${cabin}`)].join(' · ')}</Remark>
+      {segments.map((segment, index) => (
+        <Fragment key={segment.from}>
+          {index > 0 && (
+            <Layover before={segments[index - 1]} after={segment} />
+          )}
+          <Leg leg={segment} remark={segment.flightNo} />
+        </Fragment>
       ))}
     </BandedCard>
   );
@@ -84,6 +98,6 @@ export function Itinerary({ flight }) {
 
 const styles = StyleSheet.create({
   end: { minWidth: 76 },
-  between: { flex: 1 },
-  segment: { gap: space.sm, paddingVertical: space.md },
+  between: { flex: 1, gap: 2 },
+  layover: { alignSelf: 'center' },
 });

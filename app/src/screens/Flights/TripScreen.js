@@ -42,19 +42,11 @@ function TripDetails({ booking }) {
 export function TripScreen({ navigation, route }) {
   const { t } = useTranslation('flights');
   const query = useTrip(route.params.id);
-  const wordsOf = ({ status, refundP, email }) => ({
-    title: t(`outcomes.${status}.title`),
-    message: t(`outcomes.${status}.message`, {
-      refundP,
-      email,
-      context: email ? 'mailed' : undefined,
-    }),
-  });
   return (
     <PurchaseScreen
       title={t('trip.title')}
       query={query}
-      wordsOf={wordsOf}
+      namespace="flights"
       referenceLabel="PNR"
       onDone={() => navigation.popTo('Trips')}
     >

@@ -1,13 +1,7 @@
 import { findPeople } from '@potli/rules/contacts.js';
 import { useTranslation } from 'react-i18next';
 import { Linking } from 'react-native';
-import {
-  Avatar,
-  EmptyState,
-  ListRow,
-  QueryState,
-  Screen,
-} from '../../components';
+import { Avatar, EmptyState, ListRow, Screen } from '../../components';
 import { BandedList } from '../../components/BandedList';
 import { PickerScreen } from '../../components/PickerScreen';
 import { useContacts } from '../../hooks/useContacts';
@@ -59,14 +53,8 @@ export function ContactsScreen({ navigation }) {
           rows={findPeople(query.data ?? [], searched)}
           keyOf={({ phone }) => phone}
           renderRow={rowOf}
-          whenEmpty={
-            <QueryState
-              compact
-              query={query}
-              isEmpty={() => true}
-              empty={empty}
-            />
-          }
+          query={query}
+          empty={empty}
         />
       )}
     </PickerScreen>

@@ -3,25 +3,17 @@ import { useTranslation } from 'react-i18next';
 import { useRecharge } from '../../api/recharge';
 import { LinkButton } from '../../components';
 import { PurchaseScreen } from '../../components/purchase';
-import { formatDateTime } from '../../utils/dates';
 import { PlanCard } from './PlanCard';
 import { Subscriber } from './Subscriber';
 
 export function RechargeStatusScreen({ navigation, route }) {
   const { t } = useTranslation('recharge');
   const query = useRecharge(route.params.id);
-  const wordsOf = ({ status, statusAt, refundP }) => ({
-    title: t(`outcomes.${status}.title`),
-    message: t(`outcomes.${status}.message`, {
-      refundP,
-      time: formatDateTime(statusAt),
-    }),
-  });
   return (
     <PurchaseScreen
       title={t('title')}
       query={query}
-      wordsOf={wordsOf}
+      namespace="recharge"
       referenceLabel={t('reference')}
     >
       {({ number, operator, plan, status }) => (

@@ -3,7 +3,7 @@ import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { usePayHub } from '../../api/wallet';
-import { Avatar, BandedCard, ListRow, QueryState } from '../../components';
+import { Avatar, BandedCard, ListRow } from '../../components';
 import { BandedList } from '../../components/BandedList';
 import { RecentPayees } from '../../components/payment';
 import { formatPhone, maskPhone } from '../../utils/phone';
@@ -64,14 +64,8 @@ export const People = memo(({ contacts, searched, isAddress }) => {
       rows={found}
       keyOf={({ phone }) => phone}
       renderRow={({ name, phone }) => <Person name={name} phone={phone} />}
-      whenEmpty={
-        <QueryState
-          compact
-          query={contacts}
-          isEmpty={() => true}
-          empty={empty}
-        />
-      }
+      query={contacts}
+      empty={empty}
     />
   );
 });

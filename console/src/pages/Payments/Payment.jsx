@@ -11,7 +11,9 @@ import { Timeline } from '../../components/Timeline.jsx';
 import { formatDay } from '../../utils/time.js';
 import {
   joinFacts,
+  PARTNER_ANSWERS,
   PAYMENT_STATES,
+  PURPOSES,
   rupeesIfAny,
   WHERE_THE_MONEY_IS,
 } from '../../utils/words.js';
@@ -22,8 +24,10 @@ const factsOf = payment => ({
     payment.purpose === 'order' ? (
       <Link href={`/orders/${payment.refId}`}>{payment.title}</Link>
     ) : (
-      payment.title
+      joinFacts(PURPOSES[payment.purpose], payment.title)
     ),
+  'Partner’s answer': PARTNER_ANSWERS[payment.purchase?.status],
+  'Partner’s reference': payment.purchase?.partnerRef,
   Amount: formatRupees(payment.amountP),
   'From the wallet': rupeesIfAny(payment.walletP),
   Refunded: rupeesIfAny(payment.refundedP),

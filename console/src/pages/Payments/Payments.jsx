@@ -10,13 +10,14 @@ import {
   timeColumn,
   TwoLines,
 } from '../../components/Table.jsx';
+import { joinFacts, PURPOSES } from '../../utils/words.js';
 import { methodOf, PaymentPill } from './parts.jsx';
 
 export const PAYMENT_COLUMNS = [
   {
     title: 'Payment',
-    cell: ({ id, title, gatewayRef }) => (
-      <TwoLines below={gatewayRef}>
+    cell: ({ id, title, purpose, gatewayRef }) => (
+      <TwoLines below={joinFacts(PURPOSES[purpose], gatewayRef)}>
         <RowLink href={`/payments/${id}`}>{title}</RowLink>
       </TwoLines>
     ),

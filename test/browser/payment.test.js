@@ -78,6 +78,17 @@ test('a finished bank page is no success, and a timed-out transfer warns against
   await app.see('Payment successful');
 });
 
+test('a bank’s page that is left open past the time-out is cancelled, and the transfer can be tried again', async () => {
+  const { shopper, app, pay, atBank } = await openTransfer();
+  await pay();
+  await atBank();
+  await potli.advance(5 * MINUTE_S);
+  await app.tap('Try again ₹500.00');
+  await enterPin(app);
+  await app.see('Payment successful');
+  assert.deepEqual(await bankAmounts(potli, shopper), [-50_000]);
+});
+
 test('leaving the bank’s page, by its button or Android’s, cancels and returns to the form', async () => {
   const { shopper, app, pay, payments, atBank } = await openTransfer();
   for (const leave of [() => closeBankPage(app), app.pressBack]) {

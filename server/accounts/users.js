@@ -12,6 +12,12 @@ export async function getUser({ db, clock }, userId) {
   return found(user, 'account');
 }
 
+export async function isDeleted({ db }, userId) {
+  const { deletedAt } = await db.one`
+    select deleted_at from users where id = ${userId}`;
+  return deletedAt !== null;
+}
+
 export async function findOrCreateUser(ctx, phone) {
   const { id } = await ctx.db.one`
     insert into users (id, phone, created_at) values (${newId()}, ${phone}, ${ctx.clock.now()})

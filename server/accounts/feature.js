@@ -1,6 +1,7 @@
 import { DAY_S } from '../../rules/time.js';
 import { wholeNumber } from '../platform/settings.js';
 import { forgetExpiredCodes } from './codes.js';
+import { deletion } from './deletion.js';
 import { createShopperGuard } from './guard.js';
 import { routes } from './routes.js';
 import { forgetExpiredSignIns } from './signIns.js';
@@ -16,4 +17,5 @@ export default {
     },
   },
   schedules: { 'accounts.tidy': DAY_S },
+  deletion,
 };

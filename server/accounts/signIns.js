@@ -9,9 +9,15 @@ const oldestLive = ({ clock, settings }) =>
   addSeconds(clock.now(), -settings.REFRESH_TOKEN_DAYS * DAY_S);
 
 export async function startSignIn(ctx, user) {
+  // The lock waits for a deletion that is under way, so that no sign-in outlives it.
   const signIn = await ctx.db.one`
     insert into sign_ins (id, user_id, refreshed_at)
-    values (${newId()}, ${user.id}, ${ctx.clock.now()}) returning *`;
+    select ${newId()}, id, ${ctx.clock.now()} from users
+    where id = ${user.id} and deleted_at is null for share
+    returning *`;
+  if (!signIn) {
+    throw signedOut();
+  }
   return { ...issueTokens(ctx, signIn), user };
 }
 

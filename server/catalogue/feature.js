@@ -11,4 +11,8 @@ async function dealsMatchClaims({ db }) {
   );
 }
 
-export default { routes, bookChecks: [dealsMatchClaims] };
+export default {
+  routes,
+  bookChecks: [dealsMatchClaims],
+  deletion: { keeps: ['deal_claims'] },
+};

@@ -1,3 +1,6 @@
 import { bookChecks } from './bookChecks.js';
 
-export default { bookChecks };
+export default {
+  bookChecks,
+  deletion: { keeps: ['ledger_accounts', 'ledger_entries'] },
+};

@@ -33,10 +33,14 @@ const storeOnce = (ctx, { id, userId, code, params }, notice, email) =>
 /** The job behind `sendNotice`. When the push service fails, only the push is repeated. */
 export async function deliverNotice(ctx, job) {
   const { id, userId, about = {} } = job;
-  const { language, email, storedAt } = await ctx.db.one`
+  const user = await ctx.db.one`
     select language, email,
       (select created_at from notices where user_id = ${userId} and id = ${id}) as stored_at
-    from users where id = ${userId}`;
+    from users where id = ${userId} and deleted_at is null`;
+  if (!user) {
+    return;
+  }
+  const { language, email, storedAt } = user;
   const notice = { id, about, ...wordsIn(ctx, language)(job) };
   await storeOnce(ctx, job, notice, email);
 

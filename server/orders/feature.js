@@ -1,5 +1,6 @@
 import { wholeNumber } from '../platform/settings.js';
 import { bookChecks } from './bookChecks.js';
+import { deletion } from './deletion.js';
 import { cancelExpiredOrders } from './holds.js';
 import { orderPurpose } from './payment.js';
 import { routes } from './routes.js';
@@ -11,4 +12,5 @@ export default {
   jobs: { 'orders.cancelExpired': cancelExpiredOrders },
   schedules: { 'orders.cancelExpired': 10 },
   bookChecks,
+  deletion,
 };

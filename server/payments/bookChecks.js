@@ -57,6 +57,21 @@ async function refundsAddUp({ db }) {
   );
 }
 
+async function ledgerAgreesWithPayouts({ db }) {
+  const rows = await db.many`
+    select user_id, account, sum(amount_p) as off_p from (
+      select user_id, account, amount_p from ledger_entries where reason in ('payout', 'payoutRefused')
+      union all select user_id, 'wallet', amount_p from payouts
+      union all select user_id,
+        case outcome when 'landed' then 'bank' when 'refused' then 'wallet' else 'returning' end,
+        -amount_p from payouts) as both_sides
+    group by user_id, account having sum(amount_p) <> 0`;
+  return rows.map(({ userId, account, offP }) => {
+    const off = formatRupees(offP);
+    return `Payouts of user ${userId}: the ledger’s ${account} account is off by ${off}.`;
+  });
+}
+
 async function bankAgrees({ db }) {
   const rows = await db.many`select * from bank_differences order by found_at`;
   return rows.map(
@@ -67,4 +82,9 @@ async function bankAgrees({ db }) {
   );
 }
 
-export const bookChecks = [ledgerAgreesWithPayments, refundsAddUp, bankAgrees];
+export const bookChecks = [
+  ledgerAgreesWithPayments,
+  refundsAddUp,
+  ledgerAgreesWithPayouts,
+  bankAgrees,
+];

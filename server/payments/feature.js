@@ -2,10 +2,12 @@ import { DAY_S } from '../../rules/time.js';
 import { wholeNumber } from '../platform/settings.js';
 import { bookChecks } from './bookChecks.js';
 import { callbackRoutes } from './callbackRoutes.js';
+import { deletion } from './deletion.js';
 import { followReversal, followUp } from './followUp.js';
 import { gauges } from './gauges.js';
 import { notices } from './notices.js';
 import { optionRoutes } from './optionRoutes.js';
+import { followPayout } from './payouts.js';
 import { reconcile } from './reconcile.js';
 import { sendRefundToBank } from './refunds.js';
 import { paymentRoutes } from './routes.js';
@@ -22,6 +24,7 @@ export default {
     'payments.followUp': followUp,
     'payments.reverse': followReversal,
     'payments.refund': sendRefundToBank,
+    'payments.payOut': followPayout,
     'payments.reconcile': reconcile,
     'payments.forgetCard': async (ctx, card) => {
       await ctx.providers.bank.forgetCard(card);
@@ -31,4 +34,5 @@ export default {
   notices,
   bookChecks,
   gauges,
+  deletion,
 };

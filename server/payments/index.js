@@ -1,4 +1,5 @@
 export { getBankOffers } from './bankOffers.js';
+export { findPendingPayout, sendPayout, startPayout } from './payouts.js';
 export {
   findPaidPayment,
   hasPendingPayment,

@@ -7,7 +7,7 @@ import { MOVES_MONEY } from './settle.js';
 // Each run looks back a little further, in case the two clocks differ.
 const OVERLAP_S = HOUR_S;
 
-/** Those of the bank's lines that our books contradict. A refund on its way may be on either side. */
+/** Those of the bank's lines that our books contradict. A refund or payout on its way may be on either side. */
 const findDifferences = ({ db }, lines) => db.many`
   with ours as (
     select line.payment_id, line.banks_p,
@@ -24,9 +24,14 @@ const findDifferences = ({ db }, lines) => db.many`
       )}::bigint[]) as line (payment_id, id, banks_p)
     left join payments p on p.id = line.id
     cross join lateral (
-      select sum(amount_p - wallet_p) filter (where landed_at is not null) as landed_p,
-        sum(amount_p - wallet_p) filter (where landed_at is null) as on_its_way_p
-      from refunds where user_id = p.user_id and payment_id = p.id) r)
+      select sum(credit_p) filter (where has_landed) as landed_p,
+        sum(credit_p) filter (where not has_landed) as on_its_way_p
+      from (
+        select amount_p - wallet_p, landed_at is not null from refunds
+        where user_id = p.user_id and payment_id = p.id
+        union all
+        select amount_p, outcome = 'landed' from payouts where id = line.id and outcome <> 'refused'
+      ) as credit (credit_p, has_landed)) r)
   select payment_id, ours_p, banks_p as net_debit_p from ours
   where banks_p not between ours_p - on_its_way_p and ours_p`;
 

@@ -1,5 +1,5 @@
 import { methodRefusal } from '../../rules/payMethods.js';
-import { badField, conflict } from '../platform/errors.js';
+import { badField, conflict, found } from '../platform/errors.js';
 import { spendLimit } from '../platform/rateLimits.js';
 import { fingerprint } from '../platform/signing.js';
 import { getBankOffers } from './bankOffers.js';
@@ -99,8 +99,11 @@ async function prepareForBank(ctx, request, { payee }, bankOffers) {
   };
   await spendLimit(ctx, limit, userId);
   const { shown, forBank } = await findSource(ctx, userId, request, bankOffers);
-  const { phone } = await ctx.db
-    .one`select phone from users where id = ${userId}`;
+  const { phone } = found(
+    await ctx.db.one`
+      select phone from users where id = ${userId} and deleted_at is null`,
+    'account',
+  );
   return {
     stage: 'pending',
     source: shown,

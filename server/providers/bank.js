@@ -39,6 +39,11 @@ export default {
   reversePayment: 'required',
   /** `{refundId, paymentId, amountP}` gives `{landed}`. The same `refundId` never pays twice. */
   refund: 'required',
+  /**
+   * `{payoutId, accountRef, amountP}` sends a wallet's money to its owner's account, linked or since
+   * unlinked. Gives `{outcome}`: `pending`, or for good `landed` or `refused`. The same `payoutId` never pays twice.
+   */
+  payOut: 'required',
   /** `{token}` withdraws a saved card. */
   forgetCard: 'required',
 
@@ -47,6 +52,7 @@ export default {
   /**
    * `{from, to, cursor?}` gives `{items: [{paymentId, netDebitP}], cursor?}`: each payment that
    * moved money in that time, with all that the payer has been debited for it, less all given back.
+   * A payout is listed under its `payoutId`, as a negative debit.
    */
   statement: 'required',
 };

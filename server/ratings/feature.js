@@ -1,3 +1,3 @@
 import { routes } from './routes.js';
 
-export default { routes };
+export default { routes, deletion: { erases: ['ratings'] } };

@@ -9,4 +9,5 @@ export default {
   orderStatusChanged: queueOrder,
   jobs: { 'recommendations.learn': learnFromOrders },
   schedules: { 'recommendations.learn': MINUTE_S },
+  deletion: { erases: ['product_views'], keeps: ['orders_to_learn'] },
 };

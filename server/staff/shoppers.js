@@ -7,8 +7,9 @@ import {
   string,
 } from '../platform/schemas.js';
 
+/** A deleted account has no phone. */
 export const shopperSchema = object(
-  { name: string, phone: string },
+  { name: string, phone: nullable(string) },
   { email: nullable(string), isMember: boolean, walletBalancePaise: count },
 );
 

@@ -9,4 +9,11 @@ export default {
     },
   },
   mailedNotices: ['ticketAnswered'],
+  deletion: {
+    obstacles: {
+      claimOpen: ({ db }, userId) => db.one`
+        select id from tickets where user_id = ${userId} and status = 'open' and claim is not null limit 1`,
+    },
+    erases: ['tickets'],
+  },
 };

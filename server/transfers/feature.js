@@ -10,4 +10,5 @@ export default {
   },
   routes,
   purposes: { transfer },
+  deletion: { erases: ['transfers', 'payees'] },
 };

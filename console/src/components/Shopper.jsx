@@ -6,7 +6,8 @@ import { Card } from './Card.jsx';
 import { Facts } from './Facts.jsx';
 import { TwoLines } from './Table.jsx';
 
-export const nameOf = shopper => shopper.name || 'No name given';
+export const nameOf = shopper =>
+  shopper.name || (shopper.phone ? 'No name given' : 'Deleted account');
 
 export const shopperColumn = {
   title: 'Shopper',
@@ -29,13 +30,15 @@ export const ShopperCard = ({ shopper }) => (
         Wallet: formatRupees(shopper.walletBalancePaise),
       }}
     />
-    <div className="row links">
-      <Link href={withQuery('/orders', { q: shopper.phone })}>
-        Their orders
-      </Link>
-      <Link href={withQuery('/payments', { q: shopper.phone })}>
-        Their payments
-      </Link>
-    </div>
+    {shopper.phone && (
+      <div className="row links">
+        <Link href={withQuery('/orders', { q: shopper.phone })}>
+          Their orders
+        </Link>
+        <Link href={withQuery('/payments', { q: shopper.phone })}>
+          Their payments
+        </Link>
+      </div>
+    )}
   </Card>
 );

@@ -36,7 +36,8 @@ function actionEvent(entry) {
 const DeliveryCard = ({ order, order: { address } }) => (
   <Card icon={mdiTruckOutline} title="Delivery">
     <address>
-      <b>{address.name}</b> · {address.phone}
+      <b>{address.name}</b>
+      {address.phone && ` · ${address.phone}`}
       <p className="typed">
         {formatAddress(address)}, {address.state}
       </p>

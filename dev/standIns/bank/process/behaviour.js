@@ -10,6 +10,8 @@ export const FAULTS = [
   'lateCallbacks',
   'refusedRefunds',
   'slowReversals',
+  'slowPayouts',
+  'refusedPayouts',
 ];
 
 export function createBehaviour(usual) {

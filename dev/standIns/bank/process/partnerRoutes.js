@@ -23,6 +23,7 @@ const operations = ({ accounts, payments, publicUrl }) => ({
   cancelPayment: payments.cancel,
   reversePayment: payments.reverse,
   refund: payments.refund,
+  payOut: payments.payOut,
   forgetCard: () => null,
   statement: period => payments.books.partnerStatement(period),
 });

@@ -188,6 +188,21 @@ export function openPayments(bank) {
       return report(paymentId);
     },
 
+    payOut({ payoutId, accountRef, amountP }) {
+      if (!books.get(payoutId) && !behaviour.happens('slowPayouts')) {
+        const isRefused = behaviour.happens('refusedPayouts');
+        save(
+          {
+            paymentId: payoutId,
+            amountP,
+            state: isRefused ? 'refused' : 'landed',
+          },
+          isRefused ? [] : [{ accountRef, amountP }],
+        );
+      }
+      return { outcome: books.get(payoutId)?.state ?? 'pending' };
+    },
+
     refund({ refundId, paymentId, amountP }) {
       const payment = books.get(paymentId);
       if (payment?.refundIds?.includes(refundId)) {

@@ -1,0 +1,11 @@
+export const deletion = {
+  obstacles: {
+    returnOpen: ({ db }, userId) => db.one`
+      select id from returns where user_id = ${userId} and status = 'open' limit 1`,
+  },
+  async scrub({ db }, userId) {
+    await db.run`update returns set reason = '' where user_id = ${userId}`;
+    await db.run`update fulfilments set tracking_number = null where user_id = ${userId}`;
+  },
+  keeps: ['fulfilments', 'returns', 'guarantee_refunds'],
+};

@@ -12,11 +12,10 @@ function watchAppState(onChange) {
   return () => subscription.remove();
 }
 
-/** Asks for the back camera. `status` is `asking`, `denied`, `missing` or `ready`. */
-export function useBackCamera() {
+/** Asks for permission, and gives `asking`, `denied` or `granted`. */
+export function useCameraAccess() {
   const { hasPermission, requestPermission } = useCameraPermission();
   const [hasAsked, setAsked] = useState(hasPermission);
-  const device = useCameraDevice('back');
 
   useEffect(() => {
     if (!hasAsked) {
@@ -25,8 +24,18 @@ export function useBackCamera() {
     }
   }, [hasAsked, requestPermission]);
 
-  if (!hasPermission) {
-    return { status: hasAsked ? 'denied' : 'asking' };
+  if (hasPermission) {
+    return 'granted';
+  }
+  return hasAsked ? 'denied' : 'asking';
+}
+
+/** Asks for the back camera. `status` is `asking`, `denied`, `missing` or `ready`. */
+export function useBackCamera() {
+  const access = useCameraAccess();
+  const device = useCameraDevice('back');
+  if (access !== 'granted') {
+    return { status: access };
   }
   return {
     status: device ? 'ready' : 'missing',

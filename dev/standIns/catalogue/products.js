@@ -2,6 +2,7 @@ import { readFileSync } from 'node:fs';
 import { parse } from 'csv-parse/sync';
 import { rupees } from '../../../rules/money.js';
 import { seededRandom } from '../../support/random.js';
+import { sunglassesUrl } from '../tryOn/sunglasses.js';
 import { COLOURS, LIP_SHADES } from './pictures/colours.js';
 import { galleryOf, isPackaged } from './pictures/drawing.js';
 import { DEPARTMENTS, SERIES, VARIANTS } from './shelves.js';
@@ -132,6 +133,10 @@ export function makeItem({ kind, style, brand }, number) {
       title: pack ? `${title}, ${pack.value}` : title,
       options,
       images: galleryOf(kind.picture, options.Colour ?? packColour),
+      tryOnModelUrl:
+        kind.picture === 'sunglasses'
+          ? sunglassesUrl(style, options.Colour)
+          : undefined,
       barcode: barcodeOf(number * 100 + index),
       priceP: rupees(shelfPrice(cost)),
       mrpP: rupees(Math.max(shelfPrice(cost), shelfPrice(cost * markUp))),

@@ -1,5 +1,10 @@
 import { useEffect, useEffectEvent } from 'react';
-import { Modal as WebModal, TextInput } from 'react-native-web';
+import {
+  Modal as WebModal,
+  NativeModules as WebModules,
+  TextInput,
+  View,
+} from 'react-native-web';
 import { BackHandler } from '../system/backButton.js';
 
 export * from 'react-native-web';
@@ -8,6 +13,10 @@ export { BackHandler };
 
 // Imported on every platform, and called only on Android.
 export const PermissionsAndroid = {};
+
+// A browser has none of the app's own native code, but a test may set `window.nativeModules`.
+export const NativeModules = { ...WebModules, ...window.nativeModules };
+export const requireNativeComponent = () => View;
 
 // A bottom sheet's input asks for this by its name in React Native.
 TextInput.State.currentlyFocusedInput = TextInput.State.currentlyFocusedField;

@@ -1,1 +1,3 @@
-export const screens = {};
+import { TryOnScreen } from './TryOnScreen';
+
+export const screens = { TryOn: TryOnScreen };

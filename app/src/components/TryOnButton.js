@@ -1,0 +1,22 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { canTryOn } from '../device/tryOn';
+import { Button } from './Button';
+
+export function TryOnButton({ product }) {
+  const { t } = useTranslation('tryOn');
+  const navigation = useNavigation();
+  if (!canTryOn(product)) {
+    return null;
+  }
+  return (
+    <Button
+      compact
+      needsNetwork
+      variant="secondary"
+      icon="face-recognition"
+      label={t('title')}
+      onPress={() => navigation.navigate('TryOn', { productId: product.id })}
+    />
+  );
+}

@@ -50,3 +50,22 @@ export const useSignOut = () =>
   useMutation({
     mutationFn: () => api.post('/auth/sign-out').then(endSession, endSession),
   });
+
+const DELETION = ['accountDeletion'];
+const PAYOUT_POLL_MS = 5000;
+
+export const useDeletionPlan = () =>
+  useQuery({
+    queryKey: DELETION,
+    queryFn: () => api.get('/me/deletion'),
+    refetchInterval: ({ state }) =>
+      state.data?.payingOutP > 0 && PAYOUT_POLL_MS,
+  });
+
+/** Gives whether the account has gone. If not, it will once the bank confirms the wallet's payout. */
+export const useDeleteAccount = () =>
+  useMutation({
+    mutationFn: async () => (await api.delete('/me')).status === 'deleted',
+    onSettled: isDeleted =>
+      isDeleted ? endSession() : queryClient.invalidateQueries(),
+  });

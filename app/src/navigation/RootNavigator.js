@@ -3,7 +3,12 @@ import { useMe } from '../api/account';
 import { featuresQuery } from '../api/features';
 import { useSession } from '../api/session';
 import { Splash } from '../components/Splash';
-import { nameRoutes, signInRoutes } from '../screens/SignIn';
+import {
+  nameRoutes,
+  offerRoutes,
+  signInRoutes,
+  usePasskeyOffer,
+} from '../screens/SignIn';
 import { TABS_ROUTE } from './actions';
 import { hosts, stackRoutes } from './routes';
 import { Stack } from './Stack';
@@ -14,8 +19,12 @@ const appRoutes = [{ name: TABS_ROUTE, component: Tabs }, ...stackRoutes];
 function SignedIn() {
   usePrefetchQuery(featuresQuery);
   const isNewUser = useMe().data?.name === '';
+  const passkeyOffer = usePasskeyOffer();
   if (isNewUser) {
     return <Stack key="name" routes={nameRoutes} />;
+  }
+  if (passkeyOffer.isOpen) {
+    return <Stack key="offer" routes={offerRoutes} />;
   }
   return (
     <Stack key="app" routes={appRoutes}>

@@ -27,7 +27,14 @@ const SECTIONS = [
     links: [
       { route: 'Notices', icon: 'bell-outline' },
       { route: 'Support', icon: 'headset' },
-      { route: 'Passkeys', icon: 'fingerprint', feature: 'passkeys' },
+    ],
+  },
+  {
+    name: 'security',
+    icon: 'shield-lock-outline',
+    links: [
+      { route: 'Passkeys', icon: 'fingerprint' },
+      { route: 'DeleteAccount', icon: 'account-remove-outline' },
     ],
   },
 ];

@@ -1,1 +1,3 @@
-export const screens = {};
+import { PasskeysScreen } from './PasskeysScreen';
+
+export const screens = { Passkeys: PasskeysScreen };

@@ -14,6 +14,7 @@ import {
 } from '../../components';
 import { useParsedForm } from '../../hooks/useParsedForm';
 import { formatPhone } from '../../utils/phone';
+import { PasskeyLink } from './PasskeyLink';
 import { ResendCode } from './ResendCode';
 import { SignInStep } from './SignInStep';
 
@@ -69,6 +70,7 @@ export function CodeScreen({ navigation, route }) {
         loading={form.formState.isSubmitting}
         onPress={verify}
       />
+      <PasskeyLink withPhone={signIn => signIn(phone)} />
       <Hint>{t('code.warning')}</Hint>
     </SignInStep>
   );

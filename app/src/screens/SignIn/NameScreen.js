@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { useSignOut, useUpdateMe } from '../../api/account';
 import { Button, FormField, LinkButton } from '../../components';
 import { useParsedForm } from '../../hooks/useParsedForm';
+import { openPasskeyOffer } from './passkeyOffer';
 import { SignInStep } from './SignInStep';
 
 export function NameScreen() {
@@ -10,7 +11,10 @@ export function NameScreen() {
   const form = useParsedForm({ name: parseName }, { name: '' });
   const updateMe = useUpdateMe();
   const signOut = useSignOut();
-  const save = form.submit(updateMe.mutateAsync);
+  const save = form.submit(async values => {
+    await openPasskeyOffer();
+    await updateMe.mutateAsync(values);
+  });
 
   return (
     <SignInStep title={t('name.title')} intro={t('name.message')}>

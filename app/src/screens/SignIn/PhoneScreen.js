@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { useRequestCode } from '../../api/account';
 import { Button, FormField, Hint } from '../../components';
 import { useParsedForm } from '../../hooks/useParsedForm';
+import { PasskeyLink } from './PasskeyLink';
 import { SignInStep } from './SignInStep';
 
 export function PhoneScreen({ navigation }) {
@@ -33,6 +34,9 @@ export function PhoneScreen({ navigation }) {
         label={t('phone.send')}
         loading={requestCode.isPending}
         onPress={send}
+      />
+      <PasskeyLink
+        withPhone={signIn => form.submit(({ phone }) => signIn(phone))()}
       />
       <Hint>{t('phone.hint')}</Hint>
     </SignInStep>

@@ -1,5 +1,6 @@
 import { CodeScreen } from './CodeScreen';
 import { NameScreen } from './NameScreen';
+import { PasskeyOfferScreen } from './PasskeyOfferScreen';
 import { PhoneScreen } from './PhoneScreen';
 
 export const signInRoutes = [
@@ -8,3 +9,9 @@ export const signInRoutes = [
 ];
 
 export const nameRoutes = [{ name: 'SignInName', component: NameScreen }];
+
+export const offerRoutes = [
+  { name: 'SignInPasskey', component: PasskeyOfferScreen },
+];
+
+export { usePasskeyOffer } from './passkeyOffer';

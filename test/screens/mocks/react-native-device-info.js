@@ -1,0 +1,2 @@
+export const getModel = () => 'Pixel 9';
+export const isPinOrFingerprintSet = async () => true;

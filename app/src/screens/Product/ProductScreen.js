@@ -12,6 +12,7 @@ import { Headline } from './Headline';
 import { OptionPicker } from './OptionPicker';
 import { ProductDeal } from './ProductDeal';
 import { Ratings } from './Ratings';
+import { TryOnButton } from './TryOnButton';
 
 const skeleton = (
   <>
@@ -49,6 +50,7 @@ function ProductPage({ id }) {
             <Headline product={product} />
             {product.deal && <ProductDeal product={product} />}
             <OptionPicker product={product} onChoose={setVariantId} />
+            <TryOnButton product={product} />
             <DeliveryCard product={product} />
             {product.description !== '' && (
               <Description text={product.description} />

@@ -1,8 +1,6 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 import { useProduct } from '../../api/storefront';
 import { QueryState, Screen, Skeleton } from '../../components';
-import { space } from '../../constants/theme';
 import { canTryOn } from '../../device/tryOn';
 import { Mirror } from './Mirror';
 
@@ -16,7 +14,7 @@ export function TryOnScreen({ navigation, route }) {
     action: { label: t('unavailable.action'), onPress: navigation.goBack },
   };
   return (
-    <Screen title={t('title')} contentStyle={styles.content}>
+    <Screen title={t('title')}>
       <QueryState
         query={query}
         skeleton={<Skeleton height={480} radius="product" />}
@@ -28,7 +26,3 @@ export function TryOnScreen({ navigation, route }) {
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  content: { gap: space.sm },
-});

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { canTryOn } from '../device/tryOn';
-import { Button } from './Button';
+import { Button } from '../../components';
+import { canTryOn } from '../../device/tryOn';
 
 export function TryOnButton({ product }) {
   const { t } = useTranslation('tryOn');

@@ -4,6 +4,7 @@ import {
   screen,
   userEvent,
 } from '@testing-library/react-native';
+import { Passkey } from 'react-native-passkey';
 import { loadTokens } from '../../app/src/device/keychain';
 import { Stack } from '../../app/src/navigation/Stack';
 import { signInRoutes } from '../../app/src/screens/SignIn';
@@ -69,4 +70,33 @@ test('a new code can be asked for after 30 seconds', async () => {
   expect(await screen.findByText('Resend code in 0:30')).toBeOnTheScreen();
   expect(screen.getByLabelText('6-digit code')).toHaveDisplayValue('');
   expect(requests).toHaveLength(2);
+});
+
+test('a closed passkey sheet passes quietly, and a missing or removed passkey is explained', async () => {
+  serve({
+    [REQUEST]: {},
+    'POST /auth/passkey/request': { rpId: 'potli.test', challenge: 'abc' },
+    'POST /auth/passkey/verify': refuse(400, 'passkeyUnknown'),
+  });
+  Passkey.getPlatformKey
+    .mockRejectedValueOnce({ error: 'UserCancelled' })
+    .mockRejectedValueOnce({ error: 'NoCredentials' })
+    .mockResolvedValueOnce({ id: 'removed' });
+  const name = 'Use a passkey instead';
+  const tryPasskey = async () =>
+    userEvent.press(
+      await screen.findByRole('button', { name, disabled: false }),
+    );
+
+  await enterNumber('9876543210');
+  await screen.findByLabelText('6-digit code');
+  await tryPasskey();
+  expect(screen.queryByText(/couldn’t use a passkey/)).toBeNull();
+  await tryPasskey();
+  await screen.findByText(/This phone has no Potli passkey/);
+  await tryPasskey();
+  await screen.findByText(/That passkey no longer works/);
+  expect(Passkey.signalUnknownCredential.mock.calls).toEqual([
+    [{ rpId: 'potli.test', credentialId: 'removed' }],
+  ]);
 });

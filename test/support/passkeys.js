@@ -95,7 +95,7 @@ export async function signChallenge(api, key, phone, how) {
 export async function addVirtualAuthenticator(page) {
   const session = await page.context().newCDPSession(page);
   await session.send('WebAuthn.enable');
-  const which = await session.send('WebAuthn.addVirtualAuthenticator', {
+  await session.send('WebAuthn.addVirtualAuthenticator', {
     options: {
       protocol: 'ctap2',
       transport: 'internal',
@@ -104,8 +104,4 @@ export async function addVirtualAuthenticator(page) {
       isUserVerified: true,
     },
   });
-  return {
-    credentials: async () =>
-      (await session.send('WebAuthn.getCredentials', which)).credentials,
-  };
 }

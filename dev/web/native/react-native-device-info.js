@@ -1,4 +1,4 @@
 export const getModel = () => 'Web browser';
 
 export const isPinOrFingerprintSet = async () =>
-  PublicKeyCredential.isUserVerifyingPlatformAuthenticatorAvailable();
+  window.PublicKeyCredential.isUserVerifyingPlatformAuthenticatorAvailable();

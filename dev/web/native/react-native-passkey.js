@@ -23,5 +23,5 @@ export const Passkey = {
   createPlatformKey: ceremony('create', 'parseCreationOptionsFromJSON'),
   getPlatformKey: ceremony('get', 'parseRequestOptionsFromJSON'),
   signalUnknownCredential: async passkey =>
-    PublicKeyCredential.signalUnknownCredential(passkey),
+    window.PublicKeyCredential.signalUnknownCredential(passkey),
 };

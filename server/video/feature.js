@@ -6,6 +6,7 @@ import { watchlistRoutes } from './watchlist.js';
 
 export default {
   settings: { VIDEO_DIR: str({ default: undefined }) },
+  deletion: { erases: ['watch_items', 'watch_progress'] },
   async routes(app, ctx) {
     titleRoutes(app, ctx);
     progressRoutes(app, ctx);

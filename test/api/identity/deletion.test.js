@@ -21,6 +21,7 @@ import {
   startTransfer,
   withoutBankLink,
 } from '../../support/transfers.js';
+import { endInStore } from '../../support/video.js';
 
 const potli = await potliForTests();
 const misbehave = behaviour => potli.bank.post('/behaviour', behaviour);
@@ -123,6 +124,14 @@ test('a payment is in the way until the bank’s final answer', async () => {
   assert.equal(await shopper.walletP(), WALLET_P);
   await answer(payment, 'declined');
   assert.equal(await remove(shopper), 'deleted');
+});
+
+test('a membership is in the way until it is cancelled in the store', async () => {
+  const member = await potli.shopper({ member: true });
+  await assertRefused(member, 'membershipRenews');
+  await endInStore(member, 'cancel');
+  await member.post('/membership/refresh');
+  assert.equal(await remove(member), 'deleted');
 });
 
 test('a wallet with money needs a bank account, and an empty one does not', async () => {

@@ -9,6 +9,7 @@ import {
 import { spendLimit } from '../platform/rateLimits.js';
 import { fingerprint } from '../platform/signing.js';
 import { createPurchase } from '../purchases/index.js';
+import { noteBill } from './dueBills.js';
 import { offer, paidThrough } from './offer.js';
 
 function blameBiller(error) {
@@ -41,6 +42,7 @@ export async function lookUpAccount(ctx, userId, request) {
   const bill = await billers
     .fetchBill({ billerId, consumerNo })
     .catch(blameBiller);
+  await noteBill(ctx, { userId, billerId, consumerNo }, bill);
   if (!bill) {
     throw badField(
       'consumerNo',

@@ -1,13 +1,17 @@
 import { wholeNumber } from '../platform/settings.js';
 import { purposeFor, unanswered } from '../purchases/index.js';
+import { checkForBill } from './dueBills.js';
 import { offer } from './offer.js';
 import { routes } from './routes.js';
+
+const { purposes, jobs } = purposeFor(offer);
 
 export default {
   needs: ['bank', 'billers'],
   settings: { BILL_LOOKUPS_PER_HOUR: wholeNumber({ default: 120 }) },
   routes,
-  ...purposeFor(offer),
+  purposes,
+  jobs: { ...jobs, 'bill.check': checkForBill },
   deletion: {
     obstacles: { billOpen: unanswered(offer) },
     erases: ['saved_billers'],

@@ -1,7 +1,7 @@
 import { conflict } from '../platform/errors.js';
 import { fingerprint } from '../platform/signing.js';
 
-const keyOf = ({ billerId, consumerNo, billNo }) =>
+export const keyOf = ({ billerId, consumerNo, billNo }) =>
   fingerprint([billerId, consumerNo, billNo]);
 
 /** The purchase, of any user, that has paid this bill. The biller may not have heard of it yet. */

@@ -15,7 +15,8 @@ function savedBillerRoutes(app, ctx) {
     '/saved-billers',
     {
       schema: {
-        summary: 'The saved billers, newest first',
+        summary:
+          'The saved billers, newest first, each with any bill that is `due`',
         response: { 200: listOf(savedBiller) },
       },
     },

@@ -2,6 +2,7 @@ import {
   boolean,
   count,
   day,
+  nullable,
   object,
   string,
   text,
@@ -31,12 +32,15 @@ const accountFields = {
   consumerNo: string,
 };
 
-export const savedBiller = object({
-  id: string,
-  userId: string,
-  ...accountFields,
-  biller,
-});
+export const savedBiller = object(
+  {
+    id: string,
+    userId: string,
+    ...accountFields,
+    biller,
+  },
+  { due: nullable(object({ dueP: count, dueDate: day })) },
+);
 
 export const bill = purchaseSchema({
   ...accountFields,

@@ -4,6 +4,9 @@ create table saved_billers (
   biller_id text not null,
   biller jsonb not null,
   consumer_no text not null,
+  -- The bill that the biller last showed, if any, and its key in paid_bills.
+  bill jsonb,
+  bill_key text,
   primary key (user_id, id),
   unique (user_id, biller_id, consumer_no)
 );

@@ -1,4 +1,5 @@
 import { bankLinkSchema, findPrimaryLink } from '../bankLinks/index.js';
+import { listDueBills, savedBillerSchema } from '../bills/index.js';
 import { walletBalance } from '../ledger/index.js';
 import { array, count, nullable, object } from '../platform/schemas.js';
 import { listTransactions, transactionSchema } from '../transactions/index.js';
@@ -9,18 +10,21 @@ const RECENT_TRANSACTIONS = 5;
 const hub = object({
   walletP: count,
   bankLink: nullable(bankLinkSchema),
+  dueBills: array(savedBillerSchema),
   payees: array(payeeSchema),
   transactions: array(transactionSchema),
 });
 
 async function readHub(ctx, userId) {
-  const [walletP, bankLink = null, payees, transactions] = await Promise.all([
-    walletBalance(ctx, userId),
-    findPrimaryLink(ctx, userId),
-    listRecentPayees(ctx, userId),
-    listTransactions(ctx, userId, {}, RECENT_TRANSACTIONS),
-  ]);
-  return { walletP, bankLink, payees, transactions };
+  const [walletP, bankLink = null, dueBills, payees, transactions] =
+    await Promise.all([
+      walletBalance(ctx, userId),
+      findPrimaryLink(ctx, userId),
+      listDueBills(ctx, userId),
+      listRecentPayees(ctx, userId),
+      listTransactions(ctx, userId, {}, RECENT_TRANSACTIONS),
+    ]);
+  return { walletP, bankLink, dueBills, payees, transactions };
 }
 
 export default {
@@ -31,7 +35,7 @@ export default {
       {
         schema: {
           summary:
-            'The wallet, the primary account, and recent payees and transactions',
+            'The wallet, the primary account, due bills, and recent payees and transactions',
           response: { 200: hub },
         },
       },

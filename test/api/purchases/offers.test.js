@@ -136,6 +136,22 @@ describe('bills', () => {
     await shopper.delete(path);
     assert.deepEqual((await shopper.get('/saved-billers')).items, []);
   });
+
+  test('a saved biller’s bill is on the hub until anyone pays it, and the next one comes by itself', async () => {
+    const [shopper, spouse] = [await newShopper(), await newShopper()];
+    const account = newAccount();
+    const dueBills = async () =>
+      (await shopper.get('/pay-hub')).dueBills.map(({ due }) => due);
+    await shopper.post('/saved-billers', account);
+    const before = await dueBills();
+    const { dueP, dueDate } = await buy(potli, spouse, 'bill', account);
+    assert.deepEqual([before, await dueBills()], [[{ dueP, dueDate }], []]);
+
+    await potli.advance(32 * DAY_S);
+    const [next] = await dueBills();
+    assert.ok(next.dueDate > dueDate);
+    assert.equal(next.dueP, (await shopper.post('/bills', account)).dueP);
+  });
 });
 
 describe('flights', () => {

@@ -1,0 +1,2 @@
+export { listDueBills } from './savedBillers.js';
+export { savedBiller as savedBillerSchema } from './schemas.js';

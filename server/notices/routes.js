@@ -23,7 +23,15 @@ const notice = object({
   code: string,
   title: string,
   text: string,
-  about: object({}, { orderId: string, paymentId: string, ticketId: string }),
+  about: object(
+    {},
+    {
+      orderId: string,
+      paymentId: string,
+      receivedId: string,
+      ticketId: string,
+    },
+  ),
   isRead: boolean,
   createdAt: time,
 });

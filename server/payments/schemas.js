@@ -61,5 +61,9 @@ export const payment = object(
     needsResend: boolean,
     createdAt: time,
   },
-  { nextAction: object({ url: string }), refunds: array(refund) },
+  {
+    payee: object({ vpa: string }, { note: nullable(string) }),
+    nextAction: object({ url: string }),
+    refunds: array(refund),
+  },
 );

@@ -26,6 +26,7 @@ export function paymentView(payment) {
   return {
     ...payment,
     status: statusOf(payment),
+    payee: payment.bankRequest?.payee,
     gatewayRef: payment.gatewayRef ?? '',
     message: responseCode
       ? RESPONSE_CODES[knownResponseCode(responseCode)].message

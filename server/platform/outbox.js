@@ -4,7 +4,7 @@ import { newId } from './ids.js';
 
 /**
  * Tells a user something, in the app and by push. `code` picks the wording from a feature's
- * `notices`, and `about` is what a tap opens: `{orderId}`, `{paymentId}` or `{ticketId}`.
+ * `notices`, and `about` is what a tap opens: `{orderId}`, `{paymentId}`, `{receivedId}` or `{ticketId}`.
  */
 export const sendNotice = (ctx, { userId, code, params, about }) =>
   ctx.jobs.enqueue('notices.send', {

@@ -9,7 +9,7 @@ export default {
       {
         schema: {
           summary:
-            'Payments, refunds and cashback, newest first. `type` is a purpose, “refund” or “cashback”; `q` finds a name, UPI ID, note, amount or reference',
+            'Payments, refunds, cashback and money from other users, newest first. `type` is a purpose, “refund”, “cashback” or “received”; `q` finds a name, UPI ID, note, amount or reference',
           querystring: historyQuery,
           response: { 200: pageSchema(transaction) },
         },

@@ -10,16 +10,14 @@ export const STATUS_CONDITIONS = {
     payment: sql`p.stage = 'paid' and p.refunded_p < p.amount_p`,
     refund: sql`t.landed_at is not null`,
     cashback: ALWAYS,
+    received: ALWAYS,
   },
   pending: {
     payment: sql`p.stage = 'pending'`,
     refund: sql`t.landed_at is null`,
-    cashback: NEVER,
   },
   failed: {
     payment: sql`p.stage in ('declined', 'timedOut', 'reversing', 'reversed')`,
-    refund: NEVER,
-    cashback: NEVER,
   },
 };
 
@@ -59,4 +57,4 @@ export const hasWords = ({ q = '' }) =>
   allOf(q.split(/\s+/).filter(Boolean).map(hasWord));
 
 export const hasStatus = (kind, { status }) =>
-  STATUS_CONDITIONS[status]?.[kind] ?? ALWAYS;
+  status ? STATUS_CONDITIONS[status][kind] ?? NEVER : ALWAYS;

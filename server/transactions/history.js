@@ -24,6 +24,14 @@ const SOURCES = {
       'wallet' as method, true as has_landed, ${OF_PAYMENT}
     from ledger_entries t left join payments p on (p.user_id, p.id) = (t.user_id, t.payment_id)
     where t.user_id = ${userId} and t.account = 'wallet' and t.reason = 'cashback'`,
+  // The payer takes the payee's place, so that one search finds money sent and received.
+  received: userId => sql`
+    select 'received' as kind, t.id as key, t.created_at, t.amount_p, 'upi' as method,
+      true as has_landed, null::uuid as payment_id, null as purpose, t.payer_name as title,
+      null as stage, 0 as refunded_p,
+      jsonb_build_object('payee', jsonb_build_object('vpa', t.payer_vpa, 'note', t.note)) as bank_request,
+      t.upi_ref as gateway_ref
+    from received_transfers t where t.user_id = ${userId}`,
 };
 const KINDS = Object.keys(SOURCES);
 
@@ -65,11 +73,12 @@ function statusOf(row) {
 const transactionView = row => ({
   ...row,
   id: transactionId(row),
+  receivedId: row.kind === 'received' ? row.key : null,
   status: statusOf(row),
   isScanned: Boolean(row.bankRequest?.payee?.qrText),
 });
 
-/** Payments, refunds and cashback, newest first. `filters.type` is a purpose, `refund` or `cashback`. */
+/** Newest first. `filters.type` is a purpose, `refund`, `cashback` or `received`. */
 export async function listTransactions(
   { db },
   userId,

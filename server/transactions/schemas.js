@@ -25,8 +25,9 @@ export const historyQuery = pageQuery({
 
 export const transaction = object({
   id: string,
-  kind: oneOf(['payment', 'refund', 'cashback']),
+  kind: oneOf(['payment', 'refund', 'cashback', 'received']),
   paymentId: nullable(string),
+  receivedId: nullable(string),
   purpose: nullable(string),
   title: nullable(string),
   amountP: count,

@@ -1,5 +1,6 @@
 import { wholeNumber } from '../platform/settings.js';
 import { transfer } from './purpose.js';
+import { tellPayee } from './received.js';
 import { routes } from './routes.js';
 
 export default {
@@ -10,5 +11,15 @@ export default {
   },
   routes,
   purposes: { transfer },
-  deletion: { erases: ['transfers', 'payees'] },
+  jobs: { 'transfers.tellPayee': tellPayee },
+  deletion: { erases: ['transfers', 'payees', 'received_transfers'] },
+  notices: {
+    moneyReceived: {
+      en: ['Money received', '{payerName} sent {amountP} to your {account}.'],
+      hi: [
+        'पैसे मिले',
+        '{payerName} ने आपके {account} में {amountP} भेजे हैं।',
+      ],
+    },
+  },
 };

@@ -1,5 +1,6 @@
 import { conflict } from '../platform/errors.js';
 import { rememberPayee } from './payees.js';
+import { tellPayeeLater } from './received.js';
 import { getTransfer } from './transfers.js';
 
 const paysItself = ({ db }, { userId, bankLinkId = null }, vpa) => db.one`
@@ -28,5 +29,8 @@ export const transfer = {
       payee: { vpa: payeeVpa, note, qrText },
     };
   },
-  onSuccess: rememberPayee,
+  async onSuccess(ctx, payment) {
+    await rememberPayee(ctx, payment);
+    await tellPayeeLater(ctx, payment);
+  },
 };

@@ -14,7 +14,8 @@ import {
   text,
 } from '../platform/schemas.js';
 import { listRecentPayees, resolvePayee } from './payees.js';
-import { payee, transfer } from './schemas.js';
+import { getReceived } from './received.js';
+import { payee, received, transfer } from './schemas.js';
 import { createTransfer, readTransfer } from './transfers.js';
 
 // The most text that a QR code can hold.
@@ -103,5 +104,17 @@ export function routes(app, ctx) {
       },
     },
     ({ userId, params }) => readTransfer(ctx, userId, params.id),
+  );
+
+  app.get(
+    '/received-transfers/:id',
+    {
+      schema: {
+        summary: 'One transfer that another user sent',
+        params: idParams,
+        response: { 200: received },
+      },
+    },
+    ({ userId, params }) => getReceived(ctx, userId, params.id),
   );
 }

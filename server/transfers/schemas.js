@@ -25,3 +25,15 @@ export const transfer = object(
   },
   { repeats: object({ paymentId: string, isPaid: boolean, createdAt: time }) },
 );
+
+export const received = object({
+  id: string,
+  payerName: string,
+  payerVpa: string,
+  account: string,
+  vpa: string,
+  amountP: count,
+  note: nullable(string),
+  upiRef: nullable(string),
+  createdAt: time,
+});

@@ -20,6 +20,7 @@ const entry = object({
   amountP: count,
   balanceP: count,
   reason: string,
+  purpose: nullable(string),
   title: nullable(string),
   paymentId: nullable(string),
   createdAt: time,
@@ -30,9 +31,9 @@ const listEntries = (
   userId,
   before = Number.MAX_SAFE_INTEGER,
 ) => db.many`
-  select e.id::text, e.amount_p, e.balance_p, e.reason, e.payment_id, e.created_at,
-    (select title from payments p where (p.user_id, p.id) = (e.user_id, e.payment_id))
-  from ledger_entries e
+  select e.id::text, e.amount_p, e.balance_p, e.reason, e.payment_id, e.created_at, p.purpose, p.title
+  from ledger_entries e left join lateral (
+    select purpose, title from payments where (user_id, id) = (e.user_id, e.payment_id) limit 1) p on true
   where e.user_id = ${userId} and e.account = 'wallet' and e.id < ${before}
   order by e.id desc limit ${PAGE_ROWS}`;
 

@@ -256,3 +256,48 @@ test('the hub has the wallet, the primary account, and each payee once, latest f
     ['Zoya', 'Kabir', 'Zoya'],
   );
 });
+
+test('a payee who uses Potli is told of a transfer once the bank confirms it, under the bank’s name for the payer', async () => {
+  const [payer, payee] = [
+    await potli.shopper({ name: 'Lata Nair' }),
+    await potli.shopper(),
+  ];
+  await payer.patch('/me', { name: 'Reserve Bank' });
+  const toPayee = { payeeVpa: payee.vpa, note: 'Coorg trip' };
+  const history = async (query = '') =>
+    (await payee.get(`/transactions?${query}`)).items;
+  await sendMoney(potli, payer, toPayee, { outcome: 'debitedThenFailed' });
+  const { payment } = await sendMoney(potli, payer, toPayee, {
+    outcome: 'silent',
+  });
+  await potli.advance(6 * MINUTE_S);
+  assert.deepEqual(await history(), []);
+
+  const confirm = () =>
+    bank.post('/answer', { paymentId: payment.id, outcome: 'success' });
+  const { ref } = await confirm().then(confirm);
+  await potli.advance(0);
+  const [{ receivedId }] = await history();
+  const path = `/received-transfers/${receivedId}`;
+  const { payerName, payerVpa, amountP, upiRef, account } = await payee.get(
+    path,
+  );
+  assert.deepEqual(
+    [payerName, payerVpa, amountP, upiRef],
+    ['Lata Nair', payer.vpa, 25_050, ref],
+  );
+  assert.deepEqual(
+    (await payee.get('/notices')).items.map(({ text, about }) => [text, about]),
+    [[`Lata Nair sent ₹250.50 to your ${account}.`, { receivedId }]],
+  );
+  for (const query of [
+    'type=received',
+    'status=success',
+    'q=lata+coorg',
+    `q=${ref}`,
+  ]) {
+    assert.equal((await history(query)).length, 1, query);
+  }
+  assert.deepEqual(await history('status=pending'), []);
+  await assert.rejects(payer.get(path), { status: 404 });
+});

@@ -46,12 +46,10 @@ test('only the app’s own pages may read the inboxes', async () => {
 });
 
 test('the controls move an order, answer for the bank, move the clock and make a shopper', async () => {
-  const shopper = await potli.shopper({ name: '<b>Asha</b>' });
-  const { order } = await sell(
-    potli,
-    [{ title: 'Kettle', priceP: rupees(900) }],
-    { shopper },
-  );
+  const { order, shopper } = await sell(potli, [
+    { title: 'Kettle', priceP: rupees(900) },
+  ]);
+  await shopper.patch('/me', { name: '<b>Asha</b>' });
   await shopper.pay({
     purpose: 'addMoney',
     amountP: rupees(50),

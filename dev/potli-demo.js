@@ -1,13 +1,13 @@
 #!/usr/bin/env node
-import closeWithGrace from 'close-with-grace';
 import { reportFailure } from '../server/cli.js';
+import { closeOnSignal } from '../server/platform/shutdown.js';
 import { logFileOf, openLogFile, startDemo } from './demo.js';
 
 try {
   const { env } = process;
   const logDestination = openLogFile(env);
   const { urls, close } = await startDemo({ env, logDestination });
-  closeWithGrace(async ({ err }) => {
+  closeOnSignal(async ({ err }) => {
     if (err) {
       reportFailure(err);
     }

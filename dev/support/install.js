@@ -16,7 +16,7 @@ export function installWhatIsMissing() {
     !optional &&
     installed[path]?.version !== version;
   if (Object.entries(packagesIn('package-lock.json')).some(isMissing)) {
-    console.log('Installing packages…');
+    console.error('Installing packages…');
     execSync('npm ci --include=dev --ignore-scripts', {
       cwd: ROOT,
       stdio: ['ignore', 2, 2],

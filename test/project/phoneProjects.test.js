@@ -24,7 +24,18 @@ test('both projects start the component that the app registers', () => {
     ),
   );
   assert.ok(
-    read('ios/Potli/AppDelegate.swift').includes(`withModuleName: "${name}"`),
+    read('ios/Potli/SceneDelegate.swift').includes(`withModuleName: "${name}"`),
+  );
+});
+
+test('iOS makes its window in a scene, as Xcode 27 requires', () => {
+  const [delegate] = captures(
+    infoPlist,
+    /UISceneDelegateClassName<\/key>\s*<string>\S+\.(\w+)</g,
+  );
+  assert.match(
+    read(`ios/Potli/${delegate}.swift`),
+    new RegExp(`class ${delegate}: .*UIWindowSceneDelegate`),
   );
 });
 

@@ -64,6 +64,44 @@ const noRealClock = [
   },
 ];
 
+// Chromium has these, and a phone either lacks them or gives other answers.
+const message = 'Not to be counted on under Hermes.';
+const notOnPhones = {
+  'no-restricted-globals': [
+    'error',
+    ...`crypto document Intl Iterator localStorage location navigator
+      structuredClone TextDecoder window`
+      .split(/\s+/)
+      .map(name => ({ name, message })),
+  ],
+  'no-restricted-properties': [
+    'error',
+    ...`fromAsync groupBy throwIfAborted toLocaleDateString toLocaleString
+      toLocaleTimeString toSorted withResolvers`
+      .split(/\s+/)
+      .map(property => ({ property, message })),
+    { object: 'AbortSignal', message },
+    { property: 'absoluteFillObject', message: 'Use absoluteFill.' },
+  ],
+};
+
+const lookingRightOnlyInABrowser = [
+  'error',
+  {
+    selector: 'Property[key.name=/^font(Weight|Style)$/]',
+    message: 'Android would drop the typeface. Take a font from the theme.',
+  },
+  {
+    selector: "ImportSpecifier[imported.name='KeyboardAvoidingView']",
+    message: 'It misses a keyboard that is already open. Use AboveKeyboard.',
+  },
+  {
+    selector:
+      "JSXAttribute[name.name='autoComplete'][value.value=/^address-line/]",
+    message: 'Android fills these with the state and the city.',
+  },
+];
+
 module.exports = {
   root: true,
   extends: ['eslint:recommended', '@react-native'],
@@ -116,6 +154,11 @@ module.exports = {
       rules: { 'no-restricted-syntax': noRealClock },
     },
     { files: ['rules/**'], rules: { 'import/no-nodejs-modules': 'error' } },
+    { files: ['{app,rules,dev/phone}/**'], rules: notOnPhones },
+    {
+      files: ['app/**'],
+      rules: { 'no-restricted-syntax': lookingRightOnlyInABrowser },
+    },
     {
       files: ['app/src/screens/**'],
       rules: {

@@ -74,6 +74,8 @@ export function Field({
           placeholderTextColor={colors.quiet}
           cursorColor={colors.navy}
           maxFontSizeMultiplier={MAX_TEXT_SCALE}
+          // iOS brings a field of many lines above the keyboard only if the field itself cannot scroll.
+          scrollEnabled={!input.multiline}
           style={[
             styles.input,
             !value && styles.empty,

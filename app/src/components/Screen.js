@@ -1,10 +1,6 @@
-import {
-  KeyboardAvoidingView,
-  ScrollView,
-  StyleSheet,
-  View,
-} from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { colors, space } from '../constants/theme';
+import { AboveKeyboard } from '../device/AboveKeyboard';
 import { usePullToRefresh } from '../hooks/usePullToRefresh';
 import { Footer, useBottomSpace } from './Footer';
 import { Header } from './Header';
@@ -30,10 +26,7 @@ export function Screen({
   const bottomSpace = useBottomSpace();
   const refreshControl = usePullToRefresh(onRefresh);
   return (
-    <KeyboardAvoidingView
-      behavior="padding"
-      style={[styles.fill, { backgroundColor: colors[ground] }]}
-    >
+    <AboveKeyboard style={[styles.fill, { backgroundColor: colors[ground] }]}>
       {header}
       {offlineBanner && <OfflineBanner savedAt={savedAt} />}
       {scroll ? (
@@ -53,7 +46,7 @@ export function Screen({
         <View style={[styles.fill, contentStyle]}>{children}</View>
       )}
       {footer && <Footer>{footer}</Footer>}
-    </KeyboardAvoidingView>
+    </AboveKeyboard>
   );
 }
 

@@ -17,6 +17,8 @@ export function Text({
   return (
     <NativeText
       maxFontSizeMultiplier={MAX_TEXT_SCALE}
+      // React Native reads aria-live on a View, but not on a Text.
+      accessibilityLiveRegion={props['aria-live']}
       style={[
         styles.text,
         type[variant],

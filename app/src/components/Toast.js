@@ -1,10 +1,7 @@
 import { useEffect } from 'react';
-import {
-  AccessibilityInfo,
-  KeyboardAvoidingView,
-  StyleSheet,
-} from 'react-native';
+import { AccessibilityInfo, StyleSheet } from 'react-native';
 import { colors, radii, sizes, space } from '../constants/theme';
+import { AboveKeyboard } from '../device/AboveKeyboard';
 import { hideToast } from '../stores/alerts';
 import { useBottomSpace } from './Footer';
 import { LinkButton } from './LinkButton';
@@ -35,10 +32,7 @@ export function Toast({ toast }) {
   }
 
   return (
-    <KeyboardAvoidingView
-      behavior="padding"
-      style={[StyleSheet.absoluteFill, styles.layer]}
-    >
+    <AboveKeyboard style={[StyleSheet.absoluteFill, styles.layer]}>
       <Row
         role="status"
         gap="md"
@@ -51,7 +45,7 @@ export function Toast({ toast }) {
           <LinkButton inline color="brass" label={action.label} onPress={act} />
         )}
       </Row>
-    </KeyboardAvoidingView>
+    </AboveKeyboard>
   );
 }
 

@@ -1,4 +1,4 @@
-import { useRef } from 'react';
+import { useReducer, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -16,6 +16,8 @@ export function BankPage({ url, onFinish, onClose }) {
   const { t } = useTranslation('payment');
   const { bottom } = useSafeAreaInsets();
   const page = useRef(null);
+  // A phone short of memory kills the page while its user fetches a code from their messages.
+  const [opening, reopen] = useReducer(count => count + 1, 0);
 
   function mayLoad(request) {
     if (isReturn(request.url)) {
@@ -54,12 +56,15 @@ export function BankPage({ url, onFinish, onClose }) {
       contentStyle={{ paddingBottom: bottom }}
     >
       <WebView
+        key={opening}
         ref={page}
         accessibilityLabel={t('bankPage.title')}
         source={{ uri: url }}
         incognito
         startInLoadingState
         renderError={renderError}
+        onContentProcessDidTerminate={reopen}
+        onRenderProcessGone={reopen}
         onShouldStartLoadWithRequest={mayLoad}
         // Android does not ask before it follows a form's POST.
         onNavigationStateChange={mayLoad}

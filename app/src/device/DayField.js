@@ -12,7 +12,7 @@ import { formatFullDate } from '../utils/dates';
 
 /** Picks a day of India's calendar, as YYYY-MM-DD: in Android's own dialog, or on iOS's calendar in a sheet. */
 export function DayField({ label, day, firstDay, lastDay, error, onChange }) {
-  const { t } = useTranslation('common');
+  const { t, i18n } = useTranslation('common');
   const [isOpen, setOpen] = useState(false);
   const close = () => setOpen(false);
   const picker = {
@@ -46,6 +46,7 @@ export function DayField({ label, day, firstDay, lastDay, error, onChange }) {
         <DateTimePicker
           {...picker}
           display="inline"
+          locale={`${i18n.language}-IN`}
           themeVariant="light"
           accentColor={colors.link}
           accessibilityLabel={label}

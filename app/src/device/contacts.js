@@ -8,6 +8,7 @@ const isAllowed = answer =>
 // The library's own permission calls are for iOS alone.
 const isAndroid = Platform.OS === 'android';
 
+/** Ask first: on iOS 18, the library never answers this while access is undecided or limited. */
 export const mayReadContacts = () =>
   isAndroid
     ? PermissionsAndroid.check(PermissionsAndroid.PERMISSIONS.READ_CONTACTS)

@@ -18,13 +18,19 @@ function sampleContact(_, index) {
   };
 }
 
-const checkPermission = async () =>
+const SILENCE = new Promise(() => {});
+
+const standing = () =>
   window.phoneBook?.answer ?? localStorage.getItem(KEY) ?? 'undefined';
 
+// As on iOS 18, where the library answers only a plain yes or no.
+const checkPermission = async () =>
+  ['undefined', 'limited'].includes(standing()) ? SILENCE : standing();
+
 async function requestPermission() {
-  const answer = await checkPermission();
+  const answer = standing();
   if (answer !== 'undefined') {
-    return answer === 'never' ? new Promise(() => {}) : answer;
+    return answer === 'never' ? SILENCE : answer;
   }
   // eslint-disable-next-line no-alert -- It stands for the system's own prompt.
   if (!window.confirm(QUESTION)) {

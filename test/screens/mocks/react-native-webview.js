@@ -1,1 +1,3 @@
-export { View as WebView } from 'react-native';
+import { View } from 'react-native';
+
+export const WebView = props => <View testID="webview" {...props} />;

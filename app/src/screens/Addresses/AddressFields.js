@@ -55,14 +55,9 @@ export function PlaceFields({ form }) {
         form={form}
         name="line1"
         next="line2"
-        autoComplete="address-line1"
+        autoComplete="street-address"
       />
-      <AddressField
-        form={form}
-        name="line2"
-        next="name"
-        autoComplete="address-line2"
-      />
+      <AddressField form={form} name="line2" next="name" />
     </BandedCard>
   );
 }

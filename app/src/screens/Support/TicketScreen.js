@@ -100,6 +100,7 @@ function Composer({ ticketId }) {
     <Row style={styles.composer}>
       <FormField
         multiline
+        scrollEnabled
         hideLabel
         form={form}
         name="text"

@@ -1,6 +1,6 @@
 import { execFile, execFileSync } from 'node:child_process';
 import { randomUUID } from 'node:crypto';
-import { chownSync, mkdtempSync, rmSync } from 'node:fs';
+import { chownSync, existsSync, mkdtempSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { promisify } from 'node:util';
@@ -14,9 +14,11 @@ function owner() {
   return process.getuid?.() === 0 ? { uid: idOf('-u'), gid: idOf('-g') } : {};
 }
 
-/** A PostgreSQL server of its own in a scratch folder. `settings` are postgresql.conf's. */
-export async function startPostgres(settings = {}) {
-  const folder = mkdtempSync(join(tmpdir(), 'potli-postgres-'));
+/** A PostgreSQL server of its own. `settings` are postgresql.conf's. `stop` keeps `folder`, and `close` removes it. */
+export async function startPostgres(
+  settings = {},
+  folder = mkdtempSync(join(tmpdir(), 'potli-postgres-')),
+) {
   const user = owner();
   if (user.uid) {
     chownSync(folder, user.uid, user.gid);
@@ -37,17 +39,19 @@ export async function startPostgres(settings = {}) {
   const control = (...args) =>
     run('pg_ctl', '-w', '-l', 'log', '-o', options.join(' '), ...args);
 
-  await run(
-    'initdb',
-    '-U',
-    'potli',
-    '-A',
-    'trust',
-    '-E',
-    'UTF8',
-    '--locale=C.UTF-8',
-    '--no-sync',
-  );
+  if (!existsSync(join(folder, 'data'))) {
+    await run(
+      'initdb',
+      '-U',
+      'potli',
+      '-A',
+      'trust',
+      '-E',
+      'UTF8',
+      '--locale=C.UTF-8',
+      '--no-sync',
+    );
+  }
   await control('start');
   return {
     url: `postgres://potli@127.0.0.1:${port}/postgres`,

@@ -32,9 +32,25 @@ export const runCommand = (env, ...args) =>
     );
   });
 
+/** A new database on `postgresUrl`'s server, or else an embedded one. */
+async function emptyStorage(postgresUrl) {
+  const database = postgresUrl ? await createDatabase(postgresUrl) : null;
+  const folder = mkdtempSync(join(tmpdir(), 'potli-'));
+  if (!database) {
+    await copyEmptyDatabase(folder);
+  }
+  return {
+    env: { DATA_DIR: folder, DATABASE_URL: database?.url ?? '' },
+    async remove() {
+      await database?.drop();
+      rmSync(folder, { recursive: true });
+    },
+  };
+}
+
 /**
- * The whole demo on free ports and an empty database: a new one on `postgresUrl`'s server, or
- * else the embedded one. `api`, `controls`, `bank` and shoppers are real HTTP clients.
+ * The whole demo on free ports, and on an empty database unless `settings` name a DATA_DIR.
+ * `api`, `controls`, `bank` and shoppers are real HTTP clients.
  */
 export async function startPotli({
   settings,
@@ -44,17 +60,13 @@ export async function startPotli({
   launch = startDemo,
 } = {}) {
   const port = await reservePorts();
-  const database = postgresUrl ? await createDatabase(postgresUrl) : null;
+  const storage = settings?.DATA_DIR ? null : await emptyStorage(postgresUrl);
   const env = {
     PORT: String(port),
-    DATA_DIR: mkdtempSync(join(tmpdir(), 'potli-')),
-    DATABASE_URL: database?.url ?? '',
+    ...storage?.env,
     LOG_LEVEL: 'error',
     ...settings,
   };
-  if (!database) {
-    await copyEmptyDatabase(env.DATA_DIR);
-  }
   const urls = demoUrls(env, port);
   const start = () => launch({ env, sampleData, logDestination });
   let demo = await start();
@@ -118,8 +130,7 @@ export async function startPotli({
     async close() {
       await Promise.all([...others].map(server => server.stop()));
       await demo.close();
-      await database?.drop();
-      rmSync(env.DATA_DIR, { recursive: true });
+      await storage?.remove();
     },
   };
 }

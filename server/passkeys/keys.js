@@ -1,11 +1,3 @@
-import {
-  generateRegistrationOptions,
-  verifyRegistrationResponse,
-} from '@simplewebauthn/server';
-import {
-  decodeAttestationObject,
-  isoBase64URL,
-} from '@simplewebauthn/server/helpers';
 import { parse as idBytes } from 'uuid';
 import { getUser } from '../accounts/index.js';
 import { conflict, found } from '../platform/errors.js';
@@ -18,6 +10,7 @@ import {
   verifyOnce,
 } from './challenges.js';
 import { relyingPartyId } from './relyingParty.js';
+import { loadWebAuthn } from './webAuthn.js';
 
 const MAX_PASSKEYS = 10;
 const ES256 = -7;
@@ -43,7 +36,7 @@ export async function creationOptions(ctx, userId) {
     listPasskeys(ctx, userId),
   ]);
   requireRoom(passkeys);
-  return generateRegistrationOptions({
+  return (await loadWebAuthn()).generateRegistrationOptions({
     rpName: 'Potli',
     rpID: relyingPartyId(ctx.settings),
     userID: idBytes(userId),
@@ -62,6 +55,8 @@ export async function creationOptions(ctx, userId) {
 
 /** We ask for no attestation. Given certificates, the library would fetch the revocation lists that they name. */
 async function verifyUnattested(options) {
+  const { decodeAttestationObject, isoBase64URL, verifyRegistrationResponse } =
+    await loadWebAuthn();
   const attestation = decodeAttestationObject(
     isoBase64URL.toBuffer(options.response.response.attestationObject),
   );
@@ -82,7 +77,7 @@ export async function addPasskey(ctx, userId, { name, credential }) {
   if (id !== credential.id) {
     throw passkeyRefused();
   }
-  const encodedKey = isoBase64URL.fromBuffer(publicKey);
+  const encodedKey = Buffer.from(publicKey).toString('base64url');
   return db.transactionFor(userId, async () => {
     requireRoom(await listPasskeys(ctx, userId));
     const passkey = await db.one`

@@ -1,16 +1,12 @@
-import {
-  generateAuthenticationOptions,
-  verifyAuthenticationResponse,
-} from '@simplewebauthn/server';
-import { isoBase64URL } from '@simplewebauthn/server/helpers';
 import { getUser, startSignIn } from '../accounts/index.js';
 import { badField } from '../platform/errors.js';
 import { CHALLENGE_LIFE_MS, newChallenge, verifyOnce } from './challenges.js';
 import { relyingPartyId } from './relyingParty.js';
+import { loadWebAuthn } from './webAuthn.js';
 
 /** Looks nothing up and lists no passkeys, so the answer cannot show whether the number has an account. */
-export const signInOptions = (ctx, phone) =>
-  generateAuthenticationOptions({
+export const signInOptions = async (ctx, phone) =>
+  (await loadWebAuthn()).generateAuthenticationOptions({
     rpID: relyingPartyId(ctx.settings),
     challenge: newChallenge(ctx, phone),
     timeout: CHALLENGE_LIFE_MS,
@@ -35,6 +31,7 @@ export async function signInByPasskey(ctx, phone, credential) {
     ctx,
     credential.id,
   );
+  const { isoBase64URL, verifyAuthenticationResponse } = await loadWebAuthn();
   const { authenticationInfo } = await verifyOnce(
     ctx,
     phone,

@@ -1,5 +1,4 @@
 import { text } from 'node:stream/consumers';
-import askUnseen from '@inquirer/password';
 import { Argument, Option } from 'commander';
 import { Refusal } from '../../rules/index.js';
 import { OperatorError } from '../platform/errors.js';
@@ -17,6 +16,7 @@ async function readPassword() {
   if (!process.stdin.isTTY) {
     return (await text(process.stdin)).split(/\r?\n/)[0];
   }
+  const { default: askUnseen } = await import('@inquirer/password');
   const ask = message =>
     askUnseen({ message }).catch(() => {
       throw new OperatorError('Nothing was changed.');

@@ -6,6 +6,9 @@ const ABANDONED = {
   query: () => Promise.reject(new Error('The transaction was rolled back')),
 };
 
+const lockUser = userId =>
+  sql`select pg_advisory_xact_lock(uuid_hash_extended(${userId}::uuid, 0))`;
+
 /**
  * Queries are tagged templates, and rows come back with camelCase keys.
  * A query made anywhere inside `transaction` joins it, as does a nested `transaction`.
@@ -23,12 +26,16 @@ export function createQueries(pool) {
     return (current()?.connection ?? pool).query(query.sql, query.parameters);
   }
 
-  async function begin(work) {
+  // One round trip, by the protocol that takes two statements but no parameters.
+  const beginFor = userId =>
+    sql`begin; ${lockUser(sql.lit(userId))}`.compile(kysely).sql;
+
+  async function begin(work, userId) {
     const connection = await pool.connect();
-    const open = { connection, afterwards: [], lockedUsers: new Set() };
+    const open = { connection, afterwards: [], lockedUsers: new Set([userId]) };
     let result;
     try {
-      await connection.query('begin', []);
+      await connection.query(userId ? beginFor(userId) : 'begin', []);
       result = await storage.run(open, work);
       open.connection = null;
       const { command } = await connection.query('commit', []);
@@ -54,6 +61,19 @@ export function createQueries(pool) {
   const run = (strings, ...values) =>
     execute(strings, values).then(({ rowCount }) => rowCount ?? 0);
 
+  /** A transaction that waits for this user's others. All that moves their money starts with it. */
+  async function transactionFor(userId, work) {
+    if (!current()) {
+      return begin(work, userId);
+    }
+    const { lockedUsers } = current();
+    if (!lockedUsers.has(userId)) {
+      await run`${lockUser(userId)}`;
+      lockedUsers.add(userId);
+    }
+    return work();
+  }
+
   return {
     kysely,
     many: (strings, ...values) =>
@@ -62,18 +82,8 @@ export function createQueries(pool) {
       execute(strings, values).then(({ rows }) => rows[0]),
     run,
     transaction,
+    transactionFor,
     inTransaction: () => Boolean(current()),
     afterCommit: step => (current() ? current().afterwards.push(step) : step()),
-
-    /** A transaction that waits for this user's others. All that moves their money starts with it. */
-    transactionFor: (userId, work) =>
-      transaction(async () => {
-        const { lockedUsers } = current();
-        if (!lockedUsers.has(userId)) {
-          await run`select pg_advisory_xact_lock(uuid_hash_extended(${userId}::uuid, 0))`;
-          lockedUsers.add(userId);
-        }
-        return work();
-      }),
   };
 }

@@ -48,18 +48,6 @@ export async function productsByIds(ctx, { userId, ids }) {
   return ids.flatMap(id => byId.get(id) ?? []);
 }
 
-export async function productPage(ctx, { userId, id }) {
-  const variants = await ctx.db.many`
-    select ${productColumns}, case when p.id = chosen.id then p.description end as description
-    from products chosen join products p using (group_id) ${joinDeal(
-      ctx,
-      userId,
-    )}
-    where chosen.id = ${id} order by p.id`;
-  const product = variants.find(variant => variant.id === id);
-  return { ...found(product, 'product'), variants };
-}
-
 /** The stored row, locked until the transaction ends. */
 export const lockProduct = async ({ db }, id) =>
   found(

@@ -1,10 +1,12 @@
 import { idParams } from '../platform/schemas.js';
 import { pictureRoute } from './pictureRoute.js';
 import { resizedPicture } from './pictures.js';
-import { productPage } from './products.js';
+import { createProductPageReader } from './productPage.js';
 import { productPageSchema } from './schemas.js';
 
 export function routes(app, ctx) {
+  const readProductPage = createProductPageReader(ctx.replica);
+
   app.get(
     '/products/:id',
     {
@@ -14,7 +16,7 @@ export function routes(app, ctx) {
         response: { 200: productPageSchema },
       },
     },
-    ({ userId, params }) => productPage(ctx.replica, { userId, id: params.id }),
+    ({ userId, params }) => readProductPage({ userId, id: params.id }),
   );
 
   app.get(

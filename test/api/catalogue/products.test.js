@@ -93,6 +93,39 @@ test('a deal opens to members 30 minutes early, then to all, then ends', async (
   assert.equal((await page(product)).deal, null);
 });
 
+test('pages asked for together each get their own product and their own shopper’s price', async () => {
+  const member = await potli.shopper({ member: true });
+  const [early, plain] = await addProducts(potli, [
+    { priceP: 1000 },
+    { priceP: 2000 },
+  ]);
+  await addDeal(potli, {
+    productId: early.id,
+    priceP: 600,
+    startsInS: MINUTE_S,
+  });
+  const asked = Array(20)
+    .fill([
+      [early, member, 600],
+      [early, shopper, 1000],
+      [{ id: randomUUID() }, shopper, 'notFound'],
+      [plain, member, 2000],
+    ])
+    .flat();
+  const answers = await Promise.all(
+    asked.map(([product, viewer]) =>
+      page(product, viewer).then(
+        ({ priceP }) => priceP,
+        ({ code }) => code,
+      ),
+    ),
+  );
+  assert.deepEqual(
+    answers,
+    asked.map(([, , expected]) => expected),
+  );
+});
+
 test('a deal stops at a shopper’s limit and at its quantity', async () => {
   const other = await potli.shopper();
   const product = await addProduct({ priceP: 1000 });

@@ -1,5 +1,4 @@
 import assert from 'node:assert/strict';
-import { execFile } from 'node:child_process';
 import {
   existsSync,
   mkdtempSync,
@@ -7,128 +6,110 @@ import {
   rmSync,
   statSync,
 } from 'node:fs';
-import { availableParallelism, tmpdir } from 'node:os';
+import { tmpdir } from 'node:os';
 import { join, relative } from 'node:path';
-import { after, test } from 'node:test';
-import { fileURLToPath } from 'node:url';
-import { promisify } from 'node:util';
+import { after, before, describe, test } from 'node:test';
+import {
+  bundle,
+  compileForHermes,
+  hasHermesCompiler,
+  HOST,
+  reactNative,
+  ROOT,
+} from '../support/phoneBundle.js';
 
-const ROOT = fileURLToPath(new URL('../../', import.meta.url));
-const HOST = 'api.potli.example';
-const HERMESC_FOLDERS = {
-  'linux-x64': 'linux64-bin',
-  'darwin-x64': 'osx-bin',
-  'darwin-arm64': 'osx-bin',
-  'win32-x64': 'win64-bin',
-};
-const hermescFolder = HERMESC_FOLDERS[`${process.platform}-${process.arch}`];
+const MODULE = /^__d\(function ([^]*?)\},(\d+),\[([\d,nul]*)\]\);$/gm;
+const IMPORT_AT_LOAD =
+  /^ {2}(?:var \w+ = (?:_interop\w+\()?)?_\$\$_REQUIRE\(_dependencyMap\[(\d+)\]\)+;/gm;
 
-const run = promisify(execFile);
 const scratch = mkdtempSync(join(tmpdir(), 'potli-bundles-'));
 after(() => rmSync(scratch, { recursive: true }));
 
-const reactNative = (args, host = HOST) =>
-  run(
-    process.execPath,
-    [join(ROOT, 'node_modules/react-native/cli.js'), ...args],
-    {
-      cwd: join(ROOT, 'app'),
-      env: { ...process.env, POTLI_HOST: host },
-      maxBuffer: Infinity,
-    },
-  );
+const filesIn = path =>
+  JSON.parse(readFileSync(`${path}.map`))
+    .sources.filter(source => source.startsWith(ROOT))
+    .map(source => relative(ROOT, source));
 
-/** Bundles as Gradle and Xcode do for a release. Gives the bundle's path and its modules' paths. */
-async function bundle({
-  platform,
-  entry = 'index.js',
-  config = 'metro.config.js',
-  host,
-}) {
-  const path = join(scratch, `${platform}.js`);
-  const options = {
-    platform,
-    config,
-    dev: false,
-    minify: false,
-    'entry-file': entry,
-    'bundle-output': path,
-    'sourcemap-output': `${path}.map`,
-    'max-workers': availableParallelism(),
-  };
-  await reactNative(
-    [
-      'bundle',
-      ...Object.entries(options).map(([name, value]) => `--${name}=${value}`),
-    ],
-    host,
+/** The modules that the entry reaches only through an import that Metro has put off. */
+function loadedLater(code) {
+  const waiting = new Map(
+    [...code.matchAll(MODULE)].map(([, body, id, imports]) => [
+      id,
+      { body, imports: imports.split(',') },
+    ]),
   );
-  const { sources } = JSON.parse(readFileSync(`${path}.map`));
-  return {
-    path,
-    modules: sources
-      .filter(source => source.startsWith(ROOT))
-      .map(source => relative(ROOT, source)),
-  };
+  function load(id) {
+    const { body = '', imports } = waiting.get(id) ?? {};
+    waiting.delete(id);
+    for (const [, index] of body.matchAll(IMPORT_AT_LOAD)) {
+      load(imports[index]);
+    }
+  }
+  load('0');
+  return [...waiting.values()].map(({ body }) => body).join('');
 }
 
-for (const platform of ['android', 'ios']) {
-  test(`the ${platform} release bundle`, async t => {
-    const { path, modules } = await bundle({ platform });
+describe('the release bundle', { concurrency: true }, () => {
+  for (const platform of ['android', 'ios']) {
+    describe(`for ${platform}`, () => {
+      const path = join(scratch, `${platform}.js`);
+      before(() => bundle(path, { platform }));
 
-    await t.test('holds only the app, the rules and packages', () => {
-      const folders = new Set(modules.map(module => module.split(/[\\/]/)[0]));
-      assert.deepEqual([...folders].sort(), ['app', 'node_modules', 'rules']);
-      assert.deepEqual(
-        modules.filter(module =>
-          /node_modules.(@?expo|react-native-web)\b/.test(module),
-        ),
-        [],
+      test('holds only the app, the rules and packages', () => {
+        const files = filesIn(path);
+        const folders = new Set(files.map(file => file.split(/[\\/]/)[0]));
+        assert.deepEqual([...folders].sort(), ['app', 'node_modules', 'rules']);
+        assert.deepEqual(
+          files.filter(file =>
+            /node_modules.(@?expo|react-native-web)\b/.test(file),
+          ),
+          [],
+        );
+      });
+
+      test('reaches the server of the build setting, over HTTPS', () => {
+        const code = readFileSync(path, 'utf8');
+        assert.ok(new RegExp(`https://\\W*${HOST}`).test(code));
+        assert.ok(!code.includes('localhost:400'));
+      });
+
+      test('loads at start all that is saved or forgotten, and the camera later', () => {
+        const later = loadedLater(readFileSync(path, 'utf8'));
+        assert.equal(
+          later.match(/\.(createSavedStore|onSignOut)\)\(.*/g),
+          null,
+        );
+        assert.ok(later.includes('NativeModules.CameraDevices'));
+      });
+
+      test(
+        'compiles to Hermes bytecode',
+        { skip: !hasHermesCompiler && 'No Hermes compiler for this processor' },
+        async () => {
+          const bytecode = await compileForHermes(path, { optimised: false });
+          assert.ok(statSync(bytecode).size > 0);
+        },
       );
     });
-
-    await t.test('reaches the server of the build setting, over HTTPS', () => {
-      const code = readFileSync(path, 'utf8');
-      assert.ok(new RegExp(`https://\\W*${HOST}`).test(code));
-      assert.ok(!code.includes('localhost:400'));
-    });
-
-    await t.test(
-      'compiles to Hermes bytecode',
-      { skip: !hermescFolder && 'Hermes has no compiler for this processor' },
-      async () => {
-        const hermesc = join(
-          ROOT,
-          'node_modules/hermes-compiler/hermesc',
-          hermescFolder,
-          'hermesc',
-        );
-        await run(hermesc, [
-          '-w',
-          '-O0',
-          '-emit-binary',
-          '-out',
-          `${path}.hbc`,
-          path,
-        ]);
-        assert.ok(statSync(`${path}.hbc`).size > 0);
-      },
-    );
-  });
-}
+  }
+});
 
 test('the debug entry bundles, with its stand-ins', async () => {
-  const { modules } = await bundle({
+  const path = join(scratch, 'debug.js');
+  await bundle(path, {
     platform: 'android',
-    entry: join(ROOT, 'dev/phone/index.js'),
+    'entry-file': join(ROOT, 'dev/phone/index.js'),
     config: join(ROOT, 'dev/phone/metro.config.cjs'),
   });
-  assert.ok(modules.includes(join('dev/phone/services/index.js')));
+  assert.ok(filesIn(path).includes(join('dev/phone/services/index.js')));
 });
 
 test('a release is not bundled without a plain host name', async () => {
   for (const host of ['', `http://${HOST}`]) {
-    await assert.rejects(bundle({ platform: 'ios', host }), /Set POTLI_HOST/);
+    await assert.rejects(
+      bundle(join(scratch, 'refused.js'), { platform: 'ios', host }),
+      /Set POTLI_HOST/,
+    );
   }
 });
 

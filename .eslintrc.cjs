@@ -141,7 +141,10 @@ module.exports = {
       files: ['{server,bin,dev,test,bench}/**', 'app/*.config.js', '*.cjs'],
       env: { node: true },
     },
-    { files: ['{console,dev/web,test/browser}/**'], env: { browser: true } },
+    {
+      files: ['{console,dev/web,test/browser,bench/suites/app}/**'],
+      env: { browser: true },
+    },
     { files: ['test/screens/**'], env: { jest: true } },
     {
       files: ['test/**'],

@@ -1,7 +1,9 @@
+import notifee from '@notifee/react-native';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { DeviceEventEmitter, Platform } from 'react-native';
 import { AboveKeyboard } from '../../app/src/device/AboveKeyboard';
 import { BankPage } from '../../app/src/device/BankPage';
+import { showNotification } from '../../app/src/device/notifications';
 import { renderInApp, renderScreen } from './support/render';
 
 const [SHOW, HIDE] = Platform.select({
@@ -34,4 +36,19 @@ test('the bank’s page opens afresh when the phone has killed its process', asy
   );
   expect(killed).not.toBeOnTheScreen();
   expect(page()).toHaveProp('source', { uri: 'https://bank.example/pay' });
+});
+
+test('a notification passes the library’s own checks, and its words stay words', async () => {
+  await showNotification({
+    id: 'n1',
+    title: 'Paid',
+    text: 'To <b>Tea & Co',
+    about: { paymentId: 'p1' },
+  });
+  expect(notifee.displayNotification.mock.lastCall[0].body).toBe(
+    Platform.select({
+      ios: 'To <b>Tea & Co',
+      android: 'To &lt;b>Tea &amp; Co',
+    }),
+  );
 });

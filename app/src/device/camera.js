@@ -62,7 +62,8 @@ export function QrCamera({ camera, isTorchOn, onRead, onError }) {
       torch={isTorchOn && isInFront ? 'on' : 'off'}
       codeScanner={codeScanner}
       enableZoomGesture
-      onError={onError}
+      // The phone takes the camera back from an app that leaves the front, which is no failure.
+      onError={() => isInFront && onError()}
       style={StyleSheet.absoluteFill}
     />
   );

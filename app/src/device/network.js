@@ -1,4 +1,7 @@
 import NetInfo from '@react-native-community/netinfo';
+import { AppState } from 'react-native';
+
+export const recheckNetwork = () => NetInfo.refresh();
 
 /** Calls `onChange(isOnline)` whenever it is known whether `url` can be reached. */
 export function watchNetwork(url, onChange) {
@@ -8,11 +11,18 @@ export function watchNetwork(url, onChange) {
     reachabilityTest: async () => true,
     useNativeReachability: false,
   });
-  return NetInfo.addEventListener(({ isInternetReachable }) => {
+  // A probe fails while the phone holds the app in the background.
+  const returning = AppState.addEventListener(
+    'change',
+    state => state === 'active' && recheckNetwork(),
+  );
+  const stopListening = NetInfo.addEventListener(({ isInternetReachable }) => {
     if (typeof isInternetReachable === 'boolean') {
       onChange(isInternetReachable);
     }
   });
+  return () => {
+    returning.remove();
+    stopListening();
+  };
 }
-
-export const recheckNetwork = () => NetInfo.refresh();

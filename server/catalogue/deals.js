@@ -1,6 +1,7 @@
 import { formatRupees } from '../../rules/index.js';
 import { MEMBERS_HEAD_START_S } from '../../rules/pricing.js';
 import { addSeconds, DAY_S } from '../../rules/time.js';
+import { sql } from '../platform/database/index.js';
 import { badField, conflict, found } from '../platform/errors.js';
 import { newId } from '../platform/ids.js';
 import { checkGroceryCap } from './prices.js';
@@ -11,17 +12,22 @@ const YEAR_S = 366 * DAY_S;
 /** Products whose deal is running or starts within a day, earliest first and sold-out ones last. */
 export function listDeals(ctx, { userId, grocery = null, limit = 40 }) {
   const now = ctx.clock.now();
-  return ctx.db.many`
-    select ${productColumns} from deals listed
-    join products p on p.id = listed.product_id ${joinDeal(ctx, userId)}
-    where listed.ends_at > ${now} and listed.starts_at < ${addSeconds(
-    now,
-    DAY_S,
-  )}
-      and offer.deal ->> 'id' = listed.id::text
-      and p.is_grocery = coalesce(${grocery}, p.is_grocery)
-    order by listed.claimed = listed.quantity or p.held = p.on_hand, listed.starts_at, listed.id
-    limit ${limit}`;
+  const tomorrow = addSeconds(now, DAY_S);
+  const offer = joinDeal(ctx, userId);
+  // The deals are sorted first, so that only as many products are read as fill the list.
+  const earliest = isSoldOut => sql`(
+    select product.* from (
+      select id, product_id, starts_at, claimed = quantity as is_taken from deals
+      where ends_at > ${now} and starts_at < ${tomorrow} order by starts_at, id offset 0) listed,
+    lateral (
+      select ${productColumns} from products p ${offer}
+      where p.id = listed.product_id and offer.deal ->> 'id' = listed.id::text
+        and p.is_grocery = coalesce(${grocery}, p.is_grocery)
+        and (is_taken or p.held = p.on_hand) = ${sql.lit(isSoldOut)}
+      offset 0) product
+    order by listed.starts_at, listed.id limit ${sql.lit(limit)})`;
+  const [available, soldOut] = [false, true].map(earliest);
+  return ctx.db.many`${available} union all ${soldOut} limit ${sql.lit(limit)}`;
 }
 
 function readDealTime(deal, field, now) {

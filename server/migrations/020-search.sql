@@ -1,5 +1,28 @@
 create extension if not exists fuzzystrmatch;
 
+-- Prices and ratings stand beside the terms in one index, as steps: 16 for each doubling of the
+-- price, and from 1,024 on one for each hundredth of a star. A flight of 16 steps has a negative
+-- key of its own, so that a long range takes few keys.
+create function search_price_step(price_p bigint) returns integer language sql immutable
+return (23 * ln(greatest(price_p, 1)::float8))::integer;
+
+create function search_rating_step(rating_rank bigint) returns integer language sql immutable
+return 1024 + (rating_rank >> 22)::integer;
+
+create function search_step_keys(step integer) returns integer[] language sql immutable
+return array[step, -1 - step / 16];
+
+create function search_steps(price_p bigint, deal_price_p bigint, rating_rank integer)
+returns integer[] language sql immutable
+return search_step_keys(search_price_step(price_p))
+  || search_step_keys(search_price_step(least(deal_price_p, price_p)))
+  || search_step_keys(search_rating_step(rating_rank));
+
+create function search_steps_between(lowest integer, highest integer) returns integer[] language sql immutable
+return array(
+  select distinct (search_step_keys(step))[case when step & -16 >= lowest and step | 15 <= highest then 2 else 1 end]
+  from generate_series(lowest, highest) as step);
+
 -- One narrow row for each product. Its terms are made by server/search/text, so that nothing
 -- depends on the database's locale or parser.
 create table search_entries (
@@ -17,17 +40,19 @@ create table search_entries (
   brevity integer not null,
   terms tsvector not null,
   brand text collate "C" not null,
-  deal_until timestamptz
+  deal_until timestamptz,
+  -- The lowest of any deal. No shopper pays less than this, or more than price_p.
+  deal_price_p bigint
 );
 -- Starting parallel workers takes longer than a search.
 alter table search_entries set (parallel_workers = 0);
 alter table search_entries alter terms set statistics 0;
-create index search_by_term on search_entries using gin (terms);
+create index search_by_term on search_entries using gin (terms, search_steps(price_p, deal_price_p, rating_rank));
 create index search_popular_by_term on search_entries using gin (terms) where standing >= 1500;
 create index search_by_standing on search_entries (shelf, standing, no);
 create index search_by_price on search_entries (shelf, price_p, no);
 create index search_by_rating on search_entries (shelf, rating_rank, no);
-create index search_by_deal on search_entries (deal_until) where deal_until is not null;
+create index search_by_deal on search_entries (shelf, deal_until) where deal_until is not null;
 
 -- Under 2,000: 1,000 for being in stock, and the rest for ratings and each doubling of sales.
 create function search_standing(p products) returns integer language sql immutable
@@ -63,8 +88,9 @@ execute function search_follow_product();
 
 create function search_follow_deal() returns trigger language plpgsql as $$
 begin
-  update search_entries set deal_until = new.ends_at
-  where product_id = new.product_id and (deal_until >= new.ends_at) is not true;
+  update search_entries
+  set deal_until = greatest(deal_until, new.ends_at), deal_price_p = least(deal_price_p, new.price_p)
+  where product_id = new.product_id;
   return null;
 end $$;
 

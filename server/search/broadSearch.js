@@ -1,4 +1,5 @@
 import { sql } from '../platform/database/index.js';
+import { frontOfMatches } from './frontOfMatches.js';
 import { entriesMatching, matchesAmong, NUMBERS } from './matches.js';
 import { PAGE_SIZE, readCounts, readItems } from './results.js';
 import { frontOfShelves, shelvesInPriceRange } from './shelves.js';
@@ -17,7 +18,11 @@ const IS_POPULAR = sql`standing >= 1500`;
 
 const isByPrice = search => search.isWholeShelves && search.hasPriceRange;
 
-const unranked = search => ({ ...search, sort: 'rating' });
+const unranked = search =>
+  search.sort === 'relevance' ? { ...search, sort: 'rating' } : search;
+
+const likelyMatches = ({ atLeast, atMost }) =>
+  Math.sqrt(Math.max(atLeast, MANY_MATCHES) * atMost);
 
 export const everyMatch = (ctx, search) =>
   matchesAmong(
@@ -64,10 +69,8 @@ export function isBroad(ctx, search) {
 }
 
 async function countInSample(ctx, search) {
-  const { atLeast, atMost } = search;
-  const likely = Math.sqrt(Math.max(atLeast, MANY_MATCHES) * atMost);
   const sparsestFirst = SAMPLES.filter(
-    oneIn => likely / oneIn >= WANTED_SAMPLE,
+    oneIn => likelyMatches(search) / oneIn >= WANTED_SAMPLE,
   ).reverse();
   for (const oneIn of sparsestFirst) {
     const sample = await readCounts(ctx, search, sampleOf(ctx, search, oneIn));
@@ -76,7 +79,7 @@ async function countInSample(ctx, search) {
       const generous = Math.round(
         (sample.total + 3 * Math.sqrt(sample.total)) * oneIn,
       );
-      return { ...sample, oneIn, total: Math.min(generous, atMost) };
+      return { ...sample, oneIn, total: Math.min(generous, search.atMost) };
     }
   }
   return readCounts(ctx, search, everyMatch(ctx, unranked(search)));
@@ -110,13 +113,25 @@ function shortlist(ctx, search) {
   )}`;
 }
 
+/** Every match down to some place in the order, which is likely to lie beyond this page. */
+function likelyFront(ctx, search) {
+  if (search.sort === 'relevance') {
+    const popular = entriesMatching([search.match], IS_POPULAR);
+    return matchesAmong(ctx, search, popular);
+  }
+  // A sparser sample is quicker to read, and leaves more matches ahead of each of its own.
+  const oneIn = SAMPLES.findLast(n => n ** 2 <= likelyMatches(search));
+  return frontOfMatches(ctx, search, sampleOf(ctx, search, oneIn), oneIn);
+}
+
 async function readPage(ctx, search) {
   const read = matches => readItems(ctx, search, matches);
   if (search.isWholeShelves) {
     return read(matchesAmong(ctx, search, frontOfShelves(ctx, search)));
   }
   if (search.sort !== 'relevance' || search.words.length === 0) {
-    return read(everyMatch(ctx, search));
+    const front = await read(likelyFront(ctx, search));
+    return front.length === PAGE_SIZE ? front : read(everyMatch(ctx, search));
   }
   const first = shortlist(ctx, search);
   const items = await read(first);

@@ -24,14 +24,15 @@ const removeEntries = ({ db }, ids) => db.many`
 
 const addEntries = ({ db }, rows) => db.run`
   insert into search_entries (product_id, group_id, price_p, wording, shelf, standing, rating_rank,
-    traits, brevity, terms, brand, deal_until)
+    traits, brevity, terms, brand, deal_until, deal_price_p)
   select entry.*
   from json_to_recordset(${JSON.stringify(rows)}::text::json)
     as given (id uuid, shelf bigint, brevity integer, terms tsvector),
   lateral (
     select p.id, p.group_id, p.price_p, ${wording}, shelf, search_standing(p), search_rating_rank(p),
-      search_traits(p), brevity, terms, p.brand, (select max(ends_at) from deals where product_id = p.id)
-    from products p where p.id = given.id offset 0) entry`;
+      search_traits(p), brevity, terms, p.brand, deal.*
+    from products p, lateral (select max(ends_at), min(price_p) from deals where product_id = p.id) deal
+    where p.id = given.id offset 0) entry`;
 
 /** Reads the words of each part while the database stores the part before it. */
 async function analyseAndAdd(ctx, products) {

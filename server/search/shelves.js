@@ -15,14 +15,22 @@ const ORDERS = {
 const hasDeal = ({ clock }) =>
   sql`(e.deal_until > (select ${clock.now()}::timestamptz))`;
 
-function fromEachShelf(ctx, search, entries) {
-  const ids = sql`(select ${search.shelves.map(({ id }) => id)}::bigint[])`;
+const LEAST_PRICE = sql`least(deal_price_p, price_p)`;
+
+/** `isWorthPricing` may read the `regular` entries, to spare working out a deal that cannot matter. */
+function fromEachShelf(ctx, search, entries, isWorthPricing = sql`true`) {
+  const { shelves, minPriceP, maxPriceP } = search;
+  const ids = shelves.map(({ id }) => id);
+  const chosen = sql`unnest((select ${ids}::bigint[])) as chosen (id)`;
   return sql`(
-    select entries.* from unnest(${ids}) as chosen (id), lateral (${entries}) entries
+    with regular as (select entries.* from ${chosen}, lateral (${entries}) entries)
+    select * from regular
     union all
-    select * from search_entries e where ${hasDeal(
-      ctx,
-    )} and shelf + 0 = any(${ids}::bigint[])) e`;
+    select on_deal.* from ${chosen}, lateral (
+      select * from search_entries e where shelf = chosen.id and ${hasDeal(
+        ctx,
+      )} offset 0) on_deal
+    where price_p >= ${minPriceP} and ${LEAST_PRICE} <= ${maxPriceP} and ${isWorthPricing}) e`;
 }
 
 const inPriceRange = (ctx, { minPriceP, maxPriceP }) => sql`
@@ -42,6 +50,8 @@ export function frontOfShelves(ctx, search) {
   const isListed = sql`${hasDeal(ctx)} is not true and ${passesFilters(
     search,
   )}`;
+  const reach = sql`(select ${search.page * PAGE_SIZE}::integer)`;
+  const atBest = search.sort === 'priceAsc' ? LEAST_PRICE : column;
   return fromEachShelf(
     ctx,
     search,
@@ -57,6 +67,8 @@ export function frontOfShelves(ctx, search) {
           where variant.group_id = candidate.group_id and variant.id <> candidate.product_id
             and ${isListed} and (e.${column}, e.no) ${beats} (candidate.${column}, candidate.no)
           offset 0)
-      limit (select ${search.page * PAGE_SIZE}::integer)`,
+      limit ${reach}`,
+    sql`((select ${column} from regular order by 1 ${direction} offset ${reach} - 1 limit 1)
+      ${beats} ${atBest}) is not true`,
   );
 }

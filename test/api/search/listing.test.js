@@ -233,6 +233,19 @@ describe('with too many matches to read them all', () => {
     }
   });
 
+  test('with no words, brands are listed in the same order as their shelves', async () => {
+    const brand = ['Taanka', 'Silvat', 'Bunkari'];
+    for (const page of [1, 30]) {
+      const shelves = { category: 'All rugs', page };
+      const { items } = await search(shopper, { ...shelves, brand });
+      assert.equal(items.length, 20);
+      assert.deepEqual(
+        idsOf(items),
+        idsOf((await search(shopper, shelves)).items),
+      );
+    }
+  });
+
   test('paging by relevance reaches every match once', async () => {
     const items = await everyPage(shopper, { q: 'rug' });
     assert.deepEqual([items.length, groupsOf(items)], [700, groupsOf(rugs)]);

@@ -12,7 +12,7 @@ export const demoUrls = (env, port) => ({
 });
 
 /**
- * The real server on the stand-ins. Each folder of standIns/ exports `open(place)`, which gives any of:
+ * Each folder of standIns/ exports `open(place)`, which gives any of:
  *
  *   providers, settings               handed to the server
  *   start(), close()                  what runs beside the server, such as the bank's process
@@ -22,7 +22,7 @@ export const demoUrls = (env, port) => ({
  *   equipShopper(ctx, user, wishes)   gives fields for the reply of POST /shoppers
  *   clockMoved()                      after POST /clock, before the due jobs run
  */
-export async function openDemoServer({ env, port, dataDir, logDestination }) {
+export async function openStandIns({ env, port, dataDir }) {
   const clock = openMovableClock(dataDir);
   const urls = demoUrls(env, port);
   const place = { env, port, dataDir, clock, urls };
@@ -31,7 +31,12 @@ export async function openDemoServer({ env, port, dataDir, logDestination }) {
     'index.js',
   );
   const standIns = await Promise.all(modules.map(({ open }) => open(place)));
+  return { standIns, clock, urls };
+}
 
+/** The real server on the stand-ins. */
+export async function openDemoServer({ env, port, dataDir, logDestination }) {
+  const { standIns, clock, urls } = await openStandIns({ env, port, dataDir });
   const ctx = await openContext({
     env: {
       PUBLIC_URL: urls.api,

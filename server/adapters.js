@@ -1,12 +1,19 @@
 import { readdirSync } from 'node:fs';
 import { basename } from 'node:path';
 import { pathToFileURL } from 'node:url';
+import { str } from 'envalid';
 import { OperatorError } from './platform/errors.js';
 
 const INTERFACES = new URL('providers/', import.meta.url);
 const ESSENTIAL = ['bank', 'sms'];
 
-const providerNames = () =>
+export const adapterSettings = {
+  ADAPTERS_MODULE: str({
+    desc: 'the file that gives your bank and SMS adapters',
+  }),
+};
+
+export const providerNames = () =>
   readdirSync(INTERFACES)
     .filter(file => file.endsWith('.js'))
     .map(file => basename(file, '.js'));

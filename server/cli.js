@@ -1,4 +1,5 @@
 import { Command } from 'commander';
+import { defineAdapterCheck } from './adapterCheck.js';
 import { openContext } from './context.js';
 import { OperatorError } from './platform/errors.js';
 import { importEach } from './platform/features.js';
@@ -40,6 +41,7 @@ export async function runCli() {
     .action(() =>
       withContext(() => console.log('The database is up to date.')),
     );
+  defineAdapterCheck(program);
   const modules = await importEach(
     new URL('./', import.meta.url),
     'commands.js',

@@ -14,12 +14,13 @@ const allFeatures = await importEach(
   'feature.js',
 );
 
+export const commonSettings = {
+  ...storageSettings,
+  ...named(allFeatures, 'settings'),
+};
+
 export const readAllSettings = (env, moreSettings) =>
-  readSettings(env, {
-    ...storageSettings,
-    ...named(allFeatures, 'settings'),
-    ...moreSettings,
-  });
+  readSettings(env, { ...commonSettings, ...moreSettings });
 
 async function openMigrated(settings, log, stamp) {
   const db = await openDatabase(settings, log);

@@ -1,7 +1,7 @@
 import { readFileSync } from 'node:fs';
 import { email, host, makeValidator, port, str, url } from 'envalid';
 import pino from 'pino';
-import { loadAdapters } from './adapters.js';
+import { adapterSettings, loadAdapters } from './adapters.js';
 import { buildApi } from './api.js';
 import { openContext, readAllSettings } from './context.js';
 import { buildMetrics } from './metrics.js';
@@ -13,12 +13,10 @@ const FINISH_WITHIN_MS = 30_000;
 
 const fileText = makeValidator(path => readFileSync(path, 'utf8'));
 
-const moreSettings = {
+export const productionSettings = {
   ...servingSettings,
   DATABASE_URL: str({ desc: 'the address of a PostgreSQL database' }),
-  ADAPTERS_MODULE: str({
-    desc: 'the file that gives your bank and SMS adapters',
-  }),
+  ...adapterSettings,
   SMTP_URL: url({ desc: 'the mail server, as smtp://user:password@host:587' }),
   MAIL_FROM: email({ desc: 'the address that mail is sent from' }),
   REQUESTS_PER_MINUTE: wholeNumber({ default: 60_000 }),
@@ -41,7 +39,7 @@ function requireHttps({ TLS_CERT_FILE, TLS_KEY_FILE, TRUSTED_PROXIES }) {
 /** Gives the adapters, or names all that is missing at once. */
 async function checkSetUp(env, roles) {
   const checks = [
-    () => readAllSettings(env, moreSettings),
+    () => readAllSettings(env, productionSettings),
     () => roles.api && requireHttps(env),
     () => env.ADAPTERS_MODULE && loadAdapters(env.ADAPTERS_MODULE, env),
   ];
@@ -67,7 +65,7 @@ export async function serve(env, roles) {
   const logDestination = pino.destination({ sync: false });
   const ctx = await openContext({
     env,
-    moreSettings,
+    moreSettings: productionSettings,
     stamp: 'production',
     providers,
     logDestination,

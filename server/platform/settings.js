@@ -5,7 +5,6 @@ import {
   makeValidator,
   port,
   str,
-  url,
 } from 'envalid';
 import { OperatorError } from './errors.js';
 
@@ -21,6 +20,14 @@ const atLeastOne = makeValidator(text => {
     throw new Error('must be a whole number from 1 to 999999');
   }
   return Number(text);
+});
+
+// Paths are appended to it, so a closing slash is dropped.
+const baseUrl = makeValidator(text => {
+  if (!/^https?:\/\//.test(text) || !URL.canParse(text)) {
+    throw new Error('must be an address such as https://api.example.com');
+  }
+  return text.replace(/\/+$/, '');
 });
 
 export const secret = makeValidator(text => {
@@ -44,7 +51,7 @@ export const storageSettings = {
 export const servingSettings = {
   HOST: host({ default: '127.0.0.1' }),
   PORT: port({ default: 4000 }),
-  PUBLIC_URL: url({ desc: 'the address at which phones reach the API' }),
+  PUBLIC_URL: baseUrl({ desc: 'the address at which phones reach the API' }),
   SIGNING_SECRET: secret({ desc: '32 or more random characters' }),
   REQUEST_ARRIVAL_SECONDS: atLeastOne({ default: 300 }),
   REQUESTS_PER_MINUTE: wholeNumber({ default: 0 }),

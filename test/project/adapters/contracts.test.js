@@ -1,0 +1,111 @@
+import assert from 'node:assert/strict';
+import { spawn } from 'node:child_process';
+import { once } from 'node:events';
+import { writeFileSync } from 'node:fs';
+import { join } from 'node:path';
+import { createInterface } from 'node:readline';
+import { test } from 'node:test';
+import { fileURLToPath } from 'node:url';
+import { providerNames } from '../../../server/adapters.js';
+import { payByCard } from '../../support/cardPage.js';
+import { bankMovements } from '../../support/orders.js';
+import { CLI, runCommand } from '../../support/potli.js';
+import { newAccount } from '../../support/purchases.js';
+import { newPhone } from '../../support/signIn.js';
+import { potliForTests } from '../../support/suite.js';
+import { buyPlan } from '../../support/video.js';
+
+const STAND_INS = '../../support/standInAdapters.js';
+
+const potli = await potliForTests();
+const { receipt } = await buyPlan(await potli.shopper());
+const env = { ...potli.env, PUBLIC_URL: potli.urls.api };
+
+/** Runs the command as an operator who types `reply` at each question, and pays when told to. */
+async function checkAdapters(module, reply) {
+  const phone = newPhone();
+  const { billerId: biller, consumerNo } = newAccount();
+  const options = {
+    phone,
+    name: 'Meera Nair',
+    'bank-id': 'tamra',
+    biller,
+    'consumer-no': consumerNo,
+    receipt,
+    'push-token': 'mine',
+  };
+  const flags = Object.entries(options).map(
+    ([name, value]) => `--${name}=${value}`,
+  );
+  const child = spawn(
+    process.execPath,
+    [CLI, 'adapters:check', '--pay', ...flags],
+    {
+      env: {
+        ...env,
+        ADAPTERS_MODULE: fileURLToPath(new URL(module, import.meta.url)),
+      },
+      stdio: ['pipe', 'pipe', 'inherit'],
+    },
+  );
+  const exited = once(child, 'exit');
+  const results = { ok: [], skipped: [], FAILED: [] };
+  for await (const line of createInterface(child.stdout)) {
+    const [first, ...words] = line.split(/ +/);
+    results[first]?.push(words.join(' '));
+    if (line.endsWith('Type yes to go on.')) {
+      child.stdin.write(`${reply}\n`);
+    } else if (line.startsWith('Pay within')) {
+      await payByCard(words.at(-1));
+    }
+  }
+  const [code] = await exited;
+  return { ...results, code, moved: await bankMovements(potli, { phone }) };
+}
+
+test('the stand-ins pass the whole contract of every interface', async () => {
+  const { ok, skipped, FAILED, code } = await checkAdapters(STAND_INS, 'yes');
+  assert.deepEqual(
+    { skipped, FAILED, code },
+    { skipped: [], FAILED: [], code: 0 },
+  );
+  assert.deepEqual(
+    new Set(ok.map(check => check.split(' ')[0])),
+    new Set(providerNames()),
+  );
+});
+
+test('no money moves without a yes', async () => {
+  const { skipped, moved } = await checkAdapters(STAND_INS, '');
+  assert.deepEqual(moved, []);
+  assert.deepEqual(
+    skipped.map(check => check.split(' ')[0]),
+    ['airline', 'bank', 'bank', 'billers', 'recharge'],
+  );
+});
+
+test('adapters that trust any callback, or act twice on a repeat, fail it', async () => {
+  const { FAILED, code } = await checkAdapters('carelessAdapters.js', 'yes');
+  assert.equal(code, 1);
+  assert.match(
+    FAILED.join('\n'),
+    /^bank refuses a callback.*\nbank takes ₹2.*\nrecharge buys.*$/,
+  );
+});
+
+test('each missing adapter and method is named', async () => {
+  const ADAPTERS_MODULE = join(env.DATA_DIR, 'unfinished.mjs');
+  writeFileSync(
+    ADAPTERS_MODULE,
+    'export default () => ({ sms: {}, pigeon: {} });',
+  );
+  const { code, stderr } = await runCommand(
+    { ...env, ADAPTERS_MODULE },
+    'adapters:check',
+  );
+  assert.equal(code, 1);
+  assert.match(
+    stderr,
+    /bank is missing\s+sms.send is missing\s+pigeon is not one of/,
+  );
+});

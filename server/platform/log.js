@@ -1,14 +1,15 @@
 import pino from 'pino';
 
-// A partner's error can quote what it was sent: a phone number, or a sign-in code.
-const withoutNumbers = text => String(text).replace(/\b\d{6,}\b/g, '…');
+// A partner's error can quote what it was sent: a phone number, a sign-in code, or a key in a query.
+const withoutSecrets = text =>
+  String(text).replace(/\?\S+=\S+|\d{5}[ -]?\d+/g, '…');
 
 // A database error's other fields quote the row, and so people's numbers and names.
 const err = ({ name, code, message = '', stack = '' }) => ({
   name,
   code,
-  message: withoutNumbers(message),
-  stack: withoutNumbers(stack),
+  message: withoutSecrets(message),
+  stack: withoutSecrets(stack),
 });
 
 export const createLog = (level, destination) =>

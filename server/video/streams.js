@@ -119,7 +119,6 @@ export async function streamRoutes(app, ctx) {
     ),
     async ({ params }, reply) => {
       await requirePremiumPass(ctx, params);
-      reply.header('cache-control', 'no-store');
       return sendStreamFile(reply, params, { cacheControl: false });
     },
   );

@@ -51,6 +51,12 @@ export function createHttpServer(
   app.setErrorHandler(replyWithError);
   app.setNotFoundHandler(replyNotFound);
 
+  // A phone would otherwise keep replies on disk past a sign-out. Pictures and video set their own.
+  app.addHook('onRequest', (_request, reply, done) => {
+    reply.header('cache-control', 'no-store');
+    done();
+  });
+
   // A POST with no body is read as an empty object, whether or not it is labelled JSON.
   const parseJson = app.getDefaultJsonParser('error', 'error');
   app.addContentTypeParser(

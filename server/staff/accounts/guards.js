@@ -7,7 +7,7 @@ const guardFor = roles => (app, ctx) => {
   if (!app.hasRequestDecorator('staff')) {
     app.decorateRequest('staff', null);
   }
-  return async (request, reply) => {
+  return async request => {
     const token = request.headers.authorization?.replace(/^Bearer /i, '');
     const staff = token && (await findSignedIn(ctx, token));
     if (!staff) {
@@ -17,7 +17,6 @@ const guardFor = roles => (app, ctx) => {
       throw new ApiError(403, 'adminOnly', 'This is for administrators.');
     }
     request.staff = staff;
-    reply.header('cache-control', 'no-store');
   };
 };
 

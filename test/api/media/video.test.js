@@ -86,7 +86,7 @@ test('a free stream is served whole and in ranges, and may be cached', async () 
   const missing = await fetch(new URL('99.m4s', streamUrl));
   assert.deepEqual(
     [missing.status, missing.headers.get('cache-control')],
-    [404, null],
+    [404, 'no-store'],
   );
 });
 

@@ -14,15 +14,24 @@ function owner() {
   return process.getuid?.() === 0 ? { uid: idOf('-u'), gid: idOf('-g') } : {};
 }
 
-/** A PostgreSQL server of its own. `settings` are postgresql.conf's. `stop` keeps `folder`, and `close` removes it. */
-export async function startPostgres(
-  settings = {},
-  folder = mkdtempSync(join(tmpdir(), 'potli-postgres-')),
-) {
+const newFolder = () => mkdtempSync(join(tmpdir(), 'potli-postgres-'));
+
+/** Gives `run(program, ...args)`, for PostgreSQL's programs on the data in `folder`. */
+function programsIn(folder) {
   const user = owner();
   if (user.uid) {
     chownSync(folder, user.uid, user.gid);
   }
+  return (program, ...args) =>
+    promisify(execFile)(findPostgresProgram(program), ['-D', 'data', ...args], {
+      cwd: folder,
+      ...user,
+    });
+}
+
+/** A PostgreSQL server of its own. `settings` are postgresql.conf's. `stop` keeps `folder`, and `close` removes it. */
+export async function startPostgres(settings = {}, folder = newFolder()) {
+  const run = programsIn(folder);
   const port = await reservePorts();
   const options = Object.entries({
     port,
@@ -31,11 +40,6 @@ export async function startPostgres(
     max_connections: 300,
     ...settings,
   }).map(([name, value]) => `-c ${name}=${value}`);
-  const run = (program, ...args) =>
-    promisify(execFile)(findPostgresProgram(program), ['-D', 'data', ...args], {
-      cwd: folder,
-      ...user,
-    });
   const control = (...args) =>
     run('pg_ctl', '-w', '-l', 'log', '-o', options.join(' '), ...args);
 
@@ -62,6 +66,14 @@ export async function startPostgres(
       rmSync(folder, { recursive: true });
     },
   };
+}
+
+/** A streaming replica of another server. */
+export async function startReplica(primary, settings) {
+  const folder = newFolder();
+  const asStandby = ['--write-recovery-conf', '--checkpoint=fast', '--no-sync'];
+  await programsIn(folder)('pg_basebackup', '-d', primary.url, ...asStandby);
+  return startPostgres(settings, folder);
 }
 
 export async function createDatabase(serverUrl) {

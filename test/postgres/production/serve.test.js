@@ -1,19 +1,23 @@
 import assert from 'node:assert/strict';
 import { execFileSync, spawn } from 'node:child_process';
 import { EventEmitter, once } from 'node:events';
-import { readFileSync } from 'node:fs';
+import { cpSync, readFileSync, symlinkSync } from 'node:fs';
 import { join } from 'node:path';
 import { text } from 'node:stream/consumers';
 import { after, test } from 'node:test';
 import { fileURLToPath } from 'node:url';
 import Fastify from 'fastify';
+import { SMTPServer } from 'smtp-server';
 import { Agent, request } from 'undici';
 import { clientFor } from '../../../dev/support/http.js';
 import { demoSecret } from '../../../dev/support/secrets.js';
+import { openContext } from '../../../server/context.js';
+import { sendMail } from '../../../server/platform/outbox.js';
 import { eventually } from '../../support/eventually.js';
 import { reservePorts } from '../../support/ports.js';
 import { startPostgres } from '../../support/postgres.js';
-import { CLI, runCommand, startPotli } from '../../support/potli.js';
+import { runCommand, startPotli } from '../../support/potli.js';
+import { shopperClient } from '../../support/shopper.js';
 import { potliForTests } from '../../support/suite.js';
 
 const demo = await potliForTests();
@@ -22,7 +26,9 @@ const postgres = await startPostgres({ fsync: 'off' });
 const smsSender = Fastify({ forceCloseConnections: true });
 const sms = new EventEmitter();
 smsSender.post('/', ({ body }, reply) => {
-  sms.emit('message', body, () => reply.send({}));
+  sms.emit('message', body, (status = 200, answer = {}) =>
+    reply.code(status).send(answer),
+  );
 });
 const SMS_URL = await smsSender.listen({ host: '127.0.0.1', port: 0 });
 after(() => Promise.all([smsSender.close(), postgres.close()]));
@@ -40,10 +46,19 @@ const SETTINGS = {
   SMS_URL,
 };
 
-async function serve(t, settings) {
+// Production runs here from a copy that has no dev/.
+const shipped = join(demo.env.DATA_DIR, 'shipped');
+const inProject = path => new URL(`../../../${path}`, import.meta.url);
+for (const path of ['package.json', 'bin', 'server', 'rules']) {
+  cpSync(inProject(path), join(shipped, path), { recursive: true });
+}
+symlinkSync(inProject('node_modules'), join(shipped, 'node_modules'));
+const CLI = join(shipped, 'bin/potli.js');
+
+async function serve(t, settings, ...flags) {
   const port = await reservePorts();
   const env = { ...SETTINGS, PORT: port, METRICS_PORT: port + 1, ...settings };
-  const child = spawn(process.execPath, [CLI, 'serve'], {
+  const child = spawn(process.execPath, [CLI, 'serve', ...flags], {
     env,
     stdio: ['ignore', 'pipe', 'inherit'],
   });
@@ -53,6 +68,7 @@ async function serve(t, settings) {
   return {
     port,
     api,
+    metrics: () => clientFor(`http://127.0.0.1:${port + 1}`).get('/metrics'),
     ready: () => eventually(() => api.get('/health')),
     async stop() {
       child.kill('SIGTERM');
@@ -80,14 +96,8 @@ test('all that is missing is named at once', async () => {
 
 test('servers that start together on an empty database all come up', async t => {
   const servers = await Promise.all([serve(t), serve(t), serve(t)]);
-  for (const { features } of await Promise.all(
-    servers.map(server => server.ready()),
-  )) {
-    assert.ok(features.includes('payments'));
-    assert.ok(
-      !features.includes('flights'),
-      'a feature with no adapter is off',
-    );
+  for (const server of servers) {
+    assert.equal((await server.ready()).status, 'ok');
   }
 });
 
@@ -127,11 +137,48 @@ test('it serves HTTPS itself', async t => {
   assert.equal((await body.json()).status, 'ok');
 });
 
+test('a job is left to the worker, and SIGTERM lets the worker finish it', async t => {
+  const ctx = await openContext({ env: SETTINGS });
+  t.after(ctx.close);
+  const mailJobs = () =>
+    ctx.db.many`select * from jobs where name = 'mail.send'`;
+  await sendMail(ctx, { to: 'meera@example.com', subject: 'Hi', text: 'Hi' });
+  const waiting = await mailJobs();
+
+  const apiOnly = await serve(t, {}, '--no-jobs');
+  await apiOnly.ready();
+  await apiOnly.stop();
+  assert.deepEqual(await mailJobs(), waiting);
+
+  const mailServer = new SMTPServer({
+    disabledCommands: ['AUTH', 'STARTTLS'],
+    disableReverseLookup: true,
+    onData: (stream, _session, accept) =>
+      text(stream).then(() => mailServer.emit('mail', accept)),
+  });
+  const mailPort = await reservePorts();
+  mailServer.listen(mailPort, '127.0.0.1').unref();
+  const worker = await serve(
+    t,
+    { SMTP_URL: `smtp://127.0.0.1:${mailPort}?ignoreTLS=true` },
+    '--no-api',
+  );
+  const [accept] = await once(mailServer, 'mail');
+  await eventually(worker.metrics);
+  await assert.rejects(worker.api.get('/health'), { code: 'ECONNREFUSED' });
+  const stopped = worker.stop();
+  await eventually(() => assert.rejects(worker.metrics()));
+  accept();
+  assert.equal((await stopped).code, 0);
+  assert.deepEqual(await mailJobs(), []);
+});
+
 test('one server’s life', async t => {
-  const { api, port, ready, stop } = await serve(t);
+  const { api, port, metrics, ready, stop } = await serve(t);
   await ready();
   const phone = '9876543210';
   const secrets = [phone];
+  let shopper;
 
   await t.test(
     'a shopper signs in through the operator’s SMS sender',
@@ -145,6 +192,10 @@ test('one server’s life', async t => {
         phone,
         code,
       });
+      shopper = shopperClient(`http://127.0.0.1:${port}`, {
+        accessToken,
+        refreshToken,
+      });
       secrets.push(`\\b${code}\\b`, accessToken, refreshToken);
       await assert.rejects(api.get(`/me?access_token=${accessToken}`), {
         status: 401,
@@ -154,14 +205,69 @@ test('one server’s life', async t => {
   );
 
   await t.test(
+    'an SMS sender that fails, quoting its request, gives a 503',
+    async () => {
+      const requested = api.post('/auth/otp/request', { phone });
+      const [message, answer] = await once(sms, 'message');
+      const [code] = /\d{6}/.exec(message.text);
+      answer(500, {
+        to: `%2B91${phone}`,
+        text: `OTP${code}`,
+        url: '/send?key=sesame',
+      });
+      await assert.rejects(requested, { code: 'providerUnavailable' });
+      secrets.push(`OTP${code}`, 'sesame');
+    },
+  );
+
+  await t.test(
+    'a feature with no adapter is off, and the rest works',
+    async () => {
+      const { features } = await api.get('/health');
+      const routes = {
+        flights: '/bookings',
+        bills: '/bills',
+        recharge: '/recharges',
+        membership: '/membership',
+      };
+      const all = (await demo.api.get('/health')).features;
+      assert.deepEqual(
+        features,
+        all.filter(name => !(name in routes)),
+      );
+      for (const path of Object.values(routes)) {
+        await assert.rejects(shopper.get(path), { status: 404 });
+      }
+      await assert.rejects(
+        shopper.pay({ purpose: 'flight', amountP: 100, method: 'card' }),
+        { status: 400, code: 'badPurpose' },
+      );
+      for (const path of [
+        '/home',
+        '/pay-hub',
+        '/transactions',
+        '/video-home',
+        '/me/deletion',
+      ]) {
+        assert.equal((await shopper.send('GET', path)).status, 200, path);
+      }
+    },
+  );
+
+  await t.test(
     'metrics are on their own port only, and the demo’s pages on none',
     async () => {
-      const metrics = await clientFor(`http://127.0.0.1:${port + 1}`).get(
-        '/metrics',
-      );
-      assert.match(metrics, /^potli_oldest_pending_payment_age_seconds 0$/m);
+      const pendingForS = async () =>
+        Number(
+          /^potli_oldest_pending_payment_age_seconds (.*)/m.exec(
+            await metrics(),
+          )[1],
+        );
+      assert.equal(await pendingForS(), 0);
+      await shopper.pay({ purpose: 'addMoney', amountP: 5000, method: 'card' });
+      assert.ok((await pendingForS()) > 0);
       assert.match(
-        metrics,
+        await metrics(),
         /potli_request_duration_seconds_count\{.*otp\/verify.*\} 1/,
       );
       await assert.rejects(api.get('/metrics'), { status: 404 });
@@ -195,6 +301,7 @@ test('one server’s life', async t => {
       const { code, log } = await stopped;
       assert.equal(code, 0);
       assert.match(log, /"reqId":"[\w-]{36}".*"route":"\/auth\/otp\/verify"/);
+      assert.match(log, /a provider did not answer/);
       secrets.forEach(secret => assert.doesNotMatch(log, new RegExp(secret)));
     },
   );

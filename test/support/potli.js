@@ -50,7 +50,8 @@ async function emptyStorage(postgresUrl) {
 
 /**
  * The whole demo on free ports, and on an empty database unless `settings` name a DATA_DIR.
- * `api`, `controls`, `bank` and shoppers are real HTTP clients.
+ * `api`, `controls`, `bank` and shoppers are real HTTP clients. `prepare(env)` may fill the
+ * database and the data folder first.
  */
 export async function startPotli({
   settings,
@@ -58,6 +59,7 @@ export async function startPotli({
   postgresUrl = process.env.TEST_POSTGRES_URL,
   logDestination,
   launch = startDemo,
+  prepare,
 } = {}) {
   const port = await reservePorts();
   const storage = settings?.DATA_DIR ? null : await emptyStorage(postgresUrl);
@@ -67,6 +69,7 @@ export async function startPotli({
     LOG_LEVEL: 'error',
     ...settings,
   };
+  await prepare?.(env);
   const urls = demoUrls(env, port);
   const start = () => launch({ env, sampleData, logDestination });
   let demo = await start();

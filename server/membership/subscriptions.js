@@ -14,8 +14,16 @@ const saveAnswer = ({ db }, userId, answer, askedAt) => db.run`
     manage_url = excluded.manage_url, asked_at = excluded.asked_at
   where old.asked_at <= excluded.asked_at`;
 
+// A subscription outlives a deleted account, whose books keep the charges made so far.
 async function bookCharges(ctx, userId, charges) {
-  for (const { id, amountP } of charges.filter(charge => charge.amountP > 0)) {
+  const booked = await ctx.db.many`
+    select gateway_ref from payments
+    where gateway_ref = any(${charges.map(
+      ({ id }) => id,
+    )}::text[]) and method = 'store'`;
+  const isDue = ({ id, amountP }) =>
+    amountP > 0 && !booked.some(({ gatewayRef }) => gatewayRef === id);
+  for (const { id, amountP } of charges.filter(isDue)) {
     await recordPayment(ctx, {
       userId,
       key: id,

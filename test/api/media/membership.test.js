@@ -96,6 +96,19 @@ test('a receipt serves one account, even when several send it at once', async ()
   ]);
 });
 
+test('time paid for by a deleted account is restored to the new one, and is not booked again', async () => {
+  const [first, second] = [await potli.shopper(), await potli.shopper()];
+  const purchase = await buyPlan(first);
+  await first.post('/membership/receipt', purchase);
+  await endInStore(first, 'cancel');
+  await first.post('/membership/refresh');
+  assert.equal((await first.send('DELETE', '/me')).body.status, 'deleted');
+
+  await second.post('/membership/receipt', purchase);
+  assert.equal(await isMember(second), true);
+  assert.deepEqual(await paymentsOf(second), []);
+});
+
 test('the server learns of a renewal by itself, and books it', async () => {
   const shopper = await potli.shopper();
   const { memberUntil } = await join(shopper);

@@ -42,6 +42,14 @@ export const persistOptions = {
   hydrateOptions: { defaultOptions: { queries: { gcTime: Infinity } } },
 };
 
+/** One lost connection fails several queries, and one Retry should bring them all back. */
+export const retryFailedQueries = () =>
+  queryClient.refetchQueries({
+    type: 'active',
+    fetchStatus: 'idle',
+    predicate: ({ state }) => state.status === 'error',
+  });
+
 export function forgetQueries() {
   queryClient.clear();
   return persister.removeClient();

@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { retryFailedQueries } from '../api/queryClient';
 import { space } from '../constants/theme';
 import { useIsOnline } from '../hooks/useIsOnline';
 import { errorMessage } from '../i18n';
@@ -41,13 +42,17 @@ export function QueryState({
     );
   }
   if (query.isError) {
+    const retry = () => {
+      query.refetch();
+      retryFailedQueries();
+    };
     return (
       <EmptyState
         compact={compact}
         icon="alert-circle-outline"
         title={t('loadFailed')}
         message={errorMessage(query.error)}
-        action={{ label: t('retry'), onPress: query.refetch }}
+        action={{ label: t('retry'), onPress: retry }}
       />
     );
   }

@@ -88,7 +88,7 @@ export function PlayerScreen({ route }) {
     <Screen
       header={header}
       scroll={false}
-      offlineBanner={false}
+      offlineBanner={!title.data}
       ground={fullScreen.isOn ? 'black' : 'canvas'}
     >
       <QueryState

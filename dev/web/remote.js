@@ -1,11 +1,23 @@
 import { onlineManager } from '@tanstack/react-query';
 import { persistQueryClientSave } from '@tanstack/react-query-persist-client';
 import { persistOptions, queryClient } from '../../app/src/api/queryClient';
-import { goToTab, navigationRef } from '../../app/src/navigation/actions';
-import { tabRoutes } from '../../app/src/navigation/routes';
+import { endSession, startSession } from '../../app/src/api/session';
+import {
+  goToTab,
+  navigationRef,
+  TABS_ROUTE,
+} from '../../app/src/navigation/actions';
+import { stackRoutes, tabRoutes } from '../../app/src/navigation/routes';
+import {
+  nameRoutes,
+  offerRoutes,
+  signInRoutes,
+} from '../../app/src/screens/SignIn';
+import { hideToast } from '../../app/src/stores/alerts';
 import { chooseLanguage } from '../../app/src/stores/language';
 import { pressBack } from './system/backButton.js';
 import { openLink } from './system/linking.js';
+import { setTextScale } from './system/textSize.js';
 
 // The persister is throttled, so its promise does not say that the write has happened.
 async function saveQueries() {
@@ -17,14 +29,28 @@ async function saveQueries() {
   } while (!saved || saved.timestamp < askedAt);
 }
 
+const isTab = name => tabRoutes.some(tab => tab.name === name);
+
+/** Leaves only that screen open, above the lightest of the tabs. */
+function showAlone(name, params) {
+  const tabs = screen => ({ name: TABS_ROUTE, params: { screen } });
+  navigationRef.resetRoot({
+    routes: isTab(name) ? [tabs(name)] : [tabs('Account'), { name, params }],
+  });
+}
+
 /** `window.potli`: how tests and the browser's console drive the app. */
 export const remote = {
   isReady: () => navigationRef.isReady(),
   isIdle: () => queryClient.isFetching() + queryClient.isMutating() === 0,
   isOnline: () => onlineManager.isOnline(),
   route: () => navigationRef.getCurrentRoute(),
+  screens: () =>
+    [signInRoutes, nameRoutes, offerRoutes, tabRoutes, stackRoutes]
+      .flat()
+      .map(({ name }) => name),
   go(name, params) {
-    if (tabRoutes.some(tab => tab.name === name)) {
+    if (isTab(name)) {
       goToTab(name);
     } else if (navigationRef.getRootState().routeNames.includes(name)) {
       navigationRef.navigate(name, params);
@@ -32,7 +58,12 @@ export const remote = {
       throw new Error(`No screen is named ${name}.`);
     }
   },
+  showAlone,
+  startSession,
+  endSession,
+  hideToast,
   saveQueries,
+  setTextScale,
   chooseLanguage,
   pressBack,
   openLink,

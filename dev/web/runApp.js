@@ -20,6 +20,12 @@ i18n.on('languageChanged', language => {
   document.documentElement.lang = language;
 });
 
+Object.assign(i18n.options, {
+  saveMissing: true,
+  missingKeyHandler: (_languages, namespace, key, shown) =>
+    shown === key && console.warn(`No string is named ${namespace}:${key}.`),
+});
+
 window.potli = remote;
 registerApp({ apiUrl, ...standInServices({ apiUrl, controlsUrl }) });
 AppRegistry.runApplication(name, { rootTag: document.getElementById('root') });

@@ -1,9 +1,9 @@
 import assert from 'node:assert/strict';
 import { text as readText } from 'node:stream/consumers';
 import { test } from 'node:test';
-import axe from 'axe-core';
 import sharp from 'sharp';
 import { addDays, DAY_S, HOUR_S, istDay, MINUTE_S } from '../../rules/time.js';
+import { axeFindings } from '../support/accessibility.js';
 import { BASKET, sell } from '../support/afterSale.js';
 import { browserForTests } from '../support/browser.js';
 import { addProducts } from '../support/products.js';
@@ -17,14 +17,8 @@ const MARKUP = '<img src=x onerror=alert(1)> चाय गीली थी';
 const open = (path, options) =>
   openConsole(potli, browser, { path, ...options });
 
-async function assertAccessible({ page }) {
-  await page.evaluate(axe.source);
-  const { violations } = await page.evaluate(() => window.axe.run());
-  assert.deepEqual(
-    violations.map(({ id, nodes }) => `${id}: ${nodes[0].html}`),
-    [],
-  );
-}
+const assertAccessible = async ({ page }) =>
+  assert.deepEqual(await axeFindings(page), []);
 
 test('every address of the console comes under a strict content security policy', async () => {
   for (const path of ['/console/', '/console/orders/7']) {
@@ -264,6 +258,7 @@ test('an administrator sets price, stock, a picture and a deal, and the log show
 
   await desk.follow('Deals');
   await desk.see('Choose a product');
+  await assertAccessible(desk);
   await desk.act('End');
   await desk.see('No deals');
   await desk.follow('Action log');

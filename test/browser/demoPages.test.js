@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { rupees } from '../../rules/money.js';
 import { DAY_S } from '../../rules/time.js';
-import { seriousProblems } from '../support/accessibility.js';
+import { axeFindings } from '../support/accessibility.js';
 import { sell } from '../support/afterSale.js';
 import { browserForTests } from '../support/browser.js';
 import { eventually } from '../support/eventually.js';
@@ -34,6 +34,7 @@ test('a wide window frames the app, with its sign-in code beside it', async () =
     .fill(await page.locator('output').textContent());
   await phone.getByText('What should we call you?').waitFor();
   assert.match(await page.locator('dl').textContent(), /UPI PIN1234/);
+  assert.deepEqual(await axeFindings(page), []);
 });
 
 test('only the app’s own pages may read the inboxes', async () => {
@@ -58,7 +59,7 @@ test('the controls move an order, answer for the bank, move the clock and make a
   const page = await openWide(potli.urls.controls);
   const panel = name => page.getByRole('region', { name, exact: true });
   await panel('Orders').getByText('<b>Asha</b>').waitFor();
-  assert.deepEqual(await seriousProblems(page), []);
+  assert.deepEqual(await axeFindings(page), []);
 
   await press(page, 'shipped');
   await page.getByText(`${order.number} is now: shipped`).waitFor();

@@ -48,6 +48,12 @@ function driverOf(page) {
       isOnline => globalThis.potli.isOnline() === isOnline,
       wanted,
     );
+  const untilScreenIs = wanted =>
+    page.waitForFunction(
+      name =>
+        globalThis.potli.isReady() && globalThis.potli.route().name === name,
+      wanted,
+    );
   const shown = locator => locator.filter({ visible: true });
   const text = words => shown(page.getByText(words));
   // An installed app starts with no connection, so its own files stay within reach.
@@ -71,6 +77,21 @@ function driverOf(page) {
     pressBack: () => remote('pressBack'),
     openLink: url => remote('openLink', url),
     chooseLanguage: language => remote('chooseLanguage', language),
+    setTextScale: scale => remote('setTextScale', scale),
+    screens: () => remote('screens'),
+
+    async forgetUser() {
+      await remote('endSession');
+      await remote('hideToast');
+      await untilScreenIs('SignIn');
+    },
+
+    /** Signs `shopper` in to the running app, on that screen. Far quicker than a cold start. */
+    async enterAs({ accessToken, refreshToken }, name, params) {
+      await remote('startSession', { accessToken, refreshToken });
+      await untilScreenIs('Shop');
+      await remote('showAlone', name, params);
+    },
 
     /** Waits until nothing is loading: requests, skeletons, pictures and fonts. */
     async settle() {

@@ -60,6 +60,9 @@ export async function launchBrowser(potli, { args = [] } = {}) {
     newPage,
     openApp: options => openApp(potli, newPage, options),
 
+    /** What the pages have complained of since this was last asked. */
+    takeProblems: () => problems.splice(0),
+
     /** Gives what the pages complained of. */
     async closePages() {
       const found = [...problems];

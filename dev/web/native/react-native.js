@@ -9,6 +9,7 @@ import { BackHandler } from '../system/backButton.js';
 
 export * from 'react-native-web';
 export { Linking } from '../system/linking.js';
+export { Text } from '../system/textSize.js';
 export { BackHandler };
 
 // Imported on every platform, and called only on Android.

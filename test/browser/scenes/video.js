@@ -33,6 +33,8 @@ export default {
   title: asViewer('Title'),
   premiumTitle: asViewer('Title', PREMIUM),
   player: asViewer('Player'),
+  films: ({ open }) =>
+    open({ route: 'VideosOfKind', params: { kind: 'film' } }),
   watchlist: asViewer('Watchlist'),
 
   async watchlistOffline({ open }) {

@@ -1,13 +1,14 @@
 import { readFileSync } from 'node:fs';
 import { html } from '../../../dev/support/html.js';
 
+const SHEET_SIZE = 5;
+
 const figure = ({ name, path }) => html`<figure>
   <img src="data:image/png;base64,${readFileSync(path, 'base64')}" />
   <figcaption>${name}</figcaption>
 </figure>`;
 
-/** Sets `shots`, each `{name, path}`, side by side in one picture. */
-export async function writeContactSheet(browser, shots, path) {
+async function writeContactSheet(browser, shots, path) {
   const page = await browser.newPage();
   await page.setContent(
     String(html`<style>
@@ -34,4 +35,17 @@ export async function writeContactSheet(browser, shots, path) {
   );
   await page.locator('main').screenshot({ path });
   await browser.closePages();
+}
+
+/** Sets `shots`, each `{name, path}`, side by side, a few to a picture. */
+export async function writeContactSheets(browser, shots, pathOfSheet) {
+  for (let first = 0; first < shots.length; first += SHEET_SIZE) {
+    const path = pathOfSheet(first / SHEET_SIZE + 1);
+    await writeContactSheet(
+      browser,
+      shots.slice(first, first + SHEET_SIZE),
+      path,
+    );
+    console.log(path);
+  }
 }

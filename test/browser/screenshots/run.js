@@ -1,80 +1,87 @@
 import { mkdirSync } from 'node:fs';
-import { setTimeout as sleep } from 'node:timers/promises';
 import { Argument, program } from 'commander';
 import { launchBrowser } from '../../support/chromium.js';
 import { startPotli } from '../../support/potli.js';
-import { writeContactSheet } from './contactSheet.js';
-import { featuresWithScenes, playScene, scenesOf } from './scenes.js';
-
-const SHEET_SIZE = 5;
-// A scene may be of a screen that is still loading.
-const LONGEST_LOAD_MS = 5000;
-const ANIMATION_MS = 600;
-const FAKE_CAMERA = ['--use-fake-device-for-media-stream'];
+import { writeContactSheets } from './contactSheet.js';
+import { flawsOf, LARGE_TEXT } from './flaws.js';
+import { featuresWithScenes, scenesOf } from './scenes.js';
+import { createStage, FAKE_CAMERA } from './stage.js';
+import { loadsData, statesOf } from './states.js';
 
 const list = text => text.split(',');
 program
   .name('npm run screenshots --')
   .addArgument(new Argument('[feature...]').choices(featuresWithScenes()))
-  .option('--width <points>', 'such as 360,430', list, ['390'])
-  .option('--language <codes>', 'such as en,hi', list, ['en'])
+  .option('--width <points>', 'the phones’ widths', list, ['360', '430'])
+  .option('--language <codes>', 'the languages', list, ['en', 'hi'])
   .option('--scene <names>', 'only these scenes', list)
+  .option('--large-text', 'with text a third larger')
+  .option('--states', 'also each screen loading, failed and offline')
   .parse();
 const options = program.opts();
 const features = program.args.length ? program.args : featuresWithScenes();
-const looks = options.language.flatMap(language =>
-  options.width.map(width => ({ language, width: Number(width) })),
-);
 
 const potli = await startPotli({ sampleData: true });
 const browser = await launchBrowser(potli, { args: FAKE_CAMERA });
 
-function complain(path, problem) {
-  console.error(`${path}: ${problem}`);
-  process.exitCode = 1;
-}
-
-async function shoot(play, look, path) {
-  const app = await playScene(play, {
+async function shootFeature(feature, { language, width }) {
+  const folder = `screenshots/${feature}`;
+  const look = `${language}-${width}${options.largeText ? '-large' : ''}`;
+  const stage = createStage({
     potli,
     browser,
+    language,
+    width,
     deviceScaleFactor: 2,
-    ...look,
   });
-  await Promise.race([
-    app.settle(),
-    sleep(LONGEST_LOAD_MS, null, { ref: false }),
-  ]);
-  await sleep(ANIMATION_MS);
-  await app.page.screenshot({ path });
-}
-
-async function shootFeature(feature, look) {
-  const suffix = `${look.language}-${look.width}.png`;
-  const scenes = (await scenesOf(feature)).filter(
-    ([name]) => options.scene?.includes(name) ?? true,
-  );
   const shots = [];
-  mkdirSync(`screenshots/${feature}`, { recursive: true });
-  for (const [name, play] of scenes) {
-    const path = `screenshots/${feature}/${name}-${suffix}`;
-    await shoot(play, look, path).then(
-      () => shots.push({ name, path }),
-      error => complain(path, error.stack),
-    );
-    (await browser.closePages()).forEach(problem => complain(path, problem));
+
+  async function shoot(name, app) {
+    const path = `${folder}/${name}-${look}.png`;
+    await app.setTextScale(options.largeText ? LARGE_TEXT : 1);
+    await app.page.screenshot({ path });
+    await app.setTextScale(1);
+    shots.push({ name, path });
   }
-  for (let sheet = 1; shots.length > 0; sheet += 1) {
-    const path = `screenshots/${feature}-${sheet}-${suffix}`;
-    await writeContactSheet(browser, shots.splice(0, SHEET_SIZE), path);
-    console.log(path);
+
+  async function report(name, findFlaws) {
+    const flaws = await findFlaws().catch(error => [error.stack]);
+    for (const flaw of [...flaws, ...browser.takeProblems()]) {
+      console.error(`${feature}/${name}, ${look}: ${flaw}`);
+      process.exitCode = 1;
+    }
   }
+
+  mkdirSync(folder, { recursive: true });
+  for (const [name, scene] of await scenesOf(feature)) {
+    if (options.scene?.includes(name) ?? true) {
+      await report(name, async () => {
+        const app = await stage.play(scene);
+        await shoot(name, app);
+        return flawsOf(app, language);
+      });
+    }
+  }
+  for (const screen of stage.visits.keys()) {
+    if (options.states && loadsData(screen)) {
+      await report(screen, async () => {
+        for await (const [state, app] of statesOf(stage, screen)) {
+          await shoot(`${screen}-${state}`, app);
+        }
+        return [];
+      });
+    }
+  }
+  await browser.closePages();
+  await writeContactSheets(browser, shots, n => `${folder}-${n}-${look}.png`);
 }
 
 try {
   for (const feature of features) {
-    for (const look of looks) {
-      await shootFeature(feature, look);
+    for (const language of options.language) {
+      for (const width of options.width) {
+        await shootFeature(feature, { language, width: Number(width) });
+      }
     }
   }
 } finally {

@@ -1,6 +1,6 @@
 import { join } from 'node:path';
 import { port as portNumber } from 'envalid';
-import pino from 'pino';
+import { bufferedDestination } from '../server/platform/log.js';
 import { readSettings, storageSettings } from '../server/platform/settings.js';
 import { buildControls } from './controls/index.js';
 import { openDemoServer } from './server.js';
@@ -18,7 +18,7 @@ export function readPlace(env) {
 export const logFileOf = env => join(readPlace(env).dataDir, 'server.log');
 
 export const openLogFile = env =>
-  pino.destination({ dest: logFileOf(env), mkdir: true, sync: false });
+  bufferedDestination({ dest: logFileOf(env), mkdir: true });
 
 /** Starts the API on PORT, the controls on PORT+1 and the bank on PORT+2, all on loopback. */
 export async function startDemo({ env, sampleData = true, logDestination }) {

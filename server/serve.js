@@ -1,11 +1,11 @@
 import { readFileSync } from 'node:fs';
 import { email, host, makeValidator, port, str, url } from 'envalid';
-import pino from 'pino';
 import { adapterSettings, loadAdapters } from './adapters.js';
 import { buildApi } from './api.js';
 import { openContext, readAllSettings } from './context.js';
 import { buildMetrics } from './metrics.js';
 import { OperatorError } from './platform/errors.js';
+import { bufferedDestination } from './platform/log.js';
 import { servingSettings, wholeNumber } from './platform/settings.js';
 import { closeOnSignal } from './platform/shutdown.js';
 
@@ -62,13 +62,12 @@ const transportOptions = ({
 
 export async function serve(env, roles) {
   const providers = await checkSetUp(env, roles);
-  const logDestination = pino.destination({ sync: false });
   const ctx = await openContext({
     env,
     moreSettings: productionSettings,
     stamp: 'production',
     providers,
-    logDestination,
+    logDestination: bufferedDestination(),
   });
   const { HOST, PORT, METRICS_HOST, METRICS_PORT } = ctx.settings;
   const api = roles.api

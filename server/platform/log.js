@@ -14,3 +14,12 @@ const err = ({ name, code, message = '', stack = '' }) => ({
 
 export const createLog = (level, destination) =>
   pino({ level, serializers: { err } }, destination);
+
+/** Gathers lines for up to a second, since a write for each one slows every request. */
+export const bufferedDestination = options =>
+  pino.destination({
+    sync: false,
+    minLength: 4096,
+    periodicFlush: 1000,
+    ...options,
+  });

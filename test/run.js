@@ -40,6 +40,7 @@ const SUITES = {
   },
   project: { args: testsIn('project') },
   browser: { args: testsIn('browser'), needs: ['chromium'] },
+  install: { args: testsIn('install'), onlyWhenNamed: true },
 };
 
 async function runSuite({ args, needs = [], embedded }, postgresUrl) {
@@ -66,8 +67,8 @@ async function runSuite({ args, needs = [], embedded }, postgresUrl) {
   };
 }
 
-const chosen =
-  process.argv.length > 2 ? process.argv.slice(2) : Object.keys(SUITES);
+const usual = Object.keys(SUITES).filter(name => !SUITES[name].onlyWhenNamed);
+const chosen = process.argv.length > 2 ? process.argv.slice(2) : usual;
 if (!chosen.every(name => name in SUITES)) {
   console.error(`The suites are: ${Object.keys(SUITES).join(', ')}.`);
   process.exit(1);

@@ -9,7 +9,7 @@ import { guardProviders } from './platform/providers.js';
 import { readSettings, storageSettings } from './platform/settings.js';
 
 /** A feature is a folder here with a feature.js. */
-const allFeatures = await importEach(
+export const allFeatures = await importEach(
   new URL('./', import.meta.url),
   'feature.js',
 );

@@ -49,6 +49,8 @@ alter table search_entries set (parallel_workers = 0);
 alter table search_entries alter terms set statistics 0;
 create index search_by_term on search_entries using gin (terms, search_steps(price_p, deal_price_p, rating_rank));
 create index search_popular_by_term on search_entries using gin (terms) where standing >= 1500;
+-- `is true` keeps the planner from answering this condition from search_by_term.
+create index search_sample_by_term on search_entries using gin (terms) where (terms @@ '#1/16') is true;
 create index search_by_standing on search_entries (shelf, standing, no);
 create index search_by_price on search_entries (shelf, price_p, no);
 create index search_by_rating on search_entries (shelf, rating_rank, no);
@@ -148,7 +150,8 @@ begin
   delete from search_count_changes;
 
   -- Every search would otherwise read the indexes' unsorted tails until the next vacuum.
-  perform gin_clean_pending_list('search_by_term'), gin_clean_pending_list('search_popular_by_term');
+  perform gin_clean_pending_list('search_by_term'), gin_clean_pending_list('search_popular_by_term'),
+    gin_clean_pending_list('search_sample_by_term');
   if changed >= 500 then
     analyze (skip_locked) search_entries (shelf, standing, deal_until), search_words (sound);
   end if;

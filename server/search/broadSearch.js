@@ -2,16 +2,17 @@ import { sql } from '../platform/database/index.js';
 import { frontOfMatches } from './frontOfMatches.js';
 import { entriesMatching, matchesAmong, NUMBERS } from './matches.js';
 import { PAGE_SIZE, readCounts, readItems } from './results.js';
+import { INDEXED_ONE_IN, isLarge, sampleMatching } from './sample.js';
 import { frontOfShelves, shelvesInPriceRange } from './shelves.js';
 import { allOf, anyOf, SAMPLES, tag } from './terms.js';
 
 // For searches with too many matches to read them all. Only the counts are estimated.
 
 const MANY_MATCHES = 1024;
-const PROBE_ONE_IN = 16;
 const WANTED_SAMPLE = 150;
 const LEAST_SAMPLE = 60;
-const SHORTLIST_LENGTH = 300;
+const SHORTLIST_LENGTHS = [300, 600, 1200, 2400, 4800, 9600];
+const VARIANTS_ALLOWED_FOR = 5;
 const SHORTLIST_POINTS = 1_000_000;
 // The condition of the index search_popular_by_term.
 const IS_POPULAR = sql`standing >= 1500`;
@@ -34,11 +35,7 @@ export const everyMatch = (ctx, search) =>
   );
 
 const sampleOf = (ctx, search, oneIn) =>
-  matchesAmong(
-    ctx,
-    unranked(search),
-    entriesMatching([allOf([search.match, tag.sample(oneIn)])]),
-  );
+  matchesAmong(ctx, unranked(search), sampleMatching(search.match, oneIn));
 
 const hasAtLeast = async ({ db }, count, matches) =>
   Boolean(
@@ -49,10 +46,7 @@ const hasAtLeast = async ({ db }, count, matches) =>
 
 export function isBroad(ctx, search) {
   const { vocabulary, atLeast, atMost } = search;
-  if (
-    vocabulary.products <= ctx.settings.SEARCH_EXACT_COUNTS_UP_TO ||
-    atMost < MANY_MATCHES
-  ) {
+  if (!isLarge(ctx, vocabulary) || atMost < MANY_MATCHES) {
     return false;
   }
   if (isByPrice(search)) {
@@ -62,8 +56,8 @@ export function isBroad(ctx, search) {
     atLeast >= MANY_MATCHES ||
     hasAtLeast(
       ctx,
-      MANY_MATCHES / PROBE_ONE_IN,
-      sampleOf(ctx, search, PROBE_ONE_IN),
+      MANY_MATCHES / INDEXED_ONE_IN,
+      sampleOf(ctx, search, INDEXED_ONE_IN),
     )
   );
 }
@@ -85,8 +79,11 @@ async function countInSample(ctx, search) {
   return readCounts(ctx, search, everyMatch(ctx, unranked(search)));
 }
 
-/** The matches likeliest to rank first: the thing itself, then what is no accessory; popular ones ahead. */
-function shortlist(ctx, search) {
+/**
+ * The matches likeliest to rank first: the thing itself, then what is no accessory; popular ones
+ * ahead. A shortlist ranks each shorter one first, so pages agree whichever they are read from.
+ */
+function shortlist(ctx, search, length = null) {
   const isTheThing = anyOf(
     search.words
       .slice(-2)
@@ -108,9 +105,13 @@ function shortlist(ctx, search) {
     ),
   );
   const entries = sql`(${sql.join(parts, sql` union all `)}) e`;
-  return sql`${matchesAmong(ctx, search, entries)} limit ${sql.lit(
-    SHORTLIST_LENGTH,
-  )}`;
+  const matches = matchesAmong(ctx, search, entries);
+  const ends = sql.raw(`'{${SHORTLIST_LENGTHS}}'::bigint[]`);
+  const listsJoined = sql`cardinality(${ends}) - width_bucket(row_number() over () - 1, ${ends})`;
+  const points = sql`${sql.lit(SHORTLIST_POINTS)} * (${listsJoined})`;
+  return sql`
+    select group_id, shelf, brand, traits, key + ${NUMBERS} * ${points} as key
+    from (${matches} limit (select ${length}::integer)) shortlisted`;
 }
 
 /** Every match down to some place in the order, which is likely to lie beyond this page. */
@@ -129,20 +130,15 @@ async function readPage(ctx, search) {
   if (search.isWholeShelves) {
     return read(matchesAmong(ctx, search, frontOfShelves(ctx, search)));
   }
-  if (search.sort !== 'relevance' || search.words.length === 0) {
-    const front = await read(likelyFront(ctx, search));
-    return front.length === PAGE_SIZE ? front : read(everyMatch(ctx, search));
-  }
-  const first = shortlist(ctx, search);
-  const items = await read(first);
+  const isRanked = search.sort === 'relevance' && search.words.length > 0;
+  const reach = search.page * PAGE_SIZE * VARIANTS_ALLOWED_FOR;
+  const length = SHORTLIST_LENGTHS.find(each => each >= reach);
+  const items = await read(
+    isRanked ? shortlist(ctx, search, length) : likelyFront(ctx, search),
+  );
   return items.length === PAGE_SIZE
     ? items
-    : read(sql`
-        select group_id, shelf, brand, traits, key + ${NUMBERS} * ${sql.lit(
-        SHORTLIST_POINTS,
-      )} as key
-        from (${first}) shortlisted
-        union all ${everyMatch(ctx, search)}`);
+    : read((isRanked ? shortlist : everyMatch)(ctx, search));
 }
 
 export async function searchBroadly(ctx, search) {

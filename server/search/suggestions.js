@@ -3,6 +3,7 @@ import { entriesMatching } from './matches.js';
 import { filterTags } from './plan.js';
 import { asShown, understand } from './query.js';
 import { strictly } from './ranking.js';
+import { IS_SAMPLED, isLarge } from './sample.js';
 import { allOf, phrase } from './terms.js';
 import { readTitle } from './text/titles.js';
 import { isUnit } from './text/units.js';
@@ -13,17 +14,21 @@ const MAX_ENDINGS = 5;
 const TITLES_FOR_EACH = sql.lit(16);
 
 /** A few products for each query, and how many it has, counting no further than 200. */
-async function sampleProducts({ db }, vocabulary, queries) {
-  const rows = await db.many`
+async function sampleProducts(ctx, vocabulary, queries) {
+  const parts = isLarge(ctx, vocabulary)
+    ? [IS_SAMPLED, sql`not ${IS_SAMPLED}`]
+    : [sql`true`];
+  const matchesIn = part =>
+    sql`select e.* from ${entriesMatching(sql`array[wanted.query]`, part)}`;
+  const matches = sql.join(parts.map(matchesIn), sql` union all `);
+  const rows = await ctx.db.many`
     select edition, sample.* from search_edition left join (
       select wanted.place, few.products, p.*
       from unnest((select ${queries}::tsquery[])) with ordinality as wanted (query, place),
       lateral (
         select product_id, count(*) over () as products from (
           select distinct on (group_id) product_id, standing, group_id
-          from (select e.* from ${entriesMatching(
-            sql`array[wanted.query]`,
-          )} limit 200) first) groups
+          from (${matches} limit 200) first) groups
         order by standing desc, group_id limit ${TITLES_FOR_EACH}) few,
       lateral (select title, brand, category, subcategory from products where id = few.product_id offset 0) p
     ) sample on true`;

@@ -251,6 +251,16 @@ describe('with too many matches to read them all', () => {
     assert.deepEqual([items.length, groupsOf(items)], [700, groupsOf(rugs)]);
   });
 
+  test('suggestions reach common products and single ones alike', async () => {
+    for (const [q, text] of [
+      ['ru', 'rug'],
+      ['sita', 'sitar'],
+    ]) {
+      const { items } = await shopper.get(`/suggestions?q=${q}`);
+      assert.equal(items[0].text, text);
+    }
+  });
+
   test('the thing itself is found behind a thousand accessories', async () => {
     await addRange('tablet cover', 600, 2);
     await addProducts(potli, [

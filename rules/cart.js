@@ -36,9 +36,7 @@ export function cartLine(product, qty) {
   };
 }
 
-/** The values of an item's options, less any that its title already ends with, as a pack size often does. */
-export const variantWords = ({ title, options }) =>
-  Object.values(options).filter(value => !title.endsWith(` ${value}`));
+export const unitsIn = lines => sumOf(lines, line => line.qty);
 
 export const isShort = line => line.qty > line.product.stock;
 
@@ -50,7 +48,7 @@ export function cartTotals(lines, isMember) {
   const memberPerk = hasMemberPerk(lines, isMember);
   const deliveryFeeP = deliveryFee('standard', { subtotalP, memberPerk });
   return {
-    itemCount: sumOf(lines, line => line.qty),
+    itemCount: unitsIn(lines),
     allGrocery: lines.every(line => line.isGrocery),
     memberPerk,
     mrpP,

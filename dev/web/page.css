@@ -36,3 +36,13 @@ input,
 textarea {
   outline: none;
 }
+
+/*
+ * As on a phone, what is covered keeps its layout. The navigator would hide a screen with
+ * `display: none`, where a list measures every row as empty and loses its place.
+ */
+#root [aria-hidden='true'][style*='display: none'],
+#root [inert] {
+  display: flex !important;
+  content-visibility: hidden;
+}

@@ -1,7 +1,7 @@
 import { formatAddress } from '../../rules/address.js';
-import { variantWords } from '../../rules/cart.js';
 import { formatRupees } from '../../rules/index.js';
 import { startOfIstDay } from '../../rules/time.js';
+import { fullTitle } from '../../rules/titles.js';
 import { sendMail } from '../platform/outbox.js';
 
 const WORDS = {
@@ -45,10 +45,7 @@ function arrival({ deliveryDay, slotStart, slotEnd }, language) {
 const amount = (label, paise) => `${label}: ${formatRupees(paise)}`;
 
 const describe = ({ qty, title, options, priceP }) =>
-  amount(
-    `${qty} × ${[title, ...variantWords({ title, options })].join(', ')}`,
-    qty * priceP,
-  );
+  amount(`${qty} × ${fullTitle({ title, options })}`, qty * priceP);
 
 function confirmationText(order, { name, language }) {
   const words = WORDS[language];

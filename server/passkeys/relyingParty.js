@@ -1,4 +1,5 @@
 import { makeValidator } from 'envalid';
+import { productPath } from '../../rules/productLink.js';
 
 const APP_ID = 'com.potli.app';
 
@@ -44,13 +45,18 @@ export function trustedCallers({ PUBLIC_URL, ANDROID_CERT_SHA256 = [] }) {
   };
 }
 
+const appleAssociation = apps => ({
+  webcredentials: { apps },
+  applinks: {
+    details: [{ appIDs: apps, components: [{ '/': productPath('*') }] }],
+  },
+});
+
 /** The files under /.well-known/ by which a phone checks that the app is this domain's. */
 export const associationFiles = ({ APPLE_TEAM_ID, ANDROID_CERT_SHA256 }) => ({
-  'apple-app-site-association': {
-    webcredentials: {
-      apps: APPLE_TEAM_ID ? [`${APPLE_TEAM_ID}.${APP_ID}`] : [],
-    },
-  },
+  'apple-app-site-association': appleAssociation(
+    APPLE_TEAM_ID ? [`${APPLE_TEAM_ID}.${APP_ID}`] : [],
+  ),
   'assetlinks.json': ANDROID_CERT_SHA256
     ? [
         {

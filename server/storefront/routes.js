@@ -10,6 +10,7 @@ import {
   relatedPage,
   row,
 } from './schemas.js';
+import { sharedProductRoute } from './sharedProduct.js';
 
 const MAX_DEALS = 100;
 
@@ -70,6 +71,8 @@ export function routes(app, ctx) {
         items: await listDeals(ctx.replica, { userId, limit: MAX_DEALS }),
       }),
   );
+
+  app.route(sharedProductRoute(ctx));
 
   app.get(
     '/products/:id/related',

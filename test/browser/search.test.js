@@ -89,6 +89,17 @@ test('results can be sorted, and filtered by several brands and a price', async 
   await seeShoes(app, ['Trail']);
   await app.tap('Remove filter ₹500.00 to ₹1,000.00');
   await seeShoes(app, ['Road', 'Trail']);
+  await app.tap('Price');
+  await app.fill('Lowest price', '1499');
+  await app.tap('Show 1 result');
+  await seeShoes(app, ['Road']);
+});
+
+test('words typed for a category are looked for only there', async () => {
+  const app = await openSearch({ category: 'Home', startsTyping: true });
+  await submit(app, 'rice', 'Search in Home');
+  await app.see('Showing 1 result for rice');
+  await app.see('Rice cooker');
 });
 
 test('the grocery search finds only groceries', async () => {
@@ -118,7 +129,7 @@ test('a slow earlier reply never replaces a newer one', async () => {
   assert.equal(await app.text(/\brice\b/i).count(), 0);
 });
 
-test('the list loads as it scrolls, and keeps its place after a product', async () => {
+test('the list loads as it scrolls, and keeps its place under a product and under the suggestions', async () => {
   const app = await openSearch({ category: 'Stationery' });
   await app.see('50 products');
   const last = app.text('Notebook no. 50');
@@ -133,6 +144,10 @@ test('the list loads as it scrolls, and keeps its place after a product', async 
   await eventually(async () =>
     assert.equal((await app.route()).name, 'Product'),
   );
+  await app.see('No ratings yet');
+  await app.tap('Back');
+  await app.fill('Search in Stationery', 'runn');
+  await app.see('running shoes');
   await app.tap('Back');
   await app.see('50 products');
   await eventually(async () =>

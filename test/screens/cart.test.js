@@ -1,13 +1,13 @@
 import { cartLine } from '@potli/rules/cart.js';
 import { act, fireEvent, screen } from '@testing-library/react-native';
-import { ProductPicture } from '../../app/src/components/ProductPicture';
+import { Text } from '../../app/src/components/Text';
 import { CartScreen } from '../../app/src/screens/Cart/CartScreen';
 import { cartSaved } from '../../app/src/stores/cart';
 import { renderScreen } from './support/render';
 import { refuse, serve } from './support/server';
 
-jest.mock('../../app/src/components/ProductPicture', () => ({
-  ProductPicture: jest.fn(() => null),
+jest.mock('../../app/src/components/Text', () => ({
+  Text: jest.fn(jest.requireActual('../../app/src/components/Text').Text),
 }));
 
 const productNamed = title => ({
@@ -15,7 +15,8 @@ const productNamed = title => ({
   title,
   brand: '',
   options: {},
-  images: [title],
+  images: [],
+  isGrocery: title === 'Rice',
   priceP: 10_000,
   mrpP: 10_000,
   stock: 50,
@@ -31,7 +32,7 @@ const cartOf = (lines, version) => ({
 /** Opens a cart of three lines. The server answers its writes only at `answer(refusal?)`. */
 async function openCart() {
   let cart = cartOf(
-    ['Mug', 'Pan', 'Lamp'].map(productId => ({ productId, qty: 1 })),
+    ['Mug', 'Pan', 'Rice'].map(productId => ({ productId, qty: 1 })),
     1,
   );
   let release;
@@ -72,17 +73,23 @@ test('fast taps show at once, stop at ten, and are saved in two writes', async (
   expectTotal('₹1,200.00');
   await answer();
   expectTotal('₹1,200.00');
-  expect(writes).toEqual(['1 Mug, 2 Pan, 1 Lamp', '1 Mug, 10 Pan, 1 Lamp']);
+  expect(writes).toEqual(['1 Mug, 2 Pan, 1 Rice', '1 Mug, 10 Pan, 1 Rice']);
 });
 
-test('changing one line draws no other line again', async () => {
+test('changing one line draws only that line and the totals again', async () => {
   const { answer } = await openCart();
-  ProductPicture.mockClear();
+  const drawn = () => Text.mock.calls.map(([{ children }]) => children);
+  const untouched = ['Mug', 'Rice', 'Grocery · 1 item', 'Earn cashback'];
+  expect(drawn()).toEqual(expect.arrayContaining(untouched));
+
+  Text.mockClear();
   await press('One more of Pan');
+  expect(drawn()).toEqual(
+    expect.arrayContaining(['Pan', 'Shop · 3 items', '₹440.00']),
+  );
+  expect(drawn()).not.toContain('Your cart');
   await answer();
-  expect(
-    new Set(ProductPicture.mock.calls.map(([{ image }]) => image)),
-  ).toEqual(new Set(['Pan']));
+  expect(drawn().filter(words => untouched.includes(words))).toEqual([]);
 });
 
 test('a change that the server refuses is taken back, with the reason', async () => {
@@ -106,5 +113,5 @@ test('undo puts a removed line back where it was', async () => {
   await answer();
   await press('Undo');
   await answer();
-  expect(writes).toEqual(['1 Mug, 1 Lamp', '1 Mug, 1 Pan, 1 Lamp']);
+  expect(writes).toEqual(['1 Mug, 1 Rice', '1 Mug, 1 Pan, 1 Rice']);
 });

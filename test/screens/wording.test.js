@@ -28,7 +28,7 @@ test.each([
     'formatTimeRange',
     [ist('08T18:00'), ist('08T20:00')],
     '6–8 pm',
-    'शाम 6–रात 8 बजे',
+    'शाम 6–8 बजे',
   ],
   [
     'formatTimeRange',

@@ -49,6 +49,7 @@ async function shop(potli, shopper) {
   await fillCart(shopper, products);
   return {
     products: products[0],
+    p: products[0],
     deals: deal,
     addresses: address,
     orders: order,

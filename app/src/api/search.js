@@ -5,7 +5,9 @@ import {
 } from '@tanstack/react-query';
 import { api } from './client';
 import { http } from './http';
+import { queryClient } from './queryClient';
 
+const RESULTS_FRESH_MS = 15_000;
 const SUGGESTIONS_FRESH_MS = 60_000;
 
 // Each search has its own key, so a slow reply to an earlier one can only land out of sight.
@@ -32,23 +34,45 @@ const asOneList = ({ pages }) => ({
   items: withoutRepeats(pages.flatMap(page => page.items)),
 });
 
+const resultsKey = search => ['search', 'results', search];
+const countsKey = search => ['search', 'counts', search];
+
+// Results and counts are the same reply, so a filter sheet opens and applies without waiting.
+const startingFrom = (queryKey, convert) => ({
+  initialData() {
+    const data = queryClient.getQueryData(queryKey);
+    return data && convert(data);
+  },
+  initialDataUpdatedAt: () =>
+    queryClient.getQueryState(queryKey)?.dataUpdatedAt,
+  staleTime: RESULTS_FRESH_MS,
+});
+
 /** `data` is the first page's reply, with the items of all the pages so far. */
 export const useSearchResults = search =>
   useInfiniteQuery({
-    queryKey: ['search', 'results', search],
+    queryKey: resultsKey(search),
     queryFn: ({ pageParam, signal }) =>
       getProducts({ ...search, page: pageParam }, signal),
     initialPageParam: 1,
     getNextPageParam: page => page.nextPage,
     select: asOneList,
+    ...startingFrom(countsKey(search), page => ({
+      pages: [page],
+      pageParams: [1],
+    })),
+    // A refetch asks for every page that was scrolled through, one after another.
+    gcTime: 0,
+    refetchOnWindowFocus: false,
   });
 
 /** The total and the filters' counts that a search would give. */
 export const useSearchCounts = search =>
   useQuery({
-    queryKey: ['search', 'counts', search],
+    queryKey: countsKey(search),
     queryFn: ({ signal }) => getProducts(search, signal),
     placeholderData: keepPreviousData,
+    ...startingFrom(resultsKey(search), ({ pages }) => pages[0]),
   });
 
 export const useSuggestions = (q, grocery) =>

@@ -25,8 +25,8 @@ export const refreshStorefront = () =>
   );
 
 /** `front` is home or grocery. */
-export const useFront = front =>
-  useQuery({ ...timedPage(`/${front}`), ...keptOffline });
+export const useFront = (front, options) =>
+  useQuery({ ...timedPage(`/${front}`), ...keptOffline, ...options });
 
 export const useWholeRow = (front, kind) =>
   useQuery({ ...page(`/${front}/rows/${kind}`), select: itemsOf });
@@ -34,26 +34,22 @@ export const useWholeRow = (front, kind) =>
 export const useCategory = (name, grocery) =>
   useQuery(page('/categories', { name, grocery }));
 
-/** Every category whose name holds `typed`. */
-export const useCategoriesNamed = (typed, grocery) =>
+export const useCategories = grocery =>
   useQuery({
     ...page('/categories', { grocery }),
-    select: ({ categories }) =>
-      categories.filter(({ name }) =>
-        name.toLowerCase().includes(typed.trim().toLowerCase()),
-      ),
+    select: ({ categories }) => categories,
   });
 
 export const useDeals = () =>
   useQuery({ ...timedPage('/deals'), select: itemsOf });
 
-/** On a change to another variant, what the last reply said of it shows at once. */
-export const useProduct = id =>
+/** Until the reply comes, it gives what the last one said of this variant, or else the `card` that was tapped. */
+export const useProduct = (id, card) =>
   useQuery({
     ...page(`/products/${id}`),
     placeholderData(last) {
       const variant = last?.variants.find(each => each.id === id);
-      return variant && { ...last, ...variant };
+      return variant ? { ...last, ...variant } : card;
     },
   });
 

@@ -16,6 +16,7 @@ export function ProductPicture({
   ground = 'paper',
   radius = 'field',
   placeholderIcon = 'shopping-outline',
+  onLoad,
   style,
 }) {
   const [brokenImage, setBrokenImage] = useState(null);
@@ -34,6 +35,7 @@ export function ProductPicture({
             uri: pictureUrl(image, PixelRatio.getPixelSizeForLayoutSize(size)),
           }}
           resizeMode="contain"
+          onLoad={onLoad}
           onError={() => setBrokenImage(image)}
           style={styles.picture}
         />

@@ -3,10 +3,12 @@ import {
   cartTotals,
   linesIn,
   MAX_CART_LINES,
+  unitsIn,
 } from '@potli/rules/cart.js';
 import { replaceEqualDeep, useQuery } from '@tanstack/react-query';
 import { useLayoutEffect, useMemo } from 'react';
 import { create } from 'zustand';
+import { useShallow } from 'zustand/react/shallow';
 import { cartQuery, fetchCart, putCart, refreshCart } from '../api/cart';
 import { onSignOut } from '../api/session';
 import { showError } from './alerts';
@@ -114,12 +116,21 @@ export function useCartQuery() {
 export const useCartQty = productId =>
   useCartStore(({ lines }) => lineOf(lines, productId)?.qty ?? 0);
 
+/** How many of an item are in the cart, in all its sizes and colours. */
+export const useVariantsQty = groupId =>
+  useCartStore(({ lines }) =>
+    unitsIn(lines.filter(line => line.product.groupId === groupId)),
+  );
+
+export const useIsCartEmpty = () =>
+  useCartStore(({ lines }) => lines.length === 0);
+
 /** The lines of the cart, or of one group of it, with their `cartTotals`. */
 export function useCart(group) {
-  const allLines = useCartStore(state => state.lines);
+  const lines = useCartStore(useShallow(state => linesIn(state.lines, group)));
   const isMember = useCartStore(state => state.saved.isMember);
-  return useMemo(() => {
-    const lines = linesIn(allLines, group);
-    return { lines, isMember, ...cartTotals(lines, isMember) };
-  }, [allLines, group, isMember]);
+  return useMemo(
+    () => ({ lines, isMember, ...cartTotals(lines, isMember) }),
+    [lines, isMember],
+  );
 }

@@ -34,6 +34,7 @@ function partsOf(time) {
     year: ist.getUTCFullYear(),
     clock: `${ist.getUTCHours() % 12 || 12}:${twoDigits(ist.getUTCMinutes())}`,
     period: periodOf(ist.getUTCHours()),
+    isAfterNoon: ist.getUTCHours() >= 12,
   };
 }
 
@@ -79,9 +80,9 @@ export function formatDay(time, otherwise = formatDate) {
 export function formatTimeRange(start, end) {
   const [from, to] = [start, end]
     .map(partsOf)
-    .map(({ clock, period }) => ({ clock: clock.replace(':00', ''), period }));
+    .map(parts => ({ ...parts, clock: parts.clock.replace(':00', '') }));
   const range =
-    from.period === to.period
+    from.isAfterNoon === to.isAfterNoon
       ? withPeriod({ ...from, clock: `${from.clock}–${to.clock}` })
       : `${withPeriod(from)}–${withPeriod(to)}`;
   return t('dates.range', { range });

@@ -1,18 +1,7 @@
+import { fullTitle } from '@potli/rules/titles.js';
+
 /** "Blue · M", or '' for a product without options. */
 export const describeOptions = options => Object.values(options).join(' · ');
-
-/** The title without any options that it lists: "Green tea" for "Green tea, 250 g". */
-export const bareTitle = ({ title, options }) =>
-  title
-    .split(', ')
-    .filter(
-      (part, index) => index === 0 || !Object.values(options).includes(part),
-    )
-    .join(', ');
-
-/** The title with the options, which tells one variant from another. */
-export const fullTitle = product =>
-  [bareTitle(product), ...Object.values(product.options)].join(', ');
 
 const unique = values => [...new Set(values)];
 

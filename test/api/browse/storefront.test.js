@@ -198,3 +198,23 @@ test('what does not exist is a 404, and a bad name a 400', async () => {
     field: 'name',
   });
 });
+
+test('a shared product’s page needs no sign-in, and the merchant’s words stay text', async () => {
+  const [mug] = await addProducts(potli, [
+    {
+      title: 'Mug "XL" <b>',
+      options: { Colour: 'Red' },
+      images: ['/mug.png?"a'],
+    },
+  ]);
+  const page = await potli.api.get(`/p/${mug.id}`);
+  for (const part of [
+    '<h1>Mug &quot;XL&quot; &lt;b&gt;, Red</h1>',
+    'content="₹200.00 on Potli"',
+    `content="${potli.urls.api}/mug.png?&quot;a"`,
+    `href="potli://p/${mug.id}"`,
+  ]) {
+    assert.ok(page.includes(part), part);
+  }
+  await assert.rejects(potli.api.get(`/p/${newId()}`), { status: 404 });
+});

@@ -145,6 +145,11 @@ test('an account keeps at most ten', async () => {
 test('the association files come from the settings, which are checked', async () => {
   assert.deepEqual(await api.get('/.well-known/apple-app-site-association'), {
     webcredentials: { apps: ['ABCDE12345.com.potli.app'] },
+    applinks: {
+      details: [
+        { appIDs: ['ABCDE12345.com.potli.app'], components: [{ '/': '/p/*' }] },
+      ],
+    },
   });
   const [{ relation, target }] = await api.get('/.well-known/assetlinks.json');
   assert.ok(relation.includes('delegate_permission/common.get_login_creds'));

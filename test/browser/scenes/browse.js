@@ -53,6 +53,11 @@ export default {
     await open({ shopper, route: 'Product', params: { id: items.at(-1).id } });
   },
 
+  async pictures(stage) {
+    const app = await openProduct(stage, 'running shoes');
+    await app.tap(stage.t('product:gallery.enlarge', { number: 1 }));
+  },
+
   async pincode(stage) {
     const app = await openProduct(stage, 'backpack');
     await app.tap(stage.t('product:delivery.changePincode'));

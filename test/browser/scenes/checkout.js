@@ -67,6 +67,11 @@ export default {
     const app = await onRoute('Checkout')(scene);
     await app.tap(startingWith(scene.t('checkout:options.oneDay')), 'radio');
   },
+  async checkoutItems(scene) {
+    const app = await onRoute('Checkout')(scene);
+    await app.settle();
+    await app.text(/honey/).scrollIntoViewIfNeeded();
+  },
   async slots(scene) {
     const app = await onRoute('Checkout')(scene);
     await app.tap(startingWith(scene.t('checkout:options.slot')), 'radio');

@@ -24,6 +24,7 @@ const PUBLIC = [
   'GET /.well-known/assetlinks.json',
   'GET /bank/return',
   'GET /health',
+  'GET /p/{id}',
   'GET /pictures/{id}',
   'GET /posters/{id}',
   'GET /premium-streams/{streamId}/{userId}/{expiresMs}/{signature}/{file}',
@@ -41,6 +42,7 @@ const PUBLIC = [
 const SHARED = [
   'banks',
   'deals',
+  'p',
   'pincodes',
   'posters',
   'products',

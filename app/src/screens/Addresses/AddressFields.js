@@ -3,9 +3,14 @@ import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { BandedCard, Chip, FormField, ListRow, Row } from '../../components';
+import { PINCODE_MASK } from '../../constants/masks';
 import { usePlaceFromPincode } from './usePlaceFromPincode';
 
-const PINCODE_MASK = [/\d/, /\d/, /\d/, ' ', /\d/, /\d/, /\d/];
+export const usualLabels = t => [
+  t('labels.home'),
+  t('labels.work'),
+  t('labels.family'),
+];
 
 function AddressField({ form, name, next, ...props }) {
   const { t } = useTranslation('addresses');
@@ -86,7 +91,7 @@ export function LabelFields({ form }) {
   return (
     <BandedCard icon="tag-outline" title={t('sections.label')}>
       <Row wrap>
-        {[t('labels.home'), t('labels.work'), t('labels.family')].map(usual => (
+        {usualLabels(t).map(usual => (
           <Chip
             key={usual}
             label={usual}

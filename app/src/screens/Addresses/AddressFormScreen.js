@@ -5,7 +5,12 @@ import { useAddresses, useSaveAddress } from '../../api/addresses';
 import { Button, QueryState, Screen } from '../../components';
 import { useLeaveGuard } from '../../hooks/useLeaveGuard';
 import { useParsedForm } from '../../hooks/useParsedForm';
-import { LabelFields, PlaceFields, RecipientFields } from './AddressFields';
+import {
+  LabelFields,
+  PlaceFields,
+  RecipientFields,
+  usualLabels,
+} from './AddressFields';
 
 const BLANK = { pincode: '', city: '', state: '', line1: '', line2: '' };
 
@@ -57,11 +62,13 @@ export function AddressFormScreen({ navigation, route }) {
     );
   }
 
+  const isUnused = label =>
+    addresses.data.every(saved => saved.label !== label);
   const address = addresses.data.find(saved => saved.id === id) ?? {
     ...BLANK,
     name: me.data.name,
     phone: me.data.phone,
-    label: t('labels.home'),
+    label: usualLabels(t).find(isUnused) ?? '',
     isDefault: addresses.data.length === 0,
   };
   const leave = saved =>

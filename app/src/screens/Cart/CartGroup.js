@@ -1,13 +1,14 @@
 import { formatRupees } from '@potli/rules';
-import { isShort } from '@potli/rules/cart.js';
+import { CART_GROUPS, isShort } from '@potli/rules/cart.js';
+import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { BandedCard, Divided, ListRow } from '../../components';
-import { TierProgress } from '../../components/TierProgress';
+import { BandedCard, Card, Divided, ListRow } from '../../components';
 import { space } from '../../constants/theme';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { useCart } from '../../stores/cart';
 import { CartLine } from './CartLine';
+import { TierProgress } from './TierProgress';
 
 const ICONS = { shop: 'shopping-outline', grocery: 'basket-outline' };
 
@@ -36,9 +37,9 @@ export function CartGroup({ group }) {
   );
 }
 
-/** The way to order one group and leave the other in the cart. */
-export function GroupCheckout({ group, onPress }) {
+function GroupCheckout({ group }) {
   const { t } = useTranslation('cart');
+  const navigation = useNavigation();
   const isOnline = useIsOnline();
   const { lines, itemCount, totalP } = useCart(group);
   return (
@@ -47,8 +48,23 @@ export function GroupCheckout({ group, onPress }) {
       title={t(`checkoutOnly.${group}`)}
       subtitle={`${t('items', { count: itemCount })} · ${formatRupees(totalP)}`}
       disabled={!isOnline || lines.some(isShort)}
-      onPress={onPress}
+      onPress={() => navigation.navigate('Checkout', { group })}
     />
+  );
+}
+
+/** The ways to order one group and leave the other in the cart. */
+export function GroupCheckouts() {
+  const { groceryP, allGrocery } = useCart();
+  return (
+    groceryP > 0 &&
+    !allGrocery && (
+      <Card divided paper>
+        {CART_GROUPS.map(group => (
+          <GroupCheckout key={group} group={group} />
+        ))}
+      </Card>
+    )
   );
 }
 

@@ -1,16 +1,20 @@
-import { discountPercent, formatRupees } from '@potli/rules';
-import { isShort, maxQtyOf, variantWords } from '@potli/rules/cart.js';
-import { useNavigation } from '@react-navigation/native';
+import { discountPercent } from '@potli/rules';
+import { isShort, MAX_LINE_QTY, maxQtyOf } from '@potli/rules/cart.js';
+import { fullTitle, variantWords } from '@potli/rules/titles.js';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Row, StatusPill, Text, Touchable } from '../../components';
 import { ProductPicture } from '../../components/ProductPicture';
+import { Price } from '../../components/shop';
 import { Stepper } from '../../components/Stepper';
 import { space } from '../../constants/theme';
+import { useOpenProduct } from '../../hooks/useOpenProduct';
 import { showToast } from '../../stores/alerts';
 import { removeFromCart, setCartQty } from '../../stores/cart';
 import { unbroken } from '../../utils/unbroken';
+
+const PICTURE_SIZE = 56;
 
 function stockNote(line, t) {
   const { stock } = line.product;
@@ -21,6 +25,9 @@ function stockNote(line, t) {
     }
   );
 }
+
+const limitNote = ({ qty }, t) =>
+  qty === MAX_LINE_QTY && { tone: 'neutral', label: t('line.limit', { qty }) };
 
 function priceNote({ priceP, addedAtP = priceP }, t) {
   if (priceP > addedAtP) {
@@ -43,15 +50,15 @@ function dealNote({ dealId, product: { deal } }, t) {
 
 function Line({ line }) {
   const { t } = useTranslation('cart');
-  const navigation = useNavigation();
   const { product, qty, priceP, mrpP } = line;
+  const open = useOpenProduct(product, PICTURE_SIZE);
   const percent = discountPercent(mrpP, priceP);
   const details = [
     ...variantWords(product),
     qty > 1 && unbroken(t('line.each', { priceP })),
     percent > 0 && unbroken(t('product:percentOff', { percent })),
   ];
-  const notes = [stockNote, priceNote, dealNote]
+  const notes = [stockNote, limitNote, priceNote, dealNote]
     .map(note => note(line, t))
     .filter(Boolean);
 
@@ -64,25 +71,21 @@ function Line({ line }) {
 
   return (
     <View style={styles.line}>
-      <Row>
-        <Touchable
-          role="link"
-          onPress={() => navigation.push('Product', { id: product.id })}
-          style={styles.product}
-        >
-          <ProductPicture image={product.images[0]} size={56} />
-          <View style={styles.words}>
-            <Text variant="label" numberOfLines={2}>
-              {product.title}
-            </Text>
-            <Text variant="caption" color="quiet">
-              {details.filter(Boolean).join(' · ')}
-            </Text>
-            <Text variant="strong">{formatRupees(priceP * qty)}</Text>
-          </View>
-        </Touchable>
+      <Touchable role="link" onPress={open} style={styles.product}>
+        <ProductPicture image={product.images[0]} size={PICTURE_SIZE} />
+        <View style={styles.words}>
+          <Text variant="label" numberOfLines={2}>
+            {product.title}
+          </Text>
+          <Text variant="caption" color="quiet">
+            {details.filter(Boolean).join(' · ')}
+          </Text>
+        </View>
+      </Touchable>
+      <Row spread wrap style={styles.underWords}>
+        <Price priceP={priceP * qty} mrpP={mrpP * qty} />
         <Stepper
-          label={product.title}
+          label={fullTitle(product)}
           value={qty}
           max={maxQtyOf(product)}
           onChange={next => (next > 0 ? setCartQty(product, next) : remove())}
@@ -102,12 +105,13 @@ function Line({ line }) {
 export const CartLine = memo(Line);
 
 const styles = StyleSheet.create({
-  line: { gap: space.sm, paddingVertical: space.md },
+  line: { gap: space.xs, paddingVertical: space.md },
   product: {
     flex: 1,
     flexDirection: 'row',
     alignItems: 'center',
     gap: space.md,
   },
+  underWords: { marginLeft: PICTURE_SIZE + space.md },
   words: { flex: 1 },
 });

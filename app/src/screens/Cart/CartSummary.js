@@ -1,9 +1,11 @@
 import { useTranslation } from 'react-i18next';
 import { AmountRow, Card, Divider, Text } from '../../components';
-import { MemberPerkNote } from '../../components/MemberPerkNote';
+import { MemberPerkNote } from '../../components/shop';
+import { useCart } from '../../stores/cart';
 
-export function CartSummary({ cart }) {
+export function CartSummary() {
   const { t } = useTranslation('cart');
+  const cart = useCart();
   const {
     savingsP,
     deliveryFeeP,

@@ -16,9 +16,17 @@ import { AddressSheet } from './AddressSheet';
 import { CheckoutAction } from './CheckoutAction';
 import { DeliveryCard } from './DeliveryCard';
 import { OrderProblem } from './OrderProblem';
+import { OrderSummary } from './OrderSummary';
 import { SlotSheet } from './SlotSheet';
 import { useDelivery } from './useDelivery';
 import { usePlaceOrder } from './usePlaceOrder';
+
+const asOrderLine = ({ product: { title, options, images }, ...line }) => ({
+  ...line,
+  title,
+  options,
+  image: images[0],
+});
 
 export function CheckoutScreen({ navigation, route }) {
   const { t } = useTranslation('checkout');
@@ -93,6 +101,7 @@ export function CheckoutScreen({ navigation, route }) {
             )}
             <DeliveryCard cart={page.cart} delivery={delivery} />
             <PayMethodPicker choice={choice} />
+            <OrderSummary order={{ lines: page.cart.lines.map(asOrderLine) }} />
             {page.cart.cashbackP > 0 && (
               <Hint>{t('cart:summary.cashback', page.cart)}</Hint>
             )}

@@ -2,13 +2,15 @@ import { formatRupees } from '@potli/rules';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { BandedCard, Chip, ListRow, Row } from '../../components';
-import { MemberPerkNote } from '../../components/MemberPerkNote';
+import { MemberPerkNote } from '../../components/shop';
 import { space } from '../../constants/theme';
-import { formatDate, formatDay, formatTimeRange } from '../../utils/dates';
-import { unbroken } from '../../utils/unbroken';
+import {
+  formatDate,
+  formatDay,
+  formatShortDate,
+  formatTimeRange,
+} from '../../utils/dates';
 import { AddressRow } from './AddressRow';
-
-const narrowDate = day => formatDate(day).split(', ').map(unbroken).join(', ');
 
 const feeInWords = (feeP, t) =>
   feeP > 0 ? formatRupees(feeP) : t('cart:summary.free');
@@ -73,7 +75,10 @@ export function DeliveryCard({ cart, delivery }) {
               key={type}
               ground="paper"
               label={t(`options.${type}`)}
-              detail={`${formatDay(day, narrowDate)}\n${feeInWords(feeP, t)}`}
+              detail={`${formatDay(day, formatShortDate)}\n${feeInWords(
+                feeP,
+                t,
+              )}`}
               selected={type === delivery.option.type}
               onPress={() => delivery.chooseOption(type)}
               style={styles.option}

@@ -1,3 +1,4 @@
+import { fullTitle } from '@potli/rules/titles.js';
 import { useTranslation } from 'react-i18next';
 import { ErrorNotice, Notice } from '../../components';
 
@@ -7,7 +8,7 @@ export function OrderProblem({ placing: { error, variables, mutate } }) {
   if (error?.code === 'soldOut') {
     const titles = variables.lines
       .filter(line => error.productIds.includes(line.productId))
-      .map(line => line.product.title)
+      .map(line => fullTitle(line.product))
       .join('; ');
     return (
       <Notice

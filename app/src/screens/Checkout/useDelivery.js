@@ -1,13 +1,6 @@
 import { useNavigation, useRoute } from '@react-navigation/native';
 import { useState } from 'react';
-
-/** Leaves out a fast option that would come no sooner than standard, as for groceries. */
-function worthOffering(options) {
-  const standard = options.find(option => option.type === 'standard');
-  return options.filter(
-    option => option === standard || !option.day || option.day < standard.day,
-  );
-}
+import { worthOffering } from '../../utils/delivery';
 
 /** The chosen address, option and slot, read against the checkout `page` as the server last gave it. */
 export function useDelivery(page) {

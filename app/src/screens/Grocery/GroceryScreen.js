@@ -1,18 +1,19 @@
 import { useTranslation } from 'react-i18next';
 import { useFront } from '../../api/storefront';
 import { SearchButton, TabHeader, Text } from '../../components';
-import { BasketBar } from '../../components/BasketBar';
-import { CartButton } from '../../components/CartButton';
-import { CategoryGrid } from '../../components/CategoryTiles';
-import { Shelf } from '../../components/ProductRows';
-import { Storefront } from '../../components/Storefront';
-import { useCart } from '../../stores/cart';
+import { Shelf } from '../../components/Shelf';
+import {
+  CartButton,
+  CategoryGrid,
+  Storefront,
+  useBasketBar,
+} from '../../components/shop';
 import { CashbackOffer } from './CashbackOffer';
 
 export function GroceryScreen({ navigation }) {
   const { t } = useTranslation('grocery');
   const query = useFront('grocery');
-  const basket = useCart('grocery');
+  const basketBar = useBasketBar(true);
   const open = screen => () => navigation.navigate(screen, { grocery: true });
   const header = (
     <TabHeader
@@ -37,7 +38,7 @@ export function GroceryScreen({ navigation }) {
       query={query}
       leadingRow="buyAgain"
       header={header}
-      footer={basket.itemCount > 0 && <BasketBar basket={basket} />}
+      footer={basketBar}
     >
       {({ categories, categoryCount }) => (
         <>

@@ -2,14 +2,7 @@ import { useIsFocused } from '@react-navigation/native';
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useMarkNoticesRead, useNotices } from '../../api/notices';
-import {
-  Card,
-  ListRow,
-  PagedList,
-  Screen,
-  StatusPill,
-  Text,
-} from '../../components';
+import { Card, ListRow, PagedList, Screen, StatusPill } from '../../components';
 import { formatMoment } from '../../utils/moment';
 import { openSubject, subjectOf } from './subjects';
 
@@ -21,16 +14,9 @@ function NoticeCard({ notice: { title, text, about, isRead, createdAt } }) {
       <ListRow
         icon={subject?.icon ?? 'bell-outline'}
         title={title}
-        subtitle={text}
+        subtitle={`${text}\n${formatMoment(createdAt)}`}
         onPress={subject && (() => openSubject(about))}
-        right={
-          <>
-            <Text variant="caption" color="quiet">
-              {formatMoment(createdAt)}
-            </Text>
-            {!isRead && <StatusPill tone="caution" label={t('new')} />}
-          </>
-        }
+        right={!isRead && <StatusPill tone="caution" label={t('new')} />}
       />
     </Card>
   );

@@ -1,19 +1,13 @@
 import { formatRupees } from '@potli/rules';
-import { formatAddress } from '@potli/rules/address.js';
+import { unitsIn } from '@potli/rules/cart.js';
 import { cashbackAtDelivery } from '@potli/rules/refunds.js';
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import {
-  AmountRow,
-  BandedCard,
-  Card,
-  Divider,
-  ListRow,
-  Sheet,
-} from '../../components';
+import { AmountRow, BandedCard, Divider, Sheet } from '../../components';
 import { formatDateTime } from '../../utils/dates';
-import { LineRow, LinesAndTotal, unitsIn } from './Lines';
+import { Details } from './Details';
+import { LinesAndTotal, LineTitles } from './Lines';
 import { isOnItsWay } from './progress';
 
 function HowPaid({ order }) {
@@ -51,47 +45,6 @@ function Cashback({ order }) {
   );
 }
 
-function Details({ order, goTo }) {
-  const { t } = useTranslation('orders');
-  const { lines, address, paymentId, deliveryFeeP } = order;
-  return (
-    <>
-      <Card divided>
-        {lines.map(line => (
-          <LineRow
-            key={line.productId}
-            line={line}
-            onPress={() => goTo('Product', line.productId)}
-          />
-        ))}
-      </Card>
-      <Card>
-        <AmountRow label={t('bill.goods')} amountP={order.subtotalP} />
-        <AmountRow
-          label={t('bill.delivery')}
-          amountP={deliveryFeeP}
-          value={deliveryFeeP === 0 ? t('bill.free') : undefined}
-        />
-        <AmountRow total label={t('bill.total')} amountP={order.totalP} />
-      </Card>
-      <Card divided>
-        <ListRow
-          icon="map-marker-outline"
-          title={address.name || address.label}
-          subtitle={formatAddress(address)}
-        />
-        {paymentId && (
-          <ListRow
-            icon="receipt-text-outline"
-            title={t('bill.receipt')}
-            onPress={() => goTo('Payment', paymentId)}
-          />
-        )}
-      </Card>
-    </>
-  );
-}
-
 export function ItemsCard({ order }) {
   const { t } = useTranslation('orders');
   const navigation = useNavigation();
@@ -111,6 +64,7 @@ export function ItemsCard({ order }) {
           onPress: () => setShowsDetails(true),
         }}
       >
+        <LineTitles lines={order.lines} numberOfLines={2} />
         <LinesAndTotal
           order={order}
           caption={order.paymentId ? t('bill.totalPaid') : t('bill.total')}

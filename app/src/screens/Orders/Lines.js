@@ -1,18 +1,11 @@
 import { formatRupees } from '@potli/rules';
-import { sumOf } from '@potli/rules/money.js';
+import { fullTitle } from '@potli/rules/titles.js';
 import { StyleSheet, View } from 'react-native';
-import { Disc, ListRow, Row, Text } from '../../components';
-import { ProductPicture } from '../../components/ProductPicture';
+import { Disc, Row, Text } from '../../components';
+import { LinePicture } from '../../components/shop';
 import { space } from '../../constants/theme';
 
-const PICTURE_SIZE = 48;
 const MAX_PICTURES = 3;
-
-export const unitsIn = lines => sumOf(lines, line => line.qty);
-
-const LinePicture = ({ line }) => (
-  <ProductPicture image={line.image} size={PICTURE_SIZE} />
-);
 
 /** The first few lines as pictures, each with its quantity. */
 function LinePictures({ lines }) {
@@ -45,6 +38,12 @@ function LinePictures({ lines }) {
   );
 }
 
+export const LineTitles = ({ lines, numberOfLines }) => (
+  <Text variant="caption" color="quiet" numberOfLines={numberOfLines}>
+    {lines.map(fullTitle).join(' · ')}
+  </Text>
+);
+
 export function LinesAndTotal({ order, caption }) {
   return (
     <Row spread wrap>
@@ -56,24 +55,6 @@ export function LinesAndTotal({ order, caption }) {
         <Text variant="heading">{formatRupees(order.totalP)}</Text>
       </View>
     </Row>
-  );
-}
-
-export function LineRow({ line, ...row }) {
-  const details = [
-    ...Object.values(line.options).filter(
-      value => !line.title.endsWith(` ${value}`),
-    ),
-    `${line.qty} × ${formatRupees(line.priceP)}`,
-  ];
-  return (
-    <ListRow
-      left={<LinePicture line={line} />}
-      title={line.title}
-      subtitle={details.join(' · ')}
-      numberOfLines={2}
-      {...row}
-    />
   );
 }
 

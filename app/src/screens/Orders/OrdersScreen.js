@@ -1,3 +1,4 @@
+import { unitsIn } from '@potli/rules/cart.js';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -15,7 +16,7 @@ import {
 import { useRefetchOnFocus } from '../../hooks/useRefetchOnFocus';
 import { goToTab } from '../../navigation/actions';
 import { formatDay } from '../../utils/dates';
-import { LinesAndTotal, unitsIn } from './Lines';
+import { LinesAndTotal, LineTitles } from './Lines';
 import { headlineOf, pillOf } from './progress';
 
 function OrderCard({ order }) {
@@ -34,9 +35,7 @@ function OrderCard({ order }) {
             <Text variant="heading">{headlineOf(order)}</Text>
             <StatusPill {...pillOf(order)} />
           </Row>
-          <Text variant="caption" color="quiet" numberOfLines={1}>
-            {lines.map(line => line.title).join(' · ')}
-          </Text>
+          <LineTitles lines={lines} numberOfLines={1} />
         </View>
         <LinesAndTotal
           order={order}

@@ -2,14 +2,34 @@ import { reachedAt } from '@potli/rules/returns.js';
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useRatings } from '../../api/ratings';
 import { BandedCard } from '../../components';
-import { LineRow } from './Lines';
+import { LineRow, Stars } from '../../components/shop';
 
 const FIRST_FEW = 3;
 
-export function RateCard({ order }) {
+function RateRow({ line }) {
   const { t } = useTranslation('orders');
   const navigation = useNavigation();
+  const { productId, title } = line;
+  const mine = useRatings(productId).data?.mine;
+  const rate = {
+    label: t('rate.action'),
+    spokenLabel: t('rate.item', { title }),
+    onPress: () => navigation.navigate('Rate', { productId }),
+  };
+  return (
+    <LineRow
+      line={line}
+      subtitle={null}
+      right={mine && <Stars rating={mine.stars} />}
+      action={!mine && rate}
+    />
+  );
+}
+
+export function RateCard({ order }) {
+  const { t } = useTranslation('orders');
   const [shownCount, setShownCount] = useState(FIRST_FEW);
   const { lines } = order;
   if (!reachedAt(order, 'delivered')) {
@@ -27,17 +47,7 @@ export function RateCard({ order }) {
       action={lines.length > shownCount && seeAll}
     >
       {lines.slice(0, shownCount).map(line => (
-        <LineRow
-          key={line.productId}
-          line={line}
-          subtitle={null}
-          action={{
-            label: t('rate.action'),
-            spokenLabel: t('rate.item', { title: line.title }),
-            onPress: () =>
-              navigation.navigate('Rate', { productId: line.productId }),
-          }}
-        />
+        <RateRow key={line.productId} line={line} />
       ))}
     </BandedCard>
   );

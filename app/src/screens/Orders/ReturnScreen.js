@@ -2,90 +2,17 @@ import { keptQty, returnRefund } from '@potli/rules/refunds.js';
 import { whyNoReturn } from '@potli/rules/returns.js';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 import { useOrder, useRequestReturn } from '../../api/orders';
 import {
   BandedCard,
   Button,
-  Chip,
   EmptyState,
-  Field,
   QueryState,
-  Row,
   Screen,
-  Text,
 } from '../../components';
-import { Stepper } from '../../components/Stepper';
-import { space } from '../../constants/theme';
 import { useLeaveGuard } from '../../hooks/useLeaveGuard';
-import { LineRow } from './Lines';
 import { RefundPreview } from './RefundPreview';
-
-const REASONS = [
-  'damaged',
-  'wrongItem',
-  'size',
-  'quality',
-  'notNeeded',
-  'other',
-];
-const MAX_NOTE_LENGTH = 500;
-
-function LineChoice({ line, qty, onChange }) {
-  const { t } = useTranslation('orders');
-  const max = keptQty(line);
-  return (
-    <View>
-      <LineRow
-        line={{ ...line, qty: max }}
-        control="checkbox"
-        checked={qty > 0}
-        onPress={() => onChange(qty > 0 ? 0 : max)}
-      />
-      {qty > 0 && max > 1 && (
-        <Row spread style={styles.howMany}>
-          <Text color="quiet">{t('return.howMany')}</Text>
-          <Stepper
-            min={1}
-            max={max}
-            value={qty}
-            label={line.title}
-            onChange={onChange}
-          />
-        </Row>
-      )}
-    </View>
-  );
-}
-
-function Reason({ reason, note, onChange }) {
-  const { t } = useTranslation('orders');
-  return (
-    <BandedCard icon="comment-question-outline" title={t('return.why')}>
-      <View
-        role="radiogroup"
-        aria-label={t('return.why')}
-        style={styles.reasons}
-      >
-        {REASONS.map(name => (
-          <Chip
-            key={name}
-            ground="paper"
-            label={t(`return.reason.${name}`)}
-            selected={name === reason}
-            onPress={() => onChange({ reason: name, note })}
-          />
-        ))}
-      </View>
-      <Field
-        label={t('return.note')}
-        maxLength={MAX_NOTE_LENGTH}
-        value={note}
-        onChangeText={text => onChange({ reason, note: text })}
-      />
-    </BandedCard>
-  );
-}
+import { LineChoice, Reason } from './ReturnFields';
 
 function ReturnForm({ order, request, onDone }) {
   const { t } = useTranslation('orders');
@@ -176,8 +103,3 @@ export function ReturnScreen({ navigation, route }) {
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  howMany: { paddingBottom: space.sm },
-  reasons: { flexDirection: 'row', flexWrap: 'wrap', columnGap: space.sm },
-});

@@ -1,15 +1,15 @@
 import { maxQtyOf } from '@potli/rules/cart.js';
+import { fullTitle } from '@potli/rules/titles.js';
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Button, Row } from '../../components';
-import { AddToCart } from '../../components/AddToCart';
+import { AddToCart } from '../../components/shop';
 import { Stepper } from '../../components/Stepper';
 import { space } from '../../constants/theme';
 import { haptics } from '../../device/haptics';
 import { setCartQty, useCartQty } from '../../stores/cart';
-import { fullTitle } from '../../utils/variants';
 
 /** Once the product is in the cart the stepper is the cart's own, so nothing is added twice. */
 export function BuyBar({ product }) {

@@ -2,18 +2,13 @@ import { FREE_DELIVERY_FROM_P } from '@potli/rules/delivery.js';
 import { RETURN_DAYS } from '@potli/rules/returns.js';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { create } from 'zustand';
 import { useMe } from '../../api/account';
-import { onSignOut } from '../../api/session';
-import { useDeliveryEstimate } from '../../api/storefront';
 import { BandedCard, ListRow, QueryState, Skeleton } from '../../components';
 import { useJoinAction } from '../../hooks/useJoinAction';
+import { askAboutPincode, useAskedPincode } from '../../stores/askedPincode';
 import { formatDate } from '../../utils/dates';
+import { deliveryPromise } from '../../utils/delivery';
 import { PincodeSheet } from './PincodeSheet';
-
-// A pincode that was asked about stays for the next product too, until the app is closed.
-const useAsked = create(() => ({ pincode: undefined }));
-onSignOut(() => useAsked.setState({ pincode: undefined }));
 
 function Arrival({ estimate: { served, options } }) {
   const { t } = useTranslation('product');
@@ -27,14 +22,11 @@ function Arrival({ estimate: { served, options } }) {
       />
     );
   }
-  const { day, feeP } = options.find(({ type }) => type === 'standard');
-  const fastest = options.find(({ type }) => type === 'oneDay');
-  const date = formatDate(fastest.feeP <= feeP ? fastest.day : day);
+  const { day, feeP, sooner } = deliveryPromise(options);
+  const date = formatDate(day);
   const notes = [
     feeP > 0 && t('delivery.freeFrom', { fromP: FREE_DELIVERY_FROM_P }),
-    fastest.feeP > feeP &&
-      fastest.day < day &&
-      t('delivery.orTomorrow', { feeP: fastest.feeP }),
+    sooner && t('delivery.orTomorrow', sooner),
   ];
   return (
     <ListRow
@@ -67,12 +59,10 @@ function MemberPerk({ isEligible }) {
   );
 }
 
-export function DeliveryCard({ product }) {
+export function DeliveryCard({ product, query }) {
   const { t } = useTranslation('product');
   const [isChanging, setChanging] = useState(false);
-  const asked = useAsked(state => state.pincode);
-  const query = useDeliveryEstimate(product.id, asked);
-  const pincode = asked ?? query.data?.pincode;
+  const pincode = useAskedPincode() ?? query.data?.pincode;
   const change = pincode
     ? { label: t('common:change'), spokenLabel: t('delivery.changePincode') }
     : { label: t('delivery.enterPincode') };
@@ -99,7 +89,7 @@ export function DeliveryCard({ product }) {
       </BandedCard>
       {isChanging && (
         <PincodeSheet
-          onChoose={chosen => useAsked.setState({ pincode: chosen })}
+          onChoose={askAboutPincode}
           onClose={() => setChanging(false)}
         />
       )}

@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
@@ -6,13 +7,13 @@ import {
   useWindowDimensions,
   View,
 } from 'react-native';
-import { IconButton, Touchable } from '../../components';
+import { Touchable } from '../../components';
 import { ProductPicture } from '../../components/ProductPicture';
 import { colors, radii, space } from '../../constants/theme';
-import { share } from '../../device/share';
-import { fullTitle } from '../../utils/variants';
+import { ShareButton } from './ShareButton';
 
 export const GALLERY_HEIGHT = 240;
+const PLACEHOLDER_HEIGHT = 140;
 
 /** Tapping the dots turns the page, for those who cannot swipe. */
 function Dots({ total, shown, onPress }) {
@@ -33,20 +34,29 @@ function Dots({ total, shown, onPress }) {
   );
 }
 
-export function Gallery({ product }) {
+/** Until the first picture has loaded, the copy that a card loaded at `previewSize` stands in. */
+export function Gallery({ product, previewSize }) {
   const { t } = useTranslation('product');
+  const navigation = useNavigation();
   const pager = useRef(null);
   const [shown, setShown] = useState(0);
+  const [isSharp, setSharp] = useState(!previewSize);
   const width = useWindowDimensions().width - 2 * space.gutter;
-  const images = product.images.length > 0 ? product.images : [null];
+  const { images } = product;
   const showNext = () =>
     pager.current.scrollTo({ x: ((shown + 1) % images.length) * width });
-  const message = t('shareMessage', {
-    title: fullTitle(product),
-    priceP: product.priceP,
-  });
+  const enlarge = index =>
+    navigation.navigate('Pictures', { title: product.title, images, index });
   return (
     <View style={styles.gallery}>
+      {images.length === 0 && <ProductPicture wide size={PLACEHOLDER_HEIGHT} />}
+      {images.length > 0 && !isSharp && (
+        <ProductPicture
+          image={images[0]}
+          size={previewSize}
+          style={[styles.page, styles.preview]}
+        />
+      )}
       <ScrollView
         ref={pager}
         horizontal
@@ -58,24 +68,25 @@ export function Gallery({ product }) {
         }
       >
         {images.map((image, index) => (
-          <ProductPicture
+          <Touchable
             key={index}
-            image={image}
-            size={GALLERY_HEIGHT}
-            style={[styles.page, { width }]}
-          />
+            label={t('gallery.enlarge', { number: index + 1 })}
+            onPress={() => enlarge(index)}
+          >
+            <ProductPicture
+              image={image}
+              size={GALLERY_HEIGHT}
+              ground="clear"
+              onLoad={() => index === 0 && setSharp(true)}
+              style={[styles.page, { width }]}
+            />
+          </Touchable>
         ))}
       </ScrollView>
       {images.length > 1 && (
         <Dots total={images.length} shown={shown} onPress={showNext} />
       )}
-      <IconButton
-        icon="share-variant-outline"
-        variant="canvas"
-        label={t('share')}
-        onPress={() => share({ message })}
-        style={styles.share}
-      />
+      <ShareButton product={product} style={styles.share} />
     </View>
   );
 }
@@ -87,6 +98,7 @@ const styles = StyleSheet.create({
     backgroundColor: colors.paper,
   },
   page: { paddingBottom: space.md },
+  preview: { position: 'absolute', width: '100%', height: GALLERY_HEIGHT },
   share: { position: 'absolute', top: space.sm, right: space.sm },
   dots: {
     position: 'absolute',

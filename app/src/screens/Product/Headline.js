@@ -3,8 +3,8 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Icon, LinkButton, Row, Text } from '../../components';
-import { DiscountPill } from '../../components/Price';
-import { RatingCount } from './Stars';
+import { DiscountPill, RatingCount } from '../../components/shop';
+import { space } from '../../constants/theme';
 
 const FEW = 5;
 
@@ -58,14 +58,16 @@ export function Headline({ product }) {
       <Row wrap style={styles.prices}>
         <Text variant="hero">{formatRupees(priceP)}</Text>
         {mrpP > priceP && (
-          <Text color="quiet">
-            {t('mrp')}{' '}
-            <Text struck color="quiet">
-              {formatRupees(mrpP)}
+          <Row wrap style={styles.saving}>
+            <Text color="quiet">
+              {t('mrp')}{' '}
+              <Text struck color="quiet">
+                {formatRupees(mrpP)}
+              </Text>
             </Text>
-          </Text>
+            <DiscountPill priceP={priceP} mrpP={mrpP} />
+          </Row>
         )}
-        <DiscountPill priceP={priceP} mrpP={mrpP} />
       </Row>
       <Row spread>
         <Text variant="caption" color="quiet">
@@ -81,5 +83,6 @@ const styles = StyleSheet.create({
   // Above the title, which the brand's target overlaps.
   top: { zIndex: 1 },
   brand: { flexShrink: 1, justifyContent: 'flex-start' },
+  saving: { flexShrink: 1, paddingVertical: space.xs },
   prices: { rowGap: 0 },
 });

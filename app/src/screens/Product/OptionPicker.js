@@ -1,8 +1,8 @@
 import { formatRupees } from '@potli/rules';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { Chip, Row, Text } from '../../components';
-import { space } from '../../constants/theme';
+import { Chip, Row, Skeleton, Text } from '../../components';
+import { sizes, space } from '../../constants/theme';
 import { changesFrom, optionAxes } from '../../utils/variants';
 
 /** A size that is left only in another colour says so, since choosing it changes the colour too. */
@@ -30,9 +30,17 @@ function Choice({ product, choice, showsPrice, onChoose }) {
   );
 }
 
+const USUAL_OPTIONS = ['size', 'colour', 'pack', 'storage'];
+
+/** A merchant may give an option any name, and only the usual ones are translated. */
+function nameInWords(name, t) {
+  const usual = USUAL_OPTIONS.find(each => each === name?.toLowerCase());
+  return usual ? t(`options.${usual}`) : name ?? t('option');
+}
+
 function Axis({ axis: { name, choices }, ...picker }) {
   const { t } = useTranslation('product');
-  const title = name ?? t('option');
+  const title = nameInWords(name, t);
   const chosen = choices.find(choice => choice.isChosen);
   const prices = new Set(choices.map(({ variant }) => variant.priceP));
   return (
@@ -56,10 +64,25 @@ function Axis({ axis: { name, choices }, ...picker }) {
   );
 }
 
-export const OptionPicker = ({ product, onChoose }) =>
-  optionAxes(product, product.variants).map(axis => (
-    <Axis key={axis.name} axis={axis} product={product} onChoose={onChoose} />
-  ));
+/** A product that is known only from its card has no `variants` yet. */
+export function OptionPicker({ product, onChoose }) {
+  const { variants = [product], variantCount } = product;
+  return (
+    <>
+      {optionAxes(product, variants).map(axis => (
+        <Axis
+          key={axis.name}
+          axis={axis}
+          product={product}
+          onChoose={onChoose}
+        />
+      ))}
+      {variantCount > variants.length && (
+        <Skeleton width="70%" height={sizes.touch - space.xs} radius="field" />
+      )}
+    </>
+  );
+}
 
 const styles = StyleSheet.create({
   axis: { gap: space.sm },

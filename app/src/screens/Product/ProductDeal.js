@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Row, Text } from '../../components';
-import { DealCountdown, DealStrip } from '../../components/DealStatus';
+import { DealCountdown, DealStrip } from '../../components/shop';
 import { colors, radii, space } from '../../constants/theme';
 
 export function ProductDeal({ product }) {

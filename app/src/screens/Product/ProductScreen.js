@@ -1,9 +1,16 @@
 import { useEffect, useState } from 'react';
-import { reportView, useProduct, useRelated } from '../../api/storefront';
+import { useTranslation } from 'react-i18next';
+import { useRatings } from '../../api/ratings';
+import {
+  reportView,
+  useDeliveryEstimate,
+  useProduct,
+  useRelated,
+} from '../../api/storefront';
 import { QueryState, Screen, Skeleton } from '../../components';
-import { CartButton } from '../../components/CartButton';
-import { ProductRows } from '../../components/ProductRows';
+import { CartButton, ProductRows } from '../../components/shop';
 import { useRefetchOnFocus } from '../../hooks/useRefetchOnFocus';
+import { useAskedPincode } from '../../stores/askedPincode';
 import { BuyBar } from './BuyBar';
 import { DeliveryCard } from './DeliveryCard';
 import { Description } from './Description';
@@ -24,9 +31,12 @@ const skeleton = (
   </>
 );
 
-function ProductPage({ id }) {
+function ProductPage({ id, card }) {
+  const { t } = useTranslation('product');
   const [variantId, setVariantId] = useState(id);
-  const query = useProduct(variantId);
+  const query = useProduct(variantId, card?.product);
+  const delivery = useDeliveryEstimate(variantId, useAskedPincode());
+  const ratings = useRatings(id);
   const related = useRelated(id);
   const product = query.data;
   useRefetchOnFocus(query);
@@ -36,9 +46,7 @@ function ProductPage({ id }) {
 
   return (
     <Screen
-      title={
-        product && (product.subcategory || product.category || product.brand)
-      }
+      title={product?.subcategory || product?.category || t('title')}
       right={<CartButton />}
       footer={product && <BuyBar key={product.id} product={product} />}
       onRefresh={query.refetch}
@@ -46,16 +54,20 @@ function ProductPage({ id }) {
       <QueryState query={query} skeleton={skeleton}>
         {() => (
           <>
-            <Gallery key={product.images[0]} product={product} />
+            <Gallery
+              key={product.images[0]}
+              product={product}
+              previewSize={product.id === id && card?.pictureSize}
+            />
             <Headline product={product} />
             {product.deal && <ProductDeal product={product} />}
             <OptionPicker product={product} onChoose={setVariantId} />
             <TryOnButton product={product} />
-            <DeliveryCard product={product} />
-            {product.description !== '' && (
+            <DeliveryCard product={product} query={delivery} />
+            {Boolean(product.description) && (
               <Description text={product.description} />
             )}
-            <Ratings productId={id} product={product} />
+            <Ratings productId={id} product={product} query={ratings} />
             <ProductRows rows={related.data?.rows ?? []} />
           </>
         )}
@@ -65,5 +77,5 @@ function ProductPage({ id }) {
 }
 
 export const ProductScreen = ({ route: { params } }) => (
-  <ProductPage key={params.id} id={params.id} />
+  <ProductPage key={params.id} {...params} />
 );

@@ -9,51 +9,17 @@ import {
   Card,
   EmptyState,
   FormField,
-  Icon,
   ListRow,
   Notice,
   QueryState,
-  Row,
   Screen,
-  Text,
-  Touchable,
 } from '../../components';
 import { ProductPicture } from '../../components/ProductPicture';
-import { space } from '../../constants/theme';
 import { useLeaveGuard } from '../../hooks/useLeaveGuard';
 import { useParsedForm } from '../../hooks/useParsedForm';
 import { showToast } from '../../stores/alerts';
 import { Review } from './Review';
-import { EACH_STAR } from './Stars';
-
-function StarPicker({ stars, onChange }) {
-  const { t } = useTranslation('product');
-  return (
-    <Card paper style={styles.picker}>
-      <Text variant="heading">{t('rate.question')}</Text>
-      <Row gap="xs" role="radiogroup" aria-label={t('rate.question')}>
-        {EACH_STAR.map(star => (
-          <Touchable
-            key={star}
-            role="radio"
-            label={t('ratings.outOfFive', { rating: star })}
-            checked={star === stars}
-            onPress={() => onChange(star)}
-          >
-            <Icon
-              name={star <= stars ? 'star' : 'star-outline'}
-              size={48}
-              color="link"
-            />
-          </Touchable>
-        ))}
-      </Row>
-      <Text color="quiet">
-        {stars ? t(`rate.verdicts.${stars}`) : t('rate.chooseStars')}
-      </Text>
-    </Card>
-  );
-}
+import { StarPicker } from './StarPicker';
 
 function WhyNot({ mine }) {
   const { t } = useTranslation('product');
@@ -141,6 +107,5 @@ export function RateScreen({ navigation, route }) {
 }
 
 const styles = StyleSheet.create({
-  picker: { alignItems: 'center', paddingVertical: space.xl },
   product: { paddingVertical: 0 },
 });

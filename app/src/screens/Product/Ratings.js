@@ -2,7 +2,6 @@ import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { useRatings } from '../../api/ratings';
 import {
   BandedCard,
   Divided,
@@ -12,10 +11,10 @@ import {
   Row,
   Text,
 } from '../../components';
+import { RatingCount, Stars } from '../../components/shop';
 import { space } from '../../constants/theme';
 import { showError } from '../../stores/alerts';
 import { Review } from './Review';
-import { RatingCount, Stars } from './Stars';
 
 const SHOWN_AT_FIRST = 3;
 
@@ -76,9 +75,8 @@ function Reviews({ productId, query }) {
 }
 
 /** All variants share their ratings, so `productId` may stay the same while `product` changes. */
-export function Ratings({ productId, product }) {
+export function Ratings({ productId, product, query }) {
   const { t } = useTranslation('product');
-  const query = useRatings(productId);
   return (
     <BandedCard divided icon="star-outline" title={t('ratings.title')}>
       <Average product={product} />

@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Icon, Row, Text } from '../../components';
+import { Stars } from '../../components/shop';
 import { space } from '../../constants/theme';
 import { formatDay, formatShortDate } from '../../utils/dates';
-import { Stars } from './Stars';
 
 export function Review({ rating, isMine }) {
   const { t } = useTranslation('product');

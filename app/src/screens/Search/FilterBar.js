@@ -1,31 +1,11 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
-import { Card, Chip, ListRow, Sheet } from '../../components';
+import { Chip } from '../../components';
 import { space } from '../../constants/theme';
 import { CLEARED, countChosen, describePrices } from './filters';
 import { FilterSheet } from './FilterSheet';
-
-const SORTS = ['relevance', 'priceAsc', 'priceDesc', 'rating'];
-
-function SortSheet({ sort, onChoose, onClose }) {
-  const { t } = useTranslation('search');
-  return (
-    <Sheet visible title={t('sortBy')} onClose={onClose}>
-      <Card paper divided role="radiogroup" aria-label={t('sortBy')}>
-        {SORTS.map(each => (
-          <ListRow
-            key={each}
-            control="radio"
-            title={t(`sort.${each}`)}
-            checked={each === sort}
-            onPress={() => onChoose({ sort: each })}
-          />
-        ))}
-      </Card>
-    </Sheet>
-  );
-}
+import { SortSheet } from './SortSheet';
 
 export function FilterBar({ search, results, onChange }) {
   const { t } = useTranslation('search');

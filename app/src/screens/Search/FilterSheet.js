@@ -11,9 +11,10 @@ import {
   Sheet,
   Text,
 } from '../../components';
-import { formatCount } from './counts';
+import { formatCount } from '../../utils/counts';
 import { FILTER_OPTIONS } from './filterOptions';
 import { CLEARED, countChosen } from './filters';
+import { PriceRange } from './PriceRange';
 
 function Options({
   name,
@@ -23,7 +24,7 @@ function Options({
 }) {
   const { t } = useTranslation('search');
   const row = ({ count, changes, ...option }) => {
-    const total = formatCount(t, count, totalIsEstimate);
+    const total = formatCount(count, totalIsEstimate);
     return (
       <ListRow
         key={option.title}
@@ -71,7 +72,7 @@ export function FilterSheet({ name, search, onChoose, onClose }) {
           outcome
             ? t('show', {
                 count: outcome.total,
-                total: formatCount(t, outcome.total, outcome.totalIsEstimate),
+                total: formatCount(outcome.total, outcome.totalIsEstimate),
               })
             : t('common:done')
         }
@@ -87,6 +88,7 @@ export function FilterSheet({ name, search, onChoose, onClose }) {
       footer={footer}
       onClose={onClose}
     >
+      {name === 'price' && <PriceRange draft={draft} onChange={change} />}
       <QueryState query={offered} compact>
         {counted => (
           <Options

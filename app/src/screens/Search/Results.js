@@ -2,11 +2,12 @@ import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSearchResults } from '../../api/search';
-import { PagedList, Row, SectionTitle } from '../../components';
+import { PagedList, SectionTitle } from '../../components';
 import {
+  ProductGrid,
   ProductGridSkeleton,
   useProductGrid,
-} from '../../components/ProductGrid';
+} from '../../components/shop';
 import { space } from '../../constants/theme';
 import { FilterBar } from './FilterBar';
 import { NoResults } from './NoResults';
@@ -14,17 +15,10 @@ import { Summary } from './Summary';
 
 function CloseMatches({ items }) {
   const { t } = useTranslation('search');
-  const { renderItem } = useProductGrid();
   return (
     <View style={styles.close}>
       <SectionTitle title={t('closeMatches')} />
-      <Row wrap gap="md" style={styles.cards}>
-        {items.map(item => (
-          <Row key={item.id} style={styles.cards}>
-            {renderItem({ item })}
-          </Row>
-        ))}
-      </Row>
+      <ProductGrid products={items} />
     </View>
   );
 }
@@ -39,8 +33,6 @@ function ProductList({ query }) {
         data: endsWithClose ? items.slice(0, closestFrom) : items,
       }}
       skeleton={<ProductGridSkeleton />}
-      initialNumToRender={3}
-      windowSize={9}
       contentContainerStyle={styles.list}
       {...useProductGrid()}
       {...(endsWithClose && {
@@ -50,7 +42,7 @@ function ProductList({ query }) {
   );
 }
 
-/** While `hidden` it stays mounted, so that leaving the keyboard needs no new request. */
+/** While `hidden` it stays laid out, so that the list is where it was when the keyboard is left. */
 export const Results = memo(({ search, onChange, hidden }) => {
   const query = useSearchResults(search);
   const shared = {
@@ -59,7 +51,11 @@ export const Results = memo(({ search, onChange, hidden }) => {
     onChange: changes => onChange({ ...search, ...changes }),
   };
   return (
-    <View style={[styles.fill, hidden && styles.hidden]}>
+    <View
+      aria-hidden={hidden}
+      inert={hidden}
+      style={[styles.fill, hidden && styles.hidden]}
+    >
       {query.data?.total === 0 ? (
         <NoResults {...shared} />
       ) : (
@@ -75,8 +71,7 @@ export const Results = memo(({ search, onChange, hidden }) => {
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
-  hidden: { display: 'none' },
+  hidden: { position: 'absolute', inset: 0, opacity: 0, pointerEvents: 'none' },
   list: { paddingTop: space.xs },
   close: { gap: space.md, paddingTop: space.sm },
-  cards: { alignItems: 'stretch' },
 });

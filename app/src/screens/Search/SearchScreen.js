@@ -2,32 +2,29 @@ import { useIsFocused } from '@react-navigation/native';
 import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Header, Screen, SearchField } from '../../components';
-import { BasketBar } from '../../components/BasketBar';
-import { CartButton } from '../../components/CartButton';
+import { CartButton, useBasketBar } from '../../components/shop';
 import { useBackButton } from '../../hooks/useBackButton';
-import { useCart } from '../../stores/cart';
 import { rememberSearch } from '../../stores/recentSearches';
 import { Results } from './Results';
 import { Suggestions } from './Suggestions';
 
 const MAX_QUERY_LENGTH = 200;
 
-function Search({ q = '', category, brand, grocery }) {
+function Search({ q = '', category, brand, grocery, startsTyping }) {
   const { t } = useTranslation('search');
   const field = useRef(null);
-  const basket = useCart('grocery');
+  const basketBar = useBasketBar(grocery);
+  const opened = { q, category, brand: brand && [brand], grocery };
   const [search, setSearch] = useState(
-    q || category || brand
-      ? { q, category, brand: brand && [brand], grocery }
-      : null,
+    (q || category || brand) && !startsTyping ? opened : null,
   );
   const [draft, setDraft] = useState(search ? null : '');
   const isTyping = draft !== null;
 
   // New words look within the category or brand that was opened, until its chip is taken off.
   const scope = {
-    category: category && search.category,
-    brand: brand && search.brand,
+    category: category && (search ?? opened).category,
+    brand: brand && (search ?? opened).brand,
   };
   const scopeName = scope.category ?? scope.brand?.join(', ');
   const unscopedLabel = grocery ? t('field.grocery') : t('field.all');
@@ -80,11 +77,7 @@ function Search({ q = '', category, brand, grocery }) {
           />
         </Header>
       }
-      footer={
-        grocery &&
-        !isTyping &&
-        basket.itemCount > 0 && <BasketBar basket={basket} />
-      }
+      footer={!isTyping && basketBar}
     >
       {isTyping && (
         <Suggestions

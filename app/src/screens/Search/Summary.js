@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Text, Touchable } from '../../components';
 import { space } from '../../constants/theme';
-import { formatCount } from './counts';
+import { formatCount } from '../../utils/counts';
 import { describePrices } from './filters';
 
 const GAP = '\u0000';
@@ -23,7 +23,7 @@ function headline(t, search, { total, totalIsEstimate, closestFrom }) {
   const values = {
     q: GAP,
     count: total,
-    total: formatCount(t, total, totalIsEstimate),
+    total: formatCount(total, totalIsEstimate),
   };
   if (closestFrom === 0) {
     return t('summary.closest', values);

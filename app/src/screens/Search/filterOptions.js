@@ -38,7 +38,8 @@ const prices = (t, facets, draft) => [
     title: describePrices(t, band),
     count,
     control: 'radio',
-    checked: draft.minPriceP === band.minPriceP,
+    checked:
+      draft.minPriceP === band.minPriceP && draft.maxPriceP === band.maxPriceP,
     changes: band,
   })),
 ];

@@ -9,7 +9,7 @@ export const CLEARED = {
 export const ALL_CLEARED = Object.assign({}, ...Object.values(CLEARED));
 
 export const countChosen = (search, filters) =>
-  Object.keys(filters).filter(name => search[name] !== undefined).length;
+  Object.keys(filters).filter(name => search[name]).length;
 
 /** The search that one of the server's suggestions stands for. */
 export const searchOf = ({ text, kind }) =>

@@ -1,6 +1,5 @@
 import { StackActions } from '@react-navigation/native';
-import { useEffect } from 'react';
-import { Linking } from 'react-native';
+import { useIncomingLinks } from '../../hooks/useIncomingLinks';
 import { navigationRef } from '../../navigation/actions';
 
 function open(url) {
@@ -13,12 +12,6 @@ function open(url) {
 
 /** A `upi://pay` link from another app opens the same confirmation as a scan, and goes no further. */
 export function UpiLinks() {
-  useEffect(() => {
-    Linking.getInitialURL().then(open);
-    const subscription = Linking.addEventListener('url', ({ url }) =>
-      open(url),
-    );
-    return () => subscription.remove();
-  }, []);
+  useIncomingLinks(open);
   return null;
 }

@@ -1,17 +1,31 @@
+import { useTranslation } from 'react-i18next';
 import { useCategory } from '../../api/storefront';
-import { QueryState, Screen } from '../../components';
-import { CartButton } from '../../components/CartButton';
-import { CategoryGrid } from '../../components/CategoryTiles';
-import { ProductRows } from '../../components/ProductRows';
-import { StorefrontSkeleton } from '../../components/Storefront';
+import { QueryState, Screen, SearchButton } from '../../components';
+import {
+  CartButton,
+  CategoryGrid,
+  ProductRows,
+  StorefrontSkeleton,
+  useBasketBar,
+} from '../../components/shop';
 
 export function CategoryScreen({ navigation, route }) {
+  const { t } = useTranslation('search');
   const { name, grocery } = route.params;
   const query = useCategory(name, grocery);
+  const basketBar = useBasketBar(grocery);
   const seeAll = ({ about = name }) =>
     navigation.push('Search', { category: about, grocery });
+  const search = () =>
+    navigation.push('Search', { category: name, grocery, startsTyping: true });
   return (
-    <Screen title={name} right={<CartButton />} onRefresh={query.refetch}>
+    <Screen
+      title={name}
+      right={<CartButton />}
+      footer={basketBar}
+      onRefresh={query.refetch}
+    >
+      <SearchButton label={t('field.within', { name })} onPress={search} />
       <QueryState query={query} skeleton={<StorefrontSkeleton />}>
         {({ categories, rows }) => (
           <>

@@ -9,9 +9,7 @@ import {
   SectionTitle,
   SkeletonRows,
 } from '../../components';
-import { CartButton } from '../../components/CartButton';
-import { DealCard } from '../../components/DealCard';
-import { DealCountdown } from '../../components/DealStatus';
+import { CartButton, DealCard, DealCountdown } from '../../components/shop';
 import { space } from '../../constants/theme';
 import { useRefetchOnFocus } from '../../hooks/useRefetchOnFocus';
 import { formatShortDate, formatTime } from '../../utils/dates';

@@ -11,7 +11,7 @@ import {
   Text,
   Touchable,
 } from '../../components';
-import { CartButton } from '../../components/CartButton';
+import { CartButton } from '../../components/shop';
 
 function DeliverTo({ address }) {
   const { t } = useTranslation('shop');

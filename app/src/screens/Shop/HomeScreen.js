@@ -3,8 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { useWindowDimensions } from 'react-native';
 import { useFront } from '../../api/storefront';
 import { Carousel } from '../../components/Carousel';
-import { CategoryTile, PictureTile } from '../../components/CategoryTiles';
-import { Storefront } from '../../components/Storefront';
+import { CategoryTile, PictureTile, Storefront } from '../../components/shop';
 import { HomeHeader } from './HomeHeader';
 
 const SHORT_NAME = 8;

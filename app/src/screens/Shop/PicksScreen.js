@@ -1,11 +1,12 @@
 import { useTranslation } from 'react-i18next';
 import { useWholeRow } from '../../api/storefront';
 import { PagedList, Screen } from '../../components';
-import { CartButton } from '../../components/CartButton';
 import {
+  CartButton,
   ProductGridSkeleton,
+  useBasketBar,
   useProductGrid,
-} from '../../components/ProductGrid';
+} from '../../components/shop';
 
 /** The whole of one row of Home or Grocery. */
 export function PicksScreen({ navigation, route }) {
@@ -13,11 +14,13 @@ export function PicksScreen({ navigation, route }) {
   const { front, kind } = route.params;
   const query = useWholeRow(front, kind);
   const grid = useProductGrid();
+  const basketBar = useBasketBar(front === 'grocery');
   return (
     <Screen
       title={t(`product:rows.${kind}`)}
       right={<CartButton />}
       scroll={false}
+      footer={basketBar}
     >
       <PagedList
         query={query}

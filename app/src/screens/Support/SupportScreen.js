@@ -77,7 +77,7 @@ function TicketCard({ ticket, onPress }) {
         iconTile
         {...ticketRow(ticket)}
         subtitle={`${formatMoment(ticket.updatedAt)} · ${ticket.subject}`}
-        numberOfLines={1}
+        numberOfLines={2}
         right={<TicketStatus ticket={ticket} />}
         style={styles.ticket}
         onPress={onPress}

@@ -1,24 +1,18 @@
-import { MAX_MESSAGE_LENGTH, parseMessage } from '@potli/rules/tickets.js';
 import { useNavigation } from '@react-navigation/native';
 import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
-import { useCloseTicket, useSendMessage, useTicket } from '../../api/support';
+import { useCloseTicket, useTicket } from '../../api/support';
 import {
   Card,
-  FormField,
   Hint,
-  IconButton,
   LinkButton,
   ListRow,
   QueryState,
-  Row,
   Screen,
 } from '../../components';
-import { sizes, space } from '../../constants/theme';
-import { useIsOnline } from '../../hooks/useIsOnline';
-import { useLeaveGuard } from '../../hooks/useLeaveGuard';
-import { useParsedForm } from '../../hooks/useParsedForm';
+import { space } from '../../constants/theme';
+import { Composer } from './Composer';
 import { Messages } from './Messages';
 import { ticketRow } from './rows';
 import { TicketStatus } from './TicketStatus';
@@ -82,46 +76,6 @@ function Conversation({ ticket }) {
   );
 }
 
-function Composer({ ticketId }) {
-  const { t } = useTranslation('support');
-  const isOnline = useIsOnline();
-  const form = useParsedForm({ text: parseMessage }, { text: '' });
-  useLeaveGuard(form.formState.isDirty);
-  const sendMessage = useSendMessage(ticketId);
-
-  const send = form.submit(async ({ text }) => {
-    await sendMessage.mutateAsync({ text });
-    // What was typed while it was on its way stays.
-    const typedSince = form.getValues('text').replace(text, '').trimStart();
-    form.setValue('text', typedSince, { shouldDirty: true });
-  });
-
-  return (
-    <Row style={styles.composer}>
-      <FormField
-        multiline
-        scrollEnabled
-        hideLabel
-        form={form}
-        name="text"
-        label={t('chat.message')}
-        placeholder={t('chat.message')}
-        maxLength={MAX_MESSAGE_LENGTH}
-        style={styles.field}
-        inputStyle={styles.input}
-      />
-      <IconButton
-        icon="send"
-        variant="navy"
-        size={sizes.touch}
-        label={t('chat.send')}
-        disabled={!isOnline || sendMessage.isPending}
-        onPress={send}
-      />
-    </Row>
-  );
-}
-
 export function TicketScreen({ route }) {
   const { t } = useTranslation('support');
   const { id } = route.params;
@@ -143,7 +97,4 @@ export function TicketScreen({ route }) {
 const styles = StyleSheet.create({
   subject: { marginTop: space.md, marginHorizontal: space.gutter },
   messages: { gap: space.sm, padding: space.gutter },
-  composer: { alignItems: 'flex-start' },
-  field: { flex: 1 },
-  input: { minHeight: sizes.touch, maxHeight: 3 * sizes.touch },
 });

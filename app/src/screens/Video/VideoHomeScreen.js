@@ -8,7 +8,7 @@ import {
   TabHeader,
 } from '../../components';
 import { Carousel } from '../../components/Carousel';
-import { Shelf } from '../../components/ProductRows';
+import { Shelf } from '../../components/Shelf';
 import { useRefetchOnFocus } from '../../hooks/useRefetchOnFocus';
 import { VideoCard } from './VideoCard';
 

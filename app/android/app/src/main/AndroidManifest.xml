@@ -37,6 +37,18 @@
             <category android:name="android.intent.category.BROWSABLE" />
             <data android:scheme="upi" android:host="pay" />
         </intent-filter>
+        <intent-filter android:autoVerify="true">
+            <action android:name="android.intent.action.VIEW" />
+            <category android:name="android.intent.category.DEFAULT" />
+            <category android:name="android.intent.category.BROWSABLE" />
+            <data android:scheme="https" android:host="${serverHost}" android:pathPrefix="/p/" />
+        </intent-filter>
+        <intent-filter>
+            <action android:name="android.intent.action.VIEW" />
+            <category android:name="android.intent.category.DEFAULT" />
+            <category android:name="android.intent.category.BROWSABLE" />
+            <data android:scheme="potli" android:host="p" />
+        </intent-filter>
       </activity>
     </application>
 </manifest>

@@ -1,8 +1,8 @@
 import { StyleSheet, useWindowDimensions } from 'react-native';
-import { space } from '../constants/theme';
+import { space } from '../../constants/theme';
+import { Row } from '../Row';
+import { Skeleton } from '../Skeleton';
 import { ProductCard } from './ProductCard';
-import { Row } from './Row';
-import { Skeleton } from './Skeleton';
 
 const useCardWidth = () =>
   (useWindowDimensions().width - 2 * space.gutter - space.md) / 2;
@@ -24,6 +24,10 @@ export function useProductGrid() {
   const width = useCardWidth();
   return {
     numColumns: 2,
+    initialNumToRender: 3,
+    maxToRenderPerBatch: 2,
+    windowSize: 9,
+    onEndReachedThreshold: 3,
     columnWrapperStyle: styles.pair,
     keyExtractor: product => product.id,
     renderItem: ({ item }) => <ProductCard product={item} width={width} />,

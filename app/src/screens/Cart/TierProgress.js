@@ -6,11 +6,8 @@ import {
 } from '@potli/rules/cashback.js';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { colors, radii, space } from '../constants/theme';
-import { Disc } from './Disc';
-import { Icon } from './Icon';
-import { Row } from './Row';
-import { Text } from './Text';
+import { Disc, Icon, Row, Text } from '../../components';
+import { colors, radii, space } from '../../constants/theme';
 
 const STOP_SIZE = 18;
 const TRACK_HEIGHT = 8;

@@ -1,33 +1,31 @@
 import { rupees } from '@potli/rules/money.js';
-import { useNavigation } from '@react-navigation/native';
+import { bareTitle, cardTitle } from '@potli/rules/titles.js';
 import { memo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { colors, radii, sizes, space } from '../constants/theme';
-import { useCartQty } from '../stores/cart';
-import { bareTitle, describeOptions } from '../utils/variants';
+import { colors, radii, sizes, space } from '../../constants/theme';
+import { useOpenProduct } from '../../hooks/useOpenProduct';
+import { useCartQty, useVariantsQty } from '../../stores/cart';
+import { describeOptions } from '../../utils/variants';
+import { Icon } from '../Icon';
+import { ProductPicture } from '../ProductPicture';
+import { Row } from '../Row';
+import { StatusPill } from '../StatusPill';
+import { Text } from '../Text';
+import { Touchable } from '../Touchable';
 import { AddToCart, PlusButton } from './AddToCart';
-import { Icon } from './Icon';
 import { DiscountPill, Price } from './Price';
-import { ProductPicture } from './ProductPicture';
-import { Row } from './Row';
-import { StatusPill } from './StatusPill';
-import { Text } from './Text';
-import { Touchable } from './Touchable';
 import { VariantSheet } from './VariantSheet';
 
 const LONG_PRICE_FROM_P = rupees(10_000);
 
 function Summary({ product, pictureSize }) {
   const { t } = useTranslation('product');
-  const navigation = useNavigation();
-  const { id, title, brand, rating, priceP, mrpP, stock } = product;
+  const open = useOpenProduct(product, pictureSize);
+  const { brand, rating, priceP, mrpP, stock } = product;
   const stars = rating.toFixed(1);
   return (
-    <Touchable
-      onPress={() => navigation.push('Product', { id })}
-      style={styles.summary}
-    >
+    <Touchable onPress={open} style={styles.summary}>
       <ProductPicture
         wide
         image={product.images[0]}
@@ -37,14 +35,16 @@ function Summary({ product, pictureSize }) {
       />
       <View style={styles.words}>
         <Row gap="xs">
-          <Text
-            variant="caption"
-            color="quiet"
-            numberOfLines={1}
-            style={styles.fill}
-          >
-            {brand}
-          </Text>
+          {brand !== '' && (
+            <Text
+              variant="caption"
+              color="quiet"
+              numberOfLines={1}
+              style={styles.fill}
+            >
+              {brand}
+            </Text>
+          )}
           {rating > 0 && (
             <>
               <Icon name="star" size={14} color="link" />
@@ -58,8 +58,8 @@ function Summary({ product, pictureSize }) {
             </>
           )}
         </Row>
-        <Text variant="label" numberOfLines={2}>
-          {product.isGrocery ? bareTitle(product) : title}
+        <Text variant="label" numberOfLines={brand ? 2 : 3}>
+          {cardTitle(product)}
         </Text>
       </View>
       {stock > 0 ? (
@@ -108,6 +108,7 @@ function Tile({ product, width, pictureSize = 124, style }) {
   const hasVariants = variantCount ? variantCount > 1 : pack !== '';
   const mustChoose = hasVariants && !isGrocery;
   const hasStepper = useCartQty(product.id) > 0 && !mustChoose;
+  const inCart = useVariantsQty(product.groupId);
   return (
     <View style={[styles.card, { width }, style]}>
       <Summary product={product} pictureSize={pictureSize} />
@@ -133,6 +134,7 @@ function Tile({ product, width, pictureSize = 124, style }) {
           <PlusButton
             label={t('cart.chooseOptionOf', { title })}
             disabled={product.stock === 0}
+            count={inCart}
             onPress={choose}
           />
         ) : (

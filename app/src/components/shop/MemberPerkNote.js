@@ -1,8 +1,9 @@
+import { fullTitle } from '@potli/rules/titles.js';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { Icon } from './Icon';
-import { Row } from './Row';
-import { Text } from './Text';
+import { Icon } from '../Icon';
+import { Row } from '../Row';
+import { Text } from '../Text';
 
 /** Tells a member that delivery is free, or names the lines that keep it from being. */
 export function MemberPerkNote({ cart }) {
@@ -13,7 +14,7 @@ export function MemberPerkNote({ cart }) {
   const color = cart.memberPerk ? 'positive' : 'caution';
   const titles = cart.lines
     .filter(line => !line.primeEligible)
-    .map(line => line.product.title)
+    .map(line => fullTitle(line.product))
     .join('; ');
   return (
     <Row>

@@ -1,14 +1,14 @@
 import { useNavigation, useScrollToTop } from '@react-navigation/native';
 import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useRefetchOnFocus } from '../hooks/useRefetchOnFocus';
-import { DealCarousel } from './DealCard';
+import { useRefetchOnFocus } from '../../hooks/useRefetchOnFocus';
+import { QueryState } from '../QueryState';
+import { Row } from '../Row';
+import { Screen } from '../Screen';
+import { Skeleton } from '../Skeleton';
+import { DealCarousel } from './DealCarousel';
 import { ProductGridSkeleton } from './ProductGrid';
 import { ProductRows } from './ProductRows';
-import { QueryState } from './QueryState';
-import { Row } from './Row';
-import { Screen } from './Screen';
-import { Skeleton } from './Skeleton';
 
 export const StorefrontSkeleton = () => (
   <>

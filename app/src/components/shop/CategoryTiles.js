@@ -1,11 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import { space } from '../constants/theme';
-import { ProductPicture } from './ProductPicture';
-import { Text } from './Text';
-import { Touchable } from './Touchable';
+import { MAX_TEXT_SCALE, space } from '../../constants/theme';
+import { ProductPicture } from '../ProductPicture';
+import { Text } from '../Text';
+import { Touchable } from '../Touchable';
 
-const ACROSS = 4;
+const LARGEST_TILE = 88;
+const CAPTION_LETTER_WIDTH = 6.8;
 
 export function PictureTile({
   name,
@@ -16,6 +17,7 @@ export function PictureTile({
   lines = 2,
   onPress,
 }) {
+  const isOneWord = !name.includes(' ');
   return (
     <Touchable label={name} onPress={onPress} style={[styles.tile, { width }]}>
       <ProductPicture
@@ -30,7 +32,8 @@ export function PictureTile({
         variant="caption"
         weight="medium"
         align="center"
-        numberOfLines={lines}
+        numberOfLines={isOneWord ? 1 : lines}
+        adjustsFontSizeToFit={isOneWord}
         style={{ width: Math.max(size, width - space.sm) }}
       >
         {name}
@@ -51,16 +54,23 @@ export function CategoryTile({ category, ...look }) {
   return <PictureTile name={name} picture={picture} onPress={open} {...look} />;
 }
 
-/** The sizes that put four tiles across the screen. */
-export function useTileGrid() {
-  const width = Math.floor(
-    (useWindowDimensions().width - 2 * space.md) / ACROSS,
-  );
-  return { across: ACROSS, look: { width, size: width - space.md, lines: 3 } };
+/** The sizes that put four tiles across the screen, or three if a word would break. */
+export function useTileGrid(categories) {
+  const { width: screenWidth, fontScale } = useWindowDimensions();
+  const widthAt = across => Math.floor((screenWidth - 2 * space.md) / across);
+  const letterWidth =
+    CAPTION_LETTER_WIDTH * Math.min(fontScale, MAX_TEXT_SCALE);
+  const fitsFour = categories
+    .flatMap(({ name }) => name.split(/[ -]/))
+    .every(word => word.length * letterWidth <= widthAt(4) - space.sm);
+  const across = fitsFour ? 4 : 3;
+  const width = widthAt(across);
+  const size = Math.min(width - space.md, LARGEST_TILE);
+  return { across, look: { width, size, lines: 3 } };
 }
 
 export function CategoryGrid({ categories }) {
-  const { look } = useTileGrid();
+  const { look } = useTileGrid(categories);
   return (
     <View style={styles.grid}>
       {categories.map(category => (

@@ -1,52 +1,7 @@
 import { formatRupees } from '@potli/rules';
 import { useTranslation } from 'react-i18next';
-import {
-  AmountRow,
-  BandedCard,
-  Divider,
-  ListRow,
-  Notice,
-  Text,
-} from '../../components';
-import { formatDate, formatDay } from '../../utils/dates';
-
-export function ReturnCard({ order, entry }) {
-  const { t } = useTranslation('orders');
-  const { status, lines, reason, rejection, cashbackP, refundP } = entry;
-  const lineOf = id => order.lines.find(line => line.productId === id);
-  return (
-    <BandedCard
-      icon="arrow-u-left-top"
-      title={t(`returns.${status}`)}
-      note={formatDay(entry.createdAt)}
-    >
-      <Text variant="label">{reason}</Text>
-      {lines.map(({ productId, qty }) => (
-        <AmountRow
-          key={productId}
-          label={`${qty} × ${lineOf(productId).title}`}
-          amountP={qty * lineOf(productId).priceP}
-        />
-      ))}
-      {rejection ? (
-        <Notice message={rejection} />
-      ) : (
-        <>
-          {cashbackP > 0 && (
-            <AmountRow label={t('return.cashback')} amountP={-cashbackP} />
-          )}
-          <Divider />
-          <AmountRow
-            label={
-              status === 'open' ? t('returns.refundToCome') : t('return.refund')
-            }
-            amountP={refundP}
-          />
-        </>
-      )}
-    </BandedCard>
-  );
-}
+import { BandedCard, ListRow, Text } from '../../components';
+import { formatDate } from '../../utils/dates';
 
 /** A refund's wallet part lands at once, and its bank part later, so each is a row. */
 const partsOf = ({ id, reason, amountP, walletP, createdAt, landedAt }) =>

@@ -1,17 +1,17 @@
 import { useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { useMe } from '../api/account';
-import { useServerNow } from '../api/serverClock';
-import { refreshStorefront } from '../api/storefront';
-import { colors, sizes, space } from '../constants/theme';
-import { useJoinAction } from '../hooks/useJoinAction';
-import { dealCountdown, dealStage, timeParts } from '../utils/deals';
-import { Icon } from './Icon';
-import { Row } from './Row';
-import { StatusPill } from './StatusPill';
-import { Text } from './Text';
-import { Touchable } from './Touchable';
+import { useMe } from '../../api/account';
+import { useServerNow } from '../../api/serverClock';
+import { refreshStorefront } from '../../api/storefront';
+import { colors, sizes, space } from '../../constants/theme';
+import { useJoinAction } from '../../hooks/useJoinAction';
+import { dealCountdown, dealStage, timeParts } from '../../utils/deals';
+import { Icon } from '../Icon';
+import { Row } from '../Row';
+import { StatusPill } from '../StatusPill';
+import { Text } from '../Text';
+import { Touchable } from '../Touchable';
 
 const STRIP_HEIGHT = 40;
 const BEFORE_OPENING = [

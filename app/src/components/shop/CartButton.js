@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { useCart } from '../stores/cart';
-import { IconButton } from './IconButton';
+import { useCart } from '../../stores/cart';
+import { IconButton } from '../IconButton';
 
 export function CartButton() {
   const { t } = useTranslation('cart');

@@ -2,10 +2,11 @@ import { nextCashbackTier } from '@potli/rules/cashback.js';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { colors, radii, sizes, space } from '../constants/theme';
-import { Icon } from './Icon';
-import { Text } from './Text';
-import { Touchable } from './Touchable';
+import { colors, radii, sizes, space } from '../../constants/theme';
+import { useCart } from '../../stores/cart';
+import { Icon } from '../Icon';
+import { Text } from '../Text';
+import { Touchable } from '../Touchable';
 
 function tierWords(t, cashbackP, next) {
   if (!next) {
@@ -16,8 +17,8 @@ function tierWords(t, cashbackP, next) {
     : t('basket.firstTier', next);
 }
 
-/** `basket` is `useCart('grocery')`. The bar fills as the basket nears its next cashback tier. */
-export function BasketBar({ basket: { itemCount, groceryP, cashbackP } }) {
+/** The bar fills as the basket nears its next cashback tier. */
+function BasketBar({ basket: { itemCount, groceryP, cashbackP } }) {
   const { t } = useTranslation('grocery');
   const navigation = useNavigation();
   const next = nextCashbackTier(groceryP);
@@ -44,6 +45,14 @@ export function BasketBar({ basket: { itemCount, groceryP, cashbackP } }) {
       </View>
       <Icon name="chevron-right" color="white" />
     </Touchable>
+  );
+}
+
+/** The footer of a screen that `showsGroceries`, once the basket holds any. */
+export function useBasketBar(showsGroceries) {
+  const basket = useCart('grocery');
+  return (
+    showsGroceries && basket.itemCount > 0 && <BasketBar basket={basket} />
   );
 }
 

@@ -1,18 +1,19 @@
+import { bareTitle } from '@potli/rules/titles.js';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { useProduct } from '../api/storefront';
-import { space } from '../constants/theme';
-import { bareTitle, describeOptions } from '../utils/variants';
+import { useProduct } from '../../api/storefront';
+import { space } from '../../constants/theme';
+import { describeOptions } from '../../utils/variants';
+import { Button } from '../Button';
+import { Card } from '../Card';
+import { ProductPicture } from '../ProductPicture';
+import { QueryState } from '../QueryState';
+import { Row } from '../Row';
+import { Sheet } from '../Sheet';
+import { StatusPill } from '../StatusPill';
+import { Text } from '../Text';
 import { AddToCart } from './AddToCart';
-import { Button } from './Button';
-import { Card } from './Card';
 import { Price } from './Price';
-import { ProductPicture } from './ProductPicture';
-import { QueryState } from './QueryState';
-import { Row } from './Row';
-import { Sheet } from './Sheet';
-import { StatusPill } from './StatusPill';
-import { Text } from './Text';
 
 function VariantRow({ variant }) {
   const { t } = useTranslation('product');

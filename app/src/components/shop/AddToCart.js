@@ -1,15 +1,18 @@
 import { maxQtyOf } from '@potli/rules/cart.js';
+import { fullTitle } from '@potli/rules/titles.js';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { colors, radii, sizes, space } from '../constants/theme';
-import { haptics } from '../device/haptics';
-import { setCartQty, useCartQty } from '../stores/cart';
-import { fullTitle } from '../utils/variants';
-import { Icon } from './Icon';
-import { Stepper } from './Stepper';
-import { Touchable } from './Touchable';
+import { colors, radii, sizes, space } from '../../constants/theme';
+import { haptics } from '../../device/haptics';
+import { setCartQty, useCartQty } from '../../stores/cart';
+import { Disc } from '../Disc';
+import { Icon } from '../Icon';
+import { Stepper } from '../Stepper';
+import { Text } from '../Text';
+import { Touchable } from '../Touchable';
 
-export function PlusButton({ label, disabled, onPress }) {
+/** `count` is how many are in the cart already. */
+export function PlusButton({ label, count, disabled, onPress }) {
   return (
     <Touchable
       label={label}
@@ -20,6 +23,13 @@ export function PlusButton({ label, disabled, onPress }) {
       <View style={[styles.square, disabled && styles.disabled]}>
         <Icon name="plus" color={disabled ? 'quiet' : 'brass'} />
       </View>
+      {count > 0 && (
+        <Disc aria-hidden size={20} color="brass" style={styles.count}>
+          <Text variant="caption" weight="bold" allowFontScaling={false}>
+            {count}
+          </Text>
+        </Disc>
+      )}
     </Touchable>
   );
 }
@@ -66,5 +76,6 @@ const styles = StyleSheet.create({
     borderRadius: radii.field,
     backgroundColor: colors.navy,
   },
+  count: { position: 'absolute', top: 0, right: 0 },
   disabled: { backgroundColor: colors.hairline },
 });

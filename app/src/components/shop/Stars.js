@@ -1,9 +1,9 @@
-import { formatRupees } from '@potli/rules';
-import { rupees } from '@potli/rules/money.js';
 import { MAX_STARS } from '@potli/rules/ratings.js';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { Icon, Text } from '../../components';
+import { formatCount } from '../../utils/counts';
+import { Icon } from '../Icon';
+import { Text } from '../Text';
 
 export const EACH_STAR = Array.from(
   { length: MAX_STARS },
@@ -38,15 +38,12 @@ export function Stars({ rating, size = 16 }) {
   );
 }
 
-// Counts are grouped as rupees are: 1,23,456.
-const grouped = count => formatRupees(rupees(count)).replace(/₹|\.00/g, '');
-
 export function RatingCount({ count }) {
   const { t } = useTranslation('product');
   return (
     count > 0 && (
       <Text variant="caption" color="quiet">
-        {t('ratings.count', { count, shown: grouped(count) })}
+        {t('ratings.count', { count, shown: formatCount(count) })}
       </Text>
     )
   );

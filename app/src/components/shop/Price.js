@@ -1,9 +1,9 @@
 import { discountPercent, formatRupees } from '@potli/rules';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { space } from '../constants/theme';
-import { StatusPill } from './StatusPill';
-import { Text } from './Text';
+import { space } from '../../constants/theme';
+import { StatusPill } from '../StatusPill';
+import { Text } from '../Text';
 
 /** The price, and the MRP struck out when that is higher: beneath it, or beside it with `inline`. */
 export function Price({ priceP, mrpP, variant = 'strong', inline, style }) {

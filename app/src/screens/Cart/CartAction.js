@@ -1,0 +1,30 @@
+import { isShort } from '@potli/rules/cart.js';
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { Button, Notice } from '../../components';
+import { setCartQty, useCart } from '../../stores/cart';
+
+export function CartAction() {
+  const { t } = useTranslation('cart');
+  const navigation = useNavigation();
+  const cart = useCart();
+  const short = cart.lines.filter(isShort);
+  if (short.length === 0) {
+    return (
+      <Button
+        needsNetwork
+        label={t('checkout')}
+        amountP={cart.totalP}
+        onPress={() => navigation.navigate('Checkout')}
+      />
+    );
+  }
+  const keepWhatIsLeft = () =>
+    short.forEach(({ product }) => setCartQty(product, product.stock));
+  return (
+    <>
+      <Notice title={t('short.title')} message={t('short.message')} />
+      <Button needsNetwork label={t('short.action')} onPress={keepWhatIsLeft} />
+    </>
+  );
+}

@@ -1,0 +1,41 @@
+import { useTranslation } from 'react-i18next';
+import { AmountRow, BandedCard, Divider, Notice, Text } from '../../components';
+import { formatDay } from '../../utils/dates';
+
+export function ReturnCard({ order, entry }) {
+  const { t } = useTranslation('orders');
+  const { status, lines, reason, rejection, cashbackP, refundP } = entry;
+  const lineOf = id => order.lines.find(line => line.productId === id);
+  return (
+    <BandedCard
+      icon="arrow-u-left-top"
+      title={t(`returns.${status}`)}
+      note={formatDay(entry.createdAt)}
+    >
+      <Text variant="label">{reason}</Text>
+      {lines.map(({ productId, qty }) => (
+        <AmountRow
+          key={productId}
+          label={`${qty} × ${lineOf(productId).title}`}
+          amountP={qty * lineOf(productId).priceP}
+        />
+      ))}
+      {rejection ? (
+        <Notice message={rejection} />
+      ) : (
+        <>
+          {cashbackP > 0 && (
+            <AmountRow label={t('return.cashback')} amountP={-cashbackP} />
+          )}
+          <Divider />
+          <AmountRow
+            label={
+              status === 'open' ? t('returns.refundToCome') : t('return.refund')
+            }
+            amountP={refundP}
+          />
+        </>
+      )}
+    </BandedCard>
+  );
+}

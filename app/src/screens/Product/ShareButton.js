@@ -1,0 +1,24 @@
+import { productPath } from '@potli/rules/productLink.js';
+import { fullTitle } from '@potli/rules/titles.js';
+import { useTranslation } from 'react-i18next';
+import { serverUrl } from '../../api/client';
+import { IconButton } from '../../components';
+import { share } from '../../device/share';
+
+export function ShareButton({ product, style }) {
+  const { t } = useTranslation('product');
+  const message = t('shareMessage', {
+    title: fullTitle(product),
+    priceP: product.priceP,
+    link: serverUrl(productPath(product.id)),
+  });
+  return (
+    <IconButton
+      icon="share-variant-outline"
+      variant="canvas"
+      label={t('share')}
+      onPress={() => share({ message })}
+      style={style}
+    />
+  );
+}

@@ -1,0 +1,44 @@
+// A shorter ending may be chance: "City pack, 24 L" does not say that its size is L.
+const SHORTEST_ENDING = 3;
+
+// About what two lines of a card hold.
+const SHORT_TITLE = 28;
+
+const squashed = text => text.toLowerCase().replace(/\s/g, '');
+
+function isNamedIn(title, value) {
+  const [, ...parts] = title.split(/[,()|]| - /);
+  const endings = title
+    .split(' ')
+    .map((_, at, words) => words.slice(at).join(''))
+    .filter(ending => ending.length >= SHORTEST_ENDING);
+  return [...parts, ...endings].map(squashed).includes(squashed(value));
+}
+
+/** The values of an item's options, less any that its title lists or ends with, as it often does a pack size. */
+export const variantWords = ({ title, options }) =>
+  Object.values(options).filter(value => !isNamedIn(title, value));
+
+/** The title with the options, which tells one variant from another. */
+export const fullTitle = item => [item.title, ...variantWords(item)].join(', ');
+
+/** The title without any options that it lists: "Green tea" for "Green tea, 250 g". */
+export const bareTitle = ({ title, options }) =>
+  title
+    .split(', ')
+    .filter(
+      (part, index) => index === 0 || !Object.values(options).includes(part),
+    )
+    .join(', ');
+
+/** A card shows the brand and a grocery's pack on lines of their own, so a long title gives them up. */
+export function cardTitle(product) {
+  const title = product.isGrocery ? bareTitle(product) : product.title;
+  const brand = `${product.brand} `.toLowerCase();
+  const rest = title.slice(brand.length);
+  return title.length > SHORT_TITLE &&
+    title.toLowerCase().startsWith(brand) &&
+    /^[A-Z\d]/.test(rest)
+    ? rest
+    : title;
+}

@@ -1,5 +1,6 @@
 import { readAccountNumber } from './accountNumbers.js';
 import { Refusal } from './refusal.js';
+import { istDay } from './time.js';
 
 export const BILL_CATEGORIES = [
   'electricity',
@@ -9,6 +10,8 @@ export const BILL_CATEGORIES = [
   'gas',
   'water',
 ];
+
+export const isOverdue = ({ dueDate }, now) => dueDate < istDay(now);
 
 /** 10, or 8–12 */
 export const lengthOf = ({ minLength, maxLength }) =>

@@ -28,12 +28,12 @@ export function decimalFromPaise(paise) {
 }
 
 // Hermes does not promise Intl's Indian grouping.
+export const groupDigits = digits =>
+  digits.replace(/\B(?=(\d{2})*\d{3}$)/g, ',');
+
 export function formatRupees(paise) {
-  const grouped = decimalFromPaise(Math.abs(paise)).replace(
-    /\B(?=(\d{2})*\d{3}\.)/g,
-    ',',
-  );
-  return `${paise < 0 ? '-' : ''}₹${grouped}`;
+  const [whole, fraction] = decimalFromPaise(Math.abs(paise)).split('.');
+  return `${paise < 0 ? '-' : ''}₹${groupDigits(whole)}.${fraction}`;
 }
 
 export function discountPercent(mrpP, priceP) {

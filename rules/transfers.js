@@ -1,9 +1,18 @@
 import { formatRupees, rupees } from './money.js';
 import { Refusal } from './refusal.js';
+import { tryParse } from './tryParse.js';
+import { parseMobile, parseVpa } from './typedInput.js';
 import { parseUpiQr } from './upiQr.js';
 
 export const TRANSFER_LIMIT_P = rupees(1_00_000);
 export const MAX_NOTE_LENGTH = 140;
+
+/** `{vpa}` or `{phone}` when the text is a whole one, or else undefined. */
+export function addressIn(text) {
+  const vpa = tryParse(parseVpa, text).value;
+  const phone = tryParse(parseMobile, text).value;
+  return (vpa && { vpa }) ?? (phone && { phone });
+}
 
 /** The amount that a scanned code fixes, or null. A minimum makes its amount a suggestion. */
 export const lockedAmountP = code =>

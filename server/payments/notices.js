@@ -7,7 +7,7 @@ export const notices = {
     ],
     hi: [
       'बैंक से जवाब नहीं मिला',
-      '{title} के {amountP} की पुष्टि नहीं हो सकी। हम जाँच कर रहे हैं और आपको बताएँगे।',
+      '{title} के लिए {amountP} के भुगतान की पुष्टि नहीं हो सकी। हम जाँच कर रहे हैं और आपको बताएँगे।',
     ],
   },
   reversalStarted: {
@@ -17,7 +17,7 @@ export const notices = {
     ],
     hi: [
       'आपका पैसा लौट रहा है',
-      '{title} के {amountP} कटे, पर भुगतान नहीं हुआ। रकम लौटाई जा रही है।',
+      '{title} के लिए {amountP} कटे, पर भुगतान नहीं हुआ। रकम लौटाई जा रही है।',
     ],
   },
   paymentReversed: {
@@ -25,7 +25,10 @@ export const notices = {
       'Money returned',
       '{amountP} for {title} has been reversed and is back in your account.',
     ],
-    hi: ['पैसा लौट आया', '{title} के {amountP} आपके खाते में वापस आ गए हैं।'],
+    hi: [
+      'पैसा लौट आया',
+      '{title} के लिए कटे {amountP} आपके खाते में वापस आ गए हैं।',
+    ],
   },
   latePaymentSucceeded: {
     en: [
@@ -34,7 +37,7 @@ export const notices = {
     ],
     hi: [
       'भुगतान हो गया',
-      'बैंक ने अब {title} के {amountP} की पुष्टि कर दी है।',
+      'बैंक ने अब {title} के लिए {amountP} के भुगतान की पुष्टि कर दी है।',
     ],
   },
   latePaymentDeclined: {
@@ -44,7 +47,7 @@ export const notices = {
     ],
     hi: [
       'कोई पैसा नहीं कटा',
-      'बैंक ने पुष्टि की है कि {title} के {amountP} नहीं कटे।',
+      'बैंक ने पुष्टि की है कि {title} के लिए {amountP} नहीं कटे।',
     ],
   },
   latePaymentRefunded: {

@@ -94,6 +94,20 @@ test('a recent payee is paid in three taps, the warning of a repeat included', a
   assert.deepEqual(await bankAmounts(potli, shopper), [-25_050, -25_050]);
 });
 
+test('money from another user appears on the hub by itself, and they are paid back in a grouped amount', async () => {
+  const { shopper, app } = await open({ route: 'Pay' });
+  await app.see('No transactions yet');
+  await app.settle();
+  const payer = await potli.shopper({ name: 'Lata Nair' });
+  await sendMoney(potli, payer, { payeeVpa: shopper.vpa, note: 'Coorg trip' });
+  await app.tap(/^Lata Nair .* \+₹250.50$/);
+  await app.see('Coorg trip');
+  await app.tap('Pay Lata Nair');
+  await amountField(app).pressSequentially('100000');
+  assert.equal(await amountField(app).inputValue(), '1,00,000');
+  await app.see('One lakh rupees');
+});
+
 test('Acceptance check 7: with contacts denied, Send money shows only UPI ID entry', async () => {
   const { app } = await open({
     route: 'SendMoney',

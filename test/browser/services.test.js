@@ -15,7 +15,7 @@ const potli = await potliForTests();
 const browser = await browserForTests(potli);
 const walletP = rupees(40_000);
 
-test('a contact’s mobile is recharged by UPI, on an operator that the user corrects', async () => {
+test('a contact’s mobile is recharged by UPI on a corrected operator, and once though chosen again while pending', async () => {
   const shopper = await potli.shopper();
   const app = await browser.openApp({
     shopper,
@@ -34,8 +34,19 @@ test('a contact’s mobile is recharged by UPI, on an operator that the user cor
   await app.tap('Airtel', 'radio');
   await app.tap('Data', 'radio');
   await app.tap(/^₹79\.00/);
+  const { params } = await app.route();
+  await potli.bank.post('/behaviour', {
+    afterApproval: { outcome: 'success', delayS: 200 },
+  });
   await app.tap(/^Pay with UPI/);
   await enterPin(app);
+  await app.tap('Close');
+  await potli.bank.post('/behaviour', {});
+
+  await app.go('PayRecharge', params);
+  await app.tap(/^Pay with UPI/);
+  await app.see('Payment pending');
+  await potli.advance(200);
   await app.see('Operator’s ref');
   const { items } = await shopper.get('/transactions');
   assert.deepEqual(
@@ -66,7 +77,9 @@ test('a recent recharge is repeated, and charged once though the first reply is 
     { times: 1 },
   );
   await app.tap(/^Pay from wallet/);
-  await app.page.getByRole('alert').waitFor();
+  await app.see('your wallet may have paid it');
+  await app.pressBack();
+  await app.tap('Repeat this recharge');
   await app.tap(/^Pay from wallet/);
   await app.see('Operator’s ref');
   assert.equal(await shopper.walletP(), walletP - 2 * amountP);
@@ -96,6 +109,9 @@ test('a bill is found, saved and paid by card, and each way of having none is ex
   );
   await lookUp('100 200 300', 'Amount due');
   await app.tap('Save this biller', 'switch');
+  await app.settle();
+  await app.go('Pay');
+  await app.tap(/^Deepshikha Vidyut .* Pay now$/);
   await app.tap(/^Credit or debit card/, 'radio');
   await app.tap(/^Pay by card/);
   await enterCard(app);

@@ -8,6 +8,11 @@ import {
   cleanNote,
   TRANSFER_LIMIT_P,
 } from '../../rules/transfers.js';
+import {
+  amountAsTyped,
+  groupAsTyped,
+  typedAmountP,
+} from '../../rules/typedAmount.js';
 
 const code = query => parseUpiQr(`upi://pay?pa=tapri@ybl&${query}`);
 
@@ -97,3 +102,37 @@ test('no two amounts read alike', () => {
     { seed: 4 },
   );
 });
+
+const keyedIn = keys =>
+  [...keys].reduce(
+    (text, key) =>
+      groupAsTyped(text, key === '⌫' ? text.slice(0, -1) : text + key),
+    '',
+  );
+
+test('an amount is grouped while it is typed, and the user’s own commas are never moved', () => {
+  assert.deepEqual(
+    ['100000', '100000⌫⌫', '2450.5', '007', '0.50', '1,00,000', '12,50'].map(
+      keyedIn,
+    ),
+    ['1,00,000', '1,000', '2,450.5', '7', '0.50', '1,00,000', '12,50'],
+  );
+  assert.deepEqual(
+    ['12,50', '25000', '1,5000', ',000', 'Rs.50'].map(after =>
+      groupAsTyped('1,000', after),
+    ),
+    ['12,50', '25,000', '15,000', '0', 'Rs.50'],
+  );
+});
+
+test('grouping never changes what was typed', () =>
+  fc.assert(
+    fc.property(fc.integer({ min: 1, max: 1e9 }), amountP => {
+      const shown = keyedIn(amountAsTyped(amountP).replace(/,/g, ''));
+      assert.deepEqual(
+        [shown, typedAmountP(shown)],
+        [amountAsTyped(amountP), amountP],
+      );
+    }),
+    { seed: 2027 },
+  ));

@@ -36,7 +36,13 @@ export const useRemoveBiller = () =>
 export const fetchBill = account => api.post('/bills', account);
 
 export const useFetchBill = () =>
-  useMutation({ mutationFn: fetchBill, ...errorShownInline });
+  useMutation({
+    mutationFn: fetchBill,
+    onSettled() {
+      refreshSaved();
+    },
+    ...errorShownInline,
+  });
 
 export const useBill = id => usePurchase('/bills', id);
 

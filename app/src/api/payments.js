@@ -1,3 +1,4 @@
+import { isUnsettled } from '@potli/rules/paymentStanding.js';
 import { hashKey, useMutation, useQuery } from '@tanstack/react-query';
 import { useState } from 'react';
 import {
@@ -12,13 +13,14 @@ import { queryClient } from './queryClient';
 export const POLL_MS = 3000;
 const POLL_FOR_MS = 5 * 60_000;
 const SLOW_POLL_MS = 30_000;
-const UNSETTLED_STAGES = ['pending', 'timedOut', 'reversing', 'paidLate'];
 const OPTIONS = ['paymentOptions'];
 
 function rememberPayment(payment) {
   queryClient.setQueryData(['payment', payment.id], payment);
   return payment;
 }
+
+export const fetchPayment = id => api.get(`/payments/${id}`);
 
 const send = ({ request, clientRequestId }) =>
   api.post('/payments', { ...request, clientRequestId });
@@ -66,18 +68,18 @@ export function useWatchedPayment(id, attempt) {
   return useQuery({
     queryKey: ['payment', id],
     async queryFn() {
-      const payment = await api.get(`/payments/${id}`);
+      const payment = await fetchPayment(id);
       return payment.needsResend && attempt?.clientRequestId
         ? send(attempt)
         : payment;
     },
     refetchInterval: ({ state }) =>
-      UNSETTLED_STAGES.includes(state.data?.stage) &&
+      isUnsettled(state.data ?? {}) &&
       (Date.now() - openedAt < POLL_FOR_MS ? POLL_MS : SLOW_POLL_MS),
   });
 }
 
-export const useCancelPayment = id =>
+export const useCancelPayment = (id, options) =>
   useMutation({
     mutationFn: () => api.post(`/payments/${id}/cancel`),
     async onSuccess(payment) {
@@ -85,6 +87,7 @@ export const useCancelPayment = id =>
       await queryClient.cancelQueries({ queryKey: ['payment', id] });
       rememberPayment(payment);
     },
+    ...options,
   });
 
 export const usePaymentOptions = () =>
@@ -102,5 +105,5 @@ export const useRemoveCard = () =>
 /** Money that moves changes the wallet, the history and whatever was paid for. */
 export const refreshAfterPayment = () =>
   queryClient.invalidateQueries({
-    predicate: ({ queryKey }) => queryKey[0] !== 'payment',
+    predicate: ({ queryKey }) => !['payment', 'contacts'].includes(queryKey[0]),
   });

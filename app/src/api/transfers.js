@@ -17,9 +17,8 @@ export const useCreateTransfer = () =>
     ...errorShownInline,
   });
 
-export const useTransferOf = payment =>
+export const useReceivedTransfer = id =>
   useQuery({
-    queryKey: ['transfer', payment.refId],
-    queryFn: () => api.get(`/transfers/${payment.refId}`),
-    enabled: payment.purpose === 'transfer',
+    queryKey: ['receivedTransfer', id],
+    queryFn: () => api.get(`/received-transfers/${id}`),
   });

@@ -4,33 +4,45 @@ import { usePagedQuery } from './paging';
 import { POLL_MS } from './payments';
 import { keptOffline, queryClient } from './queryClient';
 
-const HUB = ['payHub'];
+const HUB = ['wallet', 'hub'];
 
-const hasPending = hub =>
-  hub?.transactions.some(({ stage }) => stage === 'pending');
+const hasPending = transactions =>
+  transactions?.some(({ stage }) => stage === 'pending');
 
 export const usePayHub = ({ polls = false } = {}) =>
   useQuery({
     queryKey: HUB,
     queryFn: () => api.get('/pay-hub'),
     refetchInterval: ({ state }) =>
-      polls && hasPending(state.data) ? POLL_MS : false,
+      polls && hasPending(state.data?.transactions) ? POLL_MS : false,
     ...keptOffline,
   });
 
 export const refreshPayHub = () =>
   queryClient.invalidateQueries({ queryKey: HUB });
 
+/** The hub, the balance, the statement and the history. */
+export const refreshWallet = () =>
+  queryClient.invalidateQueries({ queryKey: ['wallet'] });
+
 export const useWallet = () =>
-  useQuery({ queryKey: ['wallet'], queryFn: () => api.get('/wallet') });
+  useQuery({
+    queryKey: ['wallet', 'balance'],
+    queryFn: () => api.get('/wallet'),
+  });
 
 export const useWalletStatement = () =>
-  usePagedQuery({ queryKey: ['walletStatement'], path: '/wallet/statement' });
+  usePagedQuery({
+    queryKey: ['wallet', 'statement'],
+    path: '/wallet/statement',
+  });
 
 export const useTransactions = filters =>
   usePagedQuery({
-    queryKey: ['transactions', filters],
+    queryKey: ['wallet', 'transactions', filters],
     path: '/transactions',
     params: filters,
     placeholderData: keepPreviousData,
+    refetchInterval: ({ state }) =>
+      hasPending(state.data?.pages[0].items) ? POLL_MS : false,
   });

@@ -11,9 +11,15 @@ import {
 // On iOS 18 the request may never return, whatever the user answered.
 const ANSWER_WITHIN_MS = 5000;
 
+// The screen opens as it was last time, in place of flashing its form for no contacts.
+let lastAnswer;
+
 /** Asks for the phone's contacts. `isAllowed` is undefined until there is an answer; `query.data` is `[{name, phone}]`. */
 export function useContacts() {
-  const [isAllowed, setAllowed] = useState();
+  const [isAllowed, setAllowed] = useState(lastAnswer);
+  useEffect(() => {
+    lastAnswer = isAllowed;
+  }, [isAllowed]);
 
   useEffect(() => {
     const settle = answer => answer.then(setAllowed, () => setAllowed(false));

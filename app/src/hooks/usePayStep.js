@@ -1,8 +1,22 @@
 import { PURCHASE_METHODS } from '@potli/rules/purchases.js';
 import { hashKey, useMutation } from '@tanstack/react-query';
 import { useRef } from 'react';
+import { fetchPayment } from '../api/payments';
+import { onSignOut } from '../api/session';
 import { usePayChoice } from './usePayChoice';
 import { usePayment } from './usePayment';
+
+// The last purchase outlives its screen: choosing the same thing again while its payment
+// is unanswered or pending must lead to that payment, and not to a second purchase.
+let latest = null;
+
+function forgetLatest() {
+  latest = null;
+}
+onSignOut(forgetLatest);
+
+const isStillBeingPaid = async ({ paymentId }) =>
+  !paymentId || (await fetchPayment(paymentId)).stage === 'pending';
 
 /**
  * Pays for a recharge, a bill or a flight. `buy(fields)` has `create` price it afresh, pays only
@@ -12,27 +26,26 @@ export function usePayStep({ purpose, amountP, create, success, onError }) {
   const choice = usePayChoice({ amountP, methods: PURCHASE_METHODS });
   const { pay } = usePayment();
   const isBuying = useRef(false);
-  // A payment that got no answer may have gone through, so its retry must be for the same purchase.
-  const unanswered = useRef(null);
 
   async function createAndPay({ fields, how }) {
-    const key = hashKey([fields]);
-    if (unanswered.current?.key !== key) {
-      unanswered.current = { key, id: (await create(fields)).id };
+    const key = hashKey([purpose, fields]);
+    if (latest?.key !== key || !(await isStillBeingPaid(latest))) {
+      latest = { key, id: (await create(fields)).id };
     }
-    const { id } = unanswered.current;
-    await pay(
+    const { id } = latest;
+    const paymentId = await pay(
       { purpose, refId: id, amountP, ...how },
       { success: { name: success, params: { id } } },
     );
+    latest = { key, id, paymentId };
   }
 
   const paying = useMutation({
     mutationFn: createAndPay,
     onError,
     onSettled(_result, error) {
-      if (!error || error.isRefusal) {
-        unanswered.current = null;
+      if (error?.isRefusal) {
+        forgetLatest();
       }
       isBuying.current = false;
     },

@@ -7,6 +7,7 @@ import { navigationRef } from '../navigation/actions';
 import { forgetAttempt } from '../stores/paymentAttempt';
 
 const mutationKey = ['pay'];
+const NO_REPLY = ['noAnswer', 'timeout'];
 
 /** Shows the caller's own ending, with no way back to the forms that led to it. */
 export function openSuccess({ success }) {
@@ -19,12 +20,21 @@ async function payAndFollow({ request, success, replace, navigation }) {
   if (!onlineManager.isOnline()) {
     throw new RequestError(0, { code: 'offline' });
   }
-  const { attempt, payment } = await startPayment(request, success);
+  const { attempt, payment } = await startPayment(request, success).catch(
+    error => {
+      // The wallet needs no PIN, so it may have paid although no reply came.
+      const mayHavePaid =
+        request.method === 'wallet' && NO_REPLY.includes(error.code);
+      throw mayHavePaid
+        ? new RequestError(0, { code: 'paymentUnconfirmed' })
+        : error;
+    },
+  );
   if (success && payment?.status === 'success') {
     openSuccess(attempt);
     refreshAfterPayment();
     await forgetAttempt(attempt);
-    return;
+    return attempt.paymentId;
   }
   // The caller may have been left while the request was on its way.
   const open =
@@ -38,12 +48,14 @@ async function payAndFollow({ request, success, replace, navigation }) {
       opensBank: Boolean(payment),
     }),
   );
+  return attempt.paymentId;
 }
 
 /**
  * The one way to pay. `pay(request, {success, replace})` takes the body of POST /payments without
  * its clientRequestId, and hands over to the Payment screen, which ends on the receipt or on the
- * route `success`. It throws what the caller should show; calling it again is always safe.
+ * route `success`. It gives the payment's id, or throws what the caller should show; calling it
+ * again is always safe.
  */
 export function usePayment() {
   const navigation = useNavigation();
@@ -52,10 +64,9 @@ export function usePayment() {
     mutationFn: payAndFollow,
     ...errorShownInline,
   });
-  async function pay(request, options) {
-    if (!queryClient.isMutating({ mutationKey })) {
-      await mutateAsync({ request, navigation, ...options });
-    }
-  }
+  const pay = async (request, options) =>
+    queryClient.isMutating({ mutationKey })
+      ? null
+      : mutateAsync({ request, navigation, ...options });
   return { pay, isPaying: isPending };
 }

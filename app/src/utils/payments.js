@@ -1,6 +1,5 @@
-import { formatRupees, parseAmount } from '@potli/rules';
+import { translateRouteName } from '@potli/rules/flights.js';
 import { knownResponseCode } from '@potli/rules/responseCodes.js';
-import { tryParse } from '@potli/rules/tryParse.js';
 import { i18n } from '../i18n';
 import { formatDay, formatShortDate, formatTime } from './dates';
 
@@ -21,7 +20,8 @@ export const bankPartP = ({ amountP, walletP }) => amountP - walletP;
 /** The server's title, in the user's language where it is not a name. */
 export const titleOf = ({ purpose, title }) =>
   i18n.t([`payment:titles.${purpose}`, 'payment:titles.other'], {
-    title,
+    title:
+      purpose === 'flight' ? translateRouteName(title, i18n.language) : title,
     number: title?.split(' ').pop(),
   });
 
@@ -32,8 +32,3 @@ export function formatWhen(time, { withTime = true } = {}) {
 
 export const codeRefusalMessage = ({ code }) =>
   i18n.t([`scan:refusals.${code}`, `scan:errors.${code}`]);
-
-export const typedAmountP = text => tryParse(parseAmount, text).value;
-
-export const amountAsTyped = amountP =>
-  amountP ? formatRupees(amountP).replace(/[₹,]|\.00$/g, '') : '';

@@ -8,7 +8,7 @@ const ERRORS = {
 
 const ceremony = (method, parser) => async request => {
   try {
-    const publicKey = PublicKeyCredential[parser](request);
+    const publicKey = window.PublicKeyCredential[parser](request);
     return (await navigator.credentials[method]({ publicKey })).toJSON();
   } catch (problem) {
     throw Object.assign(new Error(problem.message), {

@@ -1,14 +1,31 @@
+import { MINUTE_S } from '../../../rules/time.js';
 import { sell } from '../../support/afterSale.js';
-import { bankPage, enterPin } from '../../support/bankPage.js';
+import { bankPage, enterCard, enterPin } from '../../support/bankPage.js';
 import { startOrder } from '../../support/orders.js';
 import { phoneBook } from '../../support/phoneBook.js';
-import { sendMoney, withoutBankLink } from '../../support/transfers.js';
+import { newAccount } from '../../support/purchases.js';
+import {
+  sendMoney,
+  startTransfer,
+  withoutBankLink,
+} from '../../support/transfers.js';
 
 const ROHAN = {
   vpa: 'rohan.vasant.kulkarni@tamra',
   amountP: 245_000,
   note: 'Coorg trip share',
 };
+
+async function receiveMoney(potli, { vpa }) {
+  const friend = await potli.shopper({ name: 'Farhan Qadri' });
+  const { payment } = await sendMoney(potli, friend, {
+    payeeVpa: vpa,
+    amountP: 120_000,
+    note: 'Cricket tickets',
+  });
+  await potli.advance(0);
+  return payment.id;
+}
 
 async function payer(potli) {
   const shopper = await potli.shopper({ walletP: 75_000, name: 'Meera Nair' });
@@ -36,6 +53,8 @@ async function payer(potli) {
     method: 'card',
   });
   await potli.bank.post('/answer', { paymentId: id, outcome: 'success' });
+  await shopper.post('/saved-billers', newAccount());
+  await receiveMoney(potli, shopper);
   const payeeVpa = 'gulmohar.tea.stall@tamra';
   await sendMoney(
     potli,
@@ -112,6 +131,38 @@ export default {
     afterApproval: { outcome: 'debitedThenFailed' },
     slowReversals: 1,
   }),
+  async timedOut({ potli, open }) {
+    const shopper = await potli.shopper();
+    const { payment } = await sendMoney(
+      potli,
+      shopper,
+      {},
+      { outcome: 'silent' },
+    );
+    await potli.advance(5 * MINUTE_S);
+    await open({ shopper, route: 'Payment', params: { id: payment.id } });
+  },
+  async unconfirmed({ potli, open }) {
+    const shopper = await potli.shopper();
+    const { payment } = await startTransfer(shopper);
+    await open({ shopper, route: 'Payment', params: { id: payment.id } });
+  },
+  async received({ potli, open }) {
+    const shopper = await potli.shopper();
+    const id = await receiveMoney(potli, shopper);
+    await open({ shopper, route: 'Received', params: { id } });
+  },
+  noSuchPayee: ({ open }) =>
+    open({ route: 'Amount', params: { vpa: 'nobody@tamra' } }),
+  async savedCards({ open, t }) {
+    const app = await open({ route: 'AddMoney', params: { amountP: 50_000 } });
+    await app.tap(new RegExp(t('payment:picker.methods.card')), 'radio');
+    await app.tap(new RegExp(t('payment:picker.saveCard')), 'checkbox');
+    await app.tap(new RegExp(t('payment:payBy.card')));
+    await enterCard(app);
+    await app.see(t('payment:headlines.success'));
+    await app.go('SavedCards');
+  },
   transactions: ofPayer('Transactions'),
   addMoney: ({ open }) => open({ route: 'AddMoney' }),
   statement: ofPayer('WalletStatement'),

@@ -1,14 +1,14 @@
 import { formatRupees } from '@potli/rules';
 import { amountInWords } from '@potli/rules/amountInWords.js';
+import { groupAsTyped, typedAmountP } from '@potli/rules/typedAmount.js';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, TextInput, View } from 'react-native';
+import { Pressable, StyleSheet, TextInput, View } from 'react-native';
 import { colors, sizes, space, type } from '../../constants/theme';
-import { typedAmountP } from '../../utils/payments';
 import { FieldError, Row, Text } from '..';
 
 const MAX_LENGTH = 20;
-const LONG_AMOUNT = 10;
+const LONG_AMOUNT = '1,00,000.00'.length;
 
 /** The large `amountP` field of a `useParsedForm`, with the amount in words beneath it. */
 export function AmountField({ form, hint, locked }) {
@@ -21,7 +21,12 @@ export function AmountField({ form, hint, locked }) {
   const text = locked ? formatRupees(amountP).replace('₹', '') : field.value;
   const variant = text.length > LONG_AMOUNT ? 'title' : 'amount';
   return (
-    <View style={styles.block}>
+    <Pressable
+      accessible={false}
+      tabIndex={-1}
+      onPress={() => form.setFocus('amountP')}
+      style={styles.block}
+    >
       <Row style={styles.line}>
         <Text aria-hidden variant={variant} allowFontScaling={false}>
           ₹
@@ -41,7 +46,7 @@ export function AmountField({ form, hint, locked }) {
             aria-label={t('amount')}
             aria-invalid={fieldState.invalid}
             value={text}
-            onChangeText={field.onChange}
+            onChangeText={typed => field.onChange(groupAsTyped(text, typed))}
             readOnly={locked}
             autoFocus={!field.value}
             inputMode="decimal"
@@ -66,7 +71,7 @@ export function AmountField({ form, hint, locked }) {
           {hint}
         </Text>
       )}
-    </View>
+    </Pressable>
   );
 }
 

@@ -7,6 +7,7 @@ import { ListRow, StatusPill, Text } from '..';
 const ICONS = {
   refund: 'cash-refund',
   cashback: 'basket-outline',
+  received: 'arrow-bottom-left',
   transfer: 'send-outline',
   order: 'shopping-outline',
   addMoney: 'wallet-plus-outline',
@@ -58,11 +59,13 @@ function Amount({ transaction: { kind, purpose, status, stage, amountP } }) {
 export function TransactionRow({ transaction }) {
   const { t } = useTranslation('transactions');
   const navigation = useNavigation();
-  const { kind, stage, method, paymentId, createdAt } = transaction;
+  const { kind, stage, method, paymentId, receivedId, createdAt } = transaction;
   const isReturned = stage === 'reversed' || stage === 'reversing';
   const remark = isReturned
     ? t(`returned.${stage}`)
     : t(`payment:methods.${method}`);
+  const id = receivedId ?? paymentId;
+  const route = receivedId ? 'Received' : 'Payment';
   return (
     <ListRow
       icon={iconOf(transaction)}
@@ -73,9 +76,7 @@ export function TransactionRow({ transaction }) {
       })} · ${remark}`}
       numberOfLines={1}
       right={<Amount transaction={transaction} />}
-      onPress={
-        paymentId && (() => navigation.navigate('Payment', { id: paymentId }))
-      }
+      onPress={id && (() => navigation.navigate(route, { id }))}
     />
   );
 }

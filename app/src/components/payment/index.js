@@ -1,6 +1,7 @@
 export { AccountActionPage } from './AccountActionPage';
 export { AmountField } from './AmountField';
 export { LinkAccountSheet } from './LinkAccount';
+export { MonthList } from './MonthList';
 export { PayButton } from './PayButton';
 export { PayFromCard } from './PayFromCard';
 export { PayMethodPicker } from './PayMethodPicker';

@@ -1,4 +1,5 @@
 export { PayStep } from './PayStep';
 export { PurchaseScreen } from './PurchaseScreen';
 export { RecentPurchases } from './RecentPurchases';
+export { SavedBillerRow } from './SavedBillerRow';
 export { PurchasePill } from './status';

@@ -14,11 +14,13 @@ import { showToast } from '../../stores/alerts';
 import { accountLabel } from '../../utils/payments';
 import { AccountCard } from './AccountCard';
 
-export function BankAccountsScreen() {
+export function BankAccountsScreen({ route }) {
   const { t } = useTranslation('bankAccounts');
   const options = usePaymentOptions();
   const action = useAccountAction();
-  const [isLinking, setLinking] = useState(false);
+  const [isLinking, setLinking] = useState(
+    Boolean(route.params?.startsLinking),
+  );
   const links = options.data?.bankLinks;
 
   function finishLinking(link) {

@@ -1,12 +1,12 @@
 import { formatRupees } from '@potli/rules';
-import { istDay } from '@potli/rules/time.js';
+import { isOverdue } from '@potli/rules/bills.js';
 import { useTranslation } from 'react-i18next';
 import { DarkCard, Row, StatusPill, Text } from '../../components';
 import { formatDate } from '../../utils/dates';
 
 export function BillDue({ bill: { consumerName, dueP, dueDate } }) {
   const { t } = useTranslation('bills');
-  const isOverdue = dueDate < istDay(new Date());
+  const isLate = isOverdue({ dueDate }, new Date());
   const date = formatDate(dueDate);
   return (
     <DarkCard outlined accessible role="status">
@@ -21,8 +21,8 @@ export function BillDue({ bill: { consumerName, dueP, dueDate } }) {
           {consumerName}
         </Text>
         <StatusPill
-          tone={isOverdue ? 'negative' : 'caution'}
-          label={isOverdue ? t('wasDue', { date }) : t('due', { date })}
+          tone={isLate ? 'negative' : 'caution'}
+          label={isLate ? t('wasDue', { date }) : t('due', { date })}
         />
       </Row>
     </DarkCard>

@@ -2,8 +2,8 @@ import { useTranslation } from 'react-i18next';
 import { useBill } from '../../api/bills';
 import { AmountRow, BandedCard, Divider } from '../../components';
 import { PurchaseScreen } from '../../components/purchase';
+import { BILL_ICONS } from '../../constants/billIcons';
 import { formatFullDate } from '../../utils/dates';
-import { CATEGORY_ICONS } from './categories';
 
 export function BillStatusScreen({ route }) {
   const { t } = useTranslation('bills');
@@ -16,10 +16,7 @@ export function BillStatusScreen({ route }) {
       referenceLabel={t('reference')}
     >
       {bill => (
-        <BandedCard
-          icon={CATEGORY_ICONS[bill.category]}
-          title={bill.billerName}
-        >
+        <BandedCard icon={BILL_ICONS[bill.category]} title={bill.billerName}>
           <AmountRow label={t('details.name')} value={bill.consumerName} />
           <AmountRow label={t('details.account')} value={bill.consumerNo} />
           <AmountRow label={t('details.billNo')} value={bill.billNo} />

@@ -4,7 +4,7 @@ import { useBillers } from '../../api/bills';
 import { Avatar, ListRow } from '../../components';
 import { BandedList } from '../../components/BandedList';
 import { PickerScreen } from '../../components/PickerScreen';
-import { CATEGORY_ICONS } from './categories';
+import { BILL_ICONS } from '../../constants/billIcons';
 
 const textOf = ({ name, area = '' }) => `${name} ${area}`.toLowerCase();
 
@@ -28,7 +28,7 @@ export function BillersScreen({ navigation, route }) {
     >
       {searched => (
         <BandedList
-          band={{ icon: CATEGORY_ICONS[category], title: t('billers.title') }}
+          band={{ icon: BILL_ICONS[category], title: t('billers.title') }}
           rows={findPeople(query.data ?? [], searched, textOf)}
           keyOf={({ id }) => id}
           renderRow={rowOf}

@@ -3,13 +3,13 @@ import { useTranslation } from 'react-i18next';
 import { useBills } from '../../api/bills';
 import { Row, Screen, ServiceTile } from '../../components';
 import { RecentPurchases } from '../../components/purchase';
-import { CATEGORY_ICONS } from './categories';
+import { BILL_ICONS } from '../../constants/billIcons';
 import { SavedBillers } from './SavedBillers';
 
 const TILE_ROWS = [BILL_CATEGORIES.slice(0, 3), BILL_CATEGORIES.slice(3)];
 
 const describe = ({ category, billerName, consumerNo }) => ({
-  icon: CATEGORY_ICONS[category],
+  icon: BILL_ICONS[category],
   name: billerName,
   number: consumerNo,
 });
@@ -24,7 +24,7 @@ export function BillsScreen({ navigation }) {
           {categories.map(category => (
             <ServiceTile
               key={category}
-              icon={CATEGORY_ICONS[category]}
+              icon={BILL_ICONS[category]}
               label={t(`categories.${category}`)}
               onPress={() => navigation.navigate('Billers', { category })}
             />

@@ -9,10 +9,10 @@ import {
   Notice,
 } from '../../components';
 import { PayStep } from '../../components/purchase';
+import { BILL_ICONS } from '../../constants/billIcons';
 import { usePayStep } from '../../hooks/usePayStep';
 import { BillDue } from './BillDue';
-import { CATEGORY_ICONS } from './categories';
-import { SaveSwitch } from './SavedBillers';
+import { SaveSwitch } from './SaveSwitch';
 import { useBillLookUp } from './useBillLookUp';
 
 const OUTDATED_BILL = ['amountChanged', 'nothingDue', 'alreadyPaid'];
@@ -75,7 +75,7 @@ export function PayBillScreen({ route: { params } }) {
         />
       }
     >
-      <BandedCard icon={CATEGORY_ICONS[biller.category]} title={biller.name}>
+      <BandedCard icon={BILL_ICONS[biller.category]} title={biller.name}>
         <ConsumerField
           form={form}
           format={biller.consumerNoFormat}

@@ -1,25 +1,13 @@
-import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import {
-  useRemoveBiller,
-  useSaveBiller,
-  useSavedBillers,
-} from '../../api/bills';
-import {
-  BandedCard,
-  Card,
-  IconButton,
-  ListRow,
-  QueryState,
-  Row,
-} from '../../components';
+import { useRemoveBiller, useSavedBillers } from '../../api/bills';
+import { BandedCard, IconButton, QueryState, Row } from '../../components';
+import { SavedBillerRow } from '../../components/purchase';
 import { confirm } from '../../stores/alerts';
-import { CATEGORY_ICONS } from './categories';
 
-function SavedBiller({ saved: { id, biller, consumerNo } }) {
+function SavedBiller({ saved }) {
   const { t } = useTranslation('bills');
-  const navigation = useNavigation();
+  const { id, biller, consumerNo } = saved;
   const removing = useRemoveBiller();
 
   async function remove() {
@@ -36,13 +24,10 @@ function SavedBiller({ saved: { id, biller, consumerNo } }) {
 
   return (
     <Row>
-      <ListRow
-        icon={CATEGORY_ICONS[biller.category]}
-        iconTile
-        title={biller.name}
-        subtitle={consumerNo}
+      <SavedBillerRow
+        saved={saved}
+        title={`${biller.name}\n${consumerNo}`}
         chevron={false}
-        onPress={() => navigation.navigate('PayBill', { biller, consumerNo })}
         style={styles.fill}
       />
       <IconButton
@@ -68,39 +53,6 @@ export function SavedBillers() {
         )) ?? <QueryState compact query={query} />}
       </BandedCard>
     )
-  );
-}
-
-export function SaveSwitch({ account }) {
-  const { t } = useTranslation('bills');
-  const saving = useSaveBiller();
-  const removing = useRemoveBiller();
-  const saved = useSavedBillers().data?.find(
-    ({ billerId, consumerNo }) =>
-      billerId === account.billerId && consumerNo === account.consumerNo,
-  );
-
-  function toggle() {
-    if (saving.isPending || removing.isPending) {
-      return;
-    }
-    if (saved) {
-      removing.mutate(saved.id);
-    } else {
-      saving.mutate(account);
-    }
-  }
-
-  return (
-    <Card divided>
-      <ListRow
-        icon="bookmark-outline"
-        title={t('saved.save')}
-        control="switch"
-        checked={saving.isPending || (saved && !removing.isPending)}
-        onPress={toggle}
-      />
-    </Card>
   );
 }
 

@@ -11,13 +11,7 @@ import { addDays, istDay } from '@potli/rules/time.js';
 import { tryParse } from '@potli/rules/tryParse.js';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import {
-  BandedCard,
-  Button,
-  IconButton,
-  ListRow,
-  Screen,
-} from '../../components';
+import { BandedCard, Button, Card, ListRow, Screen } from '../../components';
 import { Segments } from '../../components/Segments';
 import { SelectField } from '../../components/SelectField';
 import { Stepper } from '../../components/Stepper';
@@ -79,13 +73,6 @@ export function FlightSearchScreen({ navigation, route }) {
   return (
     <Screen
       title={t('title')}
-      right={
-        <IconButton
-          icon="ticket-confirmation-outline"
-          label={t('trips.title')}
-          onPress={() => navigation.navigate('Trips')}
-        />
-      }
       footer={
         <Button needsNetwork label={t('search.find')} onPress={findFlights} />
       }
@@ -123,6 +110,14 @@ export function FlightSearchScreen({ navigation, route }) {
           onChoose={set('cabin')}
         />
       </BandedCard>
+      <Card paper divided>
+        <ListRow
+          icon="ticket-confirmation-outline"
+          title={t('trips.title')}
+          subtitle={t('trips.hint')}
+          onPress={() => navigation.navigate('Trips')}
+        />
+      </Card>
     </Screen>
   );
 }

@@ -35,7 +35,7 @@ function Leg({ leg: { from, to, depart, arrive }, remark }) {
   const { t } = useTranslation('flights');
   const landsSameDay = istDay(arrive) === istDay(depart);
   return (
-    <Row gap="md">
+    <Row gap="xs">
       <End time={depart} place={from} />
       <View style={styles.between}>
         <Remark align="center">{lengthOf(depart, arrive, t)}</Remark>
@@ -97,7 +97,7 @@ export function Itinerary({ flight: { airline, cabin, segments } }) {
 }
 
 const styles = StyleSheet.create({
-  end: { minWidth: 76 },
-  between: { flex: 1, gap: 2 },
+  end: { flex: 7 },
+  between: { flex: 6, gap: 2 },
   layover: { alignSelf: 'center' },
 });

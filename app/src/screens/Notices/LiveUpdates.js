@@ -5,6 +5,7 @@ import { refreshNotices, useDeviceRegistration } from '../../api/notices';
 import { refreshOrders } from '../../api/orders';
 import { onSignOut } from '../../api/session';
 import { refreshTickets } from '../../api/support';
+import { refreshWallet } from '../../api/wallet';
 import { config } from '../../config';
 import {
   askToNotify,
@@ -33,6 +34,7 @@ function onNotice(notice) {
     shownIds.add(notice.id);
     showNotification(notice);
     refreshMe();
+    refreshWallet();
     catchUp();
   }
 }

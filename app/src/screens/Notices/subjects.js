@@ -4,12 +4,13 @@ import { navigationRef } from '../../navigation/actions';
 const SUBJECTS = [
   { key: 'orderId', route: 'Order', icon: 'package-variant-closed' },
   { key: 'paymentId', route: 'Payment', icon: 'currency-inr' },
+  { key: 'receivedId', route: 'Received', icon: 'arrow-bottom-left' },
   { key: 'ticketId', route: 'Ticket', icon: 'headset' },
 ];
 
 export const subjectOf = about => SUBJECTS.find(({ key }) => about?.[key]);
 
-/** Opens the order, payment or ticket that a notice is about, unless it is already showing. */
+/** Opens what a notice is about, unless it is already showing. */
 export function openSubject(about) {
   const subject = subjectOf(about);
   if (!subject) {

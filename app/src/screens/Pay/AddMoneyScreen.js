@@ -1,5 +1,6 @@
 import { formatRupees, parseAmount } from '@potli/rules';
 import { rupees } from '@potli/rules/money.js';
+import { amountAsTyped, typedAmountP } from '@potli/rules/typedAmount.js';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useWallet } from '../../api/wallet';
@@ -20,7 +21,6 @@ import {
 import { useParsedForm } from '../../hooks/useParsedForm';
 import { usePayChoice } from '../../hooks/usePayChoice';
 import { usePayment } from '../../hooks/usePayment';
-import { amountAsTyped, typedAmountP } from '../../utils/payments';
 
 const METHODS = ['upi', 'card', 'netbanking'];
 const USUAL_AMOUNTS_P = [500, 1000, 2000].map(rupees);

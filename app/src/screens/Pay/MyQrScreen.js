@@ -101,6 +101,7 @@ export function MyQrScreen({ navigation }) {
                 onPress={() => navigation.navigate('BankAccounts')}
               />
             </Card>
+            <Hint>{t('transactions:otherApps')}</Hint>
           </>
         )}
       </QueryState>

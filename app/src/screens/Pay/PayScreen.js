@@ -11,6 +11,7 @@ import {
 } from '../../components';
 import { RecentPayees, TransactionRow } from '../../components/payment';
 import { useRefetchOnFocus } from '../../hooks/useRefetchOnFocus';
+import { DueBills } from './DueBills';
 import { ServiceTiles } from './ServiceTiles';
 import { WalletCard } from './WalletCard';
 
@@ -43,6 +44,7 @@ export function PayScreen({ navigation }) {
   return (
     <Screen header={header} onRefresh={hub.refetch} savedAt={hub.dataUpdatedAt}>
       <ServiceTiles />
+      <DueBills bills={hub.data?.dueBills} />
       <RecentPayees payees={hub.data?.payees} />
       <BandedCard
         divided

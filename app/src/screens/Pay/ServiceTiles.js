@@ -2,7 +2,6 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { useFeatures } from '../../api/features';
 import { Row, ServiceTile } from '../../components';
-import { useRouteNames } from '../../navigation/actions';
 
 const ACROSS = 4;
 const SERVICES = [
@@ -10,7 +9,13 @@ const SERVICES = [
   { route: 'Scan', icon: 'qrcode-scan' },
   { route: 'Recharge', icon: 'cellphone', feature: 'recharge' },
   { route: 'Bills', icon: 'receipt-text-outline', feature: 'bills' },
-  { route: 'FlightSearch', icon: 'airplane', feature: 'flights' },
+  // It leads to the tickets, which are kept for an airport with no signal.
+  {
+    route: 'FlightSearch',
+    icon: 'airplane',
+    feature: 'flights',
+    needsNetwork: false,
+  },
 ];
 // Each of these has another way in, so only as many are shown as fill the last row.
 const SHORTCUTS = [
@@ -23,10 +28,8 @@ export function ServiceTiles() {
   const { t } = useTranslation('pay');
   const navigation = useNavigation();
   const features = useFeatures();
-  const routes = useRouteNames();
   const services = SERVICES.filter(
-    ({ route, feature }) =>
-      routes.includes(route) && (!feature || features.includes(feature)),
+    ({ feature }) => !feature || features.includes(feature),
   );
   const tiles = [...services, ...SHORTCUTS];
   return Array.from(
@@ -35,10 +38,11 @@ export function ServiceTiles() {
       <Row key={row}>
         {tiles
           .slice(row * ACROSS, (row + 1) * ACROSS)
-          .map(({ route, icon }) => (
+          .map(({ route, icon, needsNetwork }) => (
             <ServiceTile
               key={route}
               icon={icon}
+              needsNetwork={needsNetwork}
               label={t(`tiles.${route}`)}
               onPress={() => navigation.navigate(route)}
             />

@@ -37,14 +37,15 @@ function Balance({ hub }) {
 function UpiLine({ link }) {
   const { t } = useTranslation('bankAccounts');
   const navigation = useNavigation();
-  const openAccounts = () => navigation.navigate('BankAccounts');
   if (!link) {
     return (
       <LinkButton
         icon="bank-plus"
         color="brass"
         label={t('link.title')}
-        onPress={openAccounts}
+        onPress={() =>
+          navigation.navigate('BankAccounts', { startsLinking: true })
+        }
       />
     );
   }
@@ -66,7 +67,10 @@ function UpiLine({ link }) {
         </Text>
         <Icon name="content-copy" size={16} color="brass" />
       </Touchable>
-      <Touchable onPress={openAccounts} style={styles.detail}>
+      <Touchable
+        onPress={() => navigation.navigate('BankAccounts')}
+        style={styles.detail}
+      >
         <Text
           variant="caption"
           color="dim"

@@ -1,49 +1,36 @@
 import { formatRupees } from '@potli/rules';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 import { useWalletStatement } from '../../api/wallet';
-import {
-  Button,
-  Card,
-  DarkCard,
-  ListRow,
-  PagedList,
-  Screen,
-  Text,
-} from '../../components';
-import { SignedAmount } from '../../components/payment';
-import { space } from '../../constants/theme';
-import { formatWhen } from '../../utils/payments';
+import { Button, DarkCard, ListRow, Screen, Text } from '../../components';
+import { MonthList, SignedAmount } from '../../components/payment';
+import { formatWhen, titleOf } from '../../utils/payments';
 
-function Entry({
-  entry: { reason, title, amountP, balanceP, paymentId, createdAt },
-}) {
+function Entry({ entry }) {
   const { t } = useTranslation('pay');
   const navigation = useNavigation();
+  const { reason, amountP, balanceP, paymentId, createdAt } = entry;
   return (
-    <Card divided>
-      <ListRow
-        icon={amountP > 0 ? 'arrow-bottom-left' : 'arrow-top-right'}
-        iconTile
-        title={t([`statement.reasons.${reason}`, 'statement.reasons.other'], {
-          title,
-        })}
-        subtitle={formatWhen(createdAt)}
-        numberOfLines={2}
-        right={
-          <>
-            <SignedAmount amountP={amountP} />
-            <Text variant="caption" color="quiet">
-              {t('statement.balanceAfter', { balanceP })}
-            </Text>
-          </>
-        }
-        onPress={
-          paymentId && (() => navigation.navigate('Payment', { id: paymentId }))
-        }
-      />
-    </Card>
+    <ListRow
+      icon={amountP > 0 ? 'arrow-bottom-left' : 'arrow-top-right'}
+      iconTile
+      title={t([`statement.reasons.${reason}`, 'statement.reasons.other'], {
+        title: titleOf(entry),
+      })}
+      subtitle={formatWhen(createdAt)}
+      numberOfLines={2}
+      right={
+        <>
+          <SignedAmount amountP={amountP} />
+          <Text variant="caption" color="quiet">
+            {t('statement.balanceAfter', { balanceP })}
+          </Text>
+        </>
+      }
+      onPress={
+        paymentId && (() => navigation.navigate('Payment', { id: paymentId }))
+      }
+    />
   );
 }
 
@@ -64,14 +51,14 @@ export function WalletStatementScreen({ navigation }) {
         />
       }
     >
-      <PagedList
+      <MonthList
         query={statement}
         empty={{
           icon: 'wallet-outline',
           title: t('statement.empty.title'),
           message: t('statement.empty.message'),
         }}
-        ListHeaderComponent={
+        above={
           latest && (
             <DarkCard>
               <Text variant="caps" color="brass">
@@ -83,11 +70,8 @@ export function WalletStatementScreen({ navigation }) {
             </DarkCard>
           )
         }
-        renderItem={({ item }) => <Entry entry={item} />}
-        contentContainerStyle={styles.list}
+        renderRow={entry => <Entry entry={entry} />}
       />
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({ list: { gap: space.sm } });

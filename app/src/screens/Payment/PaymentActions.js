@@ -1,15 +1,16 @@
+import { awaitsBank } from '@potli/rules/paymentStanding.js';
 import {
   knownResponseCode,
   RESPONSE_CODES,
 } from '@potli/rules/responseCodes.js';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
-import { Button, LinkButton, Row } from '../../components';
+import { Button, LinkButton } from '../../components';
 import { AccountActionPage } from '../../components/payment';
 import { useAccountAction } from '../../hooks/useAccountAction';
 import { usePayment } from '../../hooks/usePayment';
 import { showError } from '../../stores/alerts';
 import { bankPartP } from '../../utils/payments';
+import { ReceiptActions } from './Receipt';
 
 /** The next step that the bank's response code calls for. */
 function AfterFailure({ payment, flow: { attempt, chooseAgain } }) {
@@ -57,7 +58,7 @@ function AfterFailure({ payment, flow: { attempt, chooseAgain } }) {
   );
 }
 
-export function PaymentActions({ payment, flow, onShare }) {
+export function PaymentActions({ payment, flow, receipt }) {
   const { t } = useTranslation('payment');
   if (flow.canRetry) {
     return <AfterFailure payment={payment} flow={flow} />;
@@ -82,23 +83,13 @@ export function PaymentActions({ payment, flow, onShare }) {
     );
   }
   return (
-    <Row gap="md">
-      {payment.status !== 'pending' && (
-        <Button
-          variant="secondary"
-          icon="share-variant-outline"
-          label={t('share')}
-          onPress={onShare}
-          style={styles.half}
-        />
-      )}
-      <Button
-        label={t('common:done')}
-        onPress={flow.leave}
-        style={styles.half}
-      />
-    </Row>
+    <ReceiptActions
+      receipt={!awaitsBank(payment) && receipt}
+      // “Done” under any other headline would read as paid.
+      leaveLabel={
+        payment.status === 'success' ? t('common:done') : t('common:close')
+      }
+      onLeave={flow.leave}
+    />
   );
 }
-
-const styles = StyleSheet.create({ half: { flex: 1 } });

@@ -1,40 +1,12 @@
 import { formatRupees } from '@potli/rules';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
-import {
-  BandedCard,
-  IconButton,
-  ListRow,
-  Row,
-  StatusPill,
-  Text,
-} from '../../components';
-import { sizes, space } from '../../constants/theme';
-import { copyText } from '../../device/clipboard';
-import { bankPartP, formatWhen, titleOf } from '../../utils/payments';
+import { BandedCard } from '../../components';
+import { bankPartP, titleOf } from '../../utils/payments';
+import { Detail, Reference } from './Detail';
 
-function Detail({ label, value, remark, children }) {
-  return (
-    <Row style={styles.detail}>
-      <Text color="quiet">{label}</Text>
-      <View style={styles.value}>
-        <Text variant="label" align="right">
-          {value}
-        </Text>
-        {Boolean(remark) && (
-          <Text variant="caption" color="quiet" align="right">
-            {remark}
-          </Text>
-        )}
-      </View>
-      {children}
-    </Row>
-  );
-}
-
-export function PaymentDetails({ payment, transfer }) {
+export function PaymentDetails({ payment }) {
   const { t } = useTranslation('payment');
-  const { method, source, walletP, gatewayRef } = payment;
+  const { method, source, payee, walletP, gatewayRef } = payment;
   const isTransfer = payment.purpose === 'transfer';
   const methodName = t(`methods.${method}`);
   return (
@@ -46,7 +18,7 @@ export function PaymentDetails({ payment, transfer }) {
       <Detail
         label={isTransfer ? t('details.to') : t('details.for')}
         value={titleOf(payment)}
-        remark={transfer?.payeeVpa}
+        remark={payee?.vpa}
       />
       <Detail
         label={t('details.from')}
@@ -63,63 +35,14 @@ export function PaymentDetails({ payment, transfer }) {
         <Detail label={t('methods.emi')} value={t('emi.plan', source.emi)} />
       )}
       {Boolean(gatewayRef) && (
-        <Detail
+        <Reference
           label={method === 'upi' ? t('details.upiRef') : t('details.ref')}
           value={gatewayRef}
-        >
-          <IconButton
-            icon="content-copy"
-            variant="plain"
-            color="link"
-            size={32}
-            label={t('details.copyRef')}
-            onPress={() => copyText(gatewayRef)}
-            style={styles.copy}
-          />
-        </Detail>
-      )}
-      {Boolean(transfer?.note) && (
-        <Detail label={t('details.note')} value={transfer.note} />
-      )}
-    </BandedCard>
-  );
-}
-
-export function Refunds({ payment: { refunds, source } }) {
-  const { t } = useTranslation('payment');
-  const destinations = refund =>
-    [
-      refund.walletP > 0 && t('refunds.toWallet', { amountP: refund.walletP }),
-      bankPartP(refund) > 0 &&
-        t('refunds.toBank', {
-          amountP: bankPartP(refund),
-          source: source.label ?? t('yourAccount'),
-        }),
-    ]
-      .filter(Boolean)
-      .join(', ');
-  return (
-    <BandedCard divided icon="cash-refund" title={t('refunds.title')}>
-      {refunds.map(refund => (
-        <ListRow
-          key={refund.id}
-          title={destinations(refund)}
-          subtitle={formatWhen(refund.createdAt)}
-          right={
-            refund.landedAt ? (
-              <StatusPill tone="positive" label={t('refunds.landed')} />
-            ) : (
-              <StatusPill tone="caution" label={t('refunds.onItsWay')} />
-            )
-          }
         />
-      ))}
+      )}
+      {Boolean(payee?.note) && (
+        <Detail label={t('details.note')} value={payee.note} />
+      )}
     </BandedCard>
   );
 }
-
-const styles = StyleSheet.create({
-  detail: { minHeight: sizes.touch, paddingVertical: space.sm },
-  value: { flex: 1 },
-  copy: { margin: -space.md },
-});

@@ -1,23 +1,23 @@
 import { useNavigation } from '@react-navigation/native';
 import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { useWatchedPayment } from '../../api/payments';
-import { useTransferOf } from '../../api/transfers';
 import {
   Card,
+  IconButton,
   LinkButton,
   ListRow,
   QueryState,
   Screen,
   SkeletonRows,
 } from '../../components';
-import { colors, space } from '../../constants/theme';
 import { BankPage } from '../../device/BankPage';
-import { sharePicture } from '../../device/sharePicture';
 import { OutcomeNotice } from './OutcomeNotice';
 import { PaymentActions } from './PaymentActions';
-import { PaymentDetails, Refunds } from './PaymentDetails';
+import { PaymentDetails } from './PaymentDetails';
+import { Receipt } from './Receipt';
+import { Refunds } from './Refunds';
 import { RelatedLink } from './RelatedLink';
 import { StatusBanner } from './StatusBanner';
 import { usePaymentFlow } from './usePaymentFlow';
@@ -27,8 +27,7 @@ function Payment({ query, params }) {
   const { t } = useTranslation('payment');
   const navigation = useNavigation();
   const payment = query.data;
-  const transfer = useTransferOf(payment).data;
-  const flow = usePaymentFlow(payment, transfer, params);
+  const flow = usePaymentFlow(payment, params);
   const receipt = useRef(null);
 
   function finishAtBank() {
@@ -45,18 +44,26 @@ function Payment({ query, params }) {
       />
     );
   }
-  const share = () => sharePicture(receipt, { filename: 'potli-receipt' });
+  const isPaid = payment.stage === 'paid';
+  const help = {
+    icon: 'headset',
+    label: t('help'),
+    onPress: () => navigation.navigate('NewTicket', { paymentId: payment.id }),
+  };
   return (
     <Screen
       title={t('title')}
+      right={!isPaid && <IconButton {...help} />}
       onBack={flow.leave}
       onRefresh={query.refetch}
-      footer={<PaymentActions payment={payment} flow={flow} onShare={share} />}
+      footer={
+        <PaymentActions payment={payment} flow={flow} receipt={receipt} />
+      }
     >
-      <View ref={receipt} collapsable={false} style={styles.receipt}>
+      <Receipt ref={receipt}>
         <StatusBanner payment={payment} flow={flow} />
         <OutcomeNotice payment={payment} flow={flow} />
-        {payment.stage !== 'paid' && <WhatHappened payment={payment} />}
+        {!isPaid && <WhatHappened payment={payment} />}
         {flow.canRetry && payment.purpose === 'order' && (
           <Card paper divided>
             <ListRow
@@ -66,20 +73,12 @@ function Payment({ query, params }) {
             />
           </Card>
         )}
-        <PaymentDetails payment={payment} transfer={transfer} />
+        <PaymentDetails payment={payment} />
         {payment.refunds?.length > 0 && <Refunds payment={payment} />}
-      </View>
+      </Receipt>
       <View>
-        {!flow.canRetry && (
-          <RelatedLink payment={payment} transfer={transfer} />
-        )}
-        <LinkButton
-          icon="headset"
-          label={t('help')}
-          onPress={() =>
-            navigation.navigate('NewTicket', { paymentId: payment.id })
-          }
-        />
+        {!flow.canRetry && <RelatedLink payment={payment} />}
+        {isPaid && <LinkButton {...help} />}
       </View>
     </Screen>
   );
@@ -99,15 +98,3 @@ export function PaymentScreen({ route: { params } }) {
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  // The screen's own margins are taken inside, so that the shared picture has them too.
-  receipt: {
-    gap: space.md,
-    marginHorizontal: -space.gutter,
-    marginVertical: -space.md,
-    paddingHorizontal: space.gutter,
-    paddingVertical: space.md,
-    backgroundColor: colors.canvas,
-  },
-});

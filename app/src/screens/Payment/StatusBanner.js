@@ -1,22 +1,23 @@
-import { formatRupees } from '@potli/rules';
+import { hasRefundOnItsWay } from '@potli/rules/paymentStanding.js';
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator, StyleSheet } from 'react-native';
-import { DarkCard, Disc, Icon, Text } from '../../components';
-import { colors, space } from '../../constants/theme';
-import { formatDateTime } from '../../utils/dates';
 import { bankPartP } from '../../utils/payments';
+import { ReceiptBanner } from './Receipt';
 
+const WAITING = { tone: 'caution' };
 const LOOKS = {
   success: { tone: 'positive', icon: 'check-bold' },
-  pending: { tone: 'caution' },
   failed: { tone: 'negative', icon: 'close-thick' },
+  // Not a red cross: the money may yet arrive.
+  timedOut: { tone: 'caution', icon: 'clock-alert-outline' },
+  refunding: { icon: 'undo-variant' },
   refunded: { icon: 'undo-variant' },
 };
 
-function headlineOf(
-  { status, stage, needsResend },
-  { isCancelling, awaitsPayer },
-) {
+function headlineOf(payment, { isCancelling, awaitsPayer }) {
+  const { status, stage, needsResend } = payment;
+  if (status === 'refunded' && hasRefundOnItsWay(payment)) {
+    return 'refunding';
+  }
   if (status !== 'pending') {
     return stage === 'timedOut' ? stage : status;
   }
@@ -31,47 +32,13 @@ function headlineOf(
 
 export function StatusBanner({ payment, flow }) {
   const { t } = useTranslation('payment');
-  const { tone, icon } = LOOKS[payment.status];
-  const amountP =
-    payment.stage === 'paid' ? payment.amountP : bankPartP(payment);
+  const headline = headlineOf(payment, flow);
   return (
-    <DarkCard tone={tone} style={styles.banner}>
-      <Disc size={68} color="glass">
-        <Disc size={52} color="paper">
-          {icon ? (
-            <Icon name={icon} size={28} color={tone} />
-          ) : (
-            <ActivityIndicator aria-hidden color={colors[tone]} />
-          )}
-        </Disc>
-      </Disc>
-      <Text
-        role="heading"
-        aria-live="polite"
-        variant="heading"
-        weight="medium"
-        color="white"
-        align="center"
-        style={styles.headline}
-      >
-        {t(`headlines.${headlineOf(payment, flow)}`)}
-      </Text>
-      <Text
-        variant={payment.status === 'success' ? 'amount' : 'hero'}
-        color="white"
-        numberOfLines={1}
-        adjustsFontSizeToFit
-      >
-        {formatRupees(amountP)}
-      </Text>
-      <Text variant="caption" color="white">
-        {formatDateTime(payment.createdAt)}
-      </Text>
-    </DarkCard>
+    <ReceiptBanner
+      {...(LOOKS[headline] ?? WAITING)}
+      headline={t(`headlines.${headline}`)}
+      amountP={payment.stage === 'paid' ? payment.amountP : bankPartP(payment)}
+      time={payment.createdAt}
+    />
   );
 }
-
-const styles = StyleSheet.create({
-  banner: { alignItems: 'center' },
-  headline: { marginTop: space.sm },
-});

@@ -1,4 +1,5 @@
 import { PaymentScreen } from './PaymentScreen';
+import { ReceivedScreen } from './ReceivedScreen';
 
 export { ResumePayment as Host } from './ResumePayment';
 
@@ -8,4 +9,5 @@ export const screens = {
     // While paying, going back may have to cancel first, which a swipe would skip.
     options: ({ route }) => ({ gestureEnabled: !route.params.attempt }),
   },
+  Received: ReceivedScreen,
 };

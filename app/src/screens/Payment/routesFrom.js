@@ -1,11 +1,11 @@
 /** The form on which the same thing can be paid afresh, filled in. */
-export function formRouteOf({ purpose, refId, amountP }, transfer) {
+export function formRouteOf({ purpose, refId, amountP, payee }) {
   return {
     order: { name: 'PayOrder', params: { orderId: refId } },
     addMoney: { name: 'AddMoney', params: { amountP } },
-    transfer: transfer && {
+    transfer: payee && {
       name: 'Amount',
-      params: { vpa: transfer.payeeVpa, amountP, note: transfer.note },
+      params: { vpa: payee.vpa, amountP, note: payee.note },
     },
     recharge: { name: 'Recharge' },
     bill: { name: 'Bills' },

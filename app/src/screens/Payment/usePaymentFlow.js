@@ -1,7 +1,13 @@
+import {
+  mayBeTriedAgain,
+  seemsAbandoned,
+} from '@potli/rules/paymentStanding.js';
 import { useIsFocused, useNavigation } from '@react-navigation/native';
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import { refreshAfterPayment, useCancelPayment } from '../../api/payments';
+import { errorShownInline } from '../../api/queryClient';
 import { haptics } from '../../device/haptics';
+import { askToNotify } from '../../device/notifications';
 import { useBackButton } from '../../hooks/useBackButton';
 import { openSuccess } from '../../hooks/usePayment';
 import { showToast } from '../../stores/alerts';
@@ -10,8 +16,6 @@ import { responseMessage } from '../../utils/payments';
 import { formRouteOf } from './routesFrom';
 
 const CANCELLED_BY_PAYER = 'ZA';
-// A late success stands for these, so a second try could move the money twice.
-const IRREVOCABLE = ['transfer', 'addMoney'];
 
 function useOutcome({ stage, status }, attempt, isFocused) {
   const lastStage = useRef(attempt ? 'pending' : stage);
@@ -36,24 +40,33 @@ function useOutcome({ stage, status }, attempt, isFocused) {
   }, [status, attempt, isFocused]);
 }
 
+/** The time-out closes the bank's page, which cancels like any closing. If the bank won't, it stays timed out. */
+function useCancelIfAbandoned(payment) {
+  const { mutate: cancel } = useCancelPayment(payment.id, errorShownInline);
+  const isAbandoned = seemsAbandoned(payment);
+  useEffect(() => {
+    if (isAbandoned) {
+      cancel();
+    }
+  }, [isAbandoned, cancel]);
+}
+
 /** The steps of a payment. `attempt` is there while it is being made, and not when it is looked up later. */
-export function usePaymentFlow(payment, transfer, { attempt, opensBank }) {
+export function usePaymentFlow(payment, { attempt, opensBank }) {
   const navigation = useNavigation();
   const isFocused = useIsFocused();
   const cancelling = useCancelPayment(payment.id);
   // The server may still offer the page just after the payer has approved, so only a tap reopens it.
   const [page, setPage] = useState(opensBank ? 'open' : 'shut');
   const isAtBank = page === 'open' && Boolean(payment.nextAction);
-  const mayStillArrive =
-    payment.stage === 'timedOut' && IRREVOCABLE.includes(payment.purpose);
-  const canRetry =
-    Boolean(attempt) && payment.status === 'failed' && !mayStillArrive;
+  const canRetry = Boolean(attempt) && mayBeTriedAgain(payment);
   useOutcome(payment, attempt, isFocused);
+  useCancelIfAbandoned(payment);
 
   function chooseAgain() {
     const hasFormBeneath =
       navigation.getState().index > 1 && payment.purpose !== 'order';
-    const form = !hasFormBeneath && formRouteOf(payment, transfer);
+    const form = !hasFormBeneath && formRouteOf(payment);
     if (form) {
       navigation.popTo(form.name, form.params);
     } else {
@@ -62,12 +75,17 @@ export function usePaymentFlow(payment, transfer, { attempt, opensBank }) {
   }
 
   function leave() {
+    // A second press of Back waits for the first, which returns to the form as it was typed.
+    if (cancelling.isPending) {
+      return;
+    }
     if (canRetry) {
       chooseAgain();
     } else if (attempt) {
       forgetAttempt(attempt);
       refreshAfterPayment();
       navigation.popToTop();
+      askToNotify();
     } else {
       navigation.goBack();
     }

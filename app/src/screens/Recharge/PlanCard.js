@@ -2,6 +2,7 @@ import { formatRupees } from '@potli/rules';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Card, Icon, Row, StatusPill, Text, Touchable } from '../../components';
+import { colors } from '../../constants/theme';
 
 export function PlanCard({
   plan: { amountP, validityDays, description },
@@ -21,6 +22,7 @@ export function PlanCard({
               ? t('validity', { count: validityDays })
               : t('noValidity')
           }
+          style={styles.validity}
         />
         {onPress && <Icon name="chevron-right" color="quiet" />}
       </Row>
@@ -30,4 +32,7 @@ export function PlanCard({
   return onPress ? <Touchable onPress={onPress}>{card}</Touchable> : card;
 }
 
-const styles = StyleSheet.create({ price: { flex: 1 } });
+const styles = StyleSheet.create({
+  price: { flexGrow: 1 },
+  validity: { flexShrink: 1, backgroundColor: colors.panel },
+});

@@ -1,5 +1,4 @@
-import { parseMobile, parseVpa } from '@potli/rules';
-import { tryParse } from '@potli/rules/tryParse.js';
+import { addressIn } from '@potli/rules/transfers.js';
 import { useDeferredValue, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Linking, ScrollView, StyleSheet, View } from 'react-native';
@@ -16,12 +15,6 @@ import { space } from '../../constants/theme';
 import { useContacts } from '../../hooks/useContacts';
 import { formatPhone } from '../../utils/phone';
 import { People } from './People';
-
-function addressIn(text) {
-  const vpa = tryParse(parseVpa, text).value;
-  const phone = tryParse(parseMobile, text).value;
-  return (vpa && { vpa }) ?? (phone && { phone });
-}
 
 function ContactsOff() {
   const { t } = useTranslation('sendMoney');

@@ -6,6 +6,7 @@ import {
   MAX_NOTE_LENGTH,
   TRANSFER_LIMIT_P,
 } from '@potli/rules/transfers.js';
+import { amountAsTyped, typedAmountP } from '@potli/rules/typedAmount.js';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import {
@@ -21,7 +22,6 @@ import {
 } from '../../components';
 import { AmountField, PayButton, PayFromCard } from '../../components/payment';
 import { useParsedForm } from '../../hooks/useParsedForm';
-import { amountAsTyped, typedAmountP } from '../../utils/payments';
 import { useSendTransfer } from './useSendTransfer';
 
 /** Only the bank's name is shown: anyone can print a name in a code, or save one in their contacts. */

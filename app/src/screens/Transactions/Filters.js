@@ -7,6 +7,7 @@ const FILTERS = {
   type: {
     values: [
       'transfer',
+      'received',
       'order',
       'addMoney',
       'recharge',

@@ -1,11 +1,9 @@
-import { istDay } from '@potli/rules/time.js';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useTransactions } from '../../api/wallet';
-import { Band, PagedList, Screen, SearchField } from '../../components';
-import { PanelItem } from '../../components/PanelItem';
-import { TransactionRow } from '../../components/payment';
+import { Hint, Screen, SearchField } from '../../components';
+import { MonthList, TransactionRow } from '../../components/payment';
 import { space } from '../../constants/theme';
 import { useDebounced } from '../../hooks/useDebounced';
 import { useRefetchOnFocus } from '../../hooks/useRefetchOnFocus';
@@ -13,28 +11,6 @@ import { Filters } from './Filters';
 import { daysOf } from './periods';
 
 const MAX_QUERY_LENGTH = 80;
-
-const monthOf = transaction =>
-  transaction && istDay(transaction.createdAt).slice(0, 7);
-
-function InMonth({ transaction, above, below }) {
-  const { t } = useTranslation('common');
-  const month = monthOf(transaction);
-  const [year, number] = month.split('-');
-  return (
-    <>
-      {month !== monthOf(above) && (
-        <Band
-          icon="calendar-month-outline"
-          title={`${t(`dates.months.${number - 1}`)} ${year}`}
-        />
-      )}
-      <PanelItem isLast={month !== monthOf(below)}>
-        <TransactionRow transaction={transaction} />
-      </PanelItem>
-    </>
-  );
-}
 
 export function TransactionsScreen() {
   const { t } = useTranslation('transactions');
@@ -67,17 +43,11 @@ export function TransactionsScreen() {
         />
         <Filters filters={filters} onChange={setFilters} />
       </View>
-      <PagedList
+      <MonthList
         query={history}
         empty={empty}
-        renderItem={({ item, index }) => (
-          <InMonth
-            transaction={item}
-            above={history.data[index - 1]}
-            below={history.data[index + 1]}
-          />
-        )}
-        contentContainerStyle={styles.list}
+        renderRow={row => <TransactionRow transaction={row} />}
+        above={chosen.type === 'received' && <Hint>{t('otherApps')}</Hint>}
       />
     </Screen>
   );
@@ -89,5 +59,4 @@ const styles = StyleSheet.create({
     paddingTop: space.md,
     paddingHorizontal: space.gutter,
   },
-  list: { gap: 0, paddingTop: space.xs },
 });

@@ -1,4 +1,4 @@
-export const CATEGORY_ICONS = {
+export const BILL_ICONS = {
   electricity: 'lightning-bolt',
   postpaid: 'cellphone-text',
   landline: 'phone-classic',

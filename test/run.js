@@ -1,8 +1,7 @@
-import { spawn } from 'node:child_process';
-import { once } from 'node:events';
-import { existsSync, readdirSync } from 'node:fs';
+import { execFile } from 'node:child_process';
 import { availableParallelism } from 'node:os';
 import { installWhatIsMissing } from '../dev/support/install.js';
+import { SUITES } from './suites.js';
 import { findChromium, findPostgresProgram } from './support/programs.js';
 
 installWhatIsMissing();
@@ -13,58 +12,45 @@ const PROGRAMS = {
   chromium: findChromium(),
 };
 
-const testsIn = (...folders) => [
-  '--test',
-  '--test-reporter=spec',
-  `--test-concurrency=${availableParallelism()}`,
-  ...folders
-    .filter(folder => existsSync(`test/${folder}`))
-    .flatMap(folder =>
-      readdirSync(`test/${folder}`, { recursive: true })
-        .filter(file => file.endsWith('.test.js'))
-        .map(file => `test/${folder}/${file}`),
-    ),
-];
+const missingFor = suite =>
+  (SUITES[suite].needs ?? []).filter(program => !PROGRAMS[program]).join(' ');
 
-// A suite runs on PostgreSQL when that is installed, unless it says `embedded`.
-const SUITES = {
-  rules: { args: testsIn('rules') },
-  embedded: { args: testsIn('api'), embedded: true },
-  postgres: { args: testsIn('api', 'postgres'), needs: ['postgresql'] },
-  screens: {
-    args: [
-      'node_modules/jest/bin/jest.js',
-      '--config',
-      'test/screens/jest.config.js',
-    ],
-  },
-  project: { args: testsIn('project') },
-  browser: { args: testsIn('browser'), needs: ['chromium'] },
-  install: { args: testsIn('install'), onlyWhenNamed: true },
-};
-
-async function runSuite({ args, needs = [], embedded }, postgresUrl) {
-  const missing = needs.filter(program => !PROGRAMS[program]).join(' ');
-  if (missing) {
-    return {
-      ok: !process.env.CI,
-      text: `skipped. To run it: sudo apt-get install ${missing}`,
-    };
-  }
-  const env = {
-    ...process.env,
-    TEST_POSTGRES_URL: (!embedded && postgresUrl) || '',
+function passes({ suite, args }, postgresUrl) {
+  const TEST_POSTGRES_URL = (!SUITES[suite].embedded && postgresUrl) || '';
+  const options = {
+    env: { ...process.env, TEST_POSTGRES_URL },
+    maxBuffer: Infinity,
   };
-  const startedAt = Date.now();
-  const [code] = await once(
-    spawn(process.execPath, args, { env, stdio: 'inherit' }),
-    'exit',
+  return new Promise(resolve =>
+    execFile(process.execPath, args, options, (error, stdout, stderr) => {
+      console.log(`== ${suite}: ${args.at(-1)}\n${stdout}${stderr}`);
+      resolve(!error);
+    }),
   );
-  const seconds = Math.round((Date.now() - startedAt) / 1000);
-  return {
-    ok: code === 0,
-    text: `${code === 0 ? 'passed' : 'FAILED'} in ${seconds} s`,
-  };
+}
+
+async function failuresAmong(runs, postgresUrl) {
+  const waiting = runs.values();
+  const failed = [];
+  async function takeTurns() {
+    for (const run of waiting) {
+      if (!(await passes(run, postgresUrl))) {
+        failed.push(run);
+      }
+    }
+  }
+  await Promise.all(Array.from({ length: availableParallelism() }, takeTurns));
+  return failed;
+}
+
+function outcomeOf(suite, failed) {
+  if (missingFor(suite)) {
+    return `skipped. To run it: sudo apt-get install ${missingFor(suite)}`;
+  }
+  const files = failed
+    .filter(run => run.suite === suite)
+    .map(({ args }) => args.at(-1));
+  return files.length > 0 ? `FAILED: ${files.join(' ')}` : 'passed';
 }
 
 const usual = Object.keys(SUITES).filter(name => !SUITES[name].onlyWhenNamed);
@@ -79,18 +65,15 @@ const postgres =
   PROGRAMS.postgresql && !givenUrl
     ? await startPostgres({ fsync: 'off' })
     : null;
-const summary = [];
-try {
-  for (const name of chosen) {
-    console.log(`\n== ${name}`);
-    const { ok, text } = await runSuite(
-      SUITES[name],
-      givenUrl || postgres?.url,
-    );
-    summary.push(`${name.padEnd(9)} ${text}`);
-    process.exitCode ||= ok ? 0 : 1;
-  }
-} finally {
-  await postgres?.close();
+const runs = chosen
+  .filter(suite => !missingFor(suite))
+  .flatMap(suite => SUITES[suite].runs.map(args => ({ suite, args })));
+const failed = await failuresAmong(runs, givenUrl || postgres?.url).finally(
+  () => postgres?.close(),
+);
+
+for (const suite of chosen) {
+  console.log(`${suite.padEnd(9)} ${outcomeOf(suite, failed)}`);
 }
-console.log(`\n${summary.join('\n')}`);
+const skippedInCi = process.env.CI && chosen.some(missingFor);
+process.exitCode = failed.length > 0 || skippedInCi ? 1 : 0;

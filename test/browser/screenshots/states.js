@@ -11,6 +11,8 @@ const NEEDS_NO_DATA = [
   'RechargeContacts',
   'FlightSearch',
   'Airports',
+  'Pictures',
+  'PayBill',
 ];
 
 export const loadsData = screen => !NEEDS_NO_DATA.includes(screen);

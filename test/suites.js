@@ -1,0 +1,34 @@
+import { readdirSync } from 'node:fs';
+
+const filesIn = (...folders) =>
+  folders.flatMap(folder =>
+    readdirSync(`test/${folder}`, { recursive: true })
+      .filter(file => file.endsWith('.test.js'))
+      .map(file => ['--test-reporter=spec', `test/${folder}/${file}`]),
+  );
+
+// Optimising the embedded database's WebAssembly costs more than one file's tests gain by it.
+const withoutWasmOptimiser = args => ['--liftoff-only', ...args];
+
+/**
+ * Each of a suite's `runs` is the arguments of one Node process. It uses PostgreSQL when that is
+ * installed, unless it says `embedded`. The long ones come first, so that no core idles at the end.
+ */
+export const SUITES = {
+  project: { runs: filesIn('project') },
+  browser: { runs: filesIn('browser'), needs: ['chromium'] },
+  screens: {
+    runs: [
+      [
+        'node_modules/jest/bin/jest.js',
+        '--runInBand',
+        '--config',
+        'test/screens/jest.config.js',
+      ],
+    ],
+  },
+  postgres: { runs: filesIn('postgres', 'api'), needs: ['postgresql'] },
+  embedded: { runs: filesIn('api').map(withoutWasmOptimiser), embedded: true },
+  rules: { runs: filesIn('rules') },
+  install: { runs: filesIn('install'), onlyWhenNamed: true },
+};

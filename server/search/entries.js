@@ -12,13 +12,15 @@ const numberFrom = text => parseInt(hash('sha1', text).slice(0, 12), 16);
 const impliedBy = words =>
   words.some(({ term }) => term === 'tshirt') ? wordsOf('shirt') : [];
 
-/** Rice that is filed under `Atta, rice & dal` is not atta. */
-function categoryWords(category, { name }) {
-  const listed = category.split(/[,&]| and /i).map(wordsOf);
-  const named = listed.filter(words =>
-    words.some(word => name.some(({ term }) => term === word.term)),
-  );
-  return (named.length > 0 ? named : listed).flat();
+/** Rice that is filed under `Atta, rice & dal` is not atta, nor is all dal under `Toor & moong dal` moong. */
+function categoryWords(category, known) {
+  const isKnown = word => known.some(({ term }) => term === word.term);
+  const [first, ...others] = category.split(/[,&]| and /i).map(wordsOf);
+  const named = [
+    ...(first.some(isKnown) ? first : []),
+    ...others.flat().filter(isKnown),
+  ];
+  return named.length > 0 ? named : first.concat(...others);
 }
 
 const fieldsOf = (product, title) => [
@@ -27,11 +29,16 @@ const fieldsOf = (product, title) => [
   [wordsOf(product.brand), ZONE.name],
   [wordsOf(Object.values(product.options).join(' ')), ZONE.name],
   [
-    categoryWords(product.subcategory || product.category, title),
+    categoryWords(product.subcategory || product.category, title.name),
     ZONE.category,
   ],
   [
-    categoryWords(product.subcategory && product.category, title),
+    product.subcategory
+      ? categoryWords(product.category, [
+          ...title.name,
+          ...wordsOf(product.subcategory),
+        ])
+      : [],
     ZONE.elsewhere,
   ],
   [title.purpose, ZONE.elsewhere],
@@ -39,20 +46,23 @@ const fieldsOf = (product, title) => [
   [impliedBy([...title.name, ...title.details]), ZONE.elsewhere],
 ];
 
-function tagsOf({ groupId, brand, category, subcategory, isGrocery }, thing) {
+function tagsOf(
+  { groupId, brand, category, subcategory, isGrocery },
+  { thing, things },
+) {
   const lot = numberFrom(groupId);
   return [
     tag.grocery(isGrocery),
     brand && tag.brand(brand),
     category && tag.category(category),
     subcategory && tag.category(subcategory),
-    thing && tag.thing(thing.term),
+    ...things.map(({ term }) => tag.thing(term)),
     thing && isAccessory(thing.term) && tag.accessory,
     ...SAMPLES.filter(oneIn => lot % oneIn === 0).map(tag.sample),
   ].filter(Boolean);
 }
 
-/** A product's row of the index, and the words in it. */
+/** A product's row of the index, and the words and things in it. */
 export function entryFor(product) {
   const { id, category, subcategory, isGrocery } = product;
   const title = readTitle(product.title);
@@ -62,7 +72,7 @@ export function entryFor(product) {
   for (const [field, zone] of fieldsOf(product, title)) {
     for (const found of field.slice(0, MAX_WORDS_IN_FIELD)) {
       words.set(found.term, found.word);
-      const weight = found === title.thing ? ZONE.thing : zone;
+      const weight = title.things.includes(found) ? ZONE.thing : zone;
       placed.push(`${quote(found.term)}:${++position}${weight}`);
     }
     // The gap keeps a phrase from running on into the next field.
@@ -74,7 +84,7 @@ export function entryFor(product) {
     brevity: brevityOf(
       title.name.length + title.details.length + title.purpose.length,
     ),
-    terms: [...placed, ...tagsOf(product, title.thing)].join(' '),
+    terms: [...placed, ...tagsOf(product, title)].join(' '),
   };
-  return { row, words };
+  return { row, words, things: new Set(title.things.map(({ term }) => term)) };
 }

@@ -1,5 +1,6 @@
 import { sql } from '../platform/database/index.js';
 import { entryFor } from './entries.js';
+import { thingOnShelf, thingsAmong } from './terms.js';
 import { soundOf } from './text/sounds.js';
 import { isBarcode, isNumber } from './text/words.js';
 
@@ -56,7 +57,7 @@ async function analyseAndAdd(ctx, products) {
 // A million barcodes would swamp the words.
 const isWord = term => !term.startsWith('#') && !isBarcode(term);
 
-function createTally(keyName, isWanted = () => true) {
+function createTally(keyName) {
   const rows = new Map();
   return {
     add(key, change, describe) {
@@ -65,13 +66,12 @@ function createTally(keyName, isWanted = () => true) {
       }
       rows.get(key).products += change;
     },
-    toJson: () =>
-      JSON.stringify([...rows.values()].filter(row => isWanted(row[keyName]))),
+    toJson: () => JSON.stringify([...rows.values()]),
   };
 }
 
 function recordCounts({ db }, added, removed) {
-  const words = createTally('term', isWord);
+  const words = createTally('term');
   const shelves = createTally('id');
   for (const { product, entry } of added) {
     shelves.add(entry.row.shelf, 1, () => ({
@@ -80,15 +80,23 @@ function recordCounts({ db }, added, removed) {
       is_grocery: product.isGrocery,
     }));
     for (const [term, word] of entry.words) {
-      words.add(term, 1, () => ({
-        word,
-        sound: isNumber(term) ? '' : soundOf(term),
-      }));
+      if (isWord(term)) {
+        words.add(term, 1, () => ({
+          word,
+          sound: isNumber(term) ? '' : soundOf(term),
+        }));
+      }
     }
+    entry.things.forEach(term =>
+      words.add(thingOnShelf(term, entry.row.shelf), 1),
+    );
   }
   for (const { shelf, terms } of removed) {
     shelves.add(shelf, -1);
-    terms.forEach(term => words.add(term, -1));
+    terms.filter(isWord).forEach(term => words.add(term, -1));
+    thingsAmong(terms).forEach(term =>
+      words.add(thingOnShelf(term, shelf), -1),
+    );
   }
   return db.run`
     insert into search_count_changes

@@ -1,14 +1,11 @@
-import { allOf, anyReading, phrase } from './terms.js';
+import { anyReading } from './terms.js';
 import { equivalentsOf } from './text/equivalents.js';
 import { singular } from './text/inflections.js';
 import { isUnit } from './text/units.js';
 import { isNumber } from './text/words.js';
-import { countMatches, RARE_WORD_PRODUCTS } from './wordLookUp.js';
+import { countOf, RARE_WORD_PRODUCTS } from './wordLookUp.js';
 
 // What a word of the query means beside the next one. Each step takes the words and gives them.
-
-const countOf = (ctx, vocabulary, query) =>
-  vocabulary.remember(query, () => countMatches(ctx, query));
 
 /** `5 kg` is one word, which a product with a 5 and a kg elsewhere does not have. */
 export function joinQuantities(words) {
@@ -70,39 +67,3 @@ export async function joinCompounds(ctx, vocabulary, given) {
   }
   return words;
 }
-
-/** Of several corrections, prefers one that products have together with the words on either side. */
-export const correctInContext = (ctx, vocabulary, words) =>
-  Promise.all(
-    words.map(async (word, at) => {
-      const neighbours = [words[at - 1], words[at + 1]].filter(Boolean);
-      if (
-        !word.correction ||
-        word.spellings.length < 2 ||
-        neighbours.length === 0
-      ) {
-        return word;
-      }
-      const weighed = await Promise.all(
-        word.spellings.map(async spelling => {
-          let { odds } = spelling;
-          for (const { readings } of neighbours) {
-            const together = await countOf(
-              ctx,
-              vocabulary,
-              allOf([phrase(spelling.term), anyReading(readings)]),
-            );
-            odds += together > 0 ? 2 + Math.log(together) : 0;
-          }
-          return { ...spelling, odds };
-        }),
-      );
-      const [best] = weighed.sort((a, b) => b.odds - a.odds);
-      return {
-        ...word,
-        correction: best.word,
-        readings: [best.term],
-        products: best.products,
-      };
-    }),
-  );

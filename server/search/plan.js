@@ -40,10 +40,14 @@ function priceRange(limits) {
 export function planSearch(
   vocabulary,
   request,
-  { words: allWords, priceInWords },
+  { words: allWords, afterName, priceInWords },
 ) {
   const found = allWords.filter(word => word.products > 0);
-  const words = weigh(found.length > 0 ? found : allWords, vocabulary.products);
+  const words = weigh(
+    found.length > 0 ? found : allWords,
+    afterName,
+    vocabulary.products,
+  );
   const tags = filterTags(request);
   const isOnlySigns =
     Boolean(request.q?.trim()) &&

@@ -1,7 +1,7 @@
 import { sumOf } from '../../rules/money.js';
 import { sql } from '../platform/database/index.js';
 import { anyOf, anyReading, phrase, tag, ZONE } from './terms.js';
-import { isAccessory } from './text/titles.js';
+import { isAccessory, thingIn } from './text/titles.js';
 
 // What an entry scores, on top of its standing: 1,000 for being in stock, and a few hundred for
 // ratings and sales. The first six are shared out among the query's words.
@@ -14,6 +14,8 @@ const POINTS = {
   inCategory: 1500,
   eachPairSideBySide: 1500,
   isTheThing: 1200,
+  isOneOfTheLastTwoWords: 600,
+  isAtHome: 2000,
   accessory: -2500,
   eachDoublingOfLength: -700,
 };
@@ -36,7 +38,10 @@ const rarityOf = (products, allProducts) =>
   Math.log(1 + (Math.max(allProducts - products, 0) + 0.5) / (products + 0.5));
 
 /** Gives each word its `share` of the query's meaning: the rarer the word, the larger. */
-export function weigh(words, allProducts) {
+export function weigh(words, afterName, allProducts) {
+  const thing =
+    thingIn(words.filter(({ term }) => !afterName.includes(term))) ??
+    words.at(-1);
   const weights = words.map(
     ({ looseProducts, correction, isQuantity }) =>
       (LEAST_WEIGHT + rarityOf(looseProducts, allProducts)) *
@@ -44,7 +49,11 @@ export function weigh(words, allProducts) {
       (isQuantity ? TRUST_IN_QUANTITY : 1),
   );
   const total = sumOf(weights, weight => weight);
-  return words.map((word, at) => ({ ...word, share: weights[at] / total }));
+  return words.map((word, at) => ({
+    ...word,
+    share: weights[at] / total,
+    isTheThing: word === thing,
+  }));
 }
 
 export const strictly = (word, zones) =>
@@ -88,16 +97,20 @@ function pairSignals(words, { isClosest }) {
 }
 
 function thingSignals(words) {
+  const thing = words.find(word => word.isTheThing);
   const wantsAccessory = words.some(word => word.readings.some(isAccessory));
   return [
+    { query: strictly(thing, ZONE.thing), points: POINTS.isTheThing },
     {
       query: anyOf(words.slice(-2).map(word => strictly(word, ZONE.thing))),
-      points: POINTS.isTheThing,
+      points: POINTS.isOneOfTheLastTwoWords,
     },
-    ...(wantsAccessory
-      ? []
-      : [{ query: tag.accessory, points: POINTS.accessory }]),
-  ];
+    thing.homeShelves.length > 0 && {
+      query: anyOf(thing.homeShelves.map(tag.category)),
+      points: POINTS.isAtHome,
+    },
+    !wantsAccessory && { query: tag.accessory, points: POINTS.accessory },
+  ].filter(Boolean);
 }
 
 /** SQL for how well entry `e` answers the words. */

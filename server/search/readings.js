@@ -1,4 +1,5 @@
 import { sumOf } from '../../rules/money.js';
+import { homeShelvesOf } from './homeShelves.js';
 import {
   likelySpellings,
   soundsToLookUp,
@@ -10,7 +11,8 @@ import {
   equivalentsOf,
 } from './text/equivalents.js';
 import { halvesOf, relatedForms } from './text/inflections.js';
-import { asInitials } from './text/sounds.js';
+import { asInitials, soundOf } from './text/sounds.js';
+import { asUnit } from './text/units.js';
 import { isNumber } from './text/words.js';
 import {
   countProductsWith,
@@ -29,11 +31,22 @@ const distinct = candidates => [
   ...new Map(candidates.map(each => [each.term, each])).values(),
 ];
 
+/** For `aata`, atta comes before flour. */
+function otherNamesOf(term) {
+  const sound = soundOf(term);
+  const soundsAlike = name => soundOf(name) === sound;
+  return [
+    ...equivalentsOf(term).sort((a, b) => soundsAlike(b) - soundsAlike(a)),
+    ...asInitials(term),
+    ...asUnit(term),
+  ];
+}
+
 async function gatherCandidates(ctx, typed) {
   const { term } = typed;
   const lists = {
     itself: [term],
-    equivalents: [...equivalentsOf(term), ...asInitials(term)],
+    equivalents: otherNamesOf(term),
     heardAs: equivalentsBySound(term),
     startOf: equivalentsByStart(term),
     forms: relatedForms(term),
@@ -46,6 +59,7 @@ async function gatherCandidates(ctx, typed) {
       .flat()
       .flatMap(reading => reading.split(' ')),
     sounds: soundsToLookUp(term),
+    things: [term, ...lists.equivalents],
   });
   const ofKind = (...kinds) =>
     distinct(found.filter(({ kind }) => kinds.includes(kind)));
@@ -63,6 +77,9 @@ async function gatherCandidates(ctx, typed) {
     ...Object.fromEntries(
       Object.entries(lists).map(([name, list]) => [name, inCatalogue(list)]),
     ),
+    things: found
+      .filter(({ kind }) => kind === 'shelf')
+      .map(row => ({ shelf: Number(row.term), products: row.products })),
     splits: ofKind('split'),
     completions: ofKind('longer'),
     otherScript: transliterations(typed, ofKind('sounds')),
@@ -140,7 +157,7 @@ function choose(candidates, { isLast, exact }) {
  * matches when it has one of the `readings`. It is a close match with one of the
  * `looseReadings`, and less so with one of the `parts`.
  */
-export async function readWord(ctx, typed, exact) {
+export async function readWord(ctx, vocabulary, typed, exact) {
   if (isNumber(typed.term)) {
     const products = await countProductsWith(ctx, typed.term);
     const number = describe(typed, { meant: [{ ...typed, products }] });
@@ -150,6 +167,7 @@ export async function readWord(ctx, typed, exact) {
   const read = isLast =>
     describe(typed, {
       ...candidates,
+      homeShelves: homeShelvesOf(candidates.things, vocabulary),
       ...choose(candidates, { isLast, exact }),
     });
   return { inMiddle: read(false), atEnd: read(true) };
@@ -163,7 +181,9 @@ function describe(
     possible = [],
     spellings = [],
     completions = [],
+    startOf = [],
     halves = [],
+    homeShelves = [],
   },
 ) {
   const loose = distinct([...meant, ...possible]);
@@ -178,7 +198,11 @@ function describe(
     looseReadings: termsOf(loose),
     looseProducts: productsIn(loose),
     parts: halves.flatMap(({ term }) => term.split(' ')),
-    completions: completions.map(({ term }) => term),
+    completions: [
+      ...completions,
+      ...startOf.toSorted((a, b) => b.products - a.products),
+    ].map(({ term }) => term),
+    homeShelves,
     compounds: [],
     withPrevious: [],
   };

@@ -13,7 +13,9 @@ function slipsAllowed({ length }) {
   return length < 7 ? 1.4 : 2.4;
 }
 
-// Doubling a letter, or spelling by ear, is a likelier slip than any other.
+const sortedLetters = word => [...word].sort().join('');
+
+// Doubling a letter, swapping two, or spelling by ear is a likelier slip than any other.
 function slipsBetween(typed, candidate) {
   const edits = Math.min(
     editDistance(typed.term, candidate.term).steps,
@@ -22,9 +24,11 @@ function slipsBetween(typed, candidate) {
   );
   const onlyDoubling = squeeze(typed.term) === squeeze(candidate.term);
   const soundsAlike = soundOf(typed.term) === soundOf(candidate.term);
+  const onlySwapping =
+    sortedLetters(typed.word) === sortedLetters(candidate.word);
   const startsAlike = typed.term[0] === candidate.term[0];
   return (
-    edits * (onlyDoubling ? 0.4 : soundsAlike ? 0.7 : 1) +
+    edits * (onlyDoubling ? 0.4 : soundsAlike || onlySwapping ? 0.7 : 1) +
     (startsAlike ? 0 : 0.3)
   );
 }
@@ -32,7 +36,10 @@ function slipsBetween(typed, candidate) {
 /** The candidates that `typed` may be a slip for, likeliest first. */
 export const likelySpellings = (typed, candidates) =>
   candidates
-    .filter(({ term }) => isDevanagari(term) === isDevanagari(typed.term))
+    .filter(
+      ({ term }) =>
+        term.length > 2 && isDevanagari(term) === isDevanagari(typed.term),
+    )
     .map(candidate => ({ ...candidate, slips: slipsBetween(typed, candidate) }))
     .filter(({ slips }) => slips > 0 && slips <= slipsAllowed(typed.word))
     .map(candidate => ({

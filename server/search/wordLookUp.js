@@ -1,6 +1,6 @@
 import { sql } from '../platform/database/index.js';
 import { entriesMatching } from './matches.js';
-import { allOf, phrase, quote } from './terms.js';
+import { allOf, phrase, quote, thingOnShelf } from './terms.js';
 import { halvesOf } from './text/inflections.js';
 import { isDevanagari, plainSpelling } from './text/sounds.js';
 import { isBarcode } from './text/words.js';
@@ -71,15 +71,25 @@ function splitsSeen(word) {
     where seen.products > 0`;
 }
 
+const shelvesHolding = things => sql`
+  select 'shelf', split_part(term, ' ', 2), null, products
+  from unnest((select ${things.map(term =>
+    thingOnShelf(term),
+  )}::text[])) as thing (start),
+  lateral (
+    select * from search_words
+    where term > start and term < start || ':' and products > 0 offset 0) counts`;
+
 /**
  * The catalogue's words that a typed one may stand for, as `{kind, term, word, products}`:
  * `named` among the given terms, `longer` than it, with one of the given `sounds`, `near` it in
- * spelling, or a `split` of it into two that some product has side by side.
+ * spelling, or a `split` of it into two that some product has side by side. A `shelf`
+ * has its id as the term, and counts the products there that are one of the `things`.
  */
 export const findCandidates = (
   { db },
   { word, term },
-  { terms, sounds },
+  { terms, sounds, things },
 ) => db.many`
   ${commonest(500, 'named', sql`term = any((select ${terms}::text[])::text[])`)}
   union all ${commonest(6, 'longer', isLonger(word))}
@@ -89,7 +99,8 @@ export const findCandidates = (
     sql`sound = any((select ${sounds}::text[])::text[])`,
   )}
   union all ${commonest(200, 'near', isNear(term))}
-  union all ${splitsSeen(word)}`;
+  union all ${splitsSeen(word)}
+  union all ${shelvesHolding(things)}`;
 
 export async function countProductsWith({ db }, term) {
   if (isBarcode(term)) {
@@ -100,5 +111,8 @@ export async function countProductsWith({ db }, term) {
   return known?.products ?? 0;
 }
 
-export const countMatches = async ({ db }, query) =>
+const countMatches = async ({ db }, query) =>
   (await db.one`select count(*) from ${firstMatchesOf(query)}`).count;
+
+export const countOf = (ctx, vocabulary, query) =>
+  vocabulary.remember(query, () => countMatches(ctx, query));

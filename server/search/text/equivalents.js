@@ -25,10 +25,13 @@ function lookUpBy(keyOf) {
 /** Other names for the same thing, in English and Hindi. */
 export const equivalentsOf = lookUpBy(phrase => phrase);
 
+// A short vowel or a last nasal, which people spell as they please: `tamater`, `sarso`.
+const UNSTRESSED = /\Ba\B|e(?=[lr]$)|(?<=o)n$/g;
+
 /** The same, for a Hindi word that is spelt otherwise than in the list. */
 export const equivalentsBySound = lookUpBy(phrase => {
   const plain = plainSpelling(phrase);
-  return plain.length < 5 ? plain : plain.replace(/\Ba\B/g, '');
+  return plain.length < 5 ? plain : plain.replace(UNSTRESSED, '');
 });
 
 /** The same, for a word of the list that is still being typed. */

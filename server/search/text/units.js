@@ -42,6 +42,27 @@ const THOUSANDTH = new Map([...THOUSANDFOLD].map(pair => pair.reverse()));
 
 export const isUnit = term => UNITS.has(term);
 
+/** The index has `500 gms` as `500 gram`, where `gms` alone must still find it. */
+export const asUnit = term =>
+  term.length > 1 && isUnit(term) && UNITS.get(term) !== term
+    ? [UNITS.get(term)]
+    : [];
+
+const AMOUNTS_IN_WORDS = new Map(
+  Object.entries({
+    0.25: '1/4 quarter pav paav पाव',
+    0.5: '1/2 half aadha adha आधा',
+    1: 'one ek एक',
+    1.5: 'dedh डेढ',
+    2: 'two do दो',
+    2.5: 'dhai ढाई',
+    3: 'three teen तीन',
+    4: 'four char chaar चार',
+    5: 'five panch paanch पांच',
+    10: 'ten das दस',
+  }).flatMap(([amount, names]) => names.split(' ').map(name => [name, amount])),
+);
+
 function inUsualUnit(amount, unit) {
   if (amount >= 1000 && THOUSANDFOLD.has(unit)) {
     return [amount / 1000, THOUSANDFOLD.get(unit)];
@@ -52,10 +73,13 @@ function inUsualUnit(amount, unit) {
   return [amount, unit];
 }
 
-/** Gives `1000 gms`, `1.0 kilo` and `1 kg` the same terms. */
+/** Gives `1000 gms`, `ek kilo` and `1 kg` the same terms. */
 export function normaliseQuantities(words) {
   for (let at = 1; at < words.length; at++) {
     const [amount, unit] = [words[at - 1], words[at]];
+    if (THOUSANDTH.has(UNITS.get(unit.term))) {
+      amount.term = AMOUNTS_IN_WORDS.get(amount.word) ?? amount.term;
+    }
     if (UNITS.has(unit.term) && /^\d/.test(amount.term)) {
       unit.term = UNITS.get(unit.term);
       if (/^[\d.]{1,9}$/.test(amount.term)) {

@@ -59,6 +59,7 @@ export const remote = {
     }
   },
   showAlone,
+  refreshAll: () => queryClient.invalidateQueries(),
   startSession,
   endSession,
   hideToast,

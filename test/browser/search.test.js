@@ -129,6 +129,20 @@ test('a slow earlier reply never replaces a newer one', async () => {
   assert.equal(await app.text(/\brice\b/i).count(), 0);
 });
 
+test('a next page that a refresh interrupts is asked for again', async () => {
+  const held = [];
+  const app = await openSearch(
+    { category: 'Stationery' },
+    {
+      beforeLoad: page =>
+        page.route(/page=2/, route => held.push(route), { times: 1 }),
+    },
+  );
+  await eventually(() => assert.equal(held.length, 1));
+  await app.refreshAll();
+  await app.see('Notebook no. 21');
+});
+
 test('the list loads as it scrolls, and keeps its place under a product and under the suggestions', async () => {
   const app = await openSearch({ category: 'Stationery' });
   await app.see('50 products');

@@ -78,6 +78,7 @@ function driverOf(page) {
     openLink: url => remote('openLink', url),
     chooseLanguage: language => remote('chooseLanguage', language),
     setTextScale: scale => remote('setTextScale', scale),
+    refreshAll: () => remote('refreshAll'),
     screens: () => remote('screens'),
 
     async forgetUser() {

@@ -1,3 +1,4 @@
+import { useEffect, useState } from 'react';
 import { FlatList, StyleSheet } from 'react-native';
 import { space } from '../constants/theme';
 import { usePullToRefresh } from '../hooks/usePullToRefresh';
@@ -21,6 +22,23 @@ function NextPage({ query }) {
   );
 }
 
+// A list tells of its end only once, so the wish is kept through a refresh that delays or cancels the page.
+function useLoadMore(query) {
+  const [endedAt, setEndedAt] = useState(null);
+  const { data, fetchNextPage } = query;
+  const shouldLoad =
+    endedAt === data?.length &&
+    query.hasNextPage &&
+    query.fetchStatus === 'idle' &&
+    !query.isFetchNextPageError;
+  useEffect(() => {
+    if (shouldLoad) {
+      fetchNextPage();
+    }
+  }, [shouldLoad, fetchNextPage]);
+  return () => setEndedAt(data?.length);
+}
+
 /** A FlatList of an infinite query whose `data` is its items, with every state and pull to refresh. */
 export function PagedList({
   query,
@@ -31,14 +49,13 @@ export function PagedList({
 }) {
   const paddingBottom = useBottomSpace();
   const refreshControl = usePullToRefresh(query.refetch);
-  const canLoadMore =
-    query.hasNextPage && !query.isFetching && !query.isFetchNextPageError;
+  const loadMore = useLoadMore(query);
   return (
     <FlatList
       data={query.data}
       keyboardShouldPersistTaps="handled"
       refreshControl={refreshControl}
-      onEndReached={canLoadMore ? () => query.fetchNextPage() : undefined}
+      onEndReached={loadMore}
       onEndReachedThreshold={1}
       ListEmptyComponent={
         <QueryState query={query} skeleton={skeleton} empty={empty} />

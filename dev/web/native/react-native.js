@@ -1,5 +1,6 @@
 import { useEffect, useEffectEvent } from 'react';
 import {
+  InteractionManager,
   Modal as WebModal,
   NativeModules as WebModules,
   TextInput,
@@ -21,6 +22,9 @@ export const requireNativeComponent = () => View;
 
 // A bottom sheet's input asks for this by its name in React Native.
 TextInput.State.currentlyFocusedInput = TextInput.State.currentlyFocusedField;
+
+// Lists then add rows on a timer, as on a phone. An idle callback may never come while the wheel turns.
+InteractionManager.setDeadline(16);
 
 // react-native-web's own always throws. In a browser, a view's element is its handle.
 export const findNodeHandle = view => (view instanceof Element ? view : null);

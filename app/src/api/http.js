@@ -17,7 +17,12 @@ export class RequestError extends Error {
 
   /** The server turned the request down. After any other error, a write may have taken effect. */
   get isRefusal() {
-    return this.status >= 400 && this.status < 500;
+    return this.status >= 400 && this.status < 500 && !this.isPutOff;
+  }
+
+  /** The request was not looked at, which says nothing of an earlier copy of it. */
+  get isPutOff() {
+    return this.status === 408 || this.status === 429;
   }
 }
 

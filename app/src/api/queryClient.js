@@ -8,7 +8,10 @@ const MAX_RETRIES = 1;
 
 // After a time-out the user has waited long enough, and is offered Retry instead.
 const retry = (failures, error) =>
-  failures < MAX_RETRIES && !error.isRefusal && error.code !== 'timeout';
+  failures < MAX_RETRIES &&
+  !error.isRefusal &&
+  !error.isPutOff &&
+  error.code !== 'timeout';
 
 export const queryClient = new QueryClient({
   defaultOptions: {

@@ -82,7 +82,7 @@ test('a recent payee is paid in three taps, the warning of a repeat included', a
   const shopper = await potli.shopper();
   await sendMoney(potli, shopper);
   const { app } = await open({ shopper, route: 'Pay' });
-  await app.tap('Pay Rohan Kulkarni');
+  await app.tap('Rohan Kulkarni');
   await app.fill('Amount', '250.50');
   await app.tap('Pay Rohan ₹250.50');
   await app.see('You sent Rohan Kulkarni the same amount');

@@ -21,7 +21,7 @@ export const loadsData = screen => !NEEDS_NO_DATA.includes(screen);
 const isScreenData = ({ pathname }) =>
   !/^\/(app\/|hubs\/|push|health$|me$)/.test(pathname);
 
-// A refusal, because the app would try a 5xx again by itself before it showed the error.
+// A 429, because the app would try a 5xx again by itself before it showed the error.
 const REFUSAL = { status: 429, json: { code: 'noAnswer' } };
 
 /** Runs in the page. */

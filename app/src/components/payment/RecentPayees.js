@@ -23,13 +23,18 @@ export function RecentPayees({ payees }) {
         {payees.map(({ vpa, name }) => (
           <Touchable
             key={vpa}
-            label={t('payName', { name })}
+            accessibilityHint={t('title')}
             onPress={() => navigation.navigate('Amount', { vpa })}
             style={styles.payee}
           >
             <Avatar name={name} />
-            <Text variant="caption" weight="medium" numberOfLines={1}>
-              {name.split(' ')[0]}
+            <Text
+              variant="caption"
+              weight="medium"
+              align="center"
+              numberOfLines={2}
+            >
+              {name}
             </Text>
           </Touchable>
         ))}
@@ -41,6 +46,6 @@ export function RecentPayees({ payees }) {
 const styles = StyleSheet.create({
   section: { gap: space.sm },
   strip: { marginHorizontal: -space.gutter },
-  payees: { gap: space.md, paddingHorizontal: space.md },
-  payee: { width: 64, alignItems: 'center', gap: space.xs },
+  payees: { gap: space.xs, paddingHorizontal: space.md },
+  payee: { width: 72, alignItems: 'center', gap: space.xs },
 });

@@ -2,7 +2,7 @@ import { formatRupees } from '@potli/rules';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useMakePrimary, useUnlink } from '../../api/bankLinks';
-import { BandedCard, Icon, ListRow, Text } from '../../components';
+import { BandedCard, IconButton, ListRow, Text } from '../../components';
 import { copyText } from '../../device/clipboard';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { confirm, showToast } from '../../stores/alerts';
@@ -74,9 +74,15 @@ export function AccountCard({ link, action }) {
         icon="at"
         title={link.vpa}
         subtitle={`${t('upiId')} · ${accountKind(link)}`}
-        right={<Icon name="content-copy" size={20} color="link" />}
-        spokenLabel={t('copyId', link)}
-        onPress={() => copyText(link.vpa)}
+        right={
+          <IconButton
+            icon="content-copy"
+            variant="plain"
+            color="link"
+            label={t('copyId', link)}
+            onPress={() => copyText(link.vpa)}
+          />
+        }
       />
       {tasks
         .filter(({ onPress }) => onPress)

@@ -139,7 +139,7 @@ test.each(['shouldStartLoadWithRequest', 'navigationStateChange'])(
       <BankPage url="https://bank.test/pay" onFinish={onFinish} />
     ));
     const goTo = url =>
-      fireEvent(screen.getByLabelText('Your bank’s secure page'), event, {
+      fireEvent(screen.getByLabelText('Secure bank page'), event, {
         url,
       });
     goTo('https://bank.test/otp?next=https://potli.test/bank/return');

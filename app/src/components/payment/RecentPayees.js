@@ -4,6 +4,22 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import { space } from '../../constants/theme';
 import { Avatar, SectionTitle, Text, Touchable } from '..';
 
+const LINE = { variant: 'caption', align: 'center', numberOfLines: 1 };
+
+function PayeeName({ name }) {
+  const [first, ...rest] = name.split(' ');
+  return (
+    <View style={styles.name}>
+      <Text weight="medium" {...LINE}>
+        {first}
+      </Text>
+      <Text color="quiet" {...LINE}>
+        {rest.join(' ')}
+      </Text>
+    </View>
+  );
+}
+
 export function RecentPayees({ payees }) {
   const { t } = useTranslation('sendMoney');
   const navigation = useNavigation();
@@ -28,14 +44,7 @@ export function RecentPayees({ payees }) {
             style={styles.payee}
           >
             <Avatar name={name} />
-            <Text
-              variant="caption"
-              weight="medium"
-              align="center"
-              numberOfLines={2}
-            >
-              {name}
-            </Text>
+            <PayeeName name={name} />
           </Touchable>
         ))}
       </ScrollView>
@@ -47,5 +56,6 @@ const styles = StyleSheet.create({
   section: { gap: space.sm },
   strip: { marginHorizontal: -space.gutter },
   payees: { gap: space.xs, paddingHorizontal: space.md },
+  name: { alignSelf: 'stretch' },
   payee: { width: 72, alignItems: 'center', gap: space.xs },
 });

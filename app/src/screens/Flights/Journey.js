@@ -97,7 +97,7 @@ export function Itinerary({ flight: { airline, cabin, segments } }) {
 }
 
 const styles = StyleSheet.create({
-  end: { flex: 7 },
-  between: { flex: 6, gap: 2 },
+  end: { minWidth: 88, maxWidth: '33%' },
+  between: { flex: 1, gap: 2 },
   layover: { alignSelf: 'center' },
 });

@@ -22,7 +22,7 @@ function Balance({ hub }) {
   const { t } = useTranslation('pay');
   if (hub.data) {
     return (
-      <Text variant="hero" color="white" numberOfLines={1} adjustsFontSizeToFit>
+      <Text variant="hero" color="white">
         {formatRupees(hub.data.walletP)}
       </Text>
     );
@@ -90,7 +90,7 @@ export function WalletCard({ hub }) {
   const isOnline = useIsOnline();
   return (
     <DarkCard outlined style={styles.card}>
-      <Row>
+      <Row wrap>
         <Touchable
           onPress={() => navigation.navigate('WalletStatement')}
           style={styles.balance}
@@ -121,7 +121,7 @@ export function WalletCard({ hub }) {
 
 const styles = StyleSheet.create({
   card: { gap: space.md, paddingBottom: 0 },
-  balance: { flex: 1, gap: space.xs },
+  balance: { flexGrow: 1, gap: space.xs },
   foot: {
     minHeight: sizes.touch,
     borderTopWidth: 1,

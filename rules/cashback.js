@@ -9,7 +9,7 @@ export const CASHBACK_TIERS = [
 export const groceryTotal = lines =>
   sumOf(lines, line => (line.isGrocery ? line.priceP * line.qty : 0));
 
-export const cashbackPercent = groceryP =>
+const cashbackPercent = groceryP =>
   CASHBACK_TIERS.filter(tier => tier.fromP <= groceryP).pop()?.percent ?? 0;
 
 /** The tier's rate on the whole of the groceries, rounded down to the paisa. */

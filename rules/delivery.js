@@ -3,7 +3,7 @@ import { addDays, istDay } from './time.js';
 
 export const DELIVERY_TYPES = ['standard', 'twoDay', 'oneDay', 'slot'];
 export const FREE_DELIVERY_FROM_P = rupees(499);
-export const STANDARD_FEE_P = rupees(40);
+const STANDARD_FEE_P = rupees(40);
 
 const DAYS_TO_ARRIVE = { standard: 4, twoDay: 2, oneDay: 1 };
 

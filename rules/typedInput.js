@@ -7,7 +7,7 @@ const NUMBER_PUNCTUATION =
   /[ ()[\]{}\u2010-\u2015\u2043\u2212\u2e3a\u2e3b\ufe58\ufe63\uff0d-]/g;
 const DEVANAGARI_ZERO = 0x966;
 
-export const MAX_NAME_LENGTH = 80;
+const MAX_NAME_LENGTH = 80;
 
 export const cleanTyped = text =>
   String(text ?? '')

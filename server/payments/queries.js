@@ -34,10 +34,8 @@ export const findPaymentById = ({ db }, id) =>
 export const listPaymentsFor = ({ db }, { userId, refId }) =>
   db.many`select * from payments where user_id = ${userId} and ref_id = ${refId} order by id`;
 
-const findInStage = ({ db }, { userId, refId }, stage) => db.one`
-  select * from payments where user_id = ${userId} and ref_id = ${refId} and stage = ${stage}`;
-
-export const findPaidPayment = (ctx, ref) => findInStage(ctx, ref, 'paid');
-
-export const hasPendingPayment = async (ctx, ref) =>
-  Boolean(await findInStage(ctx, ref, 'pending'));
+export const hasPendingPayment = async ({ db }, { userId, refId }) =>
+  Boolean(
+    await db.one`
+    select id from payments where user_id = ${userId} and ref_id = ${refId} and stage = 'pending'`,
+  );

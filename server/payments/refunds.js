@@ -143,10 +143,5 @@ export async function sendRefundToBank(ctx, { userId, refundId }) {
   return null;
 }
 
-/** The refunds on every attempt to pay for one thing, oldest first. */
-export const listRefundsFor = ({ db }, { userId, refId }) => db.many`
-  select r.* from payments p join refunds r on (r.user_id, r.payment_id) = (p.user_id, p.id)
-  where p.user_id = ${userId} and p.ref_id = ${refId} order by r.id`;
-
 export const listRefundsOf = ({ db }, { userId, id }) =>
   db.many`select * from refunds where user_id = ${userId} and payment_id = ${id} order by id`;

@@ -72,7 +72,8 @@ test('with the hub out of reach, the push alone tells of a change, and a tap ope
   await Promise.all([app.tap(/Your order is packed/), sale.advance('packed')]);
   await seeStep(app, /Packed, current step/);
 
-  await app.go('Notices');
+  await app.go('Account');
+  await app.tap(/^Notifications .* \d new$/);
   await app.see('is packed and ready to leave');
   await eventually(async () =>
     assert.equal((await sale.shopper.get('/notices/unread')).unread, 0),

@@ -1,7 +1,4 @@
-import {
-  createNavigationContainerRef,
-  useNavigation,
-} from '@react-navigation/native';
+import { createNavigationContainerRef } from '@react-navigation/native';
 
 export const TABS_ROUTE = 'Tabs';
 
@@ -11,11 +8,3 @@ export const navigationRef = createNavigationContainerRef();
 /** Closes every screen above the tabs, and shows that tab. */
 export const goToTab = name =>
   navigationRef.navigate(TABS_ROUTE, { screen: name }, { pop: true });
-
-/** The screens that this build has, so that no link leads nowhere. */
-export function useRouteNames() {
-  const navigation = useNavigation();
-  return (navigation.getParent() ?? navigation).getState().routeNames;
-}
-
-export const useHasRoute = name => useRouteNames().includes(name);

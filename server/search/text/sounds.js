@@ -18,7 +18,7 @@ const VOWEL_SIGNS = lettersOf(`
 export const isDevanagari = word => /^[\u0900-\u097f]/.test(word);
 
 /** Devanagari in Roman letters. A consonant carries an `a`, except at the end of the word. */
-export const romanise = word =>
+const romanise = word =>
   [...word]
     .map((letter, at) => {
       const next = word[at + 1];

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { version } from '../../../package.json';
 import { useMe, useSignOut } from '../../api/account';
+import { useUnreadNotices } from '../../api/notices';
 import {
   BandedCard,
   Button,
@@ -8,6 +9,7 @@ import {
   ListRow,
   QueryState,
   Screen,
+  StatusPill,
   TabHeader,
 } from '../../components';
 import { confirm } from '../../stores/alerts';
@@ -38,6 +40,14 @@ function SignOutButton() {
       loading={signOut.isPending}
       onPress={ask}
     />
+  );
+}
+
+function UnreadPill() {
+  const { t } = useTranslation('notices');
+  const unread = useUnreadNotices();
+  return (
+    unread > 0 && <StatusPill tone="caution" label={t('unread', { unread })} />
   );
 }
 
@@ -73,6 +83,8 @@ export function AccountScreen({ navigation }) {
               icon={icon}
               title={t(`links.${route}.title`)}
               subtitle={t(`links.${route}.detail`)}
+              right={route === 'Notices' && <UnreadPill />}
+              chevron
               onPress={() => navigation.navigate(route)}
             />
           ))}

@@ -1,5 +1,4 @@
 import { useFeatures } from '../../api/features';
-import { useRouteNames } from '../../navigation/actions';
 
 const SECTIONS = [
   {
@@ -39,14 +38,12 @@ const SECTIONS = [
   },
 ];
 
-/** The Account tab's links, less those whose screen or server feature is missing. */
+/** The Account tab's links, less those whose feature the server has switched off. */
 export function useSections() {
-  const routeNames = useRouteNames();
   const features = useFeatures();
-  const leadsSomewhere = ({ route, feature }) =>
-    routeNames.includes(route) && (!feature || features.includes(feature));
+  const isOn = ({ feature }) => !feature || features.includes(feature);
   return SECTIONS.map(section => ({
     ...section,
-    links: section.links.filter(leadsSomewhere),
-  })).filter(section => section.links.length > 0 || section.hasLanguage);
+    links: section.links.filter(isOn),
+  }));
 }

@@ -52,6 +52,7 @@ create table order_lines (
   primary key (user_id, order_id, product_id),
   foreign key (user_id, order_id) references orders
 );
+create index order_lines_by_product on order_lines (user_id, product_id);
 
 -- A row for each place taken, not a counter, so that giving one back needs no lock on the slot.
 create table slot_places (

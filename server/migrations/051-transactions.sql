@@ -4,7 +4,9 @@ create extension if not exists btree_gin;
 -- The history merges three tables by time, reading one page from each.
 create index payments_by_time on payments (user_id, created_at, id);
 create index refunds_by_time on refunds (user_id, created_at, id);
-create index cashback_by_time on ledger_entries (user_id, created_at)
+create function entry_key(id bigint) returns uuid language sql immutable parallel safe
+  return lpad(to_hex(id), 32, '0')::uuid;
+create index cashback_by_time on ledger_entries (user_id, created_at, entry_key(id))
   where account = 'wallet' and reason = 'cashback';
 
 -- A filter or a search that few rows match must not read all the others.

@@ -14,7 +14,8 @@ async function itemFor({ db }, { userId, productId }) {
     select group_id, (
       select line.options from order_lines line
       join orders on orders.user_id = line.user_id and orders.id = line.order_id
-      where line.user_id = ${userId} and (line.group_id = p.group_id or line.product_id = p.id)
+      where line.user_id = ${userId}
+        and line.product_id = any(array(select id from products where group_id = p.group_id))
         and status_history @> '[{"status": "delivered"}]'
       order by line.product_id = p.id desc limit 1) as received_options
     from products p where id = ${productId}`;

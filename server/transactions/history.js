@@ -20,7 +20,7 @@ const SOURCES = {
     from refunds t join payments p on (p.user_id, p.id) = (t.user_id, t.payment_id)
     where t.user_id = ${userId}`,
   cashback: userId => sql`
-    select 'cashback' as kind, lpad(to_hex(t.id), 32, '0')::uuid as key, t.created_at, t.amount_p,
+    select 'cashback' as kind, entry_key(t.id) as key, t.created_at, t.amount_p,
       'wallet' as method, true as has_landed, ${OF_PAYMENT}
     from ledger_entries t left join payments p on (p.user_id, p.id) = (t.user_id, t.payment_id)
     where t.user_id = ${userId} and t.account = 'wallet' and t.reason = 'cashback'`,

@@ -4,7 +4,7 @@ import { createAccessReader, signedOut } from './tokens.js';
 
 // A process that missed the news of a sign-out finds out within this time.
 const RECHECK_MS = 30_000;
-const REMEMBERED = 20_000;
+const REMEMBERED = 5000;
 
 // A browser's WebSocket cannot send headers, so it alone may put the token in the address.
 const tokenOf = ({ headers, query }) =>

@@ -12,7 +12,7 @@ const REMEMBER_MS = 60_000;
  * only ids: prices and stock are read afresh for each reply.
  */
 export function createRecommender(ctx) {
-  const answers = new LRUCache({ max: 10_000, ttl: REMEMBER_MS });
+  const answers = new LRUCache({ max: 2000, ttl: REMEMBER_MS });
   ctx.db.subscribe(SHELVES_CHANGED, () => answers.clear());
 
   function remember(key, load) {

@@ -80,7 +80,11 @@ test('a recent recharge is repeated, and charged once though the first reply is 
   await app.see('your wallet may have paid it');
   await app.page.route(
     '**/payments',
-    route => route.fulfill({ status: 429, json: { code: 'tooManyRequests', retryAfterS: 1 } }),
+    route =>
+      route.fulfill({
+        status: 429,
+        json: { code: 'tooManyRequests', retryAfterS: 1 },
+      }),
     { times: 1 },
   );
   await app.tap(/^Pay from wallet/);

@@ -1,10 +1,16 @@
 import { readdirSync } from 'node:fs';
 
+const ROOMY_HEAP = '--max-semi-space-size=64';
+
 const filesIn = (...folders) =>
   folders.flatMap(folder =>
     readdirSync(`test/${folder}`, { recursive: true })
       .filter(file => file.endsWith('.test.js'))
-      .map(file => ['--test-reporter=spec', `test/${folder}/${file}`]),
+      .map(file => [
+        ROOMY_HEAP,
+        '--test-reporter=spec',
+        `test/${folder}/${file}`,
+      ]),
   );
 
 // Optimising the embedded database's WebAssembly costs more than one file's tests gain by it.
@@ -20,6 +26,7 @@ export const SUITES = {
   screens: {
     runs: [
       [
+        ROOMY_HEAP,
         'node_modules/jest/bin/jest.js',
         '--runInBand',
         '--config',
@@ -30,5 +37,6 @@ export const SUITES = {
   postgres: { runs: filesIn('postgres', 'api'), needs: ['postgresql'] },
   embedded: { runs: filesIn('api').map(withoutWasmOptimiser), embedded: true },
   rules: { runs: filesIn('rules') },
+  looks: { runs: filesIn('looks'), needs: ['chromium'], onlyWhenNamed: true },
   install: { runs: filesIn('install'), onlyWhenNamed: true },
 };

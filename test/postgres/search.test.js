@@ -29,7 +29,9 @@ test('word counts agree with the index after changes made at once', async () => 
   assert.deepEqual(
     await db.many`select term, products from search_words where products <> 0 order by term`,
     await db.many`
-      select term, count(*) as products from search_entries, unnest(tsvector_to_array(terms)) as term
-      where term not like '#%' group by term order by term collate "C"`,
+      select (word || case when word like '#%' then ' ' || shelf else '' end) collate "C" as term,
+        count(*) as products
+      from search_entries, unnest(tsvector_to_array(terms)) as word
+      where word not like '#%' or word like '#is:%' group by 1 order by 1`,
   );
 });

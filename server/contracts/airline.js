@@ -2,7 +2,8 @@ import { formatRupees } from '../../rules/index.js';
 import { addDays, istDay } from '../../rules/time.js';
 import { systemClock } from '../platform/clock.js';
 import { newId } from '../platform/ids.js';
-import { count, object, paise, string, time } from '../platform/schemas.js';
+import { count, object, paise, string } from '../platform/schemas.js';
+import { segment } from '../providers/airline.js';
 import {
   exactly,
   expectOneOrder,
@@ -18,15 +19,7 @@ const flight = id =>
     id,
     airline: string,
     cabin: exactly('economy'),
-    segments: some(
-      object({
-        from: string,
-        to: string,
-        depart: time,
-        arrive: time,
-        flightNo: string,
-      }),
-    ),
+    segments: some(segment),
     fareP: paise,
     cancelFeeP: count,
   });

@@ -18,8 +18,8 @@ import {
   paise,
   string,
   text,
-  time,
 } from '../platform/schemas.js';
+import { segment } from '../providers/airline.js';
 import { purchaseSchema } from '../purchases/index.js';
 
 export const flightQuery = object(
@@ -42,15 +42,7 @@ export const bookingRequest = object(
 const flightFields = {
   airline: string,
   cabin: string,
-  segments: array(
-    object({
-      from: string,
-      to: string,
-      depart: time,
-      arrive: time,
-      flightNo: string,
-    }),
-  ),
+  segments: array(segment),
   fareP: count,
   cancelFeeP: count,
 };

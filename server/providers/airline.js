@@ -1,3 +1,5 @@
+import { object, string, time } from '../platform/schemas.js';
+
 /**
  * The flight consolidator. Every method is async, and rejects when its answer is not known.
  *
@@ -18,3 +20,11 @@ export default {
   /** `{orderId, pnr, requestedAt}` gives `{outcome}`. A booking that is already cancelled gives `success`. */
   cancel: 'required',
 };
+
+export const segment = object({
+  from: string,
+  to: string,
+  depart: time,
+  arrive: time,
+  flightNo: string,
+});

@@ -3,11 +3,13 @@ import { execFileSync } from 'node:child_process';
 import { cpSync, rmSync } from 'node:fs';
 import { join } from 'node:path';
 import { test } from 'node:test';
+import { rupees } from '../../rules/money.js';
 import { checkBooks } from '../../server/ledger/index.js';
 import {
   migrate,
   migrationNames,
 } from '../../server/platform/database/migrate.js';
+import { leaveBusinessOpen } from '../releases/openBusiness.js';
 import {
   digestOf,
   loadSnapshot,
@@ -15,8 +17,9 @@ import {
   releases,
   takeSnapshot,
 } from '../releases/snapshot.js';
+import { advanceTo } from '../support/afterSale.js';
 import { liveFully, OPENING_WALLET } from '../support/fullLife.js';
-import { placeOrder } from '../support/orders.js';
+import { placeOrder, statusOf } from '../support/orders.js';
 import { startPotli } from '../support/potli.js';
 import { findPostgresProgram } from '../support/programs.js';
 import { shopperClient } from '../support/shopper.js';
@@ -27,8 +30,8 @@ import { FILM, titleNamed } from '../support/video.js';
 const potli = await potliForTests();
 const owner = await potli.shopper(OPENING_WALLET);
 await liveFully(potli, owner);
-await potli.ctx.jobs.stop();
-const today = await takeSnapshot(potli, owner);
+const openBusiness = await leaveBusinessOpen(potli);
+const today = { ...(await takeSnapshot(potli, owner)), openBusiness };
 
 /** `now`, without the fields that have been added since `then`. */
 function asItWas(now, then) {
@@ -42,15 +45,19 @@ function asItWas(now, then) {
     : now;
 }
 
+async function signIn(reopened, phone, more) {
+  const { api, urls } = reopened;
+  await api.post('/auth/otp/request', { phone });
+  const code = await latestCode(reopened, phone);
+  const tokens = await api.post('/auth/otp/verify', { phone, code });
+  return shopperClient(urls.api, { ...tokens, ...more });
+}
+
 /** Starts today's code on what `prepare` leaves. The snapshot's shopper must find all as it was, and shop on. */
 async function carryOn(t, { phone, pages }, prepare) {
   const reopened = await startPotli({ prepare });
   t.after(reopened.close);
-  const { api, ctx, urls } = reopened;
-  await api.post('/auth/otp/request', { phone });
-  const code = await latestCode(reopened, phone);
-  const shopper = shopperClient(urls.api, {
-    ...(await api.post('/auth/otp/verify', { phone, code })),
+  const shopper = await signIn(reopened, phone, {
     addressId: pages['/addresses'].items[0].id,
   });
   assert.deepEqual(asItWas(await pagesOf(shopper), pages), pages);
@@ -58,7 +65,7 @@ async function carryOn(t, { phone, pages }, prepare) {
   const { items } = await shopper.get('/products?q=basmati');
   await placeOrder(shopper, items, { walletP: 100 });
   await reopened.advance(0);
-  assert.deepEqual(await checkBooks(ctx), []);
+  assert.deepEqual(await checkBooks(reopened.ctx), []);
   return shopper;
 }
 
@@ -72,6 +79,43 @@ for (const [version, snapshot] of [...releases(), ['today', today]]) {
       snapshot.migrations,
     );
     await carryOn(t, snapshot, env => loadSnapshot(env, snapshot));
+  });
+
+  test(`the business that ${version} left open is finished`, async t => {
+    const open = snapshot.openBusiness;
+    const reopened = await startPotli({
+      prepare: env => loadSnapshot(env, snapshot),
+    });
+    t.after(reopened.close);
+    const shopper = await signIn(reopened, open.phone);
+    for (const paymentId of [
+      open.pendingPaymentId,
+      open.pendingTransferPaymentId,
+    ]) {
+      await reopened.bank.post('/answer', { paymentId, outcome: 'success' });
+      assert.equal(
+        (await shopper.get(`/payments/${paymentId}`)).status,
+        'success',
+      );
+    }
+    assert.equal(await statusOf(shopper, { id: open.unpaidOrderId }), 'placed');
+
+    await shopper.post(`/orders/${open.unshippedOrderId}/cancel`);
+    await shopper.post(`/orders/${open.deliveredOrderId}/return`, {
+      reason: 'Leaks',
+    });
+    await advanceTo(reopened, { id: open.deliveredOrderId }, 'refunded');
+    await advanceTo(reopened, { id: open.shippedOrderId }, 'delivered');
+    await advanceTo(reopened, { id: open.cashOrderId }, 'delivered');
+    await reopened.advance(0);
+
+    // Two kettles were kept and paid for online, ₹50 of them from the wallet, and ₹250.50 was sent.
+    const { balanceP } = await reopened.bank.get(
+      `/statement?phone=${open.phone}`,
+    );
+    assert.equal(rupees(10_00_000) - balanceP, rupees(2 * 929 - 50) + 25_050);
+    assert.equal(await shopper.walletP(), rupees(450));
+    assert.deepEqual(await checkBooks(reopened.ctx), []);
   });
 }
 

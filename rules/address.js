@@ -24,7 +24,7 @@ const words = (field, code, message) => text => {
   return tidy;
 };
 
-const optional = parse => text => cleanTyped(text) ? parse(text) : '';
+const optional = parse => text => (cleanTyped(text) ? parse(text) : '');
 
 /** The parser of each field that a shopper types in an address. */
 export const ADDRESS_PARSERS = {

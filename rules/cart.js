@@ -27,7 +27,7 @@ export function cartLine(product, qty) {
   return {
     productId,
     qty,
-    priceP: isOnDeal ? deal.priceP : deal?.regularPriceP ?? product.priceP,
+    priceP: isOnDeal ? deal.priceP : (deal?.regularPriceP ?? product.priceP),
     dealId: isOnDeal ? deal.id : null,
     mrpP,
     isGrocery,

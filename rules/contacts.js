@@ -19,9 +19,7 @@ export function mergeContacts(saved) {
     .map(([phone, name]) => ({
       phone,
       name,
-      sortKey: `${name ? '' : '\uffff'}${cleanTyped(
-        name,
-      ).toLowerCase()} ${phone}`,
+      sortKey: `${name ? '' : '\uffff'}${cleanTyped(name).toLowerCase()} ${phone}`,
     }))
     .sort(alphabetically);
 }

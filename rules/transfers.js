@@ -28,9 +28,7 @@ export function checkTransferAmount(amountP, code) {
     );
   }
   if (code?.minAmountP > amountP) {
-    const message = `This code asks for at least ${formatRupees(
-      code.minAmountP,
-    )}.`;
+    const message = `This code asks for at least ${formatRupees(code.minAmountP)}.`;
     throw Object.assign(new Refusal('belowCodeMinimum', message), {
       minAmountP: code.minAmountP,
     });

@@ -22,10 +22,7 @@ export async function sendCode(ctx, phone, address) {
   const code = String(randomInt(1_000_000)).padStart(6, '0');
   await ctx.db.run`
     insert into sign_in_codes (phone, code_hash, expires_at)
-    values (${phone}, ${hashCode(ctx, phone, code)}, ${addSeconds(
-    ctx.clock.now(),
-    CODE_LIFE_S,
-  )})
+    values (${phone}, ${hashCode(ctx, phone, code)}, ${addSeconds(ctx.clock.now(), CODE_LIFE_S)})
     on conflict (phone) do update
     set code_hash = excluded.code_hash, expires_at = excluded.expires_at, tries = 0`;
   const text = `${code} is your Potli sign-in code. It works for 5 minutes. Potli never calls to ask for it.`;
@@ -45,11 +42,7 @@ export async function redeemCode(ctx, phone, code) {
     );
   }
   const redeemed = await db.run`
-    delete from sign_in_codes where phone = ${phone} and code_hash = ${hashCode(
-    ctx,
-    phone,
-    code,
-  )}`;
+    delete from sign_in_codes where phone = ${phone} and code_hash = ${hashCode(ctx, phone, code)}`;
   if (!redeemed) {
     throw badField(
       'code',

@@ -47,17 +47,13 @@ export async function refreshSignIn(
   const replaced = await db.one`
     update sign_ins set generation = generation + 1, refreshed_at = ${clock.now()},
       refresh_request_id = ${clientRequestId}
-    where id = ${id} and generation = ${generation} and refreshed_at > ${oldestLive(
-    ctx,
-  )}
+    where id = ${id} and generation = ${generation} and refreshed_at > ${oldestLive(ctx)}
     returning *`;
   if (replaced) {
     return issueTokens(ctx, replaced);
   }
   const signIn = await db.one`
-    select * from sign_ins where id = ${id} and refreshed_at > ${oldestLive(
-    ctx,
-  )}`;
+    select * from sign_ins where id = ${id} and refreshed_at > ${oldestLive(ctx)}`;
   if (signIn && isRetry(ctx, signIn, generation, clientRequestId)) {
     return issueTokens(ctx, signIn);
   }

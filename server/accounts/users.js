@@ -32,9 +32,7 @@ export async function updateProfile(ctx, userId, { name, email, language }) {
     update users set
       name = coalesce(${name ?? null}, name),
       language = coalesce(${language ?? null}, language),
-      email = case when ${email === undefined} then email else ${
-    email ?? null
-  } end
+      email = case when ${email === undefined} then email else ${email ?? null} end
     where id = ${userId}`;
   return getUser(ctx, userId);
 }

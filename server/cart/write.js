@@ -60,9 +60,7 @@ async function saveLines({ db }, { userId, lines }, ifVersion = null) {
     addedAtP,
   }));
   const saved = await db.one`
-    insert into carts (user_id, lines, version) values (${userId}, ${json(
-    stored,
-  )}, 1)
+    insert into carts (user_id, lines, version) values (${userId}, ${json(stored)}, 1)
     on conflict (user_id) do update set lines = excluded.lines, version = carts.version + 1
       where carts.version = coalesce(${ifVersion}, carts.version)
     returning version`;

@@ -29,9 +29,7 @@ export const joinDeal = ({ clock }, userId) => sql`
           coalesce((select member_until > me.at from users where id = me.user_id), false)) as is_open,
         least(d.quantity - d.claimed, d.limit_per_shopper - coalesce(
           (select qty from deal_claims where user_id = me.user_id and deal_id = d.id), 0)) as left_for_you
-      from deals d, (select ${
-        userId ?? null
-      }::uuid as user_id, ${clock.now()}::timestamptz as at) me
+      from deals d, (select ${userId ?? null}::uuid as user_id, ${clock.now()}::timestamptz as at) me
       where d.product_id = p.id and d.ends_at > me.at and ${cappedDealPrice} < p.price_p
       order by d.ends_at limit 1) next_deal
   ) offer on true`;

@@ -1,10 +1,7 @@
 export const notices = {
   flightBooked: {
     en: ['Flight booked', '{title} is booked. Your PNR is {partnerRef}.'],
-    hi: [
-      'फ़्लाइट बुक हो गई',
-      '{title} की बुकिंग हो गई। आपका PNR {partnerRef} है।',
-    ],
+    hi: ['फ़्लाइट बुक हो गई', '{title} की बुकिंग हो गई। आपका PNR {partnerRef} है।'],
   },
   flightFailed: {
     en: [

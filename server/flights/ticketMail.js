@@ -38,9 +38,7 @@ function ticketText({ partnerRef, details }, language) {
     timeStyle: 'short',
   });
   const stop = (label, code, time) =>
-    `${label}: ${cityOf(code, language)} (${code}), ${times.format(
-      new Date(time),
-    )}`;
+    `${label}: ${cityOf(code, language)} (${code}), ${times.format(new Date(time))}`;
   const paragraphs = [
     [`PNR: ${partnerRef}`],
     ...details.segments.map(({ flightNo, from, to, depart, arrive }) => [

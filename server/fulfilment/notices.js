@@ -14,10 +14,7 @@ export const notices = {
       'Your order is packed',
       'Order {number} is packed and ready to leave.',
     ],
-    hi: [
-      'आपका ऑर्डर पैक हो गया',
-      'ऑर्डर {number} पैक होकर निकलने को तैयार है।',
-    ],
+    hi: ['आपका ऑर्डर पैक हो गया', 'ऑर्डर {number} पैक होकर निकलने को तैयार है।'],
   },
   orderShipped: {
     en: ['Your order is on its way', 'Order {number} has shipped.'],
@@ -25,10 +22,7 @@ export const notices = {
   },
   orderOutForDelivery: {
     en: ['Your order arrives today', 'Order {number} is out for delivery.'],
-    hi: [
-      'आपका ऑर्डर आज पहुँचेगा',
-      'ऑर्डर {number} डिलीवरी के लिए निकल चुका है।',
-    ],
+    hi: ['आपका ऑर्डर आज पहुँचेगा', 'ऑर्डर {number} डिलीवरी के लिए निकल चुका है।'],
   },
   orderDelivered: {
     en: ['Your order has arrived', 'Order {number} has been delivered.'],

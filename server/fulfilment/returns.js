@@ -67,7 +67,7 @@ const decideReturn = (ctx, request, outcome, decide) =>
   changeOrder(ctx, request, async order => {
     const entry = request.returnId
       ? order.returns.find(({ id }) => id === request.returnId)
-      : openReturnOf(order) ?? order.returns.at(-1);
+      : (openReturnOf(order) ?? order.returns.at(-1));
     if (entry?.status === 'open') {
       await decide(order, entry);
     } else if (entry?.status !== outcome) {

@@ -20,9 +20,7 @@ async function runningBalancesFollow({ db }) {
     where balance_p <> due_p`;
   return rows.map(
     ({ id, userId, account, balanceP, dueP }) =>
-      `Entry ${id} leaves the ${account} account of user ${userId} at ${formatRupees(
-        balanceP,
-      )}, not ${formatRupees(dueP)}.`,
+      `Entry ${id} leaves the ${account} account of user ${userId} at ${formatRupees(balanceP)}, not ${formatRupees(dueP)}.`,
   );
 }
 
@@ -35,9 +33,7 @@ async function accountsMatchEntries({ db }) {
     where coalesce(balance_p, 0) <> coalesce(sum_p, 0)`;
   return rows.map(
     ({ userId, account, balanceP, sumP }) =>
-      `The ${account} account of user ${userId} holds ${formatRupees(
-        balanceP,
-      )}, but its entries come to ${formatRupees(sumP)}.`,
+      `The ${account} account of user ${userId} holds ${formatRupees(balanceP)}, but its entries come to ${formatRupees(sumP)}.`,
   );
 }
 

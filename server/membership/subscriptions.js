@@ -18,9 +18,7 @@ const saveAnswer = ({ db }, userId, answer, askedAt) => db.run`
 async function bookCharges(ctx, userId, charges) {
   const booked = await ctx.db.many`
     select gateway_ref from payments
-    where gateway_ref = any(${charges.map(
-      ({ id }) => id,
-    )}::text[]) and method = 'store'`;
+    where gateway_ref = any(${charges.map(({ id }) => id)}::text[]) and method = 'store'`;
   const isDue = ({ id, amountP }) =>
     amountP > 0 && !booked.some(({ gatewayRef }) => gatewayRef === id);
   for (const { id, amountP } of charges.filter(isDue)) {

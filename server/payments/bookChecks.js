@@ -23,9 +23,7 @@ async function ledgerAgreesWithPayments({ db, allFeatures }) {
         (case method when 'cod' then 'cash' when 'store' then 'store' else 'bank' end,
           p.wallet_p - p.amount_p, stage in ('paid', 'reversing', 'paidLate')),
         ('returning', p.amount_p - p.wallet_p, stage in ('reversing', 'paidLate')),
-        (coalesce(${json(
-          accounts,
-        )} ->> purpose, 'sales'), p.amount_p - p.refunded_p, stage = 'paid'),
+        (coalesce(${json(accounts)} ->> purpose, 'sales'), p.amount_p - p.refunded_p, stage = 'paid'),
         ('wallet', r.wallet_p, stage = 'paid'),
         ('returning', r.all_p - r.wallet_p - r.landed_p, stage = 'paid'),
         ('bank', r.landed_p, stage = 'paid')
@@ -38,9 +36,7 @@ async function ledgerAgreesWithPayments({ db, allFeatures }) {
     group by payment_id, account having sum(amount_p) <> 0`;
   return rows.map(
     ({ paymentId, account, offP }) =>
-      `Payment ${paymentId}: the ledger’s ${account} account is off by ${formatRupees(
-        offP,
-      )}.`,
+      `Payment ${paymentId}: the ledger’s ${account} account is off by ${formatRupees(offP)}.`,
   );
 }
 
@@ -51,9 +47,7 @@ async function refundsAddUp({ db }) {
     group by p.user_id, p.id having p.refunded_p <> coalesce(sum(r.amount_p), 0)`;
   return rows.map(
     ({ id, refundedP, sumP }) =>
-      `Payment ${id} shows ${formatRupees(
-        refundedP,
-      )} refunded, but its refunds come to ${formatRupees(sumP)}.`,
+      `Payment ${id} shows ${formatRupees(refundedP)} refunded, but its refunds come to ${formatRupees(sumP)}.`,
   );
 }
 
@@ -76,9 +70,7 @@ async function bankAgrees({ db }) {
   const rows = await db.many`select * from bank_differences order by found_at`;
   return rows.map(
     ({ paymentId, oursP, banksP }) =>
-      `Payment ${paymentId}: the bank debited ${formatRupees(
-        banksP,
-      )}, and our books say ${formatRupees(oursP)}.`,
+      `Payment ${paymentId}: the bank debited ${formatRupees(banksP)}, and our books say ${formatRupees(oursP)}.`,
   );
 }
 

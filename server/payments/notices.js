@@ -25,10 +25,7 @@ export const notices = {
       'Money returned',
       '{amountP} for {title} has been reversed and is back in your account.',
     ],
-    hi: [
-      'पैसा लौट आया',
-      '{title} के लिए कटे {amountP} आपके खाते में वापस आ गए हैं।',
-    ],
+    hi: ['पैसा लौट आया', '{title} के लिए कटे {amountP} आपके खाते में वापस आ गए हैं।'],
   },
   latePaymentSucceeded: {
     en: [
@@ -65,10 +62,7 @@ export const notices = {
       'Refund in your wallet',
       '{amountP} for {title} has been refunded to your wallet.',
     ],
-    hi: [
-      'वॉलेट में रिफ़ंड',
-      '{title} के {amountP} आपके वॉलेट में लौटा दिए गए हैं।',
-    ],
+    hi: ['वॉलेट में रिफ़ंड', '{title} के {amountP} आपके वॉलेट में लौटा दिए गए हैं।'],
   },
   refundedToBank: {
     en: [

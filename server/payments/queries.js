@@ -7,15 +7,9 @@ export function insertPayment({ db, clock }, payment) {
   return db.one`
     insert into payments (user_id, id, client_request_id, request_fingerprint, purpose, ref_id,
       title, method, amount_p, wallet_p, stage, source, bank_request, gateway_ref, history, created_at)
-    values (${payment.userId}, ${newId()}, ${payment.clientRequestId}, ${
-    payment.requestFingerprint
-  },
-      ${payment.purpose}, ${payment.refId ?? null}, ${payment.title}, ${
-    payment.method
-  },
-      ${payment.amountP}, ${payment.walletP}, ${payment.stage}, ${json(
-    payment.source ?? {},
-  )},
+    values (${payment.userId}, ${newId()}, ${payment.clientRequestId}, ${payment.requestFingerprint},
+      ${payment.purpose}, ${payment.refId ?? null}, ${payment.title}, ${payment.method},
+      ${payment.amountP}, ${payment.walletP}, ${payment.stage}, ${json(payment.source ?? {})},
       ${json(payment.bankRequest ?? null)}, ${payment.gatewayRef ?? null},
       ${json([{ stage: payment.stage, at: now }])}, ${now})
     returning *`;

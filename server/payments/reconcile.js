@@ -16,12 +16,8 @@ const findDifferences = ({ db }, lines) => db.many`
       coalesce(r.on_its_way_p, 0) as on_its_way_p
     from unnest(
       ${lines.map(line => line.paymentId)}::text[],
-      ${lines.map(line =>
-        isId(line.paymentId) ? line.paymentId : null,
-      )}::uuid[],
-      ${lines.map(
-        line => line.netDebitP,
-      )}::bigint[]) as line (payment_id, id, banks_p)
+      ${lines.map(line => (isId(line.paymentId) ? line.paymentId : null))}::uuid[],
+      ${lines.map(line => line.netDebitP)}::bigint[]) as line (payment_id, id, banks_p)
     left join payments p on p.id = line.id
     cross join lateral (
       select sum(credit_p) filter (where has_landed) as landed_p,
@@ -62,9 +58,7 @@ async function settleDifferences(ctx, lines, period) {
 
 const recordDifferences = ({ db, clock }, lines, differences) =>
   db.transaction(async () => {
-    await db.run`delete from bank_differences where payment_id = any(${lines.map(
-      line => line.paymentId,
-    )})`;
+    await db.run`delete from bank_differences where payment_id = any(${lines.map(line => line.paymentId)})`;
     for (const { paymentId, oursP, netDebitP } of differences) {
       await db.run`
         insert into bank_differences (payment_id, ours_p, banks_p, found_at)

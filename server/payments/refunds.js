@@ -128,9 +128,7 @@ export async function sendRefundToBank(ctx, { userId, refundId }) {
       });
       await db.run`
         update payments set stage = 'refundedLate',
-          history = history || ${json([
-            { stage: 'refundedLate', at: clock.now() },
-          ])}
+          history = history || ${json([{ stage: 'refundedLate', at: clock.now() }])}
         where user_id = ${userId} and id = ${paymentId} and stage = 'paidLate'`;
       await tellRefunded(
         ctx,

@@ -70,9 +70,7 @@ export function paymentRoutes(app, ctx) {
     },
     async ({ userId, query }) => {
       const rows = await ctx.db.many`
-        select * from payments where user_id = ${userId} and id < ${startAfter(
-        query,
-      )}
+        select * from payments where user_id = ${userId} and id < ${startAfter(query)}
         order by id desc limit ${PAGE_ROWS}`;
       return pageOf(rows.map(paymentView));
     },

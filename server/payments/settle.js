@@ -69,9 +69,7 @@ function saveReport({ db, clock }, payment, stage, report) {
   return db.one`
     update payments set stage = ${stage},
       claims_ref = claims_ref and ${report.keepsClaim},
-      response_code = coalesce(${report.code ?? null}, case when ${
-    !isNew || awaitsBank({ stage })
-  } then response_code end),
+      response_code = coalesce(${report.code ?? null}, case when ${!isNew || awaitsBank({ stage })} then response_code end),
       gateway_ref = coalesce(${report.ref ?? null}, gateway_ref),
       bank_page_url = coalesce(${report.url ?? null}, bank_page_url),
       source = ${json(source)},

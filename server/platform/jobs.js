@@ -51,10 +51,7 @@ export function createJobs(ctx) {
           and id <> all(${[...running.keys()]})
         order by run_at, id limit ${MAX_AT_ONCE - running.size}
         for update skip locked)
-      update jobs set run_at = ${addSeconds(
-        now,
-        LEASE_S,
-      )} from due where jobs.id = due.id
+      update jobs set run_at = ${addSeconds(now, LEASE_S)} from due where jobs.id = due.id
       returning jobs.id, name, payload, failures`;
     for (const job of claimed) {
       const finished = () => {
@@ -104,7 +101,7 @@ export function createJobs(ctx) {
 
     /** Resolves once nothing is due or running in this process. */
     async runDue() {
-      for (let idle = false; !idle; ) {
+      for (let idle = false; !idle;) {
         await Promise.all(running.values());
         await claimInTurn(async () => {
           idle = running.size === 0;

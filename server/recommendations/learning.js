@@ -39,15 +39,11 @@ const asTable = items => sql`(
 
 const countSales = ({ db }, items) => db.run`
   insert into daily_sales as old
-  select day, group_id, bool_or(is_grocery), sum(weight) from ${asTable(
-    items,
-  )} item group by 1, 2
+  select day, group_id, bool_or(is_grocery), sum(weight) from ${asTable(items)} item group by 1, 2
   on conflict (day, group_id) do update set orders = old.orders + excluded.orders`;
 
 const countPairs = ({ db }, items) => db.run`
-  with paired as (select * from ${asTable(
-    items,
-  )} item where place <= ${MAX_PAIRED_ITEMS})
+  with paired as (select * from ${asTable(items)} item where place <= ${MAX_PAIRED_ITEMS})
   insert into bought_together as old
   select one.group_id, other.group_id, sum(weight)
   from paired one join paired other using (order_id, weight)

@@ -39,9 +39,7 @@ const sampleOf = (ctx, search, oneIn) =>
 
 const hasAtLeast = async ({ db }, count, matches) =>
   Boolean(
-    await db.one`select 1 from (${matches}) matches offset ${sql.lit(
-      count - 1,
-    )} limit 1`,
+    await db.one`select 1 from (${matches}) matches offset ${sql.lit(count - 1)} limit 1`,
   );
 
 export function isBroad(ctx, search) {
@@ -98,10 +96,7 @@ function shortlist(ctx, search, length = null) {
   const parts = kinds.flatMap(kind =>
     [IS_POPULAR, sql`not ${IS_POPULAR}`].map(
       condition =>
-        sql`select e.* from ${entriesMatching(
-          [allOf([search.match, ...kind])],
-          condition,
-        )}`,
+        sql`select e.* from ${entriesMatching([allOf([search.match, ...kind])], condition)}`,
     ),
   );
   const entries = sql`(${sql.join(parts, sql` union all `)}) e`;

@@ -56,11 +56,7 @@ function tiersOf({ words: allWords, tags }, leastShare) {
 function closeMatches(ctx, search, { leastShare, entries }) {
   const relevance = relevanceOf({ ...search, isClosest: true });
   const tiers = entriesMatching(tiersOf(search, leastShare));
-  return sql`${matchesAmong(
-    ctx,
-    { ...search, relevance },
-    tiers,
-  )} limit ${sql.lit(entries)}`;
+  return sql`${matchesAmong(ctx, { ...search, relevance }, tiers)} limit ${sql.lit(entries)}`;
 }
 
 export const findClosest = async (ctx, search) => ({

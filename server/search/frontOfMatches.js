@@ -24,14 +24,8 @@ export function frontOfMatches(ctx, search, sample, oneIn) {
   );
   return sql`
     with edge as materialized (
-      select key, search_steps_between(${
-        STEPS_AHEAD[search.sort]
-      }) as steps from (
+      select key, search_steps_between(${STEPS_AHEAD[search.sort]}) as steps from (
         select max(key) as key from (${sample}) sample group by group_id
         order by key desc offset (select ${passedOver}::integer) limit 1) chosen)
-    select * from (${matchesAmong(
-      ctx,
-      search,
-      entries,
-    )}) front where key >= (select key from edge)`;
+    select * from (${matchesAmong(ctx, search, entries)}) front where key >= (select key from edge)`;
 }

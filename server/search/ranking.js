@@ -129,9 +129,7 @@ export function relevanceOf({ words, ...options }) {
   }
   const terms = signals.map(
     ({ query, points }) =>
-      sql`case when e.terms @@ ${query}::tsquery then ${Math.round(
-        points,
-      )}::integer else 0 end`,
+      sql`case when e.terms @@ ${query}::tsquery then ${Math.round(points)}::integer else 0 end`,
   );
   return sql`(e.standing + e.brevity + ${sql.join(terms, sql` + `)})`;
 }

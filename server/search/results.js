@@ -18,9 +18,7 @@ const counts = sql`(
     'kinds', coalesce(json_agg(array[shelf, traits, products]), '[]'),
     'brands', array(
       select json_build_array(brand, count(*)) from found where brand <> ''
-      group by brand order by count(*) desc, brand limit ${sql.lit(
-        MAX_BRANDS,
-      )}))
+      group by brand order by count(*) desc, brand limit ${sql.lit(MAX_BRANDS)}))
   from (
     select shelf, traits, count(*) as products from found group by shelf, traits) kinds)`;
 
@@ -36,16 +34,12 @@ const listing = (ctx, { userId, page }, size) => sql`
     offset 0) product`;
 
 export const readItems = (ctx, search, matches, size = PAGE_SIZE) =>
-  ctx.db.many`with ${groupsOf(matches)} ${listing(
-    ctx,
-    search,
-    size,
-  )} order by key desc`;
+  ctx.db
+    .many`with ${groupsOf(matches)} ${listing(ctx, search, size)} order by key desc`;
 
 export async function readCounts({ db }, { vocabulary }, matches) {
-  const row = await db.one`with ${groupsOf(
-    matches,
-  )} select ${counts} as counts`;
+  const row =
+    await db.one`with ${groupsOf(matches)} select ${counts} as counts`;
   vocabulary.sawEdition(row.counts.edition);
   return row.counts;
 }
@@ -55,11 +49,7 @@ export async function readResults(ctx, search, matches) {
   const rows = await ctx.db.many`
     with ${groupsOf(matches)}
     select case when row_number() over (order by key desc) = 1 then ${counts} end as counts, listed.*
-    from (select) always left join (${listing(
-      ctx,
-      search,
-      PAGE_SIZE,
-    )}) listed on true
+    from (select) always left join (${listing(ctx, search, PAGE_SIZE)}) listed on true
     order by key desc`;
   search.vocabulary.sawEdition(rows[0].counts.edition);
   return { ...rows[0].counts, items: rows[0].id ? rows : [] };

@@ -27,9 +27,7 @@ function fromEachShelf(ctx, search, entries, isWorthPricing = sql`true`) {
     select * from regular
     union all
     select on_deal.* from ${chosen}, lateral (
-      select * from search_entries e where shelf = chosen.id and ${hasDeal(
-        ctx,
-      )} offset 0) on_deal
+      select * from search_entries e where shelf = chosen.id and ${hasDeal(ctx)} offset 0) on_deal
     where price_p >= ${minPriceP} and ${LEAST_PRICE} <= ${maxPriceP} and ${isWorthPricing}) e`;
 }
 
@@ -47,9 +45,7 @@ export function frontOfShelves(ctx, search) {
   const [column, direction, beats] = ORDERS[search.sort].map(word =>
     sql.raw(word),
   );
-  const isListed = sql`${hasDeal(ctx)} is not true and ${passesFilters(
-    search,
-  )}`;
+  const isListed = sql`${hasDeal(ctx)} is not true and ${passesFilters(search)}`;
   const reach = sql`(select ${search.page * PAGE_SIZE}::integer)`;
   const atBest = search.sort === 'priceAsc' ? LEAST_PRICE : column;
   return fromEachShelf(

@@ -20,14 +20,10 @@ const startsWith = start =>
 
 const commonest = (limit, kind, condition) => sql`(
   select ${sql.lit(kind)} as kind, term, word, products from search_words
-  where ${condition} and products > 0 order by products desc, term limit ${sql.lit(
-  limit,
-)})`;
+  where ${condition} and products > 0 order by products desc, term limit ${sql.lit(limit)})`;
 
 const firstMatchesOf = query => sql`
-  (select e.terms from ${entriesMatching(
-    sql`array[${query}::tsquery]`,
-  )} limit ${sql.lit(MAX_COUNTED)}) first`;
+  (select e.terms from ${entriesMatching(sql`array[${query}::tsquery]`)} limit ${sql.lit(MAX_COUNTED)}) first`;
 
 /** Words that start alike, or differ only at the start. Levenshtein counts a swap as two edits. */
 function isNear(term) {
@@ -35,21 +31,15 @@ function isNear(term) {
   const tail = second + others.join('');
   const swapped = second + first + others.join('');
   return sql`
-    not exists (select from search_words where term = ${term} and products > ${sql.lit(
-    RARE_WORD_PRODUCTS,
-  )})
-    and (${startsWith(
-      first,
-    )} or term in (${tail}, ${swapped}) or substr(term, 2) in (${tail}, ${term}))
+    not exists (select from search_words where term = ${term} and products > ${sql.lit(RARE_WORD_PRODUCTS)})
+    and (${startsWith(first)} or term in (${tail}, ${swapped}) or substr(term, 2) in (${tail}, ${term}))
     and levenshtein_less_equal(term, ${term}, 3) <= ${term.length > 5 ? 3 : 2}`;
 }
 
 // The last vowel of an unfinished Devanagari word says little about its English spelling.
 const isLonger = term =>
   isDevanagari(term) && term.length > 2
-    ? sql`(${startsWith(term)} or ${startsWith(
-        plainSpelling(term).replace(/(?<=..)[aeiou]+$/, ''),
-      )})`
+    ? sql`(${startsWith(term)} or ${startsWith(plainSpelling(term).replace(/(?<=..)[aeiou]+$/, ''))})`
     : startsWith(term);
 
 function splitsSeen(word) {
@@ -64,18 +54,14 @@ function splitsSeen(word) {
     from json_to_recordset(${JSON.stringify(splits)}::text::json)
       as split (reading text, halves text[], apart tsquery, together tsquery),
     lateral (
-      select count(*) filter (where terms @@ together)::integer as products from ${firstMatchesOf(
-        sql`apart`,
-      )}
+      select count(*) filter (where terms @@ together)::integer as products from ${firstMatchesOf(sql`apart`)}
       where (select count(*) from search_words where term = any(halves)) = 2) seen
     where seen.products > 0`;
 }
 
 const shelvesHolding = things => sql`
   select 'shelf', split_part(term, ' ', 2), null, products
-  from unnest((select ${things.map(term =>
-    thingOnShelf(term),
-  )}::text[])) as thing (start),
+  from unnest((select ${things.map(term => thingOnShelf(term))}::text[])) as thing (start),
   lateral (
     select * from search_words
     where term > start and term < start || ':' and products > 0 offset 0) counts`;
@@ -93,11 +79,7 @@ export const findCandidates = (
 ) => db.many`
   ${commonest(500, 'named', sql`term = any((select ${terms}::text[])::text[])`)}
   union all ${commonest(6, 'longer', isLonger(word))}
-  union all ${commonest(
-    60,
-    'sounds',
-    sql`sound = any((select ${sounds}::text[])::text[])`,
-  )}
+  union all ${commonest(60, 'sounds', sql`sound = any((select ${sounds}::text[])::text[])`)}
   union all ${commonest(200, 'near', isNear(term))}
   union all ${splitsSeen(word)}
   union all ${shelvesHolding(things)}`;

@@ -21,9 +21,7 @@ async function countWork(ctx) {
   ];
   const columns = work.map(
     ([name, rows]) =>
-      sql`(select count(*) from (${rows} limit ${MAX_COUNT}) counted) as ${sql.id(
-        name,
-      )}`,
+      sql`(select count(*) from (${rows} limit ${MAX_COUNT}) counted) as ${sql.id(name)}`,
   );
   return ctx.db.one`select ${sql.join(columns)}`;
 }

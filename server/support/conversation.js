@@ -34,7 +34,7 @@ function append({ db, clock }, ticket, message) {
   const at = clock.now();
   const status = STATUS_AFTER_MESSAGE[message.from];
   // A second message does not send the shopper to the back of the queue.
-  const waitingSince = status === 'open' ? ticket.waitingSince ?? at : null;
+  const waitingSince = status === 'open' ? (ticket.waitingSince ?? at) : null;
   const added = json([{ ...message, at }]);
   return db.one`
     update tickets set messages = messages || ${added}, status = ${status},

@@ -57,4 +57,4 @@ export const hasWords = ({ q = '' }) =>
   allOf(q.split(/\s+/).filter(Boolean).map(hasWord));
 
 export const hasStatus = (kind, { status }) =>
-  status ? STATUS_CONDITIONS[status][kind] ?? NEVER : ALWAYS;
+  status ? (STATUS_CONDITIONS[status][kind] ?? NEVER) : ALWAYS;

@@ -50,10 +50,7 @@ const newest = (rows, limit) =>
  * `offset 0` stops the planner from walking the whole history in order instead.
  */
 function searched(rows, isMatch, limit) {
-  const nearby = sql`select * from ${newest(
-    rows,
-    NEARBY_ROWS,
-  )} as latest where ${isMatch}`;
+  const nearby = sql`select * from ${newest(rows, NEARBY_ROWS)} as latest where ${isMatch}`;
   const anywhere = sql`
     select * from (${rows} and ${isMatch} offset 0) as matches
     where (select count(*) from nearby) < ${limit}`;
@@ -87,19 +84,13 @@ export async function listTransactions(
 ) {
   const pages = kindsOf(filters.type).map(kind => {
     const rows = sql`
-      select * from (${SOURCES[kind](userId, filters)} and ${hasStatus(
-      kind,
-      filters,
-    )}) as source
+      select * from (${SOURCES[kind](userId, filters)} and ${hasStatus(kind, filters)}) as source
       where ${inPeriod(filters)}`;
     return filters.q
       ? searched(rows, hasWords(filters), limit)
       : newest(rows, limit);
   });
-  const merged = sql`select * from (${sql.join(
-    pages,
-    sql` union all `,
-  )}) as pages`;
+  const merged = sql`select * from (${sql.join(pages, sql` union all `)}) as pages`;
   const rows = await db.many`${newest(merged, limit)}`;
   return rows.map(transactionView);
 }

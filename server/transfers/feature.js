@@ -16,10 +16,7 @@ export default {
   notices: {
     moneyReceived: {
       en: ['Money received', '{payerName} sent {amountP} to your {account}.'],
-      hi: [
-        'पैसे मिले',
-        '{payerName} ने आपके {account} में {amountP} भेजे हैं।',
-      ],
+      hi: ['पैसे मिले', '{payerName} ने आपके {account} में {amountP} भेजे हैं।'],
     },
   },
 };

@@ -30,9 +30,7 @@ async function auditMoney({ bank, ctx }, { userId, phone }) {
     .map(item => item.paymentId);
   return [
     spentP !== goodsP + sentP &&
-      `Shopper ${userId} is down ${formatRupees(spentP)} but got ${formatRupees(
-        goodsP + sentP,
-      )} for it.`,
+      `Shopper ${userId} is down ${formatRupees(spentP)} but got ${formatRupees(goodsP + sentP)} for it.`,
     new Set(debits).size < debits.length &&
       `Shopper ${userId} was debited twice for one payment.`,
   ];
@@ -46,17 +44,13 @@ const STATUSES_AFTER = {
 
 async function auditOrders({ ctx }, market) {
   const rows = await ctx.db
-    .many`select id, status from orders where id = any(${[
-    ...market.orders.keys(),
-  ]})`;
+    .many`select id, status from orders where id = any(${[...market.orders.keys()]})`;
   const statuses = new Map(rows.map(({ id, status }) => [id, status]));
   return [...market.orders]
     .filter(([id, told]) => !STATUSES_AFTER[told].includes(statuses.get(id)))
     .map(
       ([id, told]) =>
-        `Order ${id} was acknowledged as ${told} and is ${
-          statuses.get(id) ?? 'missing'
-        }.`,
+        `Order ${id} was acknowledged as ${told} and is ${statuses.get(id) ?? 'missing'}.`,
     );
 }
 
@@ -74,9 +68,7 @@ async function auditStock({ ctx }, { id, stock }) {
 
 async function auditPayments({ ctx }, market) {
   const { known, open, refunding } = await ctx.db.one`
-    select (select count(*) from payments where id = any(${[
-      ...market.paymentIds,
-    ]})) as known,
+    select (select count(*) from payments where id = any(${[...market.paymentIds]})) as known,
       (select count(*) from payments where stage in ('pending', 'timedOut', 'reversing', 'paidLate')) as open,
       (select count(*) from refunds where landed_at is null) as refunding`;
   return [

@@ -57,9 +57,7 @@ async function statementsThatFill(db) {
   return [
     ...(await contentsOf(db)).map(
       ({ name, row }) =>
-        `insert into "${name}" (${columnsOf.get(
-          name,
-        )}) overriding system value values (${row})`,
+        `insert into "${name}" (${columnsOf.get(name)}) overriding system value values (${row})`,
     ),
     ...sequences.map(
       ({ name, lastValue }) => `select setval('${name}', ${lastValue})`,

@@ -27,22 +27,13 @@ const CLEAN =
   'sku,title,price,mrp\nA,Café mug,249.50,399\nB,Wool shawl,1299,1999\n';
 const AS_PEOPLE_SAVE_IT = {
   'nothing unusual': CLEAN,
-  'a byte-order mark and Windows line ends': `\ufeff${CLEAN.replaceAll(
-    '\n',
-    '\r\n',
-  )}`,
+  'a byte-order mark and Windows line ends': `\ufeff${CLEAN.replaceAll('\n', '\r\n')}`,
   'tabs and old Mac line ends': CLEAN.replaceAll(',', '\t').replaceAll(
     '\n',
     '\r',
   ),
-  'semicolons and decimal commas': `sep=;\n${CLEAN.replaceAll(',', ';').replace(
-    '.',
-    ',',
-  )}`,
-  'a title above the header, and empty rows': `Price list, March\n\n${CLEAN.replace(
-    '\nB',
-    '\n,,,\n  \nB',
-  )}`,
+  'semicolons and decimal commas': `sep=;\n${CLEAN.replaceAll(',', ';').replace('.', ',')}`,
+  'a title above the header, and empty rows': `Price list, March\n\n${CLEAN.replace('\nB', '\n,,,\n  \nB')}`,
   'other names and letter case': CLEAN.replace(
     /.*/,
     'Item Code ,PRODUCT_NAME,Selling Price (Rs.),M.R.P.',

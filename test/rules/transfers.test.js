@@ -58,17 +58,9 @@ test('an amount reads as people say it', () => {
       'Two hundred fifty rupees and fifty paise',
       'दो सौ पचास रुपये और पचास पैसे',
     ],
-    [
-      6_701_900,
-      'Sixty-seven thousand nineteen rupees',
-      'सड़सठ हज़ार उन्नीस रुपये',
-    ],
+    [6_701_900, 'Sixty-seven thousand nineteen rupees', 'सड़सठ हज़ार उन्नीस रुपये'],
     [10_000_000, 'One lakh rupees', 'एक लाख रुपये'],
-    [
-      120_000_000_000,
-      'One hundred twenty crore rupees',
-      'एक सौ बीस करोड़ रुपये',
-    ],
+    [120_000_000_000, 'One hundred twenty crore rupees', 'एक सौ बीस करोड़ रुपये'],
   ];
   for (const [amountP, en, hi] of said) {
     assert.deepEqual(

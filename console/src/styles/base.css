@@ -6,7 +6,10 @@ body {
   margin: 0;
   background: var(--canvas);
   color: var(--navy);
-  font: var(--text-body) / 1.5 Poppins, system-ui, sans-serif;
+  font:
+    var(--text-body) / 1.5 Poppins,
+    system-ui,
+    sans-serif;
   overflow-wrap: break-word;
 }
 

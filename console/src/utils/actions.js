@@ -40,9 +40,7 @@ const WORDING = {
   'product.pictureRemoved': ({ image }) => ['Removed a picture', image],
   'product.dealCreated': ({ priceP, quantity, startsAt }) => [
     'Set up a deal',
-    `${formatCount(quantity)} at ${formatRupees(priceP)} from ${formatTime(
-      startsAt,
-    )}`,
+    `${formatCount(quantity)} at ${formatRupees(priceP)} from ${formatTime(startsAt)}`,
   ],
   'product.dealEnded': ({ priceP }) => ['Ended a deal', formatRupees(priceP)],
   'catalogue.imported': ({ added, updated, skippedCount }) => [

@@ -49,10 +49,7 @@ export async function topUpDeals(ctx, products) {
     const startsAt = startOf(wave);
     const lacking = await ctx.db.many`
       select id, price_p, mrp_p, is_grocery
-      from unnest(${skusOf(
-        wave,
-        products,
-      )}::text[]) with ordinality as chosen (sku, place) join products using (sku)
+      from unnest(${skusOf(wave, products)}::text[]) with ordinality as chosen (sku, place) join products using (sku)
       where not exists (select from deals where product_id = products.id and starts_at = ${startsAt})
       order by place`;
     for (const product of lacking) {

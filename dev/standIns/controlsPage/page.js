@@ -64,18 +64,17 @@ const partners = Object.entries(PARTNERS).flatMap(([name, title]) =>
   ),
 );
 
-const shoppers = urls => html`<p>
-    Each comes with an address and a linked bank account.
-  </p>
-  ${Object.entries(SHOPPERS).map(([label, wishes]) =>
-    button(label, '/shoppers', wishes, 'Sign in as {name} with {phone}.'),
-  )}
-  <form action="${urls.bank}/statement" target="statement">
-    <label
-      >Mobile number <input name="phone" required pattern="[0-9]{10}"
-    /></label>
-    <button>Bank statement</button>
-  </form>`;
+const shoppers = urls =>
+  html`<p>Each comes with an address and a linked bank account.</p>
+    ${Object.entries(SHOPPERS).map(([label, wishes]) =>
+      button(label, '/shoppers', wishes, 'Sign in as {name} with {phone}.'),
+    )}
+    <form action="${urls.bank}/statement" target="statement">
+      <label
+        >Mobile number <input name="phone" required pattern="[0-9]{10}"
+      /></label>
+      <button>Bank statement</button>
+    </form>`;
 
 const detail = ({ label, value }) =>
   html`<dt>${label}</dt>
@@ -86,35 +85,33 @@ const staffLogin = ({ role, email, password }) => [
   detail({ label: 'Password', value: password }),
 ];
 
-export const frontPage = ({ urls, hints, staff, live }) => html`<!DOCTYPE html>
-  <html lang="en">
-    <meta name="viewport" content="width=device-width, initial-scale=1" />
-    <link rel="icon" href="data:," />
-    <title>Potli controls</title>
-    <style>
-      ${STYLE}
-    </style>
-    <header>
-      <h1>Potli controls</h1>
-      <nav>
-        <a href="${urls.api}/app/">App</a>
-        <a href="${urls.api}/console/">Staff console</a>
-        <a href="${urls.api}/docs">API</a>
-        <a href="${urls.bank}">Bank</a>
-      </nav>
-    </header>
-    <main>
-      <div id="live">${live}</div>
-      ${panel('The bank’s behaviour', bank)}
-      ${panel('Recharge, bills and flights', partners)}
-      ${panel('Shoppers', shoppers(urls))}
-      ${panel(
-        'Details to try',
-        html`<dl>${hints.map(detail)}${staff.flatMap(staffLogin)}</dl>`,
-      )}
-      <output></output>
-    </main>
-    <script type="module">
-      ${SCRIPT};
-    </script>
-  </html>`;
+export const frontPage = ({ urls, hints, staff, live }) =>
+  html`<!DOCTYPE html>
+    <html lang="en">
+      <meta name="viewport" content="width=device-width, initial-scale=1" />
+      <link rel="icon" href="data:," />
+      <title>Potli controls</title>
+      <style>
+        ${STYLE}
+      </style>
+      <header>
+        <h1>Potli controls</h1>
+        <nav>
+          <a href="${urls.api}/app/">App</a>
+          <a href="${urls.api}/console/">Staff console</a>
+          <a href="${urls.api}/docs">API</a>
+          <a href="${urls.bank}">Bank</a>
+        </nav>
+      </header>
+      <main>
+        <div id="live">${live}</div>
+        ${panel('The bank’s behaviour', bank)}
+        ${panel('Recharge, bills and flights', partners)}
+        ${panel('Shoppers', shoppers(urls))}
+        ${panel('Details to try', html`<dl>${hints.map(detail)}${staff.flatMap(staffLogin)}</dl>`)}
+        <output></output>
+      </main>
+      <script type="module">
+        ${SCRIPT};
+      </script>
+    </html>`;

@@ -1,9 +1,10 @@
 import { html } from '../../support/html.js';
 
-export const panel = (title, content) => html`<section aria-label="${title}">
-  <h2>${title}</h2>
-  <div tabindex="0">${content}</div>
-</section>`;
+export const panel = (title, content) =>
+  html`<section aria-label="${title}">
+    <h2>${title}</h2>
+    <div tabindex="0">${content}</div>
+  </section>`;
 
 /** Posts `body` to `path`, then shows `done`, in which `{field}` stands for a field of the reply. */
 export const button = (label, path, body, done = `Done: ${label}`) =>

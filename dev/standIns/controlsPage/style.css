@@ -12,7 +12,9 @@ body {
   margin: 0;
   background: var(--canvas);
   color: var(--navy);
-  font: 14px/1.5 system-ui, sans-serif;
+  font:
+    14px/1.5 system-ui,
+    sans-serif;
 }
 
 header,

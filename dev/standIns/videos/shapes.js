@@ -18,9 +18,7 @@ export const box = (x, y, width, height, fill, radius = 0) =>
   `<rect x="${x}" y="${y}" width="${width}" height="${height}" rx="${radius}" fill="${fill}"/>`;
 
 export const placed = ({ x, y, scale = 1, turn = 0 }, ...parts) =>
-  `<g transform="translate(${x} ${y}) rotate(${turn}) scale(${scale})">${parts.join(
-    '',
-  )}</g>`;
+  `<g transform="translate(${x} ${y}) rotate(${turn}) scale(${scale})">${parts.join('')}</g>`;
 
 export const glowing = (x, y, r, fill) =>
   times(3, i => disc(x, y, r * (1.35 + i * 0.45), fill, 0.1)) +

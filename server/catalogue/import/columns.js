@@ -40,9 +40,7 @@ function planFields(plan, fieldNames) {
     setField(plan, field, best ? [best] : []);
     if (rivals.length > 0 && field !== 'description') {
       plan.doubts.push(
-        `${quoted(best.name)} was read as the ${field}, but ${quotedNames(
-          rivals,
-        )} could be too. Choose with --map ${field}=Column.`,
+        `${quoted(best.name)} was read as the ${field}, but ${quotedNames(rivals)} could be too. Choose with --map ${field}=Column.`,
       );
     }
   }
@@ -113,22 +111,16 @@ function planQuantities(plan) {
     if (holdsPackSizes(column)) {
       addOption(plan, column, 'Quantity');
       plan.doubts.push(
-        `${quoted(
-          name,
-        )} was read as the pack size. If it is the stock, use --map stock=${name}.`,
+        `${quoted(name)} was read as the pack size. If it is the stock, use --map stock=${name}.`,
       );
     } else if (hasStock()) {
       plan.doubts.push(
-        `${quoted(
-          name,
-        )} was not read, since another column is the stock. If it tells variants apart, use --map variant=${name}.`,
+        `${quoted(name)} was not read, since another column is the stock. If it tells variants apart, use --map variant=${name}.`,
       );
     } else {
       setField(plan, 'stock', [column]);
       plan.doubts.push(
-        `${quoted(
-          name,
-        )} was read as the stock. If it is the pack size, use --map variant=${name}.`,
+        `${quoted(name)} was read as the stock. If it is the pack size, use --map variant=${name}.`,
       );
     }
   }
@@ -137,9 +129,7 @@ function planQuantities(plan) {
 function checkPlan(plan, columns) {
   const missing = (field, example) =>
     badFile(
-      `No column looks like the ${field}. The file has ${quotedNames(
-        columns,
-      )}. Say which it is with --map, as in --map ${example}.`,
+      `No column looks like the ${field}. The file has ${quotedNames(columns)}. Say which it is with --map, as in --map ${example}.`,
     );
   if (!plan.fields.title) {
     throw missing(
@@ -153,9 +143,7 @@ function checkPlan(plan, columns) {
   const { name, values } = plan.fields.title[0];
   if (values.length > 0 && !values.some(text => /\p{L}/u.test(text))) {
     plan.doubts.push(
-      `${quoted(
-        name,
-      )} was read as the title, but holds only numbers. Choose with --map title=Column.`,
+      `${quoted(name)} was read as the title, but holds only numbers. Choose with --map title=Column.`,
     );
   }
 }

@@ -28,9 +28,7 @@ export function bareLink(link) {
   const query = [...searchParams]
     .filter(([name]) => !TRACKING.test(name))
     .sort();
-  return `${site}${pathname.replace(/\/$/, '')}?${new URLSearchParams(
-    query,
-  )}${fragment}`;
+  return `${site}${pathname.replace(/\/$/, '')}?${new URLSearchParams(query)}${fragment}`;
 }
 
 export const itemKey = ({ brand = '', title }) => folded(`${brand}\n${title}`);

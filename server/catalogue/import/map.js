@@ -25,9 +25,7 @@ function readPair(pair) {
   const [, name, columns] = /^([^=]+)=(.+)$/.exec(tidy(pair)) ?? [];
   if (!name) {
     throw badMap(
-      `The map has ${quoted(
-        tidy(pair),
-      )} where it needs field=Column, such as title=Name.`,
+      `The map has ${quoted(tidy(pair))} where it needs field=Column, such as title=Name.`,
     );
   }
   const field = FIELDS.find(known =>
@@ -35,9 +33,7 @@ function readPair(pair) {
   );
   if (!field) {
     throw badMap(
-      `The map names the field ${quoted(name)}. The fields are ${FIELDS.join(
-        ', ',
-      )}.`,
+      `The map names the field ${quoted(name)}. The fields are ${FIELDS.join(', ')}.`,
     );
   }
   return [field, columns.trim()];
@@ -74,9 +70,7 @@ export function resolveMap(map, columns) {
       exactly(name) ?? columns.find(({ key }) => key === keyOf(name));
     if (!column) {
       throw badMap(
-        `The map names the column ${quoted(
-          name,
-        )}, but the file has ${quotedNames(columns)}.`,
+        `The map names the column ${quoted(name)}, but the file has ${quotedNames(columns)}.`,
       );
     }
     return column;

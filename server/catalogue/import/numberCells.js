@@ -26,10 +26,7 @@ function asDecimal(text) {
   }
   if (THOUSANDS_OR_DECIMALS.test(text)) {
     refuse(
-      `could be ${text.replace(
-        '.',
-        '',
-      )} or a decimal; write it without the point, or with two decimals`,
+      `could be ${text.replace('.', '')} or a decimal; write it without the point, or with two decimals`,
     );
   }
   const decimal = EXPONENT.test(text) ? Number(text).toFixed(8) : text;

@@ -26,11 +26,7 @@ export const badFile = message => badField('file', 'badFile', message);
 export const badMap = message => badField('map', 'badMap', message);
 
 export const quoted = text =>
-  `“${
-    text.length > QUOTED_LENGTH
-      ? `${text.slice(0, QUOTED_LENGTH).toWellFormed()}…`
-      : text
-  }”`;
+  `“${text.length > QUOTED_LENGTH ? `${text.slice(0, QUOTED_LENGTH).toWellFormed()}…` : text}”`;
 
 export const quotedNames = columns =>
   columns.map(({ name }) => quoted(name)).join(', ');

@@ -79,9 +79,7 @@ async function separateCrowds({ db }, findings) {
 const belowGroceryCap = sql`
   select * from (
     select i.line, i.price_p, ${lowestGroceryPrice(merged('mrp_p'))} as lowest_p
-    from incoming i left join products p using (sku) where ${merged(
-      'is_grocery',
-    )}) as groceries
+    from incoming i left join products p using (sku) where ${merged('is_grocery')}) as groceries
   where price_p < lowest_p`;
 
 async function capGroceryDiscounts(ctx, findings) {
@@ -91,9 +89,7 @@ async function capGroceryDiscounts(ctx, findings) {
     ({ line, priceP, lowestP }) =>
       findings.note(
         line,
-        `The price was raised from ${formatRupees(priceP)} to ${formatRupees(
-          lowestP,
-        )}, the ${CAP_PERCENT}% grocery cap`,
+        `The price was raised from ${formatRupees(priceP)} to ${formatRupees(lowestP)}, the ${CAP_PERCENT}% grocery cap`,
       ),
   );
   if (count > 0) {

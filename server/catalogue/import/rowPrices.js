@@ -29,9 +29,7 @@ function checkOrder(row, amounts, priceP, mrpP) {
     refuse(`${shown(high)} is above ${shown(last)}`);
   }
   row.note(
-    `${shown(high)} is above ${shown(
-      low,
-    )}, so the lower was taken as the price`,
+    `${shown(high)} is above ${shown(low)}, so the lower was taken as the price`,
   );
 }
 
@@ -95,12 +93,8 @@ export function priceDoubts(plan, { paise }) {
       looksLikePaise(columns) &&
       'The prices were read as rupees, but nearly all end in 00. If they are paise, import again with --paise.',
     columns.length > 2 &&
-      `Of ${quotedNames(
-        columns,
-      )}, each row’s lowest was read as the price and its highest as the MRP. Choose with --map price=Column,mrp=Column.`,
+      `Of ${quotedNames(columns)}, each row’s lowest was read as the price and its highest as the MRP. Choose with --map price=Column,mrp=Column.`,
     others.length > 0 &&
-      `Not read as prices: ${quotedNames(
-        others,
-      )}. If one is, use --map price=Column or mrp=Column.`,
+      `Not read as prices: ${quotedNames(others)}. If one is, use --map price=Column or mrp=Column.`,
   ].filter(Boolean);
 }

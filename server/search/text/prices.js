@@ -92,9 +92,7 @@ export function takePriceLimits(query) {
     if (match) {
       Object.assign(limits, limitsIn(match.groups));
       phrases.push(match[0]);
-      rest = `${rest.slice(0, match.index)} ${rest.slice(
-        match.index + match[0].length,
-      )}`;
+      rest = `${rest.slice(0, match.index)} ${rest.slice(match.index + match[0].length)}`;
     }
   }
   return { rest, limits, phrases };

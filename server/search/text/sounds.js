@@ -24,7 +24,7 @@ const romanise = word =>
       const next = word[at + 1];
       return CONSONANTS.has(letter)
         ? CONSONANTS.get(letter) + (next && !VOWEL_SIGNS.has(next) ? 'a' : '')
-        : VOWELS.get(letter) ?? VOWEL_SIGNS.get(letter) ?? letter;
+        : (VOWELS.get(letter) ?? VOWEL_SIGNS.get(letter) ?? letter);
     })
     .join('');
 

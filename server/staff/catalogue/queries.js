@@ -4,9 +4,7 @@ import { PAGE_ROWS, pageOf, startAfter } from '../../platform/paging.js';
 
 async function latestProducts({ db }, query) {
   return pageOf(
-    await db.many`select * from products where id < ${startAfter(
-      query,
-    )} order by id desc limit ${PAGE_ROWS}`,
+    await db.many`select * from products where id < ${startAfter(query)} order by id desc limit ${PAGE_ROWS}`,
   );
 }
 

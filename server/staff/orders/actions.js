@@ -55,9 +55,7 @@ export async function refund(ctx, request, before) {
     const { refundableP } = before;
     throw conflict(
       'refundableChanged',
-      `This order has changed, and ${formatRupees(
-        refundableP,
-      )} is now left to refund. Check its refunds first.`,
+      `This order has changed, and ${formatRupees(refundableP)} is now left to refund. Check its refunds first.`,
       { refundableP },
     );
   }

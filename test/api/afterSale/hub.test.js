@@ -25,10 +25,7 @@ async function listen(t, shopper) {
 /** As a browser connects: with the token in the address. */
 const openSocket = token =>
   new WebSocket(
-    `${potli.urls.api.replace(
-      'http',
-      'ws',
-    )}/hubs/orderStatus?access_token=${token}`,
+    `${potli.urls.api.replace('http', 'ws')}/hubs/orderStatus?access_token=${token}`,
   );
 
 test('only an order’s owner hears of it', async t => {

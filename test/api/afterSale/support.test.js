@@ -38,10 +38,7 @@ test('a notice is pushed, and listed in whichever language the user reads', asyn
   );
   assert.equal((await shopper.get('/notices')).items[0].text, text);
   await shopper.patch('/me', { language: 'hi' });
-  assert.equal(
-    (await shopper.get('/notices')).items[0].title,
-    'वॉलेट में रिफ़ंड',
-  );
+  assert.equal((await shopper.get('/notices')).items[0].title, 'वॉलेट में रिफ़ंड');
 });
 
 test('reading leaves unread what came after the list was fetched', async () => {

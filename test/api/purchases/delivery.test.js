@@ -103,9 +103,7 @@ for (const [purpose, { path, partner, delivered }] of Object.entries(
       { silent: true },
       { pendingS: 90 },
     ]) {
-      test(`waits out a partner that is ${Object.keys(
-        behaviour,
-      )}, and is ordered once`, async () => {
+      test(`waits out a partner that is ${Object.keys(behaviour)}, and is ordered once`, async () => {
         const { shopper, purchase, newOrders } = await start();
         await whilePartner(potli, partner, behaviour, async () => {
           await purchase.pay();

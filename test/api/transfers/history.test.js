@@ -149,15 +149,9 @@ test('the history is filtered and searched', async () => {
     [{ from: yesterday }, transfers],
     [{ to: yesterday }, basket],
     [{ q: 'pt-' }, basket],
-    ...[
-      'kulk roh',
-      '@tamra',
-      'कूर्ग',
-      '₹ 2,450',
-      'Rs.2450.00',
-      '%',
-      upiRef,
-    ].map(q => [{ q }, rohan]),
+    ...['kulk roh', '@tamra', 'कूर्ग', '₹ 2,450', 'Rs.2450.00', '%', upiRef].map(
+      q => [{ q }, rohan],
+    ),
     ...['_', '\\', "'; --"].map(q => [{ q }, []]),
   ];
   for (const [filters, titles] of expected) {

@@ -243,9 +243,8 @@ test('the hub has the wallet, the primary account, and each payee once, latest f
   for (const payeeVpa of ['zoya@ybl', 'kabir@ybl', 'zoya@ybl']) {
     await sendMoney(potli, shopper, { payeeVpa });
   }
-  const { walletP, bankLink, payees, transactions } = await shopper.get(
-    '/pay-hub',
-  );
+  const { walletP, bankLink, payees, transactions } =
+    await shopper.get('/pay-hub');
   assert.deepEqual([walletP, bankLink.vpa], [125_000, shopper.vpa]);
   assert.deepEqual(
     payees.map(({ name }) => name),
@@ -279,9 +278,8 @@ test('a payee who uses Potli is told of a transfer once the bank confirms it, un
   await potli.advance(0);
   const [{ receivedId }] = await history();
   const path = `/received-transfers/${receivedId}`;
-  const { payerName, payerVpa, amountP, upiRef, account } = await payee.get(
-    path,
-  );
+  const { payerName, payerVpa, amountP, upiRef, account } =
+    await payee.get(path);
   assert.deepEqual(
     [payerName, payerVpa, amountP, upiRef],
     ['Lata Nair', payer.vpa, 25_050, ref],

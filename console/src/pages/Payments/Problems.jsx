@@ -93,9 +93,7 @@ function Report({ problems }) {
     <>
       <p>
         {problems.reconciledAt
-          ? `Last compared with the bank’s statement on ${formatTime(
-              problems.reconciledAt,
-            )}.`
+          ? `Last compared with the bank’s statement on ${formatTime(problems.reconciledAt)}.`
           : 'The first daily comparison with the bank’s statement has yet to run.'}
       </p>
       {kinds.map(kind => (

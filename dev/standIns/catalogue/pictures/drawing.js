@@ -17,16 +17,10 @@ const scaled = (svg, scale, centreY = 16) =>
   `<g transform="translate(16 ${centreY}) scale(${scale}) translate(-16 -16)">${svg}</g>`;
 
 const label = (emoji, radius, centreY) =>
-  `<circle cx="16" cy="${centreY}" r="${radius}" fill="#fffaf0"/>${scaled(
-    emoji,
-    radius / 21,
-    centreY,
-  )}`;
+  `<circle cx="16" cy="${centreY}" r="${radius}" fill="#fffaf0"/>${scaled(emoji, radius / 21, centreY)}`;
 
 const lettering = top =>
-  `<path d="M11.5 ${top}h9M13.5 ${
-    top + 1.9
-  }h5" stroke="#fff" stroke-opacity=".85" stroke-linecap="round"/>`;
+  `<path d="M11.5 ${top}h9M13.5 ${top + 1.9}h5" stroke="#fff" stroke-opacity=".85" stroke-linecap="round"/>`;
 
 const PACKAGES = {
   pack: (emoji, paint) =>
@@ -74,11 +68,7 @@ export const VIEWS = {
     <g clip-path="url(#lens)"><g transform="translate(-3 -10) scale(1.55)">${svg}</g></g>`,
   staged: svg =>
     `<circle cx="16" cy="16" r="17" fill="#f5e7c6"/>
-    <ellipse cx="16" cy="27" rx="9" ry="1.2" opacity=".1"/>${scaled(
-      svg,
-      0.7,
-      15.5,
-    )}`,
+    <ellipse cx="16" cy="27" rx="9" ry="1.2" opacity=".1"/>${scaled(svg, 0.7, 15.5)}`,
 };
 
 export function partsOf(picture) {

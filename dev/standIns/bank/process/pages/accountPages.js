@@ -27,19 +27,20 @@ const FORMS = {
   },
   setPin: {
     title: 'Set your UPI PIN',
-    render: () => html`<form method="post">
-      <label
-        >Last 6 digits of your debit card<input
-          name="card"
-          inputmode="numeric"
-          pattern="[0-9]{6}"
-          required
-      /></label>
-      ${pinField('pin', 'New PIN (4 or 6 digits)')}
-      ${pinField('again', 'Repeat the PIN')}
-      <button>Set PIN</button>
-      ${hint('Any 6 digits will do for the card.')}
-    </form>`,
+    render: () =>
+      html`<form method="post">
+        <label
+          >Last 6 digits of your debit card<input
+            name="card"
+            inputmode="numeric"
+            pattern="[0-9]{6}"
+            required
+        /></label>
+        ${pinField('pin', 'New PIN (4 or 6 digits)')}
+        ${pinField('again', 'Repeat the PIN')}
+        <button>Set PIN</button>
+        ${hint('Any 6 digits will do for the card.')}
+      </form>`,
     decide({ accounts }, accountRef, { pin, again }) {
       if (!pin || pin !== again) {
         return { problem: 'The two PINs differ.' };

@@ -16,17 +16,18 @@ const passesLuhn = number =>
     10 ===
   0;
 
-const tenureField = () => html`<label
-  >EMI tenure
-  <select name="months">
-    ${EMI_RATES.map(
-      ({ months, yearlyRateBp }) =>
-        html`<option>
-          ${months} months at ${yearlyRateBp / 100}% a year
-        </option>`,
-    )}
-  </select></label
->`;
+const tenureField = () =>
+  html`<label
+    >EMI tenure
+    <select name="months">
+      ${EMI_RATES.map(
+        ({ months, yearlyRateBp }) =>
+          html`<option>
+            ${months} months at ${yearlyRateBp / 100}% a year
+          </option>`,
+      )}
+    </select></label
+  >`;
 
 const CVV = html`<label
   >CVV<input
@@ -37,36 +38,36 @@ const CVV = html`<label
     required
 /></label>`;
 
-const newCardFields = saveCard => html`<label
-    >Card number<input name="number" inputmode="numeric" required
-  /></label>
-  <div class="pair">
-    <label
-      >Expiry<input
-        name="expiry"
-        placeholder="MM/YY"
-        pattern="(0[1-9]|1[0-2])/?[0-9]{2}"
-        required
+const newCardFields = saveCard =>
+  html`<label
+      >Card number<input name="number" inputmode="numeric" required
     /></label>
-    ${CVV}
-  </div>
-  <label class="consent"
-    ><input name="save" type="checkbox" ${saveCard && 'checked'} />Save this
-    card with Potli as a token</label
-  >`;
+    <div class="pair">
+      <label
+        >Expiry<input
+          name="expiry"
+          placeholder="MM/YY"
+          pattern="(0[1-9]|1[0-2])/?[0-9]{2}"
+          required
+      /></label>
+      ${CVV}
+    </div>
+    <label class="consent"
+      ><input name="save" type="checkbox" ${saveCard && 'checked'} />Save this
+      card with Potli as a token</label
+    >`;
 
 export const cardForm = {
   title: ({ cardToken }) =>
     cardToken ? 'Confirm your saved card' : 'Pay by card',
 
-  render: ({ cardToken, saveCard, method, emiMonths }) => html`<form
-    method="post"
-  >
-    ${cardToken ? CVV : newCardFields(saveCard)}
-    ${method === 'emi' && !emiMonths && tenureField()}
-    <button>Pay</button>
-    ${hint(`Use ${TEST_CARD}, with any expiry and CVV.`)}
-  </form>`,
+  render: ({ cardToken, saveCard, method, emiMonths }) =>
+    html`<form method="post">
+      ${cardToken ? CVV : newCardFields(saveCard)}
+      ${method === 'emi' && !emiMonths && tenureField()}
+      <button>Pay</button>
+      ${hint(`Use ${TEST_CARD}, with any expiry and CVV.`)}
+    </form>`,
 
   decide({ secret }, payment, form) {
     if (payment.cardToken) {

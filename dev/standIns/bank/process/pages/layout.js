@@ -16,53 +16,59 @@ const PAD_SCRIPT = ownFile('pad.js');
 export const page = (
   { bankName, account, payee, amountP, title, problem },
   content,
-) => html`<!DOCTYPE html>
-  <html lang="en">
-    <meta name="viewport" content="width=device-width, initial-scale=1" />
-    <link rel="icon" href="data:," />
-    <title>${bankName}</title>
-    <style>
-      ${STYLE}
-    </style>
-    <header>
-      <div><b>${bankName}</b><span>${account}</span></div>
-      ${amountP &&
-      html`<div><span>To ${payee}</span><b>${formatRupees(amountP)}</b></div>`}
-    </header>
-    <main>
-      <h1>${title}</h1>
-      ${problem && html`<p role="alert">${problem}</p>`} ${content}
-    </main>
-  </html>`;
+) =>
+  html`<!DOCTYPE html>
+    <html lang="en">
+      <meta name="viewport" content="width=device-width, initial-scale=1" />
+      <link rel="icon" href="data:," />
+      <title>${bankName}</title>
+      <style>
+        ${STYLE}
+      </style>
+      <header>
+        <div><b>${bankName}</b><span>${account}</span></div>
+        ${
+          amountP &&
+          html`<div>
+            <span>To ${payee}</span><b>${formatRupees(amountP)}</b>
+          </div>`
+        }
+      </header>
+      <main>
+        <h1>${title}</h1>
+        ${problem && html`<p role="alert">${problem}</p>`} ${content}
+      </main>
+    </html>`;
 
 export const hint = text => html`<p class="hint">Stand-in bank. ${text}</p>`;
 
 const key = digit =>
   html`<button type="button" data-key="${digit}">${digit}</button>`;
 
-export const pinPad = () => html`<form method="post">
-    <input
-      class="pin"
-      name="pin"
-      aria-label="UPI PIN"
-      type="password"
-      inputmode="none"
-      autocomplete="off"
-      pattern="[0-9]{4,6}"
-      maxlength="6"
-      required
-    />
-    ${hint(`The PIN is ${TEST_PIN} until you set another.`)}
-    <div class="pad">
-      ${[...'123456789'].map(key)}
-      <button type="button" data-key="" aria-label="Delete">⌫</button>
-      ${key('0')}
-      <button>Submit</button>
-    </div>
-  </form>
-  <script>
-    ${PAD_SCRIPT};
-  </script>`;
+export const pinPad = () =>
+  html`<form method="post">
+      <input
+        class="pin"
+        name="pin"
+        aria-label="UPI PIN"
+        type="password"
+        inputmode="none"
+        autocomplete="off"
+        pattern="[0-9]{4,6}"
+        maxlength="6"
+        required
+      />
+      ${hint(`The PIN is ${TEST_PIN} until you set another.`)}
+      <div class="pad">
+        ${[...'123456789'].map(key)}
+        <button type="button" data-key="" aria-label="Delete">⌫</button>
+        ${key('0')}
+        <button>Submit</button>
+      </div>
+    </form>
+    <script>
+      ${PAD_SCRIPT};
+    </script>`;
 
 export const frontPage = () =>
   page(

@@ -14,20 +14,23 @@ const upiForm = {
 
 const netBankingForm = {
   title: () => 'Sign in to net banking',
-  render: ({ bankId, phone }) => html`<form method="post">
-    ${!bankId &&
-    html`<label
-      >Bank<select name="bank">
-        ${BANKS.map(({ name }) => html`<option>${name}</option>`)}
-      </select></label
-    >`}
-    <label
-      >Customer ID<input name="customer" value="${phone}" required
-    /></label>
-    <label>Password<input name="password" type="password" required /></label>
-    <button>Pay</button>
-    ${hint(`The password is ${TEST_PASSWORD}.`)}
-  </form>`,
+  render: ({ bankId, phone }) =>
+    html`<form method="post">
+      ${
+        !bankId &&
+        html`<label
+          >Bank<select name="bank">
+            ${BANKS.map(({ name }) => html`<option>${name}</option>`)}
+          </select></label
+        >`
+      }
+      <label
+        >Customer ID<input name="customer" value="${phone}" required
+      /></label>
+      <label>Password<input name="password" type="password" required /></label>
+      <button>Pay</button>
+      ${hint(`The password is ${TEST_PASSWORD}.`)}
+    </form>`,
   decide: (_bank, _payment, { password, bank }) =>
     password === TEST_PASSWORD
       ? { outcome: 'success', source: bank }

@@ -8,7 +8,9 @@ body {
   flex-direction: column;
   background: #f3f6fa;
   color: #12263f;
-  font: 15px/1.4 system-ui, sans-serif;
+  font:
+    15px/1.4 system-ui,
+    sans-serif;
 }
 header {
   padding: 14px 16px;

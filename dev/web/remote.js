@@ -2,19 +2,16 @@ import { onlineManager } from '@tanstack/react-query';
 import { persistQueryClientSave } from '@tanstack/react-query-persist-client';
 import { persistOptions, queryClient } from '../../app/src/api/queryClient';
 import { endSession, startSession } from '../../app/src/api/session';
-import {
-  goToTab,
-  navigationRef,
-  TABS_ROUTE,
-} from '../../app/src/navigation/actions';
+import { Tabs as TABS_ROUTE } from '../../app/src/constants/routes.js';
 import { stackRoutes, tabRoutes } from '../../app/src/navigation/routes';
 import {
   nameRoutes,
   offerRoutes,
   signInRoutes,
 } from '../../app/src/screens/SignIn';
-import { hideToast } from '../../app/src/stores/alerts';
 import { chooseLanguage } from '../../app/src/stores/language';
+import { hideToast } from '../../app/src/utils/alerts';
+import { goToTab, navigationRef } from '../../app/src/utils/navigation';
 import { pressBack } from './system/backButton.js';
 import { openLink } from './system/linking.js';
 import { setTextScale } from './system/textSize.js';

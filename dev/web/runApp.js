@@ -2,7 +2,7 @@ import { AppRegistry, BackHandler } from 'react-native';
 import { registerApp } from '../../app/App';
 import { name } from '../../app/app.json';
 import { i18n } from '../../app/src/i18n';
-import { navigationRef } from '../../app/src/navigation/actions';
+import { navigationRef } from '../../app/src/utils/navigation';
 import { standInServices } from '../phone/services/index.js';
 import { remote } from './remote.js';
 import { apiUrl, controlsUrl } from './urls.js';

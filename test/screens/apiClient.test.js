@@ -5,13 +5,13 @@ import { queryClient } from '../../app/src/api/queryClient';
 import {
   currentSignIn,
   endSession,
-  onSignOut,
   restoreSession,
   startSession,
 } from '../../app/src/api/session';
 import { config } from '../../app/src/config';
 import { loadTokens } from '../../app/src/device/keychain';
-import { useAlerts } from '../../app/src/stores/alerts';
+import { onSignOut } from '../../app/src/stores/signOut';
+import { useAlerts } from '../../app/src/utils/alerts';
 import { refuse, serve } from './support/server';
 
 const OLD = { accessToken: 'old', refreshToken: 'spent' };

@@ -1,8 +1,8 @@
 import { cartLine } from '@potli/rules/cart.js';
 import { act, fireEvent, screen } from '@testing-library/react-native';
+import { cartSaved } from '../../app/src/api/cartStore';
 import { Text } from '../../app/src/components/Text';
 import { CartScreen } from '../../app/src/screens/Cart/CartScreen';
-import { cartSaved } from '../../app/src/stores/cart';
 import { renderScreen } from './support/render';
 import { refuse, serve } from './support/server';
 

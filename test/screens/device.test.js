@@ -1,8 +1,8 @@
 import notifee from '@notifee/react-native';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { DeviceEventEmitter, Platform } from 'react-native';
+import { BankPage } from '../../app/src/components/payment/BankPage';
 import { AboveKeyboard } from '../../app/src/device/AboveKeyboard';
-import { BankPage } from '../../app/src/device/BankPage';
 import { showNotification } from '../../app/src/device/notifications';
 import { renderInApp, renderScreen } from './support/render';
 

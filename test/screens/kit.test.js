@@ -18,7 +18,7 @@ import {
   Text,
   Timeline,
 } from '../../app/src/components';
-import { confirm, showToast } from '../../app/src/stores/alerts';
+import { confirm, showToast } from '../../app/src/utils/alerts';
 import { renderInApp, renderScreen } from './support/render';
 import { refuse, serve } from './support/server';
 

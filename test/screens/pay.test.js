@@ -3,7 +3,7 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { AppState, PermissionsAndroid, Platform } from 'react-native';
 import Contacts from 'react-native-contacts';
 import { PayButton, PayMethodPicker } from '../../app/src/components/payment';
-import { BankPage } from '../../app/src/device/BankPage';
+import { BankPage } from '../../app/src/components/payment/BankPage';
 import { usePayChoice } from '../../app/src/hooks/usePayChoice';
 import { ScanScreen } from '../../app/src/screens/Scan/ScanScreen';
 import { SendMoneyScreen } from '../../app/src/screens/SendMoney/SendMoneyScreen';

@@ -1,5 +1,5 @@
 import { useQuery } from '@tanstack/react-query';
-import { cartSaved } from '../stores/cart';
+import { cartSaved } from './cartStore';
 import { api } from './client';
 
 export const useCheckout = group =>

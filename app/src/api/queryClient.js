@@ -2,7 +2,7 @@ import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persi
 import { QueryClient } from '@tanstack/react-query';
 import { version } from '../../package.json';
 import { storage } from '../device/storage';
-import { showError } from '../stores/alerts';
+import { showError } from '../utils/alerts';
 
 const MAX_RETRIES = 1;
 

@@ -1,6 +1,7 @@
 import { create } from 'zustand';
 import { forgetTokens, loadTokens, saveTokens } from '../device/keychain';
-import { dismissDialog, showError } from '../stores/alerts';
+import { forgetters } from '../stores/signOut';
+import { dismissDialog, showError } from '../utils/alerts';
 import { newRequestId } from '../utils/requestId';
 import { RequestError, send } from './http';
 import { forgetQueries } from './queryClient';
@@ -19,15 +20,10 @@ export function requireCurrent(signIn) {
   }
 }
 
-const forgetters = [forgetQueries, dismissDialog];
-
-/** Registers how a feature forgets what it holds about the user. */
-export const onSignOut = forget => {
-  forgetters.push(forget);
-};
-
 const forgetUser = () =>
-  Promise.allSettled(forgetters.map(async forget => forget()));
+  Promise.allSettled(
+    [forgetQueries, dismissDialog, ...forgetters].map(async forget => forget()),
+  );
 
 export async function restoreSession() {
   // A keychain that cannot be read, as after a restore onto a new phone, means signing in again.

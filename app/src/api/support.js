@@ -1,8 +1,8 @@
 import { useMutation, useQuery } from '@tanstack/react-query';
-import { useRequestId } from '../hooks/useRequestId';
 import { api } from './client';
 import { usePagedQuery } from './paging';
 import { errorShownInline, queryClient } from './queryClient';
+import { useRequestId } from './useRequestId';
 
 const TICKETS = ['tickets'];
 

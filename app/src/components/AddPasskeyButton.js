@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { useAddPasskey } from '../api/passkeys';
 import { supportsPasskeys } from '../device/passkeys';
-import { showToast } from '../stores/alerts';
+import { showToast } from '../utils/alerts';
 import { Button } from './Button';
 
 export function AddPasskeyButton({ onAdded }) {

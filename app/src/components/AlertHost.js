@@ -1,4 +1,4 @@
-import { useAlerts } from '../stores/alerts';
+import { useAlerts } from '../utils/alerts';
 import { Dialog } from './Dialog';
 import { Toast } from './Toast';
 

@@ -17,7 +17,7 @@ import { Keyboard, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors, radii, space } from '../constants/theme';
 import { useBackButton } from '../hooks/useBackButton';
-import { navigationRef } from '../navigation/actions';
+import { navigationRef } from '../utils/navigation';
 import { Footer } from './Footer';
 import { IconButton } from './IconButton';
 import { Row } from './Row';

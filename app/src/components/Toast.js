@@ -2,7 +2,7 @@ import { useEffect } from 'react';
 import { AccessibilityInfo, StyleSheet } from 'react-native';
 import { colors, radii, sizes, space } from '../constants/theme';
 import { AboveKeyboard } from '../device/AboveKeyboard';
-import { hideToast } from '../stores/alerts';
+import { hideToast } from '../utils/alerts';
 import { useBottomSpace } from './Footer';
 import { LinkButton } from './LinkButton';
 import { Row } from './Row';

@@ -1,6 +1,6 @@
 import Clipboard from '@react-native-clipboard/clipboard';
 import { i18n } from '../i18n';
-import { showToast } from '../stores/alerts';
+import { showToast } from '../utils/alerts';
 
 export function copyText(text) {
   Clipboard.setString(text);

@@ -1,6 +1,6 @@
 import { captureRef } from 'react-native-view-shot';
 import { i18n } from '../i18n';
-import { showToast } from '../stores/alerts';
+import { showToast } from '../utils/alerts';
 import { share } from './share';
 
 /** Shares a view as a picture. It needs a background colour and, for Android, `collapsable={false}`. */

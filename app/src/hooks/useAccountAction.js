@@ -1,5 +1,5 @@
 import { useRunAccountAction } from '../api/bankLinks';
-import { showToast } from '../stores/alerts';
+import { showToast } from '../utils/alerts';
 import { responseMessage } from '../utils/payments';
 import { usePrompt } from './usePrompt';
 

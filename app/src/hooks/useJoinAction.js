@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { useMe } from '../api/account';
 import { useFeature } from '../api/features';
+import * as Routes from '../constants/routes.js';
 
 /** The action that opens Membership, for someone who is not a member and could become one. */
 export function useJoinAction() {
@@ -13,7 +14,7 @@ export function useJoinAction() {
     ? {
         label: t('join'),
         spokenLabel: t('joinMembership'),
-        onPress: () => navigation.navigate('Membership'),
+        onPress: () => navigation.navigate(Routes.Membership),
       }
     : undefined;
 }

@@ -1,7 +1,7 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import { confirm } from '../stores/alerts';
+import { confirm } from '../utils/alerts';
 
 /** Asks before a screen with unsaved typing is left. Call the function that it gives once the typing is saved. */
 export function useLeaveGuard(hasUnsaved) {

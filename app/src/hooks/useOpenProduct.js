@@ -1,10 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
+import * as Routes from '../constants/routes.js';
 
 /** Opens a product's page on what is already known of it, and on the picture already loaded at `pictureSize`. */
 export function useOpenProduct(product, pictureSize) {
   const navigation = useNavigation();
   return () =>
-    navigation.push('Product', {
+    navigation.push(Routes.Product, {
       id: product.id,
       card: { product, pictureSize },
     });

@@ -3,7 +3,7 @@ import { useEffect, useEffectEvent, useRef } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { errorMessage } from '../i18n';
-import { showError } from '../stores/alerts';
+import { showError } from '../utils/alerts';
 
 /** A parser that also takes an empty field, as `empty`. */
 export const optional = (parse, empty) => text =>

@@ -2,7 +2,7 @@ import { PURCHASE_METHODS } from '@potli/rules/purchases.js';
 import { hashKey, useMutation } from '@tanstack/react-query';
 import { useRef } from 'react';
 import { fetchPayment } from '../api/payments';
-import { onSignOut } from '../api/session';
+import { onSignOut } from '../stores/signOut';
 import { usePayChoice } from './usePayChoice';
 import { usePayment } from './usePayment';
 

@@ -3,8 +3,9 @@ import { onlineManager, useMutation } from '@tanstack/react-query';
 import { RequestError } from '../api/http';
 import { refreshAfterPayment, startPayment } from '../api/payments';
 import { errorShownInline, queryClient } from '../api/queryClient';
-import { navigationRef } from '../navigation/actions';
+import * as Routes from '../constants/routes.js';
 import { forgetAttempt } from '../stores/paymentAttempt';
+import { navigationRef } from '../utils/navigation';
 
 const mutationKey = ['pay'];
 const NO_REPLY = ['noAnswer', 'timeout'];
@@ -42,7 +43,7 @@ async function payAndFollow({ request, success, replace, navigation }) {
       ? StackActions.replace
       : StackActions.push;
   navigationRef.dispatch(
-    open('Payment', {
+    open(Routes.Payment, {
       id: attempt.paymentId,
       attempt,
       opensBank: Boolean(payment),

@@ -3,18 +3,18 @@ import { useMe } from '../api/account';
 import { featuresQuery } from '../api/features';
 import { useSession } from '../api/session';
 import { Splash } from '../components/Splash';
+import * as Routes from '../constants/routes.js';
 import {
   nameRoutes,
   offerRoutes,
   signInRoutes,
   usePasskeyOffer,
 } from '../screens/SignIn';
-import { TABS_ROUTE } from './actions';
 import { hosts, stackRoutes } from './routes';
 import { Stack } from './Stack';
 import { Tabs } from './Tabs';
 
-const appRoutes = [{ name: TABS_ROUTE, component: Tabs }, ...stackRoutes];
+const appRoutes = [{ name: Routes.Tabs, component: Tabs }, ...stackRoutes];
 
 function SignedIn() {
   usePrefetchQuery(featuresQuery);

@@ -3,7 +3,7 @@ import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useState } from 'react';
 import { colors } from '../constants/theme';
-import { navigationRef } from './actions';
+import { navigationRef } from '../utils/navigation';
 
 const { Navigator, Screen } = createNativeStackNavigator();
 

@@ -1,11 +1,12 @@
+import * as Routes from '../constants/routes.js';
 import { features } from './features';
 
 const TAB_ICONS = {
-  Shop: 'shopping',
-  Grocery: 'basket',
-  Pay: 'wallet',
-  Video: 'play-circle',
-  Account: 'account',
+  [Routes.Shop]: 'shopping',
+  [Routes.Grocery]: 'basket',
+  [Routes.Pay]: 'wallet',
+  [Routes.Video]: 'play-circle',
+  [Routes.Account]: 'account',
 };
 
 // A feature's `screens` gives each route name a component, or the props of a Stack.Screen.

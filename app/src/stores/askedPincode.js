@@ -1,5 +1,5 @@
 import { create } from 'zustand';
-import { onSignOut } from '../api/session';
+import { onSignOut } from './signOut';
 
 const useStore = create(() => ({ pincode: undefined }));
 

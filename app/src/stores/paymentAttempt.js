@@ -1,5 +1,5 @@
-import { onSignOut } from '../api/session';
 import { storage } from '../device/storage';
+import { onSignOut } from './signOut';
 
 // The payment under way is `{request, clientRequestId, startedAt, success?, paymentId?}`.
 // It is written straight to storage, since it must be there before the request leaves.

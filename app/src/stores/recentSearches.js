@@ -1,5 +1,5 @@
-import { onSignOut } from '../api/session';
 import { createSavedStore } from './savedStore';
+import { onSignOut } from './signOut';
 
 const MAX_RECENT = 10;
 

@@ -1,5 +1,5 @@
 import { Clipboard } from 'react-native-web';
-import { showToast } from '../../../app/src/stores/alerts';
+import { showToast } from '../../../app/src/utils/alerts';
 
 /** In place of a share sheet, a picture is downloaded and words are copied. `window.shared` lists both. */
 async function open(content) {

@@ -1,5 +1,5 @@
 import { Linking as WebLinking } from 'react-native-web';
-import { showToast } from '../../../app/src/stores/alerts';
+import { showToast } from '../../../app/src/utils/alerts';
 
 const listeners = new Set();
 

@@ -3,8 +3,8 @@ import { renderAsync } from '@testing-library/react-native';
 import { queryClient } from '../../../app/src/api/queryClient';
 import { startSession } from '../../../app/src/api/session';
 import { AlertHost } from '../../../app/src/components/AlertHost';
-import { navigationRef } from '../../../app/src/navigation/actions';
 import { Stack } from '../../../app/src/navigation/Stack';
+import { navigationRef } from '../../../app/src/utils/navigation';
 
 const Elsewhere = () => null;
 

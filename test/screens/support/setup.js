@@ -3,7 +3,7 @@ import { act, cleanup, configure } from '@testing-library/react-native';
 import { queryClient } from '../../../app/src/api/queryClient';
 import { endSession } from '../../../app/src/api/session';
 import { i18n } from '../../../app/src/i18n';
-import { hideToast } from '../../../app/src/stores/alerts';
+import { hideToast } from '../../../app/src/utils/alerts';
 
 // The mocks that libraries publish. Our own are the files of ../mocks.
 jest.mock('@gorhom/bottom-sheet', () => require('@gorhom/bottom-sheet/mock'));

@@ -1,5 +1,5 @@
 import { Modal } from 'react-native';
-import { BankPage } from '../../device/BankPage';
+import { BankPage } from './BankPage';
 
 /** The bank's page for a `useAccountAction`, above the screen that asked for it. */
 export function AccountActionPage({ page }) {

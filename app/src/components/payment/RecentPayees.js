@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
+import * as Routes from '../../constants/routes.js';
 import { space } from '../../constants/theme';
 import { Avatar, SectionTitle, Text, Touchable } from '..';
 
@@ -40,7 +41,7 @@ export function RecentPayees({ payees }) {
           <Touchable
             key={vpa}
             accessibilityHint={t('title')}
-            onPress={() => navigation.navigate('Amount', { vpa })}
+            onPress={() => navigation.navigate(Routes.Amount, { vpa })}
             style={styles.payee}
           >
             <Avatar name={name} />

@@ -1,6 +1,7 @@
 import { formatRupees } from '@potli/rules';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
+import * as Routes from '../../constants/routes.js';
 import { formatWhen, titleOf } from '../../utils/payments';
 import { ListRow, StatusPill, Text } from '..';
 
@@ -29,7 +30,7 @@ function iconOf({ kind, purpose, stage, isScanned }) {
   }
   return isScanned
     ? 'storefront-outline'
-    : ICONS[kind] ?? ICONS[purpose] ?? 'currency-inr';
+    : (ICONS[kind] ?? ICONS[purpose] ?? 'currency-inr');
 }
 
 export function SignedAmount({ amountP }) {
@@ -65,7 +66,7 @@ export function TransactionRow({ transaction }) {
     ? t(`returned.${stage}`)
     : t(`payment:methods.${method}`);
   const id = receivedId ?? paymentId;
-  const route = receivedId ? 'Received' : 'Payment';
+  const route = receivedId ? Routes.Received : Routes.Payment;
   return (
     <ListRow
       icon={iconOf(transaction)}

@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import * as Routes from '../../constants/routes.js';
 import { copyText } from '../../device/clipboard';
 import { formatDateTime } from '../../utils/dates';
 import {
@@ -80,7 +81,7 @@ export function PurchaseScreen({
         variant="secondary"
         icon="receipt-text-outline"
         label={t('receipt')}
-        onPress={() => navigation.push('Payment', { id: paymentId })}
+        onPress={() => navigation.push(Routes.Payment, { id: paymentId })}
         style={styles.fill}
       />
       <Button

@@ -2,6 +2,7 @@ import { isOverdue } from '@potli/rules/bills.js';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { BILL_ICONS } from '../../constants/billIcons';
+import * as Routes from '../../constants/routes.js';
 import { formatShortDate } from '../../utils/dates';
 import { ListRow } from '..';
 
@@ -22,7 +23,9 @@ export function SavedBillerRow({ saved: { biller, consumerNo, due }, ...row }) {
       iconTile
       title={biller.name}
       {...(due && dueLine(t, due))}
-      onPress={() => navigation.navigate('PayBill', { biller, consumerNo })}
+      onPress={() =>
+        navigation.navigate(Routes.PayBill, { biller, consumerNo })
+      }
       {...row}
     />
   );

@@ -2,8 +2,9 @@ import { nextCashbackTier } from '@potli/rules/cashback.js';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { useCart } from '../../api/cartStore';
+import * as Routes from '../../constants/routes.js';
 import { colors, radii, sizes, space } from '../../constants/theme';
-import { useCart } from '../../stores/cart';
 import { Icon } from '../Icon';
 import { Text } from '../Text';
 import { Touchable } from '../Touchable';
@@ -28,7 +29,7 @@ function BasketBar({ basket: { itemCount, groceryP, cashbackP } }) {
   return (
     <Touchable
       label={`${t('basket.view')}: ${total}. ${tier}`}
-      onPress={() => navigation.navigate('Cart')}
+      onPress={() => navigation.navigate(Routes.Cart)}
       style={styles.bar}
     >
       <View style={styles.track}>

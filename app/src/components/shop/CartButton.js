@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { useCart } from '../../stores/cart';
+import { useCart } from '../../api/cartStore';
+import * as Routes from '../../constants/routes.js';
 import { IconButton } from '../IconButton';
 
 export function CartButton() {
@@ -12,7 +13,7 @@ export function CartButton() {
       icon="cart-outline"
       label={t('open', { count: itemCount })}
       badge={itemCount}
-      onPress={() => navigation.navigate('Cart')}
+      onPress={() => navigation.navigate(Routes.Cart)}
     />
   );
 }

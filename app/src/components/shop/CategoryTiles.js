@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import * as Routes from '../../constants/routes.js';
 import { MAX_TEXT_SCALE, space } from '../../constants/theme';
 import { ProductPicture } from '../ProductPicture';
 import { Text } from '../Text';
@@ -49,8 +50,8 @@ export function CategoryTile({ category, ...look }) {
   const grocery = isGrocery || undefined;
   const open = () =>
     hasSubcategories
-      ? navigation.push('Category', { name, grocery })
-      : navigation.push('Search', { category: name, grocery });
+      ? navigation.push(Routes.Category, { name, grocery })
+      : navigation.push(Routes.Search, { category: name, grocery });
   return <PictureTile name={name} picture={picture} onPress={open} {...look} />;
 }
 

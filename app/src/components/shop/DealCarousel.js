@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions } from 'react-native';
+import * as Routes from '../../constants/routes.js';
 import { space } from '../../constants/theme';
 import { Carousel } from '../Carousel';
 import { Shelf } from '../Shelf';
@@ -22,7 +23,7 @@ export function DealCarousel({ products }) {
     <Shelf
       title={t('deals')}
       badge={<DealCountdown deal={(products[inView] ?? products[0]).deal} />}
-      onSeeAll={() => navigation.navigate('Deals')}
+      onSeeAll={() => navigation.navigate(Routes.Deals)}
     >
       <Carousel
         data={products}

@@ -1,6 +1,7 @@
 import { useNavigation, useScrollToTop } from '@react-navigation/native';
 import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
+import * as Routes from '../../constants/routes.js';
 import { useRefetchOnFocus } from '../../hooks/useRefetchOnFocus';
 import { QueryState } from '../QueryState';
 import { Row } from '../Row';
@@ -35,8 +36,8 @@ export function Storefront({ front, query, leadingRow, children, ...screen }) {
   const grocery = front === 'grocery' || undefined;
   const seeAll = ({ kind, about }) =>
     kind === 'category'
-      ? navigation.navigate('Search', { category: about, grocery })
-      : navigation.navigate('Picks', { front, kind });
+      ? navigation.navigate(Routes.Search, { category: about, grocery })
+      : navigation.navigate(Routes.Picks, { front, kind });
 
   return (
     <Screen

@@ -12,7 +12,8 @@ import {
   StatusPill,
   TabHeader,
 } from '../../components';
-import { confirm } from '../../stores/alerts';
+import * as Routes from '../../constants/routes.js';
+import { confirm } from '../../utils/alerts';
 import { LanguageRow } from './LanguageRow';
 import { ProfileCard } from './ProfileCard';
 import { useSections } from './useSections';
@@ -61,7 +62,7 @@ export function AccountScreen({ navigation }) {
       {me.data && (
         <ProfileCard
           user={me.data}
-          onEdit={() => navigation.navigate('Profile')}
+          onEdit={() => navigation.navigate(Routes.Profile)}
         />
       )}
     </TabHeader>
@@ -83,7 +84,7 @@ export function AccountScreen({ navigation }) {
               icon={icon}
               title={t(`links.${route}.title`)}
               subtitle={t(`links.${route}.detail`)}
-              right={route === 'Notices' && <UnreadPill />}
+              right={route === Routes.Notices && <UnreadPill />}
               chevron
               onPress={() => navigation.navigate(route)}
             />

@@ -9,7 +9,7 @@ import {
   Screen,
 } from '../../components';
 import { useRefetchOnFocus } from '../../hooks/useRefetchOnFocus';
-import { confirm, showToast } from '../../stores/alerts';
+import { confirm, showToast } from '../../utils/alerts';
 import { Obstacles } from './Obstacles';
 
 function Consequences({ plan: { walletP, bankLink } }) {

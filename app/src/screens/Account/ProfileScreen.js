@@ -11,7 +11,7 @@ import {
 } from '../../components';
 import { useLeaveGuard } from '../../hooks/useLeaveGuard';
 import { optional, useParsedForm } from '../../hooks/useParsedForm';
-import { showToast } from '../../stores/alerts';
+import { showToast } from '../../utils/alerts';
 import { formatPhone } from '../../utils/phone';
 
 const PARSERS = { name: parseName, email: optional(parseEmail, null) };

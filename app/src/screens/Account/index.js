@@ -1,11 +1,12 @@
+import * as Routes from '../../constants/routes.js';
 import { AccountScreen } from './AccountScreen';
 import { DeleteAccountScreen } from './DeleteAccountScreen';
 import { ProfileScreen } from './ProfileScreen';
 
 export const screens = {
-  Account: AccountScreen,
-  Profile: ProfileScreen,
-  DeleteAccount: DeleteAccountScreen,
+  [Routes.Account]: AccountScreen,
+  [Routes.Profile]: ProfileScreen,
+  [Routes.DeleteAccount]: DeleteAccountScreen,
 };
 
 export { LanguageSync as Host } from './LanguageSync';

@@ -1,22 +1,27 @@
 import { useFeatures } from '../../api/features';
+import * as Routes from '../../constants/routes.js';
 
 const SECTIONS = [
   {
     name: 'shopping',
     icon: 'shopping-outline',
     links: [
-      { route: 'Orders', icon: 'package-variant-closed' },
-      { route: 'Addresses', icon: 'map-marker-outline' },
-      { route: 'Trips', icon: 'airplane', feature: 'flights' },
-      { route: 'Membership', icon: 'crown-outline', feature: 'membership' },
+      { route: Routes.Orders, icon: 'package-variant-closed' },
+      { route: Routes.Addresses, icon: 'map-marker-outline' },
+      { route: Routes.Trips, icon: 'airplane', feature: 'flights' },
+      {
+        route: Routes.Membership,
+        icon: 'crown-outline',
+        feature: 'membership',
+      },
     ],
   },
   {
     name: 'payments',
     icon: 'wallet-outline',
     links: [
-      { route: 'BankAccounts', icon: 'bank-outline' },
-      { route: 'SavedCards', icon: 'credit-card-outline' },
+      { route: Routes.BankAccounts, icon: 'bank-outline' },
+      { route: Routes.SavedCards, icon: 'credit-card-outline' },
     ],
   },
   {
@@ -24,16 +29,16 @@ const SECTIONS = [
     icon: 'cog-outline',
     hasLanguage: true,
     links: [
-      { route: 'Notices', icon: 'bell-outline' },
-      { route: 'Support', icon: 'headset' },
+      { route: Routes.Notices, icon: 'bell-outline' },
+      { route: Routes.Support, icon: 'headset' },
     ],
   },
   {
     name: 'security',
     icon: 'shield-lock-outline',
     links: [
-      { route: 'Passkeys', icon: 'fingerprint' },
-      { route: 'DeleteAccount', icon: 'account-remove-outline' },
+      { route: Routes.Passkeys, icon: 'fingerprint' },
+      { route: Routes.DeleteAccount, icon: 'account-remove-outline' },
     ],
   },
 ];

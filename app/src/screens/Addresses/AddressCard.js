@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useDeleteAddress, useMakeDefaultAddress } from '../../api/addresses';
 import { BandedCard, LinkButton, ListRow, Row, Text } from '../../components';
-import { confirm, showToast } from '../../stores/alerts';
+import { confirm, showToast } from '../../utils/alerts';
 import { formatPhone } from '../../utils/phone';
 
 export function AddressCard({ address, onEdit }) {

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { useAddresses } from '../../api/addresses';
 import { Button, QueryState, Screen, SkeletonRows } from '../../components';
+import * as Routes from '../../constants/routes.js';
 import { AddressCard } from './AddressCard';
 
 export function AddressesScreen({ navigation }) {
@@ -10,7 +11,7 @@ export function AddressesScreen({ navigation }) {
     icon: 'plus',
     label: t('add'),
     needsNetwork: true,
-    onPress: () => navigation.navigate('AddressForm'),
+    onPress: () => navigation.navigate(Routes.AddressForm),
   };
   return (
     <Screen
@@ -34,7 +35,7 @@ export function AddressesScreen({ navigation }) {
               key={address.id}
               address={address}
               onEdit={() =>
-                navigation.navigate('AddressForm', { id: address.id })
+                navigation.navigate(Routes.AddressForm, { id: address.id })
               }
             />
           ))

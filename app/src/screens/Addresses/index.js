@@ -1,7 +1,8 @@
+import * as Routes from '../../constants/routes.js';
 import { AddressesScreen } from './AddressesScreen';
 import { AddressFormScreen } from './AddressFormScreen';
 
 export const screens = {
-  Addresses: AddressesScreen,
-  AddressForm: AddressFormScreen,
+  [Routes.Addresses]: AddressesScreen,
+  [Routes.AddressForm]: AddressFormScreen,
 };

@@ -5,7 +5,7 @@ import { useMakePrimary, useUnlink } from '../../api/bankLinks';
 import { BandedCard, IconButton, ListRow, Text } from '../../components';
 import { copyText } from '../../device/clipboard';
 import { useIsOnline } from '../../hooks/useIsOnline';
-import { confirm, showToast } from '../../stores/alerts';
+import { confirm, showToast } from '../../utils/alerts';
 import { accountKind, accountLabel } from '../../utils/payments';
 
 export function AccountCard({ link, action }) {

@@ -10,7 +10,7 @@ import {
 } from '../../components';
 import { AccountActionPage, LinkAccountSheet } from '../../components/payment';
 import { useAccountAction } from '../../hooks/useAccountAction';
-import { showToast } from '../../stores/alerts';
+import { showToast } from '../../utils/alerts';
 import { accountLabel } from '../../utils/payments';
 import { AccountCard } from './AccountCard';
 

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { usePaymentOptions, useRemoveCard } from '../../api/payments';
 import { Card, Hint, ListRow, QueryState, Screen } from '../../components';
-import { confirm } from '../../stores/alerts';
+import { confirm } from '../../utils/alerts';
 import { cardLabel } from '../../utils/payments';
 
 function CardRow({ card }) {

@@ -1,7 +1,8 @@
+import * as Routes from '../../constants/routes.js';
 import { BankAccountsScreen } from './BankAccountsScreen';
 import { SavedCardsScreen } from './SavedCardsScreen';
 
 export const screens = {
-  BankAccounts: BankAccountsScreen,
-  SavedCards: SavedCardsScreen,
+  [Routes.BankAccounts]: BankAccountsScreen,
+  [Routes.SavedCards]: SavedCardsScreen,
 };

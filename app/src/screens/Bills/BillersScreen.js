@@ -5,6 +5,7 @@ import { Avatar, ListRow } from '../../components';
 import { BandedList } from '../../components/BandedList';
 import { PickerScreen } from '../../components/PickerScreen';
 import { BILL_ICONS } from '../../constants/billIcons';
+import * as Routes from '../../constants/routes.js';
 
 const textOf = ({ name, area = '' }) => `${name} ${area}`.toLowerCase();
 
@@ -17,7 +18,7 @@ export function BillersScreen({ navigation, route }) {
       left={<Avatar light name={biller.name} size={40} />}
       title={biller.name}
       subtitle={biller.area}
-      onPress={() => navigation.navigate('PayBill', { biller })}
+      onPress={() => navigation.navigate(Routes.PayBill, { biller })}
     />
   );
   const empty = { title: t('billers.none'), message: t('billers.noneHint') };

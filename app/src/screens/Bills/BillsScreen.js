@@ -4,6 +4,7 @@ import { useBills } from '../../api/bills';
 import { Row, Screen, ServiceTile } from '../../components';
 import { RecentPurchases } from '../../components/purchase';
 import { BILL_ICONS } from '../../constants/billIcons';
+import * as Routes from '../../constants/routes.js';
 import { SavedBillers } from './SavedBillers';
 
 const TILE_ROWS = [BILL_CATEGORIES.slice(0, 3), BILL_CATEGORIES.slice(3)];
@@ -26,7 +27,7 @@ export function BillsScreen({ navigation }) {
               key={category}
               icon={BILL_ICONS[category]}
               label={t(`categories.${category}`)}
-              onPress={() => navigation.navigate('Billers', { category })}
+              onPress={() => navigation.navigate(Routes.Billers, { category })}
             />
           ))}
         </Row>
@@ -37,7 +38,7 @@ export function BillsScreen({ navigation }) {
         query={bills}
         empty={{ title: t('recent.none'), message: t('recent.noneHint') }}
         describe={describe}
-        route="BillStatus"
+        route={Routes.BillStatus}
       />
     </Screen>
   );

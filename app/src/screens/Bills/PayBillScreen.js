@@ -10,6 +10,7 @@ import {
 } from '../../components';
 import { PayStep } from '../../components/purchase';
 import { BILL_ICONS } from '../../constants/billIcons';
+import * as Routes from '../../constants/routes.js';
 import { usePayStep } from '../../hooks/usePayStep';
 import { BillDue } from './BillDue';
 import { SaveSwitch } from './SaveSwitch';
@@ -52,7 +53,7 @@ export function PayBillScreen({ route: { params } }) {
     purpose: 'bill',
     amountP: bill?.dueP,
     create: fetchBill,
-    success: 'BillStatus',
+    success: Routes.BillStatus,
     onError: ({ code }) => OUTDATED_BILL.includes(code) && lookUp(),
   });
 

@@ -3,7 +3,7 @@ import { StyleSheet } from 'react-native';
 import { useRemoveBiller, useSavedBillers } from '../../api/bills';
 import { BandedCard, IconButton, QueryState, Row } from '../../components';
 import { SavedBillerRow } from '../../components/purchase';
-import { confirm } from '../../stores/alerts';
+import { confirm } from '../../utils/alerts';
 
 function SavedBiller({ saved }) {
   const { t } = useTranslation('bills');

@@ -1,11 +1,12 @@
+import * as Routes from '../../constants/routes.js';
 import { BillersScreen } from './BillersScreen';
 import { BillsScreen } from './BillsScreen';
 import { BillStatusScreen } from './BillStatusScreen';
 import { PayBillScreen } from './PayBillScreen';
 
 export const screens = {
-  Bills: BillsScreen,
-  Billers: BillersScreen,
-  PayBill: PayBillScreen,
-  BillStatus: BillStatusScreen,
+  [Routes.Bills]: BillsScreen,
+  [Routes.Billers]: BillersScreen,
+  [Routes.PayBill]: PayBillScreen,
+  [Routes.BillStatus]: BillStatusScreen,
 };

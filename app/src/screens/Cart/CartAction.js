@@ -1,8 +1,9 @@
 import { isShort } from '@potli/rules/cart.js';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
+import { setCartQty, useCart } from '../../api/cartStore';
 import { Button, Notice } from '../../components';
-import { setCartQty, useCart } from '../../stores/cart';
+import * as Routes from '../../constants/routes.js';
 
 export function CartAction() {
   const { t } = useTranslation('cart');
@@ -15,7 +16,7 @@ export function CartAction() {
         needsNetwork
         label={t('checkout')}
         amountP={cart.totalP}
-        onPress={() => navigation.navigate('Checkout')}
+        onPress={() => navigation.navigate(Routes.Checkout)}
       />
     );
   }

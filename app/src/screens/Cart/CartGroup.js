@@ -3,10 +3,11 @@ import { CART_GROUPS, isShort } from '@potli/rules/cart.js';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { useCart } from '../../api/cartStore';
 import { BandedCard, Card, Divided, ListRow } from '../../components';
+import * as Routes from '../../constants/routes.js';
 import { space } from '../../constants/theme';
 import { useIsOnline } from '../../hooks/useIsOnline';
-import { useCart } from '../../stores/cart';
 import { CartLine } from './CartLine';
 import { TierProgress } from './TierProgress';
 
@@ -48,7 +49,7 @@ function GroupCheckout({ group }) {
       title={t(`checkoutOnly.${group}`)}
       subtitle={`${t('items', { count: itemCount })} · ${formatRupees(totalP)}`}
       disabled={!isOnline || lines.some(isShort)}
-      onPress={() => navigation.navigate('Checkout', { group })}
+      onPress={() => navigation.navigate(Routes.Checkout, { group })}
     />
   );
 }

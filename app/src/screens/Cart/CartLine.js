@@ -4,14 +4,14 @@ import { fullTitle, variantWords } from '@potli/rules/titles.js';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { removeFromCart, setCartQty } from '../../api/cartStore';
 import { Row, StatusPill, Text, Touchable } from '../../components';
 import { ProductPicture } from '../../components/ProductPicture';
 import { Price } from '../../components/shop';
 import { Stepper } from '../../components/Stepper';
 import { space } from '../../constants/theme';
 import { useOpenProduct } from '../../hooks/useOpenProduct';
-import { showToast } from '../../stores/alerts';
-import { removeFromCart, setCartQty } from '../../stores/cart';
+import { showToast } from '../../utils/alerts';
 import { unbroken } from '../../utils/unbroken';
 
 const PICTURE_SIZE = 56;

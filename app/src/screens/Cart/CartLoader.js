@@ -1,4 +1,4 @@
-import { useCartQuery } from '../../stores/cart';
+import { useCartQuery } from '../../api/cartStore';
 
 /** Keeps the cart at hand for the badges and steppers of every screen. */
 export function CartLoader() {

@@ -1,10 +1,11 @@
 import { CART_GROUPS } from '@potli/rules/cart.js';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useCartQuery, useIsCartEmpty } from '../../api/cartStore';
 import { QueryState, Screen, SkeletonRows } from '../../components';
+import * as Routes from '../../constants/routes.js';
 import { useRefetchOnFocus } from '../../hooks/useRefetchOnFocus';
-import { goToTab } from '../../navigation/actions';
-import { useCartQuery, useIsCartEmpty } from '../../stores/cart';
+import { goToTab } from '../../utils/navigation';
 import { CartAction } from './CartAction';
 import { CartGroup, GroupCheckouts } from './CartGroup';
 import { CartSummary } from './CartSummary';
@@ -41,7 +42,10 @@ export function CartScreen() {
           icon: 'cart-outline',
           title: t('empty.title'),
           message: t('empty.message'),
-          action: { label: t('empty.action'), onPress: () => goToTab('Shop') },
+          action: {
+            label: t('empty.action'),
+            onPress: () => goToTab(Routes.Shop),
+          },
         }}
       >
         {() => <Contents />}

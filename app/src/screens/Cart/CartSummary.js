@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
+import { useCart } from '../../api/cartStore';
 import { AmountRow, Card, Divider, Text } from '../../components';
 import { MemberPerkNote } from '../../components/shop';
-import { useCart } from '../../stores/cart';
 
 export function CartSummary() {
   const { t } = useTranslation('cart');

@@ -9,9 +9,10 @@ import {
   SkeletonRows,
 } from '../../components';
 import { PayMethodPicker } from '../../components/payment';
+import * as Routes from '../../constants/routes.js';
 import { usePayChoice } from '../../hooks/usePayChoice';
 import { useRefetchOnFocus } from '../../hooks/useRefetchOnFocus';
-import { goToTab } from '../../navigation/actions';
+import { goToTab } from '../../utils/navigation';
 import { AddressSheet } from './AddressSheet';
 import { CheckoutAction } from './CheckoutAction';
 import { DeliveryCard } from './DeliveryCard';
@@ -83,7 +84,10 @@ export function CheckoutScreen({ navigation, route }) {
           icon: 'cart-outline',
           title: t('empty.title'),
           message: t('empty.message'),
-          action: { label: t('keepShopping'), onPress: () => goToTab('Shop') },
+          action: {
+            label: t('keepShopping'),
+            onPress: () => goToTab(Routes.Shop),
+          },
         }}
       >
         {({ pendingPaymentId }) => (
@@ -95,7 +99,9 @@ export function CheckoutScreen({ navigation, route }) {
                 action={{
                   label: t('pending.action'),
                   onPress: () =>
-                    navigation.navigate('Payment', { id: pendingPaymentId }),
+                    navigation.navigate(Routes.Payment, {
+                      id: pendingPaymentId,
+                    }),
                 }}
               />
             )}

@@ -14,6 +14,7 @@ import {
   SkeletonRows,
   Text,
 } from '../../components';
+import * as Routes from '../../constants/routes.js';
 import { space } from '../../constants/theme';
 import { formatDate, formatTimeRange } from '../../utils/dates';
 import { AddressRow } from './AddressRow';
@@ -71,7 +72,7 @@ export function OrderPlacedScreen({ navigation, route }) {
   const { t } = useTranslation('checkout');
   const { orderId } = route.params;
   const query = useOrder(orderId);
-  const track = () => navigation.replace('Order', { id: orderId });
+  const track = () => navigation.replace(Routes.Order, { id: orderId });
 
   return (
     <Screen

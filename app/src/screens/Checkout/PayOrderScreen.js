@@ -10,6 +10,7 @@ import {
   SkeletonRows,
 } from '../../components';
 import { PayButton, PayMethodPicker } from '../../components/payment';
+import * as Routes from '../../constants/routes.js';
 import { usePayChoice } from '../../hooks/usePayChoice';
 import { useRefetchOnFocus } from '../../hooks/useRefetchOnFocus';
 import { formatTime } from '../../utils/dates';
@@ -48,7 +49,7 @@ export function PayOrderScreen({ navigation, route }) {
     message: t('errors.alreadyPlaced'),
     action: {
       label: t('placed.track'),
-      onPress: () => navigation.popTo('Order', { id: orderId }),
+      onPress: () => navigation.popTo(Routes.Order, { id: orderId }),
     },
   };
   const expired = {
@@ -57,7 +58,7 @@ export function PayOrderScreen({ navigation, route }) {
     message: t('errors.orderExpired'),
     action: {
       label: t('payOrder.toCart'),
-      onPress: () => navigation.popTo('Cart'),
+      onPress: () => navigation.popTo(Routes.Cart),
     },
   };
   const footer = isUnpaid && (

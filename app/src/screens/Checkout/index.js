@@ -1,9 +1,10 @@
+import * as Routes from '../../constants/routes.js';
 import { CheckoutScreen } from './CheckoutScreen';
 import { OrderPlacedScreen } from './OrderPlacedScreen';
 import { PayOrderScreen } from './PayOrderScreen';
 
 export const screens = {
-  Checkout: CheckoutScreen,
-  PayOrder: PayOrderScreen,
-  OrderPlaced: OrderPlacedScreen,
+  [Routes.Checkout]: CheckoutScreen,
+  [Routes.PayOrder]: PayOrderScreen,
+  [Routes.OrderPlaced]: OrderPlacedScreen,
 };

@@ -1,5 +1,6 @@
 import { useNavigation, useRoute } from '@react-navigation/native';
 import { useState } from 'react';
+import * as Routes from '../../constants/routes.js';
 import { worthOffering } from '../../utils/delivery';
 
 /** The chosen address, option and slot, read against the checkout `page` as the server last gave it. */
@@ -37,7 +38,7 @@ export function useDelivery(page) {
     },
     addAddress() {
       closeSheet();
-      navigation.navigate('AddressForm', { returnTo: 'Checkout' });
+      navigation.navigate(Routes.AddressForm, { returnTo: Routes.Checkout });
     },
   };
 }

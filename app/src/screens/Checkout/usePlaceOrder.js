@@ -1,6 +1,6 @@
 import { useMutation } from '@tanstack/react-query';
 import { createOrder } from '../../api/checkout';
-import { useRequestId } from '../../hooks/useRequestId';
+import { useRequestId } from '../../api/useRequestId';
 import { refreshIfRefused, useSettleOrder } from './useSettleOrder';
 
 /** A mutation of `{request, how}`. The same request keeps its id until the server refuses it, so a retry is safe. */

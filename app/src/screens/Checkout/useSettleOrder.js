@@ -1,6 +1,7 @@
 import { payOnDelivery } from '../../api/checkout';
 import { refreshAfterPayment } from '../../api/payments';
 import { queryClient } from '../../api/queryClient';
+import * as Routes from '../../constants/routes.js';
 import { openSuccess, usePayment } from '../../hooks/usePayment';
 
 /** After a refusal, the stock, prices, slots or wallet on the screen are out of date. */
@@ -12,7 +13,7 @@ export function useSettleOrder({ replace }) {
   const { pay } = usePayment();
 
   return async function settle(order, how) {
-    const success = { name: 'OrderPlaced', params: { orderId: order.id } };
+    const success = { name: Routes.OrderPlaced, params: { orderId: order.id } };
     if (how.method !== 'cod') {
       await pay(
         { purpose: 'order', refId: order.id, amountP: order.totalP, ...how },

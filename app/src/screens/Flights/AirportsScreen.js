@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { ListRow, Text } from '../../components';
 import { BandedList } from '../../components/BandedList';
 import { PickerScreen } from '../../components/PickerScreen';
+import * as Routes from '../../constants/routes.js';
 
 export function AirportsScreen({ navigation, route }) {
   const { t, i18n } = useTranslation('flights');
@@ -13,7 +14,7 @@ export function AirportsScreen({ navigation, route }) {
       subtitle={otherNames}
       right={<Text variant="strong">{code}</Text>}
       onPress={() =>
-        navigation.popTo('FlightSearch', { [end]: code }, { merge: true })
+        navigation.popTo(Routes.FlightSearch, { [end]: code }, { merge: true })
       }
     />
   );

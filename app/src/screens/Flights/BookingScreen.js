@@ -2,6 +2,7 @@ import { useIsFocused } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { createBooking } from '../../api/flights';
 import { PayStep } from '../../components/purchase';
+import * as Routes from '../../constants/routes.js';
 import { useLeaveGuard } from '../../hooks/useLeaveGuard';
 import { usePayStep } from '../../hooks/usePayStep';
 import { FareCard } from './FareCard';
@@ -16,7 +17,7 @@ export function BookingScreen({ navigation, route }) {
     purpose: 'flight',
     amountP: flight.fareP,
     create: createBooking,
-    success: 'Trip',
+    success: Routes.Trip,
     onError({ code, fareP, cancelFeeP }) {
       if (code === 'fareChanged') {
         navigation.setParams({ flight: { ...flight, fareP, cancelFeeP } });

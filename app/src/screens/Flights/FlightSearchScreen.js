@@ -12,10 +12,11 @@ import { tryParse } from '@potli/rules/tryParse.js';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { BandedCard, Button, Card, ListRow, Screen } from '../../components';
+import { DayField } from '../../components/DayField';
 import { Segments } from '../../components/Segments';
 import { SelectField } from '../../components/SelectField';
 import { Stepper } from '../../components/Stepper';
-import { DayField } from '../../device/DayField';
+import * as Routes from '../../constants/routes.js';
 import { haptics } from '../../device/haptics';
 import { errorMessage } from '../../i18n';
 
@@ -52,7 +53,7 @@ export function FlightSearchScreen({ navigation, route }) {
     if (Object.values(faultsIn(search, pressedAt)).some(Boolean)) {
       haptics.error();
     } else {
-      navigation.navigate('FlightResults', search);
+      navigation.navigate(Routes.FlightResults, search);
     }
   }
 
@@ -62,7 +63,7 @@ export function FlightSearchScreen({ navigation, route }) {
       label={t(`ends.${end}`)}
       value={`${cityOf(search[end], i18n.language)} · ${search[end]}`}
       error={faults[end]}
-      onPress={() => navigation.navigate('Airports', { end })}
+      onPress={() => navigation.navigate(Routes.Airports, { end })}
     />
   );
   const swap = {
@@ -115,7 +116,7 @@ export function FlightSearchScreen({ navigation, route }) {
           icon="ticket-confirmation-outline"
           title={t('trips.title')}
           subtitle={t('trips.hint')}
-          onPress={() => navigation.navigate('Trips')}
+          onPress={() => navigation.navigate(Routes.Trips)}
         />
       </Card>
     </Screen>

@@ -14,6 +14,7 @@ import {
   Touchable,
 } from '../../components';
 import { Segments } from '../../components/Segments';
+import * as Routes from '../../constants/routes.js';
 import { space } from '../../constants/theme';
 import { useRefetchOnFocus } from '../../hooks/useRefetchOnFocus';
 import { formatDate } from '../../utils/dates';
@@ -50,7 +51,7 @@ export function ResultsScreen({ navigation, route: { params: search } }) {
     t('fare.for', { count: search.passengers }),
   ];
   const book = flight =>
-    navigation.navigate('Booking', { flight, seats: search.passengers });
+    navigation.navigate(Routes.Booking, { flight, seats: search.passengers });
 
   return (
     <Screen title={routeName(search, i18n.language)} scroll={false}>

@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { useTrip } from '../../api/flights';
 import { BandedCard, ListRow, Text } from '../../components';
 import { PurchaseScreen } from '../../components/purchase';
+import * as Routes from '../../constants/routes.js';
 import { CancelTrip } from './CancelTrip';
 import { FareCard, RefundCard } from './FareCard';
 import { Itinerary } from './Journey';
@@ -48,7 +49,7 @@ export function TripScreen({ navigation, route }) {
       query={query}
       namespace="flights"
       referenceLabel="PNR"
-      onDone={() => navigation.popTo('Trips')}
+      onDone={() => navigation.popTo(Routes.Trips)}
     >
       {booking => <TripDetails booking={booking} />}
     </PurchaseScreen>

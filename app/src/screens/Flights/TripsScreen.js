@@ -11,6 +11,7 @@ import {
   Touchable,
 } from '../../components';
 import { PurchasePill } from '../../components/purchase';
+import * as Routes from '../../constants/routes.js';
 import { useRefetchOnFocus } from '../../hooks/useRefetchOnFocus';
 import { formatDay } from '../../utils/dates';
 import { flightName, Journey } from './Journey';
@@ -54,7 +55,7 @@ export function TripsScreen({ navigation }) {
         renderItem={({ item }) => (
           <TripCard
             booking={item}
-            onPress={() => navigation.navigate('Trip', { id: item.id })}
+            onPress={() => navigation.navigate(Routes.Trip, { id: item.id })}
           />
         )}
         skeleton={<SkeletonRows count={3} height={160} />}
@@ -65,7 +66,7 @@ export function TripsScreen({ navigation }) {
           action: {
             label: t('search.find'),
             onPress: () =>
-              navigation.popTo('FlightSearch', {}, { merge: true }),
+              navigation.popTo(Routes.FlightSearch, {}, { merge: true }),
           },
         }}
       />

@@ -1,3 +1,4 @@
+import * as Routes from '../../constants/routes.js';
 import { AirportsScreen } from './AirportsScreen';
 import { BookingScreen } from './BookingScreen';
 import { FlightSearchScreen } from './FlightSearchScreen';
@@ -6,10 +7,10 @@ import { TripScreen } from './TripScreen';
 import { TripsScreen } from './TripsScreen';
 
 export const screens = {
-  FlightSearch: FlightSearchScreen,
-  Airports: AirportsScreen,
-  FlightResults: ResultsScreen,
-  Booking: BookingScreen,
-  Trips: TripsScreen,
-  Trip: TripScreen,
+  [Routes.FlightSearch]: FlightSearchScreen,
+  [Routes.Airports]: AirportsScreen,
+  [Routes.FlightResults]: ResultsScreen,
+  [Routes.Booking]: BookingScreen,
+  [Routes.Trips]: TripsScreen,
+  [Routes.Trip]: TripScreen,
 };

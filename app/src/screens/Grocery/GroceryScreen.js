@@ -8,6 +8,7 @@ import {
   Storefront,
   useBasketBar,
 } from '../../components/shop';
+import * as Routes from '../../constants/routes.js';
 import { CashbackOffer } from './CashbackOffer';
 
 export function GroceryScreen({ navigation }) {
@@ -29,7 +30,7 @@ export function GroceryScreen({ navigation }) {
       }
       right={<CartButton />}
     >
-      <SearchButton label={t('search')} onPress={open('Search')} />
+      <SearchButton label={t('search')} onPress={open(Routes.Search)} />
     </TabHeader>
   );
   return (
@@ -46,7 +47,9 @@ export function GroceryScreen({ navigation }) {
           {categoryCount > 0 && (
             <Shelf
               title={t('aisles')}
-              onSeeAll={categoryCount > categories.length && open('Categories')}
+              onSeeAll={
+                categoryCount > categories.length && open(Routes.Categories)
+              }
             >
               <CategoryGrid categories={categories} />
             </Shelf>

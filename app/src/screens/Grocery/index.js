@@ -1,3 +1,4 @@
+import * as Routes from '../../constants/routes.js';
 import { GroceryScreen } from './GroceryScreen';
 
-export const screens = { Grocery: GroceryScreen };
+export const screens = { [Routes.Grocery]: GroceryScreen };

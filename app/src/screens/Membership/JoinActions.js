@@ -13,7 +13,7 @@ import {
 } from '../../components';
 import { billing } from '../../device/billing';
 import { useIsOnline } from '../../hooks/useIsOnline';
-import { showToast } from '../../stores/alerts';
+import { showToast } from '../../utils/alerts';
 
 function Offer({ plans, join }) {
   const { t } = useTranslation('membership');

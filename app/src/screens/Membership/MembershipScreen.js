@@ -9,7 +9,7 @@ import {
   Screen,
   SkeletonRows,
 } from '../../components';
-import { showError } from '../../stores/alerts';
+import { showError } from '../../utils/alerts';
 import { JoinActions } from './JoinActions';
 import { Perks } from './Perks';
 import { StandingCard } from './StandingCard';

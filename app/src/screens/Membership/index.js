@@ -1,3 +1,4 @@
+import * as Routes from '../../constants/routes.js';
 import { MembershipScreen } from './MembershipScreen';
 
-export const screens = { Membership: MembershipScreen };
+export const screens = { [Routes.Membership]: MembershipScreen };

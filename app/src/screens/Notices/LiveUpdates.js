@@ -3,7 +3,6 @@ import { refreshMe } from '../../api/account';
 import { stayOnHub } from '../../api/hub';
 import { refreshNotices, useDeviceRegistration } from '../../api/notices';
 import { refreshOrders } from '../../api/orders';
-import { onSignOut } from '../../api/session';
 import { refreshTickets } from '../../api/support';
 import { refreshWallet } from '../../api/wallet';
 import { config } from '../../config';
@@ -14,6 +13,7 @@ import {
   showNotification,
 } from '../../device/notifications';
 import { useIsOnline } from '../../hooks/useIsOnline';
+import { onSignOut } from '../../stores/signOut';
 import { openSubject } from './subjects';
 
 const POLL_MS = 30_000;

@@ -1,11 +1,12 @@
 import { StackActions } from '@react-navigation/native';
-import { navigationRef } from '../../navigation/actions';
+import * as Routes from '../../constants/routes.js';
+import { navigationRef } from '../../utils/navigation';
 
 const SUBJECTS = [
-  { key: 'orderId', route: 'Order', icon: 'package-variant-closed' },
-  { key: 'paymentId', route: 'Payment', icon: 'currency-inr' },
-  { key: 'receivedId', route: 'Received', icon: 'arrow-bottom-left' },
-  { key: 'ticketId', route: 'Ticket', icon: 'headset' },
+  { key: 'orderId', route: Routes.Order, icon: 'package-variant-closed' },
+  { key: 'paymentId', route: Routes.Payment, icon: 'currency-inr' },
+  { key: 'receivedId', route: Routes.Received, icon: 'arrow-bottom-left' },
+  { key: 'ticketId', route: Routes.Ticket, icon: 'headset' },
 ];
 
 export const subjectOf = about => SUBJECTS.find(({ key }) => about?.[key]);

@@ -2,6 +2,7 @@ import { formatAddress } from '@potli/rules/address.js';
 import { useTranslation } from 'react-i18next';
 import { AmountRow, Card, ListRow } from '../../components';
 import { LineRow } from '../../components/shop';
+import * as Routes from '../../constants/routes.js';
 
 export function Details({ order, goTo }) {
   const { t } = useTranslation('orders');
@@ -13,7 +14,7 @@ export function Details({ order, goTo }) {
           <LineRow
             key={line.productId}
             line={line}
-            onPress={() => goTo('Product', line.productId)}
+            onPress={() => goTo(Routes.Product, line.productId)}
           />
         ))}
       </Card>
@@ -36,7 +37,7 @@ export function Details({ order, goTo }) {
           <ListRow
             icon="receipt-text-outline"
             title={t('bill.receipt')}
-            onPress={() => goTo('Payment', paymentId)}
+            onPress={() => goTo(Routes.Payment, paymentId)}
           />
         )}
       </Card>

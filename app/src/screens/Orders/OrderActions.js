@@ -3,7 +3,8 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { useCancelOrder } from '../../api/orders';
 import { Button, Hint } from '../../components';
-import { confirm } from '../../stores/alerts';
+import * as Routes from '../../constants/routes.js';
+import { confirm } from '../../utils/alerts';
 import { isOnItsWay, lastReturnDay } from './progress';
 
 export function PayNow({ order }) {
@@ -13,14 +14,16 @@ export function PayNow({ order }) {
   return pending ? (
     <Button
       label={t('checkPayment')}
-      onPress={() => navigation.navigate('Payment', { id: pending.id })}
+      onPress={() => navigation.navigate(Routes.Payment, { id: pending.id })}
     />
   ) : (
     <Button
       needsNetwork
       label={t('payNow')}
       amountP={order.totalP}
-      onPress={() => navigation.navigate('PayOrder', { orderId: order.id })}
+      onPress={() =>
+        navigation.navigate(Routes.PayOrder, { orderId: order.id })
+      }
     />
   );
 }
@@ -88,7 +91,9 @@ function Returning({ order }) {
         variant="secondary"
         icon="arrow-u-left-top"
         label={t('return.title')}
-        onPress={() => navigation.navigate('Return', { orderId: order.id })}
+        onPress={() =>
+          navigation.navigate(Routes.Return, { orderId: order.id })
+        }
       />
     </>
   );
@@ -105,7 +110,9 @@ export function OrderActions({ order }) {
         variant="secondary"
         icon="message-text-outline"
         label={t('getHelp')}
-        onPress={() => navigation.navigate('NewTicket', { orderId: order.id })}
+        onPress={() =>
+          navigation.navigate(Routes.NewTicket, { orderId: order.id })
+        }
       />
     </>
   );

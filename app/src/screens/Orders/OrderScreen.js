@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { useOrder } from '../../api/orders';
 import { IconButton, QueryState, Screen, SkeletonRows } from '../../components';
+import * as Routes from '../../constants/routes.js';
 import { useRefetchOnFocus } from '../../hooks/useRefetchOnFocus';
 import { Headline } from './Headline';
 import { ItemsCard } from './ItemsCard';
@@ -21,7 +22,7 @@ export function OrderScreen({ navigation, route }) {
         <IconButton
           icon="headset"
           label={t('support:title')}
-          onPress={() => navigation.navigate('Support')}
+          onPress={() => navigation.navigate(Routes.Support)}
         />
       }
       footer={

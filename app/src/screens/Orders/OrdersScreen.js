@@ -13,9 +13,10 @@ import {
   Text,
   Touchable,
 } from '../../components';
+import * as Routes from '../../constants/routes.js';
 import { useRefetchOnFocus } from '../../hooks/useRefetchOnFocus';
-import { goToTab } from '../../navigation/actions';
 import { formatDay } from '../../utils/dates';
+import { goToTab } from '../../utils/navigation';
 import { LinesAndTotal, LineTitles } from './Lines';
 import { headlineOf, pillOf } from './progress';
 
@@ -24,7 +25,7 @@ function OrderCard({ order }) {
   const navigation = useNavigation();
   const { id, number, lines, createdAt } = order;
   return (
-    <Touchable onPress={() => navigation.navigate('Order', { id })}>
+    <Touchable onPress={() => navigation.navigate(Routes.Order, { id })}>
       <BandedCard
         icon="package-variant-closed"
         title={t('numbered', { number })}
@@ -66,7 +67,10 @@ export function OrdersScreen() {
           icon: 'package-variant',
           title: t('list.emptyTitle'),
           message: t('list.emptyMessage'),
-          action: { label: t('list.shop'), onPress: () => goToTab('Shop') },
+          action: {
+            label: t('list.shop'),
+            onPress: () => goToTab(Routes.Shop),
+          },
         }}
       />
     </Screen>

@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { useRatings } from '../../api/ratings';
 import { BandedCard } from '../../components';
 import { LineRow, Stars } from '../../components/shop';
+import * as Routes from '../../constants/routes.js';
 
 const FIRST_FEW = 3;
 
@@ -16,7 +17,7 @@ function RateRow({ line }) {
   const rate = {
     label: t('rate.action'),
     spokenLabel: t('rate.item', { title }),
-    onPress: () => navigation.navigate('Rate', { productId }),
+    onPress: () => navigation.navigate(Routes.Rate, { productId }),
   };
   return (
     <LineRow

@@ -10,6 +10,7 @@ import {
   QueryState,
   Screen,
 } from '../../components';
+import * as Routes from '../../constants/routes.js';
 import { useLeaveGuard } from '../../hooks/useLeaveGuard';
 import { RefundPreview } from './RefundPreview';
 import { LineChoice, Reason } from './ReturnFields';
@@ -80,7 +81,7 @@ export function ReturnScreen({ navigation, route }) {
   const { orderId } = route.params;
   const query = useOrder(orderId);
   const request = useRequestReturn(orderId);
-  const showOrder = () => navigation.popTo('Order', { id: orderId });
+  const showOrder = () => navigation.popTo(Routes.Order, { id: orderId });
 
   // The form stays while its own request closes the order to returns.
   if (query.data?.canReturn || request.isPending || request.isSuccess) {

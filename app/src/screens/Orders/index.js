@@ -1,9 +1,10 @@
+import * as Routes from '../../constants/routes.js';
 import { OrderScreen } from './OrderScreen';
 import { OrdersScreen } from './OrdersScreen';
 import { ReturnScreen } from './ReturnScreen';
 
 export const screens = {
-  Orders: OrdersScreen,
-  Order: OrderScreen,
-  Return: ReturnScreen,
+  [Routes.Orders]: OrdersScreen,
+  [Routes.Order]: OrderScreen,
+  [Routes.Return]: ReturnScreen,
 };

@@ -8,7 +8,7 @@ import {
   Screen,
 } from '../../components';
 import { AddPasskeyButton } from '../../components/AddPasskeyButton';
-import { confirm } from '../../stores/alerts';
+import { confirm } from '../../utils/alerts';
 import { formatFullDate } from '../../utils/dates';
 
 function PasskeyRow({ passkey: { id, name, createdAt, lastUsedAt } }) {

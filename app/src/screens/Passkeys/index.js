@@ -1,3 +1,4 @@
+import * as Routes from '../../constants/routes.js';
 import { PasskeysScreen } from './PasskeysScreen';
 
-export const screens = { Passkeys: PasskeysScreen };
+export const screens = { [Routes.Passkeys]: PasskeysScreen };

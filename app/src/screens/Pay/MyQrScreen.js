@@ -18,6 +18,7 @@ import {
 } from '../../components';
 import { LinkAccountSheet } from '../../components/payment';
 import { QrCode } from '../../components/QrCode';
+import * as Routes from '../../constants/routes.js';
 import { space } from '../../constants/theme';
 import { copyText } from '../../device/clipboard';
 import { sharePicture } from '../../device/sharePicture';
@@ -98,7 +99,7 @@ export function MyQrScreen({ navigation }) {
                 iconTile
                 title={accountLabel(link)}
                 subtitle={t('myQr.account')}
-                onPress={() => navigation.navigate('BankAccounts')}
+                onPress={() => navigation.navigate(Routes.BankAccounts)}
               />
             </Card>
             <Hint>{t('transactions:otherApps')}</Hint>

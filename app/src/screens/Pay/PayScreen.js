@@ -10,6 +10,7 @@ import {
   TabHeader,
 } from '../../components';
 import { RecentPayees, TransactionRow } from '../../components/payment';
+import * as Routes from '../../constants/routes.js';
 import { useRefetchOnFocus } from '../../hooks/useRefetchOnFocus';
 import { DueBills } from './DueBills';
 import { ServiceTiles } from './ServiceTiles';
@@ -28,12 +29,12 @@ export function PayScreen({ navigation }) {
           <IconButton
             icon="qrcode"
             label={t('myQr.title')}
-            onPress={() => navigation.navigate('MyQr')}
+            onPress={() => navigation.navigate(Routes.MyQr)}
           />
           <IconButton
             icon="headset"
             label={t('support')}
-            onPress={() => navigation.navigate('Support')}
+            onPress={() => navigation.navigate(Routes.Support)}
           />
         </>
       }
@@ -53,7 +54,7 @@ export function PayScreen({ navigation }) {
         action={{
           label: t('common:seeAll'),
           spokenLabel: t('seeAll'),
-          onPress: () => navigation.navigate('Transactions'),
+          onPress: () => navigation.navigate(Routes.Transactions),
         }}
       >
         <QueryState

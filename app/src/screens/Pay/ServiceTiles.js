@@ -2,16 +2,17 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { useFeatures } from '../../api/features';
 import { Row, ServiceTile } from '../../components';
+import * as Routes from '../../constants/routes.js';
 
 const ACROSS = 4;
 const SERVICES = [
-  { route: 'SendMoney', icon: 'send-outline' },
-  { route: 'Scan', icon: 'qrcode-scan' },
-  { route: 'Recharge', icon: 'cellphone', feature: 'recharge' },
-  { route: 'Bills', icon: 'receipt-text-outline', feature: 'bills' },
+  { route: Routes.SendMoney, icon: 'send-outline' },
+  { route: Routes.Scan, icon: 'qrcode-scan' },
+  { route: Routes.Recharge, icon: 'cellphone', feature: 'recharge' },
+  { route: Routes.Bills, icon: 'receipt-text-outline', feature: 'bills' },
   // It leads to the tickets, which are kept for an airport with no signal.
   {
-    route: 'FlightSearch',
+    route: Routes.FlightSearch,
     icon: 'airplane',
     feature: 'flights',
     needsNetwork: false,
@@ -19,9 +20,9 @@ const SERVICES = [
 ];
 // Each of these has another way in, so only as many are shown as fill the last row.
 const SHORTCUTS = [
-  { route: 'BankAccounts', icon: 'bank-outline' },
-  { route: 'WalletStatement', icon: 'wallet-outline' },
-  { route: 'SavedCards', icon: 'credit-card-outline' },
+  { route: Routes.BankAccounts, icon: 'bank-outline' },
+  { route: Routes.WalletStatement, icon: 'wallet-outline' },
+  { route: Routes.SavedCards, icon: 'credit-card-outline' },
 ];
 
 export function ServiceTiles() {

@@ -12,6 +12,7 @@ import {
   Text,
   Touchable,
 } from '../../components';
+import * as Routes from '../../constants/routes.js';
 import { colors, sizes, space, type } from '../../constants/theme';
 import { copyText } from '../../device/clipboard';
 import { useIsOnline } from '../../hooks/useIsOnline';
@@ -44,7 +45,7 @@ function UpiLine({ link }) {
         color="brass"
         label={t('link.title')}
         onPress={() =>
-          navigation.navigate('BankAccounts', { startsLinking: true })
+          navigation.navigate(Routes.BankAccounts, { startsLinking: true })
         }
       />
     );
@@ -68,7 +69,7 @@ function UpiLine({ link }) {
         <Icon name="content-copy" size={16} color="brass" />
       </Touchable>
       <Touchable
-        onPress={() => navigation.navigate('BankAccounts')}
+        onPress={() => navigation.navigate(Routes.BankAccounts)}
         style={styles.detail}
       >
         <Text
@@ -92,7 +93,7 @@ export function WalletCard({ hub }) {
     <DarkCard outlined style={styles.card}>
       <Row wrap>
         <Touchable
-          onPress={() => navigation.navigate('WalletStatement')}
+          onPress={() => navigation.navigate(Routes.WalletStatement)}
           style={styles.balance}
         >
           <Row>
@@ -109,7 +110,7 @@ export function WalletCard({ hub }) {
           icon="plus"
           label={t('addMoney.title')}
           disabled={!isOnline}
-          onPress={() => navigation.navigate('AddMoney')}
+          onPress={() => navigation.navigate(Routes.AddMoney)}
         />
       </Row>
       <Row spread style={styles.foot}>

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { useWalletStatement } from '../../api/wallet';
 import { Button, DarkCard, ListRow, Screen, Text } from '../../components';
 import { MonthList, SignedAmount } from '../../components/payment';
+import * as Routes from '../../constants/routes.js';
 import { formatWhen, titleOf } from '../../utils/payments';
 
 function Entry({ entry }) {
@@ -28,7 +29,8 @@ function Entry({ entry }) {
         </>
       }
       onPress={
-        paymentId && (() => navigation.navigate('Payment', { id: paymentId }))
+        paymentId &&
+        (() => navigation.navigate(Routes.Payment, { id: paymentId }))
       }
     />
   );
@@ -47,7 +49,7 @@ export function WalletStatementScreen({ navigation }) {
           needsNetwork
           icon="plus"
           label={t('addMoney.title')}
-          onPress={() => navigation.navigate('AddMoney')}
+          onPress={() => navigation.navigate(Routes.AddMoney)}
         />
       }
     >

@@ -1,11 +1,12 @@
+import * as Routes from '../../constants/routes.js';
 import { AddMoneyScreen } from './AddMoneyScreen';
 import { MyQrScreen } from './MyQrScreen';
 import { PayScreen } from './PayScreen';
 import { WalletStatementScreen } from './WalletStatementScreen';
 
 export const screens = {
-  Pay: PayScreen,
-  AddMoney: AddMoneyScreen,
-  WalletStatement: WalletStatementScreen,
-  MyQr: MyQrScreen,
+  [Routes.Pay]: PayScreen,
+  [Routes.AddMoney]: AddMoneyScreen,
+  [Routes.WalletStatement]: WalletStatementScreen,
+  [Routes.MyQr]: MyQrScreen,
 };

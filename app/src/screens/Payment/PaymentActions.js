@@ -8,7 +8,7 @@ import { Button, LinkButton } from '../../components';
 import { AccountActionPage } from '../../components/payment';
 import { useAccountAction } from '../../hooks/useAccountAction';
 import { usePayment } from '../../hooks/usePayment';
-import { showError } from '../../stores/alerts';
+import { showError } from '../../utils/alerts';
 import { bankPartP } from '../../utils/payments';
 import { ReceiptActions } from './Receipt';
 

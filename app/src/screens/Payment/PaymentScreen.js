@@ -12,7 +12,8 @@ import {
   Screen,
   SkeletonRows,
 } from '../../components';
-import { BankPage } from '../../device/BankPage';
+import { BankPage } from '../../components/payment/BankPage';
+import * as Routes from '../../constants/routes.js';
 import { OutcomeNotice } from './OutcomeNotice';
 import { PaymentActions } from './PaymentActions';
 import { PaymentDetails } from './PaymentDetails';
@@ -48,7 +49,8 @@ function Payment({ query, params }) {
   const help = {
     icon: 'headset',
     label: t('help'),
-    onPress: () => navigation.navigate('NewTicket', { paymentId: payment.id }),
+    onPress: () =>
+      navigation.navigate(Routes.NewTicket, { paymentId: payment.id }),
   };
   return (
     <Screen

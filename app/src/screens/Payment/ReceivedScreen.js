@@ -8,6 +8,7 @@ import {
   Screen,
   SkeletonRows,
 } from '../../components';
+import * as Routes from '../../constants/routes.js';
 import { Detail, Reference } from './Detail';
 import { Receipt, ReceiptActions, ReceiptBanner } from './Receipt';
 
@@ -67,7 +68,7 @@ export function ReceivedScreen({ navigation, route }) {
               icon="send-outline"
               label={t('sendMoney:payName', { name: transfer.payerName })}
               onPress={() =>
-                navigation.push('Amount', { vpa: transfer.payerVpa })
+                navigation.push(Routes.Amount, { vpa: transfer.payerVpa })
               }
             />
           </>

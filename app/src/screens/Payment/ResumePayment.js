@@ -1,14 +1,15 @@
 import { useEffect } from 'react';
 import { startPayment } from '../../api/payments';
-import { navigationRef } from '../../navigation/actions';
-import { showError } from '../../stores/alerts';
+import * as Routes from '../../constants/routes.js';
 import { forgetAttempt, loadAttempt } from '../../stores/paymentAttempt';
+import { showError } from '../../utils/alerts';
+import { navigationRef } from '../../utils/navigation';
 
 // After this long, sending an unanswered request again would be a payment that nobody expects.
 const STILL_WANTED_MS = 5 * 60_000;
 
 const show = attempt =>
-  navigationRef.navigate('Payment', { id: attempt.paymentId, attempt });
+  navigationRef.navigate(Routes.Payment, { id: attempt.paymentId, attempt });
 
 async function resume() {
   const saved = await loadAttempt();

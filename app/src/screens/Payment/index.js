@@ -1,13 +1,14 @@
+import * as Routes from '../../constants/routes.js';
 import { PaymentScreen } from './PaymentScreen';
 import { ReceivedScreen } from './ReceivedScreen';
 
 export { ResumePayment as Host } from './ResumePayment';
 
 export const screens = {
-  Payment: {
+  [Routes.Payment]: {
     component: PaymentScreen,
     // While paying, going back may have to cancel first, which a swipe would skip.
     options: ({ route }) => ({ gestureEnabled: !route.params.attempt }),
   },
-  Received: ReceivedScreen,
+  [Routes.Received]: ReceivedScreen,
 };

@@ -1,14 +1,16 @@
+import * as Routes from '../../constants/routes.js';
+
 /** The form on which the same thing can be paid afresh, filled in. */
 export function formRouteOf({ purpose, refId, amountP, payee }) {
   return {
-    order: { name: 'PayOrder', params: { orderId: refId } },
-    addMoney: { name: 'AddMoney', params: { amountP } },
+    order: { name: Routes.PayOrder, params: { orderId: refId } },
+    addMoney: { name: Routes.AddMoney, params: { amountP } },
     transfer: payee && {
-      name: 'Amount',
+      name: Routes.Amount,
       params: { vpa: payee.vpa, amountP, note: payee.note },
     },
-    recharge: { name: 'Recharge' },
-    bill: { name: 'Bills' },
+    recharge: { name: Routes.Recharge },
+    bill: { name: Routes.Bills },
   }[purpose];
 }
 
@@ -17,10 +19,10 @@ export function purchaseRouteOf({ purpose, refId, stage }) {
   const params = { id: refId };
   const oncePaid = name => (stage === 'paid' ? { name, params } : undefined);
   return {
-    order: { name: 'Order', params },
-    recharge: oncePaid('RechargeStatus'),
-    bill: oncePaid('BillStatus'),
-    flight: oncePaid('Trip'),
-    membership: { name: 'Membership' },
+    order: { name: Routes.Order, params },
+    recharge: oncePaid(Routes.RechargeStatus),
+    bill: oncePaid(Routes.BillStatus),
+    flight: oncePaid(Routes.Trip),
+    membership: { name: Routes.Membership },
   }[purpose];
 }

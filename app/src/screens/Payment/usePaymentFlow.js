@@ -10,8 +10,8 @@ import { haptics } from '../../device/haptics';
 import { askToNotify } from '../../device/notifications';
 import { useBackButton } from '../../hooks/useBackButton';
 import { openSuccess } from '../../hooks/usePayment';
-import { showToast } from '../../stores/alerts';
 import { forgetAttempt } from '../../stores/paymentAttempt';
+import { showToast } from '../../utils/alerts';
 import { responseMessage } from '../../utils/payments';
 import { formRouteOf } from './routesFrom';
 

@@ -4,12 +4,13 @@ import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { setCartQty, useCartQty } from '../../api/cartStore';
 import { Button, Row } from '../../components';
 import { AddToCart } from '../../components/shop';
 import { Stepper } from '../../components/Stepper';
+import * as Routes from '../../constants/routes.js';
 import { space } from '../../constants/theme';
 import { haptics } from '../../device/haptics';
-import { setCartQty, useCartQty } from '../../stores/cart';
 
 /** Once the product is in the cart the stepper is the cart's own, so nothing is added twice. */
 export function BuyBar({ product }) {
@@ -34,7 +35,7 @@ export function BuyBar({ product }) {
           icon="cart-check"
           variant="brass"
           label={t('cart.goTo')}
-          onPress={() => navigation.navigate('Cart')}
+          onPress={() => navigation.navigate(Routes.Cart)}
           style={styles.button}
         />
       </Row>

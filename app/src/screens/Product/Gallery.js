@@ -9,6 +9,7 @@ import {
 } from 'react-native';
 import { Touchable } from '../../components';
 import { ProductPicture } from '../../components/ProductPicture';
+import * as Routes from '../../constants/routes.js';
 import { colors, radii, space } from '../../constants/theme';
 import { ShareButton } from './ShareButton';
 
@@ -46,7 +47,11 @@ export function Gallery({ product, previewSize }) {
   const showNext = () =>
     pager.current.scrollTo({ x: ((shown + 1) % images.length) * width });
   const enlarge = index =>
-    navigation.navigate('Pictures', { title: product.title, images, index });
+    navigation.navigate(Routes.Pictures, {
+      title: product.title,
+      images,
+      index,
+    });
   return (
     <View style={styles.gallery}>
       {images.length === 0 && <ProductPicture wide size={PLACEHOLDER_HEIGHT} />}

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Icon, LinkButton, Row, Text } from '../../components';
 import { DiscountPill, RatingCount } from '../../components/shop';
+import * as Routes from '../../constants/routes.js';
 import { space } from '../../constants/theme';
 
 const FEW = 5;
@@ -35,7 +36,7 @@ export function Headline({ product }) {
             inline
             label={brand}
             spokenLabel={t('moreFrom', { brand })}
-            onPress={() => navigation.push('Search', { brand })}
+            onPress={() => navigation.push(Routes.Search, { brand })}
             style={styles.brand}
           />
         )}

@@ -35,7 +35,7 @@ const USUAL_OPTIONS = ['size', 'colour', 'pack', 'storage'];
 /** A merchant may give an option any name, and only the usual ones are translated. */
 function nameInWords(name, t) {
   const usual = USUAL_OPTIONS.find(each => each === name?.toLowerCase());
-  return usual ? t(`options.${usual}`) : name ?? t('option');
+  return usual ? t(`options.${usual}`) : (name ?? t('option'));
 }
 
 function Axis({ axis: { name, choices }, ...picker }) {

@@ -1,13 +1,14 @@
 import { linkedProductId } from '@potli/rules/productLink.js';
 import { StackActions } from '@react-navigation/native';
 import { config } from '../../config';
+import * as Routes from '../../constants/routes.js';
 import { useIncomingLinks } from '../../hooks/useIncomingLinks';
-import { navigationRef } from '../../navigation/actions';
+import { navigationRef } from '../../utils/navigation';
 
 function open(link) {
   const id = linkedProductId(link, config.apiUrl);
   if (id) {
-    navigationRef.dispatch(StackActions.push('Product', { id }));
+    navigationRef.dispatch(StackActions.push(Routes.Product, { id }));
   }
 }
 

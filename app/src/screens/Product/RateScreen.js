@@ -17,7 +17,7 @@ import {
 import { ProductPicture } from '../../components/ProductPicture';
 import { useLeaveGuard } from '../../hooks/useLeaveGuard';
 import { useParsedForm } from '../../hooks/useParsedForm';
-import { showToast } from '../../stores/alerts';
+import { showToast } from '../../utils/alerts';
 import { Review } from './Review';
 import { StarPicker } from './StarPicker';
 

@@ -12,8 +12,9 @@ import {
   Text,
 } from '../../components';
 import { RatingCount, Stars } from '../../components/shop';
+import * as Routes from '../../constants/routes.js';
 import { space } from '../../constants/theme';
-import { showError } from '../../stores/alerts';
+import { showError } from '../../utils/alerts';
 import { Review } from './Review';
 
 const SHOWN_AT_FIRST = 3;
@@ -51,7 +52,7 @@ function Reviews({ productId, query }) {
         <ListRow
           icon="star-plus-outline"
           title={t('rate.title')}
-          onPress={() => navigation.navigate('Rate', { productId })}
+          onPress={() => navigation.navigate(Routes.Rate, { productId })}
         />
       )}
       {mine && <Review isMine rating={mine} />}

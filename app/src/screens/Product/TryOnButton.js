@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components';
+import * as Routes from '../../constants/routes.js';
 import { canTryOn } from '../../device/tryOn';
 
 export function TryOnButton({ product }) {
@@ -16,7 +17,9 @@ export function TryOnButton({ product }) {
       variant="secondary"
       icon="face-recognition"
       label={t('title')}
-      onPress={() => navigation.navigate('TryOn', { productId: product.id })}
+      onPress={() =>
+        navigation.navigate(Routes.TryOn, { productId: product.id })
+      }
     />
   );
 }

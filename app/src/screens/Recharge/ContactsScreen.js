@@ -4,6 +4,7 @@ import { Linking } from 'react-native';
 import { Avatar, EmptyState, ListRow, Screen } from '../../components';
 import { BandedList } from '../../components/BandedList';
 import { PickerScreen } from '../../components/PickerScreen';
+import * as Routes from '../../constants/routes.js';
 import { useContacts } from '../../hooks/useContacts';
 import { formatPhone } from '../../utils/phone';
 
@@ -34,7 +35,7 @@ export function ContactsScreen({ navigation }) {
       subtitle={name && formatPhone(phone)}
       numberOfLines={1}
       onPress={() =>
-        navigation.replace('RechargePlans', {
+        navigation.replace(Routes.RechargePlans, {
           service: 'mobile',
           number: phone,
         })

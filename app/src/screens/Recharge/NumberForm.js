@@ -7,6 +7,7 @@ import { useMe } from '../../api/account';
 import { fetchPlans } from '../../api/recharge';
 import { BandedCard, Button, FormField, IconButton } from '../../components';
 import { SelectField } from '../../components/SelectField';
+import * as Routes from '../../constants/routes.js';
 import { space } from '../../constants/theme';
 import { useParsedForm } from '../../hooks/useParsedForm';
 import { OperatorSheet } from './OperatorSheet';
@@ -26,7 +27,7 @@ export function NumberForm({ service }) {
 
   const showPlans = form.submit(async ({ number }) => {
     await fetchPlans({ service, number, operator });
-    navigation.navigate('RechargePlans', { service, number, operator });
+    navigation.navigate(Routes.RechargePlans, { service, number, operator });
   });
   const fillOwnNumber = {
     label: t('myNumber'),
@@ -38,7 +39,7 @@ export function NumberForm({ service }) {
       variant="plain"
       color="link"
       label={t('contacts.pick')}
-      onPress={() => navigation.navigate('RechargeContacts')}
+      onPress={() => navigation.navigate(Routes.RechargeContacts)}
     />
   );
 

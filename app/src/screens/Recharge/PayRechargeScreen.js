@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { createRecharge } from '../../api/recharge';
 import { PayStep } from '../../components/purchase';
+import * as Routes from '../../constants/routes.js';
 import { usePayStep } from '../../hooks/usePayStep';
 import { PlanCard } from './PlanCard';
 import { Subscriber } from './Subscriber';
@@ -12,7 +13,7 @@ export function PayRechargeScreen({ navigation, route }) {
     purpose: 'recharge',
     amountP: plan.amountP,
     create: createRecharge,
-    success: 'RechargeStatus',
+    success: Routes.RechargeStatus,
     onError({ code, amountP }) {
       if (code === 'amountChanged') {
         navigation.setParams({ plan: { ...plan, amountP } });

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { usePlans } from '../../api/recharge';
 import { QueryState, Screen, SkeletonRows } from '../../components';
 import { Segments } from '../../components/Segments';
+import * as Routes from '../../constants/routes.js';
 import { useRefetchOnFocus } from '../../hooks/useRefetchOnFocus';
 import { OperatorSheet } from './OperatorSheet';
 import { PlanCard } from './PlanCard';
@@ -45,7 +46,7 @@ export function PlansScreen({ navigation, route: { params } }) {
     onPress: () => setChoosing(true),
   };
   const choose = plan =>
-    navigation.navigate('PayRecharge', { number, operator, plan });
+    navigation.navigate(Routes.PayRecharge, { number, operator, plan });
 
   return (
     <Screen title={t('plans.title')}>

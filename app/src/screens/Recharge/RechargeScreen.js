@@ -5,6 +5,7 @@ import { useRecharges } from '../../api/recharge';
 import { Screen } from '../../components';
 import { RecentPurchases } from '../../components/purchase';
 import { Segments } from '../../components/Segments';
+import * as Routes from '../../constants/routes.js';
 import { NumberForm } from './NumberForm';
 import { SERVICE_ICONS } from './Subscriber';
 
@@ -31,7 +32,7 @@ export function RechargeScreen() {
         query={recharges}
         empty={{ title: t('recent.none'), message: t('recent.noneHint') }}
         describe={describe}
-        route="RechargeStatus"
+        route={Routes.RechargeStatus}
       />
     </Screen>
   );

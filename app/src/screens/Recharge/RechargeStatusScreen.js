@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { useRecharge } from '../../api/recharge';
 import { LinkButton } from '../../components';
 import { PurchaseScreen } from '../../components/purchase';
+import * as Routes from '../../constants/routes.js';
 import { PlanCard } from './PlanCard';
 import { Subscriber } from './Subscriber';
 
@@ -25,7 +26,7 @@ export function RechargeStatusScreen({ navigation, route }) {
               icon="repeat"
               label={t('repeat')}
               onPress={() =>
-                navigation.push('PayRecharge', { number, operator, plan })
+                navigation.push(Routes.PayRecharge, { number, operator, plan })
               }
             />
           )}

@@ -1,3 +1,4 @@
+import * as Routes from '../../constants/routes.js';
 import { ContactsScreen } from './ContactsScreen';
 import { PayRechargeScreen } from './PayRechargeScreen';
 import { PlansScreen } from './PlansScreen';
@@ -5,9 +6,9 @@ import { RechargeScreen } from './RechargeScreen';
 import { RechargeStatusScreen } from './RechargeStatusScreen';
 
 export const screens = {
-  Recharge: RechargeScreen,
-  RechargeContacts: ContactsScreen,
-  RechargePlans: PlansScreen,
-  PayRecharge: PayRechargeScreen,
-  RechargeStatus: RechargeStatusScreen,
+  [Routes.Recharge]: RechargeScreen,
+  [Routes.RechargeContacts]: ContactsScreen,
+  [Routes.RechargePlans]: PlansScreen,
+  [Routes.PayRecharge]: PayRechargeScreen,
+  [Routes.RechargeStatus]: RechargeStatusScreen,
 };

@@ -11,6 +11,7 @@ import {
   Text,
   useBottomSpace,
 } from '../../components';
+import * as Routes from '../../constants/routes.js';
 import { colors, radii, space } from '../../constants/theme';
 import { useBackCamera } from '../../device/camera';
 import { useParsedForm } from '../../hooks/useParsedForm';
@@ -22,7 +23,7 @@ function TypeInstead() {
   const paddingBottom = useBottomSpace();
   const form = useParsedForm({ vpa: parseVpa }, { vpa: '' });
   const proceed = form.submit(({ vpa }) =>
-    navigation.navigate('Amount', { vpa }),
+    navigation.navigate(Routes.Amount, { vpa }),
   );
   return (
     <View style={[styles.panel, { paddingBottom }]}>

@@ -3,6 +3,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { IconButton, Notice, Row, Text } from '../../components';
+import * as Routes from '../../constants/routes.js';
 import { colors, radii, space } from '../../constants/theme';
 import { QrCamera } from '../../device/camera';
 import { useScan } from './useScan';
@@ -80,7 +81,7 @@ function LiveView({ camera, scan, onError }) {
         <Tool
           icon="qrcode"
           label={t('myQr')}
-          onPress={() => navigation.navigate('MyQr')}
+          onPress={() => navigation.navigate(Routes.MyQr)}
         />
       </Row>
     </View>

@@ -1,3 +1,4 @@
+import * as Routes from '../../constants/routes.js';
 import { ScanScreen } from './ScanScreen';
 
-export const screens = { Scan: ScanScreen };
+export const screens = { [Routes.Scan]: ScanScreen };

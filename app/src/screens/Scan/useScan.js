@@ -2,6 +2,7 @@ import { parsePayableCode } from '@potli/rules/transfers.js';
 import { tryParse } from '@potli/rules/tryParse.js';
 import { useFocusEffect, useNavigation } from '@react-navigation/native';
 import { useCallback, useRef, useState } from 'react';
+import * as Routes from '../../constants/routes.js';
 import { haptics } from '../../device/haptics';
 import { codeRefusalMessage } from '../../utils/payments';
 
@@ -35,7 +36,7 @@ export function useScan() {
     }
     scan.current.taken = qrText;
     haptics.tap();
-    navigation.push('Amount', { qrText });
+    navigation.push(Routes.Amount, { qrText });
   }
   return { read, reason };
 }

@@ -17,7 +17,7 @@ export const searchOf = ({ text, kind }) =>
     query: { q: text },
     brand: { q: '', brand: [text] },
     category: { q: '', category: text },
-  }[kind]);
+  })[kind];
 
 export function describePrices(t, { minPriceP, maxPriceP }) {
   // A band starts one paisa above the one before it.

@@ -1,3 +1,4 @@
+import * as Routes from '../../constants/routes.js';
 import { SearchScreen } from './SearchScreen';
 
-export const screens = { Search: SearchScreen };
+export const screens = { [Routes.Search]: SearchScreen };

@@ -6,6 +6,7 @@ import { usePayHub } from '../../api/wallet';
 import { Avatar, BandedCard, ListRow } from '../../components';
 import { BandedList } from '../../components/BandedList';
 import { RecentPayees } from '../../components/payment';
+import * as Routes from '../../constants/routes.js';
 import { formatPhone, maskPhone } from '../../utils/phone';
 
 const Person = memo(({ name, vpa, phone }) => {
@@ -16,7 +17,7 @@ const Person = memo(({ name, vpa, phone }) => {
       title={name || formatPhone(phone)}
       subtitle={vpa ?? (name && maskPhone(phone))}
       numberOfLines={1}
-      onPress={() => navigation.navigate('Amount', { vpa, phone })}
+      onPress={() => navigation.navigate(Routes.Amount, { vpa, phone })}
     />
   );
 });

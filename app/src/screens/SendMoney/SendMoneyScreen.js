@@ -11,6 +11,7 @@ import {
   Screen,
   SearchField,
 } from '../../components';
+import * as Routes from '../../constants/routes.js';
 import { space } from '../../constants/theme';
 import { useContacts } from '../../hooks/useContacts';
 import { formatPhone } from '../../utils/phone';
@@ -45,7 +46,9 @@ export function SendMoneyScreen({ navigation }) {
   const address = addressIn(typed);
   const searched = useDeferredValue(address?.phone ?? typed);
   const proceed = () =>
-    address ? navigation.navigate('Amount', address) : setRefusedText(typed);
+    address
+      ? navigation.navigate(Routes.Amount, address)
+      : setRefusedText(typed);
   const isMeantAsUpiId = !isAllowed || typed.includes('@');
 
   return (
@@ -55,7 +58,7 @@ export function SendMoneyScreen({ navigation }) {
         <IconButton
           icon="qrcode-scan"
           label={t('scan:title')}
-          onPress={() => navigation.navigate('Scan')}
+          onPress={() => navigation.navigate(Routes.Scan)}
         />
       }
       scroll={false}

@@ -1,11 +1,12 @@
 import { StackActions } from '@react-navigation/native';
+import * as Routes from '../../constants/routes.js';
 import { useIncomingLinks } from '../../hooks/useIncomingLinks';
-import { navigationRef } from '../../navigation/actions';
+import { navigationRef } from '../../utils/navigation';
 
 function open(url) {
   if (/^upi:/i.test(url)) {
     navigationRef.dispatch(
-      StackActions.push('Amount', { qrText: url, isFromLink: true }),
+      StackActions.push(Routes.Amount, { qrText: url, isFromLink: true }),
     );
   }
 }

@@ -1,6 +1,10 @@
+import * as Routes from '../../constants/routes.js';
 import { AmountScreen } from './AmountScreen';
 import { SendMoneyScreen } from './SendMoneyScreen';
 
 export { UpiLinks as Host } from './UpiLinks';
 
-export const screens = { SendMoney: SendMoneyScreen, Amount: AmountScreen };
+export const screens = {
+  [Routes.SendMoney]: SendMoneyScreen,
+  [Routes.Amount]: AmountScreen,
+};

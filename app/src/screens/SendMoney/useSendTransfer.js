@@ -2,7 +2,7 @@ import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useCreateTransfer } from '../../api/transfers';
 import { usePayment } from '../../hooks/usePayment';
-import { confirm } from '../../stores/alerts';
+import { confirm } from '../../utils/alerts';
 import { formatTime } from '../../utils/dates';
 
 export function useSendTransfer(choice) {

@@ -8,6 +8,7 @@ import {
   StorefrontSkeleton,
   useBasketBar,
 } from '../../components/shop';
+import * as Routes from '../../constants/routes.js';
 
 export function CategoryScreen({ navigation, route }) {
   const { t } = useTranslation('search');
@@ -15,9 +16,13 @@ export function CategoryScreen({ navigation, route }) {
   const query = useCategory(name, grocery);
   const basketBar = useBasketBar(grocery);
   const seeAll = ({ about = name }) =>
-    navigation.push('Search', { category: about, grocery });
+    navigation.push(Routes.Search, { category: about, grocery });
   const search = () =>
-    navigation.push('Search', { category: name, grocery, startsTyping: true });
+    navigation.push(Routes.Search, {
+      category: name,
+      grocery,
+      startsTyping: true,
+    });
   return (
     <Screen
       title={name}

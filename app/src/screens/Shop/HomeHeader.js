@@ -12,13 +12,16 @@ import {
   Touchable,
 } from '../../components';
 import { CartButton } from '../../components/shop';
+import * as Routes from '../../constants/routes.js';
 
 function DeliverTo({ address }) {
   const { t } = useTranslation('shop');
   const navigation = useNavigation();
   return (
     <Touchable
-      onPress={() => navigation.navigate(address ? 'Addresses' : 'AddressForm')}
+      onPress={() =>
+        navigation.navigate(address ? Routes.Addresses : Routes.AddressForm)
+      }
       style={styles.deliverTo}
     >
       <Text variant="caption" color="dim" numberOfLines={1}>
@@ -61,7 +64,7 @@ export function HomeHeader({ address }) {
           <IconButton
             icon="package-variant-closed"
             label={t('orders')}
-            onPress={() => navigation.navigate('Orders')}
+            onPress={() => navigation.navigate(Routes.Orders)}
           />
           <CartButton />
         </>
@@ -69,7 +72,7 @@ export function HomeHeader({ address }) {
     >
       <SearchButton
         label={t('search')}
-        onPress={() => navigation.navigate('Search')}
+        onPress={() => navigation.navigate(Routes.Search)}
       />
     </TabHeader>
   );

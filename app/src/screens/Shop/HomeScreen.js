@@ -4,6 +4,7 @@ import { useWindowDimensions } from 'react-native';
 import { useFront } from '../../api/storefront';
 import { Carousel } from '../../components/Carousel';
 import { CategoryTile, PictureTile, Storefront } from '../../components/shop';
+import * as Routes from '../../constants/routes.js';
 import { HomeHeader } from './HomeHeader';
 
 const SHORT_NAME = 8;
@@ -30,7 +31,7 @@ function CategoryStrip({ categories }) {
         <PictureTile
           name={t('seeAll')}
           icon="view-grid-outline"
-          onPress={() => navigation.navigate('Categories')}
+          onPress={() => navigation.navigate(Routes.Categories)}
           {...look}
         />
       }

@@ -1,3 +1,4 @@
+import * as Routes from '../../constants/routes.js';
 import { CategoriesScreen } from './CategoriesScreen';
 import { CategoryScreen } from './CategoryScreen';
 import { DealsScreen } from './DealsScreen';
@@ -5,9 +6,9 @@ import { HomeScreen } from './HomeScreen';
 import { PicksScreen } from './PicksScreen';
 
 export const screens = {
-  Shop: HomeScreen,
-  Categories: CategoriesScreen,
-  Category: CategoryScreen,
-  Deals: DealsScreen,
-  Picks: PicksScreen,
+  [Routes.Shop]: HomeScreen,
+  [Routes.Categories]: CategoriesScreen,
+  [Routes.Category]: CategoryScreen,
+  [Routes.Deals]: DealsScreen,
+  [Routes.Picks]: PicksScreen,
 };

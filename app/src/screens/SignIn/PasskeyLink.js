@@ -3,7 +3,7 @@ import { usePasskeySignIn } from '../../api/passkeys';
 import { LinkButton } from '../../components';
 import { supportsPasskeys } from '../../device/passkeys';
 import { useIsOnline } from '../../hooks/useIsOnline';
-import { showError } from '../../stores/alerts';
+import { showError } from '../../utils/alerts';
 
 /** `withPhone(signIn)` calls `signIn(phone)` once there is a valid number. */
 export function PasskeyLink({ withPhone }) {

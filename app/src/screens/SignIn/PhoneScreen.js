@@ -2,6 +2,7 @@ import { parseMobile } from '@potli/rules';
 import { useTranslation } from 'react-i18next';
 import { useRequestCode } from '../../api/account';
 import { Button, FormField, Hint } from '../../components';
+import * as Routes from '../../constants/routes.js';
 import { useParsedForm } from '../../hooks/useParsedForm';
 import { PasskeyLink } from './PasskeyLink';
 import { SignInStep } from './SignInStep';
@@ -13,7 +14,7 @@ export function PhoneScreen({ navigation }) {
 
   const send = form.submit(async ({ phone }) => {
     await requestCode.mutateAsync(phone);
-    navigation.navigate('SignInCode', { phone });
+    navigation.navigate(Routes.SignInCode, { phone });
   });
 
   return (

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { useRequestCode } from '../../api/account';
 import { Hint, LinkButton } from '../../components';
 import { useSecondsUntil } from '../../hooks/useSecondsUntil';
-import { showError, showToast } from '../../stores/alerts';
+import { showError, showToast } from '../../utils/alerts';
 import { formatDuration } from '../../utils/dates';
 
 const WAIT_MS = 30_000;

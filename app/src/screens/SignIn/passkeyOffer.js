@@ -1,7 +1,7 @@
 import { create } from 'zustand';
-import { onSignOut } from '../../api/session';
 import { supportsPasskeys } from '../../device/passkeys';
 import { hasScreenLock } from '../../device/phoneInfo';
+import { onSignOut } from '../../stores/signOut';
 
 export const usePasskeyOffer = create(() => ({ isOpen: false }));
 

@@ -18,6 +18,7 @@ import {
   QueryState,
   Screen,
 } from '../../components';
+import * as Routes from '../../constants/routes.js';
 import { useLeaveGuard } from '../../hooks/useLeaveGuard';
 import { useParsedForm } from '../../hooks/useParsedForm';
 import { orderRow, paymentRow } from './rows';
@@ -84,7 +85,7 @@ export function NewTicketScreen({ navigation, route: { params = {} } }) {
       text,
     });
     allowLeaving();
-    navigation.replace('Ticket', { id });
+    navigation.replace(Routes.Ticket, { id });
   });
 
   return (

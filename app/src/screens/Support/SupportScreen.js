@@ -17,6 +17,7 @@ import {
   SkeletonRows,
   Text,
 } from '../../components';
+import * as Routes from '../../constants/routes.js';
 import { space } from '../../constants/theme';
 import { useRefetchOnFocus } from '../../hooks/useRefetchOnFocus';
 import { formatMoment } from '../../utils/moment';
@@ -95,7 +96,7 @@ export function SupportScreen({ navigation }) {
 
   function write(params) {
     closeSheet();
-    navigation.navigate('NewTicket', params);
+    navigation.navigate(Routes.NewTicket, params);
   }
   const ask = kind =>
     kind === 'other' ? write() : setSheet({ kind, visible: true });
@@ -114,7 +115,7 @@ export function SupportScreen({ navigation }) {
         renderItem={({ item }) => (
           <TicketCard
             ticket={item}
-            onPress={() => navigation.navigate('Ticket', { id: item.id })}
+            onPress={() => navigation.navigate(Routes.Ticket, { id: item.id })}
           />
         )}
         skeleton={<SkeletonRows count={2} height={64} />}

@@ -11,6 +11,7 @@ import {
   QueryState,
   Screen,
 } from '../../components';
+import * as Routes from '../../constants/routes.js';
 import { space } from '../../constants/theme';
 import { Composer } from './Composer';
 import { Messages } from './Messages';
@@ -31,7 +32,10 @@ function Subject({ ticket }) {
         chevron={Boolean(id)}
         onPress={
           id &&
-          (() => navigation.navigate(orderId ? 'Order' : 'Payment', { id }))
+          (() =>
+            navigation.navigate(orderId ? Routes.Order : Routes.Payment, {
+              id,
+            }))
         }
       />
     </Card>

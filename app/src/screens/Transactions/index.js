@@ -1,3 +1,4 @@
+import * as Routes from '../../constants/routes.js';
 import { TransactionsScreen } from './TransactionsScreen';
 
-export const screens = { Transactions: TransactionsScreen };
+export const screens = { [Routes.Transactions]: TransactionsScreen };

@@ -1,3 +1,4 @@
+import * as Routes from '../../constants/routes.js';
 import { TryOnScreen } from './TryOnScreen';
 
-export const screens = { TryOn: TryOnScreen };
+export const screens = { [Routes.TryOn]: TryOnScreen };

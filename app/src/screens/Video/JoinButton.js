@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { useFeature } from '../../api/features';
 import { Button } from '../../components';
+import * as Routes from '../../constants/routes.js';
 
 export function JoinButton() {
   const { t } = useTranslation('video');
@@ -12,7 +13,7 @@ export function JoinButton() {
       label={t('locked.join')}
       disabled={!useFeature('membership')}
       reason={t('membership:unavailable')}
-      onPress={() => navigation.navigate('Membership')}
+      onPress={() => navigation.navigate(Routes.Membership)}
     />
   );
 }

@@ -9,6 +9,7 @@ import {
   SkeletonRows,
   Text,
 } from '../../components';
+import * as Routes from '../../constants/routes.js';
 import { formatDuration } from '../../utils/dates';
 import { Episodes } from './Episodes';
 import { JoinButton } from './JoinButton';
@@ -65,7 +66,7 @@ export function TitleScreen({ navigation, route }) {
   const { id } = route.params;
   const title = useTitle(id);
   const play = episode =>
-    navigation.navigate('Player', { id, episodeId: episode?.id });
+    navigation.navigate(Routes.Player, { id, episodeId: episode?.id });
   return (
     <Screen
       title={title.data ? t(`kind.${title.data.kind}`) : t('common:tabs.Video')}

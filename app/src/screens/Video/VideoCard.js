@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
 import { Text, Touchable } from '../../components';
+import * as Routes from '../../constants/routes.js';
 import { space } from '../../constants/theme';
 import { Poster } from './Poster';
 import { dotted, episodeNumber, factsOf, timeLeftIn } from './words';
@@ -11,7 +12,9 @@ export function VideoCard({ video, width }) {
   const { id, kind, episode } = video;
   return (
     <Touchable
-      onPress={() => navigation.navigate(episode ? 'Player' : 'Title', { id })}
+      onPress={() =>
+        navigation.navigate(episode ? Routes.Player : Routes.Title, { id })
+      }
       style={[styles.card, { width }]}
     >
       <Poster video={video} width={width} episode={episode} />

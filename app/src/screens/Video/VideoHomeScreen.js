@@ -9,6 +9,7 @@ import {
 } from '../../components';
 import { Carousel } from '../../components/Carousel';
 import { Shelf } from '../../components/Shelf';
+import * as Routes from '../../constants/routes.js';
 import { useRefetchOnFocus } from '../../hooks/useRefetchOnFocus';
 import { VideoCard } from './VideoCard';
 
@@ -36,7 +37,7 @@ export function VideoHomeScreen({ navigation }) {
     <IconButton
       icon="bookmark-outline"
       label={t('watchlist.title')}
-      onPress={() => navigation.navigate('Watchlist')}
+      onPress={() => navigation.navigate(Routes.Watchlist)}
     />
   );
   return (
@@ -71,7 +72,9 @@ export function VideoHomeScreen({ navigation }) {
                 title={t(`rows.${kind}`)}
                 videos={items}
                 cardWidth={index === 0 ? LEAD_CARD_WIDTH : undefined}
-                onSeeAll={() => navigation.navigate('VideosOfKind', { kind })}
+                onSeeAll={() =>
+                  navigation.navigate(Routes.VideosOfKind, { kind })
+                }
               />
             ))}
           </>

@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet } from 'react-native';
 import { Card, ListRow } from '../../components';
+import * as Routes from '../../constants/routes.js';
 import { space } from '../../constants/theme';
 import { Poster } from './Poster';
 import { factsOf } from './words';
@@ -16,7 +17,7 @@ export function VideoRow({ video, children }) {
         subtitle={factsOf(video)}
         numberOfLines={2}
         chevron={!children}
-        onPress={() => navigation.navigate('Title', { id: video.id })}
+        onPress={() => navigation.navigate(Routes.Title, { id: video.id })}
         style={styles.row}
       />
       {children}

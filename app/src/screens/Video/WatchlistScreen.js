@@ -1,8 +1,9 @@
 import { useTranslation } from 'react-i18next';
 import { useSetInWatchlist, useWatchlist } from '../../api/video';
 import { IconButton, PagedList, Screen } from '../../components';
+import * as Routes from '../../constants/routes.js';
 import { useIsOnline } from '../../hooks/useIsOnline';
-import { goToTab } from '../../navigation/actions';
+import { goToTab } from '../../utils/navigation';
 import { VideoRow } from './VideoRow';
 
 function WatchlistRow({ video }) {
@@ -43,7 +44,7 @@ export function WatchlistScreen() {
           action: {
             label: t('watchlist.browse'),
             needsNetwork: true,
-            onPress: () => goToTab('Video'),
+            onPress: () => goToTab(Routes.Video),
           },
         }}
       />

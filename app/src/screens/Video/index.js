@@ -1,3 +1,4 @@
+import * as Routes from '../../constants/routes.js';
 import { PlayerScreen } from './player/PlayerScreen';
 import { TitleScreen } from './TitleScreen';
 import { VideoHomeScreen } from './VideoHomeScreen';
@@ -5,10 +6,13 @@ import { VideosOfKindScreen } from './VideosOfKindScreen';
 import { WatchlistScreen } from './WatchlistScreen';
 
 export const screens = {
-  Video: VideoHomeScreen,
-  VideosOfKind: VideosOfKindScreen,
-  Title: TitleScreen,
-  Watchlist: WatchlistScreen,
+  [Routes.Video]: VideoHomeScreen,
+  [Routes.VideosOfKind]: VideosOfKindScreen,
+  [Routes.Title]: TitleScreen,
+  [Routes.Watchlist]: WatchlistScreen,
   // A swipe along the seek bar must not close it.
-  Player: { component: PlayerScreen, options: { gestureEnabled: false } },
+  [Routes.Player]: {
+    component: PlayerScreen,
+    options: { gestureEnabled: false },
+  },
 };

@@ -9,9 +9,9 @@ import { replaceEqualDeep, useQuery } from '@tanstack/react-query';
 import { useLayoutEffect, useMemo } from 'react';
 import { create } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
-import { cartQuery, fetchCart, putCart, refreshCart } from '../api/cart';
-import { onSignOut } from '../api/session';
-import { showError } from './alerts';
+import { onSignOut } from '../stores/signOut';
+import { showError } from '../utils/alerts';
+import { cartQuery, fetchCart, putCart, refreshCart } from './cart';
 
 /** `lines` are those of `saved`, the server's cart, with the `edits` that it has yet to confirm. */
 const useCartStore = create(() => ({

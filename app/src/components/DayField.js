@@ -1,14 +1,13 @@
 import { addSeconds, DAY_S, istDay, startOfIstDay } from '@potli/rules/time.js';
-import DateTimePicker, {
-  DateTimePickerAndroid,
-} from '@react-native-community/datetimepicker';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform, StyleSheet } from 'react-native';
-import { Button, Sheet } from '../components';
-import { SelectField } from '../components/SelectField';
 import { colors } from '../constants/theme';
+import { DateTimePicker, DateTimePickerAndroid } from '../device/datePicker';
 import { formatFullDate } from '../utils/dates';
+import { Button } from './Button';
+import { SelectField } from './SelectField';
+import { Sheet } from './Sheet';
 
 /** Picks a day of India's calendar, as YYYY-MM-DD: in Android's own dialog, or on iOS's calendar in a sheet. */
 export function DayField({ label, day, firstDay, lastDay, error, onChange }) {

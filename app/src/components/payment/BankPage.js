@@ -2,9 +2,11 @@ import { useReducer, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { WebView } from 'react-native-webview';
-import { EmptyState, IconButton, Screen } from '../components';
-import { colors } from '../constants/theme';
+import { colors } from '../../constants/theme';
+import { WebView } from '../../device/WebView';
+import { EmptyState } from '../EmptyState';
+import { IconButton } from '../IconButton';
+import { Screen } from '../Screen';
 
 const isReturn = url => /^[^?#]*\/bank\/return(?:[?#]|$)/.test(url);
 

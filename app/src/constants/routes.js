@@ -1,0 +1,94 @@
+// Every route's name, by feature. Use `import * as Routes`, so that the linter catches a misspelling.
+// Some values are also keys in i18n/, or are saved on the phone with a payment attempt.
+
+export const Tabs = 'Tabs';
+
+export const Account = 'Account';
+export const Profile = 'Profile';
+export const DeleteAccount = 'DeleteAccount';
+
+export const Addresses = 'Addresses';
+export const AddressForm = 'AddressForm';
+
+export const BankAccounts = 'BankAccounts';
+export const SavedCards = 'SavedCards';
+
+export const Bills = 'Bills';
+export const Billers = 'Billers';
+export const PayBill = 'PayBill';
+export const BillStatus = 'BillStatus';
+
+export const Cart = 'Cart';
+
+export const Checkout = 'Checkout';
+export const PayOrder = 'PayOrder';
+export const OrderPlaced = 'OrderPlaced';
+
+export const FlightSearch = 'FlightSearch';
+export const Airports = 'Airports';
+export const FlightResults = 'FlightResults';
+export const Booking = 'Booking';
+export const Trips = 'Trips';
+export const Trip = 'Trip';
+
+export const Grocery = 'Grocery';
+
+export const Membership = 'Membership';
+
+export const Notices = 'Notices';
+
+export const Orders = 'Orders';
+export const Order = 'Order';
+export const Return = 'Return';
+
+export const Passkeys = 'Passkeys';
+
+export const Pay = 'Pay';
+export const AddMoney = 'AddMoney';
+export const WalletStatement = 'WalletStatement';
+export const MyQr = 'MyQr';
+
+export const Payment = 'Payment';
+export const Received = 'Received';
+
+export const Product = 'Product';
+export const Pictures = 'Pictures';
+export const Rate = 'Rate';
+
+export const Recharge = 'Recharge';
+export const RechargeContacts = 'RechargeContacts';
+export const RechargePlans = 'RechargePlans';
+export const PayRecharge = 'PayRecharge';
+export const RechargeStatus = 'RechargeStatus';
+
+export const Scan = 'Scan';
+
+export const Search = 'Search';
+
+export const SendMoney = 'SendMoney';
+export const Amount = 'Amount';
+
+export const Shop = 'Shop';
+export const Categories = 'Categories';
+export const Category = 'Category';
+export const Deals = 'Deals';
+export const Picks = 'Picks';
+
+export const SignIn = 'SignIn';
+export const SignInCode = 'SignInCode';
+export const SignInName = 'SignInName';
+export const SignInPasskey = 'SignInPasskey';
+
+export const Support = 'Support';
+export const NewTicket = 'NewTicket';
+export const Ticket = 'Ticket';
+
+export const Transactions = 'Transactions';
+
+export const TryOn = 'TryOn';
+
+export const Video = 'Video';
+export const VideosOfKind = 'VideosOfKind';
+export const Title = 'Title';
+export const Watchlist = 'Watchlist';
+export const Player = 'Player';

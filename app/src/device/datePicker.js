@@ -1,0 +1,4 @@
+export {
+  default as DateTimePicker,
+  DateTimePickerAndroid,
+} from '@react-native-community/datetimepicker';

@@ -1,28 +1,21 @@
-const { existsSync, readdirSync } = require('node:fs');
+const { readdirSync, readFileSync } = require('node:fs');
 const { join } = require('node:path');
+const APP_LAYERS = require('./app/layers.cjs');
 
 const foldersIn = path =>
-  existsSync(join(__dirname, path))
-    ? readdirSync(join(__dirname, path), { withFileTypes: true })
-        .filter(entry => entry.isDirectory())
-        .map(entry => entry.name)
-    : [];
+  readdirSync(join(__dirname, path), { withFileTypes: true })
+    .filter(entry => entry.isDirectory())
+    .map(entry => entry.name);
 
-const NOT_SHIPPED = ['dev', 'test', 'bench'];
-const SHARED_BY_FEATURES = ['platform', 'providers'];
-const serverFeatures = foldersIn('server').filter(
-  name => !SHARED_BY_FEATURES.includes(name),
+const NOT_SHIPPED = ['dev', 'harness', 'test', 'bench'];
+
+// server/app.js gives the order. It is an ES module, which this file cannot import.
+const serverPage = readFileSync(join(__dirname, 'server/app.js'), 'utf8');
+const placeOf = domain => serverPage.indexOf(`\n  ${domain}: {`);
+const DOMAINS = foldersIn('server/domains').sort(
+  (a, b) => placeOf(a) - placeOf(b),
 );
-
-function featuresOpenTo(name) {
-  const closed = {
-    payments: ['ledger'],
-    ledger: [],
-    platform: [],
-    providers: [],
-  };
-  return closed[name] ?? serverFeatures;
-}
+const entrancesOf = domains => domains.map(domain => `${domain}/index.js`);
 
 // Who may import what. docs/architecture.md gives the reasons.
 const zones = [
@@ -30,22 +23,41 @@ const zones = [
   { target: 'app', from: ['console', 'server', ...NOT_SHIPPED] },
   { target: 'console', from: ['app', 'server', ...NOT_SHIPPED] },
   { target: ['server', 'bin'], from: ['app', 'console', ...NOT_SHIPPED] },
-  ...foldersIn('server').map(name => ({
-    target: `server/${name}`,
-    from: 'server',
-    except: [
-      ...new Set([name, ...SHARED_BY_FEATURES]),
-      ...featuresOpenTo(name).map(other => `${other}/index.js`),
-    ],
+  {
+    target: ['server/platform', 'server/providers'],
+    from: ['server/domains', 'server/composition'],
+  },
+  { target: 'server/domains', from: 'server/composition' },
+  ...DOMAINS.map((domain, place) => ({
+    target: `server/domains/${domain}`,
+    from: 'server/domains',
+    except: [domain, ...entrancesOf(DOMAINS.slice(0, place))],
   })),
+  {
+    target: 'server/composition',
+    from: 'server/domains',
+    except: entrancesOf(DOMAINS),
+  },
+  {
+    target: 'server/domains/money/payments',
+    from: 'server/domains/money',
+    except: ['payments', 'ledger/index.js'],
+  },
+  {
+    target: 'server/domains/money/ledger',
+    from: 'server/domains',
+    except: ['money/ledger'],
+  },
   ...foldersIn('app/src/screens').map(name => ({
     target: `app/src/screens/${name}`,
     from: 'app/src/screens',
     except: [name],
   })),
-  ...foldersIn('app/src')
-    .filter(layer => !['screens', 'navigation'].includes(layer))
-    .map(layer => ({ target: `app/src/${layer}`, from: 'app/src/screens' })),
+  ...APP_LAYERS.map((layer, place) => ({
+    target: `app/src/${layer}`,
+    from: 'app/src',
+    except: ['config.js', ...APP_LAYERS.slice(0, place + 1)],
+  })),
 ];
 
 const NATIVE_MODULES = [
@@ -122,6 +134,7 @@ module.exports = {
       { argsIgnorePattern: '^_', ignoreRestSiblings: true },
     ],
     'import/named': 'error',
+    'import/namespace': ['error', { allowComputed: true }],
     'import/no-cycle': ['error', { ignoreExternal: true }],
     'import/no-duplicates': 'error',
     'import/no-restricted-paths': ['error', { basePath: __dirname, zones }],
@@ -138,7 +151,11 @@ module.exports = {
       },
     },
     {
-      files: ['{server,bin,dev,test,bench}/**', 'app/*.config.js', '*.cjs'],
+      files: [
+        '{server,bin,dev,harness,test,bench}/**',
+        'app/*.config.js',
+        '*.cjs',
+      ],
       env: { node: true },
     },
     {

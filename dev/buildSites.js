@@ -1,7 +1,4 @@
-import { importEach } from '../server/platform/features.js';
+import { importEach } from './support/importEach.js';
 
-const standIns = await importEach(
-  new URL('standIns/', import.meta.url),
-  'index.js',
-);
+const standIns = await importEach(new URL('standIns/', import.meta.url));
 await Promise.all(standIns.map(({ site }) => site?.build()));

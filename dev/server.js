@@ -1,7 +1,8 @@
 import { buildApi } from '../server/api.js';
 import { openContext } from '../server/context.js';
-import { importEach, named } from '../server/platform/features.js';
+import { collectNamed } from '../server/platform/modules.js';
 import { servingSettings } from '../server/platform/settings.js';
+import { importEach } from './support/importEach.js';
 import { openMovableClock } from './support/movableClock.js';
 import { demoSecret } from './support/secrets.js';
 
@@ -26,10 +27,7 @@ export async function openStandIns({ env, port, dataDir }) {
   const clock = openMovableClock(dataDir);
   const urls = demoUrls(env, port);
   const place = { env, port, dataDir, clock, urls };
-  const modules = await importEach(
-    new URL('standIns/', import.meta.url),
-    'index.js',
-  );
+  const modules = await importEach(new URL('standIns/', import.meta.url));
   const standIns = await Promise.all(modules.map(({ open }) => open(place)));
   return { standIns, clock, urls };
 }
@@ -41,12 +39,12 @@ export async function openDemoServer({ env, port, dataDir, logDestination }) {
     env: {
       PUBLIC_URL: urls.api,
       SIGNING_SECRET: demoSecret(dataDir, 'signing'),
-      ...named(standIns, 'settings'),
+      ...collectNamed(standIns, 'settings'),
       ...env,
     },
     moreSettings: servingSettings,
     stamp: 'demo',
-    providers: named(standIns, 'providers'),
+    providers: collectNamed(standIns, 'providers'),
     clock,
     logDestination,
   });
@@ -59,6 +57,7 @@ export async function openDemoServer({ env, port, dataDir, logDestination }) {
     return results;
   }
 
+  await ctx.startModules();
   const api = await buildApi(ctx);
   for (const { routes } of standIns.filter(standIn => standIn.routes)) {
     api.register(async scope => {

@@ -1,8 +1,8 @@
 import swagger from '@fastify/swagger';
 import swaggerUi from '@fastify/swagger-ui';
-import { named } from './platform/features.js';
 import { limitRate } from './platform/http/limits.js';
 import { createHttpServer } from './platform/http/server.js';
+import { collectNamed } from './platform/modules.js';
 
 const openapi = {
   info: { title: 'Potli API', version: '1' },
@@ -12,16 +12,17 @@ const openapi = {
 };
 
 /** Puts every route behind the guard that its `config.access` names: a shopper's, unless it says otherwise. */
-const closedByDefault = (guards, featureName) => route => {
+const closedByDefault = (ctx, guards, moduleName) => route => {
   const access = route.config?.access ?? 'shopper';
   const isPublic = access === 'public';
   route.schema = {
-    tags: [featureName],
+    tags: [moduleName],
     security: isPublic ? [] : [{ token: [] }],
     'x-access': access,
     ...route.schema,
   };
   if (!isPublic) {
+    ctx.requireName('guard', access);
     route.onRequest = [guards[access], route.onRequest ?? []].flat();
   }
 };
@@ -39,14 +40,13 @@ export async function buildApi(ctx, options) {
   await app.register(swaggerUi, { routePrefix: '/docs' });
 
   const guards = Object.fromEntries(
-    Object.entries(named(ctx.features, 'guards')).map(([access, create]) => [
-      access,
-      create(app, ctx),
-    ]),
+    Object.entries(collectNamed(ctx.modules, 'guards')).map(
+      ([access, create]) => [access, create(app, ctx)],
+    ),
   );
-  for (const { name, routes } of ctx.features) {
+  for (const { name, routes } of ctx.modules) {
     app.register(async scope => {
-      scope.addHook('onRoute', closedByDefault(guards, name));
+      scope.addHook('onRoute', closedByDefault(ctx, guards, name));
       await routes?.(scope, ctx);
     });
   }

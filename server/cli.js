@@ -1,8 +1,7 @@
 import { Command } from 'commander';
-import { defineAdapterCheck } from './adapterCheck.js';
-import { openContext } from './context.js';
+import { allModules, openContext } from './context.js';
 import { OperatorError } from './platform/errors.js';
-import { importEach } from './platform/features.js';
+import { defineAdapterCheck } from './providers/checkCommand.js';
 
 /** Runs `work(ctx)` on the database, with no providers and no job workers. */
 async function withContext(work) {
@@ -24,7 +23,6 @@ export function reportFailure(error) {
   process.exitCode = 1;
 }
 
-/** A feature adds commands with a commands.js, whose default export has `define(program, withContext)`. */
 export async function runCli() {
   const program = new Command('potli');
   program
@@ -42,10 +40,6 @@ export async function runCli() {
       withContext(() => console.log('The database is up to date.')),
     );
   defineAdapterCheck(program);
-  const modules = await importEach(
-    new URL('./', import.meta.url),
-    'commands.js',
-  );
-  modules.forEach(({ define }) => define(program, withContext));
+  allModules.forEach(({ commands }) => commands?.(program, withContext));
   await program.parseAsync().catch(reportFailure);
 }

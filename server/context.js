@@ -1,29 +1,37 @@
+import { DOMAINS, PUBLIC_FEATURES } from './app.js';
 import { systemClock } from './platform/clock.js';
 import { openDatabase } from './platform/database/index.js';
 import { migrate } from './platform/database/migrate.js';
 import { stampDatabase } from './platform/database/stamp.js';
-import { importEach, named } from './platform/features.js';
 import { createJobs } from './platform/jobs.js';
 import { createLog } from './platform/log.js';
+import { checkNames, collectNamed } from './platform/modules.js';
 import { guardProviders } from './platform/providers.js';
 import { readSettings, storageSettings } from './platform/settings.js';
+import { createWording } from './platform/wording.js';
+import { providerNames } from './providers/adapters.js';
 
-/** A feature is a folder here with a feature.js. */
-export const allFeatures = await importEach(
-  new URL('./', import.meta.url),
-  'feature.js',
+export const allModules = Object.entries(DOMAINS).flatMap(([domain, modules]) =>
+  Object.entries(modules).map(([name, module]) => ({
+    domain,
+    name,
+    ...module,
+  })),
 );
+
+const requireName = checkNames(allModules, providerNames());
+const wordingIn = createWording(allModules);
 
 export const commonSettings = {
   ...storageSettings,
-  ...named(allFeatures, 'settings'),
+  ...collectNamed(allModules, 'settings'),
 };
 
 export const readAllSettings = (env, moreSettings) =>
   readSettings(env, { ...commonSettings, ...moreSettings });
 
 async function openMigrated(settings, log, stamp) {
-  const db = await openDatabase(settings, log);
+  const db = await openDatabase(settings, log, requireName);
   try {
     await migrate(db);
     if (stamp) {
@@ -37,7 +45,7 @@ async function openMigrated(settings, log, stamp) {
 }
 
 /**
- * Opens `ctx`, the first argument of every server function. A feature whose `needs` names a
+ * Opens `ctx`, the first argument of every server function. A module whose `needs` names a
  * provider that was not given is switched off. `ctx.replica` is a `ctx` for reads that may lag.
  */
 export async function openContext({
@@ -49,18 +57,35 @@ export async function openContext({
   logDestination,
 }) {
   const settings = readAllSettings(env, moreSettings);
-  const features = allFeatures.filter(({ needs = [] }) =>
-    needs.every(provider => providers[provider]),
-  );
+  const isOn = ({ needs = [] }) => needs.every(provider => providers[provider]);
   const log = createLog(settings.LOG_LEVEL, logDestination);
   const db = await openMigrated(settings, log, stamp);
 
-  const ctx = { settings, clock, log, db, features, allFeatures };
+  const ctx = {
+    settings,
+    clock,
+    log,
+    db,
+    requireName,
+    wordingIn,
+    allModules,
+    modules: allModules.filter(isOn),
+    features: Object.keys(PUBLIC_FEATURES).filter(name =>
+      isOn(PUBLIC_FEATURES[name]),
+    ),
+  };
   ctx.providers = guardProviders(ctx, providers);
   ctx.jobs = createJobs(ctx);
   ctx.replica = db.replica === db ? ctx : { ...ctx, db: db.replica };
+  const stops = [];
+  ctx.startModules = async () => {
+    for (const { start } of ctx.modules) {
+      stops.push(await start?.(ctx));
+    }
+  };
   ctx.close = async () => {
     await ctx.jobs.stop();
+    await Promise.all(stops.map(stop => stop?.()));
     await db.close();
   };
   return ctx;

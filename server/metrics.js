@@ -1,6 +1,6 @@
 import Fastify from 'fastify';
 import { collectDefaultMetrics, Gauge, Histogram, Registry } from 'prom-client';
-import { named } from './platform/features.js';
+import { collectNamed } from './platform/modules.js';
 
 /** Prometheus metrics on a server of their own, so that the API's port never shows them. */
 export function buildMetrics(ctx, api) {
@@ -8,7 +8,7 @@ export function buildMetrics(ctx, api) {
   collectDefaultMetrics({ register });
 
   for (const [name, { help, read }] of Object.entries(
-    named(ctx.features, 'gauges'),
+    collectNamed(ctx.modules, 'gauges'),
   )) {
     const gauge = new Gauge({
       name: `potli_${name}`,

@@ -1,6 +1,5 @@
 import { readFileSync } from 'node:fs';
 import { email, host, makeValidator, port, str, url } from 'envalid';
-import { adapterSettings, loadAdapters } from './adapters.js';
 import { buildApi } from './api.js';
 import { openContext, readAllSettings } from './context.js';
 import { buildMetrics } from './metrics.js';
@@ -8,6 +7,7 @@ import { OperatorError } from './platform/errors.js';
 import { bufferedDestination } from './platform/log.js';
 import { servingSettings, wholeNumber } from './platform/settings.js';
 import { closeOnSignal } from './platform/shutdown.js';
+import { adapterSettings, loadAdapters } from './providers/adapters.js';
 
 const FINISH_WITHIN_MS = 30_000;
 
@@ -81,6 +81,7 @@ export async function serve(env, roles) {
   }
 
   try {
+    await ctx.startModules();
     if (roles.jobs) {
       await ctx.jobs.start();
     }

@@ -1,11 +1,11 @@
 import { execFile } from 'node:child_process';
 import { availableParallelism } from 'node:os';
 import { installWhatIsMissing } from '../dev/support/install.js';
+import { findChromium, findPostgresProgram } from '../harness/programs.js';
 import { SUITES } from './suites.js';
-import { findChromium, findPostgresProgram } from './support/programs.js';
 
 installWhatIsMissing();
-const { startPostgres } = await import('./support/postgres.js');
+const { startPostgres } = await import('../harness/postgres.js');
 
 const PROGRAMS = {
   postgresql: findPostgresProgram('initdb'),

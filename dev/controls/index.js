@@ -2,10 +2,10 @@ import { randomInt } from 'node:crypto';
 import { DAY_S } from '../../rules/time.js';
 import {
   findOrCreateUser,
-  startSignIn,
+  startSession,
   updateProfile,
-} from '../../server/accounts/index.js';
-import { postMovement } from '../../server/ledger/index.js';
+} from '../../server/domains/identity/index.js';
+import { postJournalEntry } from '../../server/domains/money/index.js';
 import { createHttpServer } from '../../server/platform/http/server.js';
 import {
   boolean,
@@ -25,7 +25,7 @@ async function makeShopper({ ctx, callStandIns }, wishes) {
   });
   if (wishes.walletP) {
     const legs = { cash: -wishes.walletP, wallet: wishes.walletP };
-    await postMovement(ctx, {
+    await postJournalEntry(ctx, {
       userId,
       movement: 'opening',
       reason: 'addMoney',
@@ -33,7 +33,7 @@ async function makeShopper({ ctx, callStandIns }, wishes) {
     });
   }
   const equipment = await callStandIns('equipShopper', ctx, user, wishes);
-  const { accessToken, refreshToken } = await startSignIn(ctx, user);
+  const { accessToken, refreshToken } = await startSession(ctx, user);
   return Object.assign(
     { accessToken, refreshToken, phone, userId, name: user.name },
     ...equipment,

@@ -1,5 +1,3 @@
 export const apiUrl = location.origin;
 
-export const controlsUrl = `http://${location.hostname}:${
-  Number(location.port) + 1
-}`;
+export const controlsUrl = `http://${location.hostname}:${Number(location.port) + 1}`;

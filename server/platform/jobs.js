@@ -1,6 +1,6 @@
 import { addSeconds, HOUR_S } from '../../rules/time.js';
 import { json } from './database/index.js';
-import { named } from './features.js';
+import { collectNamed } from './modules.js';
 
 const LEASE_S = 60;
 const MAX_AT_ONCE = 16;
@@ -15,8 +15,8 @@ const retryDelayS = failures => Math.min(2 ** failures, HOUR_S);
  */
 export function createJobs(ctx) {
   const { db, clock, log } = ctx;
-  const handlers = named(ctx.features, 'jobs');
-  const intervalsS = named(ctx.features, 'schedules');
+  const handlers = collectNamed(ctx.modules, 'jobs');
+  const intervalsS = collectNamed(ctx.modules, 'schedules');
   const running = new Map();
   let claiming = Promise.resolve();
   let poll = null;
@@ -80,6 +80,7 @@ export function createJobs(ctx) {
 
   return {
     async enqueue(name, payload, { at } = {}) {
+      ctx.requireName('job', name);
       await db.run`
         insert into jobs (name, payload, run_at)
         values (${name}, ${json(payload)}, ${at ?? clock.now()})`;

@@ -5,7 +5,7 @@ import { tooManyRequests } from './errors.js';
  * Counts one use of `limit` by `subject` (a user or a phone number), across all processes.
  * Inside a transaction, a rollback gives the use back.
  */
-export async function spendLimit({ db, clock }, limit, subject) {
+export async function consumeRateLimit({ db, clock }, limit, subject) {
   const now = clock.now();
   const { uses, resetsAt } = await db.one`
     insert into rate_limits as old (name, subject, uses, resets_at)

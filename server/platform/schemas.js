@@ -30,7 +30,7 @@ export const id = {
 export const paise = integer(1, MAX_AMOUNT_P);
 export const clientRequestId = text(100);
 
-export const oneOf = values => ({ type: 'string', enum: values });
+export const enumOf = values => ({ type: 'string', enum: values });
 
 export const nullable = schema => ({
   ...schema,

@@ -3,8 +3,15 @@ import { execFileSync } from 'node:child_process';
 import { cpSync, rmSync } from 'node:fs';
 import { join } from 'node:path';
 import { test } from 'node:test';
+import { advanceTo } from '../../harness/afterSale.js';
+import { placeOrder, statusOf } from '../../harness/orders.js';
+import { startPotli } from '../../harness/potli.js';
+import { findPostgresProgram } from '../../harness/programs.js';
+import { shopperClient } from '../../harness/shopper.js';
+import { latestCode } from '../../harness/signIn.js';
+import { FILM, titleNamed } from '../../harness/video.js';
 import { rupees } from '../../rules/money.js';
-import { checkBooks } from '../../server/ledger/index.js';
+import { checkBooks } from '../../server/domains/money/index.js';
 import {
   migrate,
   migrationNames,
@@ -17,15 +24,8 @@ import {
   releases,
   takeSnapshot,
 } from '../releases/snapshot.js';
-import { advanceTo } from '../support/afterSale.js';
 import { liveFully, OPENING_WALLET } from '../support/fullLife.js';
-import { placeOrder, statusOf } from '../support/orders.js';
-import { startPotli } from '../support/potli.js';
-import { findPostgresProgram } from '../support/programs.js';
-import { shopperClient } from '../support/shopper.js';
-import { latestCode } from '../support/signIn.js';
 import { onPostgres, potliForTests } from '../support/suite.js';
-import { FILM, titleNamed } from '../support/video.js';
 
 const potli = await potliForTests();
 const owner = await potli.shopper(OPENING_WALLET);
@@ -87,7 +87,12 @@ for (const [version, snapshot] of [...releases(), ['today', today]]) {
       prepare: env => loadSnapshot(env, snapshot),
     });
     t.after(reopened.close);
+    const { db, requireName } = reopened.ctx;
+    for (const { name } of await db.many`select distinct name from jobs`) {
+      requireName('job', name);
+    }
     const shopper = await signIn(reopened, open.phone);
+    await shopper.get('/notices');
     for (const paymentId of [
       open.pendingPaymentId,
       open.pendingTransferPaymentId,

@@ -1,15 +1,15 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { DAY_S, HOUR_S } from '../../rules/time.js';
-import { assertAccessible } from '../support/accessibility.js';
-import { browserForTests } from '../support/browser.js';
-import { eventually } from '../support/eventually.js';
+import { eventually } from '../../harness/eventually.js';
 import {
   askForCode,
   latestCode,
   newPhone,
   signInByCode,
-} from '../support/signIn.js';
+} from '../../harness/signIn.js';
+import { DAY_S, HOUR_S } from '../../rules/time.js';
+import { assertAccessible } from '../support/accessibility.js';
+import { browserForTests } from '../support/browser.js';
 import { potliForTests } from '../support/suite.js';
 
 const potli = await potliForTests();

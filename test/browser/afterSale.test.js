@@ -1,12 +1,12 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
+import { BASKET, sell } from '../../harness/afterSale.js';
+import { eventually } from '../../harness/eventually.js';
+import { payFor, startOrder } from '../../harness/orders.js';
+import { openConsole } from '../../harness/staff.js';
 import { rupees } from '../../rules/money.js';
 import { DAY_S, HOUR_S } from '../../rules/time.js';
-import { BASKET, sell } from '../support/afterSale.js';
 import { browserForTests } from '../support/browser.js';
-import { eventually } from '../support/eventually.js';
-import { payFor, startOrder } from '../support/orders.js';
-import { openConsole } from '../support/staff.js';
 import { potliForTests } from '../support/suite.js';
 
 const potli = await potliForTests();

@@ -1,11 +1,11 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
+import { eventually } from '../../harness/eventually.js';
+import { makeMember } from '../../harness/orders.js';
+import { addDeal, addProducts } from '../../harness/products.js';
 import { DAY_S, HOUR_S, MINUTE_S } from '../../rules/time.js';
 import { receive } from '../support/browse.js';
 import { browserForTests } from '../support/browser.js';
-import { eventually } from '../support/eventually.js';
-import { makeMember } from '../support/orders.js';
-import { addDeal, addProducts } from '../support/products.js';
 import { potliForTests } from '../support/suite.js';
 
 const potli = await potliForTests({ settings: { SERVED_PINCODES: '56,11' } });

@@ -1,20 +1,20 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import {
-  enterCard,
-  enterNetBankingPassword,
-  enterPin,
-} from '../support/bankPage.js';
-import { browserForTests } from '../support/browser.js';
-import {
   bankMovements,
   cartQuantities,
   fillCart,
   makeMember,
   onlyOrder,
   placeOrder,
-} from '../support/orders.js';
-import { addProducts } from '../support/products.js';
+} from '../../harness/orders.js';
+import { addProducts } from '../../harness/products.js';
+import {
+  enterCard,
+  enterNetBankingPassword,
+  enterPin,
+} from '../support/bankPage.js';
+import { browserForTests } from '../support/browser.js';
 import { potliForTests } from '../support/suite.js';
 
 const potli = await potliForTests();

@@ -1,15 +1,15 @@
 import assert from 'node:assert/strict';
 import { afterEach, test } from 'node:test';
-import { updateProduct } from '../../server/catalogue/index.js';
-import { closeBankPage, enterPin } from '../support/bankPage.js';
-import { browserForTests } from '../support/browser.js';
 import {
   cartQuantities,
   fillCart,
   onlyOrder,
   placeOrder,
-} from '../support/orders.js';
-import { addProducts } from '../support/products.js';
+} from '../../harness/orders.js';
+import { addProducts } from '../../harness/products.js';
+import { updateProduct } from '../../server/domains/catalogue/index.js';
+import { closeBankPage, enterPin } from '../support/bankPage.js';
+import { browserForTests } from '../support/browser.js';
 import { potliForTests } from '../support/suite.js';
 
 const potli = await potliForTests({

@@ -2,12 +2,12 @@ import assert from 'node:assert/strict';
 import { text as readText } from 'node:stream/consumers';
 import { test } from 'node:test';
 import sharp from 'sharp';
+import { BASKET, sell } from '../../harness/afterSale.js';
+import { addProducts } from '../../harness/products.js';
+import { addLogin, openConsole } from '../../harness/staff.js';
 import { addDays, DAY_S, HOUR_S, istDay, MINUTE_S } from '../../rules/time.js';
 import { axeFindings } from '../support/accessibility.js';
-import { BASKET, sell } from '../support/afterSale.js';
 import { browserForTests } from '../support/browser.js';
-import { addProducts } from '../support/products.js';
-import { addLogin, openConsole } from '../support/staff.js';
 import { potliForTests } from '../support/suite.js';
 
 const potli = await potliForTests();

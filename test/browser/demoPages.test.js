@@ -1,12 +1,12 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
+import { sell } from '../../harness/afterSale.js';
+import { eventually } from '../../harness/eventually.js';
+import { newPhone } from '../../harness/signIn.js';
 import { rupees } from '../../rules/money.js';
 import { DAY_S } from '../../rules/time.js';
 import { axeFindings } from '../support/accessibility.js';
-import { sell } from '../support/afterSale.js';
 import { browserForTests } from '../support/browser.js';
-import { eventually } from '../support/eventually.js';
-import { newPhone } from '../support/signIn.js';
 import { potliForTests } from '../support/suite.js';
 
 const potli = await potliForTests();

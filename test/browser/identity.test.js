@@ -1,16 +1,16 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { demoProducts } from '../../dev/standIns/catalogue/products.js';
+import { sell } from '../../harness/afterSale.js';
+import { addVirtualAuthenticator } from '../../harness/passkeys.js';
+import { addProducts } from '../../harness/products.js';
+import { askForCode, newPhone, signInByCode } from '../../harness/signIn.js';
+import { bankAmounts } from '../../harness/transfers.js';
 import { MINUTE_S } from '../../rules/time.js';
 import { assertAccessible } from '../support/accessibility.js';
-import { sell } from '../support/afterSale.js';
 import { browserForTests } from '../support/browser.js';
 import { withDepthCamera } from '../support/depthCamera.js';
-import { addVirtualAuthenticator } from '../support/passkeys.js';
-import { addProducts } from '../support/products.js';
-import { askForCode, newPhone, signInByCode } from '../support/signIn.js';
 import { potliForTests } from '../support/suite.js';
-import { bankAmounts } from '../support/transfers.js';
 
 const potli = await potliForTests();
 const browser = await browserForTests(potli);

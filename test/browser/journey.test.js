@@ -1,9 +1,9 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
+import { newPhone, signInByCode } from '../../harness/signIn.js';
 import { formatRupees } from '../../rules/index.js';
 import { enterPin } from '../support/bankPage.js';
 import { browserForTests } from '../support/browser.js';
-import { newPhone, signInByCode } from '../support/signIn.js';
 import { potliForTests } from '../support/suite.js';
 
 const potli = await potliForTests({ sampleData: true });

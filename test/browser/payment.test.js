@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import { afterEach, test } from 'node:test';
+import { bankAmounts, sendMoney } from '../../harness/transfers.js';
 import { MINUTE_S } from '../../rules/time.js';
 import {
   bankPage,
@@ -11,7 +12,6 @@ import {
 } from '../support/bankPage.js';
 import { browserForTests } from '../support/browser.js';
 import { potliForTests } from '../support/suite.js';
-import { bankAmounts, sendMoney } from '../support/transfers.js';
 
 const potli = await potliForTests();
 const browser = await browserForTests(potli);

@@ -1,8 +1,8 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
+import { eventually } from '../../harness/eventually.js';
+import { addProducts } from '../../harness/products.js';
 import { browserForTests } from '../support/browser.js';
-import { eventually } from '../support/eventually.js';
-import { addProducts } from '../support/products.js';
 import { potliForTests } from '../support/suite.js';
 
 const potli = await potliForTests();

@@ -2,17 +2,17 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import jsQR from 'jsqr';
 import sharp from 'sharp';
-import { parseUpiQr } from '../../rules/index.js';
-import { enterPin, setNewPin } from '../support/bankPage.js';
-import { browserForTests } from '../support/browser.js';
-import { fakeCamera } from '../support/fakeCamera.js';
-import { phoneBook } from '../support/phoneBook.js';
-import { potliForTests } from '../support/suite.js';
+import { phoneBook } from '../../harness/phoneBook.js';
 import {
   bankAmounts,
   sendMoney,
   withoutBankLink,
-} from '../support/transfers.js';
+} from '../../harness/transfers.js';
+import { parseUpiQr } from '../../rules/index.js';
+import { enterPin, setNewPin } from '../support/bankPage.js';
+import { browserForTests } from '../support/browser.js';
+import { fakeCamera } from '../support/fakeCamera.js';
+import { potliForTests } from '../support/suite.js';
 
 const potli = await potliForTests();
 const camera = fakeCamera(potli.env.DATA_DIR);

@@ -1,15 +1,15 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
+import { phoneBook } from '../../harness/phoneBook.js';
+import { buy, whilePartner } from '../../harness/purchases.js';
+import { openConsole } from '../../harness/staff.js';
+import { bankAmounts } from '../../harness/transfers.js';
 import { formatRupees, rupees } from '../../rules/money.js';
 import { addDays, istDay } from '../../rules/time.js';
 import { assertAccessible } from '../support/accessibility.js';
 import { enterCard, enterPin } from '../support/bankPage.js';
 import { browserForTests } from '../support/browser.js';
-import { phoneBook } from '../support/phoneBook.js';
-import { buy, whilePartner } from '../support/purchases.js';
-import { openConsole } from '../support/staff.js';
 import { potliForTests } from '../support/suite.js';
-import { bankAmounts } from '../support/transfers.js';
 
 const potli = await potliForTests();
 const browser = await browserForTests(potli);

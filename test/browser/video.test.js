@@ -1,17 +1,17 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { addDemoVideos } from '../../dev/standIns/videos/index.js';
-import { assertAccessible } from '../support/accessibility.js';
-import { browserForTests } from '../support/browser.js';
-import { eventually } from '../support/eventually.js';
-import { potliForTests } from '../support/suite.js';
+import { eventually } from '../../harness/eventually.js';
 import {
   FILM,
   PREMIUM,
   SERIES,
   titleNamed,
   watchTo,
-} from '../support/video.js';
+} from '../../harness/video.js';
+import { assertAccessible } from '../support/accessibility.js';
+import { browserForTests } from '../support/browser.js';
+import { potliForTests } from '../support/suite.js';
 
 const potli = await potliForTests();
 await addDemoVideos(potli.ctx);

@@ -1,7 +1,7 @@
 import { formatRupees } from '../../rules/index.js';
 import { sumOf } from '../../rules/money.js';
 import { DAY_S, HOUR_S } from '../../rules/time.js';
-import { checkBooks } from '../../server/ledger/index.js';
+import { checkBooks } from '../../server/domains/money/index.js';
 import { OPENING_WALLET_P } from './market.js';
 
 /** The bank behaves again, gives its late answers, and two days pass. */

@@ -1,5 +1,5 @@
+import { addProducts } from '../../harness/products.js';
 import { rupees } from '../../rules/money.js';
-import { addProducts } from '../support/products.js';
 import { persistentShopper } from './persistentShopper.js';
 
 export const OPENING_WALLET_P = rupees(1_000);

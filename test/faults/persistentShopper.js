@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { jsonClient, sendJson } from '../../dev/support/http.js';
-import { eventually } from '../support/eventually.js';
+import { eventually } from '../../harness/eventually.js';
 
 const PATIENCE_MS = 180_000;
 

@@ -13,10 +13,10 @@ import { after, test } from 'node:test';
 import { fileURLToPath, pathToFileURL } from 'node:url';
 import { demoUrls } from '../../dev/server.js';
 import { clientFor } from '../../dev/support/http.js';
-import { bankMovements, placeOrder } from '../support/orders.js';
-import { reservePorts } from '../support/ports.js';
-import { shopperClient } from '../support/shopper.js';
-import { sendMoney } from '../support/transfers.js';
+import { bankMovements, placeOrder } from '../../harness/orders.js';
+import { reservePorts } from '../../harness/ports.js';
+import { shopperClient } from '../../harness/shopper.js';
+import { sendMoney } from '../../harness/transfers.js';
 import { launch, run } from './terminal.js';
 
 const scratch = mkdtempSync(join(tmpdir(), 'potli-install-'));

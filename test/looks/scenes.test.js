@@ -1,11 +1,11 @@
 import assert from 'node:assert/strict';
 import { after, test } from 'node:test';
-import { launchBrowser } from '../support/chromium.js';
-import { potliForTests } from '../support/suite.js';
+import { launchBrowser } from '../../harness/chromium.js';
 import { flawsOf } from '../browser/screenshots/flaws.js';
 import { featuresWithScenes, scenesOf } from '../browser/screenshots/scenes.js';
 import { createStage, FAKE_CAMERA } from '../browser/screenshots/stage.js';
 import { loadsData, statesOf } from '../browser/screenshots/states.js';
+import { potliForTests } from '../support/suite.js';
 
 const potli = await potliForTests({ sampleData: true });
 const browser = await launchBrowser(potli, { args: FAKE_CAMERA });

@@ -1,8 +1,11 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
+import { BASKET, listenToHub, sell } from '../../harness/afterSale.js';
 import { rupees } from '../../rules/money.js';
-import { advanceOrder, receiveReturn } from '../../server/fulfilment/index.js';
-import { BASKET, listenToHub, sell } from '../support/afterSale.js';
+import {
+  advanceOrder,
+  receiveReturn,
+} from '../../server/domains/commerce/index.js';
 import { potliForTests } from '../support/suite.js';
 
 const potli = await potliForTests();

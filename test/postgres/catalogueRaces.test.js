@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import * as catalogue from '../../server/catalogue/index.js';
-import { addProducts } from '../support/products.js';
+import { addProducts } from '../../harness/products.js';
+import * as catalogue from '../../server/domains/catalogue/index.js';
 import { potliForTests } from '../support/suite.js';
 
 const potli = await potliForTests();

@@ -6,8 +6,8 @@ import {
   payFor,
   startOrder,
   stockOf,
-} from '../support/orders.js';
-import { addDeal, addProducts } from '../support/products.js';
+} from '../../harness/orders.js';
+import { addDeal, addProducts } from '../../harness/products.js';
 import { potliForTests } from '../support/suite.js';
 
 const WALLET_P = 10_000_000;

@@ -1,8 +1,8 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
+import { eventually } from '../../harness/eventually.js';
+import { partnerOrders, prepare, PURCHASES } from '../../harness/purchases.js';
 import { rupees } from '../../rules/money.js';
-import { eventually } from '../support/eventually.js';
-import { partnerOrders, prepare, PURCHASES } from '../support/purchases.js';
 import { potliForTests } from '../support/suite.js';
 
 const potli = await potliForTests();

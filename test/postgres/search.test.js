@@ -2,9 +2,9 @@ import assert from 'node:assert/strict';
 import { writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { test } from 'node:test';
-import { runCommand } from '../support/potli.js';
-import { addProducts } from '../support/products.js';
-import { titlesFound } from '../support/search.js';
+import { runCommand } from '../../harness/potli.js';
+import { addProducts } from '../../harness/products.js';
+import { titlesFound } from '../../harness/search.js';
 import { potliForTests } from '../support/suite.js';
 
 const potli = await potliForTests();

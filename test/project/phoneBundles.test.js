@@ -16,7 +16,7 @@ import {
   HOST,
   reactNative,
   ROOT,
-} from '../support/phoneBundle.js';
+} from '../../harness/phoneBundle.js';
 
 const MODULE = /^__d\(function ([^]*?)\},(\d+),\[([\d,nul]*)\]\);$/gm;
 const IMPORT_AT_LOAD =

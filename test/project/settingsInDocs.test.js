@@ -1,8 +1,8 @@
 import assert from 'node:assert/strict';
 import { readdirSync, readFileSync } from 'node:fs';
 import { test } from 'node:test';
-import { allFeatures, commonSettings } from '../../server/context.js';
-import { named } from '../../server/platform/features.js';
+import { allModules, commonSettings } from '../../server/context.js';
+import { collectNamed } from '../../server/platform/modules.js';
 import { productionSettings } from '../../server/serve.js';
 
 const DOCS = new URL('../../docs/', import.meta.url);
@@ -14,7 +14,7 @@ test('the manual names every setting and gauge', () => {
     .filter(file => file.endsWith('.md'))
     .map(read)
     .join();
-  const gauges = Object.keys(named(allFeatures, 'gauges')).map(
+  const gauges = Object.keys(collectNamed(allModules, 'gauges')).map(
     name => `potli_${name}`,
   );
   assert.deepEqual(

@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { stringsOf } from '../support/strings.js';
+import { stringsOf } from '../../harness/strings.js';
 import {
   ANYTHING,
   sourcesIn,
@@ -56,7 +56,7 @@ const appFiles = sourcesIn('app/src').map(file => ({
 
 // Staff, operators and the bank read the server's own English.
 const NOT_FOR_SHOPPERS = {
-  files: /^server.(staff\w*|catalogue).|callbackRoutes/,
+  files: /^server.(composition.staff|domains.catalogue).|callbackRoutes/,
   codes: ['amountMismatch', 'refundTooLarge', 'tooDeep'],
 };
 const CODE_POSITIONS = {

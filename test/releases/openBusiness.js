@@ -1,8 +1,8 @@
+import { advanceTo } from '../../harness/afterSale.js';
+import { payFor, placeOrder, startOrder } from '../../harness/orders.js';
+import { addProducts } from '../../harness/products.js';
+import { startTransfer } from '../../harness/transfers.js';
 import { rupees } from '../../rules/money.js';
-import { advanceTo } from '../support/afterSale.js';
-import { payFor, placeOrder, startOrder } from '../support/orders.js';
-import { addProducts } from '../support/products.js';
-import { startTransfer } from '../support/transfers.js';
 
 /**
  * Leaves a new shopper with business that a later release must finish, and stops the jobs so that

@@ -1,6 +1,6 @@
 // `npm version` runs this, after setting the version and before committing.
+import { startPotli } from '../../harness/potli.js';
 import { liveFully, OPENING_WALLET } from '../support/fullLife.js';
-import { startPotli } from '../support/potli.js';
 import { leaveBusinessOpen } from './openBusiness.js';
 import { saveRelease, takeSnapshot } from './snapshot.js';
 

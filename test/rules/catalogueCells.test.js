@@ -6,19 +6,22 @@ import { lowestGroceryPriceP } from '../../rules/pricing.js';
 import {
   descriptionCell,
   readDescription,
-} from '../../server/catalogue/import/descriptions.js';
-import * as numbers from '../../server/catalogue/import/numberCells.js';
+} from '../../server/domains/catalogue/import/descriptions.js';
+import * as numbers from '../../server/domains/catalogue/import/numberCells.js';
 import {
   RowProblem,
   unlessRefused,
-} from '../../server/catalogue/import/problems.js';
+} from '../../server/domains/catalogue/import/problems.js';
 import {
   readAddresses,
   readBarcode,
   tidy,
-} from '../../server/catalogue/import/textCells.js';
-import { MAX_PRICE_P, MAX_STOCK } from '../../server/catalogue/schemas.js';
-import { guardText } from '../../server/catalogue/spreadsheetText.js';
+} from '../../server/domains/catalogue/import/textCells.js';
+import {
+  MAX_PRICE_P,
+  MAX_STOCK,
+} from '../../server/domains/catalogue/schemas.js';
+import { guardText } from '../../server/domains/catalogue/spreadsheetText.js';
 
 fc.configureGlobal({ seed: 35, numRuns: 2000 });
 

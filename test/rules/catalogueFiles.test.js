@@ -1,8 +1,8 @@
 import assert from 'node:assert/strict';
 import { Readable } from 'node:stream';
 import { test } from 'node:test';
-import { createFindings } from '../../server/catalogue/import/findings.js';
-import { openCatalogueFile } from '../../server/catalogue/import/importCatalogue.js';
+import { createFindings } from '../../server/domains/catalogue/import/findings.js';
+import { openCatalogueFile } from '../../server/domains/catalogue/import/importCatalogue.js';
 
 /** Reads a file one byte at a time, so that every character and line end is split somewhere. */
 async function read(content, options = {}) {

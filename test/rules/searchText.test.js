@@ -5,12 +5,15 @@ import { formatRupees } from '../../rules/index.js';
 import {
   soundsToLookUp,
   transliterations,
-} from '../../server/search/spelling.js';
-import { readWordList } from '../../server/search/text/equivalents.js';
-import { takePriceLimits } from '../../server/search/text/prices.js';
-import { soundOf } from '../../server/search/text/sounds.js';
-import { readTitle } from '../../server/search/text/titles.js';
-import { termsOf, wordsOf } from '../../server/search/text/words.js';
+} from '../../server/domains/discovery/search/spelling.js';
+import { readWordList } from '../../server/domains/discovery/search/text/equivalents.js';
+import { takePriceLimits } from '../../server/domains/discovery/search/text/prices.js';
+import { soundOf } from '../../server/domains/discovery/search/text/sounds.js';
+import { readTitle } from '../../server/domains/discovery/search/text/titles.js';
+import {
+  termsOf,
+  wordsOf,
+} from '../../server/domains/discovery/search/text/words.js';
 
 const pairs = table =>
   table

@@ -3,7 +3,7 @@ import {
   TEST_PASSWORD,
   TEST_PIN,
 } from '../../dev/standIns/bank/process/directory.js';
-import { translator } from './strings.js';
+import { translator } from '../../harness/strings.js';
 
 export const bankPage = app => app.page.frameLocator('iframe[name=webview]');
 

@@ -1,4 +1,4 @@
-import { placeOrder } from './orders.js';
+import { placeOrder } from '../../harness/orders.js';
 
 /** Buys the products and has them delivered. */
 export async function receive(potli, shopper, products) {

@@ -1,13 +1,13 @@
 import { addDemoVideos } from '../../dev/standIns/videos/index.js';
+import { advanceTo } from '../../harness/afterSale.js';
+import { fillCart, placeOrder, startOrder } from '../../harness/orders.js';
+import { addPasskey } from '../../harness/passkeys.js';
+import { addDeal, addProducts } from '../../harness/products.js';
+import { buy, newAccount } from '../../harness/purchases.js';
+import { sendMoney } from '../../harness/transfers.js';
+import { buyPlan, FILM, titleNamed, watchTo } from '../../harness/video.js';
 import { rupees } from '../../rules/money.js';
-import { advanceTo } from './afterSale.js';
 import { payByCard } from './cardPage.js';
-import { fillCart, placeOrder, startOrder } from './orders.js';
-import { addPasskey } from './passkeys.js';
-import { addDeal, addProducts } from './products.js';
-import { buy, newAccount } from './purchases.js';
-import { sendMoney } from './transfers.js';
-import { buyPlan, FILM, titleNamed, watchTo } from './video.js';
 
 export const OPENING_WALLET = { walletP: rupees(1_00_000) };
 

@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { after } from 'node:test';
-import { checkBooks } from '../../server/ledger/index.js';
-import { startPotli } from './potli.js';
+import { startPotli } from '../../harness/potli.js';
+import { checkBooks } from '../../server/domains/money/index.js';
 
 export const onPostgres = Boolean(process.env.TEST_POSTGRES_URL);
 

@@ -12,10 +12,7 @@ export function OfflineBanner({ savedAt }) {
     return null;
   }
   const saved = savedAt
-    ? `${t('offline.saved', {
-        date: formatShortDate(savedAt),
-        time: formatTime(savedAt),
-      })} `
+    ? `${t('offline.saved', { date: formatShortDate(savedAt), time: formatTime(savedAt) })} `
     : '';
   return (
     <Notice

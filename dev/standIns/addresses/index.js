@@ -1,4 +1,4 @@
-import { addAddress } from '../../../server/addresses/index.js';
+import { addAddress } from '../../../server/domains/identity/index.js';
 
 const HOME = {
   label: 'Home',

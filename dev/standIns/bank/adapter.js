@@ -1,5 +1,5 @@
-import bankInterface from '../../../server/providers/bank.js';
 import { sameSecret, sign } from '../../../server/platform/signing.js';
+import bankInterface from '../../../server/providers/bank/interface.js';
 import { clientFor } from '../../support/http.js';
 
 export const signCallback = (secret, body) =>

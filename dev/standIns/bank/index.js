@@ -1,4 +1,4 @@
-import { linkAccount } from '../../../server/bankLinks/index.js';
+import { linkAccount } from '../../../server/domains/money/index.js';
 import { startChild } from '../../support/childProcess.js';
 import { clientFor } from '../../support/http.js';
 import { demoSecret } from '../../support/secrets.js';

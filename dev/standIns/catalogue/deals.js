@@ -1,7 +1,7 @@
 import { rupees } from '../../../rules/money.js';
 import { lowestGroceryPriceP } from '../../../rules/pricing.js';
 import { addSeconds, HOUR_S, IST_OFFSET_S } from '../../../rules/time.js';
-import { createDeal } from '../../../server/catalogue/index.js';
+import { createDeal } from '../../../server/domains/catalogue/index.js';
 import { ApiError } from '../../../server/platform/errors.js';
 
 // A wave of deals starts on every even hour in India, and lasts until the wave after next.

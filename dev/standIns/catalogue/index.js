@@ -1,5 +1,5 @@
 import { MINUTE_S } from '../../../rules/time.js';
-import { saveProducts } from '../../../server/catalogue/index.js';
+import { saveProducts } from '../../../server/domains/catalogue/index.js';
 import { topUpDeals } from './deals.js';
 import { pictureRoutes } from './pictures/routes.js';
 import { demoProducts } from './products.js';

@@ -8,9 +8,9 @@ import {
   orderDetailSchema,
   receiveReturn,
   requestReturn,
-} from '../../../server/fulfilment/index.js';
+} from '../../../server/domains/commerce/index.js';
 import { conflict } from '../../../server/platform/errors.js';
-import { idParams, object, oneOf } from '../../../server/platform/schemas.js';
+import { enumOf, idParams, object } from '../../../server/platform/schemas.js';
 
 const WAY = [...DELIVERY_STEPS, 'returnRequested', 'returned', 'refunded'];
 
@@ -66,7 +66,7 @@ function controls(app, ctx) {
     {
       schema: {
         params: idParams,
-        body: object({ status: oneOf([...WAY, 'cancelled']) }),
+        body: object({ status: enumOf([...WAY, 'cancelled']) }),
         response: { 200: orderDetailSchema },
       },
     },

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
-import { startSignIn } from '../../../server/accounts/index.js';
-import { registerDevice } from '../../../server/notices/index.js';
+import { startSession } from '../../../server/domains/identity/index.js';
+import { registerDevice } from '../../../server/domains/messaging/index.js';
 import { boolean, object } from '../../../server/platform/schemas.js';
 import { clientFor } from '../../support/http.js';
 import { openInbox } from '../../support/inbox.js';
@@ -15,10 +15,10 @@ async function phoneOf({ db }, tokens) {
 }
 
 async function giveDevice(ctx, user) {
-  await startSignIn(ctx, user);
-  const signIn = await ctx.db
-    .one`select * from sign_ins where user_id = ${user.id}`;
-  await registerDevice(ctx, signIn, {
+  await startSession(ctx, user);
+  const session = await ctx.db
+    .one`select * from sessions where user_id = ${user.id}`;
+  await registerDevice(ctx, session, {
     token: randomUUID(),
     platform: 'android',
   });

@@ -1,4 +1,7 @@
-import { addStaff, listStaff } from '../../../server/staff/index.js';
+import {
+  addStaff,
+  listStaff,
+} from '../../../server/composition/staff/index.js';
 import { builtSite } from '../../support/builtSite.js';
 
 const site = builtSite({

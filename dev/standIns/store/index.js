@@ -1,8 +1,8 @@
-import { redeemReceipt } from '../../../server/membership/index.js';
+import { redeemReceipt } from '../../../server/domains/media/index.js';
 import { found } from '../../../server/platform/errors.js';
 import {
+  enumOf,
   object,
-  oneOf,
   string,
   text,
 } from '../../../server/platform/schemas.js';
@@ -28,7 +28,7 @@ function storeRoutes(app, books) {
     '/store/manage/:id/:ending',
     {
       schema: {
-        params: object({ id: string, ending: oneOf(['cancel', 'refund']) }),
+        params: object({ id: string, ending: enumOf(['cancel', 'refund']) }),
       },
     },
     async ({ params }, reply) => {

@@ -1,4 +1,4 @@
-import { object, oneOf } from '../../../server/platform/schemas.js';
+import { enumOf, object } from '../../../server/platform/schemas.js';
 import { COLOURS } from '../catalogue/pictures/colours.js';
 import { SHAPES, sunglasses } from './sunglasses.js';
 import { writeUsdz } from './usdz.js';
@@ -10,8 +10,8 @@ function routes(app) {
       schema: {
         summary: 'A 3D model of demo sunglasses',
         params: object({
-          shape: oneOf(Object.keys(SHAPES)),
-          colour: oneOf(Object.keys(COLOURS)),
+          shape: enumOf(Object.keys(SHAPES)),
+          colour: enumOf(Object.keys(COLOURS)),
         }),
       },
     },

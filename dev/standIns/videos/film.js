@@ -3,7 +3,7 @@ import { execFileSync } from 'node:child_process';
 import { mkdirSync, rmSync } from 'node:fs';
 import { fileURLToPath } from 'node:url';
 import sharp from 'sharp';
-import { PLAYLIST } from '../../../server/video/index.js';
+import { PLAYLIST } from '../../../server/domains/media/index.js';
 import { AD, TITLES } from './titles.js';
 
 // A still picture under a clock, in long segments of few frames, keeps the files small.

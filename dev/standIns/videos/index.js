@@ -1,5 +1,9 @@
 import { cp } from 'node:fs/promises';
-import { addAd, addEpisode, asPoster } from '../../../server/video/index.js';
+import {
+  addAd,
+  addEpisode,
+  asPoster,
+} from '../../../server/domains/media/index.js';
 import { AD, TITLES } from './titles.js';
 
 const withFiles = stream => ({

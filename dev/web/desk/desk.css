@@ -8,7 +8,9 @@
   overflow: auto;
   background: var(--well);
   color: var(--quiet);
-  font: 14px/1.5 Poppins-Regular, sans-serif;
+  font:
+    14px/1.5 Poppins-Regular,
+    sans-serif;
 }
 
 .desk iframe {

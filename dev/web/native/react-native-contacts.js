@@ -11,9 +11,7 @@ const SAMPLE_SIZE = 30;
 function sampleContact(_, index) {
   const phone = String(9_812_345_114 - index * 13_579_207);
   return {
-    displayName: `${GIVEN[index % GIVEN.length]} ${
-      FAMILY[index % FAMILY.length]
-    }`,
+    displayName: `${GIVEN[index % GIVEN.length]} ${FAMILY[index % FAMILY.length]}`,
     phoneNumbers: [{ label: 'mobile', number: `+91 ${phone}` }],
   };
 }

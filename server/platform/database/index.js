@@ -19,7 +19,7 @@ async function openEngine(settings, log, listeners) {
   return openEmbedded(settings);
 }
 
-export async function openDatabase(settings, log) {
+export async function openDatabase(settings, log, requireName) {
   const topics = new EventEmitter();
   const deliver = (topic, message) => topics.emit(topic, message);
   const engine = await openEngine(settings, log, {
@@ -32,12 +32,17 @@ export async function openDatabase(settings, log) {
     ...queries,
     embedded: !settings.DATABASE_URL,
     /** Tells every process, at most once. It waits for the commit, since NOTIFY inside one serialises commits. */
-    publish: (topic, message) =>
+    publish(topic, message) {
+      requireName('event', topic);
       queries.afterCommit(() => {
         deliver(topic, JSON.parse(JSON.stringify(message)));
         engine.tellOtherProcesses?.(topic, message);
-      }),
-    subscribe: (topic, listener) => topics.on(topic, listener),
+      });
+    },
+    subscribe(topic, listener) {
+      requireName('event', topic);
+      topics.on(topic, listener);
+    },
     close: () => engine.close(),
   };
   db.replica = engine.replicaPool

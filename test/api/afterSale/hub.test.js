@@ -2,9 +2,9 @@ import assert from 'node:assert/strict';
 import { once } from 'node:events';
 import { test } from 'node:test';
 import { WebSocket } from 'undici';
+import { BASKET, listenToHub, sell } from '../../../harness/afterSale.js';
 import { HOUR_S } from '../../../rules/time.js';
-import { Connection } from '../../../server/liveStatus/connection.js';
-import { BASKET, listenToHub, sell } from '../../support/afterSale.js';
+import { Connection } from '../../../server/domains/messaging/hub/connection.js';
 import { potliForTests } from '../../support/suite.js';
 
 const logLines = [];

@@ -3,15 +3,15 @@ import { afterEach, test } from 'node:test';
 import { signCallback } from '../../../dev/standIns/bank/adapter.js';
 import { sendJson } from '../../../dev/support/http.js';
 import { demoSecret } from '../../../dev/support/secrets.js';
+import { BASKET, sell } from '../../../harness/afterSale.js';
+import { payFor, placeOrder, startOrder } from '../../../harness/orders.js';
 import { rupees } from '../../../rules/money.js';
 import { DAY_S, HOUR_S } from '../../../rules/time.js';
 import {
   advanceOrder,
   failDelivery,
-} from '../../../server/fulfilment/index.js';
-import { checkBooks } from '../../../server/ledger/index.js';
-import { BASKET, sell } from '../../support/afterSale.js';
-import { payFor, placeOrder, startOrder } from '../../support/orders.js';
+} from '../../../server/domains/commerce/index.js';
+import { checkBooks } from '../../../server/domains/money/index.js';
 import { potliForTests } from '../../support/suite.js';
 
 const potli = await potliForTests();

@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
+import { BASKET, sell } from '../../../harness/afterSale.js';
 import { rupees } from '../../../rules/money.js';
 import {
   addDays,
@@ -11,8 +12,7 @@ import {
   advanceOrder,
   receiveReturn,
   rejectReturn,
-} from '../../../server/fulfilment/index.js';
-import { BASKET, sell } from '../../support/afterSale.js';
+} from '../../../server/domains/commerce/index.js';
 import { potliForTests } from '../../support/suite.js';
 
 const potli = await potliForTests();

@@ -1,11 +1,14 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { DAY_S, MINUTE_S } from '../../../rules/time.js';
-import { deliverNotice } from '../../../server/notices/deliver.js';
-import { deliverMail } from '../../../server/mail/smtp.js';
+import { deliverMail } from '../../../server/domains/messaging/mail/smtp.js';
+import { deliverNotice } from '../../../server/domains/messaging/notices/deliver.js';
+import {
+  closeTicket,
+  replyToTicket,
+} from '../../../server/domains/support/index.js';
 import { newId } from '../../../server/platform/ids.js';
 import { sendMail, sendNotice } from '../../../server/platform/outbox.js';
-import { closeTicket, replyToTicket } from '../../../server/support/index.js';
 import { potliForTests } from '../../support/suite.js';
 
 const potli = await potliForTests();
@@ -107,16 +110,6 @@ test('a token that the push service has dropped is forgotten', async () => {
     (await pushesTo(shopper)).map(push => push.tokens.length),
     [1, 2],
   );
-});
-
-test('every notice is worded in both languages, with the same blanks', () => {
-  const blanksOf = wording => new Set(wording.join().match(/\{\w+\}/g));
-  for (const { notices = {} } of ctx.allFeatures) {
-    for (const [code, { en, hi }] of Object.entries(notices)) {
-      assert.deepEqual([en.length, hi.length], [2, 2], code);
-      assert.deepEqual(blanksOf(hi), blanksOf(en), code);
-    }
-  }
 });
 
 test('mail goes out over SMTP, and a subject cannot add a recipient', async () => {

@@ -1,8 +1,8 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
+import { placeOrder } from '../../../harness/orders.js';
+import { addProducts } from '../../../harness/products.js';
 import { receive } from '../../support/browse.js';
-import { placeOrder } from '../../support/orders.js';
-import { addProducts } from '../../support/products.js';
 import { potliForTests } from '../../support/suite.js';
 
 const potli = await potliForTests();

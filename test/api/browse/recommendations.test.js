@@ -1,9 +1,9 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
+import { fillCart, placeOrder, startOrder } from '../../../harness/orders.js';
+import { addProducts } from '../../../harness/products.js';
 import { DAY_S, MINUTE_S } from '../../../rules/time.js';
 import { receive, rowOf, titlesIn } from '../../support/browse.js';
-import { fillCart, placeOrder, startOrder } from '../../support/orders.js';
-import { addProducts } from '../../support/products.js';
 import { potliForTests } from '../../support/suite.js';
 
 const potli = await potliForTests();

@@ -1,15 +1,15 @@
 import assert from 'node:assert/strict';
 import { Readable } from 'node:stream';
 import { test } from 'node:test';
+import { makeMember, placeOrder } from '../../../harness/orders.js';
+import { addDeal, addProducts } from '../../../harness/products.js';
 import { HOUR_S, MINUTE_S } from '../../../rules/time.js';
 import {
   importCatalogue,
   updateProduct,
-} from '../../../server/catalogue/index.js';
+} from '../../../server/domains/catalogue/index.js';
 import { newId } from '../../../server/platform/ids.js';
 import { rowOf, titlesIn } from '../../support/browse.js';
-import { makeMember, placeOrder } from '../../support/orders.js';
-import { addDeal, addProducts } from '../../support/products.js';
 import { potliForTests } from '../../support/suite.js';
 
 // The tests follow one shop as its catalogue grows.

@@ -3,7 +3,7 @@ import { test } from 'node:test';
 import sharp from 'sharp';
 import { rupees } from '../../../rules/money.js';
 import { DAY_S } from '../../../rules/time.js';
-import { listDeals } from '../../../server/catalogue/index.js';
+import { listDeals } from '../../../server/domains/catalogue/index.js';
 import { potliForTests } from '../../support/suite.js';
 
 const potli = await potliForTests({ sampleData: true });

@@ -4,9 +4,9 @@ import { join } from 'node:path';
 import { PassThrough } from 'node:stream';
 import { text } from 'node:stream/consumers';
 import { test } from 'node:test';
-import * as catalogue from '../../../server/catalogue/index.js';
-import { eventually } from '../../support/eventually.js';
-import { runCommand, startPotli } from '../../support/potli.js';
+import { eventually } from '../../../harness/eventually.js';
+import { runCommand, startPotli } from '../../../harness/potli.js';
+import * as catalogue from '../../../server/domains/catalogue/index.js';
 import { potliForTests } from '../../support/suite.js';
 
 const potli = await potliForTests();

@@ -2,10 +2,10 @@ import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { test } from 'node:test';
 import sharp from 'sharp';
+import { addDeal, addProducts } from '../../../harness/products.js';
 import { addSeconds, DAY_S, HOUR_S, MINUTE_S } from '../../../rules/time.js';
-import { setMemberUntil } from '../../../server/accounts/index.js';
-import * as catalogue from '../../../server/catalogue/index.js';
-import { addDeal, addProducts } from '../../support/products.js';
+import * as catalogue from '../../../server/domains/catalogue/index.js';
+import { setMemberUntil } from '../../../server/domains/identity/index.js';
 import { potliForTests } from '../../support/suite.js';
 
 const potli = await potliForTests();

@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { fillCart, orderRequest, placeOrder } from '../../support/orders.js';
-import { addProducts } from '../../support/products.js';
+import { fillCart, orderRequest, placeOrder } from '../../../harness/orders.js';
+import { addProducts } from '../../../harness/products.js';
 import { potliForTests } from '../../support/suite.js';
 
 const potli = await potliForTests({

@@ -1,15 +1,15 @@
 import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { test } from 'node:test';
-import { updateProduct } from '../../../server/catalogue/index.js';
 import {
   cartQuantities,
   fillCart,
   makeMember,
   placeOrder,
   startOrder,
-} from '../../support/orders.js';
-import { addDeal, addProducts } from '../../support/products.js';
+} from '../../../harness/orders.js';
+import { addDeal, addProducts } from '../../../harness/products.js';
+import { updateProduct } from '../../../server/domains/catalogue/index.js';
 import { potliForTests } from '../../support/suite.js';
 
 const potli = await potliForTests();

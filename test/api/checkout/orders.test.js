@@ -1,9 +1,5 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { addDays, istDay } from '../../../rules/time.js';
-import { updateProduct } from '../../../server/catalogue/index.js';
-import { openContext } from '../../../server/context.js';
-import { checkBooks } from '../../../server/ledger/index.js';
 import {
   cartQuantities,
   fillCart,
@@ -14,8 +10,12 @@ import {
   startOrder,
   statusOf,
   stockOf,
-} from '../../support/orders.js';
-import { addDeal, addProducts } from '../../support/products.js';
+} from '../../../harness/orders.js';
+import { addDeal, addProducts } from '../../../harness/products.js';
+import { addDays, istDay } from '../../../rules/time.js';
+import { openContext } from '../../../server/context.js';
+import { updateProduct } from '../../../server/domains/catalogue/index.js';
+import { checkBooks } from '../../../server/domains/money/index.js';
 import { potliForTests } from '../../support/suite.js';
 
 const potli = await potliForTests({

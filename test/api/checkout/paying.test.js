@@ -8,8 +8,8 @@ import {
   startOrder,
   statusOf,
   stockOf,
-} from '../../support/orders.js';
-import { addProducts } from '../../support/products.js';
+} from '../../../harness/orders.js';
+import { addProducts } from '../../../harness/products.js';
 import { potliForTests } from '../../support/suite.js';
 
 const potli = await potliForTests();

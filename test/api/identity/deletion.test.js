@@ -1,27 +1,33 @@
 import assert from 'node:assert/strict';
 import { afterEach, test } from 'node:test';
-import { rupees } from '../../../rules/money.js';
-import { DAY_S, HOUR_S, MINUTE_S } from '../../../rules/time.js';
-import { REASONS } from '../../../server/accountDeletion/wording.js';
-import { isDeleted } from '../../../server/accounts/index.js';
-import { checkBooks, walletBalance } from '../../../server/ledger/index.js';
-import { sql } from '../../../server/platform/database/index.js';
-import { listed, named } from '../../../server/platform/features.js';
-import { sell } from '../../support/afterSale.js';
-import { fillCart, payFor, startOrder } from '../../support/orders.js';
-import { addPasskey } from '../../support/passkeys.js';
-import { addProducts } from '../../support/products.js';
-import { latestCode } from '../../support/signIn.js';
-import { staffClient } from '../../support/staff.js';
-import { stringsOf } from '../../support/strings.js';
-import { potliForTests } from '../../support/suite.js';
+import { sell } from '../../../harness/afterSale.js';
+import { fillCart, payFor, startOrder } from '../../../harness/orders.js';
+import { addPasskey } from '../../../harness/passkeys.js';
+import { addProducts } from '../../../harness/products.js';
+import { latestCode } from '../../../harness/signIn.js';
+import { staffClient } from '../../../harness/staff.js';
+import { stringsOf } from '../../../harness/strings.js';
 import {
   bankAmounts,
   sendMoney,
   startTransfer,
   withoutBankLink,
-} from '../../support/transfers.js';
-import { endInStore } from '../../support/video.js';
+} from '../../../harness/transfers.js';
+import { endInStore } from '../../../harness/video.js';
+import { rupees } from '../../../rules/money.js';
+import { DAY_S, HOUR_S, MINUTE_S } from '../../../rules/time.js';
+import { REASONS } from '../../../server/composition/accountDeletion/reasons.js';
+import { isDeleted } from '../../../server/domains/identity/index.js';
+import {
+  checkBooks,
+  walletBalance,
+} from '../../../server/domains/money/index.js';
+import { sql } from '../../../server/platform/database/index.js';
+import {
+  collectHooks,
+  collectNamed,
+} from '../../../server/platform/modules.js';
+import { potliForTests } from '../../support/suite.js';
 
 const potli = await potliForTests();
 const misbehave = behaviour => potli.bank.post('/behaviour', behaviour);
@@ -29,7 +35,7 @@ afterEach(() => misbehave({}));
 
 const KETTLE = { title: 'Steel kettle', priceP: rupees(900) };
 const WALLET_P = 123_456;
-const parts = listed(potli.ctx.allFeatures, 'deletion');
+const parts = collectHooks(potli.ctx.allModules, 'deletion');
 
 const remove = async shopper => (await shopper.delete('/me')).status;
 const isGone = ({ userId }) => isDeleted(potli.ctx, userId);
@@ -44,8 +50,8 @@ const noticeCodes = async shopper =>
 
 async function tablesWhere(condition) {
   const rows = await potli.ctx.db.many`
-    select distinct table_name::text from information_schema.columns
-    where table_schema = 'public' and ${condition} order by 1`;
+    select distinct table_name::text from information_schema.columns natural join information_schema.tables
+    where table_schema = 'public' and table_type = 'BASE TABLE' and ${condition} order by 1`;
   return rows.map(row => row.tableName);
 }
 
@@ -73,7 +79,10 @@ async function letTheBankAnswer() {
 }
 
 test('every table with a user_id is erased or deliberately kept', async () => {
-  const declared = [...listed(parts, 'erases'), ...listed(parts, 'keeps')];
+  const declared = [
+    ...collectHooks(parts, 'erases'),
+    ...collectHooks(parts, 'keeps'),
+  ];
   const tables = await tablesWhere(sql`column_name = 'user_id'`);
   assert.ok(tables.includes('addresses'));
   assert.deepEqual(
@@ -84,7 +93,7 @@ test('every table with a user_id is erased or deliberately kept', async () => {
 
 test('the server and the app have words for every obstacle', () => {
   const inApp = stringsOf('en').account.delete.obstacles;
-  const unworded = Object.keys(named(parts, 'obstacles')).filter(
+  const unworded = Object.keys(collectNamed(parts, 'obstacles')).filter(
     name => !REASONS[name] || !inApp[name],
   );
   assert.deepEqual(unworded, []);

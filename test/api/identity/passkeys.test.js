@@ -1,9 +1,9 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
+import { addPasskey, signChallenge } from '../../../harness/passkeys.js';
+import { newPhone } from '../../../harness/signIn.js';
 import { MINUTE_S } from '../../../rules/time.js';
 import { readAllSettings } from '../../../server/context.js';
-import { addPasskey, signChallenge } from '../../support/passkeys.js';
-import { newPhone } from '../../support/signIn.js';
 import { onPostgres, potliForTests } from '../../support/suite.js';
 
 const FINGERPRINT = Array(32).fill('FB').join(':');

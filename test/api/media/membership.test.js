@@ -1,10 +1,10 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
+import { fillCart } from '../../../harness/orders.js';
+import { addDeal, addProducts } from '../../../harness/products.js';
+import { buyPlan, endInStore } from '../../../harness/video.js';
 import { addSeconds, DAY_S, MINUTE_S } from '../../../rules/time.js';
-import { fillCart } from '../../support/orders.js';
-import { addDeal, addProducts } from '../../support/products.js';
 import { potliForTests } from '../../support/suite.js';
-import { buyPlan, endInStore } from '../../support/video.js';
 
 const potli = await potliForTests();
 

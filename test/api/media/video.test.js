@@ -5,17 +5,8 @@ import { readdirSync } from 'node:fs';
 import { join } from 'node:path';
 import { test } from 'node:test';
 import { addDemoVideos } from '../../../dev/standIns/videos/index.js';
-import { DAY_S, HOUR_S } from '../../../rules/time.js';
-import { dueAdBreak } from '../../../rules/video.js';
-import { probe } from '../../../server/video/ffmpeg.js';
-import {
-  addEpisode,
-  removeAd,
-  removeVideo,
-} from '../../../server/video/library.js';
-import { CLI, runCommand } from '../../support/potli.js';
-import { findProgram } from '../../support/programs.js';
-import { onPostgres, potliForTests } from '../../support/suite.js';
+import { CLI, runCommand } from '../../../harness/potli.js';
+import { findProgram } from '../../../harness/programs.js';
 import {
   endInStore,
   FILM,
@@ -23,7 +14,16 @@ import {
   SERIES,
   titleNamed,
   watchTo,
-} from '../../support/video.js';
+} from '../../../harness/video.js';
+import { DAY_S, HOUR_S } from '../../../rules/time.js';
+import { dueAdBreak } from '../../../rules/video.js';
+import { probe } from '../../../server/domains/media/video/ffmpeg.js';
+import {
+  addEpisode,
+  removeAd,
+  removeVideo,
+} from '../../../server/domains/media/video/library.js';
+import { onPostgres, potliForTests } from '../../support/suite.js';
 
 const potli = await potliForTests();
 await addDemoVideos(potli.ctx);

@@ -1,13 +1,13 @@
 import assert from 'node:assert/strict';
 import { afterEach, test } from 'node:test';
+import { signCallback } from '../../../dev/standIns/bank/adapter.js';
 import { sendJson } from '../../../dev/support/http.js';
 import { demoSecret } from '../../../dev/support/secrets.js';
-import { signCallback } from '../../../dev/standIns/bank/adapter.js';
+import { placeOrder } from '../../../harness/orders.js';
+import { addProducts } from '../../../harness/products.js';
 import { DAY_S, HOUR_S } from '../../../rules/time.js';
-import { checkBooks } from '../../../server/ledger/index.js';
-import { reconcile } from '../../../server/payments/reconcile.js';
-import { placeOrder } from '../../support/orders.js';
-import { addProducts } from '../../support/products.js';
+import { checkBooks } from '../../../server/domains/money/index.js';
+import { reconcile } from '../../../server/domains/money/payments/reconcile.js';
 import { potliForTests } from '../../support/suite.js';
 
 const potli = await potliForTests();

@@ -1,17 +1,17 @@
 import assert from 'node:assert/strict';
 import { describe, test } from 'node:test';
-import { rupees } from '../../../rules/money.js';
-import { DAY_S, HOUR_S } from '../../../rules/time.js';
-import { checkBooks } from '../../../server/ledger/index.js';
 import {
   buy,
   partnerOrders,
   prepare,
   PURCHASES,
   whilePartner,
-} from '../../support/purchases.js';
+} from '../../../harness/purchases.js';
+import { bankAmounts } from '../../../harness/transfers.js';
+import { rupees } from '../../../rules/money.js';
+import { DAY_S, HOUR_S } from '../../../rules/time.js';
+import { checkBooks } from '../../../server/domains/money/index.js';
 import { potliForTests } from '../../support/suite.js';
-import { bankAmounts } from '../../support/transfers.js';
 
 const potli = await potliForTests();
 const walletP = rupees(50_000);

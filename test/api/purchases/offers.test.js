@@ -1,7 +1,5 @@
 import assert from 'node:assert/strict';
 import { describe, test } from 'node:test';
-import { rupees } from '../../../rules/money.js';
-import { addDays, DAY_S, istDay } from '../../../rules/time.js';
 import {
   buy,
   flightsPath,
@@ -10,7 +8,9 @@ import {
   prepare,
   TRAVELLERS,
   whilePartner,
-} from '../../support/purchases.js';
+} from '../../../harness/purchases.js';
+import { rupees } from '../../../rules/money.js';
+import { addDays, DAY_S, istDay } from '../../../rules/time.js';
 import { potliForTests } from '../../support/suite.js';
 
 const potli = await potliForTests();

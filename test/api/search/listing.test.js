@@ -1,17 +1,17 @@
 import assert from 'node:assert/strict';
 import { describe, test } from 'node:test';
 import { seededRandom } from '../../../dev/support/random.js';
+import { addDeal, addProducts } from '../../../harness/products.js';
+import { everyPage, search, titlesFound } from '../../../harness/search.js';
 import { sumOf } from '../../../rules/money.js';
 import { addSeconds, DAY_S, HOUR_S } from '../../../rules/time.js';
-import { setMemberUntil } from '../../../server/accounts/index.js';
 import {
   holdStock,
   releaseHeldStock,
   sellStock,
   updateProduct,
-} from '../../../server/catalogue/index.js';
-import { addDeal, addProducts } from '../../support/products.js';
-import { everyPage, search, titlesFound } from '../../support/search.js';
+} from '../../../server/domains/catalogue/index.js';
+import { setMemberUntil } from '../../../server/domains/identity/index.js';
 import { potliForTests } from '../../support/suite.js';
 
 const potli = await potliForTests({

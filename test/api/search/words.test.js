@@ -1,8 +1,8 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import fc from 'fast-check';
-import { addProducts } from '../../support/products.js';
-import { search, titlesFound } from '../../support/search.js';
+import { addProducts } from '../../../harness/products.js';
+import { search, titlesFound } from '../../../harness/search.js';
 import { potliForTests } from '../../support/suite.js';
 
 const potli = await potliForTests();

@@ -4,19 +4,22 @@ import { randomUUID } from 'node:crypto';
 import { test } from 'node:test';
 import { fileURLToPath } from 'node:url';
 import { clientFor } from '../../../dev/support/http.js';
-import { HOUR_S, MINUTE_S } from '../../../rules/time.js';
-import {
-  removeStaff,
-  setPassword,
-  setRole,
-} from '../../../server/staff/accounts/members.js';
-import { addStaff, listStaff } from '../../../server/staff/index.js';
 import {
   addLogin,
   newLogin,
   signInStaff,
   staffClient,
-} from '../../support/staff.js';
+} from '../../../harness/staff.js';
+import { HOUR_S, MINUTE_S } from '../../../rules/time.js';
+import {
+  removeStaff,
+  setPassword,
+  setRole,
+} from '../../../server/composition/staff/accounts/members.js';
+import {
+  addStaff,
+  listStaff,
+} from '../../../server/composition/staff/index.js';
 import { potliForTests } from '../../support/suite.js';
 
 const potli = await potliForTests();

@@ -2,10 +2,10 @@ import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { test } from 'node:test';
 import sharp from 'sharp';
+import { placeOrder } from '../../../harness/orders.js';
+import { addProducts } from '../../../harness/products.js';
+import { everyItem, staffClient } from '../../../harness/staff.js';
 import { addSeconds, HOUR_S } from '../../../rules/time.js';
-import { placeOrder } from '../../support/orders.js';
-import { addProducts } from '../../support/products.js';
-import { everyItem, staffClient } from '../../support/staff.js';
 import { potliForTests } from '../../support/suite.js';
 
 const potli = await potliForTests();

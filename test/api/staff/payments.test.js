@@ -1,10 +1,10 @@
 import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { test } from 'node:test';
+import { placeOrder } from '../../../harness/orders.js';
+import { addProducts } from '../../../harness/products.js';
+import { everyItem, staffClient } from '../../../harness/staff.js';
 import { DAY_S, HOUR_S, MINUTE_S } from '../../../rules/time.js';
-import { placeOrder } from '../../support/orders.js';
-import { addProducts } from '../../support/products.js';
-import { everyItem, staffClient } from '../../support/staff.js';
 import { potliForTests } from '../../support/suite.js';
 
 const potli = await potliForTests({

@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
+import { sendMoney, withoutBankLink } from '../../../harness/transfers.js';
 import { potliForTests } from '../../support/suite.js';
-import { sendMoney, withoutBankLink } from '../../support/transfers.js';
 
 const potli = await potliForTests();
 

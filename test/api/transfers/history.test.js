@@ -1,12 +1,12 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
+import { advanceTo } from '../../../harness/afterSale.js';
+import { placeOrder } from '../../../harness/orders.js';
+import { addProducts } from '../../../harness/products.js';
+import { sendMoney, startTransfer } from '../../../harness/transfers.js';
 import { addDays, DAY_S, istDay, MINUTE_S } from '../../../rules/time.js';
-import { refundUnderGuarantee } from '../../../server/fulfilment/index.js';
-import { advanceTo } from '../../support/afterSale.js';
-import { placeOrder } from '../../support/orders.js';
-import { addProducts } from '../../support/products.js';
+import { refundUnderGuarantee } from '../../../server/domains/commerce/index.js';
 import { potliForTests } from '../../support/suite.js';
-import { sendMoney, startTransfer } from '../../support/transfers.js';
 
 const potli = await potliForTests();
 

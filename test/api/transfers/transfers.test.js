@@ -1,12 +1,12 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { HOUR_S, MINUTE_S } from '../../../rules/time.js';
-import { potliForTests } from '../../support/suite.js';
 import {
   bankAmounts,
   sendMoney,
   startTransfer,
-} from '../../support/transfers.js';
+} from '../../../harness/transfers.js';
+import { HOUR_S, MINUTE_S } from '../../../rules/time.js';
+import { potliForTests } from '../../support/suite.js';
 
 const LOOKUPS = 20;
 const potli = await potliForTests({

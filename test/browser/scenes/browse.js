@@ -1,5 +1,5 @@
+import { fillCart } from '../../../harness/orders.js';
 import { receive } from '../../support/browse.js';
-import { fillCart } from '../../support/orders.js';
 
 async function find(shopper, q) {
   const { items } = await shopper.get(`/products?q=${q}&inStock=true`);

@@ -1,10 +1,10 @@
-import { updateProduct } from '../../../server/catalogue/index.js';
 import {
   fillCart,
   makeMember,
   placeOrder,
   startOrder,
-} from '../../support/orders.js';
+} from '../../../harness/orders.js';
+import { updateProduct } from '../../../server/domains/catalogue/index.js';
 
 async function bestMatch(shopper, q) {
   const { items } = await shopper.get(

@@ -1,7 +1,10 @@
-import { sell } from '../../support/afterSale.js';
+import { sell } from '../../../harness/afterSale.js';
+import {
+  addPasskey,
+  addVirtualAuthenticator,
+} from '../../../harness/passkeys.js';
+import { newPhone, signInByCode } from '../../../harness/signIn.js';
 import { withDepthCamera } from '../../support/depthCamera.js';
-import { addPasskey, addVirtualAuthenticator } from '../../support/passkeys.js';
-import { newPhone, signInByCode } from '../../support/signIn.js';
 
 async function openSunglasses({ potli, open }, permission) {
   const shopper = await potli.shopper();

@@ -1,6 +1,6 @@
+import { advanceTo } from '../../../harness/afterSale.js';
+import { placeOrder, startOrder } from '../../../harness/orders.js';
 import { rupees } from '../../../rules/money.js';
-import { advanceTo } from '../../support/afterSale.js';
-import { placeOrder, startOrder } from '../../support/orders.js';
 
 async function find(shopper, q, qty) {
   const { items } = await shopper.get(`/products?q=${q}`);

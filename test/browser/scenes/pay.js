@@ -1,14 +1,14 @@
-import { MINUTE_S } from '../../../rules/time.js';
-import { sell } from '../../support/afterSale.js';
-import { bankPage, enterCard, enterPin } from '../../support/bankPage.js';
-import { startOrder } from '../../support/orders.js';
-import { phoneBook } from '../../support/phoneBook.js';
-import { newAccount } from '../../support/purchases.js';
+import { sell } from '../../../harness/afterSale.js';
+import { startOrder } from '../../../harness/orders.js';
+import { phoneBook } from '../../../harness/phoneBook.js';
+import { newAccount } from '../../../harness/purchases.js';
 import {
   sendMoney,
   startTransfer,
   withoutBankLink,
-} from '../../support/transfers.js';
+} from '../../../harness/transfers.js';
+import { MINUTE_S } from '../../../rules/time.js';
+import { bankPage, enterCard, enterPin } from '../../support/bankPage.js';
 
 const ROHAN = {
   vpa: 'rohan.vasant.kulkarni@tamra',

@@ -1,12 +1,12 @@
-import { rupees } from '../../../rules/money.js';
-import { phoneBook } from '../../support/phoneBook.js';
+import { phoneBook } from '../../../harness/phoneBook.js';
 import {
   buy,
   flightsPath,
   newAccount,
   PURCHASES,
   whilePartner,
-} from '../../support/purchases.js';
+} from '../../../harness/purchases.js';
+import { rupees } from '../../../rules/money.js';
 
 const payer = potli =>
   potli.shopper({ walletP: rupees(30_000), name: 'Meera Nair' });

@@ -1,4 +1,4 @@
-import { askForCode, newPhone, signInByCode } from '../../support/signIn.js';
+import { askForCode, newPhone, signInByCode } from '../../../harness/signIn.js';
 
 export default {
   number: ({ open }) => open({ shopper: null }),

@@ -1,5 +1,5 @@
-import { replyToTicket } from '../../../server/support/index.js';
-import { advanceTo } from '../../support/afterSale.js';
+import { advanceTo } from '../../../harness/afterSale.js';
+import { replyToTicket } from '../../../server/domains/support/index.js';
 import { orderThatIs } from './orders.js';
 
 async function answeredClaim(potli) {

@@ -5,7 +5,7 @@ import {
   SERIES,
   titleNamed,
   watchTo,
-} from '../../support/video.js';
+} from '../../../harness/video.js';
 
 /** Opens `route` on that title, for someone who is partway through the series and has a watchlist. */
 const asViewer =
@@ -19,9 +19,7 @@ const asViewer =
     }
     await watchTo(
       shopper,
-      (
-        await titleNamed(shopper, SERIES)
-      ).episodes[0],
+      (await titleNamed(shopper, SERIES)).episodes[0],
       750,
     );
     const { id } = await titleNamed(shopper, title);

@@ -3,35 +3,38 @@ import { html } from '../../../dev/support/html.js';
 
 const SHEET_SIZE = 5;
 
-const figure = ({ name, path }) => html`<figure>
-  <img src="data:image/png;base64,${readFileSync(path, 'base64')}" />
-  <figcaption>${name}</figcaption>
-</figure>`;
+const figure = ({ name, path }) =>
+  html`<figure>
+    <img src="data:image/png;base64,${readFileSync(path, 'base64')}" />
+    <figcaption>${name}</figcaption>
+  </figure>`;
 
 async function writeContactSheet(browser, shots, path) {
   const page = await browser.newPage();
   await page.setContent(
-    String(html`<style>
-        main {
-          display: flex;
-          gap: 32px;
-          width: max-content;
-          padding: 32px;
-          background: #e4ded2;
-        }
-        figure {
-          margin: 0;
-          font: 20px/2 sans-serif;
-          text-align: center;
-        }
-        img {
-          display: block;
-          height: 844px;
-          border-radius: 32px;
-          outline: 1px solid #bbb4a5;
-        }
-      </style>
-      <main>${shots.map(figure)}</main>`),
+    String(
+      html`<style>
+          main {
+            display: flex;
+            gap: 32px;
+            width: max-content;
+            padding: 32px;
+            background: #e4ded2;
+          }
+          figure {
+            margin: 0;
+            font: 20px/2 sans-serif;
+            text-align: center;
+          }
+          img {
+            display: block;
+            height: 844px;
+            border-radius: 32px;
+            outline: 1px solid #bbb4a5;
+          }
+        </style>
+        <main>${shots.map(figure)}</main>`,
+    ),
   );
   await page.locator('main').screenshot({ path });
   await browser.closePages();

@@ -1,5 +1,5 @@
+import { stringsOf } from '../../../harness/strings.js';
 import { accessProblems } from '../../support/accessibility.js';
-import { stringsOf } from '../../support/strings.js';
 import { misfitText } from './misfitText.js';
 
 export const LARGE_TEXT = 4 / 3;

@@ -1,7 +1,7 @@
 import { mkdirSync } from 'node:fs';
 import { Argument, program } from 'commander';
-import { launchBrowser } from '../../support/chromium.js';
-import { startPotli } from '../../support/potli.js';
+import { launchBrowser } from '../../../harness/chromium.js';
+import { startPotli } from '../../../harness/potli.js';
 import { writeContactSheets } from './contactSheet.js';
 import { flawsOf, LARGE_TEXT } from './flaws.js';
 import { featuresWithScenes, scenesOf } from './scenes.js';

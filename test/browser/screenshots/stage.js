@@ -1,5 +1,5 @@
 import { setTimeout as sleep } from 'node:timers/promises';
-import { translator } from '../../support/strings.js';
+import { translator } from '../../../harness/strings.js';
 
 export const FAKE_CAMERA = ['--use-fake-device-for-media-stream'];
 

@@ -1,8 +1,8 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { clientFor } from '../../../dev/support/http.js';
-import { BASKET, listenToHub, sell } from '../../support/afterSale.js';
-import { newPhone } from '../../support/signIn.js';
+import { BASKET, listenToHub, sell } from '../../../harness/afterSale.js';
+import { newPhone } from '../../../harness/signIn.js';
 import { potliForTests } from '../../support/suite.js';
 
 const potli = await potliForTests({

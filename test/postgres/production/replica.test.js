@@ -1,10 +1,10 @@
 import assert from 'node:assert/strict';
 import { after, test } from 'node:test';
-import { eventually } from '../../support/eventually.js';
-import { fillCart, placeOrder } from '../../support/orders.js';
-import { startPostgres, startReplica } from '../../support/postgres.js';
-import { startPotli } from '../../support/potli.js';
-import { addProducts } from '../../support/products.js';
+import { eventually } from '../../../harness/eventually.js';
+import { fillCart, placeOrder } from '../../../harness/orders.js';
+import { startPostgres, startReplica } from '../../../harness/postgres.js';
+import { startPotli } from '../../../harness/potli.js';
+import { addProducts } from '../../../harness/products.js';
 
 const primary = await startPostgres({ fsync: 'off' });
 const replica = await startReplica(primary, { fsync: 'off' });

@@ -11,13 +11,13 @@ import { SMTPServer } from 'smtp-server';
 import { Agent, request } from 'undici';
 import { clientFor } from '../../../dev/support/http.js';
 import { demoSecret } from '../../../dev/support/secrets.js';
+import { eventually } from '../../../harness/eventually.js';
+import { reservePorts } from '../../../harness/ports.js';
+import { startPostgres } from '../../../harness/postgres.js';
+import { runCommand, startPotli } from '../../../harness/potli.js';
+import { shopperClient } from '../../../harness/shopper.js';
 import { openContext } from '../../../server/context.js';
 import { sendMail } from '../../../server/platform/outbox.js';
-import { eventually } from '../../support/eventually.js';
-import { reservePorts } from '../../support/ports.js';
-import { startPostgres } from '../../support/postgres.js';
-import { runCommand, startPotli } from '../../support/potli.js';
-import { shopperClient } from '../../support/shopper.js';
 import { potliForTests } from '../../support/suite.js';
 
 const demo = await potliForTests();

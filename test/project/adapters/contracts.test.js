@@ -6,14 +6,14 @@ import { join } from 'node:path';
 import { createInterface } from 'node:readline';
 import { test } from 'node:test';
 import { fileURLToPath } from 'node:url';
-import { providerNames } from '../../../server/adapters.js';
+import { bankMovements } from '../../../harness/orders.js';
+import { CLI, runCommand } from '../../../harness/potli.js';
+import { newAccount } from '../../../harness/purchases.js';
+import { newPhone } from '../../../harness/signIn.js';
+import { buyPlan } from '../../../harness/video.js';
+import { providerNames } from '../../../server/providers/adapters.js';
 import { payByCard } from '../../support/cardPage.js';
-import { bankMovements } from '../../support/orders.js';
-import { CLI, runCommand } from '../../support/potli.js';
-import { newAccount } from '../../support/purchases.js';
-import { newPhone } from '../../support/signIn.js';
 import { potliForTests } from '../../support/suite.js';
-import { buyPlan } from '../../support/video.js';
 
 const STAND_INS = '../../support/standInAdapters.js';
 

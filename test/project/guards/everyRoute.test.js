@@ -1,10 +1,10 @@
 import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { test } from 'node:test';
+import { fillCart } from '../../../harness/orders.js';
+import { staffClient } from '../../../harness/staff.js';
 import { contentsOf } from '../../support/contents.js';
 import { liveFully, OPENING_WALLET } from '../../support/fullLife.js';
-import { fillCart } from '../../support/orders.js';
-import { staffClient } from '../../support/staff.js';
 import { potliForTests } from '../../support/suite.js';
 import { freshRequests } from './freshRequests.js';
 import {
@@ -127,9 +127,7 @@ async function faultsWith(valuesFor, isFine, fresh) {
       const reply = await place.sendWith(place.access, value);
       if (!isFine(reply)) {
         faults.push(
-          `${place.label} = ${JSON.stringify(value)?.slice(0, 30)}: ${
-            reply.status
-          }`,
+          `${place.label} = ${JSON.stringify(value)?.slice(0, 30)}: ${reply.status}`,
         );
       }
     }

@@ -1,21 +1,21 @@
 import { randomUUID } from 'node:crypto';
-import { rupees } from '../../../rules/money.js';
-import { addSeconds, HOUR_S } from '../../../rules/time.js';
-import { advanceTo } from '../../support/afterSale.js';
+import { advanceTo } from '../../../harness/afterSale.js';
 import {
   fillCart,
   orderRequest,
   placeOrder,
   startOrder,
-} from '../../support/orders.js';
+} from '../../../harness/orders.js';
 import {
   addPasskey,
   signChallenge,
   softwarePasskey,
-} from '../../support/passkeys.js';
-import { addProducts } from '../../support/products.js';
-import { latestCode, newPhone } from '../../support/signIn.js';
-import { newLogin } from '../../support/staff.js';
+} from '../../../harness/passkeys.js';
+import { addProducts } from '../../../harness/products.js';
+import { latestCode, newPhone } from '../../../harness/signIn.js';
+import { newLogin } from '../../../harness/staff.js';
+import { rupees } from '../../../rules/money.js';
+import { addSeconds, HOUR_S } from '../../../rules/time.js';
 
 /**
  * Makers of a request that would succeed now, for operations that work only once. A repeat of an

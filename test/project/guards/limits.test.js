@@ -2,10 +2,10 @@ import assert from 'node:assert/strict';
 import { connect } from 'node:net';
 import { text } from 'node:stream/consumers';
 import { test } from 'node:test';
+import { fillCart } from '../../../harness/orders.js';
+import { addProducts } from '../../../harness/products.js';
 import { MAX_CART_LINES } from '../../../rules/cart.js';
 import { MAX_MESSAGE_LENGTH } from '../../../rules/tickets.js';
-import { fillCart } from '../../support/orders.js';
-import { addProducts } from '../../support/products.js';
 import { potliForTests } from '../../support/suite.js';
 
 const PER_MINUTE = 20;

@@ -55,14 +55,14 @@ const PLAIN = {
   number: ({ minimum }) => Math.max(minimum, 1),
   boolean: () => true,
   string: schema =>
-    isId(schema) ? randomUUID() : PLAIN_TEXTS[schema.format] ?? 'plain',
+    isId(schema) ? randomUUID() : (PLAIN_TEXTS[schema.format] ?? 'plain'),
 };
 
 const plainValue = schema => schema.enum?.[0] ?? PLAIN[schema.type](schema);
 
 /** Every place in a request that takes a value, as `{keys, schema}`. */
 export function fieldsOf(schema, keys = []) {
-  const inner = schema.items ? { 0: schema.items } : schema.properties ?? {};
+  const inner = schema.items ? { 0: schema.items } : (schema.properties ?? {});
   return [
     ...(keys.length > 1 || keys[0] === 'body' ? [{ keys, schema }] : []),
     ...Object.entries(inner).flatMap(([key, part]) =>

@@ -72,9 +72,7 @@ export function TransactionRow({ transaction }) {
       icon={iconOf(transaction)}
       iconTile
       title={t(`kinds.${kind}`, { title: titleOf(transaction) })}
-      subtitle={`${formatWhen(createdAt, {
-        withTime: !isReturned,
-      })} · ${remark}`}
+      subtitle={`${formatWhen(createdAt, { withTime: !isReturned })} · ${remark}`}
       numberOfLines={1}
       right={<Amount transaction={transaction} />}
       onPress={id && (() => navigation.navigate(route, { id }))}

@@ -75,10 +75,7 @@ export function DeliveryCard({ cart, delivery }) {
               key={type}
               ground="paper"
               label={t(`options.${type}`)}
-              detail={`${formatDay(day, formatShortDate)}\n${feeInWords(
-                feeP,
-                t,
-              )}`}
+              detail={`${formatDay(day, formatShortDate)}\n${feeInWords(feeP, t)}`}
               selected={type === delivery.option.type}
               onPress={() => delivery.chooseOption(type)}
               style={styles.option}

@@ -29,10 +29,7 @@ function Options({
       <ListRow
         key={option.title}
         {...option}
-        spokenLabel={`${option.title}, ${t('summary.products', {
-          count,
-          total,
-        })}`}
+        spokenLabel={`${option.title}, ${t('summary.products', { count, total })}`}
         right={<Text color="quiet">{total}</Text>}
         onPress={() => onChange(changes)}
       />

@@ -1,8 +1,8 @@
 import {
   array,
   count,
+  enumOf,
   object,
-  oneOf,
   string,
 } from '../../../../server/platform/schemas.js';
 import { sendPage } from '../../../support/html.js';
@@ -10,7 +10,7 @@ import { FAULTS } from './behaviour.js';
 import { BANKS } from './directory.js';
 import { frontPage } from './pages/layout.js';
 
-const outcome = oneOf(['success', 'declined', 'debitedThenFailed', 'silent']);
+const outcome = enumOf(['success', 'declined', 'debitedThenFailed', 'silent']);
 const answerOptions = { delayS: { type: 'number', minimum: 0 }, code: string };
 const chance = { type: 'number', minimum: 0, maximum: 1 };
 
@@ -28,7 +28,7 @@ export function controlRoutes(app, { behaviour, clock, payments }) {
   );
 
   const bankId = {
-    ...oneOf(BANKS.filter(bank => bank.openingP).map(bank => bank.id)),
+    ...enumOf(BANKS.filter(bank => bank.openingP).map(bank => bank.id)),
     default: BANKS[0].id,
   };
   app.get(

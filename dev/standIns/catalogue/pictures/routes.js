@@ -1,6 +1,6 @@
 import sharp from 'sharp';
-import { pictureRoute } from '../../../../server/catalogue/index.js';
-import { object, oneOf } from '../../../../server/platform/schemas.js';
+import { pictureRoute } from '../../../../server/domains/catalogue/index.js';
+import { enumOf, object } from '../../../../server/platform/schemas.js';
 import { KINDS } from '../products.js';
 import { PAINTS } from './colours.js';
 import { drawPicture, partsOf, UNPAINTED, VIEWS } from './drawing.js';
@@ -30,9 +30,9 @@ export function pictureRoutes(app) {
     pictureRoute({
       summary: 'A picture of a demo product',
       params: object({
-        picture: oneOf(PICTURES),
-        colour: oneOf([UNPAINTED, ...Object.keys(PAINTS)]),
-        view: oneOf(Object.keys(VIEWS)),
+        picture: enumOf(PICTURES),
+        colour: enumOf([UNPAINTED, ...Object.keys(PAINTS)]),
+        view: enumOf(Object.keys(VIEWS)),
       }),
       type: 'image/png',
       render,

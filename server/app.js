@@ -1,0 +1,83 @@
+import accountDeletion from './composition/accountDeletion/module.js';
+import payHub from './composition/payHub/module.js';
+import staff from './composition/staff/module.js';
+import storefront from './composition/storefront/module.js';
+import catalogue from './domains/catalogue/module.js';
+import cart from './domains/commerce/cart/module.js';
+import delivery from './domains/commerce/delivery/module.js';
+import fulfilment from './domains/commerce/fulfilment/module.js';
+import orders from './domains/commerce/orders/module.js';
+import ratings from './domains/commerce/ratings/module.js';
+import recommendations from './domains/discovery/recommendations/module.js';
+import search from './domains/discovery/search/module.js';
+import accounts from './domains/identity/accounts/module.js';
+import addresses from './domains/identity/addresses/module.js';
+import passkeys from './domains/identity/passkeys/module.js';
+import membership from './domains/media/membership/module.js';
+import video from './domains/media/video/module.js';
+import hub from './domains/messaging/hub/module.js';
+import mail from './domains/messaging/mail/module.js';
+import notices from './domains/messaging/notices/module.js';
+import bankLinks from './domains/money/bankLinks/module.js';
+import history from './domains/money/history/module.js';
+import ledger from './domains/money/ledger/module.js';
+import payments from './domains/money/payments/module.js';
+import transfers from './domains/money/transfers/module.js';
+import wallet from './domains/money/wallet/module.js';
+import bills from './domains/services/bills/module.js';
+import flights from './domains/services/flights/module.js';
+import partnerOrders from './domains/services/partnerOrders/module.js';
+import recharge from './domains/services/recharge/module.js';
+import support from './domains/support/module.js';
+import platform from './platform/module.js';
+
+/** The whole server. A domain owns its tables, and may use only the domains above it. */
+export const DOMAINS = {
+  platform: { platform },
+  identity: { accounts, passkeys, addresses },
+  messaging: { notices, mail, hub },
+  money: { ledger, payments, bankLinks, wallet, transfers, history },
+  catalogue: { catalogue },
+  commerce: { cart, delivery, orders, fulfilment, ratings },
+  discovery: { search, recommendations },
+  services: { partnerOrders, recharge, bills, flights },
+  media: { video, membership },
+  support: { support },
+  composition: { storefront, payHub, staff, accountDeletion },
+};
+
+/** The names that `GET /health` lists while their module is on. Apps rely on them, so they stay. */
+export const PUBLIC_FEATURES = {
+  accountDeletion,
+  accounts,
+  addresses,
+  bankLinks,
+  bills,
+  cart,
+  catalogue,
+  delivery,
+  flights,
+  fulfilment,
+  ledger,
+  liveStatus: hub,
+  mail,
+  membership,
+  notices,
+  orders,
+  passkeys,
+  payHub,
+  payments,
+  platform,
+  purchases: partnerOrders,
+  ratings,
+  recharge,
+  recommendations,
+  search,
+  staff,
+  storefront,
+  support,
+  transactions: history,
+  transfers,
+  video,
+  wallet,
+};

@@ -1,0 +1,42 @@
+import {
+  array,
+  count,
+  enumOf,
+  nullable,
+  object,
+  string,
+} from '../../platform/schemas.js';
+import { deleteAccount, planDeletion } from './deleting.js';
+
+const plan = object({
+  obstacles: array(string),
+  walletP: count,
+  bankLink: nullable(object({ bankName: string, maskedAccount: string })),
+  payingOutP: count,
+});
+
+export function routes(app, ctx) {
+  app.get(
+    '/me/deletion',
+    {
+      schema: {
+        summary:
+          'What stands in the way of deleting the account, and where the wallet’s balance would go',
+        response: { 200: plan },
+      },
+    },
+    ({ userId }) => planDeletion(ctx, userId),
+  );
+
+  app.delete(
+    '/me',
+    {
+      schema: {
+        summary:
+          'Pay out the wallet and delete the account. After `payingOut`, it finishes when the bank confirms',
+        response: { 200: object({ status: enumOf(['deleted', 'payingOut']) }) },
+      },
+    },
+    async ({ userId }) => ({ status: await deleteAccount(ctx, userId) }),
+  );
+}

@@ -1,0 +1,54 @@
+import {
+  bankLinkSchema,
+  findPrimaryLink,
+  listRecentPayees,
+  listTransactions,
+  payeeSchema,
+  transactionSchema,
+  walletBalance,
+} from '../../domains/money/index.js';
+import {
+  listDueBills,
+  savedBillerSchema,
+} from '../../domains/services/index.js';
+import { defineModule } from '../../platform/defineModule.js';
+import { array, count, nullable, object } from '../../platform/schemas.js';
+
+const RECENT_TRANSACTIONS = 5;
+
+const hub = object({
+  walletP: count,
+  bankLink: nullable(bankLinkSchema),
+  dueBills: array(savedBillerSchema),
+  payees: array(payeeSchema),
+  transactions: array(transactionSchema),
+});
+
+async function readHub(ctx, userId) {
+  const [walletP, bankLink = null, dueBills, payees, transactions] =
+    await Promise.all([
+      walletBalance(ctx, userId),
+      findPrimaryLink(ctx, userId),
+      listDueBills(ctx, userId),
+      listRecentPayees(ctx, userId),
+      listTransactions(ctx, userId, {}, RECENT_TRANSACTIONS),
+    ]);
+  return { walletP, bankLink, dueBills, payees, transactions };
+}
+
+export default defineModule({
+  needs: ['bank'],
+  routes(app, ctx) {
+    app.get(
+      '/pay-hub',
+      {
+        schema: {
+          summary:
+            'The wallet, the primary account, due bills, and recent payees and transactions',
+          response: { 200: hub },
+        },
+      },
+      ({ userId }) => readHub(ctx, userId),
+    );
+  },
+});

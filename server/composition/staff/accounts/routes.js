@@ -1,0 +1,57 @@
+import { parseEmail } from '../../../../rules/index.js';
+import { parseField } from '../../../platform/errors.js';
+import {
+  enumOf,
+  listOf,
+  nullable,
+  object,
+  string,
+  text,
+  time,
+} from '../../../platform/schemas.js';
+import { forAdmins, forAnyone, forStaff } from '../access.js';
+import { listStaff, ROLES } from './members.js';
+import { MAX_PASSWORD_LENGTH } from './passwords.js';
+import { signIn, signOut } from './sessions.js';
+
+const member = object(
+  { id: string, email: string, name: string, role: enumOf(ROLES) },
+  { removedAt: nullable(time) },
+);
+
+export function accountRoutes(app, ctx) {
+  app.post(
+    '/staff/sign-in',
+    forAnyone('Sign in to the console', {
+      body: object({ email: text(254), password: text(MAX_PASSWORD_LENGTH) }),
+      reply: object({ token: string, expiresAt: time, staff: member }),
+    }),
+    ({ body, ip }) =>
+      signIn(ctx, {
+        email: parseField(body, 'email', parseEmail),
+        password: body.password,
+        address: ip,
+      }),
+  );
+
+  app.post(
+    '/staff/sign-out',
+    forStaff('End this console sign-in', { reply: object({}) }),
+    async ({ staff }) => {
+      await signOut(ctx, staff);
+      return {};
+    },
+  );
+
+  app.get(
+    '/staff/me',
+    forStaff('The signed-in member of staff', { reply: member }),
+    async ({ staff }) => staff,
+  );
+
+  app.get(
+    '/staff/members',
+    forAdmins('Staff accounts, past and present', { reply: listOf(member) }),
+    async () => ({ items: await listStaff(ctx) }),
+  );
+}

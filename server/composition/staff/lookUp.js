@@ -1,0 +1,42 @@
+import { validate as isId } from 'uuid';
+import { parseMobile } from '../../../rules/index.js';
+import { cleanTyped } from '../../../rules/typedInput.js';
+import { sql } from '../../platform/database/index.js';
+import { PAGE_ROWS, pageQuery, startAfter } from '../../platform/paging.js';
+import { text } from '../../platform/schemas.js';
+
+export const lookUpQuery = pageQuery({ q: text(100, 0) });
+
+function asMobile(typed) {
+  try {
+    return parseMobile(typed);
+  } catch {
+    return null;
+  }
+}
+
+// Every reading is tried, since a bank's reference that starts with 91 is also a mobile number.
+function conditionsFor(typed, byReference) {
+  const reference = cleanTyped(typed).replace(/^#| /g, '');
+  if (!reference) {
+    return [sql`true`];
+  }
+  return [
+    byReference(reference),
+    sql`id = ${isId(reference) ? reference : null}`,
+    sql`user_id = (select id from user_profiles where phone = ${asMobile(typed)})`,
+  ];
+}
+
+/** Selects a page of the rows that `query.q` names by mobile number, id or reference. With no `q`, the latest. */
+export function lookUp(table, byReference, query) {
+  // One branch a condition, so that each reads its own index in order and stops at a page.
+  const branches = conditionsFor(query.q, byReference).map(
+    condition => sql`(
+      select * from ${sql.table(table)}
+      where ${condition} and id < ${startAfter(query)}
+      order by id desc limit ${PAGE_ROWS})`,
+  );
+  const matches = sql.join(branches, sql` union `);
+  return sql`select * from (${matches}) matches order by id desc limit ${PAGE_ROWS}`;
+}

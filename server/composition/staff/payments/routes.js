@@ -1,0 +1,33 @@
+import { pageSchema } from '../../../platform/paging.js';
+import { idParams } from '../../../platform/schemas.js';
+import { forStaff } from '../access.js';
+import { lookUpQuery } from '../lookUp.js';
+import { listProblems } from './problems.js';
+import { findPayments, paymentDetail } from './queries.js';
+import { problems, staffPayment } from './schemas.js';
+
+export function paymentRoutes(app, ctx) {
+  app.get(
+    '/staff/payments',
+    forStaff('Payments by mobile number, bank reference or id, newest first', {
+      querystring: lookUpQuery,
+      reply: pageSchema(staffPayment),
+    }),
+    ({ query }) => findPayments(ctx, query),
+  );
+
+  app.get(
+    '/staff/payments/:id',
+    forStaff('A payment with its history and refunds', {
+      params: idParams,
+      reply: staffPayment,
+    }),
+    ({ params }) => paymentDetail(ctx, params.id),
+  );
+
+  app.get(
+    '/staff/problems',
+    forStaff('What is stuck, or disagrees with the bank', { reply: problems }),
+    () => listProblems(ctx),
+  );
+}

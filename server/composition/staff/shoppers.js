@@ -1,0 +1,21 @@
+import { describeUser, getUser } from '../../domains/identity/index.js';
+import { sql } from '../../platform/database/index.js';
+import {
+  boolean,
+  count,
+  nullable,
+  object,
+  string,
+} from '../../platform/schemas.js';
+
+/** A deleted account has no phone. */
+export const shopperSchema = object(
+  { name: string, phone: nullable(string) },
+  { email: nullable(string), isMember: boolean, walletBalancePaise: count },
+);
+
+/** A `shopper` column, for a query that joins `user_profiles u`. */
+export const SHOPPER = sql`json_build_object('name', u.name, 'phone', u.phone) as shopper`;
+
+export const getShopper = async (ctx, userId) =>
+  describeUser(ctx, await getUser(ctx, userId));

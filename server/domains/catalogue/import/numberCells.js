@@ -1,0 +1,93 @@
+import { formatRupees, paiseFromDecimal } from '../../../../rules/money.js';
+import { cleanTyped } from '../../../../rules/typedInput.js';
+import { MAX_PRICE_P, MAX_STOCK } from '../schemas.js';
+import { refuse } from './problems.js';
+import { isFlag, meansNothing, readFlag } from './textCells.js';
+
+const RUPEE_SIGNS =
+  /^(m\.?r\.?p\.?:? ?)?(₹|rs\.?|re\.?|inr|रु\.?)? ?|( ?(\/[-–=]|₹|rs\.?|inr|rupees?|only))+$/gi;
+const PAISE_SIGN = / ?(p|paise)$/i;
+const UNITS = / ?(pcs?|pieces?|units?|nos?)\.?$/i;
+const DECIMAL_COMMA = /^(\d+|\d{1,3}([. ]\d{3})+),\d{1,2}$/;
+const EXPONENT = /^\d(\.\d+)?e[+-]?\d{1,2}$/i;
+const FLOAT_NOISE = /^\d+\.\d\d(0{4}|9{4})\d*$/;
+const THOUSANDS_OR_DECIMALS = /^[1-9]\d{0,2}\.\d{3}$/;
+const MAX_LENGTH = 60;
+
+const plainDigits = text =>
+  text.length > MAX_LENGTH
+    ? refuse('is not a number')
+    : cleanTyped(text.normalize('NFKC'));
+
+/** Rewrites a number as `1,234.5`, from the other ways in which spreadsheets save it. */
+function asDecimal(text) {
+  if (DECIMAL_COMMA.test(text)) {
+    return text.replace(/[. ]/g, '').replace(',', '.');
+  }
+  if (THOUSANDS_OR_DECIMALS.test(text)) {
+    refuse(
+      `could be ${text.replace('.', '')} or a decimal; write it without the point, or with two decimals`,
+    );
+  }
+  const decimal = EXPONENT.test(text) ? Number(text).toFixed(8) : text;
+  return FLOAT_NOISE.test(decimal)
+    ? Number(decimal).toFixed(2)
+    : decimal.replace(/(\.\d\d)0+$/, '$1');
+}
+
+const hundredthsOf = text => paiseFromDecimal(asDecimal(text));
+
+function wholeNumberOf(text) {
+  const hundredths = hundredthsOf(text);
+  return hundredths === null || hundredths % 100 !== 0
+    ? null
+    : hundredths / 100;
+}
+
+const withinPriceLimit = paise =>
+  paise > MAX_PRICE_P
+    ? refuse(`is more than ${formatRupees(MAX_PRICE_P)}`)
+    : paise;
+
+export const readRupees = text =>
+  withinPriceLimit(
+    hundredthsOf(plainDigits(text).replace(RUPEE_SIGNS, '')) ??
+      refuse('is not an amount in rupees'),
+  );
+
+export const readPaise = text =>
+  withinPriceLimit(
+    wholeNumberOf(plainDigits(text).replace(PAISE_SIGN, '')) ??
+      refuse('is not a whole number of paise'),
+  );
+
+export function readCount(text) {
+  if (meansNothing(text)) {
+    return undefined;
+  }
+  const count =
+    wholeNumberOf(plainDigits(text).replace(UNITS, '')) ??
+    refuse('is not a whole number, zero or more');
+  return count > MAX_STOCK ? refuse(`is more than ${MAX_STOCK}`) : count;
+}
+
+/** "Sold out" is none. "In stock" gives no number, like an empty cell. */
+export function readStock(text) {
+  if (isFlag(text) && !/\d/.test(text)) {
+    return readFlag(text) ? undefined : 0;
+  }
+  return /^(nil|none)$/i.test(text) ? 0 : readCount(text);
+}
+
+export function readRating(text) {
+  if (meansNothing(text)) {
+    return undefined;
+  }
+  const stars = plainDigits(text)
+    .replace(/ ?(\/ ?5|out of 5)? ?(stars?)?$/i, '')
+    .replace(',', '.');
+  const isNumber = /^\d(\.\d+)?$/.test(stars) || EXPONENT.test(stars);
+  return isNumber && Number(stars) <= 5
+    ? Number(Number(stars).toFixed(8))
+    : refuse('is not a rating from 0 to 5');
+}

@@ -1,0 +1,24 @@
+import { defineModule } from '../../platform/defineModule.js';
+import { commands } from './commands.js';
+import { routes } from './routes.js';
+
+async function dealsMatchClaims({ db }) {
+  const rows = await db.many`
+    select id, claimed, coalesce(sum(qty), 0) as qty
+    from deals left join deal_claims on deal_id = id
+    group by id having claimed <> coalesce(sum(qty), 0)`;
+  return rows.map(
+    ({ id, claimed, qty }) =>
+      `Deal ${id} has given out ${claimed}, but its shoppers have ${qty}.`,
+  );
+}
+
+export default defineModule({
+  tables: ['products', 'deals', 'deal_claims', 'pictures'],
+  views: ['product_listings', 'deal_listings'],
+  routes,
+  bookChecks: [dealsMatchClaims],
+  deletion: { keeps: ['deal_claims'] },
+  hooks: ['productsChanged'],
+  commands,
+});

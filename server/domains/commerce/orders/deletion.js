@@ -1,0 +1,16 @@
+import { json } from '../../../platform/database/index.js';
+
+// The city, state and pincode stay: they are the sale's place of supply.
+const NOBODY = { label: '', name: '', phone: '', line1: '', line2: '' };
+
+export const deletion = {
+  obstacles: {
+    orderOpen: ({ db }, userId) => db.one`
+      select id from orders where user_id = ${userId}
+        and status in ('awaitingPayment', 'placed', 'packed', 'shipped', 'outForDelivery') limit 1`,
+  },
+  scrub: ({ db }, userId) => db.run`
+    update orders set address = address || ${json(NOBODY)}
+    where user_id = ${userId}`,
+  keeps: ['orders', 'order_lines'],
+};

@@ -1,0 +1,26 @@
+import { defineModule } from '../../../platform/defineModule.js';
+import { wholeNumber } from '../../../platform/settings.js';
+import { bookChecks } from './bookChecks.js';
+import { mailConfirmation } from './confirmationMail.js';
+import { deletion } from './deletion.js';
+import { cancelExpiredOrders } from './holds.js';
+import { orderPurpose } from './payment.js';
+import { routes } from './routes.js';
+
+export default defineModule({
+  tables: ['orders', 'order_lines'],
+  views: ['order_summaries', 'ordered_items'],
+  settings: { ORDER_HOLD_MINUTES: wholeNumber({ default: 15 }) },
+  routes,
+  purposes: { order: orderPurpose },
+  jobs: {
+    'orders.cancelExpired': cancelExpiredOrders,
+    'orders.mailConfirmation': mailConfirmation,
+  },
+  schedules: { 'orders.cancelExpired': 10 },
+  bookChecks,
+  deletion,
+  events: ['orderStatus'],
+  hooks: ['orderStatusChanged'],
+  wording: new URL('wording/', import.meta.url),
+});

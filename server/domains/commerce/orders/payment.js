@@ -1,0 +1,59 @@
+import { methodRefusal, PAY_METHODS } from '../../../../rules/payMethods.js';
+import { badField, conflict } from '../../../platform/errors.js';
+import { hasPendingPayment } from '../../money/index.js';
+import { confirmOrder } from './confirm.js';
+import { cancelIfExpired, isHoldOver } from './holds.js';
+import { getOrder } from './queries.js';
+
+export function checkPayMethod(method, totalP) {
+  const refusal = methodRefusal(method, totalP);
+  if (refusal) {
+    throw badField('payMethod', refusal.code, refusal.message);
+  }
+}
+
+function checkPayable(ctx, order) {
+  if (order.placedAt) {
+    throw conflict('alreadyPlaced', 'This order has already been placed.');
+  }
+  if (order.status === 'cancelled' || isHoldOver(ctx, order)) {
+    throw conflict(
+      'orderExpired',
+      'This order is no longer held for you. Check out again from your cart.',
+    );
+  }
+}
+
+export const orderPurpose = {
+  methods: PAY_METHODS.filter(method => method !== 'cod'),
+  async owed(ctx, { userId, refId }) {
+    const order = await getOrder(ctx, userId, refId);
+    checkPayable(ctx, order);
+    return { amountP: order.totalP, title: `Order ${order.number}` };
+  },
+  async onSuccess(ctx, { userId, refId, method }) {
+    // Cash is recorded at delivery, long after its order was placed.
+    if (method !== 'cod') {
+      await confirmOrder(ctx, { userId, id: refId, payMethod: method });
+    }
+  },
+  onFailure: (ctx, { userId, refId }) => cancelIfExpired(ctx, userId, refId),
+};
+
+/** Places an unpaid order as cash on delivery. Safe to repeat. */
+export const switchToCash = (ctx, userId, id) =>
+  ctx.db.transactionFor(userId, async () => {
+    const order = await getOrder(ctx, userId, id);
+    if (order.payMethod === 'cod') {
+      return order;
+    }
+    checkPayable(ctx, order);
+    checkPayMethod('cod', order.totalP);
+    if (await hasPendingPayment(ctx, { userId, refId: id })) {
+      throw conflict(
+        'paymentInProgress',
+        'A payment for this is still with the bank.',
+      );
+    }
+    return confirmOrder(ctx, { ...order, payMethod: 'cod' });
+  });

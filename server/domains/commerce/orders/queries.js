@@ -1,0 +1,81 @@
+import { json, sql } from '../../../platform/database/index.js';
+import { found } from '../../../platform/errors.js';
+
+/** An order with its lines, for `select ${orderColumns} from orders o`. */
+export const orderColumns = sql`o.*, (
+  select json_agg(json_build_object(
+    'productId', product_id, 'groupId', group_id, 'sku', sku, 'title', title, 'brand', brand,
+    'options', options, 'image', image, 'isGrocery', is_grocery, 'qty', qty, 'priceP', price_p,
+    'mrpP', mrp_p, 'dealId', deal_id) order by position)
+  from order_lines l where (l.user_id, l.order_id) = (o.user_id, o.id)) as lines`;
+
+export const getOrder = async ({ db }, userId, id) =>
+  found(
+    await db.one`select ${orderColumns} from orders o where user_id = ${userId} and id = ${id}`,
+    'order',
+  );
+
+/** Any shopper's order, for staff. */
+export const getOrderById = async ({ db }, id) =>
+  found(
+    await db.one`select ${orderColumns} from orders o where id = ${id}`,
+    'order',
+  );
+
+/** The shopper's unpaid orders, each with its `pendingPaymentId`, and the order that this request made before. */
+export const unpaidOrRequested = (
+  { db },
+  userId,
+  clientRequestId = null,
+) => db.many`
+  select user_id, id, client_request_id, request_fingerprint, total_p, (
+    select p.id from payment_outcomes p where (p.user_id, p.ref_id) = (o.user_id, o.id) and is_pending
+  ) as pending_payment_id
+  from (
+    select * from orders where user_id = ${userId} and client_request_id = ${clientRequestId}
+    union all
+    select * from orders where unpaid_by = ${userId}) o`;
+
+const lineRow = ({ product, qty, priceP, dealId }, position) => ({
+  product_id: product.id,
+  position,
+  group_id: product.groupId,
+  sku: product.sku,
+  title: product.title,
+  brand: product.brand,
+  options: product.options,
+  image: product.images[0],
+  is_grocery: product.isGrocery,
+  qty,
+  price_p: priceP,
+  mrp_p: product.mrpP,
+  deal_id: dealId,
+});
+
+/** Stores an unpaid order with a copy of its cart lines. */
+export function insertOrder({ db }, draft) {
+  const { userId, id, request, delivery, totals, createdAt } = draft;
+  const history = json(draft.history);
+  const address = json(draft.address);
+  const lines = json(
+    draft.lines
+      .map(lineRow)
+      .map(row => ({ ...row, user_id: userId, order_id: id })),
+  );
+  const { start = null, end = null } = delivery;
+  // Named as its table is, so that orderColumns reads the lines that this statement adds.
+  return db.one`
+    with o as (
+      insert into orders (user_id, id, client_request_id, request_fingerprint, status, status_history,
+        address_id, address, delivery_type, delivery_day, slot_start, slot_end, pay_method,
+        subtotal_p, delivery_fee_p, total_p, cashback_p, hold_until, created_at)
+      values (${userId}, ${id}, ${request.clientRequestId}, ${draft.fingerprint}, 'awaitingPayment', ${history},
+        ${request.addressId}, ${address}, ${delivery.type}, ${delivery.day}, ${start}, ${end}, ${request.payMethod},
+        ${totals.subtotalP}, ${delivery.feeP}, ${request.totalP}, ${totals.cashbackP}, ${draft.holdUntil}, ${createdAt})
+      returning *
+    ), order_lines as (
+      insert into order_lines select * from jsonb_populate_recordset(null::order_lines, ${lines})
+      returning *
+    )
+    select ${orderColumns} from o`;
+}

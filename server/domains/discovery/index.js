@@ -1,0 +1,2 @@
+export * from './recommendations/index.js';
+export * from './search/index.js';

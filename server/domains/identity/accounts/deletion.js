@@ -1,0 +1,13 @@
+import { SESSION_ENDED } from './sessions.js';
+
+async function scrub({ db, clock }, userId) {
+  await db.run`
+    update users set phone = null, name = '', email = null, language = default,
+      member_until = null, deleted_at = coalesce(deleted_at, ${clock.now()})
+    where id = ${userId}`;
+  const sessions = await db.many`
+    select id from sessions where user_id = ${userId}`;
+  sessions.forEach(({ id }) => db.publish(SESSION_ENDED, id));
+}
+
+export const deletion = { scrub, erases: ['sessions'] };

@@ -1,0 +1,16 @@
+import { HOUR_S } from '../../../../rules/time.js';
+import { defineModule } from '../../../platform/defineModule.js';
+import { forgetExpiredChallenges } from './challenges.js';
+import { settings } from './relyingParty.js';
+import { routes } from './routes.js';
+
+export default defineModule({
+  tables: ['passkeys', 'spent_challenges'],
+  settings,
+  routes,
+  jobs: { 'passkeys.tidy': forgetExpiredChallenges },
+  schedules: { 'passkeys.tidy': HOUR_S },
+  mailedNotices: ['passkeyAdded'],
+  deletion: { erases: ['passkeys'] },
+  wording: new URL('wording/', import.meta.url),
+});

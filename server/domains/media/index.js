@@ -1,0 +1,2 @@
+export * from './membership/index.js';
+export * from './video/index.js';

@@ -1,0 +1,18 @@
+import { defineModule } from '../../../platform/defineModule.js';
+import { routes } from './routes.js';
+import { followSubscription } from './subscriptions.js';
+
+export default defineModule({
+  tables: ['subscriptions'],
+  needs: ['store'],
+  routes,
+  jobs: { 'membership.follow': followSubscription },
+  deletion: {
+    // The store would go on charging for an account that is gone.
+    obstacles: {
+      membershipRenews: ({ db }, userId) => db.one`
+        select id from subscriptions where user_id = ${userId} and will_renew limit 1`,
+    },
+    erases: ['subscriptions'],
+  },
+});

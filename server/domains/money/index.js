@@ -1,0 +1,5 @@
+export * from './bankLinks/index.js';
+export * from './history/index.js';
+export * from './ledger/index.js';
+export * from './payments/index.js';
+export * from './transfers/index.js';

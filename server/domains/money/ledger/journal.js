@@ -1,0 +1,44 @@
+import { conflict } from '../../../platform/errors.js';
+
+/**
+ * Moves money between one user's accounts. `legs` maps account to paise and sums to zero, and
+ * `movement` names the event, which the database lets happen once. Every user has their own:
+ *
+ *   wallet     theirs to spend           held       wallet money set aside for a pending payment
+ *   sales      paid to Potli             payees     sent on to other people
+ *   returning  owed back to their bank   cashback   given by Potli (negative)
+ *   bank, cash, store   brought in from outside (negative)
+ */
+export function postJournalEntry(
+  ctx,
+  { userId, movement, reason, paymentId = null, legs },
+) {
+  const { db, clock } = ctx;
+  const accounts = Object.keys(legs).filter(account => legs[account] !== 0);
+  const amounts = accounts.map(account => legs[account]);
+  const post = () => db.run`
+    with legs as (
+      select * from unnest((select ${accounts}::text[]), (select ${amounts}::bigint[]))
+        as legs (account, amount_p)
+    ), changed as (
+      update ledger_accounts a set balance_p = a.balance_p + legs.amount_p from legs
+      where a.user_id = ${userId} and a.account = legs.account
+      returning a.account, legs.amount_p, a.balance_p
+    ), opened as (
+      insert into ledger_accounts (user_id, account, balance_p)
+      select ${userId}, account, amount_p from legs
+      where account not in (select account from changed)
+      returning account, balance_p as amount_p, balance_p
+    )
+    insert into ledger_entries
+      (user_id, account, amount_p, balance_p, movement, reason, payment_id, created_at)
+    select ${userId}, account, amount_p, balance_p,
+      ${movement}, ${reason}, ${paymentId}, ${clock.now()}
+    from (table changed union all table opened) as posted`;
+
+  return db.transactionFor(userId, post).catch(error => {
+    throw error.constraint === 'wallet_not_negative'
+      ? conflict('walletTooLow', 'Your wallet does not have enough for this.')
+      : error;
+  });
+}

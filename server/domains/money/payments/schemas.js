@@ -1,0 +1,69 @@
+import {
+  array,
+  boolean,
+  count,
+  day,
+  nullable,
+  object,
+  enumOf,
+  string,
+  time,
+} from '../../../platform/schemas.js';
+
+export const emiPlan = object({
+  months: count,
+  yearlyRateBp: count,
+  monthlyP: count,
+  interestP: count,
+  totalP: count,
+});
+
+export const refund = object({
+  id: string,
+  paymentId: string,
+  amountP: count,
+  walletP: count,
+  reason: string,
+  createdAt: time,
+  landedAt: nullable(time),
+});
+
+export const payment = object(
+  {
+    id: string,
+    userId: string,
+    purpose: string,
+    refId: nullable(string),
+    title: string,
+    amountP: count,
+    walletP: count,
+    refundedP: count,
+    method: string,
+    source: object(
+      {},
+      {
+        label: string,
+        vpa: string,
+        bankLinkId: string,
+        cardId: string,
+        bankId: string,
+        emi: emiPlan,
+      },
+    ),
+    status: enumOf(['pending', 'success', 'failed', 'refunded']),
+    stage: string,
+    history: array(object({ stage: string, at: string })),
+    gatewayRef: string,
+    responseCode: nullable(string),
+    message: nullable(string),
+    reversed: boolean,
+    reversalDueOn: nullable(day),
+    needsResend: boolean,
+    createdAt: time,
+  },
+  {
+    payee: object({ vpa: string }, { note: nullable(string) }),
+    nextAction: object({ url: string }),
+    refunds: array(refund),
+  },
+);

@@ -1,0 +1,19 @@
+import { defineModule } from '../../../platform/defineModule.js';
+import { wholeNumber } from '../../../platform/settings.js';
+import { transfer } from './purpose.js';
+import { tellPayee } from './received.js';
+import { routes } from './routes.js';
+
+export default defineModule({
+  tables: ['transfers', 'payees', 'received_transfers'],
+  needs: ['bank'],
+  settings: {
+    PAYEE_LOOKUPS_PER_HOUR: wholeNumber({ default: 300 }),
+    REPEAT_WARNING_MINUTES: wholeNumber({ default: 10 }),
+  },
+  routes,
+  purposes: { transfer },
+  jobs: { 'transfers.tellPayee': tellPayee },
+  deletion: { erases: ['transfers', 'payees', 'received_transfers'] },
+  wording: new URL('wording/', import.meta.url),
+});

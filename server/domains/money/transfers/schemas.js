@@ -1,0 +1,39 @@
+import {
+  boolean,
+  count,
+  nullable,
+  object,
+  enumOf,
+  string,
+  time,
+} from '../../../platform/schemas.js';
+
+export const payee = object({ vpa: string, name: string });
+
+export const transfer = object(
+  {
+    id: string,
+    payerId: string,
+    payeeVpa: string,
+    payeeName: string,
+    amountP: count,
+    note: nullable(string),
+    status: enumOf(['awaitingPayment', 'pending', 'success', 'failed']),
+    upiRef: nullable(string),
+    paymentId: nullable(string),
+    createdAt: time,
+  },
+  { repeats: object({ paymentId: string, isPaid: boolean, createdAt: time }) },
+);
+
+export const received = object({
+  id: string,
+  payerName: string,
+  payerVpa: string,
+  account: string,
+  vpa: string,
+  amountP: count,
+  note: nullable(string),
+  upiRef: nullable(string),
+  createdAt: time,
+});

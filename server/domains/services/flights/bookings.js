@@ -1,0 +1,82 @@
+import { journeyOf, routeName } from '../../../../rules/flights.js';
+import { conflict } from '../../../platform/errors.js';
+import { getUser } from '../../identity/index.js';
+import { createPurchase, purchaseView } from '../partnerOrders/index.js';
+import { mailTicket } from './ticketMail.js';
+
+export const hasDeparted = ({ clock }, flight) =>
+  journeyOf(flight).depart <= clock.now();
+
+function checkOnSale(ctx, flight) {
+  if (!flight || hasDeparted(ctx, flight)) {
+    throw conflict(
+      'flightGone',
+      'This flight is no longer on sale. Choose another.',
+    );
+  }
+}
+
+export const offer = {
+  purpose: 'flight',
+  notices: { success: 'flightBooked', failed: 'flightFailed' },
+  checkPayable: (ctx, { details }) => checkOnSale(ctx, details),
+  order(ctx, { id, details }) {
+    const { flightId, passengers, fareP, phone, email } = details;
+    return ctx.providers.airline.book({
+      orderId: id,
+      flightId,
+      passengers,
+      fareP,
+      phone,
+      email,
+    });
+  },
+  onDelivered: mailTicket,
+};
+
+function checkFare({ fareP, cancelFeeP }, shown) {
+  if (
+    (shown.fareP ?? fareP) !== fareP ||
+    (shown.cancelFeeP ?? cancelFeeP) !== cancelFeeP
+  ) {
+    throw conflict('fareChanged', 'The airline has changed this fare.', {
+      fareP,
+      cancelFeeP,
+    });
+  }
+}
+
+/** Asks the airline for the fare again, and refuses one that is not what the traveller was shown. */
+export async function createBooking(ctx, userId, request) {
+  const { flightId, passengers } = request;
+  const [flight, user] = await Promise.all([
+    ctx.providers.airline.getFlight({ flightId, seats: passengers.length }),
+    getUser(ctx, userId),
+  ]);
+  checkOnSale(ctx, flight);
+  checkFare(flight, request);
+  const contact = { phone: user.phone, email: request.email ?? user.email };
+  return createPurchase(ctx, offer, {
+    userId,
+    title: routeName(journeyOf(flight)),
+    amountP: flight.fareP,
+    details: { ...flight, ...contact, flightId, passengers },
+  });
+}
+
+export const findUpcoming = ({ db, clock }, userId) => db.one`
+  select id from purchases
+  where user_id = ${userId} and purpose = 'flight' and status = 'success'
+    and (details #>> '{segments,-1,arrive}')::timestamptz > ${clock.now()} limit 1`;
+
+export function bookingView(ctx, purchase) {
+  const { status, details, partnerRef } = purchase;
+  const isTicketed = status === 'success';
+  const hasLanded = journeyOf(details).arrive <= ctx.clock.now();
+  return {
+    ...purchaseView(purchase),
+    ...(isTicketed && { status: hasLanded ? 'flown' : 'booked' }),
+    pnr: partnerRef,
+    canCancel: isTicketed && !hasDeparted(ctx, details),
+  };
+}

@@ -1,0 +1,87 @@
+import {
+  checkFlightDay,
+  parseAirport,
+  parseDestination,
+  sortFlights,
+} from '../../../../rules/flights.js';
+import { parseEmail, parseName } from '../../../../rules/typedInput.js';
+import { parseField } from '../../../platform/errors.js';
+import { idParams, listOf } from '../../../platform/schemas.js';
+import { purchaseRoutes } from '../partnerOrders/index.js';
+import { bookingView, createBooking, hasDeparted, offer } from './bookings.js';
+import { cancelBooking } from './cancelling.js';
+import { booking, bookingRequest, flight, flightQuery } from './schemas.js';
+
+function readSearch({ clock }, query) {
+  const from = parseField(query, 'from', parseAirport);
+  return {
+    from,
+    to: parseField(query, 'to', typed => parseDestination(typed, from)),
+    date: parseField(query, 'date', day => checkFlightDay(day, clock.now())),
+    cabin: query.cabin,
+    seats: query.passengers,
+  };
+}
+
+function readPassenger({ name, age }, index) {
+  const field = `passengers.${index}.name`;
+  return { name: parseField({ [field]: name }, field, parseName), age };
+}
+
+const readBooking = body => ({
+  ...body,
+  passengers: body.passengers.map(readPassenger),
+  email: body.email && parseField(body, 'email', parseEmail),
+});
+
+export function routes(app, ctx) {
+  const view = purchase => bookingView(ctx, purchase);
+
+  app.get(
+    '/flights',
+    {
+      schema: {
+        summary:
+          'The flights between two airports on a day, with fares for the whole party',
+        querystring: flightQuery,
+        response: { 200: listOf(flight) },
+      },
+    },
+    async ({ query }) => {
+      const flights = await ctx.providers.airline.searchFlights(
+        readSearch(ctx, query),
+      );
+      const onSale = flights.filter(each => !hasDeparted(ctx, each));
+      return { items: sortFlights(onSale, query.sort) };
+    },
+  );
+
+  app.post(
+    '/bookings',
+    {
+      schema: {
+        summary:
+          'Check the fare and prepare a booking, to pay with the purpose “flight”',
+        body: bookingRequest,
+        response: { 200: booking },
+      },
+    },
+    async ({ userId, body }) =>
+      view(await createBooking(ctx, userId, readBooking(body))),
+  );
+
+  app.post(
+    '/bookings/:id/cancel',
+    {
+      schema: {
+        summary: 'Cancel a booking, and refund the fare less the airline’s fee',
+        params: idParams,
+        response: { 200: booking },
+      },
+    },
+    async ({ userId, params: { id } }) =>
+      view(await cancelBooking(ctx, { userId, id })),
+  );
+
+  purchaseRoutes(app, ctx, { offer, noun: 'booking', schema: booking, view });
+}

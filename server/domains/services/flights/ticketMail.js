@@ -1,0 +1,49 @@
+import { cityOf } from '../../../../rules/airports.js';
+import { journeyOf, routeName } from '../../../../rules/flights.js';
+import { formatRupees } from '../../../../rules/index.js';
+import { sendMail } from '../../../platform/outbox.js';
+import { getUser } from '../../identity/index.js';
+
+function ticketText(t, { partnerRef, details }, language) {
+  const cabin = t(`ticketMail.${details.cabin}`);
+  const times = new Intl.DateTimeFormat(`${language}-IN`, {
+    timeZone: 'Asia/Kolkata',
+    dateStyle: 'full',
+    timeStyle: 'short',
+  });
+  const stop = (label, code, time) =>
+    `${label}: ${cityOf(code, language)} (${code}), ${times.format(new Date(time))}`;
+  const paragraphs = [
+    [`PNR: ${partnerRef}`],
+    ...details.segments.map(({ flightNo, from, to, depart, arrive }) => [
+      `${details.airline} ${flightNo}, ${cabin}`,
+      stop(t('ticketMail.departs'), from, depart),
+      stop(t('ticketMail.arrives'), to, arrive),
+    ]),
+    [
+      `${t('ticketMail.travellers', { count: details.passengers.length })}:`,
+      ...details.passengers.map(({ name, age }) => `${name} (${age})`),
+    ],
+    [
+      `${t('ticketMail.fare')}: ${formatRupees(details.fareP)}`,
+      `${t('ticketMail.fee')}: ${formatRupees(details.cancelFeeP)}`,
+    ],
+    [t('ticketMail.closing')],
+  ];
+  return paragraphs.map(lines => lines.join('\n')).join('\n\n');
+}
+
+export async function mailTicket(ctx, booking) {
+  const { userId, partnerRef, details } = booking;
+  if (!details.email) {
+    return;
+  }
+  const { language } = await getUser(ctx, userId);
+  const t = ctx.wordingIn(language);
+  const route = routeName(journeyOf(details), language);
+  await sendMail(ctx, {
+    to: details.email,
+    subject: t('ticketMail.subject', { route, pnr: partnerRef }),
+    text: ticketText(t, booking, language),
+  });
+}

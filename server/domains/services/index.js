@@ -1,0 +1,2 @@
+export * from './bills/index.js';
+export * from './partnerOrders/index.js';

@@ -1,0 +1,91 @@
+import { parseMessage } from '../../../rules/tickets.js';
+import { json } from '../../platform/database/index.js';
+import { conflict, found, parseField } from '../../platform/errors.js';
+import { sendNotice } from '../../platform/outbox.js';
+import { requestIdReused } from './open.js';
+import { previewOf } from './view.js';
+
+const MAX_MESSAGES = 200;
+
+// Whatever the status was: a shopper who writes on a closed ticket opens it again.
+const STATUS_AFTER_MESSAGE = { user: 'open', support: 'answered' };
+
+/** Staff give no `userId`, and reach any ticket. */
+export const getTicket = async ({ db }, { ticketId, userId = null }) =>
+  found(
+    await db.one`
+      select * from tickets where id = ${ticketId} and user_id = coalesce(${userId}, user_id)`,
+    'ticket',
+  );
+
+function isRepeat(ticket, { from, text, clientRequestId }) {
+  const earlier =
+    clientRequestId &&
+    ticket.messages.find(
+      sent => sent.from === from && sent.clientRequestId === clientRequestId,
+    );
+  if (earlier && earlier.text !== text) {
+    throw requestIdReused();
+  }
+  return Boolean(earlier);
+}
+
+function append({ db, clock }, ticket, message) {
+  const at = clock.now();
+  const status = STATUS_AFTER_MESSAGE[message.from];
+  // A second message does not send the shopper to the back of the queue.
+  const waitingSince = status === 'open' ? (ticket.waitingSince ?? at) : null;
+  const added = json([{ ...message, at }]);
+  return db.one`
+    update tickets set messages = messages || ${added}, status = ${status},
+      waiting_since = ${waitingSince}, updated_at = ${at}
+    where id = ${ticket.id} returning *`;
+}
+
+/** Adds the request's text as the sender's, once. `whenNew` runs first, in the same transaction. */
+async function addMessage(ctx, request, sender, whenNew) {
+  const text = parseField(request, 'text', parseMessage);
+  const message = { ...sender, text, clientRequestId: request.clientRequestId };
+  const { userId } = await getTicket(ctx, request);
+  return ctx.db.transactionFor(userId, async () => {
+    const ticket = await getTicket(ctx, request);
+    if (isRepeat(ticket, message)) {
+      return ticket;
+    }
+    await whenNew(ticket, text);
+    return append(ctx, ticket, message);
+  });
+}
+
+export const writeToSupport = (ctx, request) =>
+  addMessage(ctx, request, { from: 'user' }, ticket => {
+    if (ticket.messages.length >= MAX_MESSAGES) {
+      throw conflict(
+        'ticketFull',
+        'This conversation is full. Start a new one.',
+      );
+    }
+  });
+
+/** Takes `{ticketId, text, agent?, clientRequestId?}`. The shopper sees `agent`, a name. */
+export const replyToTicket = (ctx, request) =>
+  addMessage(
+    ctx,
+    request,
+    { from: 'support', agent: request.agent },
+    (ticket, text) =>
+      sendNotice(ctx, {
+        userId: ticket.userId,
+        code: 'ticketAnswered',
+        params: { reply: previewOf(text) },
+        about: { ticketId: ticket.id },
+      }),
+  );
+
+export const closeTicket = async ({ db, clock }, { ticketId, userId = null }) =>
+  found(
+    await db.one`
+      update tickets set status = 'closed', waiting_since = null, updated_at = ${clock.now()}
+      where id = ${ticketId} and user_id = coalesce(${userId}, user_id) returning *`,
+    'ticket',
+  );

@@ -1,0 +1,68 @@
+import { claimsOpenTo, parseMessage } from '../../../rules/tickets.js';
+import { HOUR_S } from '../../../rules/time.js';
+import { json } from '../../platform/database/index.js';
+import { badField, conflict, parseField } from '../../platform/errors.js';
+import { newId } from '../../platform/ids.js';
+import { consumeRateLimit } from '../../platform/rateLimits.js';
+import { getOrder } from '../commerce/index.js';
+import { getPayment } from '../money/index.js';
+
+const TICKET_LIMIT = { name: 'tickets', max: 30, windowS: HOUR_S };
+
+/** Checks that the order or payment is the user's own, and gives its name. */
+async function nameSubject(ctx, userId, { orderId, paymentId, claim }) {
+  if (claim && !orderId) {
+    throw badField(
+      'orderId',
+      'claimNeedsOrder',
+      'Choose the order that the claim is about.',
+    );
+  }
+  const order = orderId && (await getOrder(ctx, userId, orderId));
+  const payment = paymentId && (await getPayment(ctx, userId, paymentId));
+  if (claim && !claimsOpenTo(order).includes(claim)) {
+    throw conflict(
+      'claimNotOpen',
+      'That claim cannot be made on this order now.',
+    );
+  }
+  return order?.number ?? payment?.title ?? null;
+}
+
+const saysTheSame = (ticket, { text, ...subject }) =>
+  ticket.messages[0].text === text &&
+  Object.entries(subject).every(([field, value]) => ticket[field] === value);
+
+export const requestIdReused = () =>
+  conflict('requestIdReused', 'That request was used for a different message.');
+
+export function openTicket(ctx, userId, request) {
+  const { db, clock } = ctx;
+  const {
+    orderId = null,
+    paymentId = null,
+    claim = null,
+    clientRequestId = null,
+  } = request;
+  const text = parseField(request, 'text', parseMessage);
+  return db.transactionFor(userId, async () => {
+    const earlier = await db.one`
+      select * from tickets where user_id = ${userId} and client_request_id = ${clientRequestId}`;
+    if (earlier && !saysTheSame(earlier, { text, orderId, paymentId, claim })) {
+      throw requestIdReused();
+    }
+    if (earlier) {
+      return earlier;
+    }
+    const about = await nameSubject(ctx, userId, request);
+    await consumeRateLimit(ctx, TICKET_LIMIT, userId);
+    const at = clock.now();
+    const messages = json([{ from: 'user', text, at }]);
+    return db.one`
+      insert into tickets (user_id, id, client_request_id, order_id, payment_id, claim, about,
+        status, messages, waiting_since, created_at, updated_at)
+      values (${userId}, ${newId()}, ${clientRequestId}, ${orderId}, ${paymentId}, ${claim}, ${about},
+        'open', ${messages}, ${at}, ${at}, ${at})
+      returning *`;
+  });
+}

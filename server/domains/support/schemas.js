@@ -1,0 +1,32 @@
+import { MAX_MESSAGE_LENGTH } from '../../../rules/tickets.js';
+import {
+  array,
+  enumOf,
+  nullable,
+  object,
+  string,
+  text,
+  time,
+} from '../../platform/schemas.js';
+
+export const messageText = text(MAX_MESSAGE_LENGTH);
+
+export const ticket = object({
+  id: string,
+  userId: string,
+  orderId: nullable(string),
+  paymentId: nullable(string),
+  claim: nullable(string),
+  about: nullable(string),
+  subject: string,
+  status: enumOf(['open', 'answered', 'closed']),
+  messages: array(
+    object(
+      { from: enumOf(['user', 'support']), text: string, at: string },
+      { agent: string },
+    ),
+  ),
+  waitingSince: nullable(time),
+  createdAt: time,
+  updatedAt: time,
+});

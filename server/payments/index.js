@@ -1,8 +1,0 @@
-export { getBankOffers } from './bankOffers.js';
-export { findPendingPayout, sendPayout, startPayout } from './payouts.js';
-export { hasPendingPayment, listPaymentsFor } from './queries.js';
-export { recordPayment } from './record.js';
-export { refundPayment } from './refunds.js';
-export { payment as paymentSchema, refund as refundSchema } from './schemas.js';
-export { paymentView } from './view.js';
-export { bankReturnUrl } from './start.js';

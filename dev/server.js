@@ -1,7 +1,7 @@
 import { buildApi } from '../server/api.js';
 import { openContext } from '../server/context.js';
 import { collectNamed } from '../server/platform/modules.js';
-import { servingSettings } from '../server/platform/settings.js';
+import { servingSettings, wholeNumber } from '../server/platform/settings.js';
 import { importEach } from './support/importEach.js';
 import { openMovableClock } from './support/movableClock.js';
 import { demoSecret } from './support/secrets.js';
@@ -42,7 +42,11 @@ export async function openDemoServer({ env, port, dataDir, logDestination }) {
       ...collectNamed(standIns, 'settings'),
       ...env,
     },
-    moreSettings: servingSettings,
+    moreSettings: {
+      ...servingSettings,
+      // So that a catalogue with no rates can be tried out.
+      ASSUMED_GST_RATE_BP: wholeNumber({ default: undefined }),
+    },
     stamp: 'demo',
     providers: collectNamed(standIns, 'providers'),
     clock,

@@ -1,4 +1,5 @@
 import { rupees, sumOf } from './money.js';
+import { netOf } from './orderPricing.js';
 
 export const CASHBACK_TIERS = [
   { fromP: rupees(1_000), percent: 5 },
@@ -6,8 +7,9 @@ export const CASHBACK_TIERS = [
   { fromP: rupees(3_000), percent: 15 },
 ];
 
+/** What is paid for the groceries, after their share of any coupon. */
 export const groceryTotal = lines =>
-  sumOf(lines, line => (line.isGrocery ? line.priceP * line.qty : 0));
+  sumOf(lines, line => (line.isGrocery ? netOf(line) : 0));
 
 const cashbackPercent = groceryP =>
   CASHBACK_TIERS.filter(tier => tier.fromP <= groceryP).pop()?.percent ?? 0;

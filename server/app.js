@@ -8,6 +8,7 @@ import delivery from './domains/commerce/delivery/module.js';
 import fulfilment from './domains/commerce/fulfilment/module.js';
 import orders from './domains/commerce/orders/module.js';
 import ratings from './domains/commerce/ratings/module.js';
+import seller from './domains/commerce/seller/module.js';
 import recommendations from './domains/discovery/recommendations/module.js';
 import search from './domains/discovery/search/module.js';
 import accounts from './domains/identity/accounts/module.js';
@@ -38,7 +39,7 @@ export const DOMAINS = {
   messaging: { notices, mail, hub },
   money: { ledger, payments, bankLinks, wallet, transfers, history },
   catalogue: { catalogue },
-  commerce: { cart, delivery, orders, fulfilment, ratings },
+  commerce: { seller, cart, delivery, orders, fulfilment, ratings },
   discovery: { search, recommendations },
   services: { partnerOrders, recharge, bills, flights },
   media: { video, membership },

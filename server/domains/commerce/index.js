@@ -2,3 +2,4 @@ export * from './cart/index.js';
 export * from './delivery/index.js';
 export * from './fulfilment/index.js';
 export * from './orders/index.js';
+export * from './seller/index.js';

@@ -6,7 +6,8 @@ export const orderColumns = sql`o.*, (
   select json_agg(json_build_object(
     'productId', product_id, 'groupId', group_id, 'sku', sku, 'title', title, 'brand', brand,
     'options', options, 'image', image, 'isGrocery', is_grocery, 'qty', qty, 'priceP', price_p,
-    'mrpP', mrp_p, 'dealId', deal_id) order by position)
+    'mrpP', mrp_p, 'dealId', deal_id, 'bearsCoupon', bears_coupon, 'couponP', l.coupon_p,
+    'hsn', hsn, 'gstRateBp', gst_rate_bp) order by position)
   from order_lines l where (l.user_id, l.order_id) = (o.user_id, o.id)) as lines`;
 
 export const getOrder = async ({ db }, userId, id) =>
@@ -36,7 +37,10 @@ export const unpaidOrRequested = (
     union all
     select * from orders where unpaid_by = ${userId}) o`;
 
-const lineRow = ({ product, qty, priceP, dealId }, position) => ({
+const lineRow = (
+  { product, qty, priceP, dealId, bearsCoupon = false, couponP = 0 },
+  position,
+) => ({
   product_id: product.id,
   position,
   group_id: product.groupId,
@@ -50,6 +54,10 @@ const lineRow = ({ product, qty, priceP, dealId }, position) => ({
   price_p: priceP,
   mrp_p: product.mrpP,
   deal_id: dealId,
+  bears_coupon: bearsCoupon,
+  coupon_p: couponP,
+  hsn: product.hsn,
+  gst_rate_bp: product.gstRateBp,
 });
 
 /** Stores an unpaid order with a copy of its cart lines. */

@@ -58,6 +58,8 @@ const line = object({
   qty: count,
   priceP: count,
   mrpP: count,
+  couponP: count,
+  bearsCoupon: boolean,
 });
 
 export const order = object({
@@ -74,7 +76,10 @@ export const order = object({
   slotStart: nullable(time),
   slotEnd: nullable(time),
   payMethod: enumOf(PAY_METHODS),
+  buyerGstin: nullable(string),
+  buyerName: nullable(string),
   subtotalP: count,
+  couponP: count,
   deliveryFeeP: count,
   totalP: count,
   cashbackP: count,

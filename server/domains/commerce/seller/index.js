@@ -1,0 +1,2 @@
+export { gstRateOf, lacksGstRate, requireGstRates } from './rates.js';
+export { sellerOf } from './settings.js';

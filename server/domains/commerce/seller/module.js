@@ -1,0 +1,4 @@
+import { defineModule } from '../../../platform/defineModule.js';
+import { requireWholeSeller, settings } from './settings.js';
+
+export default defineModule({ settings, start: requireWholeSeller });

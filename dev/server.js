@@ -62,7 +62,7 @@ export async function openDemoServer({ env, port, dataDir, logDestination }) {
   }
 
   await ctx.startModules();
-  const api = await buildApi(ctx);
+  const api = await buildApi(ctx, { listsStaffRoutes: true });
   for (const { routes } of standIns.filter(standIn => standIn.routes)) {
     api.register(async scope => {
       await routes(scope, ctx);

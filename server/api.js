@@ -1,5 +1,7 @@
 import swagger from '@fastify/swagger';
 import swaggerUi from '@fastify/swagger-ui';
+import { MODULE_LANES } from './app.js';
+import { createLanes } from './platform/http/laneHooks.js';
 import { limitRate } from './platform/http/limits.js';
 import { createHttpServer } from './platform/http/server.js';
 import { collectNamed } from './platform/modules.js';
@@ -27,7 +29,18 @@ const closedByDefault = (ctx, guards, moduleName) => route => {
   }
 };
 
-export async function buildApi(ctx, options) {
+const isForStaff = ({ url }) => url.startsWith('/staff/');
+
+function laneOf(route, moduleName) {
+  const usual = Object.keys(MODULE_LANES).find(
+    lane => moduleName in MODULE_LANES[lane],
+  );
+  return (
+    route.config?.lane ?? (isForStaff(route) ? 'staff' : usual) ?? 'general'
+  );
+}
+
+export async function buildApi(ctx, { listsStaffRoutes, ...options } = {}) {
   const { REQUEST_ARRIVAL_SECONDS, REQUESTS_PER_MINUTE } = ctx.settings;
   const app = createHttpServer(ctx.log, {
     arriveWithinS: REQUEST_ARRIVAL_SECONDS,
@@ -44,9 +57,14 @@ export async function buildApi(ctx, options) {
       ([access, create]) => [access, create(app, ctx)],
     ),
   );
+  const putInLane = createLanes(app, ctx.db);
   for (const { name, routes } of ctx.modules) {
     app.register(async scope => {
       scope.addHook('onRoute', closedByDefault(ctx, guards, name));
+      scope.addHook('onRoute', route => {
+        putInLane(route, laneOf(route, name));
+        route.schema.hide ||= isForStaff(route) && !listsStaffRoutes;
+      });
       await routes?.(scope, ctx);
     });
   }

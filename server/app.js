@@ -47,6 +47,12 @@ export const DOMAINS = {
   composition: { storefront, payHub, staff, accountDeletion },
 };
 
+/** The lane of a module's requests, unless a route's `config.lane` names another. The rest are `general`. */
+export const MODULE_LANES = {
+  paying: { platform, payments, transfers, wallet, cart, orders },
+  browsing: { catalogue, search, storefront },
+};
+
 /** The names that `GET /health` lists while their module is on. Apps rely on them, so they stay. */
 export const PUBLIC_FEATURES = {
   accountDeletion,

@@ -3,7 +3,7 @@ import { systemClock } from './platform/clock.js';
 import { openDatabase } from './platform/database/index.js';
 import { migrate } from './platform/database/migrate.js';
 import { stampDatabase } from './platform/database/stamp.js';
-import { createJobs } from './platform/jobs.js';
+import { createJobs } from './platform/jobs/index.js';
 import { createLog } from './platform/log.js';
 import { checkNames, collectNamed } from './platform/modules.js';
 import { guardProviders } from './platform/providers.js';
@@ -80,7 +80,7 @@ export async function openContext({
   const stops = [];
   ctx.startModules = async () => {
     for (const { start } of ctx.modules) {
-      stops.push(await start?.(ctx));
+      stops.push(await db.inLane('jobs', () => start?.(ctx)));
     }
   };
   ctx.close = async () => {

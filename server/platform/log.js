@@ -1,7 +1,7 @@
 import pino from 'pino';
 
 // A partner's error can quote what it was sent: a phone number, a sign-in code, or a key in a query.
-const withoutSecrets = text =>
+export const withoutSecrets = text =>
   String(text).replace(/\?\S+=\S+|\d{5}[ -]?\d+/g, '…');
 
 // A database error's other fields quote the row, and so people's numbers and names.

@@ -20,7 +20,12 @@ export default defineModule({
   gauges: {
     oldest_due_job_age_seconds: ageGauge(
       'How long the oldest due job has waited',
-      sql`select min(run_at) from jobs`,
+      sql`with recursive heads as (
+        (select name, run_at from jobs order by name, run_at limit 1)
+        union all
+        select next.* from heads, lateral (
+          select name, run_at from jobs where name > heads.name order by name, run_at limit 1) next)
+      select min(run_at) from heads`,
     ),
   },
   routes(app, ctx) {
@@ -31,7 +36,8 @@ export default defineModule({
         schema: { summary: 'Whether the server is ready, and its features' },
       },
       async () => {
-        await ctx.db.one`select 1`;
+        // Changes nothing, but fails on a database that has turned read-only.
+        await ctx.db.run`delete from database_stamp where false`;
         return { status: 'ok', features: ctx.features };
       },
     );

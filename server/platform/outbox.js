@@ -17,6 +17,8 @@ export function sendNotice(ctx, { userId, code, params, about }) {
   });
 }
 
-/** Mailboxes drop a second mail with the same `id`. */
-export const sendMail = (ctx, { id = newId(), to, subject, text }) =>
-  ctx.jobs.enqueue('mail.send', { id, to, subject, text });
+/** Mailboxes drop a second mail with the same `id`. An attachment is `{filename, base64}`. */
+export const sendMail = (
+  ctx,
+  { id = newId(), to, subject, text, attachments },
+) => ctx.jobs.enqueue('mail.send', { id, to, subject, text, attachments });

@@ -23,12 +23,13 @@ const guardCall =
         { err, provider: name, call: method },
         'a provider did not answer',
       );
-      throw new ApiError(
+      const unavailable = new ApiError(
         503,
         'providerUnavailable',
         'Our partner is not answering. Try again in a moment.',
         { provider: name },
       );
+      throw Object.assign(unavailable, { cause: err });
     }
   };
 

@@ -41,7 +41,8 @@ export const storageSettings = {
   DATA_DIR: str({ default: '.data' }),
   DATABASE_URL: str({ default: undefined }),
   REPLICA_URL: str({ default: undefined }),
-  DATABASE_POOL_SIZE: atLeastOne({ default: 16 }),
+  DATABASE_POOL_SIZE: atLeastOne({ default: 30 }),
+  QUERY_TIMEOUT_SECONDS: atLeastOne({ default: 10 }),
   LOG_LEVEL: str({
     default: 'info',
     choices: ['silent', 'error', 'warn', 'info', 'debug'],

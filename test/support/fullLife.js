@@ -112,6 +112,7 @@ export async function liveFully(potli, shopper) {
     passkeys: await addPasskey(shopper, potli.urls.api),
   };
   await potli.advance(0);
+  [records.notices] = (await shopper.get('/notices')).items;
   return Object.fromEntries(
     Object.entries(records).map(([kind, { id }]) => [kind, id]),
   );

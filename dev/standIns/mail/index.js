@@ -17,9 +17,18 @@ const createSink = inbox =>
     onData(stream, { envelope }, done) {
       buffer(stream)
         .then(raw => PostalMime.parse(raw))
-        .then(({ from, subject, text }) => {
+        .then(({ from, subject, text, attachments }) => {
           for (const { address: to } of envelope.rcptTo) {
-            inbox.add({ from: from.address, to, subject, text: text.trim() });
+            inbox.add({
+              from: from.address,
+              to,
+              subject,
+              text: text.trim(),
+              attachments: attachments.map(({ filename, content }) => ({
+                filename,
+                bytes: content.byteLength,
+              })),
+            });
           }
         })
         .then(done, done);

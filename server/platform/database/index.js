@@ -41,7 +41,9 @@ export async function openDatabase(settings, log, requireName) {
     },
     subscribe(topic, listener) {
       requireName('event', topic);
-      topics.on(topic, listener);
+      topics.on(topic, message =>
+        queries.inLane('jobs', () => listener(message)),
+      );
     },
     close: () => engine.close(),
   };

@@ -18,12 +18,20 @@ export function createQueries(pool) {
   const storage = new AsyncLocalStorage();
 
   // Work that outlives a committed transaction is no longer part of it.
-  const current = () =>
-    storage.getStore()?.connection ? storage.getStore() : null;
+  function current() {
+    const open = storage.getStore()?.open;
+    return open?.connection ? open : null;
+  }
+
+  const currentLane = () => storage.getStore()?.lane;
 
   function execute(strings, values) {
     const query = sql(strings, ...values).compile(kysely);
-    return (current()?.connection ?? pool).query(query.sql, query.parameters);
+    return (current()?.connection ?? pool).query(
+      query.sql,
+      query.parameters,
+      currentLane(),
+    );
   }
 
   // One round trip, by the protocol that takes two statements but no parameters.
@@ -31,12 +39,13 @@ export function createQueries(pool) {
     sql`begin; ${lockUser(sql.lit(userId))}`.compile(kysely).sql;
 
   async function begin(work, userId) {
-    const connection = await pool.connect();
+    const lane = currentLane();
+    const connection = await pool.connect(lane);
     const open = { connection, afterwards: [], lockedUsers: new Set([userId]) };
     let result;
     try {
       await connection.query(userId ? beginFor(userId) : 'begin', []);
-      result = await storage.run(open, work);
+      result = await storage.run({ lane, open }, work);
       open.connection = null;
       const { command } = await connection.query('commit', []);
       if (command === 'ROLLBACK') {
@@ -83,6 +92,8 @@ export function createQueries(pool) {
     run,
     transaction,
     transactionFor,
+    /** Gives `work` the connections and time limit of a lane. A transaction stays in the one where it began. */
+    inLane: (lane, work) => storage.run({ lane, open: current() }, work),
     inTransaction: () => Boolean(current()),
     afterCommit: step => (current() ? current().afterwards.push(step) : step()),
   };

@@ -2,6 +2,7 @@ import { STATUS_CODES } from 'node:http';
 import { Refusal } from '../../../rules/index.js';
 import { isOutage } from '../database/outage.js';
 import { ApiError, notFound } from '../errors.js';
+import { busy } from './admission.js';
 import { explainValidation } from './validation.js';
 
 function asApiError(error, request) {
@@ -26,11 +27,7 @@ function asApiError(error, request) {
     return new ApiError(error.statusCode, 'badRequest', error.message);
   }
   if (isOutage(error)) {
-    return new ApiError(
-      503,
-      'unavailable',
-      'Potli is busy. Try again in a moment.',
-    );
+    return busy();
   }
   return new ApiError(
     500,
@@ -41,7 +38,8 @@ function asApiError(error, request) {
 
 export function replyWithError(error, request, reply) {
   const { status, code, message, details } = asApiError(error, request);
-  if (status >= 500) {
+  // A request that was turned away has its line in the log, and needs no stack.
+  if (status >= 500 && error.code !== 'unavailable') {
     request.log.error({ err: error }, 'request failed');
   }
   if (details.retryAfterS) {

@@ -28,6 +28,9 @@ export const nestingError = body =>
       )
     : null;
 
+export const callerOf = request =>
+  request.userId || request.staff?.id || request.ip;
+
 /**
  * A hook that stops one caller from taking a process for itself. It counts in memory, since a
  * query for each request would cost more than most of the requests do.
@@ -41,7 +44,7 @@ export function limitRate(clock, perMinute) {
       uses.clear();
       resetsAt = now + MINUTE_MS;
     }
-    const caller = request.userId || request.staff?.id || request.ip;
+    const caller = callerOf(request);
     uses.set(caller, (uses.get(caller) ?? 0) + 1);
     done(uses.get(caller) > perMinute ? tooManyRequests(resetsAt - now) : null);
   };

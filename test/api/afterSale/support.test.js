@@ -72,7 +72,7 @@ test('a push that is a day late is given up', async () => {
   await tell(await potli.shopper());
   await potli.advance(DAY_S + 1);
   await controls.post('/push/behaviour', {});
-  assert.deepEqual(await waitingJobs('notices.send'), []);
+  assert.deepEqual(await waitingJobs('notices.push'), []);
 });
 
 test('with no push provider a notice is still listed', async () => {

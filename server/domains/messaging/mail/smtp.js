@@ -1,15 +1,21 @@
 import { createTransport } from 'nodemailer';
 
-// Well inside a job's lease, so that no other process sends the same mail meanwhile.
 const WAIT_MS = 10_000;
 
-const isAddressRefused = ({ command, responseCode }) =>
-  command === 'RCPT TO' && responseCode >= 500;
+// RFC 3463's codes for a mailbox that does not exist, and the words of servers that give none. Any
+// other refusal, such as of relaying, a password or a quota, is the operator's to mend.
+const NO_SUCH_MAILBOX =
+  /\b5\.(1\.([1236]|10)|2\.1)\b|no such (user|mailbox|recipient)|(user|recipient) unknown|unknown (user|recipient)|(mailbox|account) does not exist/i;
+
+const isAddressRefused = ({ command, responseCode, response }) =>
+  command === 'RCPT TO' &&
+  responseCode >= 500 &&
+  NO_SUCH_MAILBOX.test(response);
 
 /** The job behind `sendMail`. A repeat has the same Message-ID, by which mailboxes drop it. */
 export async function deliverMail(
   { settings, log },
-  { id, to, subject, text },
+  { id, to, subject, text, attachments = [] },
 ) {
   const { SMTP_URL, MAIL_FROM } = settings;
   if (!SMTP_URL) {
@@ -30,6 +36,11 @@ export async function deliverMail(
       messageId: `<${id}@${MAIL_FROM.split('@')[1]}>`,
       subject,
       text,
+      attachments: attachments.map(({ filename, base64 }) => ({
+        filename,
+        content: base64,
+        encoding: 'base64',
+      })),
     });
   } catch (error) {
     if (!isAddressRefused(error)) {

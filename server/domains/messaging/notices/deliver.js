@@ -9,44 +9,45 @@ export const NOTICE_SENT = 'noticeSent';
 
 const WORTH_PUSHING_FOR_S = DAY_S;
 
-const storeOnce = (ctx, { id, userId, code, params }, notice, email) =>
-  ctx.db.transaction(async () => {
-    const now = ctx.clock.now();
-    const isNew = await ctx.db.run`
+/** The job behind `sendNotice`. The push and the mail are jobs of their own, so neither can hold up the list. */
+export async function deliverNotice(ctx, job) {
+  const { db, clock } = ctx;
+  const { id, userId, code, params = {}, about = {} } = job;
+  const user = await db.one`
+    select language, email, exists (select from devices where user_id = ${userId}) as has_device
+    from user_profiles where id = ${userId} and deleted_at is null`;
+  if (!user) {
+    return;
+  }
+  const notice = { id, about, ...wordsIn(ctx, user.language)(job) };
+  await db.transaction(async () => {
+    const isNew = await db.run`
       insert into notices (user_id, id, code, created_at, params, about)
-      values (${userId}, ${id}, ${code}, ${now},
-        ${json(params ?? {})}, ${json(notice.about)})
+      values (${userId}, ${id}, ${code}, ${clock.now()}, ${json(params)}, ${json(about)})
       on conflict do nothing`;
     if (!isNew) {
       return;
     }
-    ctx.db.publish(NOTICE_SENT, { userId, notice });
-    if (email && collectHooks(ctx.allModules, 'mailedNotices').includes(code)) {
+    db.publish(NOTICE_SENT, { userId, notice });
+    if (user.hasDevice && ctx.providers.push) {
+      const until = addSeconds(clock.now(), WORTH_PUSHING_FOR_S);
+      await ctx.jobs.enqueue('notices.push', { userId, notice, until });
+    }
+    if (
+      user.email &&
+      collectHooks(ctx.allModules, 'mailedNotices').includes(code)
+    ) {
       await sendMail(ctx, {
-        to: email,
+        to: user.email,
         subject: notice.title,
         text: notice.text,
       });
     }
   });
+}
 
-/** The job behind `sendNotice`. When the push service fails, only the push is repeated. */
-export async function deliverNotice(ctx, job) {
-  const { id, userId, about = {} } = job;
-  const user = await ctx.db.one`
-    select language, email,
-      (select created_at from notices where user_id = ${userId} and id = ${id}) as stored_at
-    from user_profiles where id = ${userId} and deleted_at is null`;
-  if (!user) {
-    return;
-  }
-  const { language, email, storedAt } = user;
-  const notice = { id, about, ...wordsIn(ctx, language)(job) };
-  await storeOnce(ctx, job, notice, email);
-
-  const isStale =
-    storedAt && addSeconds(storedAt, WORTH_PUSHING_FOR_S) < ctx.clock.now();
-  if (ctx.providers.push && !isStale) {
+export async function pushNotice(ctx, { userId, notice, until }) {
+  if (ctx.providers.push && ctx.clock.now() <= new Date(until)) {
     await pushToDevices(ctx, userId, notice);
   }
 }

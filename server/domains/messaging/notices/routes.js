@@ -1,3 +1,4 @@
+import { found } from '../../../platform/errors.js';
 import {
   PAGE_ROWS,
   pageOf,
@@ -10,6 +11,7 @@ import {
   count,
   enumOf,
   id,
+  idParams,
   object,
   string,
   text,
@@ -95,6 +97,25 @@ export function routes(app, ctx) {
       await ctx.db.run`
         update notices set is_read = true
         where user_id = ${userId} and id <= ${body.throughId} and not is_read`;
+      return readerOf(ctx, userId);
+    },
+  );
+
+  app.post(
+    '/notices/:id/read',
+    {
+      schema: {
+        summary: 'Mark one notice as read',
+        params: idParams,
+        response: { 200: unread },
+      },
+    },
+    async ({ userId, params }) => {
+      found(
+        await ctx.db
+          .run`update notices set is_read = true where user_id = ${userId} and id = ${params.id}`,
+        'notice',
+      );
       return readerOf(ctx, userId);
     },
   );

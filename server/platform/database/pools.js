@@ -1,0 +1,122 @@
+import { Socket } from 'node:net';
+import pg from 'pg';
+import { connectionsOf, LANES } from '../lanes.js';
+import { isConnectionLost } from './outage.js';
+import { isScript, readResult } from './rows.js';
+
+const MAX_PREPARED_STATEMENTS = 2000;
+
+// A frozen process loses its locks before those who wait for them run out of time.
+const IDLE_PART_OF_LIMIT = 0.8;
+// PostgreSQL ends a slow query itself, so one that stays silent for longer has lost its connection.
+const SILENT_PART_OF_LIMIT = 1.3;
+
+// Sent as statements, since PgBouncer refuses them as start-up parameters.
+const sessionSettings = limitMs =>
+  Object.entries({
+    // Compiling a query costs far more than running any of ours.
+    jit: 'off',
+    tcp_keepalives_idle: 15,
+    tcp_keepalives_interval: 5,
+    tcp_keepalives_count: 3,
+    statement_timeout: limitMs,
+    idle_in_transaction_session_timeout: Math.round(
+      limitMs * IDLE_PART_OF_LIMIT,
+    ),
+  })
+    .map(([name, value]) => `set ${name} = ${value}`)
+    .join('; ');
+
+const statementNames = new Map();
+
+// A named statement is parsed and planned once for each connection.
+function statementName(text) {
+  if (
+    !statementNames.has(text) &&
+    statementNames.size < MAX_PREPARED_STATEMENTS
+  ) {
+    statementNames.set(text, `s${statementNames.size}`);
+  }
+  return statementNames.get(text);
+}
+
+/** pg's own `end` waits for a goodbye, which a silent server never sends. */
+export class SeverableClient extends pg.Client {
+  constructor(config) {
+    const socket = new Socket();
+    super({ ...config, stream: () => socket });
+    this.sever = () => socket.destroy();
+  }
+}
+
+function lend(client, onLost) {
+  let isLost = false;
+  function fail(error) {
+    if (!isLost && isConnectionLost(error)) {
+      isLost = true;
+      client.sever();
+      onLost();
+    }
+    throw error;
+  }
+  return {
+    query: (text, values) =>
+      isScript(text, values)
+        ? client.query(text).then(() => ({ rows: [] }), fail)
+        : client
+            .query({
+              name: statementName(text),
+              text,
+              values,
+              rowMode: 'array',
+            })
+            .then(readResult, fail),
+    release: () => client.release(isLost),
+  };
+}
+
+/** A pool for each lane. `connect(lane)` lends `{query, release}`. */
+export function openPools(config, settings, warn) {
+  const idle = new Set();
+
+  // What befell one connection, such as a failover, has likely befallen the others.
+  function dropIdle() {
+    idle.forEach(client => client.sever());
+  }
+
+  function open(lane) {
+    const limitMs = Number.isFinite(lane.patience)
+      ? lane.patience * settings.QUERY_TIMEOUT_SECONDS * 1000
+      : 0;
+    const pool = new pg.Pool({
+      ...config,
+      Client: SeverableClient,
+      pipeline: true,
+      max: connectionsOf(lane, settings.DATABASE_POOL_SIZE),
+      query_timeout: limitMs * SILENT_PART_OF_LIMIT,
+      onConnect(client) {
+        // A connection that drops while lent out would otherwise end the process.
+        client.on('error', warn);
+        return client.query(sessionSettings(limitMs));
+      },
+    });
+    pool.on('error', () => {});
+    pool.on('release', (_error, client) => idle.add(client));
+    pool.on('acquire', client => idle.delete(client));
+    pool.on('remove', client => idle.delete(client));
+    return pool;
+  }
+
+  const pools = new Map(
+    Object.entries(LANES).map(([name, lane]) => [name, open(lane)]),
+  );
+  return {
+    connect: (lane = 'bulk') =>
+      pools
+        .get(lane)
+        .connect()
+        .then(client => lend(client, dropIdle)),
+    dropIdle,
+    end: () => Promise.all([...pools.values()].map(pool => pool.end())),
+  };
+}

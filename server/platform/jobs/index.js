@@ -1,0 +1,170 @@
+import { setTimeout as wait } from 'node:timers/promises';
+import { addSeconds } from '../../../rules/time.js';
+import { collectNamed } from '../modules.js';
+import * as queue from './queue.js';
+
+// Counted for each name, so that mail to a relay that hangs never keeps a refund waiting.
+const MAX_AT_ONCE = 16;
+const POLL_MS = 1000;
+// Under load, jobs are then claimed and deleted many at a time.
+const GATHER_MS = 20;
+const RENEW_AFTER_S = queue.LEASE_S / 3;
+
+/**
+ * A job is a row that commits with the change that needs it, and falls due by the server's
+ * clock. It runs at least once, so a handler must be safe to repeat. One that throws is retried
+ * until it passes; one that returns `{againAt}` runs again then.
+ */
+export function createJobs(ctx) {
+  const { db, clock, log } = ctx;
+  const handlers = collectNamed(ctx.modules, 'jobs');
+  const intervalsS = collectNamed(ctx.modules, 'schedules');
+  const allNames = Object.keys(handlers);
+  const running = new Map();
+  const wanted = new Set();
+  let ended = [];
+  let renewedAt = clock.now();
+  let lastRound = Promise.resolve();
+  let poll = null;
+
+  const warn = err => log.warn({ err }, 'jobs are waiting for the database');
+
+  async function perform(job) {
+    const { name, payload, failures } = job;
+    try {
+      const result = await handlers[name](ctx, payload);
+      const againAt = intervalsS[name]
+        ? addSeconds(clock.now(), intervalsS[name])
+        : result?.againAt;
+      return { job, againAt };
+    } catch (err) {
+      log.warn(
+        { err, job: name, failures },
+        'a job failed and will be retried',
+      );
+      return { job, error: err };
+    }
+  }
+
+  function begin(job) {
+    const finishing = perform(job).then(ending => {
+      running.delete(job.id);
+      ended.push(ending);
+      wake([job.name]);
+    });
+    running.set(job.id, { name: job.name, finishing });
+  }
+
+  async function recordEndings() {
+    const endings = ended;
+    ended = [];
+    const doneIds = [];
+    for (const { job, error, againAt } of endings) {
+      if (error) {
+        await queue.retryJob(ctx, job, error);
+      } else if (againAt) {
+        await queue.repeatJob(ctx, job, againAt);
+      } else {
+        doneIds.push(job.id);
+      }
+    }
+    if (doneIds.length > 0) {
+      await queue.deleteJobs(ctx, doneIds);
+    }
+  }
+
+  async function keepLeases() {
+    if (addSeconds(renewedAt, RENEW_AFTER_S) <= clock.now()) {
+      if (running.size > 0) {
+        await queue.renewLeases(ctx, [...running.keys()]);
+      }
+      renewedAt = clock.now();
+    }
+  }
+
+  async function claim(names) {
+    const rooms = new Map(names.map(name => [name, MAX_AT_ONCE]));
+    for (const { name } of running.values()) {
+      rooms.set(name, rooms.get(name) - 1);
+    }
+    const claimed = await queue.claimJobs(ctx, {
+      names,
+      rooms: names.map(name => rooms.get(name)),
+      heldIds: [...running.keys(), ...ended.map(({ job }) => job.id)],
+    });
+    claimed.sort((a, b) => a.id - b.id).forEach(begin);
+    return claimed.length;
+  }
+
+  // Rounds take turns, so that a renewed lease never overwrites the time of a job's next run.
+  function inTurn(round) {
+    lastRound = lastRound.then(() => db.inLane('jobs', round)).catch(warn);
+    return lastRound;
+  }
+
+  const workRound = names =>
+    inTurn(async () => {
+      await recordEndings();
+      await keepLeases();
+      return claim(names);
+    });
+
+  async function wake(names) {
+    const isWaking = wanted.size > 0;
+    names.filter(name => name in handlers).forEach(name => wanted.add(name));
+    if (isWaking || wanted.size === 0) {
+      return;
+    }
+    await wait(GATHER_MS);
+    const gathered = [...wanted];
+    wanted.clear();
+    if (poll) {
+      workRound(gathered);
+    }
+  }
+
+  const allFinished = () =>
+    Promise.all([...running.values()].map(({ finishing }) => finishing));
+
+  return {
+    async enqueue(name, payload, { at } = {}) {
+      ctx.requireName('job', name);
+      await queue.insertJob(ctx, name, payload, at ?? clock.now());
+      if (!at) {
+        db.afterCommit(() => wake([name]));
+      }
+    },
+
+    async start() {
+      for (const [name, intervalS] of Object.entries(intervalsS)) {
+        await queue.insertRecurringJob(
+          ctx,
+          name,
+          addSeconds(clock.now(), intervalS),
+        );
+      }
+      poll = setInterval(wake, POLL_MS, allNames);
+      wake(allNames);
+    },
+
+    /** Resolves once nothing is due or running in this process. */
+    async runDue() {
+      for (let isBusy = true; isBusy;) {
+        await allFinished();
+        isBusy = await inTurn(async () => {
+          const wasRunning = running.size > 0;
+          await recordEndings();
+          return (await claim(allNames)) > 0 || wasRunning;
+        });
+      }
+    },
+
+    async stop() {
+      clearInterval(poll);
+      poll = null;
+      await lastRound;
+      await allFinished();
+      await inTurn(recordEndings);
+    },
+  };
+}

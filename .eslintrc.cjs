@@ -41,7 +41,7 @@ const zones = [
   {
     target: 'server/domains/money/payments',
     from: 'server/domains/money',
-    except: ['payments', 'ledger/index.js'],
+    except: ['payments', 'ledger/index.js', 'bankLinks/index.js'],
   },
   {
     target: 'server/domains/money/ledger',

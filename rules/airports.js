@@ -83,10 +83,6 @@ export const AIRPORTS = new Map(
 export const cityOf = (code, language = 'en') =>
   AIRPORTS.get(code)?.city[language] ?? code;
 
-export const translateCity = (name, language) =>
-  [...AIRPORTS.values()].find(({ city }) => city.en === name)?.city[language] ??
-  name;
-
 const wordsOf = text =>
   cleanTyped(text)
     .toUpperCase()

@@ -1,4 +1,4 @@
-import { AIRPORTS, cityOf, translateCity } from './airports.js';
+import { AIRPORTS, cityOf } from './airports.js';
 import { Refusal } from './refusal.js';
 import { addDays, istDay } from './time.js';
 import { cleanTyped } from './typedInput.js';
@@ -68,12 +68,6 @@ export function journeyOf({ segments }) {
 
 export const routeName = ({ from, to }, language) =>
   `${cityOf(from, language)} – ${cityOf(to, language)}`;
-
-export const translateRouteName = (name, language) =>
-  name
-    .split(' – ')
-    .map(city => translateCity(city, language))
-    .join(' – ');
 
 export const cancellationRefundP = ({ fareP, cancelFeeP }) =>
   Math.max(fareP - cancelFeeP, 0);

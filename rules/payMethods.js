@@ -1,14 +1,25 @@
 import { formatRupees, rupees } from './money.js';
 import { Refusal } from './refusal.js';
 
-export const PAY_METHODS = [
-  'wallet',
-  'upi',
-  'card',
-  'emi',
-  'netbanking',
-  'cod',
-];
+/**
+ * Every way to pay: its name for staff, and the ledger account that its money comes from. A
+ * method whose account is `bank` goes through a payment partner.
+ */
+export const METHODS = {
+  wallet: { label: 'Wallet', account: 'wallet' },
+  upi: { label: 'UPI', account: 'bank' },
+  card: { label: 'Card', account: 'bank' },
+  emi: { label: 'EMI', account: 'bank' },
+  netbanking: { label: 'Net banking', account: 'bank' },
+  cod: { label: 'Cash on delivery', account: 'cash' },
+  store: { label: 'App store', account: 'store' },
+};
+
+/** Those that a shopper chooses in Potli. */
+export const PAY_METHODS = Object.keys(METHODS).filter(
+  name => name !== 'store',
+);
+
 export const COD_LIMIT_P = rupees(50_000);
 export const EMI_MINIMUM_P = rupees(3_000);
 

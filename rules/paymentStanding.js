@@ -1,8 +1,9 @@
-// A late success stands for these, so a second try could move the money twice.
-const IRREVOCABLE = ['transfer', 'addMoney'];
+import { PURPOSES } from './paymentPurposes.js';
+import { STAGES } from './paymentStages.js';
 
-export const awaitsBank = ({ stage }) =>
-  stage === 'pending' || stage === 'timedOut';
+const moneyOf = ({ stage }) => STAGES[stage]?.money;
+
+export const awaitsBank = payment => moneyOf(payment) === 'unknown';
 
 export const hasRefundOnItsWay = ({ refunds = [] }) =>
   refunds.some(({ landedAt }) => !landedAt);
@@ -10,12 +11,13 @@ export const hasRefundOnItsWay = ({ refunds = [] }) =>
 /** Its money has yet to come to rest. */
 export const isUnsettled = payment =>
   awaitsBank(payment) ||
-  ['reversing', 'paidLate'].includes(payment.stage) ||
+  moneyOf(payment) === 'returning' ||
   hasRefundOnItsWay(payment);
 
+/** Where a late success stands, a second try could move the money twice. */
 export const mayBeTriedAgain = payment =>
   payment.status === 'failed' &&
-  !(awaitsBank(payment) && IRREVOCABLE.includes(payment.purpose));
+  !(awaitsBank(payment) && PURPOSES[payment.purpose]?.irrevocable);
 
 /** Time ran out with no sign that the payer approved it, so the bank may still cancel it. */
 export const seemsAbandoned = ({ stage, responseCode }) =>

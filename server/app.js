@@ -37,7 +37,7 @@ export const DOMAINS = {
   platform: { platform },
   identity: { accounts, passkeys, addresses },
   messaging: { notices, mail, hub },
-  money: { ledger, payments, bankLinks, wallet, transfers, history },
+  money: { ledger, bankLinks, payments, wallet, transfers, history },
   catalogue: { catalogue },
   commerce: { seller, cart, delivery, orders, fulfilment, ratings },
   discovery: { search, recommendations },

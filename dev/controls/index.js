@@ -27,7 +27,7 @@ async function makeShopper({ ctx, callStandIns }, wishes) {
     const legs = { cash: -wishes.walletP, wallet: wishes.walletP };
     await postJournalEntry(ctx, {
       userId,
-      movement: 'opening',
+      key: 'opening',
       reason: 'addMoney',
       legs,
     });

@@ -1,10 +1,13 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
+import { postJournalEntry } from '../../server/domains/money/index.js';
+import { checkPurposes } from '../../server/domains/money/payments/purposes.js';
 import { collectHooks } from '../../server/platform/modules.js';
 import { sendNotice } from '../../server/platform/outbox.js';
 import { potliForTests } from '../support/suite.js';
 
-const { api, ctx } = await potliForTests();
+const potli = await potliForTests();
+const { api, ctx } = potli;
 
 test('every table and view has an owner', async () => {
   const stored = await ctx.db.many`
@@ -36,3 +39,18 @@ test('/health lists the features that 0.1.0 did', async () => {
     [],
   );
 });
+
+test('the database refuses an unknown ledger account', async () => {
+  const { userId } = await potli.shopper();
+  const legs = { cash: -100, walet: 100 };
+  await assert.rejects(
+    postJournalEntry(ctx, { userId, key: 'gift', reason: 'cashback', legs }),
+    { constraint: 'known_account' },
+  );
+});
+
+test('a purpose that the table of purposes lacks is refused at start', () =>
+  assert.throws(
+    () => checkPurposes({ allModules: [{ purposes: { giftCard: {} } }] }),
+    /purpose "giftCard" is not in/,
+  ));

@@ -10,8 +10,6 @@ const ORDER = Object.keys(DOMAINS);
 const NOT_YET_MOVED = [
   'server/composition/staff/catalogue/',
 
-  'server/composition/staff/payments/',
-
   'server/composition/staff/counts.js',
   'server/composition/staff/orders/',
   'server/composition/staff/tickets/',

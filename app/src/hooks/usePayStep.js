@@ -1,4 +1,4 @@
-import { PURCHASE_METHODS } from '@potli/rules/purchases.js';
+import { PURPOSES } from '@potli/rules/paymentPurposes.js';
 import { hashKey, useMutation } from '@tanstack/react-query';
 import { useRef } from 'react';
 import { fetchPayment } from '../api/payments';
@@ -23,7 +23,7 @@ const isStillBeingPaid = async ({ paymentId }) =>
  * the `amountP` on show, and ends on the route `success`.
  */
 export function usePayStep({ purpose, amountP, create, success, onError }) {
-  const choice = usePayChoice({ amountP, methods: PURCHASE_METHODS });
+  const choice = usePayChoice({ amountP, methods: PURPOSES[purpose].methods });
   const { pay } = usePayment();
   const isBuying = useRef(false);
 

@@ -1,4 +1,4 @@
-import { translateRouteName } from '@potli/rules/flights.js';
+import { routeName } from '@potli/rules/flights.js';
 import { knownResponseCode } from '@potli/rules/responseCodes.js';
 import { i18n } from '../i18n';
 import { formatDay, formatShortDate, formatTime } from './dates';
@@ -17,13 +17,16 @@ export const cardLabel = ({ network, last4 }) => `${network} ••${last4}`;
 /** What the bank, and not the wallet, pays or gets back. */
 export const bankPartP = ({ amountP, walletP }) => amountP - walletP;
 
-/** The server's title, in the user's language where it is not a name. */
-export const titleOf = ({ purpose, title }) =>
-  i18n.t([`payment:titles.${purpose}`, 'payment:titles.other'], {
-    title:
-      purpose === 'flight' ? translateRouteName(title, i18n.language) : title,
-    number: title?.split(' ').pop(),
-  });
+const SUBJECTS = {
+  addMoney: () => i18n.t('payment:titles.addMoney'),
+  membership: () => i18n.t('payment:titles.membership'),
+  order: ({ number }) => number && i18n.t('payment:titles.order', { number }),
+  flight: route => route.from && routeName(route, i18n.language),
+};
+
+/** What was paid for, in the user's language. Where that is a name, it is the server's title. */
+export const titleOf = ({ purpose, subject, title }) =>
+  SUBJECTS[purpose]?.(subject ?? {}) ?? title;
 
 export function formatWhen(time, { withTime = true } = {}) {
   const day = formatDay(time, formatShortDate);

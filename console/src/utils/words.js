@@ -1,4 +1,5 @@
 import { formatRupees } from '@potli/rules';
+import { STAGES } from '@potli/rules/paymentStages.js';
 
 // A state is `[label, tone]`, as `Pill` shows it.
 
@@ -27,15 +28,20 @@ export const TICKET_STATES = {
   closed: ['Closed'],
 };
 
+const MONEY_TONES = {
+  unknown: 'caution',
+  untouched: 'negative',
+  kept: 'positive',
+  returning: 'caution',
+};
+
 export const PAYMENT_STATES = {
-  pending: ['Pending', 'caution'],
-  paid: ['Paid', 'positive'],
-  declined: ['Declined', 'negative'],
-  timedOut: ['Timed out', 'caution'],
-  reversing: ['Being reversed', 'caution'],
-  reversed: ['Reversed'],
-  paidLate: ['Paid too late', 'caution'],
-  refundedLate: ['Refunded'],
+  ...Object.fromEntries(
+    Object.entries(STAGES).map(([name, { label, money }]) => [
+      name,
+      [label, MONEY_TONES[money]],
+    ]),
+  ),
   refunded: ['Refunded'],
   partlyRefunded: ['Part refunded'],
 };
@@ -56,21 +62,13 @@ export const WHERE_THE_MONEY_IS = {
   pending: 'Waiting for the payer or the bank.',
   paid: 'The money arrived.',
   declined: 'Nothing was taken.',
+  abandoned:
+    'The payer left without paying. Any money that still comes is refunded.',
   timedOut: 'No answer in five minutes. Potli keeps asking the bank.',
-  reversing: 'Debited, then failed. The bank was asked to send it back.',
+  reversing: 'Debited, then failed. The bank is to send it back.',
   reversed: 'The bank sent the money back.',
   paidLate: 'Debited after it had failed. A refund was started.',
   refundedLate: 'The refund reached the bank.',
-};
-
-export const PURPOSES = {
-  order: 'Order',
-  transfer: 'Transfer',
-  addMoney: 'Wallet top-up',
-  recharge: 'Recharge',
-  bill: 'Bill',
-  flight: 'Flight',
-  membership: 'Membership',
 };
 
 export const PARTNER_ANSWERS = {
@@ -79,16 +77,6 @@ export const PARTNER_ANSWERS = {
   failed: 'Refused',
   cancelling: 'None yet to the cancellation. Potli keeps asking',
   cancelled: 'Cancelled',
-};
-
-export const METHODS = {
-  wallet: 'Wallet',
-  upi: 'UPI',
-  card: 'Card',
-  emi: 'EMI',
-  netbanking: 'Net banking',
-  cod: 'Cash on delivery',
-  store: 'App store',
 };
 
 export const DELIVERY_TYPES = {

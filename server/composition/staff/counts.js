@@ -2,18 +2,14 @@ import { sql } from '../../platform/database/index.js';
 import { count, object } from '../../platform/schemas.js';
 import { forStaff } from './access.js';
 import { QUEUES } from './orders/queries.js';
-import { problemRows } from './payments/problems.js';
+import { countProblems } from './payments/problems.js';
 
 // Counting stops here, so that a long queue costs no more than a short one.
 const MAX_COUNT = 100;
 
 async function countWork(ctx) {
-  const problems = Object.values(problemRows(ctx)).map(
-    rows => sql`select from (${rows}) kind`,
-  );
   const work = [
     ['tickets', sql`select from tickets where status = 'open'`],
-    ['problems', sql.join(problems, sql` union all `)],
     ...QUEUES.map(status => [
       status,
       sql`select from orders where status = ${status}`,
@@ -23,7 +19,10 @@ async function countWork(ctx) {
     ([name, rows]) =>
       sql`(select count(*) from (${rows} limit ${MAX_COUNT}) counted) as ${sql.id(name)}`,
   );
-  return ctx.db.one`select ${sql.join(columns)}`;
+  return {
+    ...(await ctx.db.one`select ${sql.join(columns)}`),
+    problems: await countProblems(ctx),
+  };
 }
 
 export function countRoutes(app, ctx) {

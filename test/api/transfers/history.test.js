@@ -170,6 +170,25 @@ test('the history is filtered and searched', async () => {
   );
 });
 
+test('every payment is under a status, and a timed-out one under Pending too', async () => {
+  const shopper = await potli.shopper();
+  const order = await placeOrder(shopper, groceries);
+  await shopper.post(`/orders/${order.id}/cancel`);
+  await sendMoney(potli, shopper, {}, { outcome: 'silent' });
+  await potli.advance(6 * MINUTE_S);
+  const listed = async status =>
+    (await shopper.get(`/transactions?status=${status}`)).items
+      .filter(({ kind }) => kind === 'payment')
+      .map(item => [item.purpose, item.subject, item.status]);
+  const timedOut = [['transfer', {}, 'failed']];
+  assert.deepEqual(await listed('success'), []);
+  assert.deepEqual(await listed('pending'), timedOut);
+  assert.deepEqual(await listed('failed'), timedOut);
+  assert.deepEqual(await listed('refunded'), [
+    ['order', { number: order.number }, 'refunded'],
+  ]);
+});
+
 test('a bad filter or cursor is refused by name', async () => {
   const shopper = await potli.shopper();
   const bad = [

@@ -1,4 +1,5 @@
 import { formatRupees } from '@potli/rules';
+import { PURPOSES } from '@potli/rules/paymentPurposes.js';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import * as Routes from '../../constants/routes.js';
@@ -9,13 +10,6 @@ const ICONS = {
   refund: 'cash-refund',
   cashback: 'basket-outline',
   received: 'arrow-bottom-left',
-  transfer: 'send-outline',
-  order: 'shopping-outline',
-  addMoney: 'wallet-plus-outline',
-  recharge: 'cellphone',
-  bill: 'receipt-text-outline',
-  flight: 'airplane',
-  membership: 'crown-outline',
 };
 const TONES = {
   pending: 'caution',
@@ -30,7 +24,7 @@ function iconOf({ kind, purpose, stage, isScanned }) {
   }
   return isScanned
     ? 'storefront-outline'
-    : (ICONS[kind] ?? ICONS[purpose] ?? 'currency-inr');
+    : (ICONS[kind] ?? PURPOSES[purpose]?.icon ?? 'currency-inr');
 }
 
 export function SignedAmount({ amountP }) {

@@ -1,5 +1,6 @@
 import { formatRupees, parseAmount } from '@potli/rules';
 import { rupees } from '@potli/rules/money.js';
+import { PURPOSES } from '@potli/rules/paymentPurposes.js';
 import { amountAsTyped, typedAmountP } from '@potli/rules/typedAmount.js';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -22,7 +23,7 @@ import { useParsedForm } from '../../hooks/useParsedForm';
 import { usePayChoice } from '../../hooks/usePayChoice';
 import { usePayment } from '../../hooks/usePayment';
 
-const METHODS = ['upi', 'card', 'netbanking'];
+const METHODS = PURPOSES.addMoney.methods;
 const USUAL_AMOUNTS_P = [500, 1000, 2000].map(rupees);
 
 export function AddMoneyScreen({ route }) {

@@ -1,3 +1,4 @@
+import { PURPOSES } from '@potli/rules/paymentPurposes.js';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Card, Chip, ListRow, Row, Sheet } from '../../components';
@@ -5,22 +6,11 @@ import { PERIODS } from './periods';
 
 const FILTERS = {
   type: {
-    values: [
-      'transfer',
-      'received',
-      'order',
-      'addMoney',
-      'recharge',
-      'bill',
-      'flight',
-      'membership',
-      'refund',
-      'cashback',
-    ],
+    values: [...Object.keys(PURPOSES), 'received', 'refund', 'cashback'],
     label: (t, value) => t(`type.${value}`),
   },
   status: {
-    values: ['success', 'pending', 'failed'],
+    values: ['success', 'pending', 'failed', 'refunded'],
     label: (t, value) => t(`status.${value}`),
   },
   period: {

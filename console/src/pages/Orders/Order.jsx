@@ -1,3 +1,4 @@
+import { METHODS } from '@potli/rules/payMethods.js';
 import {
   mdiBadgeAccountOutline,
   mdiHistory,
@@ -14,7 +15,7 @@ import { ShopperCard } from '../../components/Shopper.jsx';
 import { Loaded } from '../../components/States.jsx';
 import { Timeline } from '../../components/Timeline.jsx';
 import { describeAction } from '../../utils/actions.js';
-import { joinFacts, METHODS, ORDER_STATES } from '../../utils/words.js';
+import { joinFacts, ORDER_STATES } from '../../utils/words.js';
 import { PaymentsCard, RefundsCard } from '../Payments/parts.jsx';
 import { GuaranteeRefund } from './GuaranteeRefund.jsx';
 import { arrivalOf, Lines, totalsOf } from './parts.jsx';
@@ -74,7 +75,7 @@ const Details = ({ order }) => (
       <Card
         icon={mdiPackageVariantClosed}
         title="Items"
-        note={METHODS[order.payMethod]}
+        note={METHODS[order.payMethod].label}
       >
         <Lines lines={order.lines} />
         <Facts facts={totalsOf(order)} />

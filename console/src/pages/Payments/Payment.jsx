@@ -1,5 +1,6 @@
 import { mdiHistory, mdiReceiptTextOutline } from '@mdi/js';
 import { formatRupees } from '@potli/rules';
+import { PURPOSES } from '@potli/rules/paymentPurposes.js';
 import { Link } from 'wouter';
 import { useRecord } from '../../api/queries.js';
 import { Card } from '../../components/Card.jsx';
@@ -13,7 +14,6 @@ import {
   joinFacts,
   PARTNER_ANSWERS,
   PAYMENT_STATES,
-  PURPOSES,
   rupeesIfAny,
   WHERE_THE_MONEY_IS,
 } from '../../utils/words.js';
@@ -24,7 +24,7 @@ const factsOf = payment => ({
     payment.purpose === 'order' ? (
       <Link href={`/orders/${payment.refId}`}>{payment.title}</Link>
     ) : (
-      joinFacts(PURPOSES[payment.purpose], payment.title)
+      joinFacts(PURPOSES[payment.purpose].label, payment.title)
     ),
   'Partner’s answer': PARTNER_ANSWERS[payment.purchase?.status],
   'Partner’s reference': payment.purchase?.partnerRef,

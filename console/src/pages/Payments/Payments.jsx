@@ -1,5 +1,6 @@
 import { mdiCurrencyInr } from '@mdi/js';
 import { formatRupees } from '@potli/rules';
+import { PURPOSES } from '@potli/rules/paymentPurposes.js';
 import { useList } from '../../api/queries.js';
 import { SearchBox, useFilters } from '../../components/Filters.jsx';
 import { Page } from '../../components/Page.jsx';
@@ -10,14 +11,14 @@ import {
   timeColumn,
   TwoLines,
 } from '../../components/Table.jsx';
-import { joinFacts, PURPOSES } from '../../utils/words.js';
+import { joinFacts } from '../../utils/words.js';
 import { methodOf, PaymentPill } from './parts.jsx';
 
 export const PAYMENT_COLUMNS = [
   {
     title: 'Payment',
     cell: ({ id, title, purpose, gatewayRef }) => (
-      <TwoLines below={joinFacts(PURPOSES[purpose], gatewayRef)}>
+      <TwoLines below={joinFacts(PURPOSES[purpose].label, gatewayRef)}>
         <RowLink href={`/payments/${id}`}>{title}</RowLink>
       </TwoLines>
     ),

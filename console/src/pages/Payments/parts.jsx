@@ -1,12 +1,12 @@
 import { mdiCashRefund, mdiCurrencyInr } from '@mdi/js';
 import { formatRupees } from '@potli/rules';
+import { METHODS } from '@potli/rules/payMethods.js';
 import { Card } from '../../components/Card.jsx';
 import { Pill } from '../../components/Pill.jsx';
 import { RowLink, TwoLines } from '../../components/Table.jsx';
 import { formatTime } from '../../utils/time.js';
 import {
   joinFacts,
-  METHODS,
   PAYMENT_STATES,
   REFUND_REASONS,
   REFUND_STATES,
@@ -14,8 +14,8 @@ import {
 
 export const methodOf = ({ method, walletP }) =>
   walletP > 0 && method !== 'wallet'
-    ? `Wallet + ${METHODS[method]}`
-    : METHODS[method];
+    ? `Wallet + ${METHODS[method].label}`
+    : METHODS[method].label;
 
 function stateOf({ stage, status, refundedP }) {
   if (stage !== 'paid' || refundedP === 0) {

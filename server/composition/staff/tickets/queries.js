@@ -3,7 +3,7 @@ import { orderDetail } from '../../../domains/commerce/index.js';
 import { getTicket, ticketView } from '../../../domains/support/index.js';
 import { sql } from '../../../platform/database/index.js';
 import { PAGE_ROWS, pageOf, startAfter } from '../../../platform/paging.js';
-import { paymentsBeside } from '../payments/queries.js';
+import { paymentsBeside } from '../../../domains/money/index.js';
 import { getShopper, SHOPPER } from '../shoppers.js';
 
 const TICKETS = sql`select t.*, ${SHOPPER} from tickets t join user_profiles u on u.id = t.user_id`;

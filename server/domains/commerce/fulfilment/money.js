@@ -12,6 +12,7 @@ export const recordCash = (ctx, order) =>
     purpose: 'order',
     refId: order.id,
     title: `Order ${order.number}`,
+    subject: { number: order.number },
     amountP: order.totalP,
     method: 'cod',
   });
@@ -24,7 +25,7 @@ export async function creditCashback(ctx, order, paymentId) {
     await postJournalEntry(ctx, {
       userId,
       paymentId,
-      movement: `${id}:cashback`,
+      key: `${id}:cashback`,
       reason: 'cashback',
       legs: { cashback: -amountP, wallet: amountP },
     });
@@ -46,7 +47,7 @@ export async function payBack(
     await postJournalEntry(ctx, {
       userId,
       paymentId,
-      movement: `${id}:${key}:cashback`,
+      key: `${id}:${key}:cashback`,
       reason: 'cashback',
       legs: { sales: -cashbackP, cashback: cashbackP },
     });

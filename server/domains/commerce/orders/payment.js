@@ -1,4 +1,4 @@
-import { methodRefusal, PAY_METHODS } from '../../../../rules/payMethods.js';
+import { methodRefusal } from '../../../../rules/payMethods.js';
 import { badField, conflict } from '../../../platform/errors.js';
 import { hasPendingPayment } from '../../money/index.js';
 import { confirmOrder } from './confirm.js';
@@ -25,11 +25,14 @@ function checkPayable(ctx, order) {
 }
 
 export const orderPurpose = {
-  methods: PAY_METHODS.filter(method => method !== 'cod'),
   async owed(ctx, { userId, refId }) {
     const order = await getOrder(ctx, userId, refId);
     checkPayable(ctx, order);
-    return { amountP: order.totalP, title: `Order ${order.number}` };
+    return {
+      amountP: order.totalP,
+      title: `Order ${order.number}`,
+      subject: { number: order.number },
+    };
   },
   async onSuccess(ctx, { userId, refId, method }) {
     // Cash is recorded at delivery, long after its order was placed.

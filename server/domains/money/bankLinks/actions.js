@@ -1,6 +1,8 @@
 import { found } from '../../../platform/errors.js';
-import { bankReturnUrl } from '../payments/index.js';
 import { getLink } from './links.js';
+
+export const bankReturnUrl = ({ settings }) =>
+  `${settings.PUBLIC_URL}/bank/return`;
 
 /** Both actions need the PIN, so both happen on the bank's page. */
 export async function startAction(ctx, userId, linkId, action) {

@@ -10,7 +10,7 @@ import {
   string,
   text,
 } from '../../../platform/schemas.js';
-import { getBankOffers } from '../payments/index.js';
+import { getBankOffers } from './bankOffers.js';
 import { readAction, startAction } from './actions.js';
 import {
   findAccounts,

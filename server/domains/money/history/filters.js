@@ -1,23 +1,26 @@
 import { addDays, startOfIstDay } from '../../../../rules/time.js';
 import { cleanTyped } from '../../../../rules/typedInput.js';
 import { sql } from '../../../platform/database/index.js';
+import { AWAITS_BANK, stageIs } from '../payments/index.js';
 
 const ALWAYS = sql`true`;
 const NEVER = sql`false`;
 
+const statusIs = wanted => stageIs(({ status }) => status === wanted);
+
 export const STATUS_CONDITIONS = {
   success: {
-    payment: sql`p.stage = 'paid' and p.refunded_p < p.amount_p`,
+    payment: sql`${statusIs('success')} and p.refunded_p < p.amount_p`,
     refund: sql`t.landed_at is not null`,
     cashback: ALWAYS,
     received: ALWAYS,
   },
-  pending: {
-    payment: sql`p.stage = 'pending'`,
-    refund: sql`t.landed_at is null`,
-  },
-  failed: {
-    payment: sql`p.stage in ('declined', 'timedOut', 'reversing', 'reversed')`,
+  // A payment that timed out is listed here as well as under `failed`.
+  pending: { payment: AWAITS_BANK, refund: sql`t.landed_at is null` },
+  failed: { payment: statusIs('failed') },
+  refunded: {
+    payment: sql`(p.user_id, p.id) in (select user_id, payment_id from refunds)
+      and (${statusIs('refunded')} or p.refunded_p = p.amount_p)`,
   },
 };
 

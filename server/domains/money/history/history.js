@@ -5,7 +5,7 @@ import { hasStatus, hasWords, inPeriod, transactionId } from './filters.js';
 
 const NEARBY_ROWS = 300;
 
-const OF_PAYMENT = sql`p.id as payment_id, p.purpose, p.title, p.stage, p.refunded_p, p.bank_request, p.gateway_ref`;
+const OF_PAYMENT = sql`p.id as payment_id, p.purpose, p.title, p.subject, p.stage, p.refunded_p, p.bank_request, p.gateway_ref`;
 
 const SOURCES = {
   payment: (userId, { type }) => sql`
@@ -28,7 +28,7 @@ const SOURCES = {
   received: userId => sql`
     select 'received' as kind, t.id as key, t.created_at, t.amount_p, 'upi' as method,
       true as has_landed, null::uuid as payment_id, null as purpose, t.payer_name as title,
-      null as stage, 0 as refunded_p,
+      null::jsonb as subject, null as stage, 0 as refunded_p,
       jsonb_build_object('payee', jsonb_build_object('vpa', t.payer_vpa, 'note', t.note)) as bank_request,
       t.upi_ref as gateway_ref
     from received_transfers t where t.user_id = ${userId}`,

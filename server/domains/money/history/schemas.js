@@ -10,6 +10,7 @@ import {
   text,
   time,
 } from '../../../platform/schemas.js';
+import { subjectSchema } from '../payments/index.js';
 import { STATUS_CONDITIONS, TRANSACTION_ID } from './filters.js';
 
 const recentDay = { ...day, pattern: '^[12]' };
@@ -30,6 +31,7 @@ export const transaction = object({
   receivedId: nullable(string),
   purpose: nullable(string),
   title: nullable(string),
+  subject: nullable(subjectSchema),
   amountP: count,
   method: string,
   status: string,

@@ -1,13 +1,13 @@
 import { formatRupees } from '../../../../rules/index.js';
 import { collectHooks } from '../../../platform/modules.js';
 
-async function movementsSumToZero({ db }) {
+async function journalEntriesBalance({ db }) {
   const rows = await db.many`
-    select user_id, movement, sum(amount_p) as sum_p from ledger_entries
-    group by user_id, movement having sum(amount_p) <> 0`;
+    select user_id, journal_entry, sum(amount_p) as sum_p from ledger_entries
+    group by user_id, journal_entry having sum(amount_p) <> 0`;
   return rows.map(
-    ({ userId, movement, sumP }) =>
-      `Movement ${movement} of user ${userId} sums to ${formatRupees(sumP)}.`,
+    ({ userId, journalEntry, sumP }) =>
+      `Journal entry ${journalEntry} of user ${userId} sums to ${formatRupees(sumP)}.`,
   );
 }
 
@@ -38,7 +38,7 @@ async function accountsMatchEntries({ db }) {
 }
 
 export const bookChecks = [
-  movementsSumToZero,
+  journalEntriesBalance,
   runningBalancesFollow,
   accountsMatchEntries,
 ];

@@ -1,17 +1,23 @@
 import { conflict } from '../../../platform/errors.js';
 
 /**
- * Moves money between one user's accounts. `legs` maps account to paise and sums to zero, and
- * `movement` names the event, which the database lets happen once. Every user has their own:
+ * Moves money between one user's accounts. `legs` maps account to paise, credits positive, and
+ * sums to zero. `key` names the journal entry, which the database lets happen once. Every user has
+ * their own accounts, and the database refuses any but these:
  *
- *   wallet     theirs to spend           held       wallet money set aside for a pending payment
- *   sales      paid to Potli             payees     sent on to other people
- *   returning  owed back to their bank   cashback   given by Potli (negative)
- *   bank, cash, store   brought in from outside (negative)
+ *   wallet              theirs to spend
+ *   held                wallet money set aside for a pending payment
+ *   sales, payees       paid to Potli, and sent on to other people
+ *   refundsPayable      owed back to their bank
+ *   cashback            given by Potli
+ *   forfeited           given up when the account was deleted
+ *   bank, cash, store   brought in by a payment partner, a courier or an app store
+ *   settled             passed on by the gateway to the shop's bank account
+ *   gatewayFees, gstOnFees, chargebacks   kept back by the gateway
  */
 export function postJournalEntry(
   ctx,
-  { userId, movement, reason, paymentId = null, legs },
+  { userId, key, reason, paymentId = null, legs },
 ) {
   const { db, clock } = ctx;
   const accounts = Object.keys(legs).filter(account => legs[account] !== 0);
@@ -31,9 +37,9 @@ export function postJournalEntry(
       returning account, balance_p as amount_p, balance_p
     )
     insert into ledger_entries
-      (user_id, account, amount_p, balance_p, movement, reason, payment_id, created_at)
+      (user_id, account, amount_p, balance_p, journal_entry, reason, payment_id, created_at)
     select ${userId}, account, amount_p, balance_p,
-      ${movement}, ${reason}, ${paymentId}, ${clock.now()}
+      ${key}, ${reason}, ${paymentId}, ${clock.now()}
     from (table changed union all table opened) as posted`;
 
   return db.transactionFor(userId, post).catch(error => {

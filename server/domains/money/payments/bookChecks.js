@@ -1,13 +1,11 @@
 import { formatRupees } from '../../../../rules/index.js';
+import { PURPOSES } from '../../../../rules/paymentPurposes.js';
 import { json } from '../../../platform/database/index.js';
-import { collectNamed } from '../../../platform/modules.js';
 
 // Worked out afresh in SQL, not with stages.js, so that a mistake there shows up here.
-async function ledgerAgreesWithPayments({ db, allModules }) {
+async function ledgerAgreesWithPayments({ db }) {
   const accounts = Object.fromEntries(
-    Object.entries(collectNamed(allModules, 'purposes')).map(
-      ([name, { account }]) => [name, account],
-    ),
+    Object.entries(PURPOSES).map(([name, { account }]) => [name, account]),
   );
   const rows = await db.many`
     with given_back as (
@@ -22,10 +20,10 @@ async function ledgerAgreesWithPayments({ db, allModules }) {
         ('held', p.wallet_p, stage = 'pending'),
         (case method when 'cod' then 'cash' when 'store' then 'store' else 'bank' end,
           p.wallet_p - p.amount_p, stage in ('paid', 'reversing', 'paidLate')),
-        ('returning', p.amount_p - p.wallet_p, stage in ('reversing', 'paidLate')),
-        (coalesce(${json(accounts)} ->> purpose, 'sales'), p.amount_p - p.refunded_p, stage = 'paid'),
+        ('refundsPayable', p.amount_p - p.wallet_p, stage in ('reversing', 'paidLate')),
+        (${json(accounts)} ->> purpose, p.amount_p - p.refunded_p, stage = 'paid'),
         ('wallet', r.wallet_p, stage = 'paid'),
-        ('returning', r.all_p - r.wallet_p - r.landed_p, stage = 'paid'),
+        ('refundsPayable', r.all_p - r.wallet_p - r.landed_p, stage = 'paid'),
         ('bank', r.landed_p, stage = 'paid')
       ) as leg (account, amount_p, applies) where applies
     )
@@ -57,7 +55,7 @@ async function ledgerAgreesWithPayouts({ db }) {
       select user_id, account, amount_p from ledger_entries where reason in ('payout', 'payoutRefused')
       union all select user_id, 'wallet', amount_p from payouts
       union all select user_id,
-        case outcome when 'landed' then 'bank' when 'refused' then 'wallet' else 'returning' end,
+        case outcome when 'landed' then 'bank' when 'refused' then 'wallet' else 'refundsPayable' end,
         -amount_p from payouts) as both_sides
     group by user_id, account having sum(amount_p) <> 0`;
   return rows.map(({ userId, account, offP }) => {

@@ -27,7 +27,10 @@ export function callbackRoutes(app, ctx) {
       const payment =
         isId(report.paymentId) &&
         (await findPaymentById(ctx, report.paymentId));
-      await applyReport(ctx, found(payment, 'payment'), report);
+      await applyReport(ctx, found(payment, 'payment'), {
+        ...report,
+        mayBeStale: true,
+      });
       return {};
     },
   );

@@ -1,7 +1,7 @@
+import { awaitsBank } from '../../../../rules/paymentStanding.js';
 import { addSeconds, DAY_S, HOUR_S, MINUTE_S } from '../../../../rules/time.js';
 import { getPayment } from './queries.js';
 import { applyReport } from './settle.js';
-import { awaitsBank } from './stages.js';
 
 export const TIME_OUT_S = 5 * MINUTE_S;
 // NPCI allows three status checks in two hours, the first after 90 seconds.

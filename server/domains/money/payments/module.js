@@ -8,6 +8,7 @@ import { followReversal, followUp } from './followUp.js';
 import { gauges } from './gauges.js';
 import { optionRoutes } from './optionRoutes.js';
 import { followPayout } from './payouts.js';
+import { checkPurposes } from './purposes.js';
 import { reconcile } from './reconcile.js';
 import { sendRefundToBank } from './refunds.js';
 import { paymentRoutes } from './routes.js';
@@ -29,6 +30,7 @@ export default defineModule({
     optionRoutes(app, ctx);
     app.register(async scope => callbackRoutes(scope, ctx));
   },
+  start: checkPurposes,
   jobs: {
     'payments.followUp': followUp,
     'payments.reverse': followReversal,

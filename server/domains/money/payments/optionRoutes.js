@@ -8,8 +8,8 @@ import {
   object,
   string,
 } from '../../../platform/schemas.js';
+import { getBankOffers, listLinks } from '../bankLinks/index.js';
 import { walletBalance } from '../ledger/index.js';
-import { getBankOffers } from './bankOffers.js';
 import { payment } from './schemas.js';
 
 const options = object({
@@ -35,7 +35,7 @@ async function paymentOptions(ctx, userId) {
   const { db } = ctx;
   const [walletP, bankLinks, cards, last, offers] = await Promise.all([
     walletBalance(ctx, userId),
-    db.many`select * from bank_links where user_id = ${userId} order by is_primary desc, id`,
+    listLinks(ctx, userId),
     db.many`select * from saved_cards where user_id = ${userId} order by id desc`,
     db.one`select method, source from payments where user_id = ${userId} and stage = 'paid' order by id desc limit 1`,
     // The wallet and cash still work while the bank is away.

@@ -1,6 +1,7 @@
 import { addSeconds, MINUTE_S } from '../../../../rules/time.js';
 import { newId } from '../../../platform/ids.js';
 import { runHooks } from '../../../platform/modules.js';
+import { findPrimaryLink } from '../bankLinks/index.js';
 import { postJournalEntry } from '../ledger/index.js';
 
 const FIRST_CHECK_S = 15;
@@ -11,6 +12,9 @@ const ENDINGS = {
   landed: { account: 'bank', reason: 'payout' },
   refused: { account: 'wallet', reason: 'payoutRefused' },
 };
+
+export const canRefundToBank = async (ctx, userId) =>
+  Boolean(ctx.providers.payouts && (await findPrimaryLink(ctx, userId)));
 
 export const findPendingPayout = ({ db }, userId) =>
   db.one`select * from payouts where user_id = ${userId} and outcome = 'pending'`;
@@ -25,9 +29,9 @@ export function startPayout(ctx, { userId, accountRef, amountP }) {
       values (${userId}, ${id}, ${amountP}, ${accountRef}, ${clock.now()})`;
     await postJournalEntry(ctx, {
       userId,
-      movement: id,
+      key: id,
       reason: 'payout',
-      legs: { wallet: -amountP, returning: amountP },
+      legs: { wallet: -amountP, refundsPayable: amountP },
     });
     const at = addSeconds(clock.now(), FIRST_CHECK_S);
     await jobs.enqueue('payments.payOut', { userId, id }, { at });
@@ -47,9 +51,9 @@ const endPayout = (ctx, { userId, id, amountP }, outcome) =>
     const { account, reason } = ENDINGS[outcome];
     await postJournalEntry(ctx, {
       userId,
-      movement: `${id}:ended`,
+      key: `${id}:ended`,
       reason,
-      legs: { returning: -amountP, [account]: amountP },
+      legs: { refundsPayable: -amountP, [account]: amountP },
     });
     await runHooks(ctx, 'payoutEnded', ended);
   });

@@ -1,18 +1,31 @@
-import { json } from '../../../platform/database/index.js';
+import { json, sql } from '../../../platform/database/index.js';
 import { found } from '../../../platform/errors.js';
 import { newId } from '../../../platform/ids.js';
 
 export function insertPayment({ db, clock }, payment) {
   const now = clock.now();
+  const row = {
+    user_id: payment.userId,
+    id: newId(),
+    client_request_id: payment.clientRequestId,
+    request_fingerprint: payment.requestFingerprint,
+    purpose: payment.purpose,
+    ref_id: payment.refId ?? null,
+    title: payment.title,
+    subject: json(payment.subject ?? {}),
+    method: payment.method,
+    amount_p: payment.amountP,
+    wallet_p: payment.walletP,
+    stage: payment.stage,
+    source: json(payment.source ?? {}),
+    bank_request: json(payment.bankRequest ?? null),
+    gateway_ref: payment.gatewayRef ?? null,
+    history: json([{ stage: payment.stage, at: now }]),
+    created_at: now,
+  };
   return db.one`
-    insert into payments (user_id, id, client_request_id, request_fingerprint, purpose, ref_id,
-      title, method, amount_p, wallet_p, stage, source, bank_request, gateway_ref, history, created_at)
-    values (${payment.userId}, ${newId()}, ${payment.clientRequestId}, ${payment.requestFingerprint},
-      ${payment.purpose}, ${payment.refId ?? null}, ${payment.title}, ${payment.method},
-      ${payment.amountP}, ${payment.walletP}, ${payment.stage}, ${json(payment.source ?? {})},
-      ${json(payment.bankRequest ?? null)}, ${payment.gatewayRef ?? null},
-      ${json([{ stage: payment.stage, at: now }])}, ${now})
-    returning *`;
+    insert into payments (${sql.raw(Object.keys(row).join(', '))})
+    values (${sql.join(Object.values(row))}) returning *`;
 }
 
 export const getPayment = async ({ db }, userId, id) =>
@@ -52,3 +65,6 @@ export async function listPaymentsAndRefunds(
     select * from refunds where user_id = ${userId} and payment_id = any(${refundedIds}::uuid[]) order by id`;
   return { payments, refunds };
 }
+
+export const listRefundsOf = ({ db }, { userId, id }) =>
+  db.many`select * from refunds where user_id = ${userId} and payment_id = ${id} order by id`;

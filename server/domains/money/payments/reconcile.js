@@ -83,11 +83,13 @@ async function missingLines({ db, providers }, { from, to }, statedIds) {
   return lines;
 }
 
+export const lastReconciledAt = async ({ db }) =>
+  (await db.one`select max(through) as through from reconciliations`).through;
+
 /** Compares the bank's statement since the last run with our books. */
 export async function reconcile(ctx) {
   const { db, clock, providers } = ctx;
-  const { through } =
-    await db.one`select max(through) as through from reconciliations`;
+  const through = await lastReconciledAt(ctx);
   const period = {
     from: through ? addSeconds(through, -OVERLAP_S) : new Date(0),
     to: clock.now(),

@@ -83,11 +83,11 @@ export function refundPayment(
     const legs = {
       sales: -amountP,
       wallet: walletP,
-      returning: amountP - walletP,
+      refundsPayable: amountP - walletP,
     };
     await postJournalEntry(ctx, {
       userId,
-      movement: refund.id,
+      key: refund.id,
       reason: 'refund',
       paymentId,
       legs,
@@ -118,10 +118,10 @@ export async function sendRefundToBank(ctx, { userId, refundId }) {
       update refunds set landed_at = ${clock.now()}
       where user_id = ${userId} and id = ${refundId} and landed_at is null`;
     if (isNews) {
-      const legs = { returning: -amountP, bank: amountP };
+      const legs = { refundsPayable: -amountP, bank: amountP };
       await postJournalEntry(ctx, {
         userId,
-        movement: `${refundId}:landed`,
+        key: `${refundId}:landed`,
         reason: 'refund',
         paymentId,
         legs,
@@ -140,6 +140,3 @@ export async function sendRefundToBank(ctx, { userId, refundId }) {
   });
   return null;
 }
-
-export const listRefundsOf = ({ db }, { userId, id }) =>
-  db.many`select * from refunds where user_id = ${userId} and payment_id = ${id} order by id`;

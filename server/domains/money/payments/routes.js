@@ -20,8 +20,7 @@ import {
   text,
 } from '../../../platform/schemas.js';
 import { cancelPayment } from './followUp.js';
-import { getPayment } from './queries.js';
-import { listRefundsOf } from './refunds.js';
+import { getPayment, listRefundsOf } from './queries.js';
 import { payment } from './schemas.js';
 import { startPayment } from './start.js';
 import { paymentView } from './view.js';

@@ -10,6 +10,9 @@ import {
   time,
 } from '../../../platform/schemas.js';
 
+/** The codes and values of what was paid for, such as an order's `number`. */
+export const subject = { type: 'object', additionalProperties: true };
+
 export const emiPlan = object({
   months: count,
   yearlyRateBp: count,
@@ -35,6 +38,7 @@ export const payment = object(
     purpose: string,
     refId: nullable(string),
     title: string,
+    subject,
     amountP: count,
     walletP: count,
     refundedP: count,
@@ -62,7 +66,10 @@ export const payment = object(
     createdAt: time,
   },
   {
-    payee: object({ vpa: string }, { note: nullable(string) }),
+    payee: object(
+      { vpa: string },
+      { note: nullable(string), qrText: nullable(string) },
+    ),
     nextAction: object({ url: string }),
     refunds: array(refund),
   },

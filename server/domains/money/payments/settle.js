@@ -1,3 +1,4 @@
+import { awaitsBank } from '../../../../rules/paymentStanding.js';
 import { json } from '../../../platform/database/index.js';
 import { conflict } from '../../../platform/errors.js';
 import { sendNotice } from '../../../platform/outbox.js';
@@ -5,7 +6,7 @@ import { postJournalEntry } from '../ledger/index.js';
 import { purposeOf } from './purposes.js';
 import { getPayment } from './queries.js';
 import { refundLateMoney } from './refunds.js';
-import { awaitsBank, legsBetween, nextStage, outsidePart } from './stages.js';
+import { legsBetween, nextStage, outsidePart } from './stages.js';
 
 export const MOVES_MONEY = ['success', 'debitedThenFailed', 'reversed'];
 
@@ -33,16 +34,16 @@ export async function enterStage(ctx, payment, from) {
         : 'paymentFailed';
     await postJournalEntry(ctx, {
       userId,
-      movement: `${paymentId}:${stage}`,
+      key: `${paymentId}:${stage}`,
       reason,
       paymentId,
       legs,
     });
   }
 
-  if (stage === 'paid') {
-    await purpose.onSuccess?.(ctx, payment);
-  } else if (from === 'pending') {
+  const delivery =
+    stage === 'paid' ? await purpose.onSuccess?.(ctx, payment) : null;
+  if (stage !== 'paid' && from === 'pending') {
     await purpose.onFailure?.(ctx, payment);
   }
   if (stage === 'reversing') {
@@ -53,7 +54,8 @@ export async function enterStage(ctx, payment, from) {
   }
 
   const isLate = from !== null && from !== 'pending';
-  const code = NOTICES[stage] ?? (isLate && LATE_NOTICES[stage]);
+  const code =
+    delivery?.notice ?? NOTICES[stage] ?? (isLate && LATE_NOTICES[stage]);
   if (code) {
     const params = { amountP: outsidePart(payment), title: payment.title };
     await sendNotice(ctx, { userId, code, params, about: { paymentId } });
@@ -95,7 +97,7 @@ export function applyReport(ctx, { userId, id }, report) {
       );
     }
     const purpose = purposeOf(ctx, before);
-    const next = nextStage(before.stage, report.outcome, purpose);
+    const next = nextStage(before.stage, report, purpose);
     if (!next) {
       const isProgress = report.outcome === 'pending' && awaitsBank(before);
       return isProgress

@@ -1,16 +1,15 @@
 import { emiPlan } from '../../../../rules/payMethods.js';
 import { badField, conflict, found } from '../../../platform/errors.js';
+import { findPrimaryLink, getLink } from '../bankLinks/index.js';
 
-async function upiSource({ db }, userId, { bankLinkId = null }) {
-  const link = await db.one`
-    select * from bank_links where user_id = ${userId} and coalesce(id = ${bankLinkId}, is_primary)`;
-  if (!link && !bankLinkId) {
+async function upiSource(ctx, userId, { bankLinkId }) {
+  const link = await (bankLinkId
+    ? getLink(ctx, userId, bankLinkId)
+    : findPrimaryLink(ctx, userId));
+  if (!link) {
     throw conflict('noBankLink', 'Link a bank account to pay by UPI.');
   }
-  const { id, accountRef, bankName, maskedAccount, vpa } = found(
-    link,
-    'bank account',
-  );
+  const { id, accountRef, bankName, maskedAccount, vpa } = link;
   return {
     shown: { label: `${bankName} ${maskedAccount}`, vpa, bankLinkId: id },
     forBank: { accountRef },

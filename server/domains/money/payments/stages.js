@@ -1,63 +1,52 @@
-const AFTER_FAILING = {
-  success: 'paidLate',
-  debitedThenFailed: 'reversing',
-  reversed: 'reversed',
-};
+import { STAGES, stagesWhere } from '../../../../rules/paymentStages.js';
+import { METHODS } from '../../../../rules/payMethods.js';
+import { sql } from '../../../platform/database/index.js';
 
-/** Stage → outcome → next stage. Any other pair is a repeat or old news, and changes nothing. */
-const TRANSITIONS = {
-  pending: {
-    ...AFTER_FAILING,
-    success: 'paid',
-    declined: 'declined',
-    timeUp: 'timedOut',
-  },
-  timedOut: { ...AFTER_FAILING, declined: 'declined' },
-  declined: AFTER_FAILING,
-  reversing: { success: 'paidLate', reversed: 'reversed' },
-};
+/**
+ * A transfer that succeeds late cannot be recalled. A top-up stands too, unless its payer gave it
+ * up or was told that the money is coming back.
+ */
+const lateSuccessStands = (stage, { irrevocable, goesToPayee }) =>
+  goesToPayee || (irrevocable && ['timedOut', 'declined'].includes(stage));
 
-export function nextStage(stage, outcome, { irrevocable }) {
-  const next = TRANSITIONS[stage]?.[outcome];
-  return next === 'paidLate' && irrevocable ? 'paid' : next;
+export function nextStage(stage, { outcome, mayBeStale }, purpose) {
+  // Events come in any order, so only the answer to an enquiry may call off a reversal.
+  if (stage === 'reversing' && outcome === 'success' && mayBeStale) {
+    return undefined;
+  }
+  const next = STAGES[stage].next[outcome];
+  return next === 'paidLate' && lateSuccessStands(stage, purpose)
+    ? 'paid'
+    : next;
 }
 
-export const awaitsBank = ({ stage }) =>
-  stage === 'pending' || stage === 'timedOut';
+/** A condition on `stage`, from a test of its row in STAGES. Literals let it match a partial index. */
+export const stageIs = test =>
+  sql`stage in (${sql.join(stagesWhere(test).map(name => sql.lit(name)))})`;
+
+export const AWAITS_BANK = stageIs(({ money }) => money === 'unknown');
 
 export const outsidePart = ({ amountP, walletP }) => amountP - walletP;
 
-const OUTSIDE_ACCOUNTS = { cod: 'cash', store: 'store' };
-const outsideAccount = ({ method }) => OUTSIDE_ACCOUNTS[method] ?? 'bank';
-
 /** Where a payment's money sits in a stage, as `[account, paise]` pairs that sum to zero. */
-export function position(payment, stage, { account = 'sales' }) {
-  const { amountP, walletP } = payment;
+function position(payment, stage, { account }) {
+  const { amountP, walletP, method } = payment;
   const outsideP = outsidePart(payment);
-  switch (stage) {
-    case 'pending':
-      return [
-        ['wallet', -walletP],
-        ['held', walletP],
-      ];
-    case 'paid':
-      return [
-        ['wallet', -walletP],
-        [outsideAccount(payment), -outsideP],
-        [account, amountP],
-      ];
-    case 'reversing':
-    case 'paidLate':
-      return [
-        ['bank', -outsideP],
-        ['returning', outsideP],
-      ];
-    default:
-      return [];
+  if (stage === 'pending') {
+    return [
+      ['wallet', -walletP],
+      ['held', walletP],
+    ];
   }
+  const fromOutside = [METHODS[method].account, -outsideP];
+  const positions = {
+    kept: [['wallet', -walletP], fromOutside, [account, amountP]],
+    returning: [fromOutside, ['refundsPayable', outsideP]],
+  };
+  return positions[STAGES[stage]?.money] ?? [];
 }
 
-/** The ledger movement that takes the money from where it sat to where it now belongs. */
+/** The journal entry that takes the money from where it sat to where it now belongs. */
 export function legsBetween(payment, from, to, purpose) {
   const legs = {};
   for (const [stage, sign] of [

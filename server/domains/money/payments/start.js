@@ -2,24 +2,24 @@ import { methodRefusal } from '../../../../rules/payMethods.js';
 import { badField, conflict, found } from '../../../platform/errors.js';
 import { consumeRateLimit } from '../../../platform/rateLimits.js';
 import { fingerprint } from '../../../platform/signing.js';
-import { getBankOffers } from './bankOffers.js';
+import { bankReturnUrl, getBankOffers } from '../bankLinks/index.js';
 import { scheduleFollowUp } from './followUp.js';
-import { openPurposes } from './purposes.js';
+import { openPurposeNames, purposeOf } from './purposes.js';
 import { insertPayment } from './queries.js';
 import { applyReport, enterStage } from './settle.js';
 import { findSource } from './sources.js';
 import { outsidePart } from './stages.js';
 
 function acceptedPurpose(ctx, request) {
-  const purposes = openPurposes(ctx);
-  if (!Object.hasOwn(purposes, request.purpose)) {
+  const names = openPurposeNames(ctx);
+  if (!names.includes(request.purpose)) {
     throw badField(
       'purpose',
       'badPurpose',
-      `purpose must be one of ${Object.keys(purposes).join(', ')}.`,
+      `purpose must be one of ${names.join(', ')}.`,
     );
   }
-  return purposes[request.purpose];
+  return purposeOf(ctx, request);
 }
 
 /** Settles how the amount divides between the wallet and one other method. */
@@ -126,6 +126,7 @@ async function recordAttempt(ctx, request, purpose, bankOffers) {
     ...request,
     ...opening,
     title: owed.title,
+    subject: owed.subject,
   });
   await enterStage(ctx, payment, null);
   if (payment.stage === 'pending') {
@@ -148,9 +149,6 @@ async function sendToBank(ctx, payment) {
   // No answer means unknown, not failed: a repeat of the request or the follow-up settles it.
   return report ? applyReport(ctx, payment, report) : payment;
 }
-
-export const bankReturnUrl = ({ settings }) =>
-  `${settings.PUBLIC_URL}/bank/return`;
 
 export async function startPayment(ctx, userId, body) {
   const purpose = acceptedPurpose(ctx, body);

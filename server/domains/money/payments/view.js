@@ -1,19 +1,12 @@
+import { STAGES } from '../../../../rules/paymentStages.js';
 import {
   knownResponseCode,
   RESPONSE_CODES,
 } from '../../../../rules/responseCodes.js';
 import { addDays, istDay } from '../../../../rules/time.js';
 
-function statusOf({ stage, amountP, refundedP }) {
-  if (stage === 'paid') {
-    return refundedP === amountP ? 'refunded' : 'success';
-  }
-  return (
-    { pending: 'pending', paidLate: 'refunded', refundedLate: 'refunded' }[
-      stage
-    ] ?? 'failed'
-  );
-}
+const statusOf = ({ stage, amountP, refundedP }) =>
+  refundedP === amountP ? 'refunded' : STAGES[stage].status;
 
 // RBI gives a bank until the next day for a transfer, and five days for a purchase.
 const reversalDueOn = ({ bankRequest, createdAt }) =>
@@ -31,7 +24,7 @@ export function paymentView(payment) {
     message: responseCode
       ? RESPONSE_CODES[knownResponseCode(responseCode)].message
       : null,
-    reversed: stage === 'reversed' || stage === 'refundedLate',
+    reversed: STAGES[stage].money === 'returned',
     reversalDueOn: stage === 'reversing' ? reversalDueOn(payment) : null,
     needsResend: awaitsPayer && !bankPageUrl,
     nextAction: awaitsPayer && bankPageUrl ? { url: bankPageUrl } : undefined,

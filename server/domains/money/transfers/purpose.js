@@ -8,9 +8,6 @@ const paysItself = ({ db }, { userId, bankLinkId = null }, vpa) => db.one`
   where user_id = ${userId} and vpa = ${vpa} and coalesce(id = ${bankLinkId}, is_primary)`;
 
 export const transfer = {
-  methods: ['upi'],
-  account: 'payees',
-  irrevocable: true,
   async owed(ctx, request) {
     const { amountP, payeeName, payeeVpa, note, qrText } = await getTransfer(
       ctx,

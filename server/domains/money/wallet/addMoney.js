@@ -1,25 +1,30 @@
 import { formatRupees } from '../../../../rules/index.js';
 import { conflict } from '../../../platform/errors.js';
+import { runHooks } from '../../../platform/modules.js';
+import { AWAITS_BANK } from '../payments/index.js';
 
-/** Top-ups still with the bank, and wallet money held for a payment, count as already there. */
-export async function roomInWallet({ db, settings }, userId) {
-  const { takenP } = await db.one`
+/**
+ * All that may yet land in the wallet counts as already there: top-ups still with the bank, money
+ * held for a payment, and what it paid for the `cancellablePurchases` that other modules list.
+ */
+export async function roomInWallet(ctx, userId) {
+  const cancellable = await runHooks(ctx, 'cancellablePurchases', userId);
+  const refIds = cancellable.flat().map(({ id }) => id);
+  const { takenP } = await ctx.db.one`
     select (
       select coalesce(sum(balance_p), 0) from ledger_accounts
       where user_id = ${userId} and account in ('wallet', 'held')
     ) + (
       select coalesce(sum(amount_p), 0) from payments
-      where user_id = ${userId} and ref_id is null and purpose = 'addMoney'
-        and stage in ('pending', 'timedOut')
+      where user_id = ${userId} and ref_id is null and purpose = 'addMoney' and ${AWAITS_BANK}
+    ) + (
+      select coalesce(sum(greatest(wallet_p - refunded_p, 0)), 0) from payment_outcomes
+      where user_id = ${userId} and ref_id = any(${refIds}::uuid[]) and is_paid
     ) as taken_p`;
-  return Math.max(settings.WALLET_LIMIT_P - takenP, 0);
+  return Math.max(ctx.settings.WALLET_LIMIT_P - takenP, 0);
 }
 
 export const addMoney = {
-  methods: ['upi', 'card', 'netbanking'],
-  account: 'wallet',
-  irrevocable: true,
-  needsNoRef: true,
   async owed(ctx, { userId, amountP }) {
     const roomP = await roomInWallet(ctx, userId);
     if (amountP > roomP) {

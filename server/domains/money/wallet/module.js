@@ -8,4 +8,5 @@ export default defineModule({
   settings: { WALLET_LIMIT_P: wholeNumber({ default: rupees(10_000) }) },
   routes,
   purposes: { addMoney },
+  hooks: ['cancellablePurchases'],
 });

@@ -13,6 +13,7 @@ import {
   time,
 } from '../../../platform/schemas.js';
 import { walletBalance } from '../ledger/index.js';
+import { subjectSchema } from '../payments/index.js';
 import { roomInWallet } from './addMoney.js';
 
 const entry = object({
@@ -22,6 +23,7 @@ const entry = object({
   reason: string,
   purpose: nullable(string),
   title: nullable(string),
+  subject: nullable(subjectSchema),
   paymentId: nullable(string),
   createdAt: time,
 });
@@ -31,9 +33,9 @@ const listEntries = (
   userId,
   before = Number.MAX_SAFE_INTEGER,
 ) => db.many`
-  select e.id::text, e.amount_p, e.balance_p, e.reason, e.payment_id, e.created_at, p.purpose, p.title
+  select e.id::text, e.amount_p, e.balance_p, e.reason, e.payment_id, e.created_at, p.*
   from ledger_entries e left join lateral (
-    select purpose, title from payments where (user_id, id) = (e.user_id, e.payment_id) limit 1) p on true
+    select purpose, title, subject from payments where (user_id, id) = (e.user_id, e.payment_id) limit 1) p on true
   where e.user_id = ${userId} and e.account = 'wallet' and e.id < ${before}
   order by e.id desc limit ${PAGE_ROWS}`;
 

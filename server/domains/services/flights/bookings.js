@@ -19,6 +19,10 @@ function checkOnSale(ctx, flight) {
 export const offer = {
   purpose: 'flight',
   notices: { success: 'flightBooked', failed: 'flightFailed' },
+  subjectOf({ details }) {
+    const { from, to } = journeyOf(details);
+    return { from, to };
+  },
   checkPayable: (ctx, { details }) => checkOnSale(ctx, details),
   order(ctx, { id, details }) {
     const { flightId, passengers, fareP, phone, email } = details;
@@ -68,6 +72,11 @@ export const findUpcoming = ({ db, clock }, userId) => db.one`
   select id from purchases
   where user_id = ${userId} and purpose = 'flight' and status = 'success'
     and (details #>> '{segments,-1,arrive}')::timestamptz > ${clock.now()} limit 1`;
+
+export const listCancellable = ({ db, clock }, userId) => db.many`
+  select id from purchases
+  where user_id = ${userId} and purpose = 'flight' and status in ('processing', 'success', 'cancelling')
+    and (details #>> '{segments,0,depart}')::timestamptz > ${clock.now()}`;
 
 export function bookingView(ctx, purchase) {
   const { status, details, partnerRef } = purchase;

@@ -1,6 +1,6 @@
 import { defineModule } from '../../../platform/defineModule.js';
 import { purposeFor, unanswered } from '../partnerOrders/index.js';
-import { findUpcoming, offer } from './bookings.js';
+import { findUpcoming, listCancellable, offer } from './bookings.js';
 import { followCancellation } from './cancelling.js';
 import { routes } from './routes.js';
 
@@ -15,6 +15,7 @@ export default defineModule({
   purposes,
   jobs: { ...jobs, 'flight.cancel': followCancellation },
   deletion: { obstacles: { flightOpen } },
+  on: { cancellablePurchases: listCancellable },
   mailedNotices: ['flightCancelled'],
   wording: new URL('wording/', import.meta.url),
 });

@@ -1,4 +1,3 @@
-import { PURCHASE_METHODS } from '../../../../rules/purchases.js';
 import { conflict } from '../../../platform/errors.js';
 import { deliver } from './delivery.js';
 import { getPurchase, movePurchase } from './records.js';
@@ -8,6 +7,7 @@ import { getPurchase, movePurchase } from './records.js';
  *
  *   purpose                  its name in the payment engine
  *   notices                  `{success, failed}`, the codes of what the user is told
+ *   subjectOf(purchase)      optional: the values from which an app words its payment
  *   order(ctx, purchase)     asks the partner under the purchase's id, and gives `{outcome, ref?}`
  *
  * and any of these, which take the same arguments and run inside a transaction:
@@ -29,7 +29,11 @@ export function purposeFor(offer) {
         'This price is out of date. Check it again before paying.',
       );
     }
-    return { amountP: purchase.amountP, title: purchase.title };
+    return {
+      amountP: purchase.amountP,
+      title: purchase.title,
+      subject: offer.subjectOf?.(purchase),
+    };
   }
 
   async function onSuccess(ctx, payment) {
@@ -44,7 +48,7 @@ export function purposeFor(offer) {
 
   return {
     purposes: {
-      [offer.purpose]: { methods: PURCHASE_METHODS, owed, onSuccess },
+      [offer.purpose]: { owed, onSuccess },
     },
     jobs: { [job]: (ctx, key) => deliver(ctx, offer, key) },
   };

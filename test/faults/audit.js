@@ -59,7 +59,7 @@ async function auditStock({ ctx }, { id, stock }) {
     select on_hand, held, (
       select coalesce(sum(l.qty), 0) from order_lines l join orders o on o.id = l.order_id
       where l.product_id = ${id} and o.status = 'placed') as ordered
-    from products where id = ${id}`;
+    from product_listings where id = ${id}`;
   return (
     (held !== 0 || onHand + ordered !== stock) &&
     `Product ${id} had ${stock} units: ${ordered} are ordered, ${onHand} on hand and ${held} held.`

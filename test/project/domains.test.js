@@ -8,8 +8,6 @@ import { sourcesIn, textsOf, textsPassedTo } from './support/sources.js';
 const ORDER = Object.keys(DOMAINS);
 
 const NOT_YET_MOVED = [
-  'server/composition/staff/catalogue/',
-
   'server/composition/staff/counts.js',
   'server/composition/staff/orders/',
   'server/composition/staff/tickets/',

@@ -20,8 +20,8 @@ import {
 import {
   MAX_PRICE_P,
   MAX_STOCK,
-} from '../../server/domains/catalogue/schemas.js';
-import { guardText } from '../../server/domains/catalogue/spreadsheetText.js';
+} from '../../server/domains/catalogue/products/schemas.js';
+import { guardText } from '../../server/domains/catalogue/import/spreadsheetText.js';
 
 fc.configureGlobal({ seed: 35, numRuns: 2000 });
 

@@ -17,8 +17,8 @@ async function productsFor(ctx, userId, picks) {
     from unnest(${groupIds}::uuid[], ${productIds}::uuid[]) with ordinality as pick (group_id, product_id, place)
     cross join lateral (
       select *, count(*) over () as variant_count from product_listings where group_id = pick.group_id
-      order by on_hand > held desc, id = pick.product_id desc, price_p, id limit 1) p ${offer}
-    where p.on_hand > p.held`;
+      order by stock > 0 desc, id = pick.product_id desc, price_p, id limit 1) p ${offer}
+    where p.stock > 0`;
   return new Map(
     products.map(product => [keyOf(picks[product.place - 1]), product]),
   );

@@ -1,24 +1,46 @@
+import { MINUTE_S } from '../../../rules/time.js';
 import { defineModule } from '../../platform/defineModule.js';
-import { commands } from './commands.js';
-import { routes } from './routes.js';
-
-async function dealsMatchClaims({ db }) {
-  const rows = await db.many`
-    select id, claimed, coalesce(sum(qty), 0) as qty
-    from deals left join deal_claims on deal_id = id
-    group by id having claimed <> coalesce(sum(qty), 0)`;
-  return rows.map(
-    ({ id, claimed, qty }) =>
-      `Deal ${id} has given out ${claimed}, but its shoppers have ${qty}.`,
-  );
-}
+import { dealsMatchClaims } from './deals/bookChecks.js';
+import { commands } from './import/commands.js';
+import { forgetOldChanges } from './products/changeLog.js';
+import { routes } from './products/routes.js';
+import { applyDuePrices } from './products/sales.js';
 
 export default defineModule({
-  tables: ['products', 'deals', 'deal_claims', 'pictures'],
-  views: ['product_listings', 'deal_listings'],
+  tables: [
+    'products',
+    'stock_counters',
+    'price_history',
+    'product_changes',
+    'pictures',
+    'categories',
+    'category_aliases',
+    'deals',
+    'deal_claims',
+  ],
+  views: [
+    'product_listings',
+    'category_listings',
+    'deal_listings',
+    'catalogue_changes',
+  ],
   routes,
+  jobs: {
+    'catalogue.applyDuePrices': applyDuePrices,
+    'catalogue.forgetOldChanges': forgetOldChanges,
+  },
+  schedules: {
+    'catalogue.applyDuePrices': 10,
+    'catalogue.forgetOldChanges': 10 * MINUTE_S,
+  },
+  events: ['catalogueChanged'],
+  hooks: [
+    'productsChanged',
+    'productsSaved',
+    'unshippedUnits',
+    'categoryMoved',
+  ],
   bookChecks: [dealsMatchClaims],
   deletion: { keeps: ['deal_claims'] },
-  hooks: ['productsChanged'],
   commands,
 });

@@ -172,7 +172,7 @@ test('an edit may not pass the MRP or take away held stock', async () => {
   await catalogue.holdStock(ctx, [{ productId: id, qty: 2 }]);
   const edit = changes => catalogue.updateProduct(ctx, id, changes);
   await assert.rejects(edit({ priceP: 1001 }), { code: 'aboveMrp' });
-  await assert.rejects(edit({ onHand: 1 }), { code: 'belowHeld' });
+  await assert.rejects(edit({ onHand: 1 }), { code: 'stockOutOfRange' });
   assert.equal((await edit({ onHand: 10 })).stock, 8);
   await catalogue.releaseHeldStock(ctx, [{ productId: id, qty: 2 }]);
 });

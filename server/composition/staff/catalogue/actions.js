@@ -1,25 +1,17 @@
 import * as catalogue from '../../../domains/catalogue/index.js';
-import { badField, found } from '../../../platform/errors.js';
+import { found } from '../../../platform/errors.js';
 import { recordAction } from '../log/actions.js';
-import { productForStaff } from './queries.js';
-
-export const { maximum: MAX_STOCK } =
-  catalogue.productChangesSchema.properties.onHand;
 
 /** Runs `change(storedRow, record)` under the product's lock, and gives the product as it then is. */
 async function actOnProduct(ctx, staff, productId, change) {
   await ctx.db.transaction(async () => {
-    const stored = found(
-      await ctx.db
-        .one`select * from products where id = ${productId} for no key update`,
-      'product',
-    );
+    const stored = await catalogue.lockProduct(ctx, productId);
     const about = { subjectId: productId, subject: stored.title };
     await change(stored, (action, details, onceKey) =>
       recordAction(ctx, staff, { ...about, action, details, onceKey }),
     );
   });
-  return productForStaff(ctx, productId);
+  return catalogue.productForStaff(ctx, productId);
 }
 
 export const changePrice = (ctx, staff, productId, prices) =>
@@ -43,15 +35,8 @@ export const changeStock = (
     if (!(await record('product.restocked', { change }, clientRequestId))) {
       return;
     }
-    const onHand = stored.onHand + change;
-    if (onHand < stored.held || onHand > MAX_STOCK) {
-      throw badField(
-        'change',
-        'stockOutOfRange',
-        `That would leave ${onHand}. Stock must be from ${stored.held}, which unpaid orders hold, to ${MAX_STOCK}.`,
-      );
-    }
-    await catalogue.updateProduct(ctx, productId, { onHand });
+    await catalogue.adjustStock(ctx, productId, { change });
+    await catalogue.updateProduct(ctx, productId, {});
   });
 
 /** Locks nothing until the picture has been resized, which is slow. */
@@ -64,7 +49,7 @@ export async function addPicture(ctx, staff, productId, bytes) {
       subject: title,
     });
   });
-  return productForStaff(ctx, productId);
+  return catalogue.productForStaff(ctx, productId);
 }
 
 export const removePicture = (ctx, staff, productId, { image }) =>
@@ -80,13 +65,14 @@ export const createDeal = (ctx, staff, productId, deal) =>
     await record('product.dealCreated', deal);
   });
 
-export async function endDeal(ctx, staff, dealId) {
-  const { productId, priceP } = found(
-    await ctx.db.one`select * from deals where id = ${dealId}`,
-    'deal',
-  );
-  return actOnProduct(ctx, staff, productId, async (_stored, record) => {
-    await catalogue.endDeal(ctx, dealId);
-    await record('product.dealEnded', { priceP });
+export const endDeal = (ctx, staff, dealId) =>
+  ctx.db.transaction(async () => {
+    const { productId, title, priceP } = await catalogue.endDeal(ctx, dealId);
+    await recordAction(ctx, staff, {
+      action: 'product.dealEnded',
+      subjectId: productId,
+      subject: title,
+      details: { priceP },
+    });
+    return catalogue.productForStaff(ctx, productId);
   });
-}

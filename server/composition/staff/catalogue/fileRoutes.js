@@ -1,4 +1,7 @@
-import { MAX_PICTURE_BYTES } from '../../../domains/catalogue/index.js';
+import {
+  MAX_PICTURE_BYTES,
+  MAX_STOCK,
+} from '../../../domains/catalogue/index.js';
 import { badField } from '../../../platform/errors.js';
 import {
   boolean,
@@ -9,7 +12,7 @@ import {
   text,
 } from '../../../platform/schemas.js';
 import { forAdmins } from '../access.js';
-import { addPicture, MAX_STOCK } from './actions.js';
+import { addPicture } from './actions.js';
 import { exportFile, importFile } from './files.js';
 import { importReport, productDetail } from './schemas.js';
 

@@ -1,4 +1,10 @@
-import { newDealSchema } from '../../../domains/catalogue/index.js';
+import {
+  findProductsForStaff,
+  listDealsForStaff,
+  MAX_STOCK,
+  newDealSchema,
+  productForStaff,
+} from '../../../domains/catalogue/index.js';
 import { createProductFinder } from '../../../domains/discovery/index.js';
 import { pageQuery, pageSchema } from '../../../platform/paging.js';
 import {
@@ -16,10 +22,8 @@ import {
   changeStock,
   createDeal,
   endDeal,
-  MAX_STOCK,
   removePicture,
 } from './actions.js';
-import { findProducts, listDeals, productForStaff } from './queries.js';
 import { productDetail, staffDeal, staffProduct } from './schemas.js';
 
 const { productId, ...dealFields } = newDealSchema.properties;
@@ -61,7 +65,7 @@ export function catalogueRoutes(app, ctx) {
       querystring: lookUpQuery,
       reply: pageSchema(staffProduct),
     }),
-    ({ query }) => findProducts(ctx, search, query),
+    ({ query }) => findProductsForStaff(ctx, search, query),
   );
 
   app.get(
@@ -79,7 +83,7 @@ export function catalogueRoutes(app, ctx) {
       querystring: pageQuery(),
       reply: pageSchema(staffDeal),
     }),
-    ({ query }) => listDeals(ctx, query),
+    ({ query }) => listDealsForStaff(ctx, query),
   );
 
   for (const [path, { summary, body, act }] of Object.entries(CHANGES)) {

@@ -12,7 +12,14 @@ export const staffDeal = object(
   {
     id: string,
     productId: string,
-    state: enumOf(['upcoming', 'membersOnly', 'running', 'soldOut']),
+    state: enumOf([
+      'upcoming',
+      'membersOnly',
+      'running',
+      'soldOut',
+      'notCheaper',
+      'withdrawn',
+    ]),
     priceP: count,
     startsAt: time,
     endsAt: time,

@@ -1,4 +1,5 @@
-import { mergeStaged, stageProducts } from '../save.js';
+import { runHooks } from '../../../platform/modules.js';
+import { mergeStaged, stageProducts } from '../products/save.js';
 import { isUsualName } from './columnNames.js';
 import { planColumns } from './columns.js';
 import { createFindings } from './findings.js';
@@ -70,7 +71,7 @@ export async function importCatalogue(ctx, bytes, options = {}) {
     { ...options, now },
     findings,
   );
-  return ctx.db.transaction(async () => {
+  const report = await ctx.db.transaction(async () => {
     const staged = await stageProducts(ctx, products, options.onProgress);
     if (staged === 0) {
       throw nothingUsable(findings.summary());
@@ -87,4 +88,6 @@ export async function importCatalogue(ctx, bytes, options = {}) {
       ...findings.summary(),
     };
   });
+  await runHooks(ctx, 'productsSaved');
+  return report;
 }

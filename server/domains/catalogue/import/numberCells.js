@@ -1,6 +1,6 @@
 import { formatRupees, paiseFromDecimal } from '../../../../rules/money.js';
 import { cleanTyped } from '../../../../rules/typedInput.js';
-import { MAX_PRICE_P, MAX_STOCK } from '../schemas.js';
+import { MAX_PRICE_P, MAX_STOCK } from '../products/schemas.js';
 import { refuse } from './problems.js';
 import { isFlag, meansNothing, readFlag } from './textCells.js';
 

@@ -2,8 +2,8 @@ import { formatRupees } from '../../../../rules/index.js';
 import { GROCERY_DISCOUNT_CAP_PERCENT as CAP_PERCENT } from '../../../../rules/pricing.js';
 import { sql } from '../../../platform/database/index.js';
 import { inBatches } from '../batches.js';
-import { lowestGroceryPrice } from '../prices.js';
-import { merged, ownGroupId } from '../save.js';
+import { lowestGroceryPrice } from '../products/prices.js';
+import { merged, ownGroupId } from '../products/save.js';
 import { quoted } from './problems.js';
 
 // These checks compare staged rows (`i`) with each other, or with stored products (`p`).
@@ -27,7 +27,7 @@ const repeats = sql`
     case when i.title <> first.title then 'title' end,
     case when i.options <> first.options then 'variant' end,
     case when (i.price_p, i.mrp_p) is distinct from (first.price_p, first.mrp_p) then 'price' end,
-    case when i.stock is distinct from first.stock then 'stock' end,
+    case when i.last_count is distinct from first.last_count then 'stock' end,
     case when (i.category, i.subcategory) is distinct from (first.category, first.subcategory) then 'category' end
   ) as difference
   from (${repeatedSkus}) as repeated join incoming i using (sku) join incoming first on first.line = first_line
@@ -78,8 +78,8 @@ async function separateCrowds({ db }, findings) {
 
 const belowGroceryCap = sql`
   select * from (
-    select i.line, i.price_p, ${lowestGroceryPrice(merged('mrp_p'))} as lowest_p
-    from incoming i left join products p using (sku) where ${merged('is_grocery')}) as groceries
+    select i.line, i.price_p, ${lowestGroceryPrice(merged('mrpP'))} as lowest_p
+    from incoming i left join products p using (sku) where ${merged('isGrocery')}) as groceries
   where price_p < lowest_p`;
 
 async function capGroceryDiscounts(ctx, findings) {
@@ -102,8 +102,8 @@ async function capGroceryDiscounts(ctx, findings) {
 }
 
 const surprisingUpdates = sql`
-  select i.line, i.sku, i.stock, p.held, nullif(p.title, i.title) as old_title
-  from incoming i join products p using (sku) where i.title <> p.title or i.stock < p.held`;
+  select i.line, i.sku, i.last_count as stock, p.held, nullif(p.title, i.title) as old_title
+  from incoming i join product_listings p using (sku) where i.title <> p.title or i.last_count < p.held`;
 
 const noteSurprisingUpdates = (ctx, findings) =>
   forEachRow(ctx, surprisingUpdates, ({ line, sku, stock, held, oldTitle }) => {
@@ -124,7 +124,7 @@ const noteSurprisingUpdates = (ctx, findings) =>
 async function doubtMissingStock({ db }, findings, { stock }) {
   const { added, known } = await db.one`
     select count(*) filter (where p.id is null) as added, count(*) filter (where p.on_hand = 0) as known
-    from incoming i left join products p using (sku) where i.stock is null`;
+    from incoming i left join product_listings p using (sku) where i.last_count is null`;
   const advice =
     'Export the catalogue, fill in the stock column and import that.';
   if (stock === undefined && added > 0) {

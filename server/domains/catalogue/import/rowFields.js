@@ -1,4 +1,4 @@
-import { MAX_PICTURES } from '../pictures.js';
+import { MAX_PICTURES } from '../products/pictures.js';
 import { readDescription } from './descriptions.js';
 import { readCount, readRating, readStock } from './numberCells.js';
 import { refuse } from './problems.js';

@@ -6,6 +6,7 @@ import { deletion } from './deletion.js';
 import { cancelExpiredOrders } from './holds.js';
 import { orderPurpose } from './payment.js';
 import { routes } from './routes.js';
+import { unshippedUnits } from './unshipped.js';
 import { listUndeliveredOrders } from './undelivered.js';
 
 export default defineModule({
@@ -23,6 +24,6 @@ export default defineModule({
   deletion,
   events: ['orderStatus'],
   hooks: ['orderStatusChanged'],
-  on: { cancellablePurchases: listUndeliveredOrders },
+  on: { unshippedUnits, cancellablePurchases: listUndeliveredOrders },
   wording: new URL('wording/', import.meta.url),
 });

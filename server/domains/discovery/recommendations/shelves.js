@@ -12,7 +12,7 @@ const thingNamed = sql`split_part(rtrim(
   split_part(split_part(split_part(lower(title), ',', 1), '(', 1), ' with ', 1)), ' ', -1)`;
 
 // Sales lead, and a rating is drawn towards 3.5 until many have given it. Only what is sold out has none.
-const merit = sql`case when max(on_hand) over variants = 0 then 0 else
+const merit = sql`case when max(stock) over variants = 0 then 0 else
   ln(1 + greatest(sum(sold) over variants, 0)::float8)
   + ln(1 + rating_count::float8) / 4
   + (rating * rating_count + 3.5 * 10) / (rating_count + 10::float8) end`;

@@ -14,7 +14,7 @@ export const entriesMatching = (queries, condition = sql`true`) => sql`
 const priceNow = (ctx, userId) => sql`
   case when e.deal_until > ${ctx.clock.now()} then (
     select price_p from (
-      select ${productColumns} from products p ${joinDeal(ctx, userId)} where p.id = e.product_id) priced)
+      select ${productColumns} from product_listings p ${joinDeal(ctx, userId)} where p.id = e.product_id) priced)
   else e.price_p end`;
 
 /** The filters that are not terms of the index. */

@@ -29,7 +29,7 @@ const listing = (ctx, { userId, page }, size) => sql`
     limit ${sql.lit(size)} offset (select ${(page - 1) * size}::integer)) page,
   lateral (
     select ${productColumns}, (select count(*) from products where group_id = p.group_id) as variant_count
-    from products p ${joinDeal(ctx, userId)}
+    from product_listings p ${joinDeal(ctx, userId)}
     where p.id = (select product_id from search_entries where no = (abs(page.key) % ${NUMBERS})::integer)
     offset 0) product`;
 

@@ -1,5 +1,5 @@
-import { badField, conflict, found } from '../../platform/errors.js';
-import { newId } from '../../platform/ids.js';
+import { badField, conflict, found } from '../../../platform/errors.js';
+import { newId } from '../../../platform/ids.js';
 import { changeProduct } from './changes.js';
 import { FULL_WIDTH } from './pictureRoute.js';
 
@@ -36,34 +36,36 @@ async function cleanJpeg(bytes) {
     .toBuffer();
 }
 
-/** Adds an uploaded picture to the end of the product's gallery, and gives the Product. */
-export async function addPicture(ctx, { productId, bytes }) {
+/** Keeps an uploaded picture, and gives the path at which it is served. */
+export async function storePicture({ db }, bytes) {
   const jpeg = await cleanJpeg(bytes).catch(() => {
     throw notAPicture();
   });
-  return changeProduct(ctx, productId, async ({ images }) => {
-    if (images.length >= MAX_PICTURES) {
-      throw conflict(
-        'tooManyPictures',
-        `A product has at most ${MAX_PICTURES} pictures. Remove one first.`,
-      );
-    }
-    const id = newId();
-    const gallery = [...images, `/pictures/${id}`];
-    await ctx.db.run`insert into pictures (id, jpeg) values (${id}, ${jpeg})`;
-    await ctx.db
-      .run`update products set images = ${gallery} where id = ${productId}`;
-  });
+  const id = newId();
+  await db.run`insert into pictures (id, jpeg) values (${id}, ${jpeg})`;
+  return `/pictures/${id}`;
 }
+
+/** Adds an uploaded picture to the end of the product's gallery, and gives the Product. */
+export const addPicture = (ctx, { productId, bytes }) =>
+  ctx.db.transaction(async () => {
+    const image = await storePicture(ctx, bytes);
+    return changeProduct(ctx, productId, ({ images }) => {
+      if (images.length >= MAX_PICTURES) {
+        throw conflict(
+          'tooManyPictures',
+          `A product has at most ${MAX_PICTURES} pictures. Remove one first.`,
+        );
+      }
+      return { images: [...images, image] };
+    });
+  });
 
 /** Takes a picture out of the gallery. It is still served, since past orders show it. */
 export const removePicture = (ctx, { productId, image }) =>
-  changeProduct(
-    ctx,
-    productId,
-    () => ctx.db.run`
-      update products set images = array_remove(images, ${image}) where id = ${productId}`,
-  );
+  changeProduct(ctx, productId, ({ images }) => ({
+    images: images.filter(other => other !== image),
+  }));
 
 export async function resizedPicture(ctx, id, width) {
   const readFrom = ({ db }) =>

@@ -1,7 +1,7 @@
-import { idParams } from '../../platform/schemas.js';
+import { idParams } from '../../../platform/schemas.js';
 import { pictureRoute } from './pictureRoute.js';
 import { resizedPicture } from './pictures.js';
-import { createProductPageReader } from './productPage.js';
+import { createProductPageReader } from './page.js';
 import { productPageSchema } from './schemas.js';
 
 export function routes(app, ctx) {

@@ -1,11 +1,13 @@
-import { formatRupees } from '../../../rules/index.js';
-import { MEMBERS_HEAD_START_S } from '../../../rules/pricing.js';
-import { addSeconds, DAY_S } from '../../../rules/time.js';
-import { sql } from '../../platform/database/index.js';
-import { badField, conflict, found } from '../../platform/errors.js';
-import { newId } from '../../platform/ids.js';
-import { checkGroceryCap } from './prices.js';
-import { joinDeal, lockProduct, productColumns } from './products.js';
+import { formatRupees } from '../../../../rules/index.js';
+import { MEMBERS_HEAD_START_S } from '../../../../rules/pricing.js';
+import { addSeconds, DAY_S } from '../../../../rules/time.js';
+import { sql } from '../../../platform/database/index.js';
+import { badField, conflict, found } from '../../../platform/errors.js';
+import { newId } from '../../../platform/ids.js';
+import { announceChange } from '../products/changeLog.js';
+import { checkGroceryCap } from '../products/prices.js';
+import { lockProduct, productColumns } from '../products/read.js';
+import { joinDeal } from './offer.js';
 
 const YEAR_S = 366 * DAY_S;
 
@@ -20,10 +22,10 @@ export function listDeals(ctx, { userId, grocery = null, limit = 40 }) {
       select id, product_id, starts_at, claimed = quantity as is_taken from deals
       where ends_at > ${now} and starts_at < ${tomorrow} order by starts_at, id offset 0) listed,
     lateral (
-      select ${productColumns} from products p ${offer}
+      select ${productColumns} from product_listings p ${offer}
       where p.id = listed.product_id and offer.deal ->> 'id' = listed.id::text
         and p.is_grocery = coalesce(${grocery}, p.is_grocery)
-        and (is_taken or p.held = p.on_hand) = ${sql.lit(isSoldOut)}
+        and (is_taken or p.stock = 0) = ${sql.lit(isSoldOut)}
       offset 0) product
     order by listed.starts_at, listed.id limit ${sql.lit(limit)})`;
   const [available, soldOut] = [false, true].map(earliest);
@@ -83,12 +85,16 @@ export const createDeal = (ctx, deal) =>
         'This product has another deal at that time, counting the members’ early start.',
       );
     }
+    await announceChange(ctx);
     return created;
   });
 
 /** Stops a deal now. Orders already made keep its price. */
-export const endDeal = async ({ db, clock }, id) =>
-  found(
-    await db.one`update deals set ends_at = least(ends_at, ${clock.now()}) where id = ${id} returning *`,
-    'deal',
-  );
+export const endDeal = (ctx, id) =>
+  ctx.db.transaction(async () => {
+    const ended = await ctx.db.one`
+      update deals d set ends_at = least(ends_at, ${ctx.clock.now()})
+      from products p where d.id = ${id} and p.id = d.product_id returning d.*, p.title`;
+    await announceChange(ctx);
+    return found(ended, 'deal');
+  });

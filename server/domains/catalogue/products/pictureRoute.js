@@ -1,5 +1,5 @@
 import { LRUCache } from 'lru-cache';
-import { integer, object } from '../../platform/schemas.js';
+import { integer, object } from '../../../platform/schemas.js';
 
 const CACHE_BYTES = 32 * 1024 * 1024;
 const DEFAULT_WIDTH = 720;
@@ -21,7 +21,7 @@ export function pictureRoute({ summary, params, type, render }) {
   });
   const binary = { schema: { type: 'string', format: 'binary' } };
   return {
-    config: { access: 'public' },
+    config: { access: 'public', lane: 'general' },
     schema: {
       summary,
       params,

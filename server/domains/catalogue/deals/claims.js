@@ -1,6 +1,6 @@
-import { sql } from '../../platform/database/index.js';
-import { conflict } from '../../platform/errors.js';
-import { idList, qtyList } from './lists.js';
+import { sql } from '../../../platform/database/index.js';
+import { conflict } from '../../../platform/errors.js';
+import { idList, qtyList } from '../lists.js';
 
 const onDeals = lines => lines.filter(line => line.dealId);
 

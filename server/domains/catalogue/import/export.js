@@ -1,9 +1,9 @@
 import { pipeline } from 'node:stream/promises';
 import { stringify } from 'csv-stringify/sync';
-import { decimalFromPaise } from '../../../rules/money.js';
-import { sql } from '../../platform/database/index.js';
-import { inBatches } from './batches.js';
-import { descriptionCell } from './import/descriptions.js';
+import { decimalFromPaise } from '../../../../rules/money.js';
+import { sql } from '../../../platform/database/index.js';
+import { inBatches } from '../batches.js';
+import { descriptionCell } from './descriptions.js';
 import { guardText } from './spreadsheetText.js';
 
 const yesOrNo = flag => (flag ? 'yes' : 'no');
@@ -50,7 +50,7 @@ async function* csvText(ctx) {
   }
   for await (const products of inBatches(
     ctx,
-    sql`select * from products order by id`,
+    sql`select * from product_listings order by id`,
   )) {
     // Some spreadsheets split on semicolons too, which would start a new, unguarded cell.
     yield stringify(products.map(asRow), { quoted_match: /[;\t\r]/ });

@@ -1,10 +1,10 @@
 import { createReadStream } from 'node:fs';
 import { InvalidArgumentError } from 'commander';
-import { ApiError, OperatorError } from '../../platform/errors.js';
+import { ApiError, OperatorError } from '../../../platform/errors.js';
 import { exportCatalogue } from './export.js';
-import { importCatalogue } from './import/importCatalogue.js';
-import { describeProgress, describeReport } from './import/reportText.js';
-import { MAX_STOCK } from './schemas.js';
+import { importCatalogue } from './importCatalogue.js';
+import { describeProgress, describeReport } from './reportText.js';
+import { MAX_STOCK } from '../products/schemas.js';
 
 const PROGRESS_EVERY_MS = 2000;
 const LISTED_ROWS = 100_000;

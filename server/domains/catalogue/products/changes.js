@@ -1,0 +1,54 @@
+import { json, sql } from '../../../platform/database/index.js';
+import { openFiler } from '../categories/filing.js';
+import { idList } from '../lists.js';
+import { adjustStock } from '../stock/shelf.js';
+import { announceChange, markEdited } from './changeLog.js';
+import { asColumns, FIELDS } from './fields.js';
+import { checkPrices } from './prices.js';
+import { lockProduct, productsByIds } from './read.js';
+
+const columns = sql.raw(FIELDS.map(({ column }) => column).join());
+
+/** Replaces the fields that `changes` has, in each of those products. Call it in a transaction. */
+export async function setFields(ctx, ids, changes) {
+  const filer = await openFiler(ctx);
+  const row = json(asColumns(filer.file(changes)));
+  await filer.saveNewCategories();
+  const count = await ctx.db.run`
+    update products p set (${columns}) = (select ${columns} from jsonb_populate_record(p, ${row})), ${markEdited(ctx)}
+    where id in (select id from products where id = any(${idList(ids)}) order by id for no key update)`;
+  await announceChange(ctx);
+  return count;
+}
+
+/** Sets the fields that `change(stored)` gives, under the product's lock, and gives the Product as it then is. */
+export const changeProduct = (ctx, id, change) =>
+  ctx.db.transaction(async () => {
+    await setFields(ctx, [id], await change(await lockProduct(ctx, id)));
+    const [product] = await productsByIds(ctx, { ids: [id] });
+    return product;
+  });
+
+/** Takes any of `editableFields`, and `onHand`. A new price calls off a planned sale. */
+export const updateProduct = (ctx, id, { onHand, ...changes }) =>
+  changeProduct(ctx, id, async stored => {
+    const product = { ...stored, ...changes };
+    checkPrices(product);
+    if (onHand !== undefined) {
+      await adjustStock(ctx, id, { onHand });
+    }
+    return product.priceP === stored.priceP
+      ? changes
+      : { ...changes, upcomingPrices: [] };
+  });
+
+// An imported rating that came without a count stands for at least one buyer.
+const RATERS = sql`greatest(rating_count, sign(rating)::integer)`;
+
+/** Counts one buyer's stars towards every variant of the product. */
+export const addRating = ({ db }, { productId, stars }) => db.run`
+  update products
+  set rating = (rating::float8 * ${RATERS} + ${stars}) / (${RATERS} + 1), rating_count = ${RATERS} + 1
+  where id in (
+    select id from products where group_id = (select group_id from products where id = ${productId})
+    order by id for no key update)`;

@@ -1,4 +1,5 @@
 import accountDeletion from './composition/accountDeletion/module.js';
+import attemptOutcomes from './composition/attemptOutcomes/module.js';
 import payHub from './composition/payHub/module.js';
 import staff from './composition/staff/module.js';
 import storefront from './composition/storefront/module.js';
@@ -19,6 +20,7 @@ import video from './domains/media/video/module.js';
 import hub from './domains/messaging/hub/module.js';
 import mail from './domains/messaging/mail/module.js';
 import notices from './domains/messaging/notices/module.js';
+import attempts from './domains/money/attempts/module.js';
 import bankLinks from './domains/money/bankLinks/module.js';
 import history from './domains/money/history/module.js';
 import ledger from './domains/money/ledger/module.js';
@@ -37,19 +39,27 @@ export const DOMAINS = {
   platform: { platform },
   identity: { accounts, passkeys, addresses },
   messaging: { notices, mail, hub },
-  money: { ledger, bankLinks, payments, wallet, transfers, history },
+  money: { ledger, bankLinks, payments, attempts, wallet, transfers, history },
   catalogue: { catalogue },
   commerce: { seller, cart, delivery, orders, fulfilment, ratings },
   discovery: { search, recommendations },
   services: { partnerOrders, recharge, bills, flights },
   media: { video, membership },
   support: { support },
-  composition: { storefront, payHub, staff, accountDeletion },
+  composition: { storefront, payHub, attemptOutcomes, staff, accountDeletion },
 };
 
 /** The lane of a module's requests, unless a route's `config.lane` names another. The rest are `general`. */
 export const MODULE_LANES = {
-  paying: { platform, payments, transfers, wallet, cart, orders },
+  paying: {
+    platform,
+    payments,
+    attemptOutcomes,
+    transfers,
+    wallet,
+    cart,
+    orders,
+  },
   browsing: { catalogue, search, storefront },
 };
 

@@ -10,6 +10,7 @@ const KEYS = {
   start:
     '(ctx), run before a server takes requests or jobs; may give a function to run at its end',
   jobs: 'job handlers by name',
+  jobsWhenOff: 'handlers that take over those jobs while it is switched off',
   schedules: 'the seconds between runs of the jobs that recur',
   purposes: 'the things that it takes payment for',
   events: 'the names that it publishes to every process',

@@ -21,7 +21,8 @@ const NAMES = {
 };
 
 const MENTIONS = {
-  job: ({ schedules = {} }) => Object.keys(schedules),
+  job: ({ schedules, jobsWhenOff }) =>
+    Object.keys({ ...schedules, ...jobsWhenOff }),
   hook: ({ on = {} }) => Object.keys(on),
   notice: ({ mailedNotices = [] }) => mailedNotices,
   provider: ({ needs = [] }) => needs,

@@ -4,7 +4,7 @@ import { AppState, PermissionsAndroid, Platform } from 'react-native';
 import Contacts from 'react-native-contacts';
 import { PayButton, PayMethodPicker } from '../../app/src/components/payment';
 import { BankPage } from '../../app/src/components/payment/BankPage';
-import { usePayChoice } from '../../app/src/hooks/usePayChoice';
+import { useMethodChoice } from '../../app/src/hooks/useMethodChoice';
 import { ScanScreen } from '../../app/src/screens/Scan/ScanScreen';
 import { SendMoneyScreen } from '../../app/src/screens/SendMoney/SendMoneyScreen';
 import { paymentFields, workOutChoice } from '../../app/src/utils/payChoice';
@@ -33,7 +33,7 @@ test('the wallet’s part rules out cash, and EMI on what is left', async () => 
   serve({ 'GET /payment-options': OPTIONS });
   const confirmed = jest.fn();
   function Form() {
-    const choice = usePayChoice({ amountP: 400_000, methods });
+    const choice = useMethodChoice({ amountP: 400_000, methods });
     return (
       <>
         <PayMethodPicker choice={choice} />

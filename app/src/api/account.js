@@ -3,7 +3,7 @@ import { api } from './client';
 import { errorShownInline, keptOffline, queryClient } from './queryClient';
 import { endSession, startSession } from './session';
 
-const ME = ['me'];
+export const ME = ['me'];
 const FRESH_MS = 5000;
 
 const rememberMe = user => queryClient.setQueryData(ME, user);

@@ -1,11 +1,12 @@
 import { useMutation, useQuery } from '@tanstack/react-query';
 import { api } from './client';
-import { usePurchase, usePurchases } from './purchases';
+import { usePartnerOrder, usePartnerOrders } from './partnerOrders';
 import { errorShownInline, queryClient } from './queryClient';
 
-const SAVED = ['savedBillers'];
+export const SAVED_BILLERS = ['savedBillers'];
 const itemsOf = ({ items }) => items;
-const refreshSaved = () => queryClient.invalidateQueries({ queryKey: SAVED });
+const refreshSaved = () =>
+  queryClient.invalidateQueries({ queryKey: SAVED_BILLERS });
 
 export const useBillers = category =>
   useQuery({
@@ -16,7 +17,7 @@ export const useBillers = category =>
 
 export const useSavedBillers = () =>
   useQuery({
-    queryKey: SAVED,
+    queryKey: SAVED_BILLERS,
     queryFn: () => api.get('/saved-billers'),
     select: itemsOf,
   });
@@ -44,6 +45,6 @@ export const useFetchBill = () =>
     ...errorShownInline,
   });
 
-export const useBill = id => usePurchase('/bills', id);
+export const useBill = id => usePartnerOrder('/bills', id);
 
-export const useBills = () => usePurchases('/bills');
+export const useBills = () => usePartnerOrders('/bills');

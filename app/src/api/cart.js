@@ -1,7 +1,7 @@
 import { api } from './client';
 import { keptOffline, queryClient } from './queryClient';
 
-const CART = ['cart'];
+export const CART = ['cart'];
 
 const remember = cart => queryClient.setQueryData(CART, cart);
 

@@ -2,9 +2,11 @@ import { useQuery } from '@tanstack/react-query';
 import { cartSaved } from './cartStore';
 import { api } from './client';
 
+export const CHECKOUT = ['checkout'];
+
 export const useCheckout = group =>
   useQuery({
-    queryKey: ['checkout', group],
+    queryKey: [...CHECKOUT, group],
     async queryFn() {
       await cartSaved();
       return api.get('/checkout', { group });
@@ -12,8 +14,3 @@ export const useCheckout = group =>
     // The total of an earlier visit must never be shown for today's cart.
     gcTime: 0,
   });
-
-export const createOrder = request => api.post('/orders', request);
-
-export const payOnDelivery = orderId =>
-  api.post(`/orders/${orderId}/pay-on-delivery`);

@@ -1,8 +1,7 @@
 import { useMutation, useQuery } from '@tanstack/react-query';
+import { refreshAfterPayment } from './afterPayment';
 import { api } from './client';
-import { refreshAfterPayment } from './payments';
-import { usePurchase, usePurchases } from './purchases';
-import { keptOffline } from './queryClient';
+import { usePartnerOrder, usePartnerOrders } from './partnerOrders';
 
 export const useFlights = search =>
   useQuery({
@@ -12,13 +11,12 @@ export const useFlights = search =>
 
 export const createBooking = fields => api.post('/bookings', fields);
 
-// Kept for the airport, where there may be no signal.
-export const useTrip = id => usePurchase('/bookings', id, keptOffline);
+export const useTrip = id => usePartnerOrder('/bookings', id);
 
-export const useTrips = () => usePurchases('/bookings', keptOffline);
+export const useTrips = () => usePartnerOrders('/bookings');
 
 export const useCancelTrip = id =>
   useMutation({
     mutationFn: () => api.post(`/bookings/${id}/cancel`),
-    onSettled: refreshAfterPayment,
+    onSettled: () => refreshAfterPayment({ purpose: 'flight' }),
   });

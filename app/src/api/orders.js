@@ -4,7 +4,7 @@ import { api } from './client';
 import { usePagedQuery } from './paging';
 import { keptOffline, queryClient } from './queryClient';
 
-const ORDERS = ['orders'];
+export const ORDERS = ['orders'];
 
 // Invalidating alone would keep a first fetch that left before the change.
 export async function refreshOrders() {

@@ -24,6 +24,24 @@ export const queryClient = new QueryClient({
 /** Spread into a query whose last answer should open offline, even from a cold start. */
 export const keptOffline = { meta: { keptOffline: true }, gcTime: Infinity };
 
+const MOST_RECORDS_KEPT = 100;
+
+/** The query of one record under `[kind, id]`. The latest that were seen of each kind open offline. */
+export const keptRecord = (kind, id, read) => ({
+  queryKey: [kind, id],
+  async queryFn() {
+    const record = await read();
+    const cache = queryClient.getQueryCache();
+    cache
+      .findAll({ queryKey: [kind], type: 'inactive', fetchStatus: 'idle' })
+      .sort((a, b) => b.state.dataUpdatedAt - a.state.dataUpdatedAt)
+      .slice(MOST_RECORDS_KEPT)
+      .forEach(query => cache.remove(query));
+    return record;
+  },
+  ...keptOffline,
+});
+
 /** Spread into a mutation whose screen shows the error, in place of the usual toast. */
 export const errorShownInline = { onError: undefined };
 

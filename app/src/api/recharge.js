@@ -1,6 +1,6 @@
 import { useQuery } from '@tanstack/react-query';
 import { api } from './client';
-import { usePurchase, usePurchases } from './purchases';
+import { usePartnerOrder, usePartnerOrders } from './partnerOrders';
 import { queryClient } from './queryClient';
 
 const plansQuery = ({ service, number, operator }) => ({
@@ -17,6 +17,6 @@ export const fetchPlans = account =>
 
 export const createRecharge = fields => api.post('/recharges', fields);
 
-export const useRecharge = id => usePurchase('/recharges', id);
+export const useRecharge = id => usePartnerOrder('/recharges', id);
 
-export const useRecharges = () => usePurchases('/recharges');
+export const useRecharges = () => usePartnerOrders('/recharges');

@@ -3,10 +3,10 @@ import { api } from './client';
 import { keptOffline, queryClient } from './queryClient';
 import { setServerClock } from './serverClock';
 
-const STOREFRONT = 'storefront';
+export const STOREFRONT = ['storefront'];
 
 const page = (path, params) => ({
-  queryKey: [STOREFRONT, path, params],
+  queryKey: [...STOREFRONT, path, params],
   queryFn: () => api.get(path, params),
 });
 
@@ -20,7 +20,7 @@ const itemsOf = ({ items }) => items;
 /** For when prices or ratings on show may have changed. */
 export const refreshStorefront = () =>
   queryClient.invalidateQueries(
-    { queryKey: [STOREFRONT] },
+    { queryKey: STOREFRONT },
     { cancelRefetch: false },
   );
 

@@ -1,6 +1,7 @@
 import { useMutation, useQuery } from '@tanstack/react-query';
 import { api } from './client';
 import { usePagedQuery } from './paging';
+import { PAYMENTS } from './payments';
 import { errorShownInline, queryClient } from './queryClient';
 import { useRequestId } from './useRequestId';
 
@@ -24,7 +25,7 @@ export const useTicket = id =>
   });
 
 export const usePaymentsToAskAbout = () =>
-  usePagedQuery({ queryKey: ['payments'], path: '/payments' });
+  usePagedQuery({ queryKey: PAYMENTS, path: '/payments' });
 
 function useSendOnce(path) {
   const { idFor, forgetId } = useRequestId();

@@ -1,6 +1,8 @@
-import { useMutation, useQuery } from '@tanstack/react-query';
+import { useQuery } from '@tanstack/react-query';
 import { api } from './client';
-import { errorShownInline } from './queryClient';
+import { keptRecord } from './queryClient';
+
+export const TRANSFERS = ['transfers'];
 
 /** `address` is `{vpa}` or `{phone}`. The bank is asked afresh for each payment, since numbers get recycled. */
 export const usePayee = address =>
@@ -11,14 +13,17 @@ export const usePayee = address =>
     gcTime: 0,
   });
 
-export const useCreateTransfer = () =>
-  useMutation({
-    mutationFn: fields => api.post('/transfers', fields),
-    ...errorShownInline,
+export const createTransfer = fields => api.post('/transfers', fields);
+
+export const useTransfer = id =>
+  useQuery({
+    queryKey: [...TRANSFERS, id],
+    queryFn: () => api.get(`/transfers/${id}`),
   });
 
 export const useReceivedTransfer = id =>
-  useQuery({
-    queryKey: ['receivedTransfer', id],
-    queryFn: () => api.get(`/received-transfers/${id}`),
-  });
+  useQuery(
+    keptRecord('receivedTransfer', id, () =>
+      api.get(`/received-transfers/${id}`),
+    ),
+  );

@@ -4,7 +4,9 @@ import { usePagedQuery } from './paging';
 import { POLL_MS } from './payments';
 import { keptOffline, queryClient } from './queryClient';
 
-const HUB = ['wallet', 'hub'];
+/** The hub, the balance, the statement and the history. */
+export const WALLET = ['wallet'];
+const HUB = [...WALLET, 'hub'];
 
 const hasPending = transactions =>
   transactions?.some(({ stage }) => stage === 'pending');
@@ -21,28 +23,29 @@ export const usePayHub = ({ polls = false } = {}) =>
 export const refreshPayHub = () =>
   queryClient.invalidateQueries({ queryKey: HUB });
 
-/** The hub, the balance, the statement and the history. */
 export const refreshWallet = () =>
-  queryClient.invalidateQueries({ queryKey: ['wallet'] });
+  queryClient.invalidateQueries({ queryKey: WALLET });
 
 export const useWallet = () =>
   useQuery({
-    queryKey: ['wallet', 'balance'],
+    queryKey: [...WALLET, 'balance'],
     queryFn: () => api.get('/wallet'),
   });
 
 export const useWalletStatement = () =>
   usePagedQuery({
-    queryKey: ['wallet', 'statement'],
+    queryKey: [...WALLET, 'statement'],
     path: '/wallet/statement',
   });
 
 export const useTransactions = filters =>
   usePagedQuery({
-    queryKey: ['wallet', 'transactions', filters],
+    queryKey: [...WALLET, 'transactions', filters],
     path: '/transactions',
     params: filters,
     placeholderData: keepPreviousData,
     refetchInterval: ({ state }) =>
       hasPending(state.data?.pages[0].items) ? POLL_MS : false,
+    // The whole history is the way to the receipts that were kept.
+    ...(!Object.values(filters).some(Boolean) && keptOffline),
   });

@@ -1,5 +1,6 @@
 import { useAlerts } from '../utils/alerts';
 import { Dialog } from './Dialog';
+import { TapShield } from './TapShield';
 import { Toast } from './Toast';
 
 /** Shows what `confirm` and `showToast` ask for. The app has one, at its root. */
@@ -9,6 +10,7 @@ export function AlertHost() {
     <>
       {toast && <Toast toast={toast} />}
       {dialog && <Dialog {...dialog} />}
+      <TapShield />
     </>
   );
 }

@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { Modal, ScrollView, StyleSheet, View } from 'react-native';
 import { colors, radii, space } from '../constants/theme';
 import { Button } from './Button';
+import { TapShield } from './TapShield';
 import { Text } from './Text';
 
 export function Dialog({
@@ -46,6 +47,7 @@ export function Dialog({
           />
         </View>
       </ScrollView>
+      <TapShield />
     </Modal>
   );
 }

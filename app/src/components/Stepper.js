@@ -44,6 +44,7 @@ export function Stepper({
             ? t('stepper.remove', { label })
             : t('stepper.fewer', { label })
         }
+        repeatable={!removes}
         disabled={value <= min}
         onPress={stepBy(-1)}
       />
@@ -58,6 +59,7 @@ export function Stepper({
       <Step
         icon="plus"
         label={t('stepper.more', { label })}
+        repeatable
         disabled={value >= max}
         onPress={stepBy(1)}
       />

@@ -1,5 +1,5 @@
-// Every route's name, by feature. Use `import * as Routes`, so that the linter catches a misspelling.
-// Some values are also keys in i18n/, or are saved on the phone with a payment attempt.
+// The routes' names, by feature. Use `import * as Routes`, so that the linter catches a misspelling.
+// Some values are also keys in i18n/. A route that only its own feature opens may be named there.
 
 export const Tabs = 'Tabs';
 

@@ -1,5 +1,8 @@
 import * as Routes from '../constants/routes.js';
+import { describePurposes } from '../utils/purposes';
 import { features } from './features';
+
+features.forEach(feature => describePurposes(feature.purposes));
 
 const TAB_ICONS = {
   [Routes.Shop]: 'shopping',

@@ -54,7 +54,7 @@ export function workOutChoice(
     plans,
     method: walletP > 0 && parts.restP === 0 ? 'wallet' : other,
     bankLink:
-      byId(options.bankLinks, picks.bankLink?.id) ??
+      byId(options.bankLinks, picks.bankLink?.id ?? picks.bankLinkId) ??
       picks.bankLink ??
       options.bankLinks[0],
     card: 'cardId' in picks ? byId(options.cards, picks.cardId) : usualCard,
@@ -63,6 +63,16 @@ export function workOutChoice(
     plan: plans.find(({ months }) => months === picks.emiMonths),
   };
 }
+
+/** What was picked for an earlier payment. */
+export const picksOf = ({ method, walletP, source }) => ({
+  method,
+  usesWallet: walletP > 0,
+  bankLinkId: source.bankLinkId,
+  emiMonths: source.emi?.months,
+  ...(source.bankId && { bankId: source.bankId }),
+  ...(['card', 'emi'].includes(method) && { cardId: source.cardId }),
+});
 
 /** A choice as the fields of POST /payments. */
 export function paymentFields({

@@ -1,3 +1,4 @@
+export * from './attempts/index.js';
 export * from './bankLinks/index.js';
 export * from './history/index.js';
 export * from './ledger/index.js';

@@ -5,12 +5,18 @@ import { ApiError, notFound } from '../errors.js';
 import { busy } from './admission.js';
 import { explainValidation } from './validation.js';
 
+// What a trigger raises to refuse a request. It gives the error's code as the constraint's name.
+const REFUSED_BY_DATABASE = 'PT409';
+
 function asApiError(error, request) {
   if (error instanceof ApiError) {
     return error;
   }
   if (error instanceof Refusal) {
     return new ApiError(400, error.code, error.message);
+  }
+  if (error.code === REFUSED_BY_DATABASE) {
+    return new ApiError(409, error.constraint, error.message);
   }
   if (error.validation) {
     return explainValidation(error);

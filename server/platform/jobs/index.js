@@ -17,7 +17,10 @@ const RENEW_AFTER_S = queue.LEASE_S / 3;
  */
 export function createJobs(ctx) {
   const { db, clock, log } = ctx;
-  const handlers = collectNamed(ctx.modules, 'jobs');
+  const handlers = {
+    ...collectNamed(ctx.allModules, 'jobsWhenOff'),
+    ...collectNamed(ctx.modules, 'jobs'),
+  };
   const intervalsS = collectNamed(ctx.modules, 'schedules');
   const allNames = Object.keys(handlers);
   const running = new Map();

@@ -1,4 +1,5 @@
 import { Modal } from 'react-native';
+import { TapShield } from '../TapShield';
 import { BankPage } from './BankPage';
 
 /** The bank's page for a `useAccountAction`, above the screen that asked for it. */
@@ -15,6 +16,7 @@ export function AccountActionPage({ page }) {
           onFinish={page.answer}
           onClose={page.answer}
         />
+        <TapShield />
       </Modal>
     )
   );

@@ -98,7 +98,7 @@ const SHEETS = {
   bank: BankSheet,
 };
 
-/** Whatever a `usePayChoice` is asking the user at the moment. */
+/** Whatever a `useMethodChoice` is asking the user at the moment. */
 export function ChoiceSheets({ choice }) {
   const { sheet, accountAction } = choice;
   const Open = SHEETS[sheet?.subject];

@@ -116,7 +116,7 @@ function MethodRow({ name, refusal, choice }) {
   );
 }
 
-/** Every way to pay, for a `usePayChoice`. */
+/** Every way to pay, for a `useMethodChoice`. */
 export function PayMethodPicker({ choice }) {
   const { t } = useTranslation('payment');
   return (

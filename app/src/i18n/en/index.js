@@ -14,7 +14,7 @@ export { default as passkeys } from './passkeys.json';
 export { default as pay } from './pay.json';
 export { default as payment } from './payment.json';
 export { default as product } from './product.json';
-export { default as purchase } from './purchase.json';
+export { default as partnerOrder } from './partnerOrder.json';
 export { default as recharge } from './recharge.json';
 export { default as scan } from './scan.json';
 export { default as search } from './search.json';

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { useBill } from '../../api/bills';
 import { AmountRow, BandedCard, Divider } from '../../components';
-import { PurchaseScreen } from '../../components/purchase';
+import { PartnerOrderScreen } from '../../components/partnerOrder';
 import { BILL_ICONS } from '../../constants/billIcons';
 import { formatFullDate } from '../../utils/dates';
 
@@ -9,7 +9,7 @@ export function BillStatusScreen({ route }) {
   const { t } = useTranslation('bills');
   const query = useBill(route.params.id);
   return (
-    <PurchaseScreen
+    <PartnerOrderScreen
       title={t('payment')}
       query={query}
       namespace="bills"
@@ -28,6 +28,6 @@ export function BillStatusScreen({ route }) {
           <AmountRow total label={t('payment:amount')} amountP={bill.dueP} />
         </BandedCard>
       )}
-    </PurchaseScreen>
+    </PartnerOrderScreen>
   );
 }

@@ -2,7 +2,7 @@ import { BILL_CATEGORIES } from '@potli/rules/bills.js';
 import { useTranslation } from 'react-i18next';
 import { useBills } from '../../api/bills';
 import { Row, Screen, ServiceTile } from '../../components';
-import { RecentPurchases } from '../../components/purchase';
+import { RecentPartnerOrders } from '../../components/partnerOrder';
 import { BILL_ICONS } from '../../constants/billIcons';
 import * as Routes from '../../constants/routes.js';
 import { SavedBillers } from './SavedBillers';
@@ -33,7 +33,7 @@ export function BillsScreen({ navigation }) {
         </Row>
       ))}
       <SavedBillers />
-      <RecentPurchases
+      <RecentPartnerOrders
         title={t('recent.title')}
         query={bills}
         empty={{ title: t('recent.none'), message: t('recent.noneHint') }}

@@ -8,10 +8,9 @@ import {
   FormField,
   Notice,
 } from '../../components';
-import { PayStep } from '../../components/purchase';
+import { PartnerCheckout } from '../../components/partnerOrder';
 import { BILL_ICONS } from '../../constants/billIcons';
-import * as Routes from '../../constants/routes.js';
-import { usePayStep } from '../../hooks/usePayStep';
+import { usePartnerCheckout } from '../../hooks/usePartnerCheckout';
 import { BillDue } from './BillDue';
 import { SaveSwitch } from './SaveSwitch';
 import { useBillLookUp } from './useBillLookUp';
@@ -49,24 +48,23 @@ export function PayBillScreen({ route: { params } }) {
   const { biller } = params;
   const { form, lookUp, account, bill, isNothingDue, error } =
     useBillLookUp(params);
-  const step = usePayStep({
+  const checkout = usePartnerCheckout({
     purpose: 'bill',
     amountP: bill?.dueP,
     create: fetchBill,
-    success: Routes.BillStatus,
     onError: ({ code }) => OUTDATED_BILL.includes(code) && lookUp(),
   });
 
   function showBill() {
-    step.clearError();
+    checkout.clearError();
     lookUp();
   }
 
   return (
-    <PayStep
+    <PartnerCheckout
       title={t(`categories.${biller.category}`)}
-      step={step}
-      onPay={() => step.buy(account)}
+      checkout={checkout}
+      onPay={() => checkout.buy(account)}
       footer={
         <Button
           needsNetwork
@@ -93,6 +91,6 @@ export function PayBillScreen({ route: { params } }) {
       )}
       {bill && <BillDue bill={bill} />}
       {(bill || isNothingDue) && <SaveSwitch account={account} />}
-    </PayStep>
+    </PartnerCheckout>
   );
 }

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useRemoveBiller, useSavedBillers } from '../../api/bills';
 import { BandedCard, IconButton, QueryState, Row } from '../../components';
-import { SavedBillerRow } from '../../components/purchase';
+import { SavedBillerRow } from '../../components/partnerOrder';
 import { confirm } from '../../utils/alerts';
 
 function SavedBiller({ saved }) {

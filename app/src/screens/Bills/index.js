@@ -4,6 +4,8 @@ import { BillsScreen } from './BillsScreen';
 import { BillStatusScreen } from './BillStatusScreen';
 import { PayBillScreen } from './PayBillScreen';
 
+export { purposes } from './purpose';
+
 export const screens = {
   [Routes.Bills]: BillsScreen,
   [Routes.Billers]: BillersScreen,

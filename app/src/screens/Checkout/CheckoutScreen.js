@@ -10,7 +10,7 @@ import {
 } from '../../components';
 import { PayMethodPicker } from '../../components/payment';
 import * as Routes from '../../constants/routes.js';
-import { usePayChoice } from '../../hooks/usePayChoice';
+import { useMethodChoice } from '../../hooks/useMethodChoice';
 import { useRefetchOnFocus } from '../../hooks/useRefetchOnFocus';
 import { goToTab } from '../../utils/navigation';
 import { AddressSheet } from './AddressSheet';
@@ -37,12 +37,12 @@ export function CheckoutScreen({ navigation, route }) {
   const page = query.data;
   const hasGoods = page?.cart.lines.length > 0;
   const delivery = useDelivery(page);
-  const choice = usePayChoice({
+  const choice = useMethodChoice({
     amountP: hasGoods ? delivery.totalP : undefined,
     methods: PAY_METHODS,
     preferred: page?.lastPayMethod,
   });
-  const placing = usePlaceOrder();
+  const placing = usePlaceOrder(page?.pendingPaymentId);
 
   async function placeOrder() {
     const how = await choice.confirm();

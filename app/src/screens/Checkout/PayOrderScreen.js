@@ -11,12 +11,13 @@ import {
 } from '../../components';
 import { PayButton, PayMethodPicker } from '../../components/payment';
 import * as Routes from '../../constants/routes.js';
-import { usePayChoice } from '../../hooks/usePayChoice';
+import { useAttempt } from '../../hooks/useAttempt';
+import { useMethodChoice } from '../../hooks/useMethodChoice';
 import { useRefetchOnFocus } from '../../hooks/useRefetchOnFocus';
 import { formatTime } from '../../utils/dates';
 import { AmountToPay } from './AmountToPay';
 import { OrderSummary } from './OrderSummary';
-import { refreshIfRefused, useSettleOrder } from './useSettleOrder';
+import { paymentFor, refreshIfRefused } from './usePlaceOrder';
 
 export function PayOrderScreen({ navigation, route }) {
   const { t } = useTranslation('checkout');
@@ -25,14 +26,19 @@ export function PayOrderScreen({ navigation, route }) {
   useRefetchOnFocus(query);
   const order = query.data;
   const isUnpaid = order?.status === 'awaitingPayment';
-  const choice = usePayChoice({
+  const choice = useMethodChoice({
     amountP: order?.totalP,
     methods: PAY_METHODS,
     preferred: order?.payMethod,
   });
-  const settle = useSettleOrder({ replace: false });
+  const { makeAttempt } = useAttempt();
   const paying = useMutation({
-    mutationFn: how => settle(order, how),
+    mutationFn: how =>
+      makeAttempt(attempt =>
+        how.method === 'cod'
+          ? attempt.payOnDelivery(order.id)
+          : attempt.pay(paymentFor(order, how)),
+      ),
     onError: refreshIfRefused,
   });
 

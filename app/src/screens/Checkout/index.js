@@ -3,6 +3,8 @@ import { CheckoutScreen } from './CheckoutScreen';
 import { OrderPlacedScreen } from './OrderPlacedScreen';
 import { PayOrderScreen } from './PayOrderScreen';
 
+export { purposes } from './purpose';
+
 export const screens = {
   [Routes.Checkout]: CheckoutScreen,
   [Routes.PayOrder]: PayOrderScreen,

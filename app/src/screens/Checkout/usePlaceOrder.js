@@ -1,25 +1,36 @@
 import { useMutation } from '@tanstack/react-query';
-import { createOrder } from '../../api/checkout';
-import { useRequestId } from '../../api/useRequestId';
-import { refreshIfRefused, useSettleOrder } from './useSettleOrder';
+import { refreshAfterPayment } from '../../api/afterPayment';
+import { confirmRepeat } from '../../api/repeats';
+import { useAttempt } from '../../hooks/useAttempt';
 
-/** A mutation of `{request, how}`. The same request keeps its id until the server refuses it, so a retry is safe. */
-export function usePlaceOrder() {
-  const settle = useSettleOrder({ replace: true });
-  const { idFor, forgetId } = useRequestId();
+/** After a refusal, the stock, prices, slots or wallet on the screen are out of date. */
+export const refreshIfRefused = error =>
+  error.isRefusal && refreshAfterPayment({ purpose: 'order' });
 
+export const paymentFor = (order, how) => ({
+  purpose: 'order',
+  refId: order.id,
+  amountP: order.totalP,
+  ...how,
+});
+
+/** A mutation of `{request, how}`. */
+export function usePlaceOrder(pendingPaymentId) {
+  const { makeAttempt } = useAttempt();
   return useMutation({
-    async mutationFn({ request, how }) {
-      await settle(
-        await createOrder({ ...request, clientRequestId: idFor(request) }),
-        how,
-      );
-    },
-    onError(error) {
-      if (error.isRefusal) {
-        forgetId();
-      }
-      return refreshIfRefused(error);
-    },
+    mutationFn: ({ request, how }) =>
+      makeAttempt(
+        async ({ placeOrder, pay }) => {
+          if (!(await confirmRepeat(pendingPaymentId))) {
+            return;
+          }
+          const order = await placeOrder(request);
+          if (how.method !== 'cod') {
+            await pay(paymentFor(order, how));
+          }
+        },
+        { replace: true },
+      ),
+    onError: refreshIfRefused,
   });
 }

@@ -1,10 +1,9 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { createBooking } from '../../api/flights';
-import { PayStep } from '../../components/purchase';
-import * as Routes from '../../constants/routes.js';
+import { PartnerCheckout } from '../../components/partnerOrder';
 import { useLeaveGuard } from '../../hooks/useLeaveGuard';
-import { usePayStep } from '../../hooks/usePayStep';
+import { usePartnerCheckout } from '../../hooks/usePartnerCheckout';
 import { FareCard } from './FareCard';
 import { Itinerary } from './Journey';
 import { TravellerFields, useTravellers } from './Travellers';
@@ -13,11 +12,10 @@ export function BookingScreen({ navigation, route }) {
   const { t } = useTranslation('flights');
   const { flight, seats } = route.params;
   const { form, submit } = useTravellers(seats);
-  const step = usePayStep({
+  const checkout = usePartnerCheckout({
     purpose: 'flight',
     amountP: flight.fareP,
     create: createBooking,
-    success: Routes.Trip,
     onError({ code, fareP, cancelFeeP }) {
       if (code === 'fareChanged') {
         navigation.setParams({ flight: { ...flight, fareP, cancelFeeP } });
@@ -25,7 +23,9 @@ export function BookingScreen({ navigation, route }) {
     },
   });
   // A payment that succeeds removes this screen, which must not be questioned.
-  const isEditing = useIsFocused() && !step.isPaying;
+  const mayHavePaid =
+    checkout.isPaying || checkout.error?.code === 'attemptUnconfirmed';
+  const isEditing = useIsFocused() && !mayHavePaid;
   useLeaveGuard(form.formState.isDirty && isEditing);
 
   const shown = {
@@ -33,12 +33,16 @@ export function BookingScreen({ navigation, route }) {
     fareP: flight.fareP,
     cancelFeeP: flight.cancelFeeP,
   };
-  const book = submit(party => step.buy({ ...party, ...shown }));
+  const book = submit(party => checkout.buy({ ...party, ...shown }));
   return (
-    <PayStep title={t('booking.title')} step={step} onPay={book}>
+    <PartnerCheckout
+      title={t('booking.title')}
+      checkout={checkout}
+      onPay={book}
+    >
       <Itinerary flight={flight} />
       <FareCard flight={flight} seats={seats} />
       <TravellerFields form={form} seats={seats} />
-    </PayStep>
+    </PartnerCheckout>
   );
 }

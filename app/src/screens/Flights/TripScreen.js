@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { useTrip } from '../../api/flights';
 import { BandedCard, ListRow, Text } from '../../components';
-import { PurchaseScreen } from '../../components/purchase';
+import { PartnerOrderScreen } from '../../components/partnerOrder';
 import * as Routes from '../../constants/routes.js';
 import { CancelTrip } from './CancelTrip';
 import { FareCard, RefundCard } from './FareCard';
@@ -44,7 +44,7 @@ export function TripScreen({ navigation, route }) {
   const { t } = useTranslation('flights');
   const query = useTrip(route.params.id);
   return (
-    <PurchaseScreen
+    <PartnerOrderScreen
       title={t('trip.title')}
       query={query}
       namespace="flights"
@@ -52,6 +52,6 @@ export function TripScreen({ navigation, route }) {
       onDone={() => navigation.popTo(Routes.Trips)}
     >
       {booking => <TripDetails booking={booking} />}
-    </PurchaseScreen>
+    </PartnerOrderScreen>
   );
 }

@@ -10,7 +10,7 @@ import {
   Text,
   Touchable,
 } from '../../components';
-import { PurchasePill } from '../../components/purchase';
+import { PartnerOrderPill } from '../../components/partnerOrder';
 import * as Routes from '../../constants/routes.js';
 import { useRefetchOnFocus } from '../../hooks/useRefetchOnFocus';
 import { formatDay } from '../../utils/dates';
@@ -33,7 +33,7 @@ function TripCard({ booking, onPress }) {
         <Journey segments={segments} />
         <Row spread>
           <Text variant="strong">{pnr ? `PNR ${pnr}` : t('trips.noPnr')}</Text>
-          <PurchasePill status={status} />
+          <PartnerOrderPill status={status} />
         </Row>
       </BandedCard>
     </Touchable>

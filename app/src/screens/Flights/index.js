@@ -6,6 +6,8 @@ import { ResultsScreen } from './ResultsScreen';
 import { TripScreen } from './TripScreen';
 import { TripsScreen } from './TripsScreen';
 
+export { purposes } from './purpose';
+
 export const screens = {
   [Routes.FlightSearch]: FlightSearchScreen,
   [Routes.Airports]: AirportsScreen,

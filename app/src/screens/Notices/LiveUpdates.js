@@ -1,8 +1,11 @@
 import { useEffect, useState } from 'react';
 import { refreshMe } from '../../api/account';
+import { refreshAfterPayment } from '../../api/afterPayment';
+import { refreshCart } from '../../api/cart';
 import { stayOnHub } from '../../api/hub';
 import { refreshNotices, useDeviceRegistration } from '../../api/notices';
 import { refreshOrders } from '../../api/orders';
+import { fetchPayment, rememberPayment } from '../../api/payments';
 import { refreshTickets } from '../../api/support';
 import { refreshWallet } from '../../api/wallet';
 import { config } from '../../config';
@@ -24,9 +27,16 @@ onSignOut(clearNotifications);
 
 function catchUp() {
   refreshOrders();
+  refreshCart();
   refreshTickets();
   refreshNotices();
 }
+
+// If it cannot be read now, what it touched is refreshed when the connection comes back.
+const followPayment = id =>
+  fetchPayment(id)
+    .then(rememberPayment)
+    .then(refreshAfterPayment, () => {});
 
 // The same notice comes by the hub and by push, in either order.
 function onNotice(notice) {
@@ -36,12 +46,16 @@ function onNotice(notice) {
     refreshMe();
     refreshWallet();
     catchUp();
+    if (notice.about?.paymentId) {
+      followPayment(notice.about.paymentId);
+    }
   }
 }
 
 function onOrderStatus({ status }) {
   refreshOrders();
   if (status === 'placed') {
+    refreshCart();
     askToNotify();
   }
 }

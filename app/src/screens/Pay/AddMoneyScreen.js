@@ -4,6 +4,7 @@ import { PURPOSES } from '@potli/rules/paymentPurposes.js';
 import { amountAsTyped, typedAmountP } from '@potli/rules/typedAmount.js';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { confirmSameAmount } from '../../api/repeats';
 import { useWallet } from '../../api/wallet';
 import {
   Card,
@@ -19,9 +20,9 @@ import {
   PayButton,
   PayMethodPicker,
 } from '../../components/payment';
+import { useAttempt } from '../../hooks/useAttempt';
 import { useParsedForm } from '../../hooks/useParsedForm';
-import { usePayChoice } from '../../hooks/usePayChoice';
-import { usePayment } from '../../hooks/usePayment';
+import { useMethodChoice } from '../../hooks/useMethodChoice';
 
 const METHODS = PURPOSES.addMoney.methods;
 const USUAL_AMOUNTS_P = [500, 1000, 2000].map(rupees);
@@ -34,8 +35,8 @@ export function AddMoneyScreen({ route }) {
     { amountP: amountAsTyped(route.params?.amountP) },
   );
   const typedP = typedAmountP(form.watch('amountP'));
-  const choice = usePayChoice({ amountP: typedP, methods: METHODS });
-  const { pay, isPaying } = usePayment();
+  const choice = useMethodChoice({ amountP: typedP, methods: METHODS });
+  const { makeAttempt, isAttempting } = useAttempt();
 
   const add = form.submit(async ({ amountP }) => {
     if (amountP > wallet.data.roomP) {
@@ -46,7 +47,12 @@ export function AddMoneyScreen({ route }) {
     }
     const how = await choice.confirm();
     if (how) {
-      await pay({ purpose: 'addMoney', amountP, ...how });
+      const topUp = { purpose: 'addMoney', amountP };
+      await makeAttempt(async ({ pay }) => {
+        if (await confirmSameAmount(topUp)) {
+          await pay({ ...topUp, ...how });
+        }
+      });
     }
   });
 
@@ -55,7 +61,7 @@ export function AddMoneyScreen({ route }) {
       title={t('addMoney.title')}
       footer={
         wallet.data && (
-          <PayButton choice={choice} loading={isPaying} onPress={add} />
+          <PayButton choice={choice} loading={isAttempting} onPress={add} />
         )
       }
     >

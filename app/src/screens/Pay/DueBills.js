@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { useFeature } from '../../api/features';
 import { Card, Text } from '../../components';
-import { SavedBillerRow } from '../../components/purchase';
+import { SavedBillerRow } from '../../components/partnerOrder';
 import { useIsOnline } from '../../hooks/useIsOnline';
 
 const MOST_SHOWN = 2;

@@ -3,20 +3,12 @@ import { useTranslation } from 'react-i18next';
 import { useFeatures } from '../../api/features';
 import { Row, ServiceTile } from '../../components';
 import * as Routes from '../../constants/routes.js';
+import { purposeTiles } from '../../utils/purposes';
 
 const ACROSS = 4;
-const SERVICES = [
+const TRANSFERS = [
   { route: Routes.SendMoney, icon: 'send-outline' },
   { route: Routes.Scan, icon: 'qrcode-scan' },
-  { route: Routes.Recharge, icon: 'cellphone', feature: 'recharge' },
-  { route: Routes.Bills, icon: 'receipt-text-outline', feature: 'bills' },
-  // It leads to the tickets, which are kept for an airport with no signal.
-  {
-    route: Routes.FlightSearch,
-    icon: 'airplane',
-    feature: 'flights',
-    needsNetwork: false,
-  },
 ];
 // Each of these has another way in, so only as many are shown as fill the last row.
 const SHORTCUTS = [
@@ -29,7 +21,7 @@ export function ServiceTiles() {
   const { t } = useTranslation('pay');
   const navigation = useNavigation();
   const features = useFeatures();
-  const services = SERVICES.filter(
+  const services = [...TRANSFERS, ...purposeTiles()].filter(
     ({ feature }) => !feature || features.includes(feature),
   );
   const tiles = [...services, ...SHORTCUTS];

@@ -4,6 +4,8 @@ import { MyQrScreen } from './MyQrScreen';
 import { PayScreen } from './PayScreen';
 import { WalletStatementScreen } from './WalletStatementScreen';
 
+export { purposes } from './purpose';
+
 export const screens = {
   [Routes.Pay]: PayScreen,
   [Routes.AddMoney]: AddMoneyScreen,

@@ -7,7 +7,7 @@ import { useTranslation } from 'react-i18next';
 import { Button, LinkButton } from '../../components';
 import { AccountActionPage } from '../../components/payment';
 import { useAccountAction } from '../../hooks/useAccountAction';
-import { usePayment } from '../../hooks/usePayment';
+import { useAttempt } from '../../hooks/useAttempt';
 import { showError } from '../../utils/alerts';
 import { bankPartP } from '../../utils/payments';
 import { ReceiptActions } from './Receipt';
@@ -15,10 +15,10 @@ import { ReceiptActions } from './Receipt';
 /** The next step that the bank's response code calls for. */
 function AfterFailure({ payment, flow: { attempt, chooseAgain } }) {
   const { t } = useTranslation('payment');
-  const { pay, isPaying } = usePayment();
+  const { makeAttempt, isAttempting } = useAttempt();
   const accountAction = useAccountAction();
   const tryAgain = () =>
-    pay(attempt.request, { success: attempt.success, replace: true }).catch(
+    makeAttempt(({ pay }) => pay(attempt.request), { replace: true }).catch(
       showError,
     );
 
@@ -45,7 +45,7 @@ function AfterFailure({ payment, flow: { attempt, chooseAgain } }) {
   const first =
     steps[RESPONSE_CODES[knownResponseCode(payment.responseCode)].next] ??
     retry;
-  const isBusy = isPaying || accountAction.isRunning;
+  const isBusy = isAttempting || accountAction.isRunning;
   return (
     <>
       <Button needsNetwork loading={isBusy} {...first} />
@@ -66,10 +66,11 @@ export function PaymentActions({ payment, flow, receipt }) {
   if (flow.awaitsPayer || payment.needsResend) {
     return (
       <>
-        {flow.awaitsPayer && (
+        {flow.canOpenBank && (
           <Button
             needsNetwork
             label={t('continueToBank')}
+            loading={flow.isReachingBank}
             disabled={flow.isCancelling}
             onPress={flow.openBank}
           />

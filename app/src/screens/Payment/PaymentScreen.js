@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { useWatchedPayment } from '../../api/payments';
+import { usePolledPayment } from '../../api/payments';
 import {
   Card,
   IconButton,
@@ -12,8 +12,9 @@ import {
   Screen,
   SkeletonRows,
 } from '../../components';
-import { BankPage } from '../../components/payment/BankPage';
 import * as Routes from '../../constants/routes.js';
+import { purposeOf } from '../../utils/purposes';
+import { NextAction } from './NextAction';
 import { OutcomeNotice } from './OutcomeNotice';
 import { PaymentActions } from './PaymentActions';
 import { PaymentDetails } from './PaymentDetails';
@@ -21,14 +22,16 @@ import { Receipt } from './Receipt';
 import { Refunds } from './Refunds';
 import { RelatedLink } from './RelatedLink';
 import { StatusBanner } from './StatusBanner';
-import { usePaymentFlow } from './usePaymentFlow';
+import { usePayerActions } from './usePayerActions';
+import { useStageEffects } from './useStageEffects';
 import { WhatHappened } from './WhatHappened';
 
 function Payment({ query, params }) {
   const { t } = useTranslation('payment');
   const navigation = useNavigation();
   const payment = query.data;
-  const flow = usePaymentFlow(payment, params);
+  const flow = usePayerActions(payment, params);
+  useStageEffects(payment, params.attempt);
   const receipt = useRef(null);
 
   function finishAtBank() {
@@ -38,13 +41,14 @@ function Payment({ query, params }) {
 
   if (flow.isAtBank) {
     return (
-      <BankPage
-        url={payment.nextAction.url}
+      <NextAction
+        payment={payment}
         onFinish={finishAtBank}
         onClose={flow.cancel}
       />
     );
   }
+  const { Remark } = purposeOf(payment);
   const isPaid = payment.stage === 'paid';
   const help = {
     icon: 'headset',
@@ -57,6 +61,7 @@ function Payment({ query, params }) {
       title={t('title')}
       right={!isPaid && <IconButton {...help} />}
       onBack={flow.leave}
+      savedAt={query.dataUpdatedAt}
       onRefresh={query.refetch}
       footer={
         <PaymentActions payment={payment} flow={flow} receipt={receipt} />
@@ -64,6 +69,7 @@ function Payment({ query, params }) {
     >
       <Receipt ref={receipt}>
         <StatusBanner payment={payment} flow={flow} />
+        {Remark && <Remark payment={payment} />}
         <OutcomeNotice payment={payment} flow={flow} />
         {!isPaid && <WhatHappened payment={payment} />}
         {flow.canRetry && payment.purpose === 'order' && (
@@ -88,7 +94,7 @@ function Payment({ query, params }) {
 
 export function PaymentScreen({ route: { params } }) {
   const { t } = useTranslation('payment');
-  const query = useWatchedPayment(params.id, params.attempt);
+  const query = usePolledPayment(params.id);
   return query.data ? (
     <Payment key={params.id} query={query} params={params} />
   ) : (

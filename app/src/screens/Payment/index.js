@@ -2,7 +2,7 @@ import * as Routes from '../../constants/routes.js';
 import { PaymentScreen } from './PaymentScreen';
 import { ReceivedScreen } from './ReceivedScreen';
 
-export { ResumePayment as Host } from './ResumePayment';
+export { AttemptWatcher as Host } from './AttemptWatcher';
 
 export const screens = {
   [Routes.Payment]: {

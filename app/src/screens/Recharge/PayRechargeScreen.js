@@ -1,19 +1,17 @@
 import { useTranslation } from 'react-i18next';
 import { createRecharge } from '../../api/recharge';
-import { PayStep } from '../../components/purchase';
-import * as Routes from '../../constants/routes.js';
-import { usePayStep } from '../../hooks/usePayStep';
+import { PartnerCheckout } from '../../components/partnerOrder';
+import { usePartnerCheckout } from '../../hooks/usePartnerCheckout';
 import { PlanCard } from './PlanCard';
 import { Subscriber } from './Subscriber';
 
 export function PayRechargeScreen({ navigation, route }) {
   const { t } = useTranslation('recharge');
   const { number, operator, plan } = route.params;
-  const step = usePayStep({
+  const checkout = usePartnerCheckout({
     purpose: 'recharge',
     amountP: plan.amountP,
     create: createRecharge,
-    success: Routes.RechargeStatus,
     onError({ code, amountP }) {
       if (code === 'amountChanged') {
         navigation.setParams({ plan: { ...plan, amountP } });
@@ -21,13 +19,13 @@ export function PayRechargeScreen({ navigation, route }) {
     },
   });
   return (
-    <PayStep
+    <PartnerCheckout
       title={t('title')}
-      step={step}
-      onPay={() => step.buy({ number, operator, planId: plan.id })}
+      checkout={checkout}
+      onPay={() => checkout.buy({ number, operator, planId: plan.id })}
     >
       <Subscriber number={number} operator={operator} />
       <PlanCard plan={plan} />
-    </PayStep>
+    </PartnerCheckout>
   );
 }

@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useRecharges } from '../../api/recharge';
 import { Screen } from '../../components';
-import { RecentPurchases } from '../../components/purchase';
+import { RecentPartnerOrders } from '../../components/partnerOrder';
 import { Segments } from '../../components/Segments';
 import * as Routes from '../../constants/routes.js';
 import { NumberForm } from './NumberForm';
@@ -27,7 +27,7 @@ export function RechargeScreen() {
         onChoose={setService}
       />
       <NumberForm key={service} service={service} />
-      <RecentPurchases
+      <RecentPartnerOrders
         title={t('recent.title')}
         query={recharges}
         empty={{ title: t('recent.none'), message: t('recent.noneHint') }}

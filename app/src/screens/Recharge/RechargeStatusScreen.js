@@ -1,8 +1,8 @@
-import { awaitsPartner } from '@potli/rules/purchases.js';
+import { awaitsPartner } from '@potli/rules/partnerOrders.js';
 import { useTranslation } from 'react-i18next';
 import { useRecharge } from '../../api/recharge';
 import { LinkButton } from '../../components';
-import { PurchaseScreen } from '../../components/purchase';
+import { PartnerOrderScreen } from '../../components/partnerOrder';
 import * as Routes from '../../constants/routes.js';
 import { PlanCard } from './PlanCard';
 import { Subscriber } from './Subscriber';
@@ -11,7 +11,7 @@ export function RechargeStatusScreen({ navigation, route }) {
   const { t } = useTranslation('recharge');
   const query = useRecharge(route.params.id);
   return (
-    <PurchaseScreen
+    <PartnerOrderScreen
       title={t('title')}
       query={query}
       namespace="recharge"
@@ -32,6 +32,6 @@ export function RechargeStatusScreen({ navigation, route }) {
           )}
         </>
       )}
-    </PurchaseScreen>
+    </PartnerOrderScreen>
   );
 }

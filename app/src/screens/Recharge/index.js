@@ -5,6 +5,8 @@ import { PlansScreen } from './PlansScreen';
 import { RechargeScreen } from './RechargeScreen';
 import { RechargeStatusScreen } from './RechargeStatusScreen';
 
+export { purposes } from './purpose';
+
 export const screens = {
   [Routes.Recharge]: RechargeScreen,
   [Routes.RechargeContacts]: ContactsScreen,

@@ -4,7 +4,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { usePayee } from '../../api/transfers';
 import { EmptyState, QueryState, Screen } from '../../components';
-import { usePayChoice } from '../../hooks/usePayChoice';
+import { useMethodChoice } from '../../hooks/useMethodChoice';
 import { errorMessage } from '../../i18n';
 import { codeRefusalMessage } from '../../utils/payments';
 import { TransferForm } from './TransferForm';
@@ -27,7 +27,7 @@ function CannotPay({ reason }) {
 function VerifiedPayee({ address, ...form }) {
   const { t } = useTranslation('sendMoney');
   const payee = usePayee(address);
-  const choice = usePayChoice({ methods: ['upi'] });
+  const choice = useMethodChoice({ methods: ['upi'] });
   if (payee.data) {
     return <TransferForm payee={payee.data} choice={choice} {...form} />;
   }

@@ -59,7 +59,7 @@ function amountHint(t, code) {
 
 export function TransferForm({ payee, choice, code, given }) {
   const { t } = useTranslation('sendMoney');
-  const { amountP, note } = code ?? given;
+  const { amountP, note } = { ...code, ...given };
   const form = useParsedForm(
     {
       amountP: text => checkTransferAmount(parseAmount(text), code),

@@ -4,6 +4,8 @@ import { SendMoneyScreen } from './SendMoneyScreen';
 
 export { UpiLinks as Host } from './UpiLinks';
 
+export { purposes } from './purpose';
+
 export const screens = {
   [Routes.SendMoney]: SendMoneyScreen,
   [Routes.Amount]: AmountScreen,

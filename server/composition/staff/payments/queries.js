@@ -2,7 +2,7 @@ import {
   inspectPayment,
   searchPayments,
 } from '../../../domains/money/index.js';
-import { findPurchase } from '../../../domains/services/index.js';
+import { findPartnerOrder } from '../../../domains/services/index.js';
 import { pageOf } from '../../../platform/paging.js';
 import { lookUp } from '../lookUp.js';
 import { getShopper } from '../shoppers.js';
@@ -19,7 +19,7 @@ export async function paymentDetail(ctx, id) {
   const { userId, purpose, refId } = payment;
   const [shopper, partnerOrder] = await Promise.all([
     getShopper(ctx, userId),
-    findPurchase(ctx, { purpose }, { userId, id: refId }),
+    findPartnerOrder(ctx, { purpose }, { userId, id: refId }),
   ]);
   const purchase = partnerOrder?.paymentId === id ? partnerOrder : undefined;
   return { ...payment, shopper, purchase };

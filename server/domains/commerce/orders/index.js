@@ -1,3 +1,4 @@
+export { findRequestedOrder } from './byRequest.js';
 export { giveBackHolds } from './holds.js';
 export { getOrder, getOrderById, orderColumns } from './queries.js';
 export { order as orderSchema, orderView } from './schemas.js';

@@ -1,6 +1,6 @@
 import { methodRefusal } from '../../../../rules/payMethods.js';
 import { badField, conflict } from '../../../platform/errors.js';
-import { hasPendingPayment } from '../../money/index.js';
+import { hasPendingPayment, requireOpenAttempt } from '../../money/index.js';
 import { confirmOrder } from './confirm.js';
 import { cancelIfExpired, isHoldOver } from './holds.js';
 import { getOrder } from './queries.js';
@@ -44,12 +44,13 @@ export const orderPurpose = {
 };
 
 /** Places an unpaid order as cash on delivery. Safe to repeat. */
-export const switchToCash = (ctx, userId, id) =>
+export const switchToCash = (ctx, userId, id, clientRequestId) =>
   ctx.db.transactionFor(userId, async () => {
     const order = await getOrder(ctx, userId, id);
     if (order.payMethod === 'cod') {
       return order;
     }
+    await requireOpenAttempt(ctx, { userId, clientRequestId });
     checkPayable(ctx, order);
     checkPayMethod('cod', order.totalP);
     if (await hasPendingPayment(ctx, { userId, refId: id })) {

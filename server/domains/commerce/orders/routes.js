@@ -1,4 +1,8 @@
-import { idParams } from '../../../platform/schemas.js';
+import {
+  clientRequestId,
+  idParams,
+  object,
+} from '../../../platform/schemas.js';
 import { checkoutPage } from './checkoutPage.js';
 import { switchToCash } from './payment.js';
 import { createOrder } from './place.js';
@@ -43,10 +47,13 @@ export function routes(app, ctx) {
       schema: {
         summary: 'Place an unpaid order as cash on delivery',
         params: idParams,
+        body: object({}, { clientRequestId }),
         response: { 200: order },
       },
     },
-    async ({ userId, params }) =>
-      orderView(await switchToCash(ctx, userId, params.id)),
+    async ({ userId, params, body }) =>
+      orderView(
+        await switchToCash(ctx, userId, params.id, body.clientRequestId),
+      ),
   );
 }

@@ -1,4 +1,5 @@
 import { conflict } from '../../../platform/errors.js';
+import { isLateTwin } from './alike.js';
 import { rememberPayee } from './payees.js';
 import { tellPayeeLater } from './received.js';
 import { getTransfer } from './transfers.js';
@@ -29,5 +30,6 @@ export const transfer = {
   async onSuccess(ctx, payment) {
     await rememberPayee(ctx, payment);
     await tellPayeeLater(ctx, payment);
+    return (await isLateTwin(ctx, payment)) ? { notice: 'paidTwice' } : null;
   },
 };

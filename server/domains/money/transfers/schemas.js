@@ -7,6 +7,7 @@ import {
   string,
   time,
 } from '../../../platform/schemas.js';
+import { repeatsSchema } from '../attempts/index.js';
 
 export const payee = object({ vpa: string, name: string });
 
@@ -21,9 +22,10 @@ export const transfer = object(
     status: enumOf(['awaitingPayment', 'pending', 'success', 'failed']),
     upiRef: nullable(string),
     paymentId: nullable(string),
+    isPaidTwice: boolean,
     createdAt: time,
   },
-  { repeats: object({ paymentId: string, isPaid: boolean, createdAt: time }) },
+  { repeats: repeatsSchema },
 );
 
 export const received = object({

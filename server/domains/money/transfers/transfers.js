@@ -1,7 +1,7 @@
-import { addSeconds, MINUTE_S } from '../../../../rules/time.js';
 import { found } from '../../../platform/errors.js';
 import { newId } from '../../../platform/ids.js';
 import { listPaymentsFor, paymentView } from '../payments/index.js';
+import { isPaidTwice, listAlike, repeatAmong } from './alike.js';
 import { resolvePayee } from './payees.js';
 
 export const getTransfer = async ({ db }, userId, id) =>
@@ -10,7 +10,8 @@ export const getTransfer = async ({ db }, userId, id) =>
     'transfer',
   );
 
-function transferView(transfer, attempts) {
+async function transferView(ctx, transfer, attempts) {
+  const alike = await listAlike(ctx, transfer);
   const payment =
     attempts.find(({ stage }) => stage === 'paid') ?? attempts.at(-1);
   return {
@@ -19,25 +20,9 @@ function transferView(transfer, attempts) {
     status: payment ? paymentView(payment).status : 'awaitingPayment',
     upiRef: payment?.gatewayRef ?? null,
     paymentId: payment?.id ?? null,
+    repeats: repeatAmong(ctx, alike, transfer),
+    isPaidTwice: Boolean(payment && isPaidTwice(payment, alike)),
   };
-}
-
-/** The same amount to the same payee: sent minutes ago, or still without the bank's answer. */
-function findRepeated({ db, clock, settings }, { userId, payeeVpa, amountP }) {
-  const since = addSeconds(
-    clock.now(),
-    -settings.REPEAT_WARNING_MINUTES * MINUTE_S,
-  );
-  return db.one`
-    select p.id as payment_id, p.stage = 'paid' as is_paid, p.created_at
-    from (
-      select * from payments
-      where user_id = ${userId} and purpose = 'transfer' and created_at > ${since} and stage = 'paid'
-      union all
-      select * from payments where user_id = ${userId} and stage in ('pending', 'timedOut')
-    ) p
-    where p.amount_p = ${amountP} and p.bank_request #>> '{payee,vpa}' = ${payeeVpa}
-    order by is_paid, p.id desc limit 1`;
 }
 
 /** Moves no money: the transfer is then paid with the purpose `transfer`. */
@@ -52,10 +37,7 @@ export async function createTransfer(
     insert into transfers (user_id, id, payee_vpa, payee_name, amount_p, note, qr_text, created_at)
     values (${userId}, ${newId()}, ${vpa}, ${name}, ${amountP}, ${note}, ${qrText}, ${now})
     returning *`;
-  return {
-    ...transferView(transfer, []),
-    repeats: await findRepeated(ctx, transfer),
-  };
+  return transferView(ctx, transfer, []);
 }
 
 export async function readTransfer(ctx, userId, id) {
@@ -63,5 +45,5 @@ export async function readTransfer(ctx, userId, id) {
     getTransfer(ctx, userId, id),
     listPaymentsFor(ctx, { userId, refId: id }),
   ]);
-  return transferView(transfer, attempts);
+  return transferView(ctx, transfer, attempts);
 }

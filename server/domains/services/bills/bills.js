@@ -8,9 +8,9 @@ import {
 } from '../../../platform/errors.js';
 import { consumeRateLimit } from '../../../platform/rateLimits.js';
 import { fingerprint } from '../../../platform/signing.js';
-import { createPurchase } from '../partnerOrders/index.js';
+import { createPartnerOrder } from '../partnerOrders/index.js';
 import { noteBill } from './dueBills.js';
-import { offer, paidThrough } from './offer.js';
+import { orderKind, paidThrough } from './orderKind.js';
 
 function blameBiller(error) {
   throw error.code === 'providerUnavailable'
@@ -69,7 +69,7 @@ export async function fetchBill(ctx, userId, request) {
   if (bill.dueP <= 0 || (await paidThrough(ctx, details))) {
     throw conflict('nothingDue', 'Nothing is due on this account.');
   }
-  return createPurchase(ctx, offer, {
+  return createPartnerOrder(ctx, orderKind, {
     userId,
     title: `${biller.name} ${consumerNo}`,
     amountP: bill.dueP,

@@ -1,6 +1,6 @@
 import { addSeconds, DAY_S } from '../../../../rules/time.js';
 import { json } from '../../../platform/database/index.js';
-import { keyOf } from './offer.js';
+import { keyOf } from './orderKind.js';
 
 const nextCheckAt = ({ clock }) => addSeconds(clock.now(), DAY_S);
 

@@ -2,10 +2,10 @@ import { defineModule } from '../../../platform/defineModule.js';
 import { wholeNumber } from '../../../platform/settings.js';
 import { purposeFor, unanswered } from '../partnerOrders/index.js';
 import { checkForBill } from './dueBills.js';
-import { offer } from './offer.js';
+import { orderKind } from './orderKind.js';
 import { routes } from './routes.js';
 
-const { purposes, jobs } = purposeFor(offer);
+const { purposes, jobs, jobsWhenOff } = purposeFor(orderKind);
 
 export default defineModule({
   tables: ['saved_billers', 'paid_bills'],
@@ -14,8 +14,9 @@ export default defineModule({
   routes,
   purposes,
   jobs: { ...jobs, 'bill.check': checkForBill },
+  jobsWhenOff,
   deletion: {
-    obstacles: { billOpen: unanswered(offer) },
+    obstacles: { billOpen: unanswered(orderKind) },
     erases: ['saved_billers'],
   },
   wording: new URL('wording/', import.meta.url),

@@ -1,8 +1,11 @@
 import { BILL_CATEGORIES } from '../../../../rules/bills.js';
 import { enumOf, idParams, listOf, object } from '../../../platform/schemas.js';
-import { purchaseRoutes, purchaseView } from '../partnerOrders/index.js';
+import {
+  partnerOrderRoutes,
+  partnerOrderView,
+} from '../partnerOrders/index.js';
 import { fetchBill } from './bills.js';
-import { offer } from './offer.js';
+import { orderKind } from './orderKind.js';
 import {
   listSavedBillers,
   removeSavedBiller,
@@ -73,14 +76,14 @@ export function routes(app, ctx) {
       },
     },
     async ({ userId, body }) =>
-      purchaseView(await fetchBill(ctx, userId, body)),
+      partnerOrderView(await fetchBill(ctx, userId, body)),
   );
 
-  purchaseRoutes(app, ctx, {
-    offer,
+  partnerOrderRoutes(app, ctx, {
+    kind: orderKind,
     noun: 'bill',
     schema: bill,
-    view: purchaseView,
+    view: partnerOrderView,
   });
   savedBillerRoutes(app, ctx);
 }

@@ -7,7 +7,7 @@ import {
   string,
   text,
 } from '../../../platform/schemas.js';
-import { purchaseSchema } from '../partnerOrders/index.js';
+import { partnerOrderSchema } from '../partnerOrders/index.js';
 
 export const account = object({ billerId: text(200), consumerNo: text(80) });
 
@@ -42,7 +42,7 @@ export const savedBiller = object(
   { due: nullable(object({ dueP: count, dueDate: day })) },
 );
 
-export const bill = purchaseSchema({
+export const bill = partnerOrderSchema({
   ...accountFields,
   billerName: string,
   consumerName: string,

@@ -1,7 +1,10 @@
 import { journeyOf, routeName } from '../../../../rules/flights.js';
 import { conflict } from '../../../platform/errors.js';
 import { getUser } from '../../identity/index.js';
-import { createPurchase, purchaseView } from '../partnerOrders/index.js';
+import {
+  createPartnerOrder,
+  partnerOrderView,
+} from '../partnerOrders/index.js';
 import { mailTicket } from './ticketMail.js';
 
 export const hasDeparted = ({ clock }, flight) =>
@@ -16,7 +19,7 @@ function checkOnSale(ctx, flight) {
   }
 }
 
-export const offer = {
+export const orderKind = {
   purpose: 'flight',
   notices: { success: 'flightBooked', failed: 'flightFailed' },
   subjectOf({ details }) {
@@ -24,7 +27,7 @@ export const offer = {
     return { from, to };
   },
   checkPayable: (ctx, { details }) => checkOnSale(ctx, details),
-  order(ctx, { id, details }) {
+  send(ctx, { id, details }) {
     const { flightId, passengers, fareP, phone, email } = details;
     return ctx.providers.airline.book({
       orderId: id,
@@ -60,7 +63,7 @@ export async function createBooking(ctx, userId, request) {
   checkOnSale(ctx, flight);
   checkFare(flight, request);
   const contact = { phone: user.phone, email: request.email ?? user.email };
-  return createPurchase(ctx, offer, {
+  return createPartnerOrder(ctx, orderKind, {
     userId,
     title: routeName(journeyOf(flight)),
     amountP: flight.fareP,
@@ -78,12 +81,12 @@ export const listCancellable = ({ db, clock }, userId) => db.many`
   where user_id = ${userId} and purpose = 'flight' and status in ('processing', 'success', 'cancelling')
     and (details #>> '{segments,0,depart}')::timestamptz > ${clock.now()}`;
 
-export function bookingView(ctx, purchase) {
-  const { status, details, partnerRef } = purchase;
+export function bookingView(ctx, order) {
+  const { status, details, partnerRef } = order;
   const isTicketed = status === 'success';
   const hasLanded = journeyOf(details).arrive <= ctx.clock.now();
   return {
-    ...purchaseView(purchase),
+    ...partnerOrderView(order),
     ...(isTicketed && { status: hasLanded ? 'flown' : 'booked' }),
     pnr: partnerRef,
     canCancel: isTicketed && !hasDeparted(ctx, details),

@@ -5,17 +5,37 @@ import {
   askAgainLater,
   askPartner,
   deliver,
-  findPurchase,
-  getPurchase,
-  movePurchase,
+  findPartnerOrder,
+  getPartnerOrder,
+  movePartnerOrder,
+  withoutPartner,
 } from '../partnerOrders/index.js';
-import { hasDeparted, offer } from './bookings.js';
+import { hasDeparted, orderKind } from './bookings.js';
+import { mailCancellation } from './ticketMail.js';
 
 // The request asks the airline itself. The job takes over if that brings no answer.
 const FOLLOW_AFTER_S = 15;
 
+async function refundCancelled(ctx, booking) {
+  const amountP = cancellationRefundP(booking.details);
+  const cancelled = await movePartnerOrder(ctx, booking, {
+    status: 'cancelled',
+    refund: { amountP, reason: 'cancelled' },
+    notice: 'flightCancelled',
+  });
+  if (cancelled) {
+    await mailCancellation(ctx, cancelled);
+  }
+}
+
+const keepTicket = (ctx, booking) =>
+  movePartnerOrder(ctx, booking, {
+    status: 'success',
+    notice: 'flightNotCancelled',
+  });
+
 export async function followCancellation(ctx, key) {
-  const booking = await findPurchase(ctx, offer, key);
+  const booking = await findPartnerOrder(ctx, orderKind, key);
   if (booking?.status !== 'cancelling') {
     return null;
   }
@@ -26,24 +46,22 @@ export async function followCancellation(ctx, key) {
       requestedAt: booking.statusAt,
     }),
   );
-  const amountP = cancellationRefundP(booking.details);
-  const ending = {
-    success: {
-      status: 'cancelled',
-      refund: { amountP, reason: 'cancelled' },
-      notice: 'flightCancelled',
-    },
-    failed: { status: 'success', notice: 'flightNotCancelled' },
-  }[outcome];
-  if (!ending) {
+  const end = { success: refundCancelled, failed: keepTicket }[outcome];
+  if (!end) {
     return askAgainLater(ctx, booking);
   }
-  await movePurchase(ctx, booking, ending);
+  await ctx.db.transactionFor(booking.userId, () => end(ctx, booking));
   return null;
 }
 
+export const cancelWithoutAirline = withoutPartner(
+  orderKind,
+  'cancelling',
+  refundCancelled,
+);
+
 async function recordRequest(ctx, key) {
-  const booking = await getPurchase(ctx, offer, key);
+  const booking = await getPartnerOrder(ctx, orderKind, key);
   if (['cancelling', 'cancelled'].includes(booking.status)) {
     return;
   }
@@ -56,7 +74,7 @@ async function recordRequest(ctx, key) {
       'A flight cannot be cancelled after its departure.',
     );
   }
-  await movePurchase(ctx, booking, { status: 'cancelling' });
+  await movePartnerOrder(ctx, booking, { status: 'cancelling' });
   await ctx.jobs.enqueue('flight.cancel', key, {
     at: addSeconds(ctx.clock.now(), FOLLOW_AFTER_S),
   });
@@ -65,10 +83,10 @@ async function recordRequest(ctx, key) {
 /** Nothing is refunded until the airline has cancelled. Asking again changes nothing. */
 export async function cancelBooking(ctx, key) {
   // One that was paid a moment ago may not have its ticket yet.
-  await deliver(ctx, offer, key);
+  await deliver(ctx, orderKind, key);
   await ctx.db.transactionFor(key.userId, () => recordRequest(ctx, key));
   await followCancellation(ctx, key);
-  const booking = await getPurchase(ctx, offer, key);
+  const booking = await getPartnerOrder(ctx, orderKind, key);
   if (booking.status === 'success') {
     throw conflict(
       'cancellationRefused',

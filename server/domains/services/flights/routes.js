@@ -7,8 +7,13 @@ import {
 import { parseEmail, parseName } from '../../../../rules/typedInput.js';
 import { parseField } from '../../../platform/errors.js';
 import { idParams, listOf } from '../../../platform/schemas.js';
-import { purchaseRoutes } from '../partnerOrders/index.js';
-import { bookingView, createBooking, hasDeparted, offer } from './bookings.js';
+import { partnerOrderRoutes } from '../partnerOrders/index.js';
+import {
+  bookingView,
+  createBooking,
+  hasDeparted,
+  orderKind,
+} from './bookings.js';
 import { cancelBooking } from './cancelling.js';
 import { booking, bookingRequest, flight, flightQuery } from './schemas.js';
 
@@ -35,7 +40,7 @@ const readBooking = body => ({
 });
 
 export function routes(app, ctx) {
-  const view = purchase => bookingView(ctx, purchase);
+  const view = order => bookingView(ctx, order);
 
   app.get(
     '/flights',
@@ -83,5 +88,10 @@ export function routes(app, ctx) {
       view(await cancelBooking(ctx, { userId, id })),
   );
 
-  purchaseRoutes(app, ctx, { offer, noun: 'booking', schema: booking, view });
+  partnerOrderRoutes(app, ctx, {
+    kind: orderKind,
+    noun: 'booking',
+    schema: booking,
+    view,
+  });
 }

@@ -20,7 +20,7 @@ import {
   text,
 } from '../../../platform/schemas.js';
 import { segment } from '../../../providers/airline/interface.js';
-import { purchaseSchema } from '../partnerOrders/index.js';
+import { partnerOrderSchema } from '../partnerOrders/index.js';
 
 export const flightQuery = object(
   { from: text(40), to: text(40), date: day },
@@ -49,7 +49,7 @@ const flightFields = {
 
 export const flight = object({ id: string, ...flightFields });
 
-export const booking = purchaseSchema({
+export const booking = partnerOrderSchema({
   ...flightFields,
   passengers,
   email: nullable(string),

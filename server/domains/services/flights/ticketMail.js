@@ -33,17 +33,27 @@ function ticketText(t, { partnerRef, details }, language) {
   return paragraphs.map(lines => lines.join('\n')).join('\n\n');
 }
 
-export async function mailTicket(ctx, booking) {
-  const { userId, partnerRef, details } = booking;
+/** Every mail about a booking goes to the address that was given for its ticket. */
+const mailing = write => async (ctx, booking) => {
+  const { userId, partnerRef: pnr, refundP, details } = booking;
   if (!details.email) {
     return;
   }
   const { language } = await getUser(ctx, userId);
-  const t = ctx.wordingIn(language);
   const route = routeName(journeyOf(details), language);
+  const t = ctx.wordingIn(language);
   await sendMail(ctx, {
     to: details.email,
-    subject: t('ticketMail.subject', { route, pnr: partnerRef }),
-    text: ticketText(t, booking, language),
+    ...write(t, { route, pnr, refundP }, booking, language),
   });
-}
+};
+
+export const mailTicket = mailing((t, facts, booking, language) => ({
+  subject: t('ticketMail.subject', facts),
+  text: ticketText(t, booking, language),
+}));
+
+export const mailCancellation = mailing((t, facts) => ({
+  subject: t('cancellationMail.subject', facts),
+  text: t('cancellationMail.text', facts),
+}));

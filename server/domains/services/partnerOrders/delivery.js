@@ -1,8 +1,11 @@
 import { addSeconds, MINUTE_S } from '../../../../rules/time.js';
-import { findPurchase, movePurchase } from './records.js';
+import { findPartnerOrder, movePartnerOrder } from './records.js';
 
 const SHORTEST_WAIT_S = 5;
 const LONGEST_WAIT_S = 15 * MINUTE_S;
+// Long enough for a rolling restart, in which only some servers have the adapter.
+const ADAPTER_GRACE_S = 5 * MINUTE_S;
+const NOTICES = { partnerRemoved: 'partnerRemoved' };
 
 /** No answer is never a failure: the partner may have acted and its reply been lost. */
 export const askPartner = request =>
@@ -13,7 +16,7 @@ export const askPartner = request =>
     return { outcome: 'pending' };
   });
 
-/** A job's result. The longer a purchase has waited, the less often its partner is asked. */
+/** A job's result. The longer an order has waited, the less often its partner is asked. */
 export function askAgainLater({ clock }, { statusAt }) {
   const now = clock.now();
   const waitedS = (now - statusAt) / 1000;
@@ -24,43 +27,69 @@ export function askAgainLater({ clock }, { statusAt }) {
   return { againAt: addSeconds(now, waitS) };
 }
 
-async function succeed(ctx, offer, purchase, { ref }) {
-  const delivered = await movePurchase(ctx, purchase, {
+async function succeed(ctx, kind, order, { ref }) {
+  const delivered = await movePartnerOrder(ctx, order, {
     status: 'success',
     partnerRef: ref,
-    notice: offer.notices.success,
+    notice: kind.notices.success,
   });
   if (delivered) {
-    await offer.onDelivered?.(ctx, delivered);
+    await kind.onDelivered?.(ctx, delivered);
   }
 }
 
-async function fail(ctx, offer, purchase) {
-  const failed = await movePurchase(ctx, purchase, {
+async function fail(ctx, kind, order, { reason }) {
+  const failed = await movePartnerOrder(ctx, order, {
     status: 'failed',
-    refund: { amountP: purchase.amountP, reason: 'partnerFailed' },
-    notice: offer.notices.failed,
+    failureReason: reason,
+    refund: { amountP: order.amountP, reason: 'partnerFailed' },
+    notice: { ...NOTICES, ...kind.notices }[reason] ?? kind.notices.failed,
   });
   if (failed) {
-    await offer.onFailed?.(ctx, failed);
+    await kind.onFailed?.(ctx, failed);
   }
 }
 
 const ENDINGS = { success: succeed, failed: fail };
 
-/** Orders a paid purchase from its partner. Safe to repeat, and to run twice at once. */
-export async function deliver(ctx, offer, key) {
-  const purchase = await findPurchase(ctx, offer, key);
-  if (purchase?.status !== 'processing') {
+/** Orders a paid order from its partner. Safe to repeat, and to run twice at once. */
+export async function deliver(ctx, kind, key) {
+  const order = await findPartnerOrder(ctx, kind, key);
+  if (order?.status !== 'processing') {
     return null;
   }
-  const answer = await askPartner(offer.order(ctx, purchase));
+  const answer = await askPartner(kind.send(ctx, order));
   const end = ENDINGS[answer.outcome];
   if (!end) {
-    return askAgainLater(ctx, purchase);
+    return askAgainLater(ctx, order);
   }
-  await ctx.db.transactionFor(purchase.userId, () =>
-    end(ctx, offer, purchase, answer),
+  await ctx.db.transactionFor(order.userId, () =>
+    end(ctx, kind, order, answer),
   );
   return null;
 }
+
+/**
+ * Makes the handler that takes over a job once the partner's adapter has been removed. No answer
+ * can come any more, so `end(ctx, order)` settles an order that is still in `status`.
+ */
+export const withoutPartner = (kind, status, end) => async (ctx, key) => {
+  const order = await findPartnerOrder(ctx, kind, key);
+  if (order?.status !== status) {
+    return null;
+  }
+  if (ctx.clock.now() < addSeconds(order.statusAt, ADAPTER_GRACE_S)) {
+    return askAgainLater(ctx, order);
+  }
+  await ctx.db.transactionFor(order.userId, () => end(ctx, order));
+  ctx.log.warn(
+    { orderId: order.id, purpose: order.purpose, status },
+    'an order was refunded without its partner’s answer, since the adapter is gone',
+  );
+  return null;
+};
+
+export const refundUndeliverable = kind =>
+  withoutPartner(kind, 'processing', (ctx, order) =>
+    fail(ctx, kind, order, { reason: 'partnerRemoved' }),
+  );

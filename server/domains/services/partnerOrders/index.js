@@ -1,10 +1,19 @@
-export { askAgainLater, askPartner, deliver } from './delivery.js';
+export {
+  askAgainLater,
+  askPartner,
+  deliver,
+  withoutPartner,
+} from './delivery.js';
 export { purposeFor } from './purpose.js';
 export {
-  createPurchase,
-  findPurchase,
-  getPurchase,
-  movePurchase,
+  createPartnerOrder,
+  findPartnerOrder,
+  getPartnerOrder,
+  movePartnerOrder,
   unanswered,
 } from './records.js';
-export { purchaseRoutes, purchaseSchema, purchaseView } from './routes.js';
+export {
+  partnerOrderRoutes,
+  partnerOrderSchema,
+  partnerOrderView,
+} from './routes.js';

@@ -4,7 +4,7 @@ import { defineModule } from '../../../platform/defineModule.js';
 import { ageGauge } from '../../../platform/gauges.js';
 import { forgetUnpaid } from './records.js';
 
-async function purchasesAgreeWithPayments({ db }) {
+async function ordersAgreeWithPayments({ db }) {
   const rows = await db.many`
     select b.id, b.purpose, b.status from purchases b
     left join payment_outcomes p on (p.user_id, p.ref_id) = (b.user_id, b.id) and is_paid
@@ -12,7 +12,7 @@ async function purchasesAgreeWithPayments({ db }) {
       else (p.id, p.amount_p, p.refunded_p) is distinct from (b.payment_id, b.amount_p, b.refund_p) end`;
   return rows.map(
     ({ id, purpose, status }) =>
-      `Purchase ${id} (${purpose}) is ${status}, which its payment does not bear out.`,
+      `Partner order ${id} (${purpose}) is ${status}, which its payment does not bear out.`,
   );
 }
 
@@ -21,7 +21,8 @@ export default defineModule({
   jobs: { 'purchases.forgetUnpaid': forgetUnpaid },
   schedules: { 'purchases.forgetUnpaid': DAY_S },
   deletion: { erases: ['purchases'] },
-  bookChecks: [purchasesAgreeWithPayments],
+  wording: new URL('wording/', import.meta.url),
+  bookChecks: [ordersAgreeWithPayments],
   gauges: {
     oldest_unanswered_purchase_age_seconds: ageGauge(
       'How long the oldest recharge, bill or booking has waited for its partner',

@@ -1,55 +1,54 @@
 import { conflict } from '../../../platform/errors.js';
-import { deliver } from './delivery.js';
-import { getPurchase, movePurchase } from './records.js';
+import { deliver, refundUndeliverable } from './delivery.js';
+import { getPartnerOrder, movePartnerOrder } from './records.js';
 
 /**
- * Gives the `purposes` and `jobs` of a feature that sells what a partner delivers. Its `offer` has:
+ * Gives the `purposes` and jobs of a module that sells what a partner delivers. Its `kind` has:
  *
  *   purpose                  its name in the payment engine
  *   notices                  `{success, failed}`, the codes of what the user is told
- *   subjectOf(purchase)      optional: the values from which an app words its payment
- *   order(ctx, purchase)     asks the partner under the purchase's id, and gives `{outcome, ref?}`
+ *   subjectOf(order)         optional: the values from which an app words its payment
+ *   send(ctx, order)         asks the partner under the order's id, and gives `{outcome, ref?, reason?}`.
+ *                            A failure's `reason` may have a notice of its own
  *
  * and any of these, which take the same arguments and run inside a transaction:
  *
  *   checkPayable             throws why it cannot be paid
  *   onPaid, onDelivered, onFailed
  */
-export function purposeFor(offer) {
-  const job = `${offer.purpose}.deliver`;
+export function purposeFor(kind) {
+  const job = `${kind.purpose}.deliver`;
   const paidFor = (ctx, { userId, refId }) =>
-    getPurchase(ctx, offer, { userId, id: refId });
+    getPartnerOrder(ctx, kind, { userId, id: refId });
 
   async function owed(ctx, request) {
-    const purchase = await paidFor(ctx, request);
-    await offer.checkPayable?.(ctx, purchase);
-    if (purchase.payBy <= ctx.clock.now()) {
+    const order = await paidFor(ctx, request);
+    await kind.checkPayable?.(ctx, order);
+    if (order.payBy <= ctx.clock.now()) {
       throw conflict(
         'priceExpired',
         'This price is out of date. Check it again before paying.',
       );
     }
-    return {
-      amountP: purchase.amountP,
-      title: purchase.title,
-      subject: offer.subjectOf?.(purchase),
-    };
+    const { amountP, title } = order;
+    return { amountP, title, subject: kind.subjectOf?.(order) };
   }
 
   async function onSuccess(ctx, payment) {
-    const purchase = {
+    const order = {
       ...(await paidFor(ctx, payment)),
       paymentId: payment.id,
     };
-    await movePurchase(ctx, purchase, { status: 'processing' });
-    await offer.onPaid?.(ctx, purchase);
-    await ctx.jobs.enqueue(job, { userId: purchase.userId, id: purchase.id });
+    await movePartnerOrder(ctx, order, { status: 'processing' });
+    await kind.onPaid?.(ctx, order);
+    await ctx.jobs.enqueue(job, { userId: order.userId, id: order.id });
   }
 
   return {
     purposes: {
-      [offer.purpose]: { owed, onSuccess },
+      [kind.purpose]: { owed, onSuccess },
     },
-    jobs: { [job]: (ctx, key) => deliver(ctx, offer, key) },
+    jobs: { [job]: (ctx, key) => deliver(ctx, kind, key) },
+    jobsWhenOff: { [job]: refundUndeliverable(kind) },
   };
 }

@@ -7,29 +7,38 @@ import { refundPayment } from '../../money/index.js';
 
 const PRICE_HOLDS_S = 30 * MINUTE_S;
 
-/** Records a partner's price, and moves no money. While it is unpaid, the same `quoteKey` gives the same purchase. */
-export function createPurchase(
-  { db, clock },
+/** The payment of an order for the same thing, which is still with the bank or with the partner. */
+const findRepeated = ({ db }, { userId, purpose, title, amountP }) => db.one`
+  select p.id as payment_id, p.is_paid, p.created_at
+  from purchases o join payment_outcomes p on (p.user_id, p.ref_id) = (o.user_id, o.id)
+  where o.user_id = ${userId} and o.purpose = ${purpose} and o.title = ${title} and o.amount_p = ${amountP}
+    and (o.status = 'awaitingPayment' and p.is_pending or o.status = 'processing' and p.is_paid)
+  order by p.created_at desc limit 1`;
+
+/** Records a partner's price, and moves no money. While it is unpaid, the same `quoteKey` gives the same order. */
+export async function createPartnerOrder(
+  ctx,
   { purpose },
   { userId, title, amountP, details, quoteKey = null },
 ) {
-  const now = clock.now();
+  const now = ctx.clock.now();
   const payBy = addSeconds(now, PRICE_HOLDS_S);
-  return db.one`
+  const order = await ctx.db.one`
     insert into purchases (user_id, id, purpose, title, amount_p, details, quote_key, pay_by, created_at, status_at)
     values (${userId}, ${newId()}, ${purpose}, ${title}, ${amountP},
       ${json(details)}, ${quoteKey}, ${payBy}, ${now}, ${now})
     on conflict (user_id, quote_key) where status = 'awaitingPayment' do update set pay_by = excluded.pay_by
     returning *`;
+  return { ...order, repeats: await findRepeated(ctx, order) };
 }
 
-export const findPurchase = ({ db }, { purpose }, { userId, id }) =>
+export const findPartnerOrder = ({ db }, { purpose }, { userId, id }) =>
   db.one`select * from purchases where user_id = ${userId} and id = ${id} and purpose = ${purpose}`;
 
-export const getPurchase = async (ctx, offer, key) =>
-  found(await findPurchase(ctx, offer, key), offer.purpose);
+export const getPartnerOrder = async (ctx, kind, key) =>
+  found(await findPartnerOrder(ctx, kind, key), kind.purpose);
 
-/** Makes an obstacle to deleting an account: a purchase that its partner may yet refund. */
+/** Makes an obstacle to deleting an account: an order that its partner may yet refund. */
 export const unanswered =
   ({ purpose }) =>
   ({ db }, userId) =>
@@ -38,22 +47,28 @@ export const unanswered =
   where user_id = ${userId} and purpose = ${purpose} and status in ('processing', 'cancelling') limit 1`;
 
 /**
- * Takes a purchase from the status that it was read in to `status`, together with its `refund`
+ * Takes an order from the status that it was read in to `status`, together with its `refund`
  * (`{amountP, reason}`) and its `notice`. Gives null, and does nothing, if it has moved meanwhile.
  */
-export function movePurchase(
+export function movePartnerOrder(
   ctx,
-  purchase,
-  { status, partnerRef = purchase.partnerRef, refund, notice },
+  order,
+  {
+    status,
+    partnerRef = order.partnerRef,
+    failureReason = null,
+    refund,
+    notice,
+  },
 ) {
-  const { userId, id, paymentId, title, amountP } = purchase;
+  const { userId, id, paymentId, title, amountP } = order;
   const refundP = refund?.amountP ?? 0;
   const now = ctx.clock.now();
   return ctx.db.transactionFor(userId, async () => {
     const moved = await ctx.db.one`
       update purchases set status = ${status}, status_at = ${now}, payment_id = ${paymentId},
-        partner_ref = ${partnerRef}, refund_p = ${refundP}
-      where user_id = ${userId} and id = ${id} and status = ${purchase.status}
+        partner_ref = ${partnerRef}, refund_p = ${refundP}, failure_reason = ${failureReason}
+      where user_id = ${userId} and id = ${id} and status = ${order.status}
       returning *`;
     if (!moved) {
       return null;

@@ -13,23 +13,28 @@ import {
   string,
   time,
 } from '../../../platform/schemas.js';
-import { getPurchase } from './records.js';
+import { repeatsSchema } from '../../money/index.js';
+import { getPartnerOrder } from './records.js';
 
-export const purchaseSchema = ownFields =>
-  object({
-    id: string,
-    userId: string,
-    amountP: count,
-    refundP: count,
-    status: string,
-    statusAt: time,
-    paymentId: nullable(string),
-    partnerRef: nullable(string),
-    createdAt: time,
-    ...ownFields,
-  });
+export const partnerOrderSchema = ownFields =>
+  object(
+    {
+      id: string,
+      userId: string,
+      amountP: count,
+      refundP: count,
+      status: string,
+      statusAt: time,
+      paymentId: nullable(string),
+      partnerRef: nullable(string),
+      failureReason: nullable(string),
+      createdAt: time,
+      ...ownFields,
+    },
+    { repeats: repeatsSchema },
+  );
 
-export const purchaseView = purchase => ({ ...purchase.details, ...purchase });
+export const partnerOrderView = order => ({ ...order.details, ...order });
 
 const listPaid = ({ db }, { purpose }, userId, query) => db.many`
   select * from purchases
@@ -38,7 +43,7 @@ const listPaid = ({ db }, { purpose }, userId, query) => db.many`
   order by id desc limit ${PAGE_ROWS}`;
 
 /** Adds `GET /<noun>s` and `GET /<noun>s/:id`. */
-export function purchaseRoutes(app, ctx, { offer, noun, schema, view }) {
+export function partnerOrderRoutes(app, ctx, { kind, noun, schema, view }) {
   app.get(
     `/${noun}s`,
     {
@@ -49,7 +54,7 @@ export function purchaseRoutes(app, ctx, { offer, noun, schema, view }) {
       },
     },
     async ({ userId, query }) =>
-      pageOf((await listPaid(ctx, offer, userId, query)).map(view)),
+      pageOf((await listPaid(ctx, kind, userId, query)).map(view)),
   );
 
   app.get(
@@ -62,6 +67,6 @@ export function purchaseRoutes(app, ctx, { offer, noun, schema, view }) {
       },
     },
     async ({ userId, params: { id } }) =>
-      view(await getPurchase(ctx, offer, { userId, id })),
+      view(await getPartnerOrder(ctx, kind, { userId, id })),
   );
 }

@@ -1,11 +1,11 @@
 import { OPERATORS } from '../../../../rules/recharge.js';
 import { badField } from '../../../platform/errors.js';
-import { createPurchase } from '../partnerOrders/index.js';
+import { createPartnerOrder } from '../partnerOrders/index.js';
 
-export const offer = {
+export const orderKind = {
   purpose: 'recharge',
   notices: { success: 'rechargeDone', failed: 'rechargeFailed' },
-  order: (ctx, { id, amountP, details: { operator, number, planId } }) =>
+  send: (ctx, { id, amountP, details: { operator, number, planId } }) =>
     ctx.providers.recharge.recharge({
       orderId: id,
       operator,
@@ -56,7 +56,7 @@ export async function createRecharge(
       'The operator does not offer that plan. Choose another.',
     );
   }
-  return createPurchase(ctx, offer, {
+  return createPartnerOrder(ctx, orderKind, {
     userId,
     title: `${OPERATORS[operator].name} ${number}`,
     amountP: plan.amountP,

@@ -14,15 +14,15 @@ import {
   text,
 } from '../../../platform/schemas.js';
 import {
-  purchaseRoutes,
-  purchaseSchema,
-  purchaseView,
+  partnerOrderRoutes,
+  partnerOrderSchema,
+  partnerOrderView,
 } from '../partnerOrders/index.js';
 import {
   createRecharge,
   detectOperator,
   listPlans,
-  offer,
+  orderKind,
 } from './recharges.js';
 
 const operatorId = enumOf(Object.keys(OPERATORS));
@@ -30,7 +30,7 @@ const plan = object(
   { id: string, kind: string, amountP: count, description: string },
   { validityDays: count },
 );
-const recharge = purchaseSchema({
+const recharge = partnerOrderSchema({
   number: string,
   operator: string,
   planId: string,
@@ -96,15 +96,15 @@ export function routes(app, ctx) {
       },
     },
     async ({ userId, body }) =>
-      purchaseView(
+      partnerOrderView(
         await createRecharge(ctx, userId, { ...body, ...readNumber(body) }),
       ),
   );
 
-  purchaseRoutes(app, ctx, {
-    offer,
+  partnerOrderRoutes(app, ctx, {
+    kind: orderKind,
     noun: 'recharge',
     schema: recharge,
-    view: purchaseView,
+    view: partnerOrderView,
   });
 }

@@ -26,6 +26,7 @@ export function Controls({ playback, fullScreen, onNext, ...view }) {
           onPress={fullScreen.toggle}
         />
         <IconButton
+          repeatable
           icon="rewind-10"
           label={t('player.rewind')}
           disabled={cannotSeek}
@@ -40,6 +41,7 @@ export function Controls({ playback, fullScreen, onNext, ...view }) {
           onPress={playback.togglePause}
         />
         <IconButton
+          repeatable
           icon="fast-forward-10"
           label={t('player.forward')}
           disabled={cannotSeek}

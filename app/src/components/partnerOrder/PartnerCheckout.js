@@ -1,9 +1,9 @@
 import { ErrorNotice, Screen } from '..';
 import { PayButton, PayMethodPicker } from '../payment';
 
-/** What is being bought, then the ways to pay for it. `step` comes from `usePayStep`; until it has an amount, `footer` shows. */
-export function PayStep({ title, step, onPay, footer, children }) {
-  const { amountP, choice, error, isPaying } = step;
+/** What is being bought, then the ways to pay for it. `checkout` comes from `usePartnerCheckout`; until it has an amount, `footer` shows. */
+export function PartnerCheckout({ title, checkout, onPay, footer, children }) {
+  const { amountP, choice, error, isPaying } = checkout;
   const payButton = (
     <>
       <ErrorNotice error={error} />

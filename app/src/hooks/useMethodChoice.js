@@ -1,14 +1,15 @@
 import { useState } from 'react';
 import { usePaymentOptions } from '../api/payments';
-import { paymentFields, workOutChoice } from '../utils/payChoice';
+import { paymentFields, picksOf, workOutChoice } from '../utils/payChoice';
 import { useAccountAction } from './useAccountAction';
 import { usePrompt } from './usePrompt';
 
 /**
  * The state of a PayMethodPicker. `methods` are those that the purpose accepts. `confirm()` asks
  * for whatever is still missing, such as a linked account, and gives the fields for `pay`, or null.
+ * It starts with the choices of the payment `like`, if one is given.
  */
-export function usePayChoice({ amountP = 0, methods, preferred }) {
+export function useMethodChoice({ amountP = 0, methods, preferred, like }) {
   const options = usePaymentOptions();
   const [picked, setPicked] = useState({});
   const [sheet, openSheet] = usePrompt();
@@ -18,7 +19,7 @@ export function usePayChoice({ amountP = 0, methods, preferred }) {
     workOutChoice(
       options.data,
       { amountP, methods, preferred },
-      { ...picked, ...more },
+      { ...(like && picksOf(like)), ...picked, ...more },
     );
   const choice = options.data && choiceWith();
   const pick = more => setPicked(before => ({ ...before, ...more }));

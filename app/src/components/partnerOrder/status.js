@@ -14,12 +14,12 @@ const LOOKS = {
   cancelled: { icon: 'undo-variant' },
 };
 
-export function PurchasePill({ status }) {
-  const { t } = useTranslation('purchase');
+export function PartnerOrderPill({ status }) {
+  const { t } = useTranslation('partnerOrder');
   return <StatusPill label={t(`status.${status}`)} tone={LOOKS[status].tone} />;
 }
 
-export function PurchaseBanner({ status, title, message }) {
+export function PartnerOrderBanner({ status, title, message }) {
   const { tone, icon } = LOOKS[status];
   return (
     <DarkCard tone={tone} accessible role="status" aria-live="polite">

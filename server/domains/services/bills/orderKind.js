@@ -4,7 +4,7 @@ import { fingerprint } from '../../../platform/signing.js';
 export const keyOf = ({ billerId, consumerNo, billNo }) =>
   fingerprint([billerId, consumerNo, billNo]);
 
-/** The purchase, of any user, that has paid this bill. The biller may not have heard of it yet. */
+/** The order, of any user, that has paid this bill. The biller may not have heard of it yet. */
 export async function paidThrough({ db }, bill) {
   const key = keyOf(bill);
   const paid =
@@ -12,7 +12,7 @@ export async function paidThrough({ db }, bill) {
   return paid?.purchaseId;
 }
 
-export const offer = {
+export const orderKind = {
   purpose: 'bill',
   notices: { success: 'billPaid', failed: 'billFailed' },
 
@@ -26,7 +26,7 @@ export const offer = {
     insert into paid_bills (bill_key, purchase_id)
     values (${keyOf(details)}, ${id}) on conflict do nothing`,
 
-  async order(ctx, { id, amountP, details }) {
+  async send(ctx, { id, amountP, details }) {
     // Someone else paid while this payer was at the bank.
     if ((await paidThrough(ctx, details)) !== id) {
       return { outcome: 'failed' };

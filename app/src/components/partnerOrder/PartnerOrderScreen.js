@@ -3,7 +3,6 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import * as Routes from '../../constants/routes.js';
 import { copyText } from '../../device/clipboard';
-import { formatDateTime } from '../../utils/dates';
 import {
   Button,
   Card,
@@ -14,10 +13,11 @@ import {
   SkeletonRows,
   Text,
 } from '..';
-import { PurchaseBanner } from './status';
+import { outcomeWords } from './outcomeWords';
+import { PartnerOrderBanner } from './status';
 
 function Reference({ label, value }) {
-  const { t } = useTranslation('purchase');
+  const { t } = useTranslation('partnerOrder');
   return (
     <Card paper divided>
       <Row>
@@ -40,31 +40,11 @@ function Reference({ label, value }) {
   );
 }
 
-function Outcome({
-  namespace,
-  purchase: { status, statusAt, refundP, email },
-}) {
-  const { t } = useTranslation('purchase');
-  const facts = {
-    refundP,
-    email,
-    time: formatDateTime(statusAt),
-    context: email ? 'mailed' : undefined,
-  };
-  return (
-    <PurchaseBanner
-      status={status}
-      title={t(`${namespace}:outcomes.${status}.title`)}
-      message={t(`${namespace}:outcomes.${status}.message`, facts)}
-    />
-  );
-}
-
 /**
- * Follows a paid purchase until its partner has answered. The banner's words are the `outcomes`
- * of the feature's `namespace`, and `children(purchase)` gives the details.
+ * Follows a paid order until its partner has answered. The banner's words are the `outcomes`
+ * of the feature's `namespace`, and `children(order)` gives the details.
  */
-export function PurchaseScreen({
+export function PartnerOrderScreen({
   title,
   query,
   namespace,
@@ -72,7 +52,7 @@ export function PurchaseScreen({
   onDone,
   children,
 }) {
-  const { t } = useTranslation('purchase');
+  const { t } = useTranslation('partnerOrder');
   const navigation = useNavigation();
   const paymentId = query.data?.paymentId;
   const footer = paymentId && (
@@ -102,13 +82,16 @@ export function PurchaseScreen({
         query={query}
         skeleton={<SkeletonRows count={3} height={120} />}
       >
-        {purchase => (
+        {order => (
           <>
-            <Outcome namespace={namespace} purchase={purchase} />
-            {Boolean(purchase.partnerRef) && (
-              <Reference label={referenceLabel} value={purchase.partnerRef} />
+            <PartnerOrderBanner
+              status={order.status}
+              {...outcomeWords(namespace, order)}
+            />
+            {Boolean(order.partnerRef) && (
+              <Reference label={referenceLabel} value={order.partnerRef} />
             )}
-            {children(purchase)}
+            {children(order)}
           </>
         )}
       </QueryState>

@@ -3,18 +3,18 @@ import { useNavigation } from '@react-navigation/native';
 import { useRefetchOnFocus } from '../../hooks/useRefetchOnFocus';
 import { formatWhen } from '../../utils/payments';
 import { BandedCard, ListRow, QueryState, Text } from '..';
-import { PurchasePill } from './status';
+import { PartnerOrderPill } from './status';
 
 const SHOWN = 8;
 
-/** `describe(purchase)` gives a row's `{icon, name, number}`, and a tap opens it on `route`. */
-export function RecentPurchases({ title, query, empty, describe, route }) {
+/** `describe(order)` gives a row's `{icon, name, number}`, and a tap opens it on `route`. */
+export function RecentPartnerOrders({ title, query, empty, describe, route }) {
   const navigation = useNavigation();
   useRefetchOnFocus(query);
 
-  function rowOf(purchase) {
-    const { id, amountP, status, createdAt } = purchase;
-    const { icon, name, number } = describe(purchase);
+  function rowOf(order) {
+    const { id, amountP, status, createdAt } = order;
+    const { icon, name, number } = describe(order);
     return (
       <ListRow
         key={id}
@@ -25,7 +25,7 @@ export function RecentPurchases({ title, query, empty, describe, route }) {
         right={
           <>
             <Text variant="strong">{formatRupees(amountP)}</Text>
-            <PurchasePill status={status} />
+            <PartnerOrderPill status={status} />
           </>
         }
         onPress={() => navigation.navigate(route, { id })}

@@ -1,0 +1,20 @@
+import { i18n } from '../../i18n';
+import { formatDateTime } from '../../utils/dates';
+
+/** The `{title, message}` of where an order stands, from the `outcomes` of its feature's `namespace`. */
+export function outcomeWords(namespace, order) {
+  const { status, statusAt, refundP, email, failureReason } = order;
+  const facts = {
+    refundP,
+    email,
+    time: formatDateTime(statusAt),
+    context: failureReason ?? (email ? 'mailed' : undefined),
+  };
+  return {
+    title: i18n.t(`${namespace}:outcomes.${status}.title`, facts),
+    message:
+      failureReason === 'partnerRemoved'
+        ? i18n.t('partnerOrder:partnerRemoved', facts)
+        : i18n.t(`${namespace}:outcomes.${status}.message`, facts),
+  };
+}

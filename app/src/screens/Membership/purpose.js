@@ -1,0 +1,7 @@
+import * as Routes from '../../constants/routes.js';
+
+export const purposes = {
+  membership: {
+    subjectRoute: () => ({ name: Routes.Membership }),
+  },
+};

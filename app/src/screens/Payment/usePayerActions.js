@@ -1,0 +1,93 @@
+import { mayBeTriedAgain } from '@potli/rules/paymentStanding.js';
+import { useIsFocused, useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import { useCancelPayment, useReachBankAgain } from '../../api/payments';
+import { askToNotify } from '../../device/notifications';
+import { useBackButton } from '../../hooks/useBackButton';
+import { i18n } from '../../i18n';
+import { forgetAttempt } from '../../stores/attempt';
+import { showToast } from '../../utils/alerts';
+import { responseMessage } from '../../utils/payments';
+import { purposeOf } from '../../utils/purposes';
+
+const CANCELLED_BY_PAYER = 'ZA';
+
+/** What the payer can do about a payment. `attempt` is there while it is being made, and not when it is looked up later. */
+export function usePayerActions(payment, { attempt, opensNextAction }) {
+  const navigation = useNavigation();
+  const cancelling = useCancelPayment(payment.id);
+  const reachingBank = useReachBankAgain();
+  // The server may still offer the page just after the payer has approved, so only a tap reopens it.
+  const [page, setPage] = useState(opensNextAction ? 'open' : 'shut');
+  const isAtBank = page === 'open' && Boolean(payment.nextAction);
+  const awaitsPayer = page !== 'finished' && Boolean(payment.nextAction);
+  const canRetry = Boolean(attempt) && mayBeTriedAgain(payment);
+
+  function openBank() {
+    setPage('open');
+    if (payment.needsResend) {
+      reachingBank.mutate(attempt);
+    }
+  }
+
+  function chooseAgain() {
+    const { formRoute, replacesForm } = purposeOf(payment);
+    const hasFormBeneath = navigation.getState().index > 1 && !replacesForm;
+    const form = !hasFormBeneath && formRoute?.(payment);
+    if (form) {
+      navigation.popTo(form.name, form.params);
+    } else {
+      navigation.goBack();
+    }
+  }
+
+  function leave() {
+    // A second press of Back waits for the first, which returns to the form as it was typed.
+    if (cancelling.isPending) {
+      return;
+    }
+    if (canRetry) {
+      chooseAgain();
+    } else if (attempt) {
+      forgetAttempt(attempt);
+      navigation.popToTop();
+      askToNotify();
+    } else {
+      navigation.goBack();
+    }
+  }
+
+  function cancel() {
+    setPage('shut');
+    cancelling.mutate(undefined, {
+      onSuccess({ stage, responseCode }) {
+        if (attempt && responseCode === CANCELLED_BY_PAYER) {
+          // A partner that cannot cancel does not promise that nothing was debited.
+          showToast(
+            stage === 'abandoned'
+              ? i18n.t('payment:outcomes.abandoned.message')
+              : responseMessage(responseCode),
+          );
+          chooseAgain();
+        }
+      },
+    });
+  }
+
+  useBackButton(isAtBank ? cancel : leave, useIsFocused());
+  return {
+    attempt,
+    isAtBank,
+    canRetry,
+    awaitsPayer,
+    canOpenBank:
+      awaitsPayer || (payment.needsResend && Boolean(attempt?.clientRequestId)),
+    isReachingBank: reachingBank.isPending,
+    isCancelling: cancelling.isPending,
+    openBank,
+    finishAtBank: () => setPage('finished'),
+    cancel,
+    chooseAgain,
+    leave,
+  };
+}

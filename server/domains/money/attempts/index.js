@@ -1,0 +1,2 @@
+export { closeAttempt, requireOpenAttempt } from './closing.js';
+export { findUnansweredPayment, repeatsSchema } from './repeats.js';

@@ -9,7 +9,7 @@ import { reservePorts } from './ports.js';
 import { findPostgresProgram } from './programs.js';
 
 // PostgreSQL refuses to run as root.
-function owner() {
+export function databaseOwner() {
   const idOf = flag => Number(execFileSync('id', [flag, 'nobody']));
   return process.getuid?.() === 0 ? { uid: idOf('-u'), gid: idOf('-g') } : {};
 }
@@ -18,7 +18,7 @@ const newFolder = () => mkdtempSync(join(tmpdir(), 'potli-postgres-'));
 
 /** Gives `run(program, ...args)`, for PostgreSQL's programs on the data in `folder`. */
 function programsIn(folder) {
-  const user = owner();
+  const user = databaseOwner();
   if (user.uid) {
     chownSync(folder, user.uid, user.gid);
   }

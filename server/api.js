@@ -1,3 +1,4 @@
+import compress from '@fastify/compress';
 import swagger from '@fastify/swagger';
 import swaggerUi from '@fastify/swagger-ui';
 import { MODULE_LANES } from './app.js';
@@ -11,6 +12,15 @@ const openapi = {
   components: {
     securitySchemes: { token: { type: 'http', scheme: 'bearer' } },
   },
+};
+
+// Brotli would cost more than making most replies does. A compressed request is not taken.
+const COMPRESSION = {
+  encodings: ['gzip'],
+  zlibOptions: { level: 1 },
+  threshold: 2048,
+  syncThreshold: 64 * 1024,
+  globalDecompression: false,
 };
 
 /** Puts every route behind the guard that its `config.access` names: a shopper's, unless it says otherwise. */
@@ -49,6 +59,7 @@ export async function buildApi(ctx, { listsStaffRoutes, ...options } = {}) {
   if (REQUESTS_PER_MINUTE) {
     app.addHook('preParsing', limitRate(ctx.clock, REQUESTS_PER_MINUTE));
   }
+  await app.register(compress, COMPRESSION);
   await app.register(swagger, { openapi });
   await app.register(swaggerUi, { routePrefix: '/docs' });
 

@@ -13,6 +13,7 @@ import { loadTokens } from '../../app/src/device/keychain';
 import { onSignOut } from '../../app/src/stores/signOut';
 import { useAlerts } from '../../app/src/utils/alerts';
 import { refuse, serve } from './support/server';
+import { retrying } from '../../app/src/api/retrying';
 
 const OLD = { accessToken: 'old', refreshToken: 'spent' };
 const FRESH = { accessToken: 'fresh', refreshToken: 'next' };
@@ -167,4 +168,10 @@ test('only the server’s own pictures get its address and a width', () => {
   expect(pictureUrl('https://cdn.example/7.jpg', 320)).toBe(
     'https://cdn.example/7.jpg',
   );
+});
+
+test('a query waits as long as a busy server asks before it tries again', () => {
+  const delayMs = retrying(1).retryDelay(0, { status: 503, retryAfterS: 4 });
+  expect(delayMs).toBeGreaterThanOrEqual(4000);
+  expect(delayMs).toBeLessThanOrEqual(6000);
 });

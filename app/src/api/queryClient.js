@@ -3,19 +3,12 @@ import { QueryClient } from '@tanstack/react-query';
 import { version } from '../../package.json';
 import { storage } from '../device/storage';
 import { showError } from '../utils/alerts';
+import { retrying } from './retrying';
 
-const MAX_RETRIES = 1;
-
-// After a time-out the user has waited long enough, and is offered Retry instead.
-const retry = (failures, error) =>
-  failures < MAX_RETRIES &&
-  !error.isRefusal &&
-  !error.isPutOff &&
-  error.code !== 'timeout';
 
 export const queryClient = new QueryClient({
   defaultOptions: {
-    queries: { retry },
+    queries: retrying(1),
     // A write is never queued for later: offline, it fails at once.
     mutations: { networkMode: 'always', onError: showError },
   },

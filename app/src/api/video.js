@@ -3,6 +3,7 @@ import { api } from './client';
 import { usePagedQuery } from './paging';
 import { keptOffline, queryClient } from './queryClient';
 import { setServerClock } from './serverClock';
+import { retrying } from './retrying';
 
 const VIDEO = ['video'];
 const titleKey = id => [...VIDEO, 'title', id];
@@ -72,7 +73,7 @@ export const useSaveProgress = () =>
       return lastSave;
     },
     networkMode: 'online',
-    retry: (failures, error) => failures < 3 && !error.isRefusal,
+    ...retrying(3),
     onSuccess: (_reply, { isLast }) => isLast && refreshVideo(),
     onError: undefined,
   }).mutate;

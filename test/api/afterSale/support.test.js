@@ -55,6 +55,14 @@ test('reading leaves unread what came after the list was fetched', async () => {
   assert.deepEqual(await shopper.get('/notices/unread'), { unread: 1 });
 });
 
+test('a tapped notice is read, and the others are not', async () => {
+  const shopper = await potli.shopper();
+  await tell(shopper);
+  await tell(shopper);
+  const { items } = await shopper.get('/notices');
+  assert.deepEqual(await shopper.post(`/notices/${items[0].id}/read`), { unread: 1 });
+});
+
 test('while the push service is down a notice is listed once, and pushed when it is back', async () => {
   const shopper = await potli.shopper();
   await controls.post('/push/behaviour', { down: true });

@@ -1,0 +1,50 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+import { setImmediate as nextTurn } from 'node:timers/promises';
+import { eventually } from '../../../harness/eventually.js';
+import { addProducts } from '../../../harness/products.js';
+import { sendMoney } from '../../../harness/transfers.js';
+import { createAdmission } from '../../../server/platform/http/admission.js';
+import { potliForTests } from '../../support/suite.js';
+
+const potli = await potliForTests({ settings: { QUERY_TIMEOUT_SECONDS: '120' } });
+const { db } = potli.ctx;
+
+test('while browsing is swamped it is refused with Retry-After, and money still moves', async () => {
+  const [{ id }] = await addProducts(potli, [{ title: 'Kettle', priceP: 92_900 }]);
+  const [browser, payer] = [await potli.shopper(), await potli.shopper()];
+  await browser.get('/me');
+  const replies = [];
+  let flood;
+  await db.transaction(async () => {
+    await db.run`lock table products`;
+    flood = Array.from({ length: 600 }, async () => replies.push(await browser.send('GET', `/products/${id}`)));
+    await eventually(() => assert.ok(replies.length > 0));
+    const [{ status, headers, body }] = replies;
+    assert.deepEqual([status, headers['retry-after'], body.code], [503, '1', 'unavailable']);
+
+    await potli.api.get('/health');
+    const { payment } = await sendMoney(potli, payer);
+    assert.equal((await payer.get(`/payments/${payment.id}`)).status, 'success');
+  });
+  await Promise.all(flood);
+  assert.deepEqual(new Set(replies.map(({ status }) => status)), new Set([200, 503]));
+  assert.equal((await browser.get(`/products/${id}`)).title, 'Kettle');
+});
+
+test('a caller with a long queue does not keep another waiting behind it', async () => {
+  const admit = createAdmission({ atOnce: 1, queued: 8, waitMs: 60_000 });
+  const outcomes = [];
+  const turns = [];
+  for (const caller of [...Array(6).fill('greedy'), 'other']) {
+    admit(caller, (refusal, leave) => {
+      outcomes.push(refusal ? `${caller} refused` : caller);
+      turns.push(...(refusal ? [] : [leave]));
+    });
+  }
+  for (const leave of turns) {
+    leave();
+    await nextTurn();
+  }
+  assert.deepEqual(outcomes, ['greedy', 'greedy refused', 'greedy', 'other', 'greedy', 'greedy', 'greedy']);
+});

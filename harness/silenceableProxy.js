@@ -9,7 +9,11 @@ export async function silenceableProxy(url) {
   const target = new URL(url);
   const pairs = new Set();
   const server = createServer({ allowHalfOpen: true, noDelay: true }, near => {
-    const far = connect({ host: target.hostname, port: target.port, noDelay: true });
+    const far = connect({
+      host: target.hostname,
+      port: target.port,
+      noDelay: true,
+    });
     const pair = [near, far];
     pairs.add(pair);
     near.pipe(far).pipe(near);

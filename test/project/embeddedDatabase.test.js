@@ -24,6 +24,8 @@ test('the embedded database flushes its log to disk before a commit returns', as
   await pool.query('insert into paise values (1)', []);
 
   const log = join(DATA_DIR, 'database/pg_wal');
-  const segments = fs.readdirSync(log).map(name => fs.statSync(join(log, name)).ino);
+  const segments = fs
+    .readdirSync(log)
+    .map(name => fs.statSync(join(log, name)).ino);
   assert.ok(flushed.some(file => segments.includes(file)));
 });

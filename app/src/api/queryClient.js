@@ -5,7 +5,6 @@ import { storage } from '../device/storage';
 import { showError } from '../utils/alerts';
 import { retrying } from './retrying';
 
-
 export const queryClient = new QueryClient({
   defaultOptions: {
     queries: retrying(1),

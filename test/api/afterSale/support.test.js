@@ -60,7 +60,9 @@ test('a tapped notice is read, and the others are not', async () => {
   await tell(shopper);
   await tell(shopper);
   const { items } = await shopper.get('/notices');
-  assert.deepEqual(await shopper.post(`/notices/${items[0].id}/read`), { unread: 1 });
+  assert.deepEqual(await shopper.post(`/notices/${items[0].id}/read`), {
+    unread: 1,
+  });
 });
 
 test('while the push service is down a notice is listed once, and pushed when it is back', async () => {

@@ -8,7 +8,11 @@ import { CLI, runCommand } from '../../../harness/potli.js';
 import { findProgram } from '../../../harness/programs.js';
 import { FILM, SERIES, titleNamed } from '../../../harness/video.js';
 import { probe } from '../../../server/domains/media/video/ffmpeg.js';
-import { addEpisode, removeAd, removeVideo } from '../../../server/domains/media/video/library.js';
+import {
+  addEpisode,
+  removeAd,
+  removeVideo,
+} from '../../../server/domains/media/video/library.js';
 import { assertAllAnswer, BLANK, filesOf } from '../../support/streams.js';
 import { onPostgres, potliForTests } from '../../support/suite.js';
 

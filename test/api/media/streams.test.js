@@ -1,7 +1,12 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { addDemoVideos } from '../../../dev/standIns/videos/index.js';
-import { endInStore, FILM, PREMIUM, titleNamed } from '../../../harness/video.js';
+import {
+  endInStore,
+  FILM,
+  PREMIUM,
+  titleNamed,
+} from '../../../harness/video.js';
 import { HOUR_S } from '../../../rules/time.js';
 import { assertAllAnswer, filesOf } from '../../support/streams.js';
 import { onPostgres, potliForTests } from '../../support/suite.js';
@@ -81,4 +86,3 @@ if (onPostgres) {
     await other.stop();
   });
 }
-

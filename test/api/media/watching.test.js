@@ -5,8 +5,16 @@ import { addDemoVideos } from '../../../dev/standIns/videos/index.js';
 import { SERIES, titleNamed, watchTo } from '../../../harness/video.js';
 import { DAY_S } from '../../../rules/time.js';
 import { dueAdBreak } from '../../../rules/video.js';
-import { addEpisode, removeVideo } from '../../../server/domains/media/video/library.js';
-import { assertAllAnswer, BLANK, filesOf, statusOf } from '../../support/streams.js';
+import {
+  addEpisode,
+  removeVideo,
+} from '../../../server/domains/media/video/library.js';
+import {
+  assertAllAnswer,
+  BLANK,
+  filesOf,
+  statusOf,
+} from '../../support/streams.js';
 import { potliForTests } from '../../support/suite.js';
 
 const potli = await potliForTests();
@@ -134,4 +142,3 @@ test('the watchlist holds each title once, is its owner’s alone, and pages lik
     status: 404,
   });
 });
-

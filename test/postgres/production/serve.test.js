@@ -254,17 +254,26 @@ test('one server’s life', async t => {
     },
   );
 
-  await t.test('the public API reference leaves out the staff’s routes', async () => {
-    const paths = Object.keys((await api.get('/docs/json')).paths);
-    assert.ok(paths.includes('/orders'));
-    assert.deepEqual(paths.filter(path => path.startsWith('/staff')), []);
-  });
+  await t.test(
+    'the public API reference leaves out the staff’s routes',
+    async () => {
+      const paths = Object.keys((await api.get('/docs/json')).paths);
+      assert.ok(paths.includes('/orders'));
+      assert.deepEqual(
+        paths.filter(path => path.startsWith('/staff')),
+        [],
+      );
+    },
+  );
 
-  await t.test('a long reply is compressed for a client that can read that', async () => {
-    const response = await fetch(`http://127.0.0.1:${port}/docs/json`);
-    assert.equal(response.headers.get('content-encoding'), 'gzip');
-    assert.ok((await response.json()).paths['/orders']);
-  });
+  await t.test(
+    'a long reply is compressed for a client that can read that',
+    async () => {
+      const response = await fetch(`http://127.0.0.1:${port}/docs/json`);
+      assert.equal(response.headers.get('content-encoding'), 'gzip');
+      assert.ok((await response.json()).paths['/orders']);
+    },
+  );
 
   await t.test(
     'metrics are on their own port only, and the demo’s pages on none',

@@ -23,7 +23,9 @@ test('a refund goes while 160 mails and 160 pushes wait on services that hang', 
   await potli.advance(0);
   const hungPushes = [];
   const { push } = ctx.providers;
-  ctx.providers.push = { send: () => new Promise(answer => hungPushes.push(answer)) };
+  ctx.providers.push = {
+    send: () => new Promise(answer => hungPushes.push(answer)),
+  };
   relay.hangs = true;
   t.after(async () => {
     ctx.providers.push = push;
@@ -32,12 +34,19 @@ test('a refund goes while 160 mails and 160 pushes wait on services that hang', 
     await potli.advance(MINUTE_S);
   });
   await times(160, () => sendMail(ctx, MAIL));
-  await times(160, () => sendNotice(ctx, { userId: sale.shopper.userId, ...NOTICE }));
-  await eventually(() => assert.ok(relay.waitingCount() >= 16 && hungPushes.length >= 16));
+  await times(160, () =>
+    sendNotice(ctx, { userId: sale.shopper.userId, ...NOTICE }),
+  );
+  await eventually(() =>
+    assert.ok(relay.waitingCount() >= 16 && hungPushes.length >= 16),
+  );
 
   await sale.cancel();
   await eventually(async () =>
-    assert.deepEqual((await bankMovements(potli, sale.shopper)).sort(), [-92_900, 92_900]),
+    assert.deepEqual(
+      (await bankMovements(potli, sale.shopper)).sort(),
+      [-92_900, 92_900],
+    ),
   );
   assert.deepEqual([relay.accepted, hungPushes.length], [0, 16]);
 });
@@ -66,8 +75,12 @@ for (const refusal of [
 
 test('a job that runs for minutes is run once, though another worker is free', async t => {
   const runs = [];
-  const modules = [{ jobs: { slow: () => new Promise(end => runs.push(end)) } }];
-  const [worker, other] = [1, 2].map(() => createJobs({ ...ctx, modules, requireName() {} }));
+  const modules = [
+    { jobs: { slow: () => new Promise(end => runs.push(end)) } },
+  ];
+  const [worker, other] = [1, 2].map(() =>
+    createJobs({ ...ctx, modules, requireName() {} }),
+  );
   t.after(() => {
     runs.forEach(end => end());
     return Promise.all([worker.stop(), other.stop()]);
@@ -79,7 +92,8 @@ test('a job that runs for minutes is run once, though another worker is free', a
   for (let step = 0; step < 3; step++) {
     await potli.advance(30);
     await eventually(async () => {
-      const { runAt } = await ctx.db.one`select run_at from jobs where name = 'slow'`;
+      const { runAt } = await ctx.db
+        .one`select run_at from jobs where name = 'slow'`;
       assert.ok(runAt - ctx.clock.now() > 40_000);
     });
     await other.runDue();
@@ -89,7 +103,9 @@ test('a job that runs for minutes is run once, though another worker is free', a
 
 test('notices are forgotten after half a year', async () => {
   const { userId } = await potli.shopper();
-  const kept = () => ctx.db.run`select from notices where user_id = ${userId} and code = ${NOTICE.code}`;
+  const kept = () =>
+    ctx.db
+      .run`select from notices where user_id = ${userId} and code = ${NOTICE.code}`;
   await sendNotice(ctx, { userId, ...NOTICE });
   await potli.advance(179 * DAY_S);
   assert.equal(await kept(), 1);

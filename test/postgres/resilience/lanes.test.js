@@ -7,28 +7,43 @@ import { sendMoney } from '../../../harness/transfers.js';
 import { createAdmission } from '../../../server/platform/http/admission.js';
 import { potliForTests } from '../../support/suite.js';
 
-const potli = await potliForTests({ settings: { QUERY_TIMEOUT_SECONDS: '120' } });
+const potli = await potliForTests({
+  settings: { QUERY_TIMEOUT_SECONDS: '120' },
+});
 const { db } = potli.ctx;
 
 test('while browsing is swamped it is refused with Retry-After, and money still moves', async () => {
-  const [{ id }] = await addProducts(potli, [{ title: 'Kettle', priceP: 92_900 }]);
+  const [{ id }] = await addProducts(potli, [
+    { title: 'Kettle', priceP: 92_900 },
+  ]);
   const [browser, payer] = [await potli.shopper(), await potli.shopper()];
   await browser.get('/me');
   const replies = [];
   let flood;
   await db.transaction(async () => {
     await db.run`lock table products`;
-    flood = Array.from({ length: 600 }, async () => replies.push(await browser.send('GET', `/products/${id}`)));
+    flood = Array.from({ length: 600 }, async () =>
+      replies.push(await browser.send('GET', `/products/${id}`)),
+    );
     await eventually(() => assert.ok(replies.length > 0));
     const [{ status, headers, body }] = replies;
-    assert.deepEqual([status, headers['retry-after'], body.code], [503, '1', 'unavailable']);
+    assert.deepEqual(
+      [status, headers['retry-after'], body.code],
+      [503, '1', 'unavailable'],
+    );
 
     await potli.api.get('/health');
     const { payment } = await sendMoney(potli, payer);
-    assert.equal((await payer.get(`/payments/${payment.id}`)).status, 'success');
+    assert.equal(
+      (await payer.get(`/payments/${payment.id}`)).status,
+      'success',
+    );
   });
   await Promise.all(flood);
-  assert.deepEqual(new Set(replies.map(({ status }) => status)), new Set([200, 503]));
+  assert.deepEqual(
+    new Set(replies.map(({ status }) => status)),
+    new Set([200, 503]),
+  );
   assert.equal((await browser.get(`/products/${id}`)).title, 'Kettle');
 });
 
@@ -46,5 +61,13 @@ test('a caller with a long queue does not keep another waiting behind it', async
     leave();
     await nextTurn();
   }
-  assert.deepEqual(outcomes, ['greedy', 'greedy refused', 'greedy', 'other', 'greedy', 'greedy', 'greedy']);
+  assert.deepEqual(outcomes, [
+    'greedy',
+    'greedy refused',
+    'greedy',
+    'other',
+    'greedy',
+    'greedy',
+    'greedy',
+  ]);
 });

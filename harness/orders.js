@@ -4,32 +4,33 @@ import { sendJson } from '../dev/support/http.js';
 import { addSeconds, DAY_S } from '../rules/time.js';
 import { setMemberUntil } from '../server/domains/identity/index.js';
 
-/** A line is `{productId, qty}`, or a Product for one unit of it. */
-export const fillCart = (shopper, lines) =>
+/** A line is `{productId, qty}`, or a Product for one unit of it. With no `coupon`, the cart keeps its own. */
+export const fillCart = (shopper, lines, coupon) =>
   shopper.put('/cart', {
     lines: lines.map(({ id, productId = id, qty = 1 }) => ({ productId, qty })),
+    coupon,
   });
 
 /** The body of POST /orders for the cart as it stands, with the total that checkout shows. */
 export async function orderRequest(shopper, choices = {}) {
-  const { group, deliveryType = 'standard' } = choices;
-  const { cart, deliveryOptions } = await shopper.get(
-    group ? `/checkout?group=${group}` : '/checkout',
-  );
-  const { feeP } = deliveryOptions.find(({ type }) => type === deliveryType);
+  const { group, addressId, buyNow, deliveryType = 'standard' } = choices;
+  const asked = Object.entries({ group, addressId, ...buyNow });
+  const query = new URLSearchParams(asked.filter(([, value]) => value));
+  const { deliveryOptions } = await shopper.get(`/checkout?${query}`);
+  const { totalP } = deliveryOptions.find(({ type }) => type === deliveryType);
   return {
     addressId: shopper.addressId,
     deliveryType,
     payMethod: 'upi',
-    totalP: cart.subtotalP + feeP,
+    totalP,
     clientRequestId: randomUUID(),
     ...choices,
   };
 }
 
-/** An order that awaits payment, unless it is for cash. `choices` are fields of POST /orders. */
-export async function startOrder(shopper, lines, choices) {
-  await fillCart(shopper, lines);
+/** An order that awaits payment, unless it is for cash. `choices` are a `coupon` and fields of POST /orders. */
+export async function startOrder(shopper, lines, { coupon, ...choices } = {}) {
+  await fillCart(shopper, lines, coupon);
   return shopper.post('/orders', await orderRequest(shopper, choices));
 }
 
@@ -44,8 +45,12 @@ export const payFor = (shopper, order, how) =>
   });
 
 /** A placed order: paid by UPI unless `payMethod` says otherwise, with `walletP` of it from the wallet. */
-export async function placeOrder(shopper, lines, { walletP, ...choices } = {}) {
-  await fillCart(shopper, lines);
+export async function placeOrder(
+  shopper,
+  lines,
+  { walletP, coupon, ...choices } = {},
+) {
+  await fillCart(shopper, lines, coupon);
   const request = await orderRequest(shopper, choices);
   const order = await shopper.post('/orders', request);
   if (order.status === 'placed') {

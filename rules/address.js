@@ -1,4 +1,5 @@
 import { Refusal } from './refusal.js';
+import { parseState } from './states.js';
 import {
   cleanTyped,
   parseMobile,
@@ -41,7 +42,7 @@ export const ADDRESS_PARSERS = {
     words('line2', 'badArea', 'Keep the area and landmark to 200 letters.'),
   ),
   city: words('city', 'badCity', 'Enter the city or town.'),
-  state: words('state', 'badState', 'Enter the state.'),
+  state: parseState,
 };
 
 /** On one line: `14 Palm Grove, Indiranagar, Bengaluru 560038`. */

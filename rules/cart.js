@@ -1,10 +1,13 @@
 import { cashbackFor, groceryTotal } from './cashback.js';
+import { applyCoupon } from './coupons.js';
 import {
   deliveryFee,
   FREE_DELIVERY_FROM_P,
   hasMemberPerk,
+  hasStandardFee,
 } from './delivery.js';
 import { sumOf } from './money.js';
+import { grossOf, orderTotals } from './orderPricing.js';
 
 export const MAX_LINE_QTY = 10;
 export const MAX_CART_LINES = 100;
@@ -40,25 +43,43 @@ export const unitsIn = lines => sumOf(lines, line => line.qty);
 
 export const isShort = line => line.qty > line.product.stock;
 
-/** What lines come to by standard delivery. */
-export function cartTotals(lines, isMember) {
-  const subtotalP = sumOf(lines, line => line.priceP * line.qty);
-  const mrpP = sumOf(lines, line => line.mrpP * line.qty);
+/**
+ * What lines come to, by standard delivery unless `choices` has a `deliveryType` and `fastFeesP`.
+ * With a `coupon` among them, the `lines` that it gives carry their shares of it.
+ */
+export function cartTotals(cartLines, isMember, choices = {}) {
+  const goods = cartLines.map(line => ({ ...line, couponP: 0 }));
+  const { deliveryType = 'standard', fastFeesP } = choices;
+  const subtotalP = sumOf(goods, grossOf);
+  const mrpP = sumOf(goods, line => line.mrpP * line.qty);
+  const memberPerk = hasMemberPerk(goods, isMember);
+  const feeP = deliveryFee(deliveryType, { subtotalP, memberPerk }, fastFeesP);
+  const standardFeeP = hasStandardFee(deliveryType) ? feeP : 0;
+  const { lines, waivedFeeP, coupon } = choices.coupon
+    ? applyCoupon(choices.coupon, goods, standardFeeP)
+    : { lines: goods, waivedFeeP: 0, coupon: null };
   const groceryP = groceryTotal(lines);
-  const memberPerk = hasMemberPerk(lines, isMember);
-  const deliveryFeeP = deliveryFee('standard', { subtotalP, memberPerk });
   return {
+    ...orderTotals(lines, feeP - waivedFeeP),
+    lines,
+    coupon,
     itemCount: unitsIn(lines),
     allGrocery: lines.every(line => line.isGrocery),
     memberPerk,
     mrpP,
     savingsP: mrpP - subtotalP,
-    subtotalP,
-    deliveryFeeP,
     missingForFreeDeliveryP:
-      deliveryFeeP > 0 ? FREE_DELIVERY_FROM_P - subtotalP : 0,
-    totalP: subtotalP + deliveryFeeP,
+      standardFeeP > waivedFeeP ? FREE_DELIVERY_FROM_P - subtotalP : 0,
     groceryP,
     cashbackP: cashbackFor(groceryP),
   };
 }
+
+const distanceOf = ({ refusal }) =>
+  refusal?.missingP ?? Number.MAX_SAFE_INTEGER;
+
+/** Each coupon with what it `savesP` on a cart, or its `refusal`. The best come first, then the nearest to applying. */
+export const rankCoupons = (coupons, { lines, isMember }) =>
+  coupons
+    .map(coupon => cartTotals(lines, isMember, { coupon }).coupon)
+    .sort((a, b) => b.savesP - a.savesP || distanceOf(a) - distanceOf(b));

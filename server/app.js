@@ -5,6 +5,7 @@ import staff from './composition/staff/module.js';
 import storefront from './composition/storefront/module.js';
 import catalogue from './domains/catalogue/module.js';
 import cart from './domains/commerce/cart/module.js';
+import coupons from './domains/commerce/coupons/module.js';
 import delivery from './domains/commerce/delivery/module.js';
 import fulfilment from './domains/commerce/fulfilment/module.js';
 import orders from './domains/commerce/orders/module.js';
@@ -41,7 +42,7 @@ export const DOMAINS = {
   messaging: { notices, mail, hub },
   money: { ledger, bankLinks, payments, attempts, wallet, transfers, history },
   catalogue: { catalogue },
-  commerce: { seller, cart, delivery, orders, fulfilment, ratings },
+  commerce: { seller, coupons, delivery, cart, orders, fulfilment, ratings },
   discovery: { search, recommendations },
   services: { partnerOrders, recharge, bills, flights },
   media: { video, membership },

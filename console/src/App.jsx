@@ -11,6 +11,8 @@ import { Deals } from './pages/Catalogue/Deals.jsx';
 import { Import } from './pages/Catalogue/Import.jsx';
 import { Product } from './pages/Catalogue/Product.jsx';
 import { Products } from './pages/Catalogue/Products.jsx';
+import { Coupon } from './pages/Coupons/Coupon.jsx';
+import { Coupons } from './pages/Coupons/Coupons.jsx';
 import { Log } from './pages/Log/Log.jsx';
 import { Order } from './pages/Orders/Order.jsx';
 import { Orders } from './pages/Orders/Orders.jsx';
@@ -20,6 +22,7 @@ import { Problems } from './pages/Payments/Problems.jsx';
 import { SignIn } from './pages/SignIn/SignIn.jsx';
 import { Ticket } from './pages/Tickets/Ticket.jsx';
 import { Tickets } from './pages/Tickets/Tickets.jsx';
+import { Zones } from './pages/Zones/Zones.jsx';
 
 const FOR_AGENTS = {
   '/tickets': Tickets,
@@ -39,6 +42,9 @@ const PAGES = {
     '/products/import': Import,
     '/products/:id': Product,
     '/deals': Deals,
+    '/coupons': Coupons,
+    '/coupons/:id': Coupon,
+    '/zones': Zones,
     '/log': Log,
   },
 };

@@ -19,5 +19,9 @@ export async function consumeRateLimit({ db, clock }, limit, subject) {
   }
 }
 
+/** Gives a use back, for a limit that counts only the tries that fail. */
+export const refundRateLimit = ({ db }, limit, subject) => db.run`
+  update rate_limits set uses = uses - 1 where name = ${limit.name} and subject = ${subject}`;
+
 export const forgetSpentLimits = ({ db, clock }) =>
   db.run`delete from rate_limits where resets_at <= ${clock.now()}`;

@@ -55,4 +55,8 @@ export const object = (required, optional = {}) => ({
 export const listOf = (item, optional) =>
   object({ items: array(item) }, optional);
 
+/** Why something cannot be done, with the `values` that its wording needs, or null when it can. */
+export const refusal = values =>
+  nullable(object({ code: string, message: string }, values));
+
 export const idParams = object({ id });

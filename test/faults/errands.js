@@ -3,6 +3,7 @@ import { randomUUID } from 'node:crypto';
 
 const FAIR_REFUSALS = [
   'soldOut',
+  'tooManyCashOrders',
   'notEnoughStock',
   'cartEmpty',
   'totalChanged',

@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
+import { eventually } from '../../harness/eventually.js';
 import {
   fillCart,
   orderRequest,
@@ -8,6 +9,8 @@ import {
   stockOf,
 } from '../../harness/orders.js';
 import { addDeal, addProducts } from '../../harness/products.js';
+import { staffClient } from '../../harness/staff.js';
+import { DEFAULT_ZONE } from '../../rules/delivery.js';
 import { potliForTests } from '../support/suite.js';
 
 const WALLET_P = 10_000_000;
@@ -33,9 +36,9 @@ async function tally(attempts) {
 }
 
 /** Every buyer gets as far as the pay button, and then all press it at once. */
-async function raceFor(product, choices) {
+async function raceFor(product, { coupon, ...choices } = {}) {
   const requests = await times(buyers.length, async turn => {
-    await fillCart(buyers[turn], [product]);
+    await fillCart(buyers[turn], [product], coupon);
     return orderRequest(buyers[turn], { payMethod: 'wallet', ...choices });
   });
   return tally(
@@ -85,6 +88,57 @@ test('50 buyers racing for a deal’s 5 units make 5 orders, and nobody pays mor
     chargedP: 300_000,
   });
   assert.equal(await stockOf(buyers[0], watch), 95);
+});
+
+test('50 buyers racing for a coupon’s 5 uses get 5, and nobody pays more than they saw', async () => {
+  const [lamp] = await addProducts(potli, [{ priceP: 100_000 }]);
+  await potli.controls.post('/coupons', { code: 'FIVE', percent: 10, uses: 5 });
+  assert.deepEqual(await raceFor(lamp, { coupon: 'FIVE' }), {
+    done: 5,
+    totalChanged: 45,
+  });
+  assert.deepEqual(await salesOf(lamp), {
+    orders: 5,
+    charges: 5,
+    chargedP: 450_000,
+  });
+});
+
+test('orders of different goods that swap two coupons do not deadlock', async () => {
+  const codes = ['LEFT', 'RIGHT'];
+  await times(2, turn =>
+    potli.controls.post('/coupons', {
+      code: codes[turn],
+      percent: 5,
+      uses: 99,
+    }),
+  );
+  const products = await addProducts(potli, Array(20).fill({}));
+  async function swap(product, turn) {
+    for (const coupon of [
+      ...(turn % 4 < 2 ? codes : codes.toReversed()),
+      null,
+    ]) {
+      await startOrder(buyers[turn], [product], { coupon });
+    }
+  }
+  assert.deepEqual(await tally(products.map(swap)), { done: 20 });
+});
+
+test('a zone that staff save in one process is used by the other', async () => {
+  const [{ id }] = await addProducts(potli, [{}]);
+  const admin = await staffClient(potli, 'admin');
+  await admin.post('/zones', {
+    ...DEFAULT_ZONE,
+    pincodes: ['744'],
+    isServed: false,
+  });
+  await eventually(async () => {
+    const estimate = await buyers[1].get(
+      `/delivery?productId=${id}&pincode=744301`,
+    );
+    assert.equal(estimate.served, false);
+  }, 30_000);
 });
 
 test('one request sent 10 times at once makes one order and one payment', async () => {

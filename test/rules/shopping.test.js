@@ -3,7 +3,11 @@ import { test } from 'node:test';
 import fc from 'fast-check';
 import { cartLine, cartTotals, linesIn, maxQtyOf } from '../../rules/cart.js';
 import { cashbackFor, nextCashbackTier } from '../../rules/cashback.js';
-import { deliveryDay, deliveryFee } from '../../rules/delivery.js';
+import {
+  DEFAULT_ZONE,
+  deliveryDay,
+  deliveryFee,
+} from '../../rules/delivery.js';
 
 const FAST_FEES_P = { oneDay: 9900, twoDay: 5900 };
 
@@ -50,6 +54,19 @@ test('delivery days turn at midnight in India, and groceries come the next day',
     deliveryDay('standard', { allGrocery: true }, beforeMidnight),
     '2027-01-08',
   );
+});
+
+test('a zone counts only working days, from its cut-off hour', () => {
+  const zone = {
+    ...DEFAULT_ZONE,
+    cutOffHour: 14,
+    closedWeekdays: [0],
+    holidays: ['2027-01-11'],
+  };
+  const nextDayFrom = friday =>
+    deliveryDay('oneDay', {}, `2027-01-08T${friday}+05:30`, zone);
+  assert.equal(nextDayFrom('13:59:59'), '2027-01-09');
+  assert.equal(nextDayFrom('14:00:00'), '2027-01-12');
 });
 
 test('a line is limited by ten, the stock and its deal', () => {

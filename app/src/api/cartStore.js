@@ -130,7 +130,7 @@ export function useCart(group) {
   const lines = useCartStore(useShallow(state => linesIn(state.lines, group)));
   const isMember = useCartStore(state => state.saved.isMember);
   return useMemo(
-    () => ({ lines, isMember, ...cartTotals(lines, isMember) }),
+    () => ({ ...cartTotals(lines, isMember), lines, isMember }),
     [lines, isMember],
   );
 }

@@ -7,6 +7,8 @@ import {
   mdiLogout,
   mdiPackageVariantClosed,
   mdiTagOutline,
+  mdiTicketPercentOutline,
+  mdiTruckOutline,
 } from '@mdi/js';
 import { useMutation } from '@tanstack/react-query';
 import { Link, useLocation } from 'wouter';
@@ -65,6 +67,12 @@ export function Sidebar({ staff }) {
               </Item>
               <Item href="/deals" icon={mdiLightningBoltOutline}>
                 Deals
+              </Item>
+              <Item href="/coupons" icon={mdiTicketPercentOutline}>
+                Coupons
+              </Item>
+              <Item href="/zones" icon={mdiTruckOutline}>
+                Delivery zones
               </Item>
               <Item href="/log" icon={mdiHistory}>
                 Action log

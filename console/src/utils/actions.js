@@ -49,6 +49,13 @@ const WORDING = {
     `${formatCount(updated)} updated`,
     `${formatCount(skippedCount)} skipped`,
   ],
+  'coupon.created': () => ['Made a coupon'],
+  'coupon.ended': () => ['Ended a coupon'],
+  'zone.saved': ({ pincodes }) => [
+    'Saved a delivery zone',
+    ...pincodes.slice(0, 5),
+  ],
+  'zone.removed': () => ['Removed a delivery zone'],
   'catalogue.exported': () => ['Exported the catalogue'],
 };
 

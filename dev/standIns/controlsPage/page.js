@@ -53,6 +53,15 @@ const SHOPPERS = {
   'A member': { member: true },
 };
 
+const COUPONS = {
+  'TEN: 10% off': { code: 'TEN', percent: 10 },
+  'ONCE: ₹100 off, one use': { code: 'ONCE', amountP: rupees(100), uses: 1 },
+};
+
+const coupons = Object.entries(COUPONS).map(([label, terms]) =>
+  button(label, '/coupons', terms, 'Every cart now offers {code}.'),
+);
+
 const bank = html`<p>Each choice replaces the one before.</p>
   ${Object.entries(MISBEHAVIOURS).map(([label, wishes]) =>
     button(label, '/bank/behaviour', wishes, `The bank is set to: ${label}`),
@@ -107,7 +116,7 @@ export const frontPage = ({ urls, hints, staff, live }) =>
         <div id="live">${live}</div>
         ${panel('The bank’s behaviour', bank)}
         ${panel('Recharge, bills and flights', partners)}
-        ${panel('Shoppers', shoppers(urls))}
+        ${panel('Shoppers', shoppers(urls))} ${panel('Coupons', coupons)}
         ${panel('Details to try', html`<dl>${hints.map(detail)}${staff.flatMap(staffLogin)}</dl>`)}
         <output></output>
       </main>

@@ -9,10 +9,12 @@ import { catalogueRoutes } from './catalogue/routes.js';
 import { commands } from './commands.js';
 import { consoleRoutes } from './consoleRoutes.js';
 import { countRoutes } from './counts.js';
+import { couponRoutes } from './coupons/routes.js';
 import { logRoutes } from './log/routes.js';
 import { orderRoutes } from './orders/routes.js';
 import { paymentRoutes } from './payments/routes.js';
 import { ticketRoutes } from './tickets/routes.js';
+import { zoneRoutes } from './zones/routes.js';
 
 export default defineModule({
   tables: ['staff', 'staff_sessions', 'staff_actions'],
@@ -27,6 +29,8 @@ export default defineModule({
     paymentRoutes(app, ctx);
     catalogueRoutes(app, ctx);
     app.register(async scope => fileRoutes(scope, ctx));
+    couponRoutes(app, ctx);
+    zoneRoutes(app, ctx);
     logRoutes(app, ctx);
   },
   jobs: { 'staff.tidy': forgetExpiredSessions },

@@ -1,4 +1,5 @@
 export * from './cart/index.js';
+export * from './coupons/index.js';
 export * from './delivery/index.js';
 export * from './fulfilment/index.js';
 export * from './orders/index.js';

@@ -51,7 +51,9 @@ const SHARED = [
   'watchlist',
 ];
 
-const potli = await potliForTests();
+const potli = await potliForTests({
+  settings: { CASH_ORDERS_PER_NUMBER: '1000', CASH_PER_NUMBER_P: '1000000000' },
+});
 const calls = [];
 const owner = await potli.shopper(OPENING_WALLET);
 const ids = await liveFully(potli, recording(owner, calls));

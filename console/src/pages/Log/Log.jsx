@@ -7,7 +7,12 @@ import { Page } from '../../components/Page.jsx';
 import { PagedTable, timeColumn, TwoLines } from '../../components/Table.jsx';
 import { describeAction } from '../../utils/actions.js';
 
-const PATHS = { order: '/orders', ticket: '/tickets', product: '/products' };
+const PATHS = {
+  order: '/orders',
+  ticket: '/tickets',
+  product: '/products',
+  coupon: '/coupons',
+};
 
 const COLUMNS = [
   { title: 'Who', cell: entry => describeAction(entry).who },

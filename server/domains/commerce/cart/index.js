@@ -1,3 +1,5 @@
-export { cartView, getCart } from './read.js';
-export { cart as cartSchema } from './schemas.js';
-export { takeFromCart } from './write.js';
+export { cartView, getCart, orderInTheWay, replaceableOrders } from './read.js';
+export { cart as cartSchema, wantedLine } from './schemas.js';
+export { refuseShortLines } from './shortLines.js';
+export { takeFromCart } from './stored.js';
+export { topUpCart } from './write.js';

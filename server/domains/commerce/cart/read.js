@@ -1,27 +1,28 @@
-import { cartLine, cartTotals } from '../../../../rules/cart.js';
+import {
+  cartLine,
+  cartTotals,
+  isShort,
+  linesIn,
+} from '../../../../rules/cart.js';
 import { sumOf } from '../../../../rules/money.js';
 import { methodsFor } from '../../../../rules/payMethods.js';
 import { found } from '../../../platform/errors.js';
-import { productsByIds } from '../../catalogue/index.js';
+import { couponFor } from '../coupons/index.js';
+import { deliveryOffer } from '../delivery/index.js';
+import { lacksGstRate } from '../seller/index.js';
+import { storedCart } from './stored.js';
 
-/** The stored lines, and `ownHolds`: the lines of the unpaid orders that the next order will replace. */
-export async function storedCart({ db, clock }, userId) {
-  const cart = await db.one`
-    select user_profiles.id as user_id, coalesce(lines, '[]') as lines, coalesce(version, 0) as version,
-      is_member_at(member_until, ${clock.now()}) as is_member,
-      (select json_agg((
-         select json_agg(json_build_object('productId', product_id, 'dealId', deal_id, 'qty', qty))
-         from order_lines l where (l.user_id, l.order_id) = (o.user_id, o.id)))
-       from orders o where unpaid_by = user_profiles.id and not exists (
-         select from payment_outcomes p where (p.user_id, p.ref_id) = (o.user_id, o.id) and is_pending)
-      ) as own_holds
-    from user_profiles left join carts on carts.user_id = user_profiles.id where user_profiles.id = ${userId}`;
-  return { ...found(cart, 'account'), ownHolds: cart.ownHolds?.flat() ?? [] };
-}
+export const isOnSale = (ctx, product) =>
+  product.status !== 'withdrawn' && !lacksGstRate(ctx, product);
 
-/** The product as it will be once the shopper's own unpaid order has given back what it holds. */
-function withoutOwnHolds({ clock }, product, { ownHolds, isMember }) {
-  const holds = ownHolds.filter(hold => hold.productId === product.id);
+/** The product as it stands for a shopper, to whom what their unpaid `orders` hold is still on offer. */
+function withOwnHolds(ctx, product, orders) {
+  if (!isOnSale(ctx, product)) {
+    return { ...product, stock: 0 };
+  }
+  const holds = orders
+    .flatMap(order => order.lines)
+    .filter(hold => hold.productId === product.id);
   const stock = product.stock + sumOf(holds, hold => hold.qty);
   const { deal } = product;
   const claimed = sumOf(holds, hold =>
@@ -30,39 +31,78 @@ function withoutOwnHolds({ clock }, product, { ownHolds, isMember }) {
   if (claimed === 0) {
     return { ...product, stock };
   }
-  const applies = isMember || new Date(deal.startsAt) <= clock.now();
   return {
     ...product,
     stock,
-    priceP: applies ? deal.priceP : product.priceP,
+    priceP: deal.isOpen ? deal.priceP : product.priceP,
     deal: {
       ...deal,
-      applies,
+      applies: deal.isOpen,
       left: deal.left + claimed,
       leftForYou: deal.leftForYou + claimed,
     },
   };
 }
 
-/** Prices `cart.lines` as they stand now. Lines of unknown products are left out. */
+export const productIn = (ctx, cart, productId, orders = cart.unpaidOrders) =>
+  withOwnHolds(ctx, cart.products.get(productId), orders);
+
+/** Prices the `lines` and `couponCode` of a stored cart as they stand now. Lines of unknown products are left out. */
 export async function priceCart(ctx, cart) {
-  const stored = new Map(cart.lines.map(line => [line.productId, line]));
-  const products = await productsByIds(ctx, {
-    userId: cart.userId,
-    ids: [...stored.keys()],
-  });
-  const lines = products.map(product => {
-    const { qty, addedAtP } = stored.get(product.id);
-    const line = cartLine(withoutOwnHolds(ctx, product, cart), qty);
-    return { ...line, addedAtP: addedAtP ?? line.priceP };
-  });
-  return { ...cart, lines };
+  const lines = cart.lines
+    .filter(line => cart.products.has(line.productId))
+    .map(({ productId, qty, addedAtP }) => {
+      const line = cartLine(productIn(ctx, cart, productId), qty);
+      return { ...line, addedAtP: addedAtP ?? line.priceP };
+    });
+  const coupon =
+    cart.couponCode && (await couponFor(ctx, cart, cart.couponCode));
+  return { ...cart, lines, coupon };
 }
 
-export const getCart = async (ctx, userId) =>
-  priceCart(ctx, await storedCart(ctx, userId));
+/** What a shopper is about to buy: the cart, one `group` of it, or in its place `buyNow`'s line and `couponCode`. */
+export async function getCart(ctx, userId, { group, buyNow, addressId } = {}) {
+  const wantedLines = buyNow && [buyNow];
+  const stored = await storedCart(ctx, userId, { wantedLines, addressId });
+  if (buyNow) {
+    found(stored.products.get(buyNow.productId), 'product');
+    const { couponCode } = buyNow;
+    return priceCart(ctx, { ...stored, lines: wantedLines, couponCode });
+  }
+  const cart = await priceCart(ctx, stored);
+  return { ...cart, lines: linesIn(cart.lines, group) };
+}
 
-export function cartView(cart) {
-  const totals = cartTotals(cart.lines, cart.isMember);
-  return { ...cart, ...totals, payMethods: methodsFor(totals.totalP) };
+export const replaceableOrders = cart =>
+  cart.unpaidOrders.filter(order => order.isReplaceable);
+
+/** An order that awaits the bank, and so cannot be replaced, while it holds units or a deal that a line counts on. */
+export function orderInTheWay(ctx, cart) {
+  const replaceable = replaceableOrders(cart);
+  const blocked = cart.lines.find(({ productId, qty, priceP }) => {
+    const free = cartLine(productIn(ctx, cart, productId, replaceable), qty);
+    return isShort(free) || free.priceP !== priceP;
+  });
+  return cart.unpaidOrders.find(
+    ({ isReplaceable, lines }) =>
+      !isReplaceable &&
+      lines.some(line => line.productId === blocked?.productId),
+  );
+}
+
+function heldProducts(ctx, cart) {
+  const holds = cart.unpaidOrders.flatMap(order => order.lines);
+  const productIds = new Set(holds.map(hold => hold.productId));
+  return [...productIds].map(productId => productIn(ctx, cart, productId));
+}
+
+export function cartView(ctx, cart) {
+  const totals = cartTotals(cart.lines, cart.isMember, cart);
+  return {
+    ...cart,
+    ...totals,
+    payMethods: methodsFor(totals.totalP),
+    delivery: deliveryOffer(ctx, cart, cart.address?.pincode),
+    heldProducts: heldProducts(ctx, cart),
+  };
 }

@@ -1,3 +1,6 @@
+import { rankCoupons } from '../../../../rules/cart.js';
+import { listOf } from '../../../platform/schemas.js';
+import { couponOfferSchema, listedCoupons } from '../coupons/index.js';
 import { cartView, getCart } from './read.js';
 import { cart, cartRequest } from './schemas.js';
 import { replaceCart } from './write.js';
@@ -12,7 +15,7 @@ export function routes(app, ctx) {
         response: { 200: cart },
       },
     },
-    async ({ userId }) => cartView(await getCart(ctx, userId)),
+    async ({ userId }) => cartView(ctx, await getCart(ctx, userId)),
   );
 
   app.put(
@@ -25,6 +28,22 @@ export function routes(app, ctx) {
         response: { 200: cart },
       },
     },
-    async ({ userId, body }) => cartView(await replaceCart(ctx, userId, body)),
+    async ({ userId, body }) =>
+      cartView(ctx, await replaceCart(ctx, userId, body)),
+  );
+
+  app.get(
+    '/cart/coupons',
+    {
+      schema: {
+        summary:
+          'The coupons on offer, the best for this cart first, and why the others do not apply',
+        response: { 200: listOf(couponOfferSchema) },
+      },
+    },
+    async ({ userId }) => {
+      const current = await getCart(ctx, userId);
+      return { items: rankCoupons(await listedCoupons(ctx, current), current) };
+    },
   );
 }

@@ -1,7 +1,10 @@
-import { isShort, maxQtyOf } from '../../../../rules/cart.js';
-import { json } from '../../../platform/database/index.js';
+import { MAX_CART_LINES, maxQtyOf } from '../../../../rules/cart.js';
+import { COUPON_BARS } from '../../../../rules/coupons.js';
 import { ApiError, badField, conflict } from '../../../platform/errors.js';
-import { priceCart, storedCart } from './read.js';
+import { knownCouponCode } from '../coupons/index.js';
+import { priceCart, productIn } from './read.js';
+import { refuseOverDealLimit, refuseShortLines } from './shortLines.js';
+import { cartChanged, saveCart, storedCart } from './stored.js';
 
 function refuseRepeats(lines) {
   const ids = lines.map(line => line.productId);
@@ -27,56 +30,22 @@ function refuseUnknown(wanted, priced) {
   }
 }
 
-function refuseTooMany(line) {
-  const { title, stock } = line.product;
-  const maxQty = maxQtyOf(line.product);
-  const details = { productIds: [line.productId], title, stock, maxQty };
-  if (stock === 0) {
-    throw conflict('soldOut', `${title} has sold out.`, details);
+/** A coupon that more goods would bring to life is kept, and the cart says what it lacks. */
+function refuseBarred({ barredBy }) {
+  if (barredBy) {
+    throw conflict(barredBy, COUPON_BARS[barredBy], { field: 'coupon' });
   }
-  if (isShort(line)) {
-    throw conflict(
-      'notEnoughStock',
-      `Only ${stock} left of ${title}.`,
-      details,
-    );
-  }
-  if (line.qty > maxQty) {
-    throw conflict(
-      'dealLimit',
-      `You can buy ${maxQty} of ${title} in this deal.`,
-      details,
-    );
-  }
-}
-
-const cartChanged = () =>
-  conflict('cartChanged', 'Your cart has changed. Check it and try again.');
-
-async function saveLines({ db }, { userId, lines }, ifVersion = null) {
-  const stored = lines.map(({ productId, qty, addedAtP }) => ({
-    productId,
-    qty,
-    addedAtP,
-  }));
-  const saved = await db.one`
-    insert into carts (user_id, lines, version) values (${userId}, ${json(stored)}, 1)
-    on conflict (user_id) do update set lines = excluded.lines, version = carts.version + 1
-      where carts.version = coalesce(${ifVersion}, carts.version)
-    returning version`;
-  if (!saved) {
-    throw cartChanged();
-  }
-  return saved.version;
 }
 
 /**
  * Makes `lines` the whole cart. Only a quantity that goes up is checked against the stock, so that
- * a line that sold out meanwhile does not block a change to another.
+ * a line that sold out meanwhile does not block a change to another. With no `coupon`, the cart keeps its own.
  */
-export async function replaceCart(ctx, userId, { lines, version }) {
+export async function replaceCart(ctx, userId, request) {
+  const { lines, version, coupon } = request;
   refuseRepeats(lines);
-  const stored = await storedCart(ctx, userId);
+  const newCode = coupon && (await knownCouponCode(ctx, userId, request));
+  const stored = await storedCart(ctx, userId, { wantedLines: lines });
   if ((version ?? stored.version) !== stored.version) {
     throw cartChanged();
   }
@@ -87,24 +56,42 @@ export async function replaceCart(ctx, userId, { lines, version }) {
     lines: lines.map(line =>
       line.qty === qtyBefore(line) ? before.get(line.productId) : line,
     ),
+    couponCode: coupon === undefined ? stored.couponCode : newCode,
   });
   refuseUnknown(lines, cart.lines);
-  cart.lines.filter(line => line.qty > qtyBefore(line)).forEach(refuseTooMany);
-
-  return { ...cart, version: await saveLines(ctx, cart, version) };
+  const grown = cart.lines.filter(line => line.qty > qtyBefore(line));
+  refuseShortLines(ctx, grown);
+  refuseOverDealLimit(grown);
+  if (newCode) {
+    refuseBarred(cart.coupon);
+  }
+  return { ...cart, version: await saveCart(ctx, cart, version) };
 }
 
-/** Takes these quantities out of the cart, and leaves whatever else is in it. */
-export function takeFromCart({ db }, userId, lines) {
-  const taken = json(
-    Object.fromEntries(lines.map(line => [line.productId, line.qty])),
-  );
-  return db.run`
-    update carts set version = version + 1, lines = (
-      select coalesce(jsonb_agg(line || jsonb_build_object('qty', kept) order by place), '[]')
-      from jsonb_array_elements(lines) with ordinality as stored (line, place),
-        lateral (select (line ->> 'qty')::integer
-          - coalesce((${taken} ->> (line ->> 'productId'))::integer, 0) as kept) as counted
-      where kept > 0)
-    where user_id = ${userId}`;
+/**
+ * Raises the cart to at least these quantities, as far as the stock allows, so a repeat adds nothing.
+ * Gives the `cart`, and the lines that fell `short`, each with the `addedQty` that the cart has of it.
+ */
+export async function topUpCart(ctx, userId, wanted) {
+  const { lines: present, version } = await storedCart(ctx, userId);
+  const stored = await storedCart(ctx, userId, {
+    wantedLines: [...present, ...wanted],
+  });
+  const lines = new Map(present.map(line => [line.productId, line]));
+  const qtyOf = productId => lines.get(productId)?.qty ?? 0;
+  for (const { productId, qty: wantedQty } of wanted) {
+    const product = productIn(ctx, stored, productId);
+    const qty = Math.min(wantedQty, maxQtyOf(product));
+    const hasRoom = lines.has(productId) || lines.size < MAX_CART_LINES;
+    if (hasRoom && qty > qtyOf(productId)) {
+      lines.set(productId, { productId, qty });
+    }
+  }
+  const cart = await priceCart(ctx, { ...stored, lines: [...lines.values()] });
+  return {
+    cart: { ...cart, version: await saveCart(ctx, cart, version) },
+    short: wanted
+      .map(line => ({ ...line, addedQty: qtyOf(line.productId) }))
+      .filter(line => line.addedQty < line.qty),
+  };
 }

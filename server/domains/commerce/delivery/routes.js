@@ -1,18 +1,12 @@
-import { cartLine, cartTotals } from '../../../../rules/cart.js';
+import { cartLine } from '../../../../rules/cart.js';
+import { hasMemberPerk } from '../../../../rules/delivery.js';
 import { parsePincode } from '../../../../rules/index.js';
 import { found, parseField } from '../../../platform/errors.js';
-import {
-  array,
-  boolean,
-  id,
-  nullable,
-  object,
-  string,
-} from '../../../platform/schemas.js';
+import { boolean, id, object } from '../../../platform/schemas.js';
 import { productsByIds } from '../../catalogue/index.js';
 import { getUser, listAddresses, typedPincode } from '../../identity/index.js';
-import { deliveryOptions, isServed } from './options.js';
-import { option } from './schemas.js';
+import { deliveryOffer } from './options.js';
+import { offer } from './schemas.js';
 
 async function pincodeToAskAbout(ctx, userId, query) {
   if (query.pincode) {
@@ -28,13 +22,13 @@ async function estimateDelivery(ctx, userId, query) {
     getUser(ctx, userId),
     productsByIds(ctx, { userId, ids: [query.productId] }),
   ]);
-  const totals = cartTotals([cartLine(found(product, 'product'), 1)], isMember);
-  const served = !pincode || isServed(ctx, pincode);
+  const lines = [cartLine(found(product, 'product'), 1)];
+  const estimate = deliveryOffer(ctx, { lines, isMember }, pincode);
   return {
-    pincode,
-    served,
-    memberPerk: totals.memberPerk,
-    options: served ? deliveryOptions(ctx, totals) : [],
+    ...estimate,
+    served: !estimate.refusal,
+    memberPerk: hasMemberPerk(lines, isMember),
+    options: estimate.refusal ? [] : estimate.options,
   };
 }
 
@@ -48,10 +42,9 @@ export function routes(app, ctx) {
         querystring: object({ productId: id }, { pincode: typedPincode }),
         response: {
           200: object({
-            pincode: nullable(string),
+            ...offer.properties,
             served: boolean,
             memberPerk: boolean,
-            options: array(option),
           }),
         },
       },

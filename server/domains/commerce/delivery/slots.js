@@ -1,30 +1,35 @@
+import { workingDays } from '../../../../rules/delivery.js';
 import {
-  addDays,
   addSeconds,
+  DAY_S,
   HOUR_S,
-  istDay,
   startOfIstDay,
 } from '../../../../rules/time.js';
 import { badField, conflict } from '../../../platform/errors.js';
+import { zoneOf } from './zones.js';
 
-const DAYS_AHEAD = [1, 2, 3, 4];
+const DAYS_WITH_SLOTS = 4;
 
-function offeredSlots({ clock, settings }) {
-  const today = istDay(clock.now());
-  return DAYS_AHEAD.flatMap(ahead => {
-    const day = addDays(today, ahead);
+function offeredSlots(ctx, pincode) {
+  const { clock, settings } = ctx;
+  const zone = zoneOf(ctx, pincode);
+  const dayCount = zone.speeds.includes('slot') ? DAYS_WITH_SLOTS : 0;
+  return workingDays(zone, clock.now(), dayCount).flatMap(day => {
     const at = hour => addSeconds(startOfIstDay(day), hour * HOUR_S);
     return settings.SLOT_HOURS.map(({ from, to }) => ({
       day,
       start: at(from),
       end: at(to),
     }));
-  }).sort((a, b) => a.start - b.start);
+  });
 }
 
-/** The slots of the next four days, each with the places that it has left. `exceptOrderIds` take none. */
-export async function listSlots(ctx, exceptOrderIds = []) {
-  const slots = offeredSlots(ctx);
+/** A pincode's slots on its next four working days, each with the places that it has left. `exceptOrderIds` take none. */
+export async function listSlots(ctx, pincode, exceptOrderIds) {
+  const slots = offeredSlots(ctx, pincode);
+  if (slots.length === 0) {
+    return [];
+  }
   const rows = await ctx.db.many`
     select slot_start, count(*) as taken from slot_places
     where slot_start >= ${slots[0].start} and order_id <> all(${exceptOrderIds}::uuid[])
@@ -35,8 +40,8 @@ export async function listSlots(ctx, exceptOrderIds = []) {
   return slots.map(slot => ({ ...slot, left: Math.max(leftIn(slot), 0) }));
 }
 
-export function getSlot(ctx, slotStart) {
-  const slot = offeredSlots(ctx).find(
+export function getSlot(ctx, pincode, slotStart) {
+  const slot = offeredSlots(ctx, pincode).find(
     ({ start }) => start.getTime() === Date.parse(slotStart),
   );
   if (!slot) {
@@ -59,3 +64,6 @@ export async function takeSlotPlace({ db, settings }, { id, slotStart }) {
 
 export const releaseSlotPlace = ({ db }, { id }) =>
   db.run`delete from slot_places where order_id = ${id}`;
+
+export const forgetPastSlots = ({ db, clock }) =>
+  db.run`delete from slot_places where slot_start < ${addSeconds(clock.now(), -DAY_S)}`;

@@ -11,6 +11,16 @@ async function linesAddUp({ db }) {
   });
 }
 
+async function couponSharesAddUp({ db }) {
+  const rows = await db.many`
+    select number from orders o join order_lines l on (l.user_id, l.order_id) = (o.user_id, o.id)
+    group by o.user_id, o.id having o.coupon_p <> sum(l.coupon_p)`;
+  return rows.map(
+    ({ number }) =>
+      `Order ${number} and its lines disagree on what its coupon took off.`,
+  );
+}
+
 // A prepaid order is paid once it is placed, and a cash order once it is delivered.
 async function paymentsMatchOrders({ db }) {
   const rows = await db.many`
@@ -54,10 +64,12 @@ async function dealsMatchOrders({ db }) {
   );
 }
 
-async function slotsMatchOrders({ db }) {
+// The places in past slots are forgotten.
+async function slotsMatchOrders({ db, clock }) {
   const rows = await db.many`
     select number from orders o left join slot_places place on order_id = id
-    where place.slot_start is distinct from case when status <> 'cancelled' then o.slot_start end`;
+    where place.slot_start is distinct from case when status <> 'cancelled' then o.slot_start end
+      and coalesce(o.slot_start, place.slot_start) > ${clock.now()}`;
   return rows.map(
     ({ number }) =>
       `Order ${number} and its place in a delivery slot do not match.`,
@@ -66,6 +78,7 @@ async function slotsMatchOrders({ db }) {
 
 export const bookChecks = [
   linesAddUp,
+  couponSharesAddUp,
   paymentsMatchOrders,
   heldStockMatchesOrders,
   dealsMatchOrders,

@@ -1,48 +1,82 @@
-import { linesIn } from '../../../../rules/cart.js';
+import { cartLine, isShort } from '../../../../rules/cart.js';
+import { invoiceLines, taxesBetween, totalOf } from '../../../../rules/gst.js';
+import { parseGstin, stateOfGstin } from '../../../../rules/gstin.js';
+import { stateNamed } from '../../../../rules/states.js';
+import { parseField } from '../../../platform/errors.js';
 import { listAddresses } from '../../identity/index.js';
-import { cartView, getCart } from '../cart/index.js';
-import { deliveryOptions, isServed, listSlots } from '../delivery/index.js';
-import { unpaidOrRequested } from './queries.js';
+import { cartView, getCart, replaceableOrders } from '../cart/index.js';
+import { listSlots } from '../delivery/index.js';
+import { gstRateOf, sellerOf } from '../seller/index.js';
+import { cashRefusals } from './cash.js';
+import { addressRefusal } from './draft.js';
+import { readBuyNow } from './request.js';
 
 const lastPlacedOrder = ({ db }, userId) => db.one`
-  select address_id, pay_method, created_at from orders
+  select pay_method, buyer_gstin, buyer_name from orders
   where user_id = ${userId} and placed_at is not null order by id desc limit 1`;
 
-/** The last order's address, unless the default has been set or changed since. */
-function likelyAddress(addresses, lastOrder) {
-  const [byDefault] = addresses;
-  const lastUsed = addresses.find(({ id }) => id === lastOrder?.addressId);
-  return lastUsed && lastOrder.createdAt >= byDefault.savedAt
-    ? lastUsed
-    : byDefault;
+const whatIsLeftOf = lines =>
+  lines
+    .filter(line => line.product.stock > 0)
+    .map(line => ({
+      ...line,
+      ...cartLine(line.product, Math.min(line.qty, line.product.stock)),
+    }));
+
+/** The tax that the invoice will show inside these `totals`. */
+function gstIn(ctx, totals, placeOfSupply) {
+  const { gstin } = sellerOf(ctx);
+  const home = gstin && stateOfGstin(gstin).code;
+  const lines = totals.lines.map(line => ({
+    ...line,
+    hsn: line.product.hsn,
+    gstRateBp: gstRateOf(ctx, line.product) ?? 0,
+  }));
+  const taxes = taxesBetween(home, placeOfSupply?.code ?? home);
+  const total = totalOf(invoiceLines({ ...totals, lines }, taxes));
+  return total.amountP - total.taxableP;
 }
 
-export async function checkoutPage(ctx, userId, group) {
-  const [wholeCart, addresses, lastOrder, unpaid] = await Promise.all([
-    getCart(ctx, userId),
+const placeOfSupplyFor = (query, address) =>
+  query.buyerGstin
+    ? stateOfGstin(parseField(query, 'buyerGstin', parseGstin))
+    : stateNamed(address?.state);
+
+export async function checkoutPage(ctx, userId, query) {
+  const buyNow = query.productId && (await readBuyNow(ctx, userId, query));
+  const [wanted, addresses, lastOrder] = await Promise.all([
+    getCart(ctx, userId, { group: query.group, buyNow }),
     listAddresses(ctx, userId),
     lastPlacedOrder(ctx, userId),
-    unpaidOrRequested(ctx, userId),
   ]);
-  const cart = cartView({
-    ...wholeCart,
-    lines: linesIn(wholeCart.lines, group),
-  });
-  const toReplace = unpaid.filter(order => !order.pendingPaymentId);
+  const address =
+    addresses.find(({ id }) => id === query.addressId) ?? addresses[0];
+  const lines = query.whatIsLeft ? whatIsLeftOf(wanted.lines) : wanted.lines;
+  const cart = cartView(ctx, { ...wanted, address, lines });
+  const replacedIds = replaceableOrders(cart).map(order => order.id);
+  const [cashRefusalAt, slots] = await Promise.all([
+    cashRefusals(ctx, cart),
+    listSlots(ctx, address?.pincode, replacedIds),
+  ]);
   return {
     cart,
-    addresses: addresses.map(address => ({
-      ...address,
-      served: isServed(ctx, address.pincode),
-    })),
-    addressId: likelyAddress(addresses, lastOrder)?.id ?? null,
+    shortLines: wanted.lines.filter(isShort),
+    addresses: addresses.map(each => {
+      const refusal = addressRefusal(ctx, each, lines);
+      return { ...each, served: !refusal, refusal };
+    }),
+    addressId: address?.id ?? null,
     lastPayMethod: lastOrder?.payMethod ?? null,
-    deliveryOptions: deliveryOptions(ctx, cart),
-    slots: await listSlots(
-      ctx,
-      toReplace.map(order => order.id),
-    ),
+    lastBuyer: lastOrder?.buyerGstin ? lastOrder : null,
+    deliveryOptions: cart.delivery.options.map(option => ({
+      ...option,
+      gstP: gstIn(ctx, option.totals, placeOfSupplyFor(query, address)),
+      coupon: option.totals.coupon,
+      cashRefusal: cashRefusalAt(option.totalP),
+    })),
+    slots,
     pendingPaymentId:
-      unpaid.find(order => order.pendingPaymentId)?.pendingPaymentId ?? null,
+      cart.unpaidOrders.find(order => order.pendingPaymentId)
+        ?.pendingPaymentId ?? null,
   };
 }

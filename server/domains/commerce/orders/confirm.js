@@ -5,11 +5,15 @@ import { setOrderStatus } from './status.js';
 /** All that placing an order means, but for its stock, which callers move last to hold its locks briefly. */
 export async function markPlaced(ctx, unpaid) {
   const order = await setOrderStatus(ctx, unpaid, 'placed');
-  await takeFromCart(ctx, order.userId, order.lines);
-  await ctx.jobs.enqueue('orders.mailConfirmation', {
-    userId: order.userId,
-    orderId: order.id,
-  });
+  if (!order.isBuyNow) {
+    await takeFromCart(ctx, order);
+  }
+  if (order.shopperHasEmail) {
+    await ctx.jobs.enqueue('orders.mailConfirmation', {
+      userId: order.userId,
+      orderId: order.id,
+    });
+  }
   return order;
 }
 

@@ -33,6 +33,11 @@ function confirmationText(t, order, { name, language }) {
     ],
     [
       ...order.lines.map(describe),
+      order.couponP > 0 &&
+        amount(
+          t('orderMail.coupon', { code: order.couponCode }),
+          -order.couponP,
+        ),
       amount(t('orderMail.delivery'), order.deliveryFeeP),
       amount(
         order.payMethod === 'cod' ? t('orderMail.due') : t('orderMail.paid'),

@@ -10,7 +10,7 @@ export const deletion = {
         and status in ('awaitingPayment', 'placed', 'packed', 'shipped', 'outForDelivery') limit 1`,
   },
   scrub: ({ db }, userId) => db.run`
-    update orders set address = address || ${json(NOBODY)}
+    update orders set address = address || ${json(NOBODY)}, buyer_gstin = null, buyer_name = null
     where user_id = ${userId}`,
   keeps: ['orders', 'order_lines'],
 };

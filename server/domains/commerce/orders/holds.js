@@ -7,24 +7,40 @@ import {
   restock,
   sellStock,
 } from '../../catalogue/index.js';
-import { hasPendingPayment } from '../../money/index.js';
+import {
+  lockCoupons,
+  releaseCouponUse,
+  takeCouponUse,
+} from '../coupons/index.js';
 import { releaseSlotPlace, takeSlotPlace } from '../delivery/index.js';
-import { getOrder } from './queries.js';
+import { getOrder, unpaidOrder } from './queries.js';
 import { setOrderStatus } from './status.js';
 
-/** Takes a new order's stock, deal quantity and slot. Other buyers wait on these locks, so it comes last. */
+/** Takes a new order's stock, deal quantity, coupon use and slot. Other buyers wait on these locks, so it comes last. */
 export async function takeHolds(ctx, order) {
   await (order.placedAt ? sellStock : holdStock)(ctx, order.lines);
   await claimDeals(ctx, order);
+  if (order.couponCode) {
+    await takeCouponUse(ctx, order);
+  }
   if (order.slotStart) {
     await takeSlotPlace(ctx, order);
   }
 }
 
-/** Gives back the stock, deal quantity and slot of an order that is being cancelled, paid or not. */
-export async function giveBackHolds(ctx, order) {
-  await (order.placedAt ? restock : releaseHeldStock)(ctx, order.lines);
+/** Gives back what an order holds when all of it is cancelled. Of a placed one's goods, only `restockLines` go on sale again. */
+export async function giveBackHolds(
+  ctx,
+  order,
+  { restockLines = order.lines } = {},
+) {
+  await (order.placedAt
+    ? restock(ctx, restockLines)
+    : releaseHeldStock(ctx, order.lines));
   await releaseDeals(ctx, order);
+  if (order.couponCode) {
+    await releaseCouponUse(ctx, order);
+  }
   if (order.slotStart) {
     await releaseSlotPlace(ctx, order);
   }
@@ -35,14 +51,20 @@ export async function cancelReplacedOrders(ctx, replaced, newOrder) {
     return;
   }
   const cancelled = [];
-  for (const order of replaced) {
-    cancelled.push(await setOrderStatus(ctx, order, 'cancelled'));
+  const { userId } = newOrder;
+  for (const { id } of replaced) {
+    cancelled.push(await setOrderStatus(ctx, { userId, id }, 'cancelled'));
   }
   // Locked together, since one order's products and then another's would not be in id order.
-  const lines = [...cancelled, newOrder].flatMap(order => order.lines);
+  const orders = [...cancelled, newOrder];
+  const lines = orders.flatMap(order => order.lines);
   await lockProducts(
     ctx,
     lines.map(line => line.productId),
+  );
+  await lockCoupons(
+    ctx,
+    orders.flatMap(order => order.couponCode ?? []),
   );
   for (const order of cancelled) {
     await giveBackHolds(ctx, order);
@@ -55,9 +77,8 @@ export const cancelIfExpired = (ctx, userId, id) =>
   ctx.db.transactionFor(userId, async () => {
     const order = await getOrder(ctx, userId, id);
     if (
-      order.status === 'awaitingPayment' &&
       isHoldOver(ctx, order) &&
-      !(await hasPendingPayment(ctx, { userId, refId: id }))
+      (await unpaidOrder(ctx, order))?.isReplaceable
     ) {
       await giveBackHolds(ctx, await setOrderStatus(ctx, order, 'cancelled'));
     }

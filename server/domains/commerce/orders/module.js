@@ -1,3 +1,4 @@
+import { rupees } from '../../../../rules/money.js';
 import { defineModule } from '../../../platform/defineModule.js';
 import { wholeNumber } from '../../../platform/settings.js';
 import { bookChecks } from './bookChecks.js';
@@ -11,8 +12,12 @@ import { listUndeliveredOrders } from './undelivered.js';
 
 export default defineModule({
   tables: ['orders', 'order_lines'],
-  views: ['order_summaries', 'ordered_items'],
-  settings: { ORDER_HOLD_MINUTES: wholeNumber({ default: 15 }) },
+  views: ['order_summaries', 'ordered_items', 'unpaid_orders'],
+  settings: {
+    ORDER_HOLD_MINUTES: wholeNumber({ default: 15 }),
+    CASH_ORDERS_PER_NUMBER: wholeNumber({ default: 5 }),
+    CASH_PER_NUMBER_P: wholeNumber({ default: rupees(1_00_000) }),
+  },
   routes,
   purposes: { order: orderPurpose },
   jobs: {

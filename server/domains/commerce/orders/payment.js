@@ -1,14 +1,30 @@
 import { methodRefusal } from '../../../../rules/payMethods.js';
 import { badField, conflict } from '../../../platform/errors.js';
-import { hasPendingPayment, requireOpenAttempt } from '../../money/index.js';
+import { requireOpenAttempt } from '../../money/index.js';
+import { getUser } from '../../identity/index.js';
+import { cashRefusals } from './cash.js';
 import { confirmOrder } from './confirm.js';
 import { cancelIfExpired, isHoldOver } from './holds.js';
-import { getOrder } from './queries.js';
+import { getOrder, unpaidOrder } from './queries.js';
 
-export function checkPayMethod(method, totalP) {
-  const refusal = methodRefusal(method, totalP);
+export const paymentInProgress = details =>
+  conflict(
+    'paymentInProgress',
+    'A payment for this is still with the bank.',
+    details,
+  );
+
+/** `shopper` is `{userId, phone, address}`. */
+export async function checkPayMethod(ctx, shopper, { payMethod, totalP }) {
+  const refusal = methodRefusal(payMethod, totalP);
   if (refusal) {
     throw badField('payMethod', refusal.code, refusal.message);
+  }
+  const noCash =
+    payMethod === 'cod' && (await cashRefusals(ctx, shopper))(totalP);
+  if (noCash) {
+    const { code, message, max, maxP } = noCash;
+    throw conflict(code, message, { max, maxP });
   }
 }
 
@@ -52,12 +68,15 @@ export const switchToCash = (ctx, userId, id, clientRequestId) =>
     }
     await requireOpenAttempt(ctx, { userId, clientRequestId });
     checkPayable(ctx, order);
-    checkPayMethod('cod', order.totalP);
-    if (await hasPendingPayment(ctx, { userId, refId: id })) {
-      throw conflict(
-        'paymentInProgress',
-        'A payment for this is still with the bank.',
-      );
+    const { phone } = await getUser(ctx, userId);
+    await checkPayMethod(
+      ctx,
+      { ...order, phone },
+      { ...order, payMethod: 'cod' },
+    );
+    const { pendingPaymentId: paymentId } = await unpaidOrder(ctx, order);
+    if (paymentId) {
+      throw paymentInProgress({ paymentId });
     }
     return confirmOrder(ctx, { ...order, payMethod: 'cod' });
   });

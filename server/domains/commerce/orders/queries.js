@@ -23,19 +23,13 @@ export const getOrderById = async ({ db }, id) =>
     'order',
   );
 
-/** The shopper's unpaid orders, each with its `pendingPaymentId`, and the order that this request made before. */
-export const unpaidOrRequested = (
-  { db },
-  userId,
-  clientRequestId = null,
-) => db.many`
-  select user_id, id, client_request_id, request_fingerprint, total_p, (
-    select p.id from payment_outcomes p where (p.user_id, p.ref_id) = (o.user_id, o.id) and is_pending
-  ) as pending_payment_id
-  from (
-    select * from orders where user_id = ${userId} and client_request_id = ${clientRequestId}
-    union all
-    select * from orders where unpaid_by = ${userId}) o`;
+/** The order that a `clientRequestId` made, if it made one. */
+export const orderOfRequest = ({ db }, { userId, clientRequestId }) => db.one`
+  select ${orderColumns} from orders o where user_id = ${userId} and client_request_id = ${clientRequestId}`;
+
+/** `{pendingPaymentId, isReplaceable}` while an order awaits payment. */
+export const unpaidOrder = ({ db }, { userId, id }) => db.one`
+  select pending_payment_id, is_replaceable from unpaid_orders where user_id = ${userId} and id = ${id}`;
 
 const lineRow = (
   { product, qty, priceP, dealId, bearsCoupon = false, couponP = 0 },
@@ -60,13 +54,14 @@ const lineRow = (
   gst_rate_bp: product.gstRateBp,
 });
 
-/** Stores an unpaid order with a copy of its cart lines. */
+/** Stores an unpaid order with a copy of its lines. Gives nothing if its request's id has been used. */
 export function insertOrder({ db }, draft) {
-  const { userId, id, request, delivery, totals, createdAt } = draft;
+  const { id, request, delivery, totals, coupon, createdAt } = draft;
+  const { userId } = request;
   const history = json(draft.history);
   const address = json(draft.address);
   const lines = json(
-    draft.lines
+    totals.lines
       .map(lineRow)
       .map(row => ({ ...row, user_id: userId, order_id: id })),
   );
@@ -76,13 +71,18 @@ export function insertOrder({ db }, draft) {
     with o as (
       insert into orders (user_id, id, client_request_id, request_fingerprint, status, status_history,
         address_id, address, delivery_type, delivery_day, slot_start, slot_end, pay_method,
-        subtotal_p, delivery_fee_p, total_p, cashback_p, hold_until, created_at)
-      values (${userId}, ${id}, ${request.clientRequestId}, ${draft.fingerprint}, 'awaitingPayment', ${history},
+        subtotal_p, coupon_p, delivery_fee_p, total_p, cashback_p,
+        coupon_code, coupon_minimum_p, free_delivery_minimum_p,
+        buyer_gstin, buyer_name, is_buy_now, hold_until, created_at)
+      values (${userId}, ${id}, ${request.clientRequestId}, ${request.fingerprint}, 'awaitingPayment', ${history},
         ${request.addressId}, ${address}, ${delivery.type}, ${delivery.day}, ${start}, ${end}, ${request.payMethod},
-        ${totals.subtotalP}, ${delivery.feeP}, ${request.totalP}, ${totals.cashbackP}, ${draft.holdUntil}, ${createdAt})
+        ${totals.subtotalP}, ${totals.couponP}, ${totals.deliveryFeeP}, ${totals.totalP}, ${totals.cashbackP},
+        ${coupon?.code ?? null}, ${coupon?.minimumP ?? 0}, ${draft.freeDeliveryMinimumP},
+        ${request.buyerGstin}, ${request.buyerName}, ${Boolean(request.buyNow)}, ${draft.holdUntil}, ${createdAt})
+      on conflict (client_request_id, user_id) do nothing
       returning *
     ), order_lines as (
-      insert into order_lines select * from jsonb_populate_recordset(null::order_lines, ${lines})
+      insert into order_lines select line.* from o, jsonb_populate_recordset(null::order_lines, ${lines}) line
       returning *
     )
     select ${orderColumns} from o`;

@@ -3,13 +3,16 @@ import {
   idParams,
   object,
 } from '../../../platform/schemas.js';
+import { cartView, topUpCart } from '../cart/index.js';
 import { checkoutPage } from './checkoutPage.js';
 import { switchToCash } from './payment.js';
 import { createOrder } from './place.js';
+import { getOrder } from './queries.js';
 import {
   checkout,
   checkoutQuery,
   order,
+  orderedAgain,
   orderRequest,
   orderView,
 } from './schemas.js';
@@ -20,12 +23,12 @@ export function routes(app, ctx) {
     {
       schema: {
         summary:
-          'The cart or one group of it, with the addresses, delivery options and slots to choose from',
+          'The cart, one group of it or one product, with the addresses, delivery options and slots to choose from',
         querystring: checkoutQuery,
         response: { 200: checkout },
       },
     },
-    ({ userId, query }) => checkoutPage(ctx, userId, query.group),
+    ({ userId, query }) => checkoutPage(ctx, userId, query),
   );
 
   app.post(
@@ -33,12 +36,29 @@ export function routes(app, ctx) {
     {
       schema: {
         summary:
-          'Order the cart or one group of it. Safe to send again with the same clientRequestId',
+          'Order the cart, one group of it or one product. Safe to send again with the same clientRequestId',
         body: orderRequest,
         response: { 200: order },
       },
     },
     async ({ userId, body }) => orderView(await createOrder(ctx, userId, body)),
+  );
+
+  app.post(
+    '/orders/:id/again',
+    {
+      schema: {
+        summary:
+          'Put an order’s items in the cart, as far as the stock allows. Safe to repeat',
+        params: idParams,
+        response: { 200: orderedAgain },
+      },
+    },
+    async ({ userId, params }) => {
+      const { lines } = await getOrder(ctx, userId, params.id);
+      const { cart, short } = await topUpCart(ctx, userId, lines);
+      return { cart: cartView(ctx, cart), short };
+    },
   );
 
   app.post(

@@ -1,5 +1,6 @@
-import { CART_GROUPS } from '../../../../rules/cart.js';
+import { CART_GROUPS, MAX_CART_LINES } from '../../../../rules/cart.js';
 import { DELIVERY_TYPES } from '../../../../rules/delivery.js';
+import { ADDRESS_ON_PARCEL } from '../../../../rules/orderChanges.js';
 import { PAY_METHODS } from '../../../../rules/payMethods.js';
 import {
   array,
@@ -12,28 +13,71 @@ import {
   nullable,
   object,
   paise,
+  refusal,
   string,
+  text,
   time,
 } from '../../../platform/schemas.js';
 import { productFields } from '../../catalogue/index.js';
 import { addressSchema, postalAddressSchema } from '../../identity/index.js';
-import { cartSchema } from '../cart/index.js';
+import { cartSchema, wantedLine } from '../cart/index.js';
+import { typedCouponCode } from '../coupons/index.js';
 import { deliveryOptionSchema, slotSchema } from '../delivery/index.js';
 import { ORDER_STATUSES } from './status.js';
 
 const group = enumOf(CART_GROUPS);
 
-export const checkoutQuery = object({}, { group });
+const typedGstin = text(40);
+
+export const checkoutQuery = object(
+  {},
+  {
+    group,
+    addressId: id,
+    ...wantedLine,
+    coupon: typedCouponCode,
+    buyerGstin: typedGstin,
+    whatIsLeft: boolean,
+  },
+);
 
 export const checkout = object({
   cart: cartSchema,
-  addresses: array(object({ ...addressSchema.properties, served: boolean })),
+  shortLines: cartSchema.properties.lines,
+  addresses: array(
+    object({
+      ...addressSchema.properties,
+      served: boolean,
+      refusal: refusal({ pincode: string }),
+    }),
+  ),
   addressId: nullable(string),
   lastPayMethod: nullable(enumOf(PAY_METHODS)),
-  deliveryOptions: array(deliveryOptionSchema),
+  lastBuyer: nullable(
+    object({ buyerGstin: string, buyerName: nullable(string) }),
+  ),
+  deliveryOptions: array(
+    object({
+      ...deliveryOptionSchema.properties,
+      gstP: count,
+      coupon: cartSchema.properties.coupon,
+      cashRefusal: refusal({ max: count, maxP: count }),
+    }),
+  ),
   slots: array(slotSchema),
   pendingPaymentId: nullable(string),
 });
+
+const shown = object(
+  {},
+  {
+    lines: array(object({ ...wantedLine, priceP: paise }), MAX_CART_LINES),
+    address: object(
+      Object.fromEntries(ADDRESS_ON_PARCEL.map(field => [field, text(200, 0)])),
+    ),
+    deliveryDay: day,
+  },
+);
 
 export const orderRequest = object(
   {
@@ -43,8 +87,22 @@ export const orderRequest = object(
     totalP: paise,
     clientRequestId,
   },
-  { slotStart: nullable(time), group },
+  {
+    slotStart: nullable(time),
+    group,
+    buyNow: object(wantedLine, { coupon: typedCouponCode }),
+    buyerGstin: typedGstin,
+    buyerName: text(200),
+    shown,
+  },
 );
+
+export const orderedAgain = object({
+  cart: cartSchema,
+  short: array(
+    object({ productId: string, title: string, qty: count, addedQty: count }),
+  ),
+});
 
 const line = object({
   productId: string,
@@ -79,6 +137,7 @@ export const order = object({
   buyerGstin: nullable(string),
   buyerName: nullable(string),
   subtotalP: count,
+  couponCode: nullable(string),
   couponP: count,
   deliveryFeeP: count,
   totalP: count,

@@ -34,7 +34,8 @@ export function setOrderStatus(ctx, { userId, id, payMethod = null }, status) {
       update orders o set status = ${status}, status_history = status_history || ${step},
         pay_method = coalesce(${payMethod}, pay_method), placed_at = coalesce(placed_at, ${placedAt})
       where user_id = ${userId} and id = ${id} and array_position(${allowedFrom}::text[], status) > 0
-      returning ${orderColumns}`;
+      returning ${orderColumns},
+        (select email is not null from user_profiles where id = o.user_id) as shopper_has_email`;
     if (!order) {
       throw conflict(
         'wrongOrderStatus',

@@ -1,6 +1,9 @@
+import { keepNumberHash } from './numbers.js';
 import { SESSION_ENDED } from './sessions.js';
 
-async function scrub({ db, clock }, userId) {
+async function scrub(ctx, userId) {
+  const { db, clock } = ctx;
+  await keepNumberHash(ctx, userId);
   await db.run`
     update users set phone = null, name = '', email = null, language = default,
       member_until = null, deleted_at = coalesce(deleted_at, ${clock.now()})

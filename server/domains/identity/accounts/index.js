@@ -1,3 +1,4 @@
+export { accountsOfNumber, numberHash } from './numbers.js';
 export { signedIn as signedInSchema } from './schemas.js';
 export { SESSION_ENDED, startSession } from './sessions.js';
 export {

@@ -9,7 +9,7 @@ import { forgetExpiredSessions, SESSION_ENDED } from './sessions.js';
 
 export default defineModule({
   tables: ['users', 'sign_in_codes', 'sessions'],
-  views: ['user_profiles', 'open_sessions'],
+  views: ['user_profiles', 'open_sessions', 'deleted_numbers'],
   settings: { REFRESH_TOKEN_DAYS: wholeNumber({ default: 60 }) },
   guards: { shopper: createShopperGuard },
   routes,

@@ -3,6 +3,7 @@ import { routes } from './routes.js';
 
 export default defineModule({
   tables: ['addresses'],
+  views: ['delivery_addresses'],
   routes,
   deletion: { erases: ['addresses'] },
 });

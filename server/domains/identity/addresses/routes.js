@@ -1,6 +1,6 @@
 import { ADDRESS_PARSERS } from '../../../../rules/address.js';
 import { parsePincode } from '../../../../rules/index.js';
-import { found, parseField } from '../../../platform/errors.js';
+import { ApiError, found, parseField } from '../../../platform/errors.js';
 import { idParams, listOf, object, string } from '../../../platform/schemas.js';
 import { getUser } from '../accounts/index.js';
 import {
@@ -9,8 +9,22 @@ import {
   listAddresses,
   updateAddress,
 } from './addressBook.js';
-import { findPlace } from './pincodes.js';
+import { findPlace, statesAround } from './pincodes.js';
 import { address, addressRequest, typedPincode } from './schemas.js';
+
+// The state decides the tax, so one that cannot be the pincode's is queried.
+async function checkState({ pincode, state: typed }) {
+  const states = await statesAround(pincode);
+  if (states.length > 0 && !states.includes(typed)) {
+    const state = (await findPlace(pincode))?.state ?? states[0];
+    throw new ApiError(
+      400,
+      'stateMismatch',
+      `Pincode ${pincode} is in ${state}. Check the pincode and the state.`,
+      { field: 'state', pincode, state },
+    );
+  }
+}
 
 /** The recipient is the shopper, and the city and state are the pincode's, unless the request says otherwise. */
 async function readAddress(ctx, userId, body) {
@@ -27,13 +41,10 @@ async function readAddress(ctx, userId, body) {
   const parsed = Object.entries(ADDRESS_PARSERS)
     .filter(([field]) => field in typed)
     .map(([field, parse]) => [field, parseField(typed, field, parse)]);
+  const fields = Object.fromEntries(parsed);
+  await checkState(fields);
   const { name, phone } = await getUser(ctx, userId);
-  return {
-    name,
-    phone,
-    ...Object.fromEntries(parsed),
-    isDefault: body.isDefault,
-  };
+  return { name, phone, ...fields, isDefault: body.isDefault };
 }
 
 export function routes(app, ctx) {

@@ -21,7 +21,7 @@ import {
   MAX_PRICE_P,
   MAX_STOCK,
 } from '../../server/domains/catalogue/products/schemas.js';
-import { guardText } from '../../server/domains/catalogue/import/spreadsheetText.js';
+import { guardText } from '../../server/platform/tables/index.js';
 
 fc.configureGlobal({ seed: 35, numRuns: 2000 });
 

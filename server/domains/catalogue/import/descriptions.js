@@ -1,6 +1,6 @@
 import escapeHtml from 'escape-html';
 import { Parser } from 'htmlparser2';
-import { unguardText } from './spreadsheetText.js';
+import { unguardText } from '../../../platform/tables/index.js';
 import { printable, textUpTo, UNUSUAL_SPACE } from './textCells.js';
 
 const MAX_LENGTH = 20_000;

@@ -4,7 +4,7 @@ import { decimalFromPaise } from '../../../../rules/money.js';
 import { sql } from '../../../platform/database/index.js';
 import { inBatches } from '../batches.js';
 import { descriptionCell } from './descriptions.js';
-import { guardText } from './spreadsheetText.js';
+import { guardText } from '../../../platform/tables/index.js';
 
 const yesOrNo = flag => (flag ? 'yes' : 'no');
 

@@ -12,7 +12,7 @@ import { badFile } from './problems.js';
 import { reviewStaged } from './review.js';
 import { createPriceReader, priceDoubts } from './rowPrices.js';
 import { wellFormedRows } from './rows.js';
-import { openTable } from './table.js';
+import { openTable } from '../../../platform/tables/index.js';
 
 const LAYOUTS = [shopify, wooCommerce, plain];
 const LISTED_ROWS = 1000;

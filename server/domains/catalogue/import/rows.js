@@ -1,6 +1,6 @@
 import { readRupees } from './numberCells.js';
 import { quoted, refuse, unlessRefused } from './problems.js';
-import { LINE_END } from './table.js';
+import { LINE_END } from '../../../platform/tables/index.js';
 import { tidy } from './textCells.js';
 
 // "Apple" and "Apple iPhone" join as "Apple iPhone".

@@ -1,5 +1,5 @@
 import { stripVTControlCharacters } from 'node:util';
-import { unguardText } from './spreadsheetText.js';
+import { unguardText } from '../../../platform/tables/index.js';
 import { refuse } from './problems.js';
 
 const MAX_ADDRESS_LENGTH = 2000;

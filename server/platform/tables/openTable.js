@@ -1,0 +1,92 @@
+import { csvReadings } from './csv.js';
+import { identify } from './fileKinds.js';
+import {
+  byLikelihood,
+  likeliestHeader,
+  readHeader,
+  shortNamesOnly,
+} from './header.js';
+import { badFile, HEAD, MAX_COLUMNS, tooWide } from './limits.js';
+
+const HEADER_WITHIN_ROWS = 50;
+const NOT_THE_DATA = /example|sample|instruction|help|definition|valid values/i;
+
+async function readingsOf(file) {
+  const { isWorkbook, bytes } = await identify(file);
+  return isWorkbook
+    ? (await import('./workbook.js')).sheetsOf(bytes)
+    : csvReadings(bytes);
+}
+
+function onlySheet(readings, wanted) {
+  const names = readings.flatMap(({ sheet }) => sheet ?? []);
+  const named = readings.filter(
+    ({ sheet }) => sheet?.toLowerCase() === wanted.toLowerCase(),
+  );
+  if (names.length > 0 && named.length === 0) {
+    throw badFile(
+      `The workbook has no sheet “${wanted}”. It has “${names.join('”, “')}”.`,
+    );
+  }
+  return names.length > 0 ? named : readings;
+}
+
+async function tablesIn(readings, isColumnName) {
+  const tables = [];
+  for (const reading of readings) {
+    const records = await reading.firstRecords(HEADER_WITHIN_ROWS);
+    const header = likeliestHeader(records, isColumnName);
+    if (header) {
+      const isData =
+        header.known > 1 && !NOT_THE_DATA.test(reading.sheet ?? '');
+      tables.push({ ...reading, ...header, isData });
+    }
+  }
+  return tables.sort((a, b) => b.isData - a.isData || byLikelihood(a, b));
+}
+
+async function* recordsAfter(line, records, fitted) {
+  for await (const record of records) {
+    if (record.line > line) {
+      yield fitted(record);
+    }
+  }
+}
+
+// A sheet's cells cannot slip into other columns, so its rows are simply cut or padded.
+const fitting = width => record => ({
+  ...record,
+  cells: Array.from({ length: width }, (_, at) => record.cells[at] ?? ''),
+});
+
+/**
+ * Opens a stream of bytes that is a CSV file or an Excel workbook. The header is the early row, and
+ * the delimiter or sheet the one, that give the most column names. `sample` holds the first rows'
+ * cells, and `rows` streams every filled one as `{line, lastLine, cells}`. Each cell is text.
+ */
+export async function openTable(bytes, isKnownName, { sheet } = {}) {
+  const isColumnName = shortNamesOnly(isKnownName);
+  const readings = await readingsOf(bytes);
+  const [table, ...others] = await tablesIn(
+    sheet ? onlySheet(readings, sheet) : readings,
+    isColumnName,
+  );
+  if (!table) {
+    throw badFile('The file is empty, or has no row of column names.');
+  }
+  const fit = table.delimiter ? () => record => record : fitting;
+  const first = await table.firstRecords(HEAD.rows);
+  const head = first.map(fit(Math.max(...first.map(row => row.cells.length))));
+  if (head[table.place].cells.findLastIndex(Boolean) >= MAX_COLUMNS) {
+    throw tooWide();
+  }
+  const { header, last } = readHeader(head, table.place, isColumnName);
+  return {
+    header,
+    delimiter: table.delimiter,
+    sheet: table.sheet,
+    otherSheets: others.flatMap(other => (other.isData && other.sheet) || []),
+    sample: head.slice(last + 1).map(({ cells }) => cells),
+    rows: recordsAfter(head[last].line, table.records(), fit(header.length)),
+  };
+}

@@ -1,3 +1,4 @@
+import { findByName } from './nameSearch.js';
 import { cleanTyped } from './typedInput.js';
 
 // IATA code, city, city in Hindi, and other names that people search by. The busiest come first.
@@ -83,19 +84,16 @@ export const AIRPORTS = new Map(
 export const cityOf = (code, language = 'en') =>
   AIRPORTS.get(code)?.city[language] ?? code;
 
-const wordsOf = text =>
-  cleanTyped(text)
+const textOf = ({ code, city, otherNames }) =>
+  `${code} ${city.en} ${city.hi} ${otherNames}`;
+
+/** By code, city or another name, in English or Hindi. A typed code comes first. */
+export function findAirports(typed) {
+  const wanted = cleanTyped(typed)
     .toUpperCase()
     .split(/[ ,()]+/);
-
-/** Those with a word that starts like each typed word. A typed code comes first. */
-export function findAirports(typed) {
-  const wanted = wordsOf(typed);
   const isCode = ({ code }) => Number(wanted.includes(code));
-  return [...AIRPORTS.values()]
-    .filter(({ code, city, otherNames }) => {
-      const words = wordsOf(`${code} ${city.en} ${city.hi} ${otherNames}`);
-      return wanted.every(start => words.some(word => word.startsWith(start)));
-    })
-    .sort((a, b) => isCode(b) - isCode(a));
+  return findByName([...AIRPORTS.values()], typed, textOf).sort(
+    (a, b) => isCode(b) - isCode(a),
+  );
 }

@@ -1,5 +1,7 @@
 import { readAccountNumber } from './accountNumbers.js';
+import { findByName } from './nameSearch.js';
 import { Refusal } from './refusal.js';
+import { STATES } from './states.js';
 import { istDay } from './time.js';
 
 export const BILL_CATEGORIES = [
@@ -10,6 +12,16 @@ export const BILL_CATEGORIES = [
   'gas',
   'water',
 ];
+
+function textOf({ name, area = '' }) {
+  const text = `${name} ${area}`;
+  const states = STATES.filter(state => text.includes(state.name));
+  return [text, ...states.map(state => state.hindiName)].join(' ');
+}
+
+/** By name or area, in English or Hindi. */
+export const findBillers = (billers, typed) =>
+  findByName(billers, typed, textOf);
 
 export const isOverdue = ({ dueDate }, now) => dueDate < istDay(now);
 

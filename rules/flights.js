@@ -1,13 +1,15 @@
 import { AIRPORTS, cityOf } from './airports.js';
 import { Refusal } from './refusal.js';
 import { addDays, istDay } from './time.js';
-import { cleanTyped } from './typedInput.js';
+import { cleanTyped, parseName } from './typedInput.js';
 
 export const CABINS = ['economy', 'business'];
 export const MAX_PASSENGERS = 9;
 // Every traveller takes a seat. An infant on a lap is added with the airline.
 export const MIN_AGE = 2;
 export const MAX_AGE = 120;
+const FLIES_ALONE_FROM = 12;
+const ADULT_FROM = 18;
 const DAYS_ON_SALE = 365;
 
 export const lastFlightDay = now => addDays(istDay(now), DAYS_ON_SALE);
@@ -52,6 +54,29 @@ export function parseAge(text) {
     throw new Refusal('badAge', `Enter an age from ${MIN_AGE} to ${MAX_AGE}.`);
   }
   return age;
+}
+
+/** A name as a photo ID could show it, in any script. */
+export function parseTravellerName(text) {
+  const name = parseName(text);
+  if (!/^(?=.{2})\p{L}[\p{L}\p{M} .,'’/-]*$/u.test(cleanTyped(name))) {
+    throw new Refusal(
+      'badTravellerName',
+      'Enter the name in letters, as on the photo ID.',
+    );
+  }
+  return name;
+}
+
+export function checkAccompanied(passengers) {
+  const ages = passengers.map(({ age }) => age);
+  if (Math.min(...ages) < FLIES_ALONE_FROM && Math.max(...ages) < ADULT_FROM) {
+    throw new Refusal(
+      'adultNeeded',
+      `A child under ${FLIES_ALONE_FROM} must fly with someone aged ${ADULT_FROM} or over.`,
+    );
+  }
+  return passengers;
 }
 
 /** The whole journey of a flight or a booking, from its first take-off to its last landing. */

@@ -27,3 +27,4 @@ create trigger orders_attempt_is_open before insert on orders
 for each row execute function refuse_closed_attempt();
 
 create index transfers_alike on transfers (user_id, payee_vpa, amount_p, id);
+create index transfers_by_time on transfers using brin (created_at);

@@ -15,7 +15,8 @@ export const noticeCodesOf = module =>
 
 /**
  * Gives `wordingIn(language)`, which gives `t(key, values)` over every module's wording.
- * `{{amountP, rupees}}` shows paise as rupees, `count` picks a plural, and English fills any gap.
+ * `{{amountP, rupees}}` shows paise as rupees, `{{dueDate, day}}` a day and month, `count` picks a
+ * plural, and English fills any gap.
  */
 export function createWording(modules) {
   const i18n = i18next.createInstance();
@@ -29,6 +30,13 @@ export function createWording(modules) {
     },
   });
   i18n.services.formatter.add('rupees', paise => formatRupees(paise));
+  i18n.services.formatter.add('day', (day, language) =>
+    new Date(day).toLocaleDateString(`${language}-IN`, {
+      timeZone: 'Asia/Kolkata',
+      day: 'numeric',
+      month: 'long',
+    }),
+  );
   for (const language of LANGUAGES) {
     for (const module of modules) {
       i18n.addResourceBundle(

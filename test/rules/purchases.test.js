@@ -1,11 +1,12 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { AIRPORTS, findAirports } from '../../rules/airports.js';
-import { parseConsumerNo } from '../../rules/bills.js';
+import { findBillers, parseConsumerNo } from '../../rules/bills.js';
 import {
   cancellationRefundP,
   checkFlightDay,
   parseAge,
+  parseTravellerName,
 } from '../../rules/flights.js';
 
 const codesFor = typed => findAirports(typed).map(({ code }) => code);
@@ -19,6 +20,47 @@ test('an airport is found by its code first, its city, an old name or in Hindi',
   assert.deepEqual(codesFor('new delhi'), ['DEL']);
   assert.deepEqual(codesFor('पटना'), ['PAT']);
   assert.deepEqual(codesFor('London'), []);
+});
+
+test('airports and billers are found in Hindi, however it is spelt', () => {
+  const cities = {
+    मुम्बई: 'BOM',
+    बम्बई: 'BOM',
+    चण्डीगढ: 'IXC',
+    कलकत्ता: 'CCU',
+    बैंगलोर: 'BLR',
+  };
+  for (const [typed, code] of Object.entries(cities)) {
+    assert.equal(codesFor(typed)[0], code, typed);
+  }
+  assert.deepEqual(codesFor('लंदन'), []);
+  const billers = [
+    { name: 'Deepshikha Vidyut', area: 'Delhi' },
+    { name: 'Tata Power', area: 'Delhi and Mumbai' },
+    { name: 'Jonaki Bidyut', area: 'West Bengal' },
+  ];
+  const placesOf = typed =>
+    findBillers(billers, typed).map(biller => billers.indexOf(biller));
+  assert.deepEqual(
+    ['दिल्ली', 'मुम्बई', 'पश्चिम बंगाल', 'टाटा पावर', 'दीपशि', 'vid', ''].map(
+      placesOf,
+    ),
+    [[0, 1], [1], [2], [1], [0], [0], [0, 1, 2]],
+  );
+});
+
+test('a traveller’s name is letters, in any script', () => {
+  for (const name of [
+    'A. P. J. Abdul Kalam',
+    'D’Souza-Rao',
+    'मीरा नायर',
+    'Zoë',
+  ]) {
+    assert.equal(parseTravellerName(name), name);
+  }
+  for (const name of ['12345', '😀', 'Meera 2', '...', 'M']) {
+    assert.throws(() => parseTravellerName(name), { code: 'badTravellerName' });
+  }
 });
 
 test('a day is past once it has ended in India', () => {

@@ -8,7 +8,7 @@ import { BILLERS } from './directory.js';
 const NOTHING_DUE_ENDING = '0204';
 const REFUSED_ENDING = '0402';
 const UNKNOWN_ENDING = '0404';
-const DUE_AFTER_DAYS = 34;
+const DUE_AFTER_DAYS = 27;
 
 const keyOf = ({ billerId, consumerNo }, billNo) =>
   `${billerId}:${consumerNo}:${billNo}`;

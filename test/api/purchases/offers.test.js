@@ -91,6 +91,12 @@ describe('bills', () => {
     });
     await assert.rejects(second.post('/bills', account), {
       code: 'nothingDue',
+      reason: 'justPaid',
+    });
+    await assert.rejects(first.post('/bills', account), {
+      code: 'nothingDue',
+      reason: 'beingPaid',
+      billId: bill.id,
     });
   });
 
@@ -101,7 +107,8 @@ describe('bills', () => {
     await buy(potli, await newShopper(), 'bill', account);
     await potli.bank.post('/answer', { paymentId, outcome: 'success' });
     await potli.advance(0);
-    assert.equal((await late.read()).refundP, late.dueP);
+    const { refundP, failureReason } = await late.read();
+    assert.deepEqual([refundP, failureReason], [late.dueP, 'alreadyPaid']);
     const orders = await partnerOrders(potli, 'billers');
     assert.equal(
       orders.filter(order => order.consumerNo === account.consumerNo).length,
@@ -151,6 +158,31 @@ describe('bills', () => {
     const [next] = await dueBills();
     assert.ok(next.dueDate > dueDate);
     assert.equal(next.dueP, (await shopper.post('/bills', account)).dueP);
+  });
+
+  test('a saved biller’s bill brings one notice as it arrives and one near its date, unless it is paid', async () => {
+    const advanceToDay = async day => {
+      do {
+        await potli.advance(DAY_S);
+      } while (!istDay(now()).endsWith(day));
+    };
+    const [idle, prompt] = [await newShopper(), await newShopper()];
+    const accounts = [newAccount(), newAccount()];
+    const toldOfBills = async shopper =>
+      (await shopper.get('/notices')).items
+        .filter(({ about }) => about.savedBillerId)
+        .map(({ code }) => code);
+    for (const [place, shopper] of [idle, prompt].entries()) {
+      await shopper.post('/saved-billers', accounts[place]);
+      await buy(potli, shopper, 'bill', accounts[place]);
+    }
+    await advanceToDay('01');
+    await advanceToDay('03');
+    assert.deepEqual(await toldOfBills(idle), ['billArrived']);
+    await buy(potli, prompt, 'bill', accounts[1]);
+    await advanceToDay('28');
+    assert.deepEqual(await toldOfBills(idle), ['billDueSoon', 'billArrived']);
+    assert.deepEqual(await toldOfBills(prompt), ['billArrived']);
   });
 });
 
@@ -206,6 +238,34 @@ describe('flights', () => {
       book({ passengers: [TRAVELLERS[0], { name: ' ', age: 9 }] }),
       'passengers.1.name',
       'badName',
+    );
+    await refused(
+      book({
+        passengers: [
+          { name: '12345', age: 2 },
+          { name: '😀', age: 3 },
+        ],
+      }),
+      'passengers.0.name',
+      'badTravellerName',
+    );
+    await refused(
+      book({ passengers: [TRAVELLERS[1], { name: 'Tara Nair', age: 17 }] }),
+      'passengers',
+      'adultNeeded',
+    );
+  });
+
+  test('a cancellation is mailed where the ticket was', async () => {
+    const shopper = await newShopper();
+    const email = 'aunt@example.com';
+    const booking = await buy(potli, shopper, 'flight', { email });
+    await cancel(shopper, booking);
+    await potli.advance(0);
+    const { items } = await potli.controls.get(`/mail?to=${email}`);
+    assert.deepEqual(
+      items.map(({ subject }) => subject.split(':')[0]),
+      ['Booking cancelled', 'Your ticket'],
     );
   });
 

@@ -21,7 +21,7 @@ export function SavedBillerRow({ saved: { biller, consumerNo, due }, ...row }) {
     <ListRow
       icon={BILL_ICONS[biller.category]}
       iconTile
-      title={biller.name}
+      title={`${biller.name}\n${consumerNo}`}
       {...(due && dueLine(t, due))}
       onPress={() =>
         navigation.navigate(Routes.PayBill, { biller, consumerNo })

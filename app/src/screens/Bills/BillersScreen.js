@@ -1,4 +1,4 @@
-import { findPeople } from '@potli/rules/contacts.js';
+import { findBillers } from '@potli/rules/bills.js';
 import { useTranslation } from 'react-i18next';
 import { useBillers } from '../../api/bills';
 import { Avatar, ListRow } from '../../components';
@@ -6,8 +6,6 @@ import { BandedList } from '../../components/BandedList';
 import { PickerScreen } from '../../components/PickerScreen';
 import { BILL_ICONS } from '../../constants/billIcons';
 import * as Routes from '../../constants/routes.js';
-
-const textOf = ({ name, area = '' }) => `${name} ${area}`.toLowerCase();
 
 export function BillersScreen({ navigation, route }) {
   const { t } = useTranslation('bills');
@@ -30,7 +28,7 @@ export function BillersScreen({ navigation, route }) {
       {searched => (
         <BandedList
           band={{ icon: BILL_ICONS[category], title: t('billers.title') }}
-          rows={findPeople(query.data ?? [], searched, textOf)}
+          rows={findBillers(query.data ?? [], searched)}
           keyOf={({ id }) => id}
           renderRow={rowOf}
           query={query}

@@ -1,17 +1,12 @@
 import { lengthOf } from '@potli/rules/bills.js';
 import { useTranslation } from 'react-i18next';
 import { fetchBill } from '../../api/bills';
-import {
-  BandedCard,
-  Button,
-  ErrorNotice,
-  FormField,
-  Notice,
-} from '../../components';
+import { BandedCard, Button, ErrorNotice, FormField } from '../../components';
 import { PartnerCheckout } from '../../components/partnerOrder';
 import { BILL_ICONS } from '../../constants/billIcons';
 import { usePartnerCheckout } from '../../hooks/usePartnerCheckout';
 import { BillDue } from './BillDue';
+import { BillStanding } from './BillStanding';
 import { SaveSwitch } from './SaveSwitch';
 import { useBillLookUp } from './useBillLookUp';
 
@@ -46,7 +41,7 @@ function ConsumerField({ form, format, onSubmit }) {
 export function PayBillScreen({ route: { params } }) {
   const { t } = useTranslation('bills');
   const { biller } = params;
-  const { form, lookUp, account, bill, isNothingDue, error } =
+  const { form, lookUp, account, bill, nothingDue, error } =
     useBillLookUp(params);
   const checkout = usePartnerCheckout({
     purpose: 'bill',
@@ -82,15 +77,13 @@ export function PayBillScreen({ route: { params } }) {
         />
       </BandedCard>
       <ErrorNotice error={error} />
-      {isNothingDue && (
-        <Notice
-          tone="positive"
-          title={t('errors.nothingDue')}
-          message={t('nextBill')}
-        />
-      )}
+      <BillStanding
+        bill={bill}
+        nothingDue={nothingDue}
+        wasOvertaken={OUTDATED_BILL.includes(checkout.error?.code)}
+      />
       {bill && <BillDue bill={bill} />}
-      {(bill || isNothingDue) && <SaveSwitch account={account} />}
+      {(bill || nothingDue) && <SaveSwitch account={account} />}
     </PartnerCheckout>
   );
 }

@@ -24,12 +24,7 @@ function SavedBiller({ saved }) {
 
   return (
     <Row>
-      <SavedBillerRow
-        saved={saved}
-        title={`${biller.name}\n${consumerNo}`}
-        chevron={false}
-        style={styles.fill}
-      />
+      <SavedBillerRow saved={saved} chevron={false} style={styles.fill} />
       <IconButton
         icon="trash-can-outline"
         variant="plain"

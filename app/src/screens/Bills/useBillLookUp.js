@@ -40,7 +40,7 @@ export function useBillLookUp({ biller, consumerNo: savedNumber }) {
     lookUp,
     account,
     bill: data,
-    isNothingDue,
+    nothingDue: isNothingDue ? error : null,
     error: isShownElsewhere ? null : error,
   };
 }

@@ -10,8 +10,8 @@ import { TravellerFields, useTravellers } from './Travellers';
 
 export function BookingScreen({ navigation, route }) {
   const { t } = useTranslation('flights');
-  const { flight, seats } = route.params;
-  const { form, submit } = useTravellers(seats);
+  const { flight, seats, party } = route.params;
+  const { form, submit } = useTravellers(seats, party);
   const checkout = usePartnerCheckout({
     purpose: 'flight',
     amountP: flight.fareP,
@@ -33,7 +33,7 @@ export function BookingScreen({ navigation, route }) {
     fareP: flight.fareP,
     cancelFeeP: flight.cancelFeeP,
   };
-  const book = submit(party => checkout.buy({ ...party, ...shown }));
+  const book = submit(typed => checkout.buy({ ...typed, ...shown }));
   return (
     <PartnerCheckout
       title={t('booking.title')}

@@ -40,7 +40,8 @@ function FlightCard({ flight, onPress }) {
   );
 }
 
-export function ResultsScreen({ navigation, route: { params: search } }) {
+export function ResultsScreen({ navigation, route }) {
+  const { party, ...search } = route.params;
   const { t, i18n } = useTranslation('flights');
   const query = useFlights(search);
   useRefetchOnFocus(query);
@@ -51,7 +52,11 @@ export function ResultsScreen({ navigation, route: { params: search } }) {
     t('fare.for', { count: search.passengers }),
   ];
   const book = flight =>
-    navigation.navigate(Routes.Booking, { flight, seats: search.passengers });
+    navigation.navigate(Routes.Booking, {
+      flight,
+      seats: search.passengers,
+      party,
+    });
 
   return (
     <Screen title={routeName(search, i18n.language)} scroll={false}>

@@ -1,5 +1,9 @@
-import { parseAge } from '@potli/rules/flights.js';
-import { parseEmail, parseName } from '@potli/rules/typedInput.js';
+import {
+  checkAccompanied,
+  parseAge,
+  parseTravellerName,
+} from '@potli/rules/flights.js';
+import { parseEmail } from '@potli/rules/typedInput.js';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useMe } from '../../api/account';
@@ -9,30 +13,44 @@ import { useParsedForm } from '../../hooks/useParsedForm';
 const numbersTo = seats =>
   Array.from({ length: seats }, (_, index) => index + 1);
 
-/** Starts with the profile's name and e-mail address. `submit(save)` gives `save` the `{passengers, email}`. */
-export function useTravellers(seats) {
+/**
+ * Starts with the `{passengers, email}` of an `earlier` booking, or else with the profile's name and
+ * e-mail address. `submit(save)` gives `save` the same two.
+ */
+export function useTravellers(seats, earlier) {
   const me = useMe().data;
-  const parsers = numbersTo(seats).map(n => ({
-    [`name${n}`]: parseName,
-    [`age${n}`]: parseAge,
-  }));
-  const fields = Object.assign({ email: parseEmail }, ...parsers);
-  const blanks = Object.fromEntries(
-    Object.keys(fields).map(name => [name, '']),
+  const { passengers, email } = earlier ?? {
+    passengers: [{ name: me?.name }],
+    email: me?.email,
+  };
+  const forEachSeat = fieldsOf =>
+    Object.assign({}, ...numbersTo(seats).map(fieldsOf));
+  const form = useParsedForm(
+    {
+      email: parseEmail,
+      ...forEachSeat(n => ({
+        [`name${n}`]: parseTravellerName,
+        [`age${n}`]: parseAge,
+      })),
+    },
+    {
+      email: email ?? '',
+      ...forEachSeat(n => ({
+        [`name${n}`]: passengers[n - 1]?.name ?? '',
+        [`age${n}`]: String(passengers[n - 1]?.age ?? ''),
+      })),
+    },
   );
-  const form = useParsedForm(fields, {
-    ...blanks,
-    name1: me?.name ?? '',
-    email: me?.email ?? '',
-  });
   const submit = save =>
     form.submit(values =>
       save({
         email: values.email,
-        passengers: numbersTo(seats).map(n => ({
-          name: values[`name${n}`],
-          age: values[`age${n}`],
-        })),
+        passengers: checkAccompanied(
+          numbersTo(seats).map(n => ({
+            name: values[`name${n}`],
+            age: values[`age${n}`],
+          })),
+        ),
       }),
     );
   return { form, submit };

@@ -5,6 +5,7 @@ import { PartnerOrderScreen } from '../../components/partnerOrder';
 import * as Routes from '../../constants/routes.js';
 import { CancelTrip } from './CancelTrip';
 import { FareCard, RefundCard } from './FareCard';
+import { FlightBack } from './FlightBack';
 import { Itinerary } from './Journey';
 
 function TripDetails({ booking }) {
@@ -13,6 +14,7 @@ function TripDetails({ booking }) {
   return (
     <>
       <Itinerary flight={booking} />
+      {['booked', 'flown'].includes(status) && <FlightBack booking={booking} />}
       <BandedCard
         divided
         icon="account-multiple-outline"

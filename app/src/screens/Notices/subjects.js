@@ -6,6 +6,7 @@ const SUBJECTS = [
   { key: 'orderId', route: Routes.Order, icon: 'package-variant-closed' },
   { key: 'paymentId', route: Routes.Payment, icon: 'currency-inr' },
   { key: 'receivedId', route: Routes.Received, icon: 'arrow-bottom-left' },
+  { key: 'savedBillerId', route: Routes.Bills, icon: 'receipt-text-outline' },
   { key: 'ticketId', route: Routes.Ticket, icon: 'headset' },
 ];
 

@@ -4,8 +4,6 @@ import { Card, Text } from '../../components';
 import { SavedBillerRow } from '../../components/partnerOrder';
 import { useIsOnline } from '../../hooks/useIsOnline';
 
-const MOST_SHOWN = 2;
-
 export function DueBills({ bills = [] }) {
   const { t } = useTranslation('pay');
   const isOnline = useIsOnline();
@@ -20,7 +18,7 @@ export function DueBills({ bills = [] }) {
   );
   return (
     <Card paper divided>
-      {bills.slice(0, MOST_SHOWN).map(saved => (
+      {bills.map(saved => (
         <SavedBillerRow
           key={saved.id}
           saved={saved}

@@ -2,6 +2,7 @@ import { OPERATORS, operatorsOf } from '@potli/rules/recharge.js';
 import { useTranslation } from 'react-i18next';
 import { Avatar, Card, ListRow, Sheet } from '../../components';
 
+/** No `chosen` operator means that it is detected from the number. */
 export function OperatorSheet({ visible, service, chosen, onChoose, onClose }) {
   const { t } = useTranslation('recharge');
   const choose = operator => () => {
@@ -11,6 +12,14 @@ export function OperatorSheet({ visible, service, chosen, onChoose, onClose }) {
   return (
     <Sheet visible={visible} title={t('chooseOperator')} onClose={onClose}>
       <Card divided role="radiogroup">
+        <ListRow
+          icon="auto-fix"
+          iconTile
+          title={t('detect')}
+          control="radio"
+          checked={!chosen}
+          onPress={choose(undefined)}
+        />
         {operatorsOf(service).map(operator => (
           <ListRow
             key={operator}

@@ -71,7 +71,7 @@ export function PlansScreen({ navigation, route: { params } }) {
       <OperatorSheet
         visible={isChoosing}
         service={service}
-        chosen={operator}
+        chosen={params.operator}
         onChoose={chosen => navigation.setParams({ operator: chosen })}
         onClose={() => setChoosing(false)}
       />

@@ -31,6 +31,7 @@ const notice = object({
       orderId: string,
       paymentId: string,
       receivedId: string,
+      savedBillerId: string,
       ticketId: string,
     },
   ),

@@ -1,8 +1,10 @@
+import { DAY_S } from '../../../../rules/time.js';
 import { defineModule } from '../../../platform/defineModule.js';
 import { wholeNumber } from '../../../platform/settings.js';
 import { transfer } from './purpose.js';
 import { tellPayee } from './received.js';
 import { routes } from './routes.js';
+import { forgetUnpaid } from './transfers.js';
 
 export default defineModule({
   tables: ['transfers', 'payees', 'received_transfers'],
@@ -13,7 +15,11 @@ export default defineModule({
   },
   routes,
   purposes: { transfer },
-  jobs: { 'transfers.tellPayee': tellPayee },
+  jobs: {
+    'transfers.tellPayee': tellPayee,
+    'transfers.forgetUnpaid': forgetUnpaid,
+  },
+  schedules: { 'transfers.forgetUnpaid': DAY_S },
   deletion: { erases: ['transfers', 'payees', 'received_transfers'] },
   wording: new URL('wording/', import.meta.url),
 });

@@ -1,8 +1,11 @@
+import { addSeconds, DAY_S } from '../../../../rules/time.js';
 import { found } from '../../../platform/errors.js';
 import { newId } from '../../../platform/ids.js';
 import { listPaymentsFor, paymentView } from '../payments/index.js';
 import { isPaidTwice, listAlike, repeatAmong } from './alike.js';
 import { resolvePayee } from './payees.js';
+
+const UNPAID_KEPT_DAYS = 30;
 
 export const getTransfer = async ({ db }, userId, id) =>
   found(
@@ -46,4 +49,13 @@ export async function readTransfer(ctx, userId, id) {
     listPaymentsFor(ctx, { userId, refId: id }),
   ]);
   return transferView(ctx, transfer, attempts);
+}
+
+/** Looks at a few weeks only, so that the day's work does not grow with the transfers that were paid. */
+export async function forgetUnpaid({ db, clock }) {
+  const ago = days => addSeconds(clock.now(), -days * DAY_S);
+  await db.run`
+    delete from transfers t
+    where created_at between ${ago(2 * UNPAID_KEPT_DAYS)} and ${ago(UNPAID_KEPT_DAYS)}
+      and not exists (select from payments p where (p.user_id, p.ref_id) = (t.user_id, t.id))`;
 }

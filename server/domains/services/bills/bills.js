@@ -53,6 +53,29 @@ export async function lookUpAccount(ctx, userId, request) {
   return { biller, consumerNo, bill };
 }
 
+async function checkDue(ctx, userId, bill) {
+  const beingPaid = await ctx.db.one`
+    select id from purchases
+    where user_id = ${userId} and purpose = 'bill' and status = 'processing'
+      and details ->> 'billerId' = ${bill.billerId} and details ->> 'consumerNo' = ${bill.consumerNo}
+      and (${bill.dueP <= 0} or details ->> 'billNo' = ${bill.billNo ?? null})`;
+  if (beingPaid) {
+    throw conflict(
+      'nothingDue',
+      'You have paid this bill, and the biller has yet to confirm it.',
+      { reason: 'beingPaid', billId: beingPaid.id },
+    );
+  }
+  if (bill.dueP <= 0) {
+    throw conflict('nothingDue', 'Nothing is due on this account.');
+  }
+  if (await paidThrough(ctx, bill)) {
+    throw conflict('nothingDue', 'This bill has just been paid.', {
+      reason: 'justPaid',
+    });
+  }
+}
+
 export async function fetchBill(ctx, userId, request) {
   const { biller, consumerNo, bill } = await lookUpAccount(
     ctx,
@@ -66,9 +89,7 @@ export async function fetchBill(ctx, userId, request) {
     category: biller.category,
     consumerNo,
   };
-  if (bill.dueP <= 0 || (await paidThrough(ctx, details))) {
-    throw conflict('nothingDue', 'Nothing is due on this account.');
-  }
+  await checkDue(ctx, userId, details);
   return createPartnerOrder(ctx, orderKind, {
     userId,
     title: `${biller.name} ${consumerNo}`,

@@ -12,9 +12,22 @@ export async function paidThrough({ db }, bill) {
   return paid?.purchaseId;
 }
 
+const ALREADY_PAID = { outcome: 'failed', reason: 'alreadyPaid' };
+
+/** A biller does not say why it refused. With nothing due any more, the bill was paid elsewhere. */
+const isPaidElsewhere = ({ providers }, account) =>
+  providers.billers.fetchBill(account).then(
+    bill => bill?.dueP <= 0,
+    () => false,
+  );
+
 export const orderKind = {
   purpose: 'bill',
-  notices: { success: 'billPaid', failed: 'billFailed' },
+  notices: {
+    success: 'billPaid',
+    failed: 'billFailed',
+    alreadyPaid: 'billAlreadyPaid',
+  },
 
   async checkPayable(ctx, { details }) {
     if (await paidThrough(ctx, details)) {
@@ -29,16 +42,20 @@ export const orderKind = {
   async send(ctx, { id, amountP, details }) {
     // Someone else paid while this payer was at the bank.
     if ((await paidThrough(ctx, details)) !== id) {
-      return { outcome: 'failed' };
+      return ALREADY_PAID;
     }
     const { billerId, consumerNo, billNo } = details;
-    return ctx.providers.billers.payBill({
+    const answer = await ctx.providers.billers.payBill({
       orderId: id,
       billerId,
       consumerNo,
       billNo,
       amountP,
     });
+    return answer.outcome === 'failed' &&
+      (await isPaidElsewhere(ctx, { billerId, consumerNo }))
+      ? ALREADY_PAID
+      : answer;
   },
 
   onFailed: ({ db }, { id, details }) => db.run`

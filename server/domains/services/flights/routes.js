@@ -1,10 +1,12 @@
 import {
+  checkAccompanied,
   checkFlightDay,
   parseAirport,
   parseDestination,
+  parseTravellerName,
   sortFlights,
 } from '../../../../rules/flights.js';
-import { parseEmail, parseName } from '../../../../rules/typedInput.js';
+import { parseEmail } from '../../../../rules/typedInput.js';
 import { parseField } from '../../../platform/errors.js';
 import { idParams, listOf } from '../../../platform/schemas.js';
 import { partnerOrderRoutes } from '../partnerOrders/index.js';
@@ -30,12 +32,17 @@ function readSearch({ clock }, query) {
 
 function readPassenger({ name, age }, index) {
   const field = `passengers.${index}.name`;
-  return { name: parseField({ [field]: name }, field, parseName), age };
+  return {
+    name: parseField({ [field]: name }, field, parseTravellerName),
+    age,
+  };
 }
 
 const readBooking = body => ({
   ...body,
-  passengers: body.passengers.map(readPassenger),
+  passengers: parseField(body, 'passengers', party =>
+    checkAccompanied(party.map(readPassenger)),
+  ),
   email: body.email && parseField(body, 'email', parseEmail),
 });
 

@@ -147,6 +147,28 @@ export default {
     const { payment } = await startTransfer(shopper);
     await open({ shopper, route: 'Payment', params: { id: payment.id } });
   },
+  async paidTwice({ potli, open, t }) {
+    const shopper = await potli.shopper();
+    const late = { outcome: 'success', delayS: 6 * MINUTE_S };
+    const { payment } = await sendMoney(potli, shopper, {}, late);
+    await potli.advance(5 * MINUTE_S);
+    await sendMoney(potli, shopper);
+    await potli.advance(MINUTE_S);
+    const app = await open({
+      shopper,
+      route: 'Payment',
+      params: { id: payment.id },
+    });
+    await app.see(t('sendMoney:paidTwice.title'));
+  },
+  async repeatedTopUp({ potli, open, t }) {
+    const shopper = await potli.shopper();
+    const params = { amountP: 50_000 };
+    await shopper.pay({ purpose: 'addMoney', method: 'upi', ...params });
+    const app = await open({ shopper, route: 'AddMoney', params });
+    await app.tap(new RegExp(t('payment:payBy.upi')));
+    await app.see(t('payment:repeat.cancel'));
+  },
   async received({ potli, open }) {
     const shopper = await potli.shopper();
     const id = await receiveMoney(potli, shopper);

@@ -67,6 +67,27 @@ export default {
     await app.tap(/^Roshnai Power \d/);
     await app.see(scene.t('bills:amountDue'));
   },
+  async billBeingPaid({ potli, open, t }) {
+    const shopper = await payer(potli);
+    const account = newAccount();
+    const params = await shopper.post('/saved-billers', account);
+    await whilePartner(potli, 'billers', { pendingS: 9000 }, () =>
+      buy(potli, shopper, 'bill', account),
+    );
+    const app = await open({ shopper, route: 'PayBill', params });
+    await app.see(t('bills:standing.beingPaid.message'));
+  },
+  async refusedReceipt({ potli, open, t }) {
+    const shopper = await payer(potli);
+    const { paymentId: id } = await whilePartner(
+      potli,
+      'airline',
+      { fails: true },
+      () => buy(potli, shopper, 'flight'),
+    );
+    const app = await open({ shopper, route: 'Payment', params: { id } });
+    await app.see(t('flights:outcomes.failed.title'));
+  },
   billPaid: bought('bill', 'BillStatus'),
   flightSearch: screen('FlightSearch'),
   airports: screen('Airports', { end: 'to' }),

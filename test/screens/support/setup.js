@@ -1,5 +1,5 @@
 import { notifyManager, onlineManager } from '@tanstack/react-query';
-import { act, cleanup, configure } from '@testing-library/react-native';
+import { act, cleanupAsync, configure } from '@testing-library/react-native';
 import { queryClient } from '../../../app/src/api/queryClient';
 import { endSession } from '../../../app/src/api/session';
 import { i18n } from '../../../app/src/i18n';
@@ -32,7 +32,7 @@ queryClient.setDefaultOptions({
 });
 
 afterEach(async () => {
-  cleanup();
+  await cleanupAsync();
   jest.useRealTimers();
   await endSession();
   hideToast();

@@ -55,7 +55,7 @@ export async function lookUpAccount(ctx, userId, request) {
 
 async function checkDue(ctx, userId, bill) {
   const beingPaid = await ctx.db.one`
-    select id from purchases
+    select id from partner_orders
     where user_id = ${userId} and purpose = 'bill' and status = 'processing'
       and details ->> 'billerId' = ${bill.billerId} and details ->> 'consumerNo' = ${bill.consumerNo}
       and (${bill.dueP <= 0} or details ->> 'billNo' = ${bill.billNo ?? null})`;

@@ -8,8 +8,8 @@ export const keyOf = ({ billerId, consumerNo, billNo }) =>
 export async function paidThrough({ db }, bill) {
   const key = keyOf(bill);
   const paid =
-    await db.one`select purchase_id from paid_bills where bill_key = ${key}`;
-  return paid?.purchaseId;
+    await db.one`select order_id from paid_bills where bill_key = ${key}`;
+  return paid?.orderId;
 }
 
 const ALREADY_PAID = { outcome: 'failed', reason: 'alreadyPaid' };
@@ -36,7 +36,7 @@ export const orderKind = {
   },
 
   onPaid: ({ db }, { id, details }) => db.run`
-    insert into paid_bills (bill_key, purchase_id)
+    insert into paid_bills (bill_key, order_id)
     values (${keyOf(details)}, ${id}) on conflict do nothing`,
 
   async send(ctx, { id, amountP, details }) {
@@ -60,5 +60,5 @@ export const orderKind = {
 
   onFailed: ({ db }, { id, details }) => db.run`
     delete from paid_bills
-    where bill_key = ${keyOf(details)} and purchase_id = ${id}`,
+    where bill_key = ${keyOf(details)} and order_id = ${id}`,
 };

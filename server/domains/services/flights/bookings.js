@@ -72,12 +72,12 @@ export async function createBooking(ctx, userId, request) {
 }
 
 export const findUpcoming = ({ db, clock }, userId) => db.one`
-  select id from purchases
+  select id from partner_orders
   where user_id = ${userId} and purpose = 'flight' and status = 'success'
     and (details #>> '{segments,-1,arrive}')::timestamptz > ${clock.now()} limit 1`;
 
 export const listCancellable = ({ db, clock }, userId) => db.many`
-  select id from purchases
+  select id from partner_orders
   where user_id = ${userId} and purpose = 'flight' and status in ('processing', 'success', 'cancelling')
     and (details #>> '{segments,0,depart}')::timestamptz > ${clock.now()}`;
 

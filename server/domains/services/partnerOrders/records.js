@@ -10,7 +10,7 @@ const PRICE_HOLDS_S = 30 * MINUTE_S;
 /** The payment of an order for the same thing, which is still with the bank or with the partner. */
 const findRepeated = ({ db }, { userId, purpose, title, amountP }) => db.one`
   select p.id as payment_id, p.is_paid, p.created_at
-  from purchases o join payment_outcomes p on (p.user_id, p.ref_id) = (o.user_id, o.id)
+  from partner_orders o join payment_outcomes p on (p.user_id, p.ref_id) = (o.user_id, o.id)
   where o.user_id = ${userId} and o.purpose = ${purpose} and o.title = ${title} and o.amount_p = ${amountP}
     and (o.status = 'awaitingPayment' and p.is_pending or o.status = 'processing' and p.is_paid)
   order by p.created_at desc limit 1`;
@@ -24,7 +24,7 @@ export async function createPartnerOrder(
   const now = ctx.clock.now();
   const payBy = addSeconds(now, PRICE_HOLDS_S);
   const order = await ctx.db.one`
-    insert into purchases (user_id, id, purpose, title, amount_p, details, quote_key, pay_by, created_at, status_at)
+    insert into partner_orders (user_id, id, purpose, title, amount_p, details, quote_key, pay_by, created_at, status_at)
     values (${userId}, ${newId()}, ${purpose}, ${title}, ${amountP},
       ${json(details)}, ${quoteKey}, ${payBy}, ${now}, ${now})
     on conflict (user_id, quote_key) where status = 'awaitingPayment' do update set pay_by = excluded.pay_by
@@ -33,7 +33,7 @@ export async function createPartnerOrder(
 }
 
 export const findPartnerOrder = ({ db }, { purpose }, { userId, id }) =>
-  db.one`select * from purchases where user_id = ${userId} and id = ${id} and purpose = ${purpose}`;
+  db.one`select * from partner_orders where user_id = ${userId} and id = ${id} and purpose = ${purpose}`;
 
 export const getPartnerOrder = async (ctx, kind, key) =>
   found(await findPartnerOrder(ctx, kind, key), kind.purpose);
@@ -43,7 +43,7 @@ export const unanswered =
   ({ purpose }) =>
   ({ db }, userId) =>
     db.one`
-  select id from purchases
+  select id from partner_orders
   where user_id = ${userId} and purpose = ${purpose} and status in ('processing', 'cancelling') limit 1`;
 
 /**
@@ -66,7 +66,7 @@ export function movePartnerOrder(
   const now = ctx.clock.now();
   return ctx.db.transactionFor(userId, async () => {
     const moved = await ctx.db.one`
-      update purchases set status = ${status}, status_at = ${now}, payment_id = ${paymentId},
+      update partner_orders set status = ${status}, status_at = ${now}, payment_id = ${paymentId},
         partner_ref = ${partnerRef}, refund_p = ${refundP}, failure_reason = ${failureReason}
       where user_id = ${userId} and id = ${id} and status = ${order.status}
       returning *`;
@@ -92,6 +92,6 @@ export function movePartnerOrder(
 export async function forgetUnpaid({ db, clock }) {
   const dayAgo = addSeconds(clock.now(), -DAY_S);
   await db.run`
-    delete from purchases b where status = 'awaitingPayment' and pay_by < ${dayAgo}
+    delete from partner_orders b where status = 'awaitingPayment' and pay_by < ${dayAgo}
       and not exists (select from payment_outcomes p where (p.user_id, p.ref_id) = (b.user_id, b.id) and is_pending)`;
 }

@@ -37,7 +37,7 @@ export const partnerOrderSchema = ownFields =>
 export const partnerOrderView = order => ({ ...order.details, ...order });
 
 const listPaid = ({ db }, { purpose }, userId, query) => db.many`
-  select * from purchases
+  select * from partner_orders
   where user_id = ${userId} and purpose = ${purpose} and status <> 'awaitingPayment'
     and id < ${startAfter(query)}
   order by id desc limit ${PAGE_ROWS}`;

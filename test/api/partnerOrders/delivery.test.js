@@ -146,7 +146,7 @@ test('the books name a purchase that claims a refund it never had', async () => 
   const { id } = await buy(potli, await potli.shopper({ walletP }), 'bill');
   const setRefund = refundP =>
     potli.ctx.db
-      .run`update purchases set refund_p = ${refundP} where id = ${id}`;
+      .run`update partner_orders set refund_p = ${refundP} where id = ${id}`;
   await setRefund(1);
   assert.match((await checkBooks(potli.ctx)).join(), new RegExp(id));
   await setRefund(0);

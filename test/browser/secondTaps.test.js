@@ -1,0 +1,102 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+import { cartQuantities, fillCart } from '../../harness/orders.js';
+import { addProducts } from '../../harness/products.js';
+import { enterPin } from '../support/bankPage.js';
+import { browserForTests } from '../support/browser.js';
+import { potliForTests } from '../support/suite.js';
+
+const potli = await potliForTests();
+const browser = await browserForTests(potli);
+const products = await addProducts(potli, [
+  { title: 'Pan', priceP: 60_000 },
+  { title: 'Lamp', priceP: 60_000 },
+  { title: 'Mat', priceP: 60_000 },
+]);
+
+async function openWithCart(route, options) {
+  const shopper = await potli.shopper({ walletP: 900_000 });
+  await fillCart(shopper, products);
+  const app = await browser.openApp({ shopper, route, ...options });
+  await app.see('₹1,800.00');
+  await app.settle();
+  return { shopper, app };
+}
+
+/** Runs in the page. A busy machine may take seconds between two taps, so half-second timers wait for the test. */
+function holdShortTimers() {
+  const start = window.setTimeout;
+  const held = [];
+  window.setTimeout = (run, ms, ...args) =>
+    ms === 500 ? -held.push(run) : start(run, ms, ...args);
+  window.releaseTimers = () => {
+    window.setTimeout = start;
+    held.forEach(run => run());
+  };
+}
+
+/** Taps one spot twice, the second time once `hasChanged` has seen something else come under it. */
+async function doubleTap({ page }, name, hasChanged) {
+  const button = page.getByRole('button', { name, exact: true });
+  await button.hover();
+  await page.evaluate(holdShortTimers);
+  for (const wait of [hasChanged, null]) {
+    await page.mouse.down();
+    await page.mouse.up();
+    await wait?.();
+  }
+  await page.evaluate(() => window.releaseTimers());
+}
+
+test('a double tap removes one line, counts twice on a stepper, and does not pay on the next screen', async () => {
+  const { shopper, app } = await openWithCart('Cart');
+  await doubleTap(app, 'Remove Pan', () =>
+    app.page.getByLabel('Remove Pan').waitFor({ state: 'detached' }),
+  );
+  await doubleTap(app, 'One more of Lamp');
+  await app.tap('Undo');
+  await doubleTap(app, /^Go to checkout/, () =>
+    app.page
+      .getByRole('button', { name: /^Pay with UPI/, disabled: false })
+      .waitFor(),
+  );
+  await app.settle();
+  assert.equal((await app.route()).name, 'Checkout');
+  assert.deepEqual(Object.values(await cartQuantities(shopper)), [1, 3, 1]);
+  assert.deepEqual((await shopper.get('/payments')).items, []);
+});
+
+test('a pending order that is closed empties the cart when the bank answers, and brings a notice', async () => {
+  const { shopper, app } = await openWithCart('Checkout');
+  await potli.bank.post('/behaviour', {
+    afterApproval: { outcome: 'success', delayS: 200 },
+  });
+  await app.tap(/^Pay with UPI/);
+  await enterPin(app);
+  await app.tap('Close');
+  await potli.bank.post('/behaviour', {});
+  await app.go('Cart');
+  await app.see('₹1,800.00');
+  await app.settle();
+  await potli.advance(200);
+  await app.see('Your cart is empty');
+  assert.notDeepEqual((await shopper.get('/notices')).items, []);
+});
+
+test('a double tap on Pay does not answer the question that it brings up', async () => {
+  const shopper = await potli.shopper();
+  const topUp = { purpose: 'addMoney', amountP: 50_000, method: 'upi' };
+  await shopper.pay(topUp);
+  // As short as a screen with its keyboard open, which puts the dialog's buttons over Pay.
+  const app = await browser.openApp({
+    shopper,
+    route: 'AddMoney',
+    params: topUp,
+    height: 290,
+  });
+  await app.settle();
+  await doubleTap(app, /^Pay with UPI/, () => app.see('Pay ₹500.00 again?'));
+  await app.settle();
+  await app.tap('Don’t pay');
+  assert.equal((await shopper.get('/payments')).items.length, 1);
+});

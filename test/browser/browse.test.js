@@ -157,7 +157,7 @@ test('a product’s pictures turn and enlarge, and its delivery follows the pinc
   );
   await app.tap('Back');
 
-  await app.see('Or tomorrow for ₹99.00');
+  await app.see(/Or by .* for ₹99.00/);
   await app.tap('Change pincode');
   await app.fill('Pincode', '4000');
   await app.tap('Check delivery');

@@ -48,7 +48,7 @@ test('Acceptance check 1: two of a product cost twice its price, plus delivery u
     .waitFor();
   await app.tap('One more of Mug');
   await app.tap('Go to checkout ₹600.00');
-  await app.see('Total, with free delivery');
+  await app.see('Total ₹600.00, including ₹91.52 GST');
   assert.deepEqual(await cartQuantities(shopper), { [mug.id]: 3 });
 });
 
@@ -58,7 +58,8 @@ test('Acceptance check 3: a member pays no delivery fee on an eligible ₹200 it
   await fillCart(shopper, [mug]);
   const app = await browser.openApp({ shopper, route: 'Cart' });
   await app.tap('Go to checkout ₹200.00');
-  await app.tap(/^1-day.*Free/, 'radio');
+  await app.tap('Change delivery');
+  await app.tap(/1-day.*Free/, 'radio');
   await app.tap(/^Cash on delivery/, 'radio');
   await app.tap('Place order ₹200.00');
   await app.see('Thank you for your order');
@@ -128,7 +129,7 @@ for (const [
   });
 }
 
-test('a returning shopper goes from the cart to paid in two taps', async () => {
+test('a returning shopper goes from the cart to paid in two taps, at home though the last order was a gift', async () => {
   const shopper = await potli.shopper({ walletP: 48_000 });
   const office = await shopper.post('/addresses', {
     label: 'Work',
@@ -146,7 +147,7 @@ test('a returning shopper goes from the cart to paid in two taps', async () => {
   await app.tap('Go to checkout ₹240.00');
   await app.tap('Pay from wallet ₹240.00');
   await app.see('Thank you for your order');
-  await app.see('3 Mint Road, Mumbai 400001');
+  await app.see('14 Palm Grove, Indiranagar, Bengaluru 560038');
   assert.equal(await shopper.walletP(), 0);
   await app.tap('Track order');
   assert.equal((await app.route()).name, 'Order');
@@ -160,7 +161,9 @@ test('the groceries alone go to a new address in a slot', async () => {
   await app.see('Add ₹950.00 for 10%');
   await app.tap('One more of Rice');
   await app.see('Add ₹900.00 for 15%');
-  await app.tap(/^Check out only groceries/);
+  await app.tap(/^Go to checkout/);
+  await app.tap(/^Order groceries alone · Tomorrow.*groceries wait/);
+  await app.see('Total ₹2,100.00');
 
   await app.tap('Add a delivery address');
   await app.fill('Pincode', '600001');
@@ -171,7 +174,8 @@ test('the groceries alone go to a new address in a slot', async () => {
   await app.tap('Save address');
   await app.see('8 Beach Road, Chennai 600001');
 
-  await app.tap(/^Scheduled slot/, 'radio');
+  await app.tap('Change delivery');
+  await app.tap(/Scheduled slot/, 'radio');
   await app.tap('6–8 pm, Available', 'radio');
   await app.tap(/^Confirm slot/);
   await app.tap(/^Cash on delivery/, 'radio');
@@ -179,6 +183,74 @@ test('the groceries alone go to a new address in a slot', async () => {
   await app.see('+₹210.00');
   assert.match((await onlyOrder(shopper)).slotStart, /T12:30/);
   assert.deepEqual(await cartQuantities(shopper), { [mug.id]: 1 });
+});
+
+test('the cart offers its best coupon, and refuses a wrong code beside the field', async () => {
+  await potli.controls.post('/coupons', { code: 'FIFTY', amountP: 5000 });
+  await potli.controls.post('/coupons', { code: 'TENTH', percent: 10 });
+  const { shopper, app } = await openWith([mug], { route: 'Cart' });
+  await app.tap(/^Apply a coupon.*Save ₹50.00 with FIFTY/);
+  await app.fill('Coupon code', 'sixty');
+  await app.tap('Apply');
+  await app.see('We have no such coupon.');
+  await app.tap('Apply FIFTY');
+  await app.tap('Go to checkout ₹190.00');
+  await app.tap(/^FIFTY applied/);
+  await app.tap('Apply TENTH');
+  await app.tap(/^Cash on delivery/, 'radio');
+  await app.tap('Place order ₹220.00');
+  await app.see('Coupon TENTH');
+  await app.see('Thank you for your order');
+  assert.equal((await onlyOrder(shopper)).couponP, 2000);
+});
+
+test('a business buys one product now, and its cart is left alone', async () => {
+  const shopper = await potli.shopper();
+  await fillCart(shopper, [rice]);
+  const app = await browser.openApp({
+    shopper,
+    route: 'Product',
+    params: { id: mixer.id },
+  });
+  await app.tap('Buy now');
+  await app.tap(/^Add a GSTIN/);
+  await app.fill('GSTIN', '27zzzcy0000y1z4');
+  await app.fill('Registered business name', 'Example Traders');
+  await app.tap('Use for this order');
+  await app.tap(/^Cash on delivery/, 'radio');
+  await app.tap('Place order ₹3,990.10');
+  await app.see('Thank you for your order');
+  assert.equal((await onlyOrder(shopper)).buyerGstin, '27ZZZCY0000Y1Z4');
+  assert.deepEqual(await cartQuantities(shopper), { [rice.id]: 1 });
+});
+
+test('when the wallet rules out the chosen cash or EMI, checkout says so', async () => {
+  const { app } = await openWith([mixer], { walletP: 100_000 });
+  const switchWallet = () => app.tap(/^Use wallet balance/, 'switch');
+  await app.tap(/^Cash on delivery/, 'radio');
+  await switchWallet();
+  await app.see('Cash on delivery can’t pay for this order');
+  await switchWallet();
+  await app.tap(/^EMI/, 'radio');
+  await app.tap(/^3 months/, 'radio');
+  await switchWallet();
+  await app.see(/^EMI.* can’t pay for this order/);
+});
+
+test('a city typed before the pincode’s look-up answers is kept, and a wrong state is queried', async () => {
+  const shopper = await potli.shopper();
+  const app = await browser.openApp({ shopper, route: 'Addresses' });
+  await app.tap('Add an address');
+  await app.fill('City or town', 'George Town');
+  await app.fill('State', 'Maharashtra');
+  await app.fill('Pincode', '600001');
+  await app.fill('House number and street', '8 Beach Road');
+  await app.settle();
+  await app.tap('Save address');
+  await app.see('Pincode 600001 is in Tamil Nadu.');
+  await app.fill('State', 'TN');
+  await app.tap('Save address');
+  await app.see('George Town 600001, Tamil Nadu');
 });
 
 test('addresses can be edited, made the default and deleted', async () => {

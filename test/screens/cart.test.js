@@ -40,6 +40,7 @@ async function openCart() {
   const writes = [];
   serve({
     'GET /cart': () => cart,
+    'GET /cart/coupons': () => ({ items: [] }),
     async 'PUT /cart'({ body }) {
       writes.push(
         body.lines.map(line => `${line.qty} ${line.productId}`).join(', '),

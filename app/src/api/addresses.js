@@ -1,11 +1,17 @@
 import { useMutation, useQuery } from '@tanstack/react-query';
+import { refreshCart } from './cart';
 import { api } from './client';
 import { errorShownInline, keptOffline, queryClient } from './queryClient';
+import { refreshStorefront } from './storefront';
 
 const ADDRESSES = ['addresses'];
 
-const refreshAddresses = () =>
-  queryClient.invalidateQueries({ queryKey: ADDRESSES });
+// Home, the product page and the cart all go by the default address.
+function refreshAddresses() {
+  refreshCart();
+  refreshStorefront();
+  return queryClient.invalidateQueries({ queryKey: ADDRESSES });
+}
 
 const sendAddress = ({ id, ...fields }) =>
   id ? api.put(`/addresses/${id}`, fields) : api.post('/addresses', fields);

@@ -1,3 +1,4 @@
+import { useQuery } from '@tanstack/react-query';
 import { api } from './client';
 import { keptOffline, queryClient } from './queryClient';
 
@@ -16,10 +17,22 @@ export const fetchCart = () => api.get('/cart').then(remember);
 export const refreshCart = () =>
   queryClient.invalidateQueries({ queryKey: CART });
 
-export const putCart = (lines, version) =>
+export const putCart = (lines, version, coupon) =>
   api
     .put('/cart', {
       lines: lines.map(({ productId, qty }) => ({ productId, qty })),
       version,
+      coupon,
     })
     .then(remember);
+
+export async function postOrderAgain(orderId) {
+  const { cart, short } = await api.post(`/orders/${orderId}/again`);
+  return { cart: remember(cart), short };
+}
+
+export const useCouponOffers = () =>
+  useQuery({
+    queryKey: [...CART, 'coupons'],
+    queryFn: async () => (await api.get('/cart/coupons')).items,
+  });

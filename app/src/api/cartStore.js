@@ -11,7 +11,13 @@ import { create } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
 import { onSignOut } from '../stores/signOut';
 import { showError } from '../utils/alerts';
-import { cartQuery, fetchCart, putCart, refreshCart } from './cart';
+import {
+  cartQuery,
+  fetchCart,
+  postOrderAgain,
+  putCart,
+  refreshCart,
+} from './cart';
 
 /** `lines` are those of `saved`, the server's cart, with the `edits` that it has yet to confirm. */
 const useCartStore = create(() => ({
@@ -100,6 +106,33 @@ export function removeFromCart(product) {
   return () => setCartQty(product, line.qty, lines.indexOf(line));
 }
 
+/** Lowers each of these lines to what is in stock. */
+export function keepWhatIsLeft(shortLines) {
+  shortLines.forEach(({ product }) => setCartQty(product, product.stock));
+  return cartSaved();
+}
+
+function afterSaving(change) {
+  const changed = saving.then(change);
+  saving = changed.catch(() => {});
+  return changed;
+}
+
+/** Takes a code, or null for none. It throws what the server refuses. */
+export const setCartCoupon = coupon =>
+  afterSaving(async () => {
+    const { lines, version } = await fetchCart();
+    update({ saved: await putCart(lines, version, coupon) });
+  });
+
+/** Gives the order's lines that could not be added in full. */
+export const addOrderToCart = orderId =>
+  afterSaving(async () => {
+    const { cart, short } = await postOrderAgain(orderId);
+    update({ saved: cart });
+    return short;
+  });
+
 /** Loads the server's cart into the store, and gives the query. */
 export function useCartQuery() {
   const query = useQuery(cartQuery);
@@ -129,8 +162,28 @@ export const useIsCartEmpty = () =>
 export function useCart(group) {
   const lines = useCartStore(useShallow(state => linesIn(state.lines, group)));
   const isMember = useCartStore(state => state.saved.isMember);
+  const coupon = useCartStore(state => state.saved.coupon);
   return useMemo(
-    () => ({ ...cartTotals(lines, isMember), lines, isMember }),
-    [lines, isMember],
+    () => ({ ...cartTotals(lines, isMember, { coupon }), lines, isMember }),
+    [lines, isMember, coupon],
   );
+}
+
+/** What the whole cart's groceries cost, after their share of its coupon. */
+export const useGroceryTotal = () =>
+  useCartStore(
+    ({ lines, saved }) => cartTotals(lines, saved.isMember, saved).groceryP,
+  );
+
+export const useCartDelivery = () =>
+  useCartStore(({ saved }) => saved.delivery);
+
+/** A product as it stands for this shopper, whose own unpaid order may hold its last unit or its deal. */
+export function useWithOwnHolds(product) {
+  const held = useCartStore(({ saved }) =>
+    saved.heldProducts?.find(({ id }) => id === product?.id),
+  );
+  return held
+    ? { ...product, stock: held.stock, priceP: held.priceP, deal: held.deal }
+    : product;
 }

@@ -12,8 +12,22 @@ export async function refreshOrders() {
   await queryClient.invalidateQueries({ queryKey: ORDERS });
 }
 
+const wasGivenUp = ({ status, placedAt, refunds }) =>
+  status === 'cancelled' && !placedAt && refunds.length === 0;
+
+/** An unpaid order that a later one followed was only a first try. */
+const withoutFirstTries = ({ pages }) =>
+  pages
+    .flatMap(page => page.items)
+    .filter((order, place) => place === 0 || !wasGivenUp(order));
+
 export const useOrders = () =>
-  usePagedQuery({ queryKey: ORDERS, path: '/orders', ...keptOffline });
+  usePagedQuery({
+    queryKey: ORDERS,
+    path: '/orders',
+    select: withoutFirstTries,
+    ...keptOffline,
+  });
 
 /** Starts from the list's copy, so that any listed order opens at once, and offline. */
 export const useOrder = id =>

@@ -1,3 +1,4 @@
+export { Amount } from './Amount';
 export { AmountRow } from './AmountRow';
 export { Avatar } from './Avatar';
 export { Band, BandedCard } from './BandedCard';

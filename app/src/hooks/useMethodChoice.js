@@ -7,9 +7,15 @@ import { usePrompt } from './usePrompt';
 /**
  * The state of a PayMethodPicker. `methods` are those that the purpose accepts. `confirm()` asks
  * for whatever is still missing, such as a linked account, and gives the fields for `pay`, or null.
- * It starts with the choices of the payment `like`, if one is given.
+ * It starts with the choices of the payment `like`, if one is given. `refusals` rules methods out, by name.
  */
-export function useMethodChoice({ amountP = 0, methods, preferred, like }) {
+export function useMethodChoice({
+  amountP = 0,
+  methods,
+  preferred,
+  like,
+  refusals,
+}) {
   const options = usePaymentOptions();
   const [picked, setPicked] = useState({});
   const [sheet, openSheet] = usePrompt();
@@ -18,7 +24,7 @@ export function useMethodChoice({ amountP = 0, methods, preferred, like }) {
   const choiceWith = more =>
     workOutChoice(
       options.data,
-      { amountP, methods, preferred },
+      { amountP, methods, preferred, refusals },
       { ...(like && picksOf(like)), ...picked, ...more },
     );
   const choice = options.data && choiceWith();

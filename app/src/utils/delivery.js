@@ -1,17 +1,21 @@
-const optionOf = (options, wanted) =>
-  options.find(({ type }) => type === wanted);
+const standardOf = options => options.find(({ type }) => type === 'standard');
 
 /** Leaves out a fast option that would come no sooner than standard, as for groceries. */
 export function worthOffering(options) {
-  const standard = optionOf(options, 'standard');
+  const standard = standardOf(options);
   return options.filter(
     option => option === standard || !option.day || option.day < standard.day,
   );
 }
 
-/** The `day` and `feeP` to promise for a product, and the `sooner` option if that costs more. */
+/** The option that every screen promises: the soonest at no extra cost. One that is `sooner` still costs more. */
 export function deliveryPromise(options) {
-  const standard = optionOf(options, 'standard');
-  const sooner = optionOf(worthOffering(options), 'oneDay');
-  return sooner?.feeP <= standard.feeP ? sooner : { ...standard, sooner };
+  const soonestFirst = worthOffering(options)
+    .filter(option => option.day)
+    .sort((a, b) => (a.day < b.day ? -1 : 1));
+  const promised = soonestFirst.find(
+    ({ feeP }) => feeP <= standardOf(options).feeP,
+  );
+  const [soonest] = soonestFirst;
+  return { ...promised, sooner: soonest === promised ? undefined : soonest };
 }

@@ -17,7 +17,7 @@ function refusalOf(method, { walletP, restP }, { emiRates }) {
 /** How an amount will be paid, from GET /payment-options and what the user has `picked` so far. */
 export function workOutChoice(
   options,
-  { amountP, methods, preferred },
+  { amountP, methods, preferred, refusals },
   picked,
 ) {
   const { last } = options;
@@ -34,11 +34,14 @@ export function workOutChoice(
   const offered = IN_ORDER_SHOWN.filter(name => methods.includes(name)).map(
     name => ({
       name,
-      refusal: refusalOf(
-        name,
-        parts.restP ? parts : { walletP: 0, restP: amountP },
-        options,
-      ),
+      refusal:
+        refusalOf(
+          name,
+          parts.restP ? parts : { walletP: 0, restP: amountP },
+          options,
+        ) ??
+        refusals?.[name] ??
+        null,
     }),
   );
   const open = offered
@@ -51,6 +54,10 @@ export function workOutChoice(
   return {
     ...parts,
     offered,
+    ruledOut: offered.find(
+      ({ name, refusal }) =>
+        name === picks.method && refusal && parts.restP > 0,
+    ),
     plans,
     method: walletP > 0 && parts.restP === 0 ? 'wallet' : other,
     bankLink:

@@ -20,7 +20,7 @@ async function withBasket(potli) {
     { ...(await bestMatch(shopper, 'basmati rice 5 kg')), qty: 2 },
     await bestMatch(shopper, 'honey'),
   ];
-  await fillCart(shopper, lines);
+  await fillCart(shopper, lines, 'STYLE150');
   await shopper.post('/addresses', {
     label: 'Work',
     line1: 'Fourth floor, Tower B, Neelgiri Business Park, Outer Ring Road',
@@ -44,6 +44,12 @@ const onOrder =
 
 const startingWith = words => new RegExp(`^${words}`);
 
+async function withDeliveryOptions(scene) {
+  const app = await onRoute('Checkout')(scene);
+  await app.tap(scene.t('checkout:options.change'));
+  return app;
+}
+
 export default {
   cart: onRoute('Cart'),
   emptyCart: ({ open }) => open({ route: 'Cart' }),
@@ -63,18 +69,49 @@ export default {
     await updateProduct(potli.ctx, scarce.id, { onHand: 0 });
     await open({ shopper, route: 'Cart' });
   },
-  async checkout(scene) {
-    const app = await onRoute('Checkout')(scene);
-    await app.tap(startingWith(scene.t('checkout:options.oneDay')), 'radio');
+  async cartTotals(scene) {
+    const app = await onRoute('Cart')(scene);
+    await app.text(scene.t('cart:checkoutOnly.shop')).scrollIntoViewIfNeeded();
   },
+  async coupons(scene) {
+    const app = await onRoute('Cart')(scene);
+    await app.tap(
+      startingWith(scene.t('coupons:applied', { code: 'STYLE150' })),
+    );
+  },
+  checkout: onRoute('Checkout'),
   async checkoutItems(scene) {
     const app = await onRoute('Checkout')(scene);
-    await app.settle();
-    await app.text(/honey/).scrollIntoViewIfNeeded();
+    await app.tap(/^4 /);
   },
-  async slots(scene) {
+  async priceChanged({ potli, open, t }) {
+    const shopper = await potli.shopper();
+    const dal = await bestMatch(shopper, 'toor dal');
+    await fillCart(shopper, [{ ...dal, qty: 2 }]);
+    const app = await open({ shopper, route: 'Cart' });
+    await app.settle();
+    await updateProduct(potli.ctx, dal.id, { priceP: dal.priceP + 600 });
+    await app.tap(startingWith(t('cart:checkout')));
+    await app.see(t('checkout:changed.notCharged'));
+    await updateProduct(potli.ctx, dal.id, { priceP: dal.priceP });
+  },
+  async checkoutToIslands({ potli, open }) {
+    const shopper = await potli.shopper();
+    await shopper.put(`/addresses/${shopper.addressId}`, {
+      line1: '1 Jetty Road',
+      pincode: '744301',
+    });
+    await fillCart(shopper, [await bestMatch(shopper, 'backpack')]);
+    await open({ shopper, route: 'Checkout' });
+  },
+  async businessInvoice(scene) {
     const app = await onRoute('Checkout')(scene);
-    await app.tap(startingWith(scene.t('checkout:options.slot')), 'radio');
+    await app.tap(startingWith(scene.t('checkout:gstin.add')));
+  },
+  deliveryOptions: withDeliveryOptions,
+  async slots(scene) {
+    const app = await withDeliveryOptions(scene);
+    await app.tap(startingWith(scene.t('checkout:slot.choose')), 'radio');
     await app.tap(/4–6/, 'radio');
   },
   async chooseAddress(scene) {

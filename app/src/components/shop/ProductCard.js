@@ -3,7 +3,11 @@ import { bareTitle, cardTitle } from '@potli/rules/titles.js';
 import { memo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { useCartQty, useVariantsQty } from '../../api/cartStore';
+import {
+  useCartQty,
+  useVariantsQty,
+  useWithOwnHolds,
+} from '../../api/cartStore';
 import { colors, radii, sizes, space } from '../../constants/theme';
 import { useOpenProduct } from '../../hooks/useOpenProduct';
 import { describeOptions } from '../../utils/variants';
@@ -99,8 +103,9 @@ function Pack({ title, pack, onPress }) {
 }
 
 /** A grocery card adds the pack that it shows. Any other asks which size or colour first. */
-function Tile({ product, width, pictureSize = 124, style }) {
+function Tile({ product: listed, width, pictureSize = 124, style }) {
   const { t } = useTranslation('product');
+  const product = useWithOwnHolds(listed);
   const { title, priceP, mrpP, isGrocery, variantCount } = product;
   const [isChoosing, setChoosing] = useState(false);
   const choose = () => setChoosing(true);

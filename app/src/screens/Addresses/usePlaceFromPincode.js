@@ -1,9 +1,9 @@
-import { useEffect, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { usePlace } from '../../api/addresses';
 
-/** Fills in the form's city and state whenever a whole pincode has been typed. Gives whether it is unknown. */
-export function usePlaceFromPincode({ control, setValue }) {
+/** Fills in the form's city and state from its pincode, unless the shopper has typed them. Gives whether it is unknown. */
+export function usePlaceFromPincode({ control, getValues, setValue }) {
   const pincode = useWatch({ control, name: 'pincode' }).replace(/\D/g, '');
   // A saved address keeps the city that its owner wrote.
   const [untouched, setUntouched] = useState(pincode);
@@ -15,11 +15,15 @@ export function usePlaceFromPincode({ control, setValue }) {
     untouched === null && pincode.length === 6,
   );
 
+  const notTyped = useRef({ ...getValues() });
   useEffect(() => {
     for (const [field, value] of Object.entries(place ?? {})) {
-      setValue(field, value, { shouldDirty: true, shouldValidate: true });
+      if (['', notTyped.current[field]].includes(getValues(field))) {
+        notTyped.current[field] = value;
+        setValue(field, value, { shouldDirty: true, shouldValidate: true });
+      }
     }
-  }, [place, setValue]);
+  }, [place, getValues, setValue]);
 
   return { isUnknown: Boolean(error) };
 }

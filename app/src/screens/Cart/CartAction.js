@@ -1,9 +1,10 @@
 import { isShort } from '@potli/rules/cart.js';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { setCartQty, useCart } from '../../api/cartStore';
+import { keepWhatIsLeft, useCart } from '../../api/cartStore';
 import { Button, Notice } from '../../components';
 import * as Routes from '../../constants/routes.js';
+import { asSeen } from '../../utils/checkout';
 
 export function CartAction() {
   const { t } = useTranslation('cart');
@@ -16,16 +17,20 @@ export function CartAction() {
         needsNetwork
         label={t('checkout')}
         amountP={cart.totalP}
-        onPress={() => navigation.navigate(Routes.Checkout)}
+        onPress={() =>
+          navigation.navigate(Routes.Checkout, { seen: asSeen(cart) })
+        }
       />
     );
   }
-  const keepWhatIsLeft = () =>
-    short.forEach(({ product }) => setCartQty(product, product.stock));
   return (
     <>
       <Notice title={t('short.title')} message={t('short.message')} />
-      <Button needsNetwork label={t('short.action')} onPress={keepWhatIsLeft} />
+      <Button
+        needsNetwork
+        label={t('short.action')}
+        onPress={() => keepWhatIsLeft(short)}
+      />
     </>
   );
 }

@@ -1,23 +1,25 @@
-import { discountPercent } from '@potli/rules';
+import { discountPercent, formatRupees } from '@potli/rules';
 import { isShort, MAX_LINE_QTY, maxQtyOf } from '@potli/rules/cart.js';
 import { fullTitle, variantWords } from '@potli/rules/titles.js';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { removeFromCart, setCartQty } from '../../api/cartStore';
-import { Row, StatusPill, Text, Touchable } from '../../components';
+import { Amount, Row, StatusPill, Text, Touchable } from '../../components';
 import { ProductPicture } from '../../components/ProductPicture';
-import { Price } from '../../components/shop';
 import { Stepper } from '../../components/Stepper';
 import { space } from '../../constants/theme';
 import { useOpenProduct } from '../../hooks/useOpenProduct';
 import { showToast } from '../../utils/alerts';
 import { unbroken } from '../../utils/unbroken';
 
-const PICTURE_SIZE = 56;
+const PICTURE_SIZE = 72;
 
 function stockNote(line, t) {
-  const { stock } = line.product;
+  const { stock, status } = line.product;
+  if (status === 'withdrawn') {
+    return { tone: 'negative', label: t('line.withdrawn') };
+  }
   return (
     line.qty >= stock && {
       tone: isShort(line) ? 'negative' : 'caution',
@@ -72,8 +74,13 @@ function Line({ line }) {
   return (
     <View style={styles.line}>
       <Touchable role="link" onPress={open} style={styles.product}>
-        <ProductPicture image={product.images[0]} size={PICTURE_SIZE} />
-        <View style={styles.words}>
+        <ProductPicture
+          image={product.images[0]}
+          size={PICTURE_SIZE}
+          ground="canvas"
+          style={styles.picture}
+        />
+        <View>
           <Text variant="label" numberOfLines={2}>
             {product.title}
           </Text>
@@ -82,8 +89,20 @@ function Line({ line }) {
           </Text>
         </View>
       </Touchable>
-      <Row spread wrap style={styles.underWords}>
-        <Price priceP={priceP * qty} mrpP={mrpP * qty} />
+      <Row spread wrap style={styles.besidePicture}>
+        <View>
+          <Amount amountP={priceP * qty} />
+          {mrpP > priceP && (
+            <Text
+              struck
+              variant="caption"
+              color="quiet"
+              aria-label={`${t('product:mrp')} ${formatRupees(mrpP * qty)}`}
+            >
+              {formatRupees(mrpP * qty)}
+            </Text>
+          )}
+        </View>
         <Stepper
           label={fullTitle(product)}
           value={qty}
@@ -106,12 +125,8 @@ export const CartLine = memo(Line);
 
 const styles = StyleSheet.create({
   line: { gap: space.xs, paddingVertical: space.md },
-  product: {
-    flex: 1,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: space.md,
-  },
-  underWords: { marginLeft: PICTURE_SIZE + space.md },
-  words: { flex: 1 },
+  product: { paddingLeft: PICTURE_SIZE + space.md },
+  // It reaches down beside the price, which lies outside the link.
+  picture: { position: 'absolute', top: 0, left: 0 },
+  besidePicture: { marginLeft: PICTURE_SIZE + space.md },
 });

@@ -7,8 +7,10 @@ import * as Routes from '../../constants/routes.js';
 import { useRefetchOnFocus } from '../../hooks/useRefetchOnFocus';
 import { goToTab } from '../../utils/navigation';
 import { CartAction } from './CartAction';
-import { CartGroup, GroupCheckouts } from './CartGroup';
+import { CartDelivery } from './CartDelivery';
+import { CartGroup } from './CartGroup';
 import { CartSummary } from './CartSummary';
+import { NotAdded } from './NotAdded';
 
 // Each part watches the cart for itself, so that a change draws only what it touches.
 const Contents = memo(() => (
@@ -17,11 +19,11 @@ const Contents = memo(() => (
       <CartGroup key={group} group={group} />
     ))}
     <CartSummary />
-    <GroupCheckouts />
+    <CartDelivery />
   </>
 ));
 
-export function CartScreen() {
+export function CartScreen({ route }) {
   const { t } = useTranslation('cart');
   const query = useCartQuery();
   useRefetchOnFocus(query);
@@ -34,6 +36,7 @@ export function CartScreen() {
       onRefresh={query.refetch}
       footer={!isEmpty && <CartAction />}
     >
+      <NotAdded lines={route.params?.notAdded} />
       <QueryState
         query={query}
         skeleton={<SkeletonRows count={3} height={132} />}

@@ -1,49 +1,60 @@
 import { useTranslation } from 'react-i18next';
-import { useCart } from '../../api/cartStore';
-import { AmountRow, Card, Divider, Text } from '../../components';
-import { MemberPerkNote } from '../../components/shop';
+import { StyleSheet, View } from 'react-native';
+import { setCartCoupon, useCart } from '../../api/cartStore';
+import { Card, Disc, Logo, Row, Text } from '../../components';
+import { CouponRow } from '../../components/coupons';
+import { MemberPerkNote, OrderSums } from '../../components/shop';
+import { colors, radii, space } from '../../constants/theme';
+
+function Savings({ savedP }) {
+  const { t } = useTranslation('cart');
+  return (
+    savedP > 0 && (
+      <Row accessible gap="md" style={styles.savings}>
+        <Disc size={40} color="navy">
+          <Logo size={24} />
+        </Disc>
+        <View style={styles.words}>
+          <Text variant="strong">{t('summary.saved', { savedP })}</Text>
+          <Text variant="caption">{t('summary.staysWithYou')}</Text>
+        </View>
+      </Row>
+    )
+  );
+}
 
 export function CartSummary() {
   const { t } = useTranslation('cart');
   const cart = useCart();
-  const {
-    savingsP,
-    deliveryFeeP,
-    cashbackP,
-    missingForFreeDeliveryP: missingP,
-  } = cart;
-  const free = { value: t('summary.free'), color: 'positive' };
+  const { cashbackP, missingForFreeDeliveryP: missingP } = cart;
   return (
-    <Card>
-      <AmountRow
-        label={t('summary.mrp', { count: cart.itemCount })}
-        amountP={cart.mrpP}
-      />
-      {savingsP > 0 && (
-        <AmountRow
-          label={t('summary.discount')}
-          amountP={-savingsP}
-          color="positive"
-        />
-      )}
-      <AmountRow
-        label={t('summary.delivery')}
-        amountP={deliveryFeeP}
-        {...(deliveryFeeP === 0 && free)}
-      />
-      {missingP > 0 && (
-        <Text variant="caption" color="caution">
-          {t('summary.missing', { missingP })}
-        </Text>
-      )}
-      <MemberPerkNote cart={cart} />
-      <Divider />
-      <AmountRow total label={t('summary.total')} amountP={cart.totalP} />
-      {cashbackP > 0 && (
-        <Text variant="caption" color="quiet">
-          {t('summary.cashback', { cashbackP })}
-        </Text>
-      )}
-    </Card>
+    <>
+      <CouponRow cart={cart} onChoose={setCartCoupon} />
+      <Card paper>
+        <OrderSums totals={cart}>
+          {missingP > 0 && (
+            <Text variant="caption" color="caution">
+              {t('summary.missing', { missingP })}
+            </Text>
+          )}
+          <MemberPerkNote cart={cart} />
+        </OrderSums>
+        {cashbackP > 0 && (
+          <Text variant="caption" color="quiet">
+            {t('summary.cashback', { cashbackP })}
+          </Text>
+        )}
+      </Card>
+      <Savings savedP={cart.savingsP + cart.couponP} />
+    </>
   );
 }
+
+const styles = StyleSheet.create({
+  savings: {
+    padding: space.md,
+    borderRadius: radii.card,
+    backgroundColor: colors.brass,
+  },
+  words: { flex: 1 },
+});

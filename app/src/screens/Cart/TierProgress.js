@@ -41,13 +41,13 @@ function Stop({ tier, isReached }) {
 }
 
 /** The cashback that a grocery basket earns, and what is missing for the next tier. */
-export function TierProgress({ groceryP, style }) {
+export function TierProgress({ groceryP }) {
   const { t } = useTranslation('cart');
   const cashbackP = cashbackFor(groceryP);
   const next = nextCashbackTier(groceryP);
   const width = `${Math.min(groceryP / FULL_BAR_P, 1) * 100}%`;
   return (
-    <View style={[styles.card, style]}>
+    <View style={styles.tiers}>
       <Row accessible gap="xs" spread wrap>
         <Text variant="strong" color="positive">
           {cashbackP > 0 ? t('tier.earned', { cashbackP }) : t('tier.none')}
@@ -74,12 +74,7 @@ export function TierProgress({ groceryP, style }) {
 }
 
 const styles = StyleSheet.create({
-  card: {
-    gap: space.sm,
-    padding: space.md,
-    borderRadius: radii.field,
-    backgroundColor: colors.paper,
-  },
+  tiers: { gap: space.sm, paddingVertical: space.md },
   stops: { flexDirection: 'row' },
   track: {
     position: 'absolute',

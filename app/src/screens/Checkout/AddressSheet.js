@@ -18,7 +18,7 @@ export function AddressSheet({ addresses, delivery }) {
         />
       }
     >
-      <Card divided>
+      <Card divided paper>
         {addresses.map(address => (
           <AddressRow
             key={address.id}

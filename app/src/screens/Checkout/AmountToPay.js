@@ -1,27 +1,29 @@
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
-import { AmountRow } from '../../components';
+import { Hint, Notice } from '../../components';
+import { errorMessage } from '../../i18n';
 
-export function AmountToPay({ subtotalP, deliveryFeeP, walletP }) {
+/** What sits above the pay button: the total with what is in it, and why a chosen method cannot pay it. */
+export function AmountToPay({ totalP, feeP, gstP, choice }) {
   const { t } = useTranslation('checkout');
-  const totalP = subtotalP + deliveryFeeP;
+  const { walletP, ruledOut } = choice;
+  const context = [feeP > 0 && 'fee', gstP > 0 && 'gst']
+    .filter(Boolean)
+    .join('_');
+  const parts = [
+    t('total.sum', { context, totalP, feeP, gstP }),
+    walletP > 0 && walletP < totalP && t('total.fromWallet', { walletP }),
+  ];
   return (
-    <View>
-      <AmountRow
-        label={
-          deliveryFeeP > 0
-            ? t('total.withFee', { subtotalP, deliveryFeeP })
-            : t('total.free')
-        }
-        amountP={totalP}
-      />
-      {walletP > 0 && walletP < totalP && (
-        <AmountRow
-          label={t('total.fromWallet')}
-          amountP={-walletP}
-          color="positive"
+    <>
+      {ruledOut && (
+        <Notice
+          title={t('ruledOut', {
+            method: t(`payment:picker.methods.${ruledOut.name}`),
+          })}
+          message={errorMessage(ruledOut.refusal)}
         />
       )}
-    </View>
+      <Hint>{parts.filter(Boolean).join(' · ')}</Hint>
+    </>
   );
 }

@@ -3,36 +3,26 @@ import { Button } from '../../components';
 import { PayButton } from '../../components/payment';
 import { AmountToPay } from './AmountToPay';
 
-function missingStep({ address, option, slot, addAddress, openSheet }, t) {
-  if (!address) {
-    return { label: t('address.add'), onPress: addAddress };
-  }
-  if (!address.served) {
-    return {
+/** The total and the pay button, or in its place whatever must be chosen first. */
+export function CheckoutAction({ delivery, choice, isBusy, onPlace }) {
+  const { t } = useTranslation('checkout');
+  const { addAddress, editAddress, openSheet } = delivery;
+  const step = {
+    address: { label: t('address.add'), onPress: addAddress },
+    state: { label: t('addresses:editTitle'), onPress: editAddress },
+    servedAddress: {
       label: t('address.chooseAnother'),
       onPress: () => openSheet('address'),
-    };
-  }
-  return option.type === 'slot' && !slot
-    ? { label: t('slot.title'), onPress: () => openSheet('slot') }
-    : null;
-}
-
-/** The total and the pay button, or in its place whatever must be chosen first. */
-export function CheckoutAction({ cart, delivery, choice, isPlacing, onPlace }) {
-  const { t } = useTranslation('checkout');
-  const step = missingStep(delivery, t);
+    },
+    slot: { label: t('slot.title'), onPress: () => openSheet('slot') },
+  }[delivery.missing];
   return (
     <>
-      <AmountToPay
-        subtotalP={cart.subtotalP}
-        deliveryFeeP={delivery.option.feeP}
-        walletP={choice.walletP}
-      />
+      <AmountToPay {...delivery.option} choice={choice} />
       {step ? (
         <Button needsNetwork {...step} />
       ) : (
-        <PayButton choice={choice} loading={isPlacing} onPress={onPlace} />
+        <PayButton choice={choice} loading={isBusy} onPress={onPlace} />
       )}
     </>
   );

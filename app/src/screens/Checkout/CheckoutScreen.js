@@ -1,74 +1,57 @@
 import { PAY_METHODS } from '@potli/rules/payMethods.js';
 import { useTranslation } from 'react-i18next';
-import { useCheckout } from '../../api/checkout';
 import {
+  ErrorNotice,
   Hint,
   Notice,
   QueryState,
   Screen,
   SkeletonRows,
 } from '../../components';
+import { CouponRow } from '../../components/coupons';
 import { PayMethodPicker } from '../../components/payment';
 import * as Routes from '../../constants/routes.js';
 import { useMethodChoice } from '../../hooks/useMethodChoice';
-import { useRefetchOnFocus } from '../../hooks/useRefetchOnFocus';
 import { goToTab } from '../../utils/navigation';
-import { AddressSheet } from './AddressSheet';
+import { BuyerRow } from './BuyerRow';
+import { ChangesSheet } from './ChangesSheet';
 import { CheckoutAction } from './CheckoutAction';
-import { DeliveryCard } from './DeliveryCard';
-import { OrderProblem } from './OrderProblem';
-import { OrderSummary } from './OrderSummary';
-import { SlotSheet } from './SlotSheet';
-import { useDelivery } from './useDelivery';
+import { OrderCard } from './OrderCard';
+import { SplitOrderRow } from './SplitOrderRow';
+import { useOrderDraft } from './useOrderDraft';
 import { usePlaceOrder } from './usePlaceOrder';
 
-const asOrderLine = ({ product: { title, options, images }, ...line }) => ({
-  ...line,
-  title,
-  options,
-  image: images[0],
-});
-
-export function CheckoutScreen({ navigation, route }) {
+export function CheckoutScreen({ navigation }) {
   const { t } = useTranslation('checkout');
-  const group = route.params?.group;
-  const query = useCheckout(group);
-  useRefetchOnFocus(query);
-  const page = query.data;
+  const draft = useOrderDraft();
+  const { query, page, totals, delivery, news } = draft;
   const hasGoods = page?.cart.lines.length > 0;
-  const delivery = useDelivery(page);
   const choice = useMethodChoice({
-    amountP: hasGoods ? delivery.totalP : undefined,
+    amountP: hasGoods ? totals.totalP : undefined,
     methods: PAY_METHODS,
     preferred: page?.lastPayMethod,
+    refusals: { cod: delivery?.option.cashRefusal },
   });
-  const placing = usePlaceOrder(page?.pendingPaymentId);
+  const placing = usePlaceOrder(draft, choice);
+  const { problem, outOfStockIds } = placing;
+  // A cart that an order has emptied is not news of this kind.
+  const hasNews =
+    news.changes.length > 0 &&
+    !placing.isPending &&
+    (hasGoods || outOfStockIds.length > 0);
 
-  async function placeOrder() {
-    const how = await choice.confirm();
-    if (how) {
-      const request = {
-        group,
-        addressId: delivery.address.id,
-        deliveryType: delivery.option.type,
-        slotStart: delivery.slot?.start,
-        payMethod: how.method,
-        totalP: delivery.totalP,
-      };
-      placing.mutate({ request, how, lines: page.cart.lines });
-    }
-  }
-
-  const footer = (hasGoods || placing.isError) && (
+  const footer = (hasGoods || problem) && (
     <>
-      <OrderProblem placing={placing} />
+      <ErrorNotice
+        error={problem}
+        onRetry={problem?.isRefusal ? undefined : placing.place}
+      />
       {hasGoods && (
         <CheckoutAction
-          cart={page.cart}
           delivery={delivery}
           choice={choice}
-          isPlacing={placing.isPending}
-          onPlace={placeOrder}
+          isBusy={placing.isPending || query.isPlaceholderData}
+          onPlace={placing.place}
         />
       )}
     </>
@@ -90,34 +73,43 @@ export function CheckoutScreen({ navigation, route }) {
           },
         }}
       >
-        {({ pendingPaymentId }) => (
+        {({ cart, pendingPaymentId: id, lastBuyer }) => (
           <>
-            {pendingPaymentId && (
+            {id && (
               <Notice
                 title={t('pending.title')}
                 message={t('pending.message')}
                 action={{
                   label: t('pending.action'),
-                  onPress: () =>
-                    navigation.navigate(Routes.Payment, {
-                      id: pendingPaymentId,
-                    }),
+                  onPress: () => navigation.navigate(Routes.Payment, { id }),
                 }}
               />
             )}
-            <DeliveryCard cart={page.cart} delivery={delivery} />
+            <OrderCard page={page} totals={totals} delivery={delivery} />
+            <SplitOrderRow cart={cart} delivery={delivery} />
             <PayMethodPicker choice={choice} />
-            <OrderSummary order={{ lines: page.cart.lines.map(asOrderLine) }} />
-            {page.cart.cashbackP > 0 && (
-              <Hint>{t('cart:summary.cashback', page.cart)}</Hint>
+            <CouponRow cart={totals} onChoose={draft.chooseCoupon} />
+            {(totals.gstP > 0 || draft.buyer) && (
+              <BuyerRow
+                buyer={draft.buyer}
+                lastBuyer={lastBuyer}
+                onChange={draft.setBuyer}
+              />
             )}
-            <AddressSheet addresses={page.addresses} delivery={delivery} />
-            {delivery.sheet === 'slot' && (
-              <SlotSheet page={page} delivery={delivery} />
+            {cart.cashbackP > 0 && (
+              <Hint>{t('cart:summary.cashback', cart)}</Hint>
             )}
           </>
         )}
       </QueryState>
+      {hasNews && (
+        <ChangesSheet
+          news={news}
+          totals={totals}
+          outOfStockIds={outOfStockIds}
+          onPay={placing.canGoOn ? placing.place : undefined}
+        />
+      )}
     </Screen>
   );
 }

@@ -44,10 +44,18 @@ function Confirmation({ order: { deliveryDay, slotStart, slotEnd } }) {
   );
 }
 
-function Amounts({ order: { deliveryFeeP, totalP, cashbackP, payMethod } }) {
+function Amounts({ order }) {
   const { t } = useTranslation('checkout');
+  const { couponP, deliveryFeeP, totalP, cashbackP, payMethod } = order;
   return (
     <View style={styles.amounts}>
+      {couponP > 0 && (
+        <AmountRow
+          label={t('cart:summary.coupon', { code: order.couponCode })}
+          amountP={-couponP}
+          color="positive"
+        />
+      )}
       {deliveryFeeP > 0 && (
         <AmountRow label={t('cart:summary.delivery')} amountP={deliveryFeeP} />
       )}

@@ -16,8 +16,13 @@ import { useMethodChoice } from '../../hooks/useMethodChoice';
 import { useRefetchOnFocus } from '../../hooks/useRefetchOnFocus';
 import { formatTime } from '../../utils/dates';
 import { AmountToPay } from './AmountToPay';
+import { OrderDelivery } from './OrderDelivery';
 import { OrderSummary } from './OrderSummary';
 import { paymentFor, refreshIfRefused } from './usePlaceOrder';
+
+// Ids sort by creation.
+const latestOf = payments =>
+  [...payments].sort((a, b) => (a.id < b.id ? 1 : -1))[0];
 
 export function PayOrderScreen({ navigation, route }) {
   const { t } = useTranslation('checkout');
@@ -30,6 +35,7 @@ export function PayOrderScreen({ navigation, route }) {
     amountP: order?.totalP,
     methods: PAY_METHODS,
     preferred: order?.payMethod,
+    like: order && latestOf(order.payments),
   });
   const { makeAttempt } = useAttempt();
   const paying = useMutation({
@@ -71,9 +77,9 @@ export function PayOrderScreen({ navigation, route }) {
     <>
       <ErrorNotice error={paying.error} />
       <AmountToPay
-        subtotalP={order.subtotalP}
-        deliveryFeeP={order.deliveryFeeP}
-        walletP={choice.walletP}
+        totalP={order.totalP}
+        feeP={order.deliveryFeeP}
+        choice={choice}
       />
       <PayButton choice={choice} loading={paying.isPending} onPress={pay} />
     </>
@@ -95,6 +101,7 @@ export function PayOrderScreen({ navigation, route }) {
               title={t('payOrder.held', { time: formatTime(payBy) })}
               message={t('payOrder.choose')}
             />
+            <OrderDelivery order={order} />
             <PayMethodPicker choice={choice} />
             <OrderSummary order={order} />
           </>

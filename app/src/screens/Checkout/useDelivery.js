@@ -1,30 +1,50 @@
-import { useNavigation, useRoute } from '@react-navigation/native';
+import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import * as Routes from '../../constants/routes.js';
-import { worthOffering } from '../../utils/delivery';
+import { deliveryPromise, worthOffering } from '../../utils/delivery';
+
+function whatIsMissing({ address, option, slot }) {
+  if (!address) {
+    return 'address';
+  }
+  if (address.refusal) {
+    return address.refusal.code === 'addressNeedsState'
+      ? 'state'
+      : 'servedAddress';
+  }
+  return option.type === 'slot' && !slot ? 'slot' : null;
+}
 
 /** The chosen address, option and slot, read against the checkout `page` as the server last gave it. */
 export function useDelivery(page) {
   const navigation = useNavigation();
-  const { params } = useRoute();
-  const [chosen, setChosen] = useState({ type: 'standard' });
+  const [chosen, setChosen] = useState({});
   const [sheet, setSheet] = useState(null);
   if (!page) {
     return null;
   }
 
-  const addressId = params?.addressId ?? page.addressId;
+  const address = page.addresses.find(({ id }) => id === page.addressId);
   const options = worthOffering(page.deliveryOptions);
-  const option = options.find(({ type }) => type === chosen.type) ?? options[0];
+  const ofType = wanted => options.find(({ type }) => type === wanted);
+  const option = ofType(chosen.type) ?? ofType(deliveryPromise(options).type);
+  const slot = page.slots.find(
+    ({ start, left }) => start === chosen.slotStart && left > 0,
+  );
   const closeSheet = () => setSheet(null);
+
+  function openAddressForm(id) {
+    closeSheet();
+    navigation.navigate(Routes.AddressForm, { id, returnTo: Routes.Checkout });
+  }
+
   return {
-    address: page.addresses.find(({ id }) => id === addressId),
+    chosen,
+    address,
     options,
     option,
-    slot: page.slots.find(
-      ({ start, left }) => start === chosen.slotStart && left > 0,
-    ),
-    totalP: page.cart.subtotalP + option.feeP,
+    slot,
+    missing: whatIsMissing({ address, option, slot }),
     sheet,
     openSheet: setSheet,
     closeSheet,
@@ -36,9 +56,7 @@ export function useDelivery(page) {
       navigation.setParams({ addressId: id });
       closeSheet();
     },
-    addAddress() {
-      closeSheet();
-      navigation.navigate(Routes.AddressForm, { returnTo: Routes.Checkout });
-    },
+    addAddress: () => openAddressForm(),
+    editAddress: () => openAddressForm(address.id),
   };
 }

@@ -11,15 +11,17 @@ import { Stepper } from '../../components/Stepper';
 import * as Routes from '../../constants/routes.js';
 import { space } from '../../constants/theme';
 import { haptics } from '../../device/haptics';
+import { useBuyNow } from '../../hooks/useBuyNow';
 
 /** Once the product is in the cart the stepper is the cart's own, so nothing is added twice. */
 export function BuyBar({ product }) {
   const { t } = useTranslation('product');
   const navigation = useNavigation();
   const [wanted, setWanted] = useState(1);
-  const isInCart = useCartQty(product.id) > 0;
+  const buyNow = useBuyNow();
+  const inCart = useCartQty(product.id);
   const max = maxQtyOf(product);
-  const qty = Math.min(wanted, max);
+  const qty = Math.min(inCart || wanted, max);
 
   function add() {
     haptics.success();
@@ -27,40 +29,48 @@ export function BuyBar({ product }) {
     setWanted(1);
   }
 
-  if (isInCart) {
-    return (
+  if (max === 0 && inCart === 0) {
+    return <Button disabled label={t('soldOut')} />;
+  }
+  const cartAction =
+    inCart > 0
+      ? {
+          icon: 'cart-check',
+          label: t('cart.goTo'),
+          onPress: () => navigation.navigate(Routes.Cart),
+        }
+      : { icon: 'cart-plus', label: t('cart.add'), onPress: add };
+  return (
+    <>
       <Row gap="md">
-        <AddToCart product={product} stepperStyle={styles.stepper} />
+        {inCart > 0 ? (
+          <AddToCart product={product} stepperStyle={styles.stepper} />
+        ) : (
+          <Stepper
+            label={fullTitle(product)}
+            value={qty}
+            min={1}
+            max={max}
+            onChange={setWanted}
+            style={styles.stepper}
+          />
+        )}
         <Button
-          icon="cart-check"
-          variant="brass"
-          label={t('cart.goTo')}
-          onPress={() => navigation.navigate(Routes.Cart)}
+          compact
+          variant="secondary"
+          {...cartAction}
           style={styles.button}
         />
       </Row>
-    );
-  }
-  if (max === 0) {
-    return <Button disabled label={t('soldOut')} />;
-  }
-  return (
-    <Row gap="md">
-      <Stepper
-        label={fullTitle(product)}
-        value={qty}
-        min={1}
-        max={max}
-        onChange={setWanted}
-        style={styles.stepper}
-      />
-      <Button
-        icon="cart-plus"
-        label={t('cart.add')}
-        onPress={add}
-        style={styles.button}
-      />
-    </Row>
+      {max > 0 && (
+        <Button
+          compact
+          needsNetwork
+          label={t('cart.buyNow')}
+          onPress={() => buyNow(product, qty)}
+        />
+      )}
+    </>
   );
 }
 

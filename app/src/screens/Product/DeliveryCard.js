@@ -5,18 +5,23 @@ import { useTranslation } from 'react-i18next';
 import { useMe } from '../../api/account';
 import { BandedCard, ListRow, QueryState, Skeleton } from '../../components';
 import { useJoinAction } from '../../hooks/useJoinAction';
+import { errorMessage } from '../../i18n';
 import { askAboutPincode, useAskedPincode } from '../../stores/askedPincode';
 import { formatDate } from '../../utils/dates';
 import { deliveryPromise } from '../../utils/delivery';
 import { PincodeSheet } from './PincodeSheet';
 
-function Arrival({ estimate: { served, options } }) {
+function Arrival({ estimate: { served, refusal, options, takesCash } }) {
   const { t } = useTranslation('product');
   if (!served) {
     return (
       <ListRow
         icon="map-marker-off-outline"
-        title={t('delivery.notServed')}
+        title={
+          refusal?.code === 'groceriesNotServed'
+            ? errorMessage(refusal)
+            : t('delivery.notServed')
+        }
         subtitle={t('delivery.tryAnother')}
         subtitleColor="caution"
       />
@@ -26,7 +31,9 @@ function Arrival({ estimate: { served, options } }) {
   const date = formatDate(day);
   const notes = [
     feeP > 0 && t('delivery.freeFrom', { fromP: FREE_DELIVERY_FROM_P }),
-    sooner && t('delivery.orTomorrow', sooner),
+    sooner &&
+      t('delivery.orSooner', { ...sooner, date: formatDate(sooner.day) }),
+    takesCash === false && t('checkout:errors.codNotOffered'),
   ];
   return (
     <ListRow

@@ -1,5 +1,6 @@
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useWithOwnHolds } from '../../api/cartStore';
 import { useRatings } from '../../api/ratings';
 import {
   reportView,
@@ -38,7 +39,7 @@ function ProductPage({ id, card }) {
   const delivery = useDeliveryEstimate(variantId, useAskedPincode());
   const ratings = useRatings(id);
   const related = useRelated(id);
-  const product = query.data;
+  const product = useWithOwnHolds(query.data);
   useRefetchOnFocus(query);
   useEffect(() => {
     reportView(variantId);

@@ -6,7 +6,7 @@ import {
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useOrder } from '../../api/orders';
-import { useWatchedPayment } from '../../api/payments';
+import { usePolledPayment } from '../../api/payments';
 import { useOpenTicket } from '../../api/support';
 import {
   BandedCard,
@@ -59,7 +59,7 @@ function AboutOrder({ id, claim, onClaim }) {
 
 function AboutPayment({ id }) {
   return (
-    <QueryState compact query={useWatchedPayment(id)}>
+    <QueryState compact query={usePolledPayment(id)}>
       {payment => (
         <Card divided paper>
           <ListRow {...paymentRow(payment)} />

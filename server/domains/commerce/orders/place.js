@@ -55,12 +55,12 @@ export async function createOrder(ctx, userId, body) {
       return storeOrder(ctx, draft);
     });
   } catch (error) {
-    if (!(error instanceof ApiError)) {
-      throw error;
-    }
     const repeat = await repeatOf(ctx, request);
     if (repeat) {
       return repeat;
+    }
+    if (!(error instanceof ApiError)) {
+      throw error;
     }
     // A good draft that cannot be stored has lost a race. Drafting again says exactly what is left.
     const refusal = draft

@@ -1,0 +1,17 @@
+import { formatRupees } from '@potli/rules';
+import { Text } from './Text';
+
+const PAISE_VARIANTS = { heading: 'caption', title: 'label' };
+
+/** A prominent amount, with its paise set smaller. */
+export function Amount({ amountP, variant = 'heading', color, ...text }) {
+  const [whole, paise] = formatRupees(amountP).split('.');
+  return (
+    <Text variant={variant} color={color} {...text}>
+      {whole}
+      <Text variant={PAISE_VARIANTS[variant]} weight="medium" color={color}>
+        .{paise}
+      </Text>
+    </Text>
+  );
+}

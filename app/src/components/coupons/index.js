@@ -1,0 +1,1 @@
+export { CouponRow } from './CouponRow';

@@ -2,7 +2,10 @@ import { randomUUID } from 'node:crypto';
 import { EventEmitter, once } from 'node:events';
 import { HubConnectionBuilder, LogLevel } from '@microsoft/signalr';
 import { rupees, sumOf } from '../rules/money.js';
-import { refundUnderGuarantee } from '../server/domains/commerce/index.js';
+import {
+  cancelLines,
+  refundUnderGuarantee,
+} from '../server/domains/commerce/index.js';
 import { placeOrder } from './orders.js';
 import { addProducts } from './products.js';
 
@@ -35,7 +38,11 @@ export async function sell(potli, goods, { place = placeOrder, ...how } = {}) {
     orderId,
     lines,
     read: () => shopper.get(path),
-    cancel: () => shopper.post(`${path}/cancel`),
+    invoices: async () => (await shopper.get(`${path}/invoices`)).items,
+    units: (line, qty) => ({ lines: [{ ...lines[line], qty }] }),
+    cancel: request => shopper.post(`${path}/cancel`, request),
+    cancelByStaff: request =>
+      cancelLines(potli.ctx, { orderId, reason: 'Out of stock', ...request }),
     sendBack: request =>
       shopper.post(`${path}/return`, { reason: 'Damaged', ...request }),
     advance: status => advanceTo(potli, order, status),
@@ -58,7 +65,7 @@ export async function sell(potli, goods, { place = placeOrder, ...how } = {}) {
   };
 }
 
-/** Microsoft's own client on the hub. `next(name)` waits for `orderStatus`, `notice`, `reconnected` or `closed`. */
+/** Microsoft's own client on the hub. `next(name)` waits for a call of the server’s, `reconnected` or `closed`. */
 export async function listenToHub(url, accessTokenFactory) {
   const connection = new HubConnectionBuilder()
     .withUrl(`${url}/hubs/orderStatus`, { accessTokenFactory })
@@ -71,9 +78,11 @@ export async function listenToHub(url, accessTokenFactory) {
     changes.push(change);
     events.emit('orderStatus', change);
   });
-  connection.on('notice', notice => {
-    events.emit('notice', notice);
-  });
+  for (const name of ['notice', 'orderChanged']) {
+    connection.on(name, message => {
+      events.emit(name, message);
+    });
+  }
   connection.onreconnected(() => events.emit('reconnected'));
   connection.onclose(() => events.emit('closed'));
   await connection.start();

@@ -72,8 +72,13 @@ export async function openConsole(
     follow: name => page.getByRole('link', { name }).first().click(),
     press: async name =>
       (await inFront()).getByRole('button', { name, exact: true }).click(),
-    fill: async (label, text) =>
-      (await inFront()).getByLabel(label, { exact: true }).fill(text),
+    async fill(label, text) {
+      const field = (await inFront()).getByLabel(label, { exact: true });
+      const isSelect = await field.evaluate(
+        ({ tagName }) => tagName === 'SELECT',
+      );
+      await (isSelect ? field.selectOption(text) : field.fill(text));
+    },
 
     /** Presses `button`, fills the dialog's fields by label, confirms, and waits for it to close. */
     async act(button, fields = {}) {

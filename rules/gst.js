@@ -1,5 +1,10 @@
 import { rupees, sumOf } from './money.js';
-import { netOfUnits, spreadDeliveryFee } from './orderPricing.js';
+import {
+  netOf,
+  netOfUnits,
+  spreadDeliveryFee,
+  unitsOf,
+} from './orderPricing.js';
 
 // Prices include tax. Rates are in hundredths of a per cent: 1800 is 18%.
 
@@ -103,17 +108,9 @@ export function creditNoteLines(lines, qtyOf, taxes) {
       const old = splitTax(before[place], line.rateBp, taxes);
       const now = splitTax(after[place], line.rateBp, taxes);
       const amounts = amountsBy(name => now[name] - old[name]);
-      const qty = qtyOf(line);
-      const goodsP =
-        netOfUnits(line, line.creditedQty + qty) -
-        netOfUnits(line, line.creditedQty);
-      return {
-        ...line,
-        ...amounts,
-        qty,
-        couponP: line.priceP * qty - goodsP,
-        deliveryP: amounts.amountP - goodsP,
-      };
+      const { creditedQty } = line;
+      const back = unitsOf(line, creditedQty, creditedQty + qtyOf(line));
+      return { ...back, ...amounts, deliveryP: amounts.amountP - netOf(back) };
     })
     .filter(line => line.qty > 0 || line.amountP > 0);
 }

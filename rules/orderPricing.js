@@ -15,6 +15,13 @@ export const netOf = line => grossOf(line) - (line.couponP ?? 0);
 export const netOfUnits = (line, qty) =>
   Number((BigInt(netOf(line)) * BigInt(qty)) / BigInt(line.qty));
 
+/** A line's units after the first `from`, up to the `to`th, as a line with their share of the coupon. */
+export function unitsOf(line, from, to) {
+  const netP = netOfUnits(line, to) - netOfUnits(line, from);
+  const qty = to - from;
+  return { ...line, qty, couponP: line.priceP * qty - netP };
+}
+
 /** Shares out `amountP` by weight. Spare paise go to the largest remainders, and a tie to the earlier share. */
 export function spread(amountP, weights) {
   if (amountP === 0) {

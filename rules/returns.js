@@ -1,7 +1,16 @@
-import { guaranteeLimit, keptQty } from './refunds.js';
+import { guaranteeLimit, keptQty, qtyIn } from './refunds.js';
 import { addDays, istDay, startOfIstDay } from './time.js';
 
 export const RETURN_DAYS = 10;
+
+export const RETURN_REASONS = [
+  'damaged',
+  'wrongItem',
+  'size',
+  'quality',
+  'notNeeded',
+  'other',
+];
 
 /** The way to the shopper's door. */
 export const DELIVERY_STEPS = [
@@ -30,6 +39,15 @@ export function returnsCloseAt(order) {
 
 export const openReturnOf = order =>
   order.returns.find(({ status }) => status === 'open');
+
+/** The units that have had no refund and are in no open return, as lines. */
+export const unclaimedLines = order =>
+  order.lines
+    .map(line => ({
+      ...line,
+      qty: keptQty(line) - qtyIn(openReturnOf(order)?.lines ?? [], line),
+    }))
+    .filter(line => line.qty > 0);
 
 /** Why a return cannot be asked for at `now`, as a code, or null when it can. */
 export function whyNoReturn(order, now) {

@@ -8,6 +8,7 @@ import cart from './domains/commerce/cart/module.js';
 import coupons from './domains/commerce/coupons/module.js';
 import delivery from './domains/commerce/delivery/module.js';
 import fulfilment from './domains/commerce/fulfilment/module.js';
+import invoices from './domains/commerce/invoices/module.js';
 import orders from './domains/commerce/orders/module.js';
 import ratings from './domains/commerce/ratings/module.js';
 import seller from './domains/commerce/seller/module.js';
@@ -42,7 +43,16 @@ export const DOMAINS = {
   messaging: { notices, mail, hub },
   money: { ledger, bankLinks, payments, attempts, wallet, transfers, history },
   catalogue: { catalogue },
-  commerce: { seller, coupons, delivery, cart, orders, fulfilment, ratings },
+  commerce: {
+    seller,
+    coupons,
+    delivery,
+    cart,
+    orders,
+    invoices,
+    fulfilment,
+    ratings,
+  },
   discovery: { search, recommendations },
   services: { partnerOrders, recharge, bills, flights },
   media: { video, membership },

@@ -24,17 +24,19 @@ import { Ticket } from './pages/Tickets/Ticket.jsx';
 import { Tickets } from './pages/Tickets/Tickets.jsx';
 import { Zones } from './pages/Zones/Zones.jsx';
 
+const FOR_PACKERS = { '/orders': Orders, '/orders/:id': Order };
+
 const FOR_AGENTS = {
+  ...FOR_PACKERS,
   '/tickets': Tickets,
   '/tickets/:id': Ticket,
-  '/orders': Orders,
-  '/orders/:id': Order,
   '/payments': Payments,
   '/payments/:id': Payment,
   '/problems': Problems,
 };
 
 const PAGES = {
+  packer: FOR_PACKERS,
   agent: FOR_AGENTS,
   admin: {
     ...FOR_AGENTS,
@@ -57,7 +59,10 @@ function Workspace({ signedInAs }) {
       <main>
         <Switch>
           <Route path="/">
-            <Redirect to="/tickets" replace />
+            <Redirect
+              to={staff.role === 'packer' ? '/orders' : '/tickets'}
+              replace
+            />
           </Route>
           {Object.entries(PAGES[staff.role]).map(([path, Content]) => (
             <Route key={path} path={path}>

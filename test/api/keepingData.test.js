@@ -114,6 +114,11 @@ for (const [version, snapshot] of [...releases(), ['today', today]]) {
     await advanceTo(reopened, { id: open.cashOrderId }, 'delivered');
     await reopened.advance(0);
 
+    if (version === '0.1.0') {
+      const path = `/orders/${open.deliveredOrderId}/invoices`;
+      assert.deepEqual(await shopper.get(path), { items: [] });
+    }
+
     // Two kettles were kept and paid for online, ₹50 of them from the wallet, and ₹250.50 was sent.
     const { balanceP } = await reopened.bank.get(
       `/statement?phone=${open.phone}`,

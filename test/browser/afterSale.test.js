@@ -102,7 +102,9 @@ test('part of an order is returned for the refund that was shown first', async (
   await app.tap('Request return ₹750.00');
   await app.see('Damaged: The bag was torn');
 
-  await (await openDesk(sale)).act('Receive return');
+  await (
+    await openDesk(sale)
+  ).act('Receive return', { 'Can the goods be sold?': 'none' });
   await app.see('₹750.00 refunded');
   await app.see('Partly refunded');
   assert.equal(await sale.spentAtBankP(), rupees(1350));

@@ -13,6 +13,7 @@ import { potliForTests } from '../support/suite.js';
 const potli = await potliForTests();
 const browser = await browserForTests(potli);
 const MARKUP = '<img src=x onerror=alert(1)> चाय गीली थी';
+const CAN_BE_SOLD = 'Can the goods be sold?';
 
 const open = (path, options) =>
   openConsole(potli, browser, { path, ...options });
@@ -93,7 +94,10 @@ test('a failed delivery and a return are settled, and a cancelled order cannot b
   await lost.advance('shipped');
   await faulty.advance('delivered');
   const desk = await open(`/orders/${lost.orderId}`);
-  await desk.act('Delivery failed', { Reason: 'Nobody home' });
+  await desk.act('Delivery failed', {
+    Reason: 'Nobody home',
+    [CAN_BE_SOLD]: 'all',
+  });
   assert.equal(await lost.spentAtBankP(), 0);
 
   await faulty.sendBack({ reason: MARKUP });
@@ -105,8 +109,9 @@ test('a failed delivery and a return are settled, and a cancelled order cannot b
   await faulty.sendBack();
   await desk.follow('Back to orders');
   await desk.follow(faulty.order.number);
-  await desk.act('Receive return');
+  await desk.act('Receive return', { [CAN_BE_SOLD]: 'none' });
   assert.equal(await faulty.spentAtBankP(), 0);
+  assert.deepEqual([await lost.stock(), await faulty.stock()], [10, 9]);
 
   await desk.go(`/orders/${dropped.orderId}`);
   await desk.press('Mark packed');
@@ -281,6 +286,7 @@ test('when a sign-in runs out, what was typed is still there after signing in ag
   const desk = await open(`/orders/${sale.orderId}`, { staff });
   await desk.press('Delivery failed');
   await desk.fill('Reason', 'The road is flooded');
+  await desk.fill(CAN_BE_SOLD, 'all');
   await potli.advance(12 * HOUR_S);
   await desk.page.evaluate(() =>
     window.dispatchEvent(new Event('visibilitychange')),

@@ -1,6 +1,9 @@
 import assert from 'node:assert/strict';
+import { EventEmitter, once } from 'node:events';
 import { test } from 'node:test';
 import { BASKET, listenToHub, sell } from '../../harness/afterSale.js';
+import { placeOrder } from '../../harness/orders.js';
+import { staffClient } from '../../harness/staff.js';
 import { rupees } from '../../rules/money.js';
 import {
   advanceOrder,
@@ -74,4 +77,41 @@ test('mail and pushes sent by another process reach the inboxes', async t => {
       /has shipped/,
     );
   }
+});
+
+test('two processes number invoices with no gap or repeat, and no checkout waits for a number', async () => {
+  const packer = await staffClient(potli, 'packer');
+  const sales = await tenTimes(async () => {
+    const sale = await sell(potli, BASKET);
+    await sale.advance('packed');
+    return sale;
+  });
+  const [first, ...rest] = sales;
+  const events = new EventEmitter();
+  const holding = ctx.db.transaction(async () => {
+    await advanceOrder(ctx, { orderId: first.orderId, status: 'shipped' });
+    events.emit('numbered');
+    await once(events, 'checkedOut');
+  });
+  await once(events, 'numbered');
+  await placeOrder((await potli.shopper()).at(other.url), first.lines);
+  events.emit('checkedOut');
+  await Promise.all([
+    holding,
+    ...rest.map(({ orderId }, place) =>
+      packer
+        .at(place % 2 ? other.url : potli.urls.api)
+        .post(`/orders/${orderId}/advance`, { status: 'shipped' }),
+    ),
+  ]);
+  const invoices = (
+    await Promise.all(sales.map(sale => sale.invoices()))
+  ).flat();
+  const serials = invoices
+    .map(({ number }) => Number(number.slice(-7)))
+    .sort((a, b) => a - b);
+  assert.deepEqual(
+    serials,
+    sales.map((_sale, place) => serials[0] + place),
+  );
 });

@@ -29,6 +29,7 @@ const buildConnection = () =>
  */
 export function stayOnHub({
   onOrderStatus,
+  onOrderChanged,
   onNotice,
   onConnected,
   onDisconnected,
@@ -54,6 +55,7 @@ export function stayOnHub({
   }
 
   connection.on('orderStatus', onOrderStatus);
+  connection.on('orderChanged', onOrderChanged);
   connection.on('notice', onNotice);
   connection.onclose(tryAgain);
   connect();

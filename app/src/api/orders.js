@@ -69,3 +69,18 @@ export const useRequestReturn = orderId =>
     mutationFn: request => api.post(`/orders/${orderId}/return`, request),
     ...showsTheChange,
   });
+
+export const useCancelItems = orderId =>
+  useMutation({
+    mutationFn: request => api.post(`/orders/${orderId}/cancel`, request),
+    ...showsTheChange,
+  });
+
+/** Fetches the address of an invoice's PDF when it is wanted, since an address soon expires. */
+export const useInvoiceLink = orderId =>
+  useMutation({
+    async mutationFn(invoiceId) {
+      const { items } = await api.get(`/orders/${orderId}/invoices`);
+      return items.find(({ id }) => id === invoiceId).pdfUrl;
+    },
+  });

@@ -18,6 +18,7 @@ export const Billers = 'Billers';
 export const PayBill = 'PayBill';
 export const BillStatus = 'BillStatus';
 
+export const CancelItems = 'CancelItems';
 export const Cart = 'Cart';
 
 export const Checkout = 'Checkout';

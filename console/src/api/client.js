@@ -33,11 +33,15 @@ async function send(path, { headers, ...options }) {
   });
 }
 
+const asJson = (method, body) => ({
+  method,
+  headers: body && { 'content-type': 'application/json' },
+  body: JSON.stringify(body),
+});
+
 async function sendJson(method, path, body) {
   const response = await send(path, {
-    method,
-    headers: body && { 'content-type': 'application/json' },
-    body: JSON.stringify(body),
+    ...asJson(method, body),
     signal: AbortSignal.timeout(TIME_OUT_MS),
   });
   return response.json();
@@ -56,8 +60,10 @@ export const api = {
     return response.json();
   },
 
-  async download(path, fileName) {
-    const href = URL.createObjectURL(await (await send(path, {})).blob());
+  /** With a `body`, the file is asked for by POST. */
+  async download(path, fileName, body) {
+    const response = await send(path, asJson(body ? 'POST' : 'GET', body));
+    const href = URL.createObjectURL(await response.blob());
     Object.assign(document.createElement('a'), {
       href,
       download: fileName,

@@ -2,13 +2,14 @@ import { mdiMagnify } from '@mdi/js';
 import { useForm } from 'react-hook-form';
 import { Link, useLocation, useSearchParams } from 'wouter';
 import { withQuery } from '../api/client.js';
+import { formatCount } from '../utils/words.js';
 import { Button } from './Button.jsx';
 
 /** Filters live in the address, so that Back, reload and a pasted link all keep them. */
 export const useFilters = () => Object.fromEntries(useSearchParams()[0]);
 
 export const Count = ({ value }) =>
-  value > 0 && <span className="count">{value > 99 ? '99+' : value}</span>;
+  value > 0 && <span className="count">{formatCount(value)}</span>;
 
 export const Tabs = ({ path, tabs, current }) => (
   <nav className="row" aria-label="Status">

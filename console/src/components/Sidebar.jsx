@@ -33,6 +33,7 @@ function Item({ href, icon, count, children }) {
 
 export function Sidebar({ staff }) {
   const { data: counts = {} } = useRecord('/counts');
+  const isPacker = staff.role === 'packer';
   const signOut = useMutation({
     mutationFn: () =>
       api
@@ -44,9 +45,11 @@ export function Sidebar({ staff }) {
       <div>
         <Brand />
         <nav aria-label="Main">
-          <Item href="/tickets" icon={mdiForumOutline} count={counts.tickets}>
-            Tickets
-          </Item>
+          {!isPacker && (
+            <Item href="/tickets" icon={mdiForumOutline} count={counts.tickets}>
+              Tickets
+            </Item>
+          )}
           <Item
             href="/orders"
             icon={mdiPackageVariantClosed}
@@ -54,12 +57,20 @@ export function Sidebar({ staff }) {
           >
             Orders
           </Item>
-          <Item href="/payments" icon={mdiCurrencyInr}>
-            Payments
-          </Item>
-          <Item href="/problems" icon={mdiAlertOutline} count={counts.problems}>
-            Problems
-          </Item>
+          {!isPacker && (
+            <>
+              <Item href="/payments" icon={mdiCurrencyInr}>
+                Payments
+              </Item>
+              <Item
+                href="/problems"
+                icon={mdiAlertOutline}
+                count={counts.problems}
+              >
+                Problems
+              </Item>
+            </>
+          )}
           {staff.role === 'admin' && (
             <>
               <Item href="/products" icon={mdiTagOutline}>

@@ -1,10 +1,18 @@
 import { formatRupees } from '@potli/rules';
+import { unitsIn } from '@potli/rules/cart.js';
 import { formatTime } from './time.js';
 import { formatCount, joinFacts, ORDER_STATES, ROLES } from './words.js';
 
 const fromTo = (name, oldP, newP) =>
   oldP !== newP &&
   `${name} from ${formatRupees(oldP)} to ${formatRupees(newP)}`;
+
+function fateOfGoods({ restock, writeOff }) {
+  if (writeOff) {
+    return `${unitsIn(writeOff)} written off`;
+  }
+  return restock !== undefined && (restock ? 'Restocked' : 'Written off');
+}
 
 /** Each gives a label, then the facts to show under it. */
 const WORDING = {
@@ -20,11 +28,21 @@ const WORDING = {
     courier,
     trackingNumber,
   ],
-  'order.deliveryFailed': ({ reason }) => [
-    'Recorded a failed delivery',
-    reason,
+  'order.linesCancelled': details => [
+    'Cancelled items',
+    details.reason,
+    fateOfGoods(details),
   ],
-  'order.returnReceived': () => ['Received a return'],
+  'order.deliveryFailed': details => [
+    'Recorded a failed delivery',
+    details.reason,
+    fateOfGoods(details),
+  ],
+  'order.returnReceived': details => [
+    'Received a return',
+    fateOfGoods(details),
+  ],
+  'orders.exported': ({ count }) => ['Exported orders', formatCount(count)],
   'order.returnRejected': ({ reason }) => ['Rejected a return', reason],
   'order.refunded': ({ reason }) => ['Refunded under the guarantee', reason],
   'product.repriced': ({ oldPriceP, priceP, oldMrpP, mrpP }) => [

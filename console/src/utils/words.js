@@ -14,6 +14,17 @@ export const ORDER_STATES = {
   returnRequested: ['Return requested', 'caution'],
   returned: ['Returned'],
   refunded: ['Refunded'],
+  partlyRefunded: ['Partly refunded'],
+  late: ['Late', 'negative'],
+};
+
+export const RETURN_REASONS = {
+  damaged: 'Damaged',
+  wrongItem: 'Wrong item',
+  size: 'Doesn’t fit',
+  quality: 'Poor quality',
+  notNeeded: 'No longer needed',
+  other: 'Other',
 };
 
 export const RETURN_STATES = {
@@ -92,6 +103,7 @@ export const CLAIMS = {
 
 export const REFUND_REASONS = {
   cancelled: 'Cancelled',
+  itemsCancelled: 'Cancelled items',
   deliveryFailed: 'Failed delivery',
   returned: 'Return',
   partnerFailed: 'Refused by the operator, biller or airline',
@@ -99,7 +111,11 @@ export const REFUND_REASONS = {
   paidLate: 'Paid too late',
 };
 
-export const ROLES = { agent: 'Agent', admin: 'Administrator' };
+export const ROLES = {
+  packer: 'Packer',
+  agent: 'Agent',
+  admin: 'Administrator',
+};
 
 export const formatCount = count => count.toLocaleString('en-IN');
 

@@ -15,7 +15,7 @@ import { enumOf, idParams, object } from '../../../server/platform/schemas.js';
 const WAY = [...DELIVERY_STEPS, 'returnRequested', 'returned', 'refunded'];
 
 function takeStep(ctx, order, status) {
-  const which = { orderId: order.id };
+  const which = { orderId: order.id, restock: true };
   switch (status) {
     case 'shipped':
       return advanceOrder(ctx, {

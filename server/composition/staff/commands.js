@@ -28,6 +28,8 @@ async function readPassword() {
   return password;
 }
 
+const roleOf = ({ role }) => `${role === 'packer' ? 'a' : 'an'} ${role}`;
+
 export function commands(program, withContext) {
   const run = work =>
     withContext(work).catch(error => {
@@ -42,7 +44,7 @@ export function commands(program, withContext) {
     .action(async (email, options) => {
       const account = { email, ...options, password: await readPassword() };
       const member = await run(ctx => addStaff(ctx, account));
-      console.log(`Added ${member.email} as an ${member.role}.`);
+      console.log(`Added ${member.email} as ${roleOf(member)}.`);
     });
 
   program
@@ -56,11 +58,11 @@ export function commands(program, withContext) {
 
   program
     .command('staff:role <email>')
-    .description('make an account an agent or an admin')
+    .description('make an account a packer, an agent or an admin')
     .addArgument(new Argument('<role>').choices(ROLES))
     .action(async (email, role) => {
       const member = await run(ctx => setRole(ctx, email, role));
-      console.log(`${member.email} is now an ${member.role}.`);
+      console.log(`${member.email} is now ${roleOf(member)}.`);
     });
 
   program

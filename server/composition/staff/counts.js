@@ -1,37 +1,28 @@
-import { sql } from '../../platform/database/index.js';
+import { countQueues, QUEUES } from '../../domains/commerce/index.js';
 import { count, object } from '../../platform/schemas.js';
-import { forStaff } from './access.js';
-import { QUEUES } from './orders/queries.js';
+import { forPackers, isPacker } from './access.js';
 import { countProblems } from './payments/problems.js';
 
-// Counting stops here, so that a long queue costs no more than a short one.
-const MAX_COUNT = 100;
-
-async function countWork(ctx) {
-  const work = [
-    ['tickets', sql`select from tickets where status = 'open'`],
-    ...QUEUES.map(status => [
-      status,
-      sql`select from orders where status = ${status}`,
-    ]),
-  ];
-  const columns = work.map(
-    ([name, rows]) =>
-      sql`(select count(*) from (${rows} limit ${MAX_COUNT}) counted) as ${sql.id(name)}`,
-  );
-  return {
-    ...(await ctx.db.one`select ${sql.join(columns)}`),
-    problems: await countProblems(ctx),
-  };
+async function countDeskWork(ctx) {
+  const [{ tickets }, problems] = await Promise.all([
+    ctx.db.one`select count(*) as tickets from tickets where status = 'open'`,
+    countProblems(ctx),
+  ]);
+  return { tickets, problems };
 }
 
 export function countRoutes(app, ctx) {
-  const names = ['tickets', 'problems', ...QUEUES];
   app.get(
     '/staff/counts',
-    forStaff(`The length of each queue, up to ${MAX_COUNT}`, {
-      reply: object(Object.fromEntries(names.map(name => [name, count]))),
+    forPackers('The length of each queue', {
+      reply: object(Object.fromEntries(QUEUES.map(name => [name, count])), {
+        tickets: count,
+        problems: count,
+      }),
     }),
-    () => countWork(ctx),
+    async ({ staff }) => ({
+      ...(await countQueues(ctx)),
+      ...(!isPacker(staff) && (await countDeskWork(ctx))),
+    }),
   );
 }

@@ -111,7 +111,11 @@ test('a shipped order cannot be cancelled, but a failed delivery refunds and res
   await assert.rejects(sale.cancel(), { status: 409, code: 'alreadyShipped' });
   await sale.guarantee(rupees(40));
   const fail = () =>
-    failDelivery(ctx, { orderId: sale.orderId, reason: 'Refused' });
+    failDelivery(ctx, {
+      orderId: sale.orderId,
+      reason: 'Refused',
+      restock: true,
+    });
   const [failed] = await Promise.all([fail(), fail()]);
   assert.deepEqual(
     [failed.status, failed.deliveryFailure],
@@ -228,7 +232,7 @@ test('orders are listed newest first in pages, and only to their owner', async (
     { title: 'Pen', priceP: 1000, stock: 30 },
   ]);
   for (let more = 0; more < 20; more++) {
-    await placeOrder(shopper, lines, { payMethod: 'cod' });
+    await placeOrder(shopper, lines);
   }
   const { items, nextCursor } = await shopper.get('/orders');
   assert.equal(items.length, 20);

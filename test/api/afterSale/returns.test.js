@@ -23,7 +23,6 @@ const SOCKS = [{ title: 'Socks', priceP: rupees(100), qty: 3 }];
 async function deliver(goods, how) {
   const sale = await sell(potli, goods, how);
   await sale.advance('delivered');
-  const units = (line, qty) => ({ lines: [{ ...sale.lines[line], qty }] });
   /** Returns those units, and gives the refund, which must be the one shown beforehand. */
   async function refundFor(request) {
     const shownP = (await sale.sendBack(request)).returns.at(-1).refundP;
@@ -33,7 +32,7 @@ async function deliver(goods, how) {
     );
     return shownP;
   }
-  return { ...sale, units, refundFor };
+  return { ...sale, refundFor };
 }
 
 test('an order comes back in parts: the wallet’s share first, and the fee with the last', async () => {
@@ -91,8 +90,8 @@ test('one return is open at a time, and receiving it twice refunds and restocks 
   const [{ id: returnId }] = (await sale.sendBack(sale.units(0, 1))).returns;
   await assert.rejects(sale.sendBack(), { status: 409, code: 'returnOpen' });
   await Promise.all([
-    receiveReturn(ctx, { orderId }),
-    receiveReturn(ctx, { orderId }),
+    receiveReturn(ctx, { orderId, restock: true }),
+    receiveReturn(ctx, { orderId, restock: true }),
   ]);
   await sale.sendBack();
   const order = await receiveReturn(ctx, { orderId, returnId });

@@ -133,7 +133,7 @@ test('a failed delivery is refunded once', async () => {
   assert.equal(await shopper.walletP(), 120_000);
   assert.deepEqual(
     (await logged()).map(({ details }) => details),
-    [{ reason: 'Door locked', refundedP: 120_000 }],
+    [{ reason: 'Door locked', restock: false, refundedP: 120_000 }],
   );
 });
 

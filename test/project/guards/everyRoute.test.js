@@ -24,6 +24,7 @@ const PUBLIC = [
   'GET /.well-known/assetlinks.json',
   'GET /bank/return',
   'GET /health',
+  'GET /invoices/{id}/pdf',
   'GET /p/{id}',
   'GET /pictures/{id}',
   'GET /posters/{id}',
@@ -67,6 +68,7 @@ const tokens = {
   forger: `${owner.accessToken.slice(0, -6)}AAAAAA`,
   shopper: owner.accessToken,
   stranger: stranger.accessToken,
+  packer: (await staffClient(potli, 'packer')).token,
   staff: (await staffClient(potli, 'agent')).token,
   admin: (await staffClient(potli, 'admin')).token,
 };
@@ -150,7 +152,7 @@ const aboutOwnRecords = openTo('shopper').filter(({ route }) =>
 );
 
 test('only the routes listed here are open to all', () => {
-  const closed = openTo('shopper', 'staff', 'admin');
+  const closed = openTo('shopper', 'packer', 'staff', 'admin');
   const open = operations.filter(operation => !closed.includes(operation));
   assert.deepEqual(open.map(({ name }) => name).sort(), PUBLIC);
 });
@@ -159,7 +161,8 @@ test('every other route refuses no token, a forged one and one of the wrong kind
   changingNothing(async () => {
     const refusals = {
       shopper: { nobody: 401, forger: 401, admin: 401 },
-      staff: { nobody: 401, shopper: 401 },
+      packer: { nobody: 401, shopper: 401 },
+      staff: { nobody: 401, shopper: 401, packer: 403 },
       admin: { nobody: 401, shopper: 401, staff: 403 },
     };
     for (const operation of openTo(...Object.keys(refusals))) {
@@ -218,7 +221,7 @@ test('nothing that a stranger can read holds another shopper’s ids or number',
 });
 
 test('no reply that needs a token may be cached', async () => {
-  for (const operation of openTo('shopper', 'staff', 'admin').filter(
+  for (const operation of openTo('shopper', 'packer', 'staff', 'admin').filter(
     ({ method }) => method === 'GET',
   )) {
     const { headers } = await send(operation.access, operation);

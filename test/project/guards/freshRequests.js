@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { advanceTo } from '../../../harness/afterSale.js';
+import { advanceTo, sell } from '../../../harness/afterSale.js';
 import {
   fillCart,
   orderRequest,
@@ -81,6 +81,13 @@ export function freshRequests(potli, shopper) {
     'POST /staff/sign-in': () => ({ body: newLogin() }),
     async 'POST /staff/orders/{id}/advance'() {
       return { path: await orderThatIs('packed'), body: { status: 'shipped' } };
+    },
+    async 'POST /staff/orders/{id}/cancel-lines'() {
+      const { order, units } = await sell(potli, [{ qty: 2 }]);
+      return {
+        path: order,
+        body: { ...units(0, 1), reason: 'Short', clientRequestId: 'one' },
+      };
     },
     async 'POST /staff/orders/{id}/fail-delivery'() {
       return {

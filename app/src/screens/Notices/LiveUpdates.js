@@ -67,6 +67,9 @@ function useIsOnHub() {
     if (isOnline) {
       return stayOnHub({
         onOrderStatus,
+        onOrderChanged() {
+          refreshOrders();
+        },
         onNotice,
         onDisconnected: () => setConnected(false),
         onConnected() {

@@ -1,3 +1,5 @@
+import { unitsIn } from '@potli/rules/cart.js';
+import { isOnItsWay } from '@potli/rules/orderProgress.js';
 import { whyNoReturn } from '@potli/rules/returns.js';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
@@ -5,28 +7,7 @@ import { useCancelOrder } from '../../api/orders';
 import { Button, Hint } from '../../components';
 import * as Routes from '../../constants/routes.js';
 import { confirm } from '../../utils/alerts';
-import { isOnItsWay, lastReturnDay } from './progress';
-
-export function PayNow({ order }) {
-  const { t } = useTranslation('orders');
-  const navigation = useNavigation();
-  const pending = order.payments.find(({ status }) => status === 'pending');
-  return pending ? (
-    <Button
-      label={t('checkPayment')}
-      onPress={() => navigation.navigate(Routes.Payment, { id: pending.id })}
-    />
-  ) : (
-    <Button
-      needsNetwork
-      label={t('payNow')}
-      amountP={order.totalP}
-      onPress={() =>
-        navigation.navigate(Routes.PayOrder, { orderId: order.id })
-      }
-    />
-  );
-}
+import { bankDoubtOf, lastReturnDay } from './progress';
 
 function Cancelling({ order }) {
   const { t } = useTranslation('orders');
@@ -41,12 +22,12 @@ function Cancelling({ order }) {
 
   async function askThenCancel() {
     const { refundableP } = order;
+    const unpaid = bankDoubtOf(order)
+      ? t('cancel.anyDebit')
+      : t('cancel.nothingPaid');
     const agreed = await confirm({
       title: t('cancel.question'),
-      message:
-        refundableP > 0
-          ? t('cancel.refund', { refundableP })
-          : t('cancel.nothingPaid'),
+      message: refundableP > 0 ? t('cancel.refund', { refundableP }) : unpaid,
       confirmLabel: t('cancel.confirm'),
       cancelLabel: t('cancel.keep'),
       destructive: true,
@@ -67,45 +48,29 @@ function Cancelling({ order }) {
   );
 }
 
-function Returning({ order }) {
-  const { t } = useTranslation('orders');
-  const navigation = useNavigation();
-  if (!order.canReturn) {
-    const hasClosed =
-      whyNoReturn(order, new Date(order.asOf)) === 'returnsClosed';
-    return (
-      hasClosed && (
-        <Hint icon="information-outline">
-          {t('returns.closed', { date: lastReturnDay(order) })}
-        </Hint>
-      )
-    );
-  }
-  return (
-    <>
-      <Hint icon="information-outline">
-        {t('returns.openUntil', { date: lastReturnDay(order) })}
-      </Hint>
-      <Button
-        needsNetwork
-        variant="secondary"
-        icon="arrow-u-left-top"
-        label={t('return.title')}
-        onPress={() =>
-          navigation.navigate(Routes.Return, { orderId: order.id })
-        }
-      />
-    </>
-  );
-}
-
 export function OrderActions({ order }) {
   const { t } = useTranslation('orders');
   const navigation = useNavigation();
+  const canCancelPart =
+    order.canCancel && isOnItsWay(order) && unitsIn(order.lines) > 1;
   return (
     <>
+      {canCancelPart && (
+        <Button
+          variant="secondary"
+          icon="playlist-remove"
+          label={t('cancelItems.title')}
+          onPress={() =>
+            navigation.navigate(Routes.CancelItems, { orderId: order.id })
+          }
+        />
+      )}
       <Cancelling order={order} />
-      <Returning order={order} />
+      {whyNoReturn(order, new Date(order.asOf)) === 'returnsClosed' && (
+        <Hint icon="information-outline">
+          {t('returns.closed', { date: lastReturnDay(order) })}
+        </Hint>
+      )}
       <Button
         variant="secondary"
         icon="message-text-outline"

@@ -1,10 +1,12 @@
+import { fullTitle } from '@potli/rules/titles.js';
 import { useTranslation } from 'react-i18next';
 import { AmountRow, BandedCard, Divider, Notice, Text } from '../../components';
 import { formatDay } from '../../utils/dates';
+import { Adjustments } from './RefundPreview';
 
 export function ReturnCard({ order, entry }) {
   const { t } = useTranslation('orders');
-  const { status, lines, reason, rejection, cashbackP, refundP } = entry;
+  const { status, lines, reason, rejection, refundP } = entry;
   const lineOf = id => order.lines.find(line => line.productId === id);
   return (
     <BandedCard
@@ -16,7 +18,7 @@ export function ReturnCard({ order, entry }) {
       {lines.map(({ productId, qty }) => (
         <AmountRow
           key={productId}
-          label={`${qty} × ${lineOf(productId).title}`}
+          label={`${qty} × ${fullTitle(lineOf(productId))}`}
           amountP={qty * lineOf(productId).priceP}
         />
       ))}
@@ -24,9 +26,7 @@ export function ReturnCard({ order, entry }) {
         <Notice message={rejection} />
       ) : (
         <>
-          {cashbackP > 0 && (
-            <AmountRow label={t('return.cashback')} amountP={-cashbackP} />
-          )}
+          <Adjustments refund={entry} />
           <Divider />
           <AmountRow
             label={

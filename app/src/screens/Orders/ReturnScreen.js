@@ -1,32 +1,34 @@
-import { keptQty, returnRefund } from '@potli/rules/refunds.js';
-import { whyNoReturn } from '@potli/rules/returns.js';
+import { returnRefund } from '@potli/rules/refunds.js';
+import { unclaimedLines, whyNoReturn } from '@potli/rules/returns.js';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useOrder, useRequestReturn } from '../../api/orders';
 import {
-  BandedCard,
   Button,
+  Card,
   EmptyState,
+  ListRow,
   QueryState,
   Screen,
 } from '../../components';
 import * as Routes from '../../constants/routes.js';
 import { useLeaveGuard } from '../../hooks/useLeaveGuard';
+import { LineChoices, useChosenUnits } from './LineChoices';
 import { RefundPreview } from './RefundPreview';
-import { LineChoice, Reason } from './ReturnFields';
+import { ReturnReason } from './ReturnReason';
 
 function ReturnForm({ order, request, onDone }) {
   const { t } = useTranslation('orders');
-  const kept = order.lines.filter(keptQty);
-  const [chosen, setChosen] = useState(
-    kept.length === 1 ? { [kept[0].productId]: keptQty(kept[0]) } : {},
+  const kept = unclaimedLines(order);
+  const choice = useChosenUnits(
+    kept,
+    kept.length === 1 ? { [kept[0].productId]: kept[0].qty } : {},
   );
+  const [refundToBank, setRefundToBank] = useState(false);
   const [why, setWhy] = useState({ reason: null, note: '' });
   const allowLeaving = useLeaveGuard(why.note !== '');
 
-  const lines = Object.entries(chosen)
-    .map(([productId, qty]) => ({ productId, qty }))
-    .filter(({ qty }) => qty > 0);
+  const lines = choice.units;
   const refund = lines.length > 0 ? returnRefund(order, lines) : null;
 
   function send() {
@@ -37,7 +39,16 @@ function ReturnForm({ order, request, onDone }) {
       allowLeaving();
       onDone();
     }
-    request.mutate({ reason, lines, refundP: refund.refundP }, { onSuccess });
+    request.mutate(
+      {
+        reason,
+        reasonCode: why.reason,
+        lines,
+        refundP: refund.refundP,
+        refundToBank,
+      },
+      { onSuccess },
+    );
   }
 
   return (
@@ -55,23 +66,32 @@ function ReturnForm({ order, request, onDone }) {
         />
       }
     >
-      <BandedCard
-        divided
-        icon="package-variant"
+      <LineChoices
+        choice={choice}
         title={t('return.what')}
         note={order.number}
-      >
-        {kept.map(line => (
-          <LineChoice
-            key={line.productId}
-            line={line}
-            qty={chosen[line.productId] ?? 0}
-            onChange={qty => setChosen({ ...chosen, [line.productId]: qty })}
+      />
+      <ReturnReason {...why} onChange={setWhy} />
+      {order.canRefundToBank && (
+        <Card divided>
+          <ListRow
+            icon="bank-outline"
+            title={t('return.toBank')}
+            subtitle={t('return.elseToWallet')}
+            control="switch"
+            checked={refundToBank}
+            onPress={() => setRefundToBank(!refundToBank)}
           />
-        ))}
-      </BandedCard>
-      <Reason {...why} onChange={setWhy} />
-      {refund && <RefundPreview order={order} refund={refund} />}
+        </Card>
+      )}
+      {refund && (
+        <RefundPreview
+          order={order}
+          refund={refund}
+          toBank={refundToBank}
+          when={t('return.when')}
+        />
+      )}
     </Screen>
   );
 }

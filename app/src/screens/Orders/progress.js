@@ -1,4 +1,6 @@
-import { DELIVERY_STEPS, reachedAt } from '@potli/rules/returns.js';
+import { expectedDay, isLate, isOnItsWay } from '@potli/rules/orderProgress.js';
+import { STAGES } from '@potli/rules/paymentStages.js';
+import { reachedAt } from '@potli/rules/returns.js';
 import { addDays, addSeconds, istDay } from '@potli/rules/time.js';
 import { i18n } from '../../i18n';
 import { formatDate, formatTimeRange } from '../../utils/dates';
@@ -26,44 +28,69 @@ export const LOOKS = {
   refunded: { tone: 'neutral', icon: 'cash-refund', state: 'done' },
 };
 
-export const isOnItsWay = ({ status }) =>
-  DELIVERY_STEPS.includes(status) && status !== 'delivered';
-
-const isPartlyRefunded = order =>
-  order.status === 'refunded' && order.refundableP > 0;
+// The server's time, unless this is a copy saved some while ago.
+const nowFor = order => new Date(Math.max(Date.now(), new Date(order.asOf)));
 
 export const lastReturnDay = order =>
   formatDate(addSeconds(order.returnsCloseAt, -1));
 
+/** For an order that was not placed though money may have left: pending, timedOut or returning. */
+export function bankDoubtOf({ placedAt, payments }) {
+  const doubts = payments.map(({ stage }) =>
+    STAGES[stage].money === 'returning' ? 'returning' : stage,
+  );
+  return placedAt
+    ? undefined
+    : ['pending', 'timedOut', 'returning'].find(each => doubts.includes(each));
+}
+
+export function statusLabelOf(order) {
+  const doubt = order.status === 'awaitingPayment' && bankDoubtOf(order);
+  if (doubt) {
+    return t(`bank.${doubt}.status`);
+  }
+  return order.isPartlyRefunded
+    ? t('partlyRefunded')
+    : t(`status.${order.status}`);
+}
+
 /** A StatusPill's props. */
 export function pillOf(order) {
   const { tone, icon } = LOOKS[order.status];
-  const label = isPartlyRefunded(order)
-    ? t('partlyRefunded')
-    : t(`status.${order.status}`);
-  return { tone, icon, label };
+  return {
+    tone: isLate(order, nowFor(order)) ? 'caution' : tone,
+    icon,
+    label: statusLabelOf(order),
+  };
 }
 
-export const promisedTime = ({ deliveryDay, slotStart, slotEnd }) =>
+const promisedTime = ({ deliveryDay, slotStart, slotEnd }) =>
   slotStart
     ? `${formatDate(deliveryDay)}, ${formatTimeRange(slotStart, slotEnd)}`
     : formatDate(deliveryDay);
 
-// The server's time, unless this is a copy saved some while ago.
-const todayFor = order => istDay(Math.max(Date.now(), new Date(order.asOf)));
+/** The one date to show for an order on its way. */
+export function expectedTime(order) {
+  const day = expectedDay(order, nowFor(order));
+  if (!day) {
+    return t('arriving.wasDue', { time: promisedTime(order) });
+  }
+  const isAsPromised =
+    day === order.deliveryDay && !isLate(order, nowFor(order));
+  return isAsPromised ? promisedTime(order) : formatDate(day);
+}
 
 function arrival(order) {
-  const { status, deliveryDay } = order;
-  const today = todayFor(order);
-  if (status === 'outForDelivery' || deliveryDay === today) {
-    return t('arriving.today');
-  }
-  if (deliveryDay < today) {
+  const now = nowFor(order);
+  const day = expectedDay(order, now);
+  if (!day) {
     return t('arriving.late');
   }
-  return deliveryDay === addDays(today, 1)
-    ? t('arriving.tomorrow')
-    : t('arriving.on', { date: formatDate(deliveryDay) });
+  const nearDays = {
+    [istDay(now)]: t('arriving.today'),
+    [addDays(istDay(now), 1)]: t('arriving.tomorrow'),
+  };
+  return nearDays[day] ?? t('arriving.on', { date: formatDate(day) });
 }
 
 export function headlineOf(order) {

@@ -1,7 +1,8 @@
+import { isOnItsWay } from '@potli/rules/orderProgress.js';
 import { DELIVERY_STEPS, RETURN_DAYS } from '@potli/rules/returns.js';
 import { i18n } from '../../i18n';
 import { formatMoment } from '../../utils/moment';
-import { isOnItsWay, LOOKS, promisedTime } from './progress';
+import { bankDoubtOf, expectedTime, LOOKS, statusLabelOf } from './progress';
 
 const t = i18n.getFixedT(null, 'orders');
 
@@ -13,7 +14,8 @@ function detailOf(order, status) {
     return t('step.deliveryFailed', { reason: order.deliveryFailure });
   }
   if (status === 'cancelled' && order.paidP === 0) {
-    return t('step.cancelledUnpaid');
+    const doubt = bankDoubtOf(order);
+    return doubt ? t(`bank.${doubt}.advice`) : t('step.cancelledUnpaid');
   }
   return t(`step.${status}`);
 }
@@ -25,7 +27,7 @@ function pastStep(order, { status, at }, before, isLatest) {
   }
   const { state, icon } = isLatest ? LOOKS[status] : { state: 'done' };
   return {
-    title: t(`status.${status}`),
+    title: isLatest ? statusLabelOf(order) : t(`status.${status}`),
     detail: detailOf(order, status),
     icon: state === 'current' ? icon : undefined,
     time,
@@ -35,7 +37,7 @@ function pastStep(order, { status, at }, before, isLatest) {
 
 function stepsToCome(order) {
   const details = {
-    outForDelivery: t('step.expected', { time: promisedTime(order) }),
+    outForDelivery: expectedTime(order),
     delivered: t('step.returnsStayOpen', { days: RETURN_DAYS }),
   };
   return DELIVERY_STEPS.slice(DELIVERY_STEPS.indexOf(order.status) + 1).map(

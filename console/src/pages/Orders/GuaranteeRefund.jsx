@@ -7,6 +7,8 @@ import { api } from '../../api/client.js';
 import { Action } from '../../components/Action.jsx';
 import { Field } from '../../components/Form.jsx';
 import { Notice } from '../../components/States.jsx';
+import { ReasonField } from './parts.jsx';
+import { RefundItems } from './RefundItems.jsx';
 
 const amountUpTo = limitP => text => {
   const amountP = parseAmount(text);
@@ -76,8 +78,8 @@ export function GuaranteeRefund({ order }) {
           done="Refund made"
         >
           <p>
-            The money goes back the way it came, and cash goes to the wallet. A
-            refund cannot be undone.
+            The money goes back the way it came, and cash goes to the wallet. It
+            cannot be undone, and comes off any later refund of this order.
           </p>
           <Field
             name="amountP"
@@ -85,15 +87,10 @@ export function GuaranteeRefund({ order }) {
             inputMode="decimal"
             hint={`Up to ${formatRupees(refundableP)}`}
           />
-          <Field
-            as="textarea"
-            name="reason"
-            label="Reason"
-            rows={3}
-            hint="For the action log. The shopper does not see it."
-          />
+          <ReasonField isForStaff />
           <Consequences order={order} />
         </Action>
+        <RefundItems order={order} />
       </div>
     )
   );

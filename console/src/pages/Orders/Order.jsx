@@ -1,26 +1,21 @@
-import { METHODS } from '@potli/rules/payMethods.js';
-import {
-  mdiBadgeAccountOutline,
-  mdiHistory,
-  mdiPackageVariantClosed,
-  mdiTruckOutline,
-} from '@mdi/js';
+import { mdiBadgeAccountOutline, mdiHistory, mdiTruckOutline } from '@mdi/js';
 import { formatAddress } from '@potli/rules/address.js';
 import { useRecord } from '../../api/queries.js';
 import { Card } from '../../components/Card.jsx';
 import { Facts } from '../../components/Facts.jsx';
 import { Page } from '../../components/Page.jsx';
-import { Pill } from '../../components/Pill.jsx';
 import { ShopperCard } from '../../components/Shopper.jsx';
 import { Loaded } from '../../components/States.jsx';
 import { Timeline } from '../../components/Timeline.jsx';
 import { describeAction } from '../../utils/actions.js';
 import { joinFacts, ORDER_STATES } from '../../utils/words.js';
 import { PaymentsCard, RefundsCard } from '../Payments/parts.jsx';
-import { GuaranteeRefund } from './GuaranteeRefund.jsx';
-import { arrivalOf, Lines, totalsOf } from './parts.jsx';
+import { FailDelivery } from './CallingOff.jsx';
+import { InvoicesCard } from './InvoicesCard.jsx';
+import { ItemCards } from './ItemCards.jsx';
+import { arrivalOf, OrderPill, showsMoney } from './parts.jsx';
 import { ReturnCard } from './ReturnCard.jsx';
-import { EditTracking, FailDelivery, hasNextStep, NextStep } from './Steps.jsx';
+import { EditTracking, hasNextStep, NextStep } from './Steps.jsx';
 
 const ON_THE_ROAD = ['shipped', 'outForDelivery'];
 
@@ -46,6 +41,7 @@ const DeliveryCard = ({ order, order: { address } }) => (
     <Facts
       facts={{
         ...arrivalOf(order),
+        'Buyer’s GSTIN': order.buyerGstin,
         Courier: order.courier,
         'Tracking number': order.trackingNumber,
         'Why it failed': order.deliveryFailure,
@@ -63,7 +59,7 @@ const Details = ({ order }) => (
   <div className="split">
     <div className="stack">
       {order.returns
-        .map((entry, index) => (
+        ?.map((entry, index) => (
           <ReturnCard
             key={entry.id}
             order={order}
@@ -72,17 +68,14 @@ const Details = ({ order }) => (
           />
         ))
         .reverse()}
-      <Card
-        icon={mdiPackageVariantClosed}
-        title="Items"
-        note={METHODS[order.payMethod].label}
-      >
-        <Lines lines={order.lines} />
-        <Facts facts={totalsOf(order)} />
-        <GuaranteeRefund order={order} />
-      </Card>
-      <PaymentsCard payments={order.payments} />
-      <RefundsCard refunds={order.refunds} />
+      <ItemCards order={order} />
+      {showsMoney(order) && (
+        <>
+          {order.invoices.length > 0 && <InvoicesCard orderId={order.id} />}
+          <PaymentsCard payments={order.payments} />
+          <RefundsCard refunds={order.refunds} />
+        </>
+      )}
       {order.actions.length > 0 && (
         <Card icon={mdiBadgeAccountOutline} title="What staff did">
           <Timeline events={order.actions.map(actionEvent)} />
@@ -94,7 +87,7 @@ const Details = ({ order }) => (
       <Card icon={mdiHistory} title="Timeline">
         <Timeline events={order.statusHistory.map(statusEvent)} />
       </Card>
-      <ShopperCard shopper={order.shopper} />
+      {showsMoney(order) && <ShopperCard shopper={order.shopper} />}
     </div>
   </div>
 );
@@ -104,7 +97,7 @@ export function Order({ id }) {
   const order = query.data;
   const actions = hasNextStep(order?.status) && (
     <>
-      <FailDelivery order={order} />
+      {showsMoney(order) && <FailDelivery order={order} />}
       <NextStep order={order} kind="primary" />
     </>
   );
@@ -112,7 +105,7 @@ export function Order({ id }) {
     <Page
       title={order ? `Order ${order.number}` : 'Order'}
       back={{ href: '/orders', label: 'orders' }}
-      badge={order && <Pill words={ORDER_STATES} value={order.status} />}
+      badge={order && <OrderPill order={order} />}
       actions={actions}
     >
       <Loaded query={query}>{() => <Details order={order} />}</Loaded>

@@ -1,14 +1,17 @@
 import { mdiCheckAll, mdiPackageVariantClosed } from '@mdi/js';
 import { formatRupees } from '@potli/rules';
 import { formatAddress } from '@potli/rules/address.js';
+import { useState } from 'react';
 import { useList, useRecord } from '../../api/queries.js';
 import { SearchBox, Tabs, useFilters } from '../../components/Filters.jsx';
 import { Page } from '../../components/Page.jsx';
-import { Pill } from '../../components/Pill.jsx';
 import { PagedTable, RowLink, TwoLines } from '../../components/Table.jsx';
 import { formatDay } from '../../utils/time.js';
-import { joinFacts, ORDER_STATES } from '../../utils/words.js';
-import { speedOf } from './parts.jsx';
+import { joinFacts } from '../../utils/words.js';
+import { Batch, selectionColumn } from './Batch.jsx';
+import { BatchReport, showReport } from './BatchReport.jsx';
+import { CourierFile } from './CourierFile.jsx';
+import { LatePill, OrderPill, speedOf } from './parts.jsx';
 import { hasNextStep, NextStep } from './Steps.jsx';
 
 const TABS = {
@@ -48,12 +51,14 @@ const COLUMNS = [
   {
     title: 'Due',
     cell: order => (
-      <TwoLines below={speedOf(order)}>{formatDay(order.deliveryDay)}</TwoLines>
+      <TwoLines below={speedOf(order)}>
+        {formatDay(order.deliveryDay)} <LatePill order={order} />
+      </TwoLines>
     ),
   },
 ];
 
-const statusOf = ({ status }) => <Pill words={ORDER_STATES} value={status} />;
+const statusOf = order => <OrderPill order={order} />;
 
 const QUEUE = {
   columns: [
@@ -85,13 +90,45 @@ const FOUND = {
   },
 };
 
+function Queue({ status, count }) {
+  const list = useList('/orders/queue', { status });
+  const [selectedIds, select] = useState([]);
+  const canAdvance = hasNextStep(status);
+  function onReport(report) {
+    select([]);
+    showReport(report);
+  }
+  return (
+    <>
+      {canAdvance && count > 0 && (
+        <Batch
+          status={status}
+          count={count}
+          selectedIds={selectedIds}
+          onSelect={select}
+          onReport={onReport}
+        />
+      )}
+      <PagedTable
+        label="Orders"
+        list={list}
+        empty={QUEUE.empty}
+        columns={
+          canAdvance
+            ? [selectionColumn(selectedIds, select), ...QUEUE.columns]
+            : QUEUE.columns
+        }
+      />
+    </>
+  );
+}
+
+const Found = ({ q }) => (
+  <PagedTable label="Orders" list={useList('/orders', { q })} {...FOUND} />
+);
+
 export function Orders() {
   const { q, status = q ? 'all' : 'placed' } = useFilters();
-  const isQueue = status !== 'all';
-  const list = useList(
-    isQueue ? '/orders/queue' : '/orders',
-    isQueue ? { status } : { q },
-  );
   const { data: counts } = useRecord('/counts');
   const tabs = Object.entries(TABS).map(([key, title]) => ({
     title,
@@ -101,10 +138,20 @@ export function Orders() {
   return (
     <Page
       title="Orders"
-      actions={<SearchBox path="/orders" label="Order or mobile number" />}
+      actions={
+        <>
+          <CourierFile onReport={showReport} />
+          <SearchBox path="/orders" label="Order or mobile number" />
+        </>
+      }
     >
       <Tabs path="/orders" tabs={tabs} current={status} />
-      <PagedTable label="Orders" list={list} {...(isQueue ? QUEUE : FOUND)} />
+      <BatchReport />
+      {status === 'all' ? (
+        <Found q={q} />
+      ) : (
+        <Queue key={status} status={status} count={counts?.[status]} />
+      )}
     </Page>
   );
 }

@@ -5,45 +5,50 @@ import { api } from '../../api/client.js';
 import { Action } from '../../components/Action.jsx';
 import { Card } from '../../components/Card.jsx';
 import { Facts } from '../../components/Facts.jsx';
-import { Field } from '../../components/Form.jsx';
 import { Pill } from '../../components/Pill.jsx';
 import { formatTime } from '../../utils/time.js';
-import { RETURN_STATES, rupeesIfAny } from '../../utils/words.js';
-import { Lines } from './parts.jsx';
+import { RETURN_REASONS, RETURN_STATES } from '../../utils/words.js';
+import { Lines, ReasonField, refundFactsOf } from './parts.jsx';
+import { goodsChoice } from './units.jsx';
 
-const Decision = ({ order, entry: { id: returnId, refundP }, lines }) => (
-  <div className="row">
+function Receive({ order, entry: { id: returnId, refundP }, lines }) {
+  const goods = goodsChoice(lines);
+  return (
     <Action
       label="Receive return"
       kind="primary"
       title="Have these come back?"
-      confirm={`Restock and refund ${formatRupees(refundP)}`}
-      send={() => api.post(`/orders/${order.id}/receive-return`, { returnId })}
+      confirm={`Receive and refund ${formatRupees(refundP)}`}
+      parsers={goods.parsers}
+      send={values =>
+        api.post(`/orders/${order.id}/receive-return`, {
+          returnId,
+          ...goods.choiceIn(values),
+        })
+      }
       done="Return received and refunded"
     >
       <Lines lines={lines} />
+      {goods.fields}
       <p>A refund cannot be undone.</p>
     </Action>
-    <Action
-      label="Reject return"
-      kind="danger"
-      title="Reject this return?"
-      confirm="Reject"
-      parsers={{ reason: parseMessage }}
-      send={({ reason }) =>
-        api.post(`/orders/${order.id}/reject-return`, { returnId, reason })
-      }
-      done="Return rejected"
-    >
-      <Field
-        as="textarea"
-        name="reason"
-        label="Reason"
-        rows={3}
-        hint="The shopper sees this."
-      />
-    </Action>
-  </div>
+  );
+}
+
+const Reject = ({ order, entry: { id: returnId } }) => (
+  <Action
+    label="Reject return"
+    kind="danger"
+    title="Reject this return?"
+    confirm="Reject"
+    parsers={{ reason: parseMessage }}
+    send={({ reason }) =>
+      api.post(`/orders/${order.id}/reject-return`, { returnId, reason })
+    }
+    done="Return rejected"
+  >
+    <ReasonField />
+  </Action>
 );
 
 export function ReturnCard({ order, entry, title }) {
@@ -51,6 +56,7 @@ export function ReturnCard({ order, entry, title }) {
     ...order.lines.find(line => line.productId === productId),
     qty,
     returnedQty: 0,
+    guaranteedQty: 0,
   }));
   return (
     <Card
@@ -62,14 +68,17 @@ export function ReturnCard({ order, entry, title }) {
       <Lines lines={lines} />
       <Facts
         facts={{
+          Reason: RETURN_REASONS[entry.reasonCode],
           Asked: formatTime(entry.createdAt),
-          'Cashback taken back': rupeesIfAny(entry.cashbackP),
-          Refund: rupeesIfAny(entry.refundP),
+          ...(entry.status !== 'rejected' && refundFactsOf(entry)),
           'Why rejected': entry.rejection,
         }}
       />
       {entry.status === 'open' && (
-        <Decision order={order} entry={entry} lines={lines} />
+        <div className="row">
+          <Receive order={order} entry={entry} lines={lines} />
+          <Reject order={order} entry={entry} />
+        </div>
       )}
     </Card>
   );

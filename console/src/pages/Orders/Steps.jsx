@@ -1,22 +1,29 @@
 import { mdiPencilOutline } from '@mdi/js';
 import { formatRupees } from '@potli/rules';
-import { parseMessage } from '@potli/rules/tickets.js';
 import { api } from '../../api/client.js';
 import { Action } from '../../components/Action.jsx';
 import { Field } from '../../components/Form.jsx';
 import { Notice } from '../../components/States.jsx';
 import { required } from '../../utils/parsers.js';
 import { ORDER_STATES } from '../../utils/words.js';
-import { Lines } from './parts.jsx';
+import { Lines, RepackNotice } from './parts.jsx';
 
 const advance = (order, status) => tracking =>
-  api.post(`/orders/${order.id}/advance`, { ...tracking, status });
+  api.post(`/orders/${order.id}/advance`, {
+    ...tracking,
+    status,
+    from: order.status,
+  });
 
-const trackingForm = ({ courier, trackingNumber }) => ({
-  initial: { courier: courier ?? '', trackingNumber: trackingNumber ?? '' },
+const trackingForm = order => ({
+  initial: {
+    courier: order.courier ?? '',
+    trackingNumber: order.trackingNumber ?? '',
+  },
   parsers: { courier: required('Name the courier.') },
   children: (
     <>
+      <RepackNotice order={order} />
       <p>The shopper sees both on their order.</p>
       <Field name="courier" label="Courier" maxLength={60} autoComplete="on" />
       <Field
@@ -38,7 +45,8 @@ const AtTheDoor = ({ order }) => (
     </p>
     {order.payMethod === 'cod' && (
       <Notice>
-        It also records {formatRupees(order.totalP)} as collected in cash.
+        It also records {formatRupees(order.totalP)} as collected in cash
+        {order.courier && ` by ${order.courier}`}.
       </Notice>
     )}
   </>
@@ -90,34 +98,3 @@ export const EditTracking = ({ order }) => (
     {...trackingForm(order)}
   />
 );
-
-export function FailDelivery({ order }) {
-  const refundP = order.paidP - order.refundedP;
-  return (
-    <Action
-      label={order.canCancel ? 'Cannot deliver' : 'Delivery failed'}
-      kind="danger"
-      title={`Call off ${order.number}?`}
-      confirm={
-        refundP > 0
-          ? `Call off and refund ${formatRupees(refundP)}`
-          : 'Call off'
-      }
-      parsers={{ reason: parseMessage }}
-      send={typed => api.post(`/orders/${order.id}/fail-delivery`, typed)}
-      done={`${order.number} is cancelled`}
-    >
-      <p>
-        The order is cancelled and its items go back into stock. This cannot be
-        undone.
-      </p>
-      <Field
-        as="textarea"
-        name="reason"
-        label="Reason"
-        rows={3}
-        hint="The shopper sees this."
-      />
-    </Action>
-  );
-}

@@ -4,7 +4,7 @@ import { newId } from '../../../platform/ids.js';
 import { recordAction } from '../log/actions.js';
 import { hashPassword } from './passwords.js';
 
-export const ROLES = ['agent', 'admin'];
+export const ROLES = ['packer', 'agent', 'admin'];
 
 export const findStaff = ({ db }, email) =>
   db.one`select * from staff where email = ${email} and removed_at is null`;

@@ -9,7 +9,7 @@ import {
   text,
   time,
 } from '../../../platform/schemas.js';
-import { forAdmins, forAnyone, forStaff } from '../access.js';
+import { forAdmins, forAnyone, forPackers } from '../access.js';
 import { listStaff, ROLES } from './members.js';
 import { MAX_PASSWORD_LENGTH } from './passwords.js';
 import { signIn, signOut } from './sessions.js';
@@ -36,7 +36,7 @@ export function accountRoutes(app, ctx) {
 
   app.post(
     '/staff/sign-out',
-    forStaff('End this console sign-in', { reply: object({}) }),
+    forPackers('End this console sign-in', { reply: object({}) }),
     async ({ staff }) => {
       await signOut(ctx, staff);
       return {};
@@ -45,7 +45,7 @@ export function accountRoutes(app, ctx) {
 
   app.get(
     '/staff/me',
-    forStaff('The signed-in member of staff', { reply: member }),
+    forPackers('The signed-in member of staff', { reply: member }),
     async ({ staff }) => staff,
   );
 

@@ -1,46 +1,58 @@
-import { orderColumns, orderView } from '../../../domains/commerce/index.js';
+import {
+  ordersByIds,
+  parcelSchema,
+  queuedOrderIds,
+} from '../../../domains/commerce/index.js';
 import { sql } from '../../../platform/database/index.js';
 import { PAGE_ROWS, pageOf } from '../../../platform/paging.js';
+import { isPacker } from '../access.js';
 import { actionsOn } from '../log/actions.js';
 import { lookUp } from '../lookUp.js';
-import { getShopper, SHOPPER } from '../shoppers.js';
+import { getShopper } from '../shoppers.js';
 
-/** The statuses in which an order waits for staff. */
-export const QUEUES = [
-  'placed',
-  'packed',
-  'shipped',
-  'outForDelivery',
-  'returnRequested',
-];
-
-/** Those due first come first. */
-export async function listQueue(ctx, { status, cursor }) {
-  const afterCursor = cursor
-    ? sql`(o.delivery_day, o.id) > ((select delivery_day from orders where id = ${cursor}), ${cursor})`
-    : sql`true`;
-  const orders = await ctx.db.many`
-    select ${orderColumns}, ${SHOPPER} from orders o join user_profiles u on u.id = o.user_id
-    where o.status = ${status} and ${afterCursor}
-    order by o.delivery_day, o.id limit ${PAGE_ROWS}`;
-  return pageOf(orders.map(orderView));
+async function pageOfOrders(ctx, ids) {
+  const orders = await ordersByIds(ctx, ids);
+  const shoppers = await ctx.db.many`
+    select id, name, phone from user_profiles where id = any(${orders.map(order => order.userId)}::uuid[])`;
+  return pageOf(
+    orders.map(order => ({
+      ...order,
+      shopper: shoppers.find(({ id }) => id === order.userId),
+    })),
+  );
 }
 
-const byNumber = typed =>
+export const listQueue = async (ctx, query) =>
+  pageOfOrders(ctx, await queuedOrderIds(ctx, { ...query, limit: PAGE_ROWS }));
+
+/** A condition on `order_summaries`, for a number with or without its prefix. */
+export const byNumber = typed =>
   sql`number = ${typed.replace(/^(PT\p{Dash}?)?/iu, 'PT-')}`;
 
-export async function findOrders({ db }, query) {
-  const matches = lookUp('orders', byNumber, query);
-  const orders = await db.many`
-    select ${orderColumns}, ${SHOPPER} from (${matches}) o join user_profiles u on u.id = o.user_id
-    order by o.id desc`;
-  return pageOf(orders.map(orderView));
+export async function findOrders(ctx, query) {
+  const matches = await ctx.db
+    .many`${lookUp('order_summaries', byNumber, query)}`;
+  return pageOfOrders(
+    ctx,
+    matches.map(({ id }) => id),
+  );
 }
 
-export async function withShopperAndActions(ctx, order) {
+function withoutMoney(order) {
+  const fields = Object.keys(parcelSchema.properties);
+  return {
+    ...Object.fromEntries(fields.map(field => [field, order[field]])),
+    cancellations: order.cancellations.map(({ refundP, ...entry }) => entry),
+    actions: order.actions.filter(({ action }) => action === 'order.advanced'),
+  };
+}
+
+/** An order's page as this member of staff may see it. */
+export async function shownTo(ctx, staff, order) {
   const [shopper, actions] = await Promise.all([
     getShopper(ctx, order.userId),
     actionsOn(ctx, order.id),
   ]);
-  return { ...order, shopper, actions };
+  const page = { ...order, shopper, actions };
+  return isPacker(staff) ? withoutMoney(page) : page;
 }

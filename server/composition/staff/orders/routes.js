@@ -1,51 +1,83 @@
-import { DELIVERY_STEPS } from '../../../../rules/returns.js';
 import {
   failDelivery,
   orderDetail,
+  QUEUES,
   receiveReturn,
   rejectReturn,
+  unitsSchema,
 } from '../../../domains/commerce/index.js';
 import { messageTextSchema as reason } from '../../../domains/support/index.js';
 import { pageSchema } from '../../../platform/paging.js';
 import {
+  boolean,
   clientRequestId,
   enumOf,
   id,
   idParams,
+  integer,
+  MAX_AMOUNT_P,
   object,
   paise,
-  text,
 } from '../../../platform/schemas.js';
-import { forStaff } from '../access.js';
+import { forPackers, forStaff } from '../access.js';
 import { lookUpQuery } from '../lookUp.js';
-import { actOnOrder, advance, refund } from './actions.js';
+import { actOnOrder, advance, cancel, refund } from './actions.js';
+import { batchRoutes } from './batchRoutes.js';
+import { invoiceRoutes } from './invoiceRoutes.js';
+import { findOrders, listQueue, shownTo } from './queries.js';
 import {
-  findOrders,
-  listQueue,
-  QUEUES,
-  withShopperAndActions,
-} from './queries.js';
-import { listedOrder, staffOrder } from './schemas.js';
+  listedOrder,
+  nextStatus,
+  shownStatus,
+  staffOrder,
+  trackingText,
+} from './schemas.js';
+
+const goods = {
+  restock: {
+    ...boolean,
+    default: false,
+    description: 'Put the goods on sale again. Without it they are written off',
+  },
+  writeOff: {
+    ...unitsSchema,
+    description: 'With restock, the units that cannot be sold',
+  },
+};
 
 const CHANGES = {
   advance: {
+    openTo: forPackers,
     summary: 'Take an order one step towards the door, or correct its tracking',
     body: object(
-      { status: enumOf(DELIVERY_STEPS.slice(1)) },
-      { courier: text(60, 0), trackingNumber: text(60, 0) },
+      { status: nextStatus },
+      {
+        from: shownStatus,
+        courier: trackingText,
+        trackingNumber: trackingText,
+      },
     ),
     action: 'order.advanced',
     change: advance,
   },
+  'cancel-lines': {
+    summary: 'Cancel and refund some units of an order that has not shipped',
+    body: object(
+      { lines: unitsSchema, reason, clientRequestId },
+      { ...goods, totalP: integer(0, MAX_AMOUNT_P) },
+    ),
+    action: 'order.linesCancelled',
+    change: cancel,
+  },
   'fail-delivery': {
-    summary: 'Cancel, refund and restock an order that cannot be delivered',
-    body: object({ reason }),
+    summary: 'Cancel and refund an order that cannot be delivered',
+    body: object({ reason }, goods),
     action: 'order.deliveryFailed',
     change: failDelivery,
   },
   'receive-return': {
-    summary: 'Restock a return and refund it',
-    body: object({ returnId: id }),
+    summary: 'Take in a return and refund it',
+    body: object({ returnId: id }, goods),
     action: 'order.returnReceived',
     change: receiveReturn,
   },
@@ -56,10 +88,10 @@ const CHANGES = {
     change: rejectReturn,
   },
   refund: {
-    summary: 'Refund under the purchase guarantee',
+    summary: 'Refund some units, or an amount, under the purchase guarantee',
     body: object(
-      { amountP: paise, reason, clientRequestId },
-      { refundableP: paise },
+      { reason, clientRequestId },
+      { lines: unitsSchema, amountP: paise, refundableP: paise },
     ),
     action: 'order.refunded',
     change: refund,
@@ -69,7 +101,7 @@ const CHANGES = {
 export function orderRoutes(app, ctx) {
   app.get(
     '/staff/orders',
-    forStaff('Orders by number, mobile number or id, newest first', {
+    forPackers('Orders by number, mobile number or id, newest first', {
       querystring: lookUpQuery,
       reply: pageSchema(listedOrder),
     }),
@@ -78,7 +110,7 @@ export function orderRoutes(app, ctx) {
 
   app.get(
     '/staff/orders/queue',
-    forStaff('The orders that wait in one status, soonest due first', {
+    forPackers('The orders that wait in one status, soonest due first', {
       querystring: object({ status: enumOf(QUEUES) }, { cursor: id }),
       reply: pageSchema(listedOrder),
     }),
@@ -87,26 +119,30 @@ export function orderRoutes(app, ctx) {
 
   app.get(
     '/staff/orders/:id',
-    forStaff('An order with its payments, returns and staff actions', {
-      params: idParams,
-      reply: staffOrder,
-    }),
-    async ({ params }) =>
-      withShopperAndActions(
-        ctx,
-        await orderDetail(ctx, { orderId: params.id }),
-      ),
+    forPackers(
+      'An order with its staff actions and, but for a packer, its payments and returns',
+      {
+        params: idParams,
+        reply: staffOrder,
+      },
+    ),
+    async ({ staff, params }) =>
+      shownTo(ctx, staff, await orderDetail(ctx, { orderId: params.id })),
   );
 
-  for (const [name, { summary, body, ...kind }] of Object.entries(CHANGES)) {
+  for (const [name, change] of Object.entries(CHANGES)) {
+    const { openTo = forStaff, summary, body, ...kind } = change;
     app.post(
       `/staff/orders/:id/${name}`,
-      forStaff(summary, { params: idParams, body, reply: staffOrder }),
-      request =>
-        actOnOrder(ctx, request.staff, kind, {
-          ...request.body,
-          orderId: request.params.id,
-        }),
+      openTo(summary, { params: idParams, body, reply: staffOrder }),
+      async ({ staff, params, body: asked }) => {
+        const request = { ...asked, orderId: params.id };
+        const { order } = await actOnOrder(ctx, staff, kind, request);
+        return shownTo(ctx, staff, order);
+      },
     );
   }
+
+  batchRoutes(app, ctx);
+  invoiceRoutes(app, ctx);
 }

@@ -1,11 +1,18 @@
+import { DELIVERY_STEPS } from '../../../../rules/returns.js';
 import {
   orderDetailSchema,
-  orderSchema,
+  parcelSchema,
 } from '../../../domains/commerce/index.js';
-import { array, object } from '../../../platform/schemas.js';
+import { array, enumOf, object, text } from '../../../platform/schemas.js';
 import { actionSchema } from '../log/actions.js';
 import { staffPayment } from '../payments/schemas.js';
 import { shopperSchema } from '../shoppers.js';
+
+export const MAX_TRACKING_LENGTH = 60;
+
+export const trackingText = text(MAX_TRACKING_LENGTH, 0);
+export const nextStatus = enumOf(DELIVERY_STEPS.slice(1));
+export const shownStatus = enumOf(DELIVERY_STEPS);
 
 export const staffOrder = object(
   {},
@@ -18,6 +25,6 @@ export const staffOrder = object(
 );
 
 export const listedOrder = object({
-  ...orderSchema.properties,
+  ...parcelSchema.properties,
   shopper: shopperSchema,
 });

@@ -11,6 +11,7 @@ const paidOrders = sql`
   left join (
     select order_id, sum(cashback_p) as cashback_p, sum(refund_p) as refund_p from (
       select order_id, cashback_p, refund_p from returns
+      union all select order_id, 0, refund_p from cancellations
       union all select order_id, cashback_p, refund_p from guarantee_refunds) as each_refund
     group by order_id) as given on given.order_id = o.id`;
 

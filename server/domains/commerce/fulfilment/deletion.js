@@ -7,5 +7,6 @@ export const deletion = {
     await db.run`update returns set reason = '' where user_id = ${userId}`;
     await db.run`update fulfilments set tracking_number = null where user_id = ${userId}`;
   },
-  keeps: ['fulfilments', 'returns', 'guarantee_refunds'],
+  keeps: ['fulfilments', 'cancellations', 'returns', 'guarantee_refunds'],
+  withholds: { guarantee_refunds: ['reason'] },
 };

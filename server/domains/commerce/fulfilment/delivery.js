@@ -1,17 +1,10 @@
 import { DELIVERY_STEPS, reachedAt } from '../../../../rules/returns.js';
 import { badField } from '../../../platform/errors.js';
+import { issueInvoices } from '../invoices/index.js';
 import { setOrderStatus } from '../orders/index.js';
 import { changeOrder } from './detail.js';
 import { creditCashback, recordCash } from './money.js';
 import { tellShopper } from './notices.js';
-
-const STAFF_STEPS = DELIVERY_STEPS.slice(1);
-
-const NOTICES = {
-  packed: 'orderPacked',
-  shipped: 'orderShipped',
-  outForDelivery: 'orderOutForDelivery',
-};
 
 const saveCourier = (
   { db },
@@ -24,28 +17,46 @@ const saveCourier = (
     courier = coalesce(excluded.courier, old.courier),
     tracking_number = coalesce(excluded.tracking_number, old.tracking_number)`;
 
-async function settleAtTheDoor(ctx, order) {
-  const paymentId =
-    order.payMethod === 'cod'
-      ? (await recordCash(ctx, order)).id
-      : order.paymentId;
-  const cashbackP = await creditCashback(ctx, order, paymentId);
-  const code = cashbackP > 0 ? 'orderDeliveredWithCashback' : 'orderDelivered';
-  await tellShopper(ctx, order, code, { cashbackP });
+/** What each step does besides its status. It gives the code and the values of the shopper's notice. */
+const STEPS = {
+  packed: () => ['orderPacked'],
+  async shipped(ctx, order) {
+    await issueInvoices(ctx, order);
+    return ['orderShipped'];
+  },
+  outForDelivery: () => ['orderOutForDelivery'],
+  async delivered(ctx, order) {
+    const paymentId = order.paymentId ?? (await recordCash(ctx, order));
+    const cashbackP = await creditCashback(ctx, order, paymentId);
+    const code =
+      cashbackP > 0 ? 'orderDeliveredWithCashback' : 'orderDelivered';
+    return [code, { cashbackP }];
+  },
+};
+
+const stepsBetween = (from, to) =>
+  DELIVERY_STEPS.slice(
+    Math.max(DELIVERY_STEPS.indexOf(from), 0) + 1,
+    DELIVERY_STEPS.indexOf(to),
+  );
+
+async function takeStep(ctx, order, status) {
+  await setOrderStatus(ctx, order, status);
+  return STEPS[status](ctx, order);
 }
 
 /**
- * Takes `{orderId, status, courier?, trackingNumber?}` one step towards the door. A step that was
- * already taken changes only the courier and tracking number.
+ * Takes `{orderId, status, courier?, trackingNumber?}` one step towards the door, or with
+ * `catchesUp` as many as it needs. A step that was already taken changes only the tracking.
  */
 export const advanceOrder = (ctx, request) =>
   changeOrder(ctx, request, async order => {
-    const { status } = request;
-    if (!STAFF_STEPS.includes(status)) {
+    const { status, catchesUp } = request;
+    if (!Object.hasOwn(STEPS, status)) {
       throw badField(
         'status',
         'badRequest',
-        `status must be one of ${STAFF_STEPS.join(', ')}.`,
+        `status must be one of ${Object.keys(STEPS).join(', ')}.`,
       );
     }
     if (request.courier || request.trackingNumber) {
@@ -54,8 +65,8 @@ export const advanceOrder = (ctx, request) =>
     if (reachedAt(order, status) && order.status !== 'cancelled') {
       return;
     }
-    await setOrderStatus(ctx, order, status);
-    await (status === 'delivered'
-      ? settleAtTheDoor(ctx, order)
-      : tellShopper(ctx, order, NOTICES[status]));
+    for (const missed of catchesUp ? stepsBetween(order.status, status) : []) {
+      await takeStep(ctx, order, missed);
+    }
+    await tellShopper(ctx, order, ...(await takeStep(ctx, order, status)));
   });

@@ -1,87 +1,31 @@
-import { sumOf } from '../../../../rules/money.js';
-import {
-  cashbackOwed,
-  guaranteeLimit,
-  returnRefund,
-} from '../../../../rules/refunds.js';
-import {
-  canCancel,
-  returnsCloseAt,
-  whyNoReturn,
-} from '../../../../rules/returns.js';
 import { sql } from '../../../platform/database/index.js';
 import { found } from '../../../platform/errors.js';
 import { PAGE_ROWS } from '../../../platform/paging.js';
-import { listPaymentsAndRefunds, paymentView } from '../../money/index.js';
-import { orderColumns, orderView } from '../orders/index.js';
+import {
+  canRefundToBank,
+  listPaymentsAndRefunds,
+  paymentView,
+} from '../../money/index.js';
+import { selectOrders } from './queries.js';
+import { standingOf } from './standing.js';
 
-const selectOrders = sql`
-  select ${orderColumns}, courier, tracking_number, delivery_failure,
-    coalesce(cashback_credited_p, 0) as cashback_credited_p,
-    (select coalesce(json_agg(json_build_object(
-        'id', id, 'status', status, 'reason', reason, 'rejection', rejection, 'lines', lines,
-        'cashbackP', cashback_p, 'refundP', refund_p, 'createdAt', created_at) order by id), '[]')
-      from returns r where (r.user_id, r.order_id) = (o.user_id, o.id)) as returns,
-    (select coalesce(json_agg(json_build_object(
-        'clientRequestId', client_request_id, 'reason', reason,
-        'cashbackP', cashback_p, 'refundP', refund_p) order by created_at), '[]')
-      from guarantee_refunds g where (g.user_id, g.order_id) = (o.user_id, o.id)) as guarantee_refunds
-  from orders o left join fulfilments f on (f.user_id, f.order_id) = (o.user_id, o.id)`;
-
-function linesWithReturns({ lines, returns }) {
-  const cameBack = returns
-    .filter(({ status }) => status === 'received')
-    .flatMap(entry => entry.lines);
-  return lines.map(line => ({
-    ...line,
-    returnedQty: sumOf(cameBack, ({ productId, qty }) =>
-      productId === line.productId ? qty : 0,
-    ),
-  }));
-}
-
-function withMoney(row, money) {
-  const payments = money.payments.filter(({ refId }) => refId === row.id);
-  const paid = payments.find(({ stage }) => stage === 'paid');
+function withPayments(order, money) {
+  const payments = money.payments.filter(({ refId }) => refId === order.id);
   return {
-    ...orderView(row),
-    lines: linesWithReturns(row),
+    ...order,
     payments: payments.map(paymentView),
     refunds: money.refunds.filter(({ paymentId }) =>
       payments.some(({ id }) => id === paymentId),
     ),
-    paymentId: paid?.id ?? null,
-    paidP: paid?.amountP ?? 0,
-    refundedP: paid?.refundedP ?? 0,
-    cashbackTakenBackP: sumOf(
-      [...row.returns, ...row.guaranteeRefunds],
-      entry => entry.cashbackP,
-    ),
   };
 }
 
-// An open return has no amounts stored, since a guarantee refund may yet change them.
-const returnView = (order, entry) => ({
-  ...entry,
-  ...(entry.status === 'open' && returnRefund(order, entry.lines)),
-  createdAt: new Date(entry.createdAt),
-});
-
-const withWhatIsOpen = (order, now) => ({
-  ...order,
-  returns: order.returns.map(entry => returnView(order, entry)),
-  refundableP: guaranteeLimit(order),
-  cashbackOwedP: cashbackOwed(order),
-  canCancel: canCancel(order),
-  canReturn: !whyNoReturn(order, now),
-  returnsCloseAt: returnsCloseAt(order),
-  asOf: now,
-});
+const mayRefundCash = order => order.payMethod === 'cod' && order.canReturn;
 
 /** `condition` picks orders of one user. */
 async function findOrders(ctx, condition) {
-  const rows = await ctx.db
-    .many`${selectOrders} where ${condition} order by o.id desc limit ${PAGE_ROWS}`;
+  const rows = await ctx.db.many`
+    ${selectOrders} where ${condition} order by o.id desc limit ${PAGE_ROWS}`;
   if (rows.length === 0) {
     return [];
   }
@@ -90,9 +34,13 @@ async function findOrders(ctx, condition) {
     purpose: 'order',
     refIds: rows.map(({ id }) => id),
   });
-  return rows.map(row =>
-    withWhatIsOpen(withMoney(row, money), ctx.clock.now()),
-  );
+  const orders = rows.map(row => standingOf(row, ctx.clock.now()));
+  const hasBank =
+    orders.some(mayRefundCash) && (await canRefundToBank(ctx, rows[0].userId));
+  return orders.map(order => ({
+    ...withPayments(order, money),
+    canRefundToBank: hasBank && mayRefundCash(order),
+  }));
 }
 
 export const listOrders = (ctx, userId, cursor) =>
@@ -113,8 +61,15 @@ export async function changeOrder(ctx, which, change) {
   const { db } = ctx;
   const condition = isOrder(which);
   const owner = await db.one`select user_id from orders o where ${condition}`;
-  return db.transactionFor(found(owner, 'order').userId, async () => {
-    await change(await orderDetail(ctx, which));
-    return orderDetail(ctx, which);
+  const { userId } = found(owner, 'order');
+  return db.transactionFor(userId, async () => {
+    const before = await orderDetail(ctx, which);
+    await change(before);
+    const after = await orderDetail(ctx, which);
+    // A new status has an event of its own.
+    if (after.status === before.status) {
+      db.publish('orderChanged', { userId, orderId: after.id });
+    }
+    return after;
   });
 }

@@ -5,7 +5,10 @@ import { mailedNotices } from './notices.js';
 import { routes } from './routes.js';
 
 export default defineModule({
-  tables: ['fulfilments', 'returns', 'guarantee_refunds'],
+  tables: ['fulfilments', 'cancellations', 'returns', 'guarantee_refunds'],
+  views: ['cash_collections'],
+  events: ['orderChanged'],
+  hooks: ['guaranteeRefunded'],
   routes,
   mailedNotices,
   bookChecks,

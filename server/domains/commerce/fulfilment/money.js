@@ -5,17 +5,29 @@ import {
   refundPayment,
 } from '../../money/index.js';
 
-export const recordCash = (ctx, order) =>
-  recordPayment(ctx, {
-    userId: order.userId,
-    key: order.id,
+/** Books the cash, notes which courier holds it, and gives the payment's id. */
+export async function recordCash(ctx, { userId, id, number, totalP }) {
+  // What a cancellation leaves may be wholly covered by the coupon.
+  if (totalP === 0) {
+    return null;
+  }
+  const payment = await recordPayment(ctx, {
+    userId,
+    key: id,
     purpose: 'order',
-    refId: order.id,
-    title: `Order ${order.number}`,
-    subject: { number: order.number },
-    amountP: order.totalP,
+    refId: id,
+    title: `Order ${number}`,
+    subject: { number },
+    amountP: totalP,
     method: 'cod',
   });
+  await ctx.db.run`
+    insert into fulfilments as old (user_id, order_id, cash_collected_p, cash_collected_at)
+    values (${userId}, ${id}, ${totalP}, ${payment.createdAt})
+    on conflict (user_id, order_id) do update set cash_collected_p = excluded.cash_collected_p,
+      cash_collected_by = old.courier, cash_collected_at = excluded.cash_collected_at`;
+  return payment.id;
+}
 
 /** Gives the amount credited. */
 export async function creditCashback(ctx, order, paymentId) {
@@ -40,7 +52,7 @@ export async function creditCashback(ctx, order, paymentId) {
 export async function payBack(
   ctx,
   order,
-  { key, reason, refundP, cashbackP = 0 },
+  { key, reason, refundP, cashbackP = 0, toBank },
 ) {
   const { userId, id, paymentId } = order;
   if (cashbackP > 0) {
@@ -59,6 +71,7 @@ export async function payBack(
       amountP: refundP,
       key,
       reason,
+      toBank,
     });
   }
 }

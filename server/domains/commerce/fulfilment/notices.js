@@ -8,8 +8,9 @@ export const tellShopper = (ctx, { userId, id, number }, code, params) =>
     about: { orderId: id },
   });
 
+// Dispatch is told in the mail that carries the invoice.
 export const mailedNotices = [
-  'orderShipped',
+  'itemsCancelled',
   'orderDelivered',
   'orderDeliveredWithCashback',
   'deliveryFailed',

@@ -1,19 +1,22 @@
 import { formatRupees } from '../../../../rules/index.js';
-import { keptQty, returnRefund } from '../../../../rules/refunds.js';
+import { returnRefund } from '../../../../rules/refunds.js';
 import {
   openReturnOf,
   RETURN_DAYS,
+  unclaimedLines,
   whyNoReturn,
 } from '../../../../rules/returns.js';
 import { json } from '../../../platform/database/index.js';
 import { badField, conflict } from '../../../platform/errors.js';
 import { newId } from '../../../platform/ids.js';
 import { restock } from '../../catalogue/index.js';
+import { issueCreditNotes } from '../invoices/index.js';
 import { setOrderStatus } from '../orders/index.js';
 import { changeOrder } from './detail.js';
 import { payBack } from './money.js';
 import { tellShopper } from './notices.js';
 import { reasonOf } from './schemas.js';
+import { areAmong, requireDistinct, sellableOf } from './units.js';
 
 const REFUSALS = {
   notDelivered: 'Only an order that was delivered can be returned.',
@@ -23,16 +26,12 @@ const REFUSALS = {
 };
 
 function linesToReturn(order, asked) {
-  const kept = new Map(
-    order.lines.filter(keptQty).map(line => [line.productId, keptQty(line)]),
-  );
+  const kept = unclaimedLines(order);
   if (!asked) {
-    return [...kept].map(([productId, qty]) => ({ productId, qty }));
+    return kept.map(({ productId, qty }) => ({ productId, qty }));
   }
-  if (new Set(asked.map(line => line.productId)).size < asked.length) {
-    throw badField('lines', 'badRequest', 'lines names a product twice.');
-  }
-  if (asked.some(({ productId, qty }) => qty > (kept.get(productId) ?? 0))) {
+  requireDistinct(asked);
+  if (!areAmong(asked, kept)) {
     throw badField(
       'lines',
       'tooManyToReturn',
@@ -42,7 +41,7 @@ function linesToReturn(order, asked) {
   return asked;
 }
 
-/** Takes `{userId, orderId, reason, lines?, refundP?}`, where `refundP` is what the shopper was shown. */
+/** Takes `{userId, orderId}` and a `returnRequest`, whose `refundP` is what the shopper was shown. */
 export const requestReturn = (ctx, request) =>
   changeOrder(ctx, request, async order => {
     const reason = reasonOf(request);
@@ -59,10 +58,12 @@ export const requestReturn = (ctx, request) =>
         { refundP },
       );
     }
+    const { reasonCode = null, refundToBank = false } = request;
     const [id, storedLines] = [newId(), json(lines)];
     await ctx.db.run`
-      insert into returns (user_id, order_id, id, status, reason, lines, created_at)
-      values (${order.userId}, ${order.id}, ${id}, 'open', ${reason}, ${storedLines}, ${order.asOf})`;
+      insert into returns (user_id, order_id, id, status, reason, reason_code, refund_to_bank, lines, created_at)
+      values (${order.userId}, ${order.id}, ${id}, 'open', ${reason}, ${reasonCode}, ${refundToBank},
+        ${storedLines}, ${order.asOf})`;
     await setOrderStatus(ctx, order, 'returnRequested');
   });
 
@@ -79,34 +80,37 @@ const decideReturn = (ctx, request, outcome, decide) =>
     }
   });
 
-async function takeInGoods(ctx, order, entry) {
+async function takeInGoods(ctx, order, entry, goods) {
   if (order.status !== 'returned') {
     await setOrderStatus(ctx, order, 'returned');
-    await restock(ctx, entry.lines);
+    await issueCreditNotes(ctx, order, entry.lines);
+    await restock(ctx, sellableOf(entry.lines, goods));
   }
 }
 
 /** The first half of `receiveReturn`: the goods are back, and the refund is still to be made. */
 export const markReturned = (ctx, request) =>
   decideReturn(ctx, request, 'received', (order, entry) =>
-    takeInGoods(ctx, order, entry),
+    takeInGoods(ctx, order, entry, request),
   );
 
-/** Takes `{orderId, returnId?}`: restocks the goods and refunds them. Safe to repeat. */
+/** Takes `{orderId, returnId?, restock?, writeOff?}`, and refunds the goods. Safe to repeat. */
 export const receiveReturn = (ctx, request) =>
   decideReturn(ctx, request, 'received', async (order, entry) => {
     const { id, refundP, cashbackP } = entry;
     await ctx.db.run`
-      update returns set status = 'received', refund_p = ${refundP}, cashback_p = ${cashbackP}
+      update returns set status = 'received', refund_p = ${refundP}, cashback_p = ${cashbackP},
+        coupon_p = ${entry.couponP}, delivery_fee_p = ${entry.deliveryFeeP}
       where user_id = ${order.userId} and order_id = ${order.id} and id = ${id}`;
     await tellShopper(ctx, order, 'returnReceived', { refundP });
     await payBack(ctx, order, {
       key: id,
       reason: 'returned',
+      toBank: entry.refundToBank,
       refundP,
       cashbackP,
     });
-    await takeInGoods(ctx, order, entry);
+    await takeInGoods(ctx, order, entry, request);
     await setOrderStatus(ctx, order, 'refunded');
   });
 
@@ -115,7 +119,7 @@ export const rejectReturn = (ctx, request) =>
   decideReturn(ctx, request, 'rejected', async (order, { id }) => {
     const reason = reasonOf(request);
     if (order.status === 'returned') {
-      throw conflict('returnNotOpen', 'These goods are already back in stock.');
+      throw conflict('returnNotOpen', 'These goods have already come back.');
     }
     await ctx.db.run`
       update returns set status = 'rejected', rejection = ${reason}

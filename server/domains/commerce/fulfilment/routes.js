@@ -8,7 +8,7 @@ import { idParams } from '../../../platform/schemas.js';
 import { cancelOrder } from './cancelling.js';
 import { listOrders, orderDetail } from './detail.js';
 import { requestReturn } from './returns.js';
-import { ownOrder, returnRequest } from './schemas.js';
+import { cancelRequest, ownOrder, returnRequest } from './schemas.js';
 
 const oneOrder = { params: idParams, response: { 200: ownOrder } };
 
@@ -43,11 +43,13 @@ export function routes(app, ctx) {
     '/orders/:id/cancel',
     {
       schema: {
-        summary: 'Cancel an order that has not shipped, and refund it',
+        summary:
+          'Cancel and refund some of an order that has not shipped, or with no lines all of it',
+        body: cancelRequest,
         ...oneOrder,
       },
     },
-    request => cancelOrder(ctx, whichOrder(request)),
+    request => cancelOrder(ctx, { ...request.body, ...whichOrder(request) }),
   );
 
   app.post(

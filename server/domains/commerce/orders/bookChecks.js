@@ -21,13 +21,13 @@ async function couponSharesAddUp({ db }) {
   );
 }
 
-// A prepaid order is paid once it is placed, and a cash order once it is delivered.
+// A prepaid order is paid in full when it is placed. A cash order pays for what is delivered.
 async function paymentsMatchOrders({ db }) {
   const rows = await db.many`
     select * from (
       select coalesce(number, ref_id::text) as number, coalesce(paid_p, 0) as paid_p,
         case when placed_at is not null and (pay_method <> 'cod' or status_history @> '[{"status": "delivered"}]')
-          then total_p else 0 end as due_p
+          then total_p + case pay_method when 'cod' then 0 else cancelled_p end else 0 end as due_p
       from orders full join (
         select ref_id, sum(amount_p) as paid_p from payment_outcomes
         where purpose = 'order' and is_paid group by ref_id) as paid on ref_id = id) as compared

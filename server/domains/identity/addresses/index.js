@@ -5,3 +5,4 @@ export {
   postalPart,
   typedPincode,
 } from './schemas.js';
+export { findPlace } from './pincodes.js';

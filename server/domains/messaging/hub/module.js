@@ -32,6 +32,9 @@ async function routes(app, ctx) {
   ctx.db.subscribe('orderStatus', ({ userId, orderId, status, at }) =>
     hub.call(userId, 'orderStatus', { orderId, status, at }),
   );
+  ctx.db.subscribe('orderChanged', ({ userId, orderId }) =>
+    hub.call(userId, 'orderChanged', { orderId }),
+  );
   ctx.db.subscribe(NOTICE_SENT, ({ userId, notice }) =>
     hub.call(userId, 'notice', notice),
   );
@@ -49,7 +52,7 @@ async function routes(app, ctx) {
     {
       schema: {
         summary:
-          'Start a SignalR connection, on which the server calls orderStatus and notice',
+          'Start a SignalR connection, on which the server calls orderStatus, orderChanged and notice',
         response: { 200: negotiation },
       },
     },

@@ -7,6 +7,7 @@ import { name } from './app.json';
 import { watchConnection } from './src/api/connection';
 import { persistOptions, queryClient } from './src/api/queryClient';
 import { restoreSession } from './src/api/session';
+import { keepSendingSignOuts } from './src/api/signOuts';
 import { AlertHost } from './src/components/AlertHost';
 import { config } from './src/config';
 import { RootNavigator } from './src/navigation/RootNavigator';
@@ -32,6 +33,6 @@ export function App() {
 export function registerApp(given) {
   Object.assign(config, given);
   watchConnection();
-  restoreSession();
+  restoreSession().then(keepSendingSignOuts);
   AppRegistry.registerComponent(name, () => App);
 }

@@ -8,7 +8,17 @@ function signedInState(origin, { accessToken, refreshToken }) {
     name: 'keychain:potli.signIn',
     value: JSON.stringify({ password }),
   };
-  return { cookies: [], origins: [{ origin, localStorage: [entry] }] };
+  // With empty storage, the app would take the tokens for those of an earlier install.
+  const records = [{ key: 'installed', value: 'true' }];
+  const storage = {
+    name: 'potli',
+    version: 1,
+    stores: [{ name: 'entries', autoIncrement: false, indexes: [], records }],
+  };
+  return {
+    cookies: [],
+    origins: [{ origin, localStorage: [entry], indexedDB: [storage] }],
+  };
 }
 
 /** Runs in the page. */

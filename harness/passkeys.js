@@ -85,6 +85,18 @@ export async function addPasskey(shopper, origin, how) {
   return { ...key, ...saved };
 }
 
+export async function addStaffPasskey(staff, origin) {
+  const key = softwarePasskey(origin);
+  const { password } = staff;
+  const credential = key.create(
+    await staff.post('/passkeys/options', { password }),
+  );
+  return {
+    ...key,
+    ...(await staff.post('/passkeys', { name: 'Laptop', credential })),
+  };
+}
+
 /** The body of POST /auth/passkey/verify. */
 export async function signChallenge(api, key, phone, how) {
   const options = await api.post('/auth/passkey/request', { phone });

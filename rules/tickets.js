@@ -31,3 +31,7 @@ export function parseMessage(typed) {
   }
   return message;
 }
+
+/** What stays in a message box once `sent` has arrived: whatever was typed while it was on its way. */
+export const typedSinceSending = (inBox, sent) =>
+  inBox.replace(sent, '').trimStart();

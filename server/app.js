@@ -1,5 +1,6 @@
 import accountDeletion from './composition/accountDeletion/module.js';
 import attemptOutcomes from './composition/attemptOutcomes/module.js';
+import legal from './composition/legal/module.js';
 import payHub from './composition/payHub/module.js';
 import staff from './composition/staff/module.js';
 import storefront from './composition/storefront/module.js';
@@ -57,7 +58,14 @@ export const DOMAINS = {
   services: { partnerOrders, recharge, bills, flights },
   media: { video, membership },
   support: { support },
-  composition: { storefront, payHub, attemptOutcomes, staff, accountDeletion },
+  composition: {
+    storefront,
+    payHub,
+    attemptOutcomes,
+    staff,
+    accountDeletion,
+    legal,
+  },
 };
 
 /** The lane of a module's requests, unless a route's `config.lane` names another. The rest are `general`. */

@@ -19,12 +19,20 @@ import { Orders } from './pages/Orders/Orders.jsx';
 import { Payment } from './pages/Payments/Payment.jsx';
 import { Payments } from './pages/Payments/Payments.jsx';
 import { Problems } from './pages/Payments/Problems.jsx';
+import { Reviews } from './pages/Reviews/Reviews.jsx';
+import { ShopperAccount } from './pages/Shoppers/ShopperAccount.jsx';
+import { Shoppers } from './pages/Shoppers/Shoppers.jsx';
+import { Passkeys } from './pages/SignIn/Passkeys.jsx';
 import { SignIn } from './pages/SignIn/SignIn.jsx';
 import { Ticket } from './pages/Tickets/Ticket.jsx';
 import { Tickets } from './pages/Tickets/Tickets.jsx';
 import { Zones } from './pages/Zones/Zones.jsx';
 
-const FOR_PACKERS = { '/orders': Orders, '/orders/:id': Order };
+const FOR_PACKERS = {
+  '/orders': Orders,
+  '/orders/:id': Order,
+  '/passkeys': Passkeys,
+};
 
 const FOR_AGENTS = {
   ...FOR_PACKERS,
@@ -33,6 +41,9 @@ const FOR_AGENTS = {
   '/payments': Payments,
   '/payments/:id': Payment,
   '/problems': Problems,
+  '/shoppers': Shoppers,
+  '/shoppers/:id': ShopperAccount,
+  '/reviews': Reviews,
 };
 
 const PAGES = {

@@ -1,11 +1,12 @@
 import { randomInt } from 'node:crypto';
-import { DAY_S } from '../../rules/time.js';
+import { addSeconds, DAY_S } from '../../rules/time.js';
 import {
   findOrCreateUser,
-  startSession,
+  signIn,
   updateProfile,
 } from '../../server/domains/identity/index.js';
 import { postJournalEntry } from '../../server/domains/money/index.js';
+import { found } from '../../server/platform/errors.js';
 import { createHttpServer } from '../../server/platform/http/server.js';
 import {
   boolean,
@@ -32,8 +33,9 @@ async function makeShopper({ ctx, callStandIns }, wishes) {
       legs,
     });
   }
-  const equipment = await callStandIns('equipShopper', ctx, user, wishes);
-  const { accessToken, refreshToken } = await startSession(ctx, user);
+  const { accessToken, refreshToken, sessionId } = await signIn(ctx, user);
+  const shopper = { ...user, sessionId };
+  const equipment = await callStandIns('equipShopper', ctx, shopper, wishes);
   return Object.assign(
     { accessToken, refreshToken, phone, userId, name: user.name },
     ...equipment,
@@ -61,6 +63,17 @@ export async function buildControls(server) {
       },
     },
     ({ body }) => makeShopper(server, body),
+  );
+
+  app.post(
+    '/dormant-accounts',
+    { schema: { body: object({ phone: text(10) }) } },
+    async ({ body }) => {
+      const longAgo = addSeconds(ctx.clock.now(), -400 * DAY_S);
+      const user = await ctx.db.one`
+        update users set last_active_at = ${longAgo} where phone = ${body.phone} returning last_active_at`;
+      return found(user, 'account');
+    },
   );
 
   app.post(

@@ -15,7 +15,7 @@ export const wholeNumber = makeValidator(text => {
   return Number(text);
 });
 
-const atLeastOne = makeValidator(text => {
+export const atLeastOne = makeValidator(text => {
   if (!/^[1-9]\d{0,5}$/.test(text)) {
     throw new Error('must be a whole number from 1 to 999999');
   }

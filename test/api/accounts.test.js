@@ -37,7 +37,7 @@ test('a code signs a new user in once, however the number is typed', async () =>
 test('the code is not stored as it was sent', async () => {
   const code = await requestCode('9876500002');
   const { codeHash } = await potli.ctx.db
-    .one`select * from sign_in_codes where phone = '9876500002'`;
+    .one`select * from sign_in_codes where recipient = '9876500002'`;
   assert.doesNotMatch(codeHash, new RegExp(code));
 });
 

@@ -153,7 +153,14 @@ test('a ticket is answered, refunded once though the reply is lost, and closed',
   const { status, messages } = await shopper.get(`/tickets/${id}`);
   assert.deepEqual(
     [status, messages.map(({ text }) => text)],
-    ['closed', [MARKUP, 'Sorry about that.']],
+    [
+      'closed',
+      [
+        MARKUP,
+        'Sorry about that.',
+        'We have refunded ₹250.50 under the purchase guarantee.',
+      ],
+    ],
   );
 });
 

@@ -166,7 +166,7 @@ test('Acceptance check 11: a flight is booked and cancelled, for the fare less t
     await app.see('The fare is now');
     assert.equal(await shopper.walletP(), walletP);
     await app.tap(/^Pay from wallet/);
-    await app.see('We’ve sent the ticket to meera@example.com.');
+    await app.see('The ticket goes to meera@example.com.');
   });
 
   const [{ pnr, fareP, cancelFeeP, passengers }] = (

@@ -2,6 +2,7 @@ import assert from 'node:assert/strict';
 import { EventEmitter, once } from 'node:events';
 import { test } from 'node:test';
 import { BASKET, listenToHub, sell } from '../../harness/afterSale.js';
+import { giveEmail } from '../../harness/email.js';
 import { placeOrder } from '../../harness/orders.js';
 import { staffClient } from '../../harness/staff.js';
 import { rupees } from '../../rules/money.js';
@@ -63,7 +64,7 @@ test('a return and two guarantee refunds at once give back no more than was paid
 test('mail and pushes sent by another process reach the inboxes', async t => {
   const { shopper, orderId, advance } = await sell(potli, BASKET);
   await advance('packed');
-  await shopper.patch('/me', { email: 'far@example.com' });
+  await giveEmail(potli, shopper, 'far@example.com');
   await ctx.jobs.stop();
   t.after(() => ctx.jobs.start());
   await advanceOrder(ctx, { orderId, status: 'shipped' });

@@ -9,7 +9,6 @@ const ORDER = Object.keys(DOMAINS);
 
 const NOT_YET_MOVED = [
   'server/composition/staff/counts.js',
-  'server/composition/staff/tickets/',
 
   'server/domains/discovery/search/',
 ];

@@ -57,7 +57,15 @@ const appFiles = sourcesIn('app/src').map(file => ({
 // Staff, operators and the bank read the server's own English.
 const NOT_FOR_SHOPPERS = {
   files: /^server.(composition.staff|domains.catalogue).|callbackRoutes/,
-  codes: ['amountMismatch', 'gstRateMissing', 'refundTooLarge', 'tooDeep'],
+  codes: [
+    'amountMismatch',
+    'gstRateMissing',
+    'refundTooLarge',
+    'tooDeep',
+    'notDetached',
+    'numberInUse',
+    'shopperWroteAgain',
+  ],
 };
 const CODE_POSITIONS = {
   Refusal: 0,

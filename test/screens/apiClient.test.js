@@ -6,10 +6,13 @@ import {
   currentSignIn,
   endSession,
   restoreSession,
+  signOut,
   startSession,
 } from '../../app/src/api/session';
+import { sendSignOuts } from '../../app/src/api/signOuts';
 import { config } from '../../app/src/config';
 import { loadTokens } from '../../app/src/device/keychain';
+import { storage } from '../../app/src/device/storage';
 import { onSignOut } from '../../app/src/stores/signOut';
 import { useAlerts } from '../../app/src/utils/alerts';
 import { refuse, serve } from './support/server';
@@ -96,6 +99,30 @@ test('a refused refresh signs out, and forgets the tokens, the queries and the s
   expect(queryClient.getQueryData(['orders'])).toBeUndefined();
   expect(forget).toHaveBeenCalledTimes(1);
   expect(useAlerts.getState().toast.message).toBe('Please sign in again.');
+});
+
+test('a sign-out that the server missed is kept until it has gone through', async () => {
+  const REVOKE = 'POST /auth/revoke';
+  serve({ [REVOKE]: refuse(503, 'unavailable') });
+  await signOut();
+  expect(await loadTokens()).toBeNull();
+
+  await startSession(FRESH);
+  const requests = serve({ [REVOKE]: {} });
+  await sendSignOuts();
+  await sendSignOuts();
+  expect(requests.map(({ body }) => body)).toEqual([{ refreshToken: 'spent' }]);
+});
+
+test('an update from 0.1.0 stays signed in, and a reinstall does not', async () => {
+  await storage.clear();
+  await storage.setItem('language', '{"state":{"language":"en"},"version":0}');
+  await restoreSession();
+  expect(currentSignIn().accessToken).toBe('old');
+
+  await storage.clear();
+  await restoreSession();
+  expect([currentSignIn(), await loadTokens()]).toEqual([null, null]);
 });
 
 test('replies that outlive their sign-in reach neither the next user nor the keychain', async () => {

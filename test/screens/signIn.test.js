@@ -51,8 +51,8 @@ test('the sixth digit signs in, once, and the tokens go to the keychain', async 
   await act(async () => answer({ ...TOKENS, user: USER }));
 
   expect(requests.map(({ body }) => body)).toEqual([
-    { phone: '9876543210' },
-    { phone: '9876543210', code: '482916' },
+    { phone: '9876543210', language: 'en' },
+    { phone: '9876543210', code: '482916', deviceName: 'Pixel 9' },
   ]);
   expect(await loadTokens()).toEqual(TOKENS);
 });

@@ -4,6 +4,7 @@ import { fillCart, placeOrder, startOrder } from '../../harness/orders.js';
 import { addPasskey } from '../../harness/passkeys.js';
 import { addDeal, addProducts } from '../../harness/products.js';
 import { buy, newAccount } from '../../harness/purchases.js';
+import { signInByApi } from '../../harness/signIn.js';
 import { sendMoney } from '../../harness/transfers.js';
 import { buyPlan, FILM, titleNamed, watchTo } from '../../harness/video.js';
 import { rupees } from '../../rules/money.js';
@@ -30,7 +31,9 @@ async function shop(potli, shopper) {
 
   const order = await placeOrder(shopper, products, { walletP: rupees(100) });
   await advanceTo(potli, order, 'delivered');
-  await shopper.post(`/products/${productId}/ratings`, { stars: 4 });
+  const rating = await shopper.post(`/products/${productId}/ratings`, {
+    stars: 4,
+  });
   await shopper.post(`/orders/${order.id}/return`, {
     reason: 'Dented',
     lines: [{ productId, qty: 1 }],
@@ -53,6 +56,7 @@ async function shop(potli, shopper) {
     deals: deal,
     addresses: address,
     orders: order,
+    ratings: rating,
     tickets: ticket,
     cards: card,
   };
@@ -100,6 +104,12 @@ async function watch(potli, shopper) {
   return { videos: film, watchlist: film, posters: film };
 }
 
+async function signInElsewhere(potli, shopper) {
+  await signInByApi(potli, shopper.phone, 'Pixel 9');
+  const { items } = await shopper.get('/me/sessions');
+  return items.find(({ isCurrent }) => !isCurrent);
+}
+
 /**
  * Has a shopper with `OPENING_WALLET` use every feature. Gives the id of one record of each kind,
  * by the word that comes before such an id in a route.
@@ -110,6 +120,7 @@ export async function liveFully(potli, shopper) {
     ...(await pay(potli, shopper)),
     ...(await watch(potli, shopper)),
     passkeys: await addPasskey(shopper, potli.urls.api),
+    sessions: await signInElsewhere(potli, shopper),
   };
   await potli.advance(0);
   [records.notices] = (await shopper.get('/notices')).items;

@@ -1,7 +1,10 @@
 import { useMutation, useQuery } from '@tanstack/react-query';
+import { phoneModel } from '../device/phoneInfo';
+import { i18n } from '../i18n';
+import { settleLanguageFor } from '../stores/language';
 import { api } from './client';
 import { errorShownInline, keptOffline, queryClient } from './queryClient';
-import { endSession, startSession } from './session';
+import { endSession, signOut, startSession } from './session';
 
 export const ME = ['me'];
 const FRESH_MS = 5000;
@@ -27,29 +30,31 @@ export const useUpdateMe = () =>
     ...errorShownInline,
   });
 
-/** Takes the server's reply to any way of signing in. */
-export const signInWith = ({ user, ...tokens }) =>
-  startSession(tokens, () => rememberMe(user));
-
-export const useRequestCode = () =>
+export const useResendConfirmation = () =>
   useMutation({
-    mutationFn: phone => api.post('/auth/otp/request', { phone }),
-    ...errorShownInline,
+    mutationFn: () => api.post('/me/email-confirmation'),
+    onSuccess: rememberMe,
   });
 
-export const useVerifyCode = () =>
-  useMutation({
-    mutationFn: ({ phone, code }) =>
-      api.post('/auth/otp/verify', { phone, code }),
-    onSuccess: signInWith,
-    ...errorShownInline,
+/** Sends `proof` to any of the routes that sign in. */
+export async function signInAt(path, proof) {
+  const { user, ...tokens } = await api.post(path, {
+    ...proof,
+    deviceName: phoneModel(),
   });
+  await startSession(tokens, () => {
+    rememberMe(user);
+    settleLanguageFor(user);
+  });
+}
 
-/** The phone forgets the user even when the server cannot be told. */
-export const useSignOut = () =>
-  useMutation({
-    mutationFn: () => api.post('/auth/sign-out').then(endSession, endSession),
-  });
+export const requestCode = phone =>
+  api.post('/auth/otp/request', { phone, language: i18n.language });
+
+export const verifyCode = (phone, code) =>
+  signInAt('/auth/otp/verify', { phone, code });
+
+export const useSignOut = () => useMutation({ mutationFn: signOut });
 
 const DELETION = ['accountDeletion'];
 const PAYOUT_POLL_MS = 5000;

@@ -5,7 +5,7 @@ import {
   signWithPasskey,
 } from '../device/passkeys';
 import { phoneModel } from '../device/phoneInfo';
-import { signInWith } from './account';
+import { signInAt } from './account';
 import { api } from './client';
 import { errorShownInline, keptOffline, queryClient } from './queryClient';
 
@@ -50,9 +50,7 @@ async function signInByPasskey(phone) {
     return;
   }
   try {
-    await signInWith(
-      await api.post('/auth/passkey/verify', { phone, credential }),
-    );
+    await signInAt('/auth/passkey/verify', { phone, credential });
   } catch (error) {
     if (error.code === 'passkeyUnknown') {
       forgetPasskey({ rpId: options.rpId, credentialId: credential.id });

@@ -29,3 +29,8 @@ export const useRate = productId =>
     },
     ...errorShownInline,
   });
+
+export const useReportReview = id =>
+  useMutation({
+    mutationFn: reason => api.post(`/ratings/${id}/reports`, { reason }),
+  });

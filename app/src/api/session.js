@@ -1,10 +1,12 @@
 import { create } from 'zustand';
 import { forgetTokens, loadTokens, saveTokens } from '../device/keychain';
+import { isFreshInstall, markInstalled } from '../device/storage';
 import { forgetters } from '../stores/signOut';
 import { dismissDialog, showError } from '../utils/alerts';
 import { newRequestId } from '../utils/requestId';
 import { RequestError, send } from './http';
 import { forgetQueries } from './queryClient';
+import { queueSignOut, sendSignOuts } from './signOuts';
 
 /** `signIn` is one `{accessToken, refreshing}` for as long as a sign-in lasts, and otherwise null. */
 export const useSession = create(() => ({ isRestored: false, signIn: null }));
@@ -25,9 +27,20 @@ const forgetUser = () =>
     [forgetQueries, dismissDialog, ...forgetters].map(async forget => forget()),
   );
 
+/** On iOS the keychain outlives the app, and whoever installs it next may be someone else. */
+async function loadOwnTokens() {
+  const [isFresh, tokens] = await Promise.all([isFreshInstall(), loadTokens()]);
+  if (tokens && isFresh) {
+    await queueSignOut(tokens);
+    await forgetTokens();
+    return null;
+  }
+  return tokens;
+}
+
 export async function restoreSession() {
   // A keychain that cannot be read, as after a restore onto a new phone, means signing in again.
-  const tokens = await loadTokens().catch(() => null);
+  const tokens = await loadOwnTokens().catch(() => null);
   useSession.setState({
     isRestored: true,
     signIn: tokens && { accessToken: tokens.accessToken },
@@ -37,6 +50,7 @@ export async function restoreSession() {
 /** `prepare` runs once all traces of an earlier user are gone, before any screen sees the new one. */
 export async function startSession({ accessToken, refreshToken }, prepare) {
   await forgetUser();
+  await markInstalled();
   await saveTokens({ accessToken, refreshToken });
   prepare?.();
   useSession.setState({ signIn: { accessToken } });
@@ -47,17 +61,31 @@ export async function endSession() {
   await forgetTokens().finally(forgetUser);
 }
 
+/** The phone forgets the user even when the server cannot be told, and tells it later. */
+export async function signOut() {
+  try {
+    await queueSignOut(await loadTokens());
+    await sendSignOuts();
+  } finally {
+    await endSession();
+  }
+}
+
 async function replaceTokens(signIn) {
   const tokens = { clientRequestId: newRequestId(), ...(await loadTokens()) };
   requireCurrent(signIn);
   // Saved first: if the reply is lost, only the same id lets the spent token be sent again.
   await saveTokens(tokens);
   const { refreshToken, clientRequestId } = tokens;
-  const fresh = await send({
-    method: 'post',
-    url: '/auth/refresh',
-    data: { refreshToken, clientRequestId },
-  });
+  // Given the old access token, a refusal says whether the account was deleted.
+  const fresh = await send(
+    {
+      method: 'post',
+      url: '/auth/refresh',
+      data: { refreshToken, clientRequestId },
+    },
+    signIn.accessToken,
+  );
   requireCurrent(signIn);
   await saveTokens(fresh);
   signIn.accessToken = fresh.accessToken;
@@ -73,9 +101,12 @@ async function endIfRefused(signIn, error) {
       message: error.message,
     });
   }
+  const ending = error.isAccountDeleted
+    ? new RequestError(401, { code: 'accountDeleted' })
+    : signedOut();
   await endSession();
-  showError(signedOut());
-  throw signedOut();
+  showError(ending);
+  throw ending;
 }
 
 /** All callers share one refresh. Only the server's refusal of it signs the user out. */

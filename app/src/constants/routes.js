@@ -5,6 +5,7 @@ export const Tabs = 'Tabs';
 
 export const Account = 'Account';
 export const Profile = 'Profile';
+export const Phones = 'Phones';
 export const DeleteAccount = 'DeleteAccount';
 
 export const Addresses = 'Addresses';
@@ -33,6 +34,10 @@ export const Trips = 'Trips';
 export const Trip = 'Trip';
 
 export const Grocery = 'Grocery';
+
+export const About = 'About';
+export const LegalText = 'LegalText';
+export const YourData = 'YourData';
 
 export const Membership = 'Membership';
 
@@ -79,6 +84,9 @@ export const SignIn = 'SignIn';
 export const SignInCode = 'SignInCode';
 export const SignInName = 'SignInName';
 export const SignInPasskey = 'SignInPasskey';
+export const Recovery = 'Recovery';
+export const RecoveryByMail = 'RecoveryByMail';
+export const RecoveryBySupport = 'RecoveryBySupport';
 
 export const Support = 'Support';
 export const NewTicket = 'NewTicket';

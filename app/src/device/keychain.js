@@ -5,18 +5,25 @@ import {
   setGenericPassword,
 } from 'react-native-keychain';
 
-const service = 'potli.signIn';
+const entryOf = service => ({
+  async load() {
+    const entry = await getGenericPassword({ service });
+    return entry ? JSON.parse(entry.password) : null;
+  },
+  save: value =>
+    setGenericPassword('tokens', JSON.stringify(value), {
+      service,
+      // Readable when a notification wakes a locked phone, and never part of a backup.
+      accessible: ACCESSIBLE.AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY,
+    }),
+  forget: () => resetGenericPassword({ service }),
+});
 
-export async function loadTokens() {
-  const entry = await getGenericPassword({ service });
-  return entry ? JSON.parse(entry.password) : null;
-}
+export const {
+  load: loadTokens,
+  save: saveTokens,
+  forget: forgetTokens,
+} = entryOf('potli.signIn');
 
-export const saveTokens = tokens =>
-  setGenericPassword('tokens', JSON.stringify(tokens), {
-    service,
-    // Readable when a notification wakes a locked phone, and never part of a backup.
-    accessible: ACCESSIBLE.AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY,
-  });
-
-export const forgetTokens = () => resetGenericPassword({ service });
+/** The refresh tokens of sign-ins that have ended here, until the server has been told. */
+export const unsentSignOuts = entryOf('potli.unsentSignOuts');

@@ -16,6 +16,12 @@ import { Tabs } from './Tabs';
 
 const appRoutes = [{ name: Routes.Tabs, component: Tabs }, ...stackRoutes];
 
+const OPEN_TO_ALL = [Routes.About, Routes.LegalText];
+const signedOutRoutes = [
+  ...signInRoutes,
+  ...stackRoutes.filter(({ name }) => OPEN_TO_ALL.includes(name)),
+];
+
 function SignedIn() {
   usePrefetchQuery(featuresQuery);
   const isNewUser = useMe().data?.name === '';
@@ -41,5 +47,5 @@ export function RootNavigator() {
   if (!isRestored || isRestoringQueries) {
     return <Splash />;
   }
-  return signIn ? <SignedIn /> : <Stack routes={signInRoutes} />;
+  return signIn ? <SignedIn /> : <Stack routes={signedOutRoutes} />;
 }

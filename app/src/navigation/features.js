@@ -6,6 +6,7 @@ import * as Cart from '../screens/Cart';
 import * as Checkout from '../screens/Checkout';
 import * as Flights from '../screens/Flights';
 import * as Grocery from '../screens/Grocery';
+import * as Legal from '../screens/Legal';
 import * as Membership from '../screens/Membership';
 import * as Notices from '../screens/Notices';
 import * as Orders from '../screens/Orders';
@@ -33,6 +34,7 @@ export const features = [
   Checkout,
   Flights,
   Grocery,
+  Legal,
   Membership,
   Notices,
   Orders,

@@ -1,6 +1,6 @@
 import { mdiAccountOutline } from '@mdi/js';
 import { formatRupees } from '@potli/rules';
-import { Link } from 'wouter';
+import { Link, useLocation } from 'wouter';
 import { withQuery } from '../api/client.js';
 import { Card } from './Card.jsx';
 import { Facts } from './Facts.jsx';
@@ -16,7 +16,25 @@ export const shopperColumn = {
   ),
 };
 
-export const ShopperCard = ({ shopper }) => (
+const emailOf = ({ email, isEmailConfirmed }) =>
+  email && (isEmailConfirmed ? email : `${email} (not confirmed)`);
+
+function Links({ shopper: { id, phone } }) {
+  const [path] = useLocation();
+  const q = phone ?? id;
+  return (
+    <div className="row links">
+      {path !== `/shoppers/${id}` && (
+        <Link href={`/shoppers/${id}`}>Their account</Link>
+      )}
+      <Link href={withQuery('/orders', { q })}>Their orders</Link>
+      <Link href={withQuery('/payments', { q })}>Their payments</Link>
+      <Link href={withQuery('/tickets', { userId: id })}>Their tickets</Link>
+    </div>
+  );
+}
+
+export const ShopperCard = ({ shopper, facts }) => (
   <Card
     icon={mdiAccountOutline}
     title="Shopper"
@@ -26,19 +44,11 @@ export const ShopperCard = ({ shopper }) => (
       facts={{
         Name: nameOf(shopper),
         Mobile: shopper.phone,
-        'E-mail': shopper.email,
+        'E-mail': emailOf(shopper),
         Wallet: formatRupees(shopper.walletBalancePaise),
+        ...facts,
       }}
     />
-    {shopper.phone && (
-      <div className="row links">
-        <Link href={withQuery('/orders', { q: shopper.phone })}>
-          Their orders
-        </Link>
-        <Link href={withQuery('/payments', { q: shopper.phone })}>
-          Their payments
-        </Link>
-      </div>
-    )}
+    <Links shopper={shopper} />
   </Card>
 );

@@ -1,6 +1,9 @@
 import {
+  mdiAccountOutline,
   mdiAlertOutline,
+  mdiCommentTextOutline,
   mdiCurrencyInr,
+  mdiFingerprint,
   mdiForumOutline,
   mdiHistory,
   mdiLightningBoltOutline,
@@ -69,6 +72,12 @@ export function Sidebar({ staff }) {
               >
                 Problems
               </Item>
+              <Item href="/shoppers" icon={mdiAccountOutline}>
+                Shoppers
+              </Item>
+              <Item href="/reviews" icon={mdiCommentTextOutline}>
+                Reviews
+              </Item>
             </>
           )}
           {staff.role === 'admin' && (
@@ -93,6 +102,11 @@ export function Sidebar({ staff }) {
         </nav>
         <div className="account">
           <TwoLines below={ROLES[staff.role]}>{staff.name}</TwoLines>
+          <nav aria-label="Your account">
+            <Item href="/passkeys" icon={mdiFingerprint}>
+              Passkeys
+            </Item>
+          </nav>
           <Button
             kind="quiet"
             icon={mdiLogout}

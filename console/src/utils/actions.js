@@ -21,6 +21,17 @@ const WORDING = {
   'staff.roleChanged': ({ role }) => ['Changed a role', ROLES[role]],
   'staff.passwordChanged': () => ['Changed a password'],
   'staff.signedIn': ({ address }) => ['Signed in', `From ${address}`],
+  'staff.passkeyAdded': ({ name }) => ['Added a passkey', name],
+  'staff.passkeyRemoved': ({ name }) => ['Removed a passkey', name],
+  'shopper.signedOut': () => ['Signed a phone out'],
+  'shopper.reopened': ({ reason }) => ['Reopened a dormant account', reason],
+  'shopper.restored': ({ reason }) => ['Restored an account', reason],
+  'shopper.detached': ({ reason }) => [
+    'Gave its number to a restored account',
+    reason,
+  ],
+  'review.hidden': () => ['Hid a review'],
+  'review.kept': () => ['Kept a review'],
   'ticket.answered': () => ['Replied'],
   'ticket.closed': () => ['Closed a ticket'],
   'order.advanced': ({ status, courier, trackingNumber }) => [
@@ -86,4 +97,10 @@ export function describeAction({ action, details, staffName }) {
     facts: joinFacts(refund, ...facts),
     who: staffName ?? 'Command line',
   };
+}
+
+/** An entry of the log, as `Timeline` takes it. */
+export function actionEvent(entry) {
+  const { label, facts, who } = describeAction(entry);
+  return { label, note: joinFacts(who, facts), at: entry.at };
 }

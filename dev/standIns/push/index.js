@@ -1,5 +1,4 @@
 import { randomUUID } from 'node:crypto';
-import { startSession } from '../../../server/domains/identity/index.js';
 import { registerDevice } from '../../../server/domains/messaging/index.js';
 import { boolean, object } from '../../../server/platform/schemas.js';
 import { clientFor } from '../../support/http.js';
@@ -14,14 +13,15 @@ async function phoneOf({ db }, tokens) {
   return owner?.phone;
 }
 
-async function giveDevice(ctx, user) {
-  await startSession(ctx, user);
-  const session = await ctx.db
-    .one`select * from sessions where user_id = ${user.id}`;
-  await registerDevice(ctx, session, {
-    token: randomUUID(),
-    platform: 'android',
-  });
+async function giveDevice(ctx, { id: userId, sessionId: id }) {
+  await registerDevice(
+    ctx,
+    { id, userId },
+    {
+      token: randomUUID(),
+      platform: 'android',
+    },
+  );
 }
 
 // The service lives on the controls' port, where every server process can reach it.

@@ -10,6 +10,7 @@ import {
   setPassword,
   setRole,
 } from './accounts/members.js';
+import { removeAllPasskeys } from './accounts/passkeys.js';
 
 /** Asks at a terminal, or reads a pipe. An argument would show in `ps` and the shell's history. */
 async function readPassword() {
@@ -63,6 +64,14 @@ export function commands(program, withContext) {
     .action(async (email, role) => {
       const member = await run(ctx => setRole(ctx, email, role));
       console.log(`${member.email} is now ${roleOf(member)}.`);
+    });
+
+  program
+    .command('staff:remove-passkeys <email>')
+    .description('let someone who has lost their passkeys sign in by password')
+    .action(async email => {
+      const removed = await run(ctx => removeAllPasskeys(ctx, email));
+      console.log(`Passkeys removed: ${removed}.`);
     });
 
   program

@@ -24,7 +24,10 @@ function conditionsFor(typed, byReference) {
   return [
     byReference(reference),
     sql`id = ${isId(reference) ? reference : null}`,
-    sql`user_id = (select id from user_profiles where phone = ${asMobile(typed)})`,
+    // A detached account has no number, so its own id finds its records.
+    isId(reference)
+      ? sql`user_id = ${reference}`
+      : sql`user_id = (select id from user_profiles where phone = ${asMobile(typed)})`,
   ];
 }
 

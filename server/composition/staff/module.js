@@ -13,6 +13,8 @@ import { couponRoutes } from './coupons/routes.js';
 import { logRoutes } from './log/routes.js';
 import { orderRoutes } from './orders/routes.js';
 import { paymentRoutes } from './payments/routes.js';
+import { reviewRoutes } from './reviews/routes.js';
+import { shopperAccountRoutes } from './shopperAccounts/routes.js';
 import { ticketRoutes } from './tickets/routes.js';
 import { zoneRoutes } from './zones/routes.js';
 
@@ -25,6 +27,8 @@ export default defineModule({
     accountRoutes(app, ctx);
     countRoutes(app, ctx);
     ticketRoutes(app, ctx);
+    shopperAccountRoutes(app, ctx);
+    reviewRoutes(app, ctx);
     orderRoutes(app, ctx);
     paymentRoutes(app, ctx);
     catalogueRoutes(app, ctx);

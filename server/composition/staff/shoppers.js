@@ -8,10 +8,16 @@ import {
   string,
 } from '../../platform/schemas.js';
 
-/** A deleted account has no phone. */
+/** A deleted or detached account has no phone. */
 export const shopperSchema = object(
   { name: string, phone: nullable(string) },
-  { email: nullable(string), isMember: boolean, walletBalancePaise: count },
+  {
+    id: string,
+    email: nullable(string),
+    isEmailConfirmed: boolean,
+    isMember: boolean,
+    walletBalancePaise: count,
+  },
 );
 
 /** A `shopper` column, for a query that joins `user_profiles u`. */

@@ -5,4 +5,5 @@ export * from './fulfilment/index.js';
 export * from './invoices/index.js';
 export * from './orders/index.js';
 export { pdfSchema } from './printing/index.js';
+export * from './ratings/index.js';
 export * from './seller/index.js';

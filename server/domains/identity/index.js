@@ -1,2 +1,3 @@
 export * from './accounts/index.js';
 export * from './addresses/index.js';
+export * from './passkeys/index.js';

@@ -3,7 +3,7 @@ import { json } from '../../platform/database/index.js';
 import { conflict, found, parseField } from '../../platform/errors.js';
 import { sendNotice } from '../../platform/outbox.js';
 import { requestIdReused } from './open.js';
-import { previewOf } from './view.js';
+import { previewOf, WHOLE } from './view.js';
 
 const MAX_MESSAGES = 200;
 
@@ -14,7 +14,7 @@ const STATUS_AFTER_MESSAGE = { user: 'open', support: 'answered' };
 export const getTicket = async ({ db }, { ticketId, userId = null }) =>
   found(
     await db.one`
-      select * from tickets where id = ${ticketId} and user_id = coalesce(${userId}, user_id)`,
+      select ${WHOLE} from tickets where id = ${ticketId} and user_id = coalesce(${userId}, user_id)`,
     'ticket',
   );
 
@@ -39,7 +39,7 @@ function append({ db, clock }, ticket, message) {
   return db.one`
     update tickets set messages = messages || ${added}, status = ${status},
       waiting_since = ${waitingSince}, updated_at = ${at}
-    where id = ${ticket.id} returning *`;
+    where id = ${ticket.id} returning ${WHOLE}`;
 }
 
 /** Adds the request's text as the sender's, once. `whenNew` runs first, in the same transaction. */
@@ -80,12 +80,4 @@ export const replyToTicket = (ctx, request) =>
         params: { reply: previewOf(text) },
         about: { ticketId: ticket.id },
       }),
-  );
-
-export const closeTicket = async ({ db, clock }, { ticketId, userId = null }) =>
-  found(
-    await db.one`
-      update tickets set status = 'closed', waiting_since = null, updated_at = ${clock.now()}
-      where id = ${ticketId} and user_id = coalesce(${userId}, user_id) returning *`,
-    'ticket',
   );

@@ -1,4 +1,6 @@
-export { closeTicket, getTicket, replyToTicket } from './conversation.js';
+export { closeForSupport, closeTicket } from './closing.js';
+export { getTicket, replyToTicket } from './conversation.js';
+export { findTickets, waitingTickets } from './lists.js';
 export {
   messageText as messageTextSchema,
   ticket as ticketSchema,

@@ -1,9 +1,19 @@
 import { defineModule } from '../../platform/defineModule.js';
+import { recoveryRoutes } from './recovery.js';
+import { noteGuaranteeRefund } from './refundLine.js';
 import { routes } from './routes.js';
 
 export default defineModule({
   tables: ['tickets'],
-  routes,
+  views: ['ticket_summaries'],
+  routes(app, ctx) {
+    routes(app, ctx);
+    recoveryRoutes(app, ctx);
+  },
+  on: {
+    ownershipProof: () => 'support',
+    guaranteeRefunded: noteGuaranteeRefund,
+  },
   mailedNotices: ['ticketAnswered'],
   deletion: {
     obstacles: {

@@ -3,9 +3,12 @@ import { HOUR_S } from '../../../rules/time.js';
 import { json } from '../../platform/database/index.js';
 import { badField, conflict, parseField } from '../../platform/errors.js';
 import { newId } from '../../platform/ids.js';
+import { sendMail } from '../../platform/outbox.js';
 import { consumeRateLimit } from '../../platform/rateLimits.js';
 import { getOrder } from '../commerce/index.js';
+import { getUser } from '../identity/index.js';
 import { getPayment } from '../money/index.js';
+import { WHOLE } from './view.js';
 
 const TICKET_LIMIT = { name: 'tickets', max: 30, windowS: HOUR_S };
 
@@ -36,6 +39,21 @@ const saysTheSame = (ticket, { text, ...subject }) =>
 export const requestIdReused = () =>
   conflict('requestIdReused', 'That request was used for a different message.');
 
+/** The law wants each complaint acknowledged, with its number and a copy. */
+async function mailCopy(ctx, { id, userId, number, firstText }) {
+  const { email, language } = await getUser(ctx, userId);
+  const t = ctx.wordingIn(language);
+  if (email) {
+    await sendMail(ctx, {
+      id,
+      to: email,
+      subject: t('ticket.copy.subject', { number }),
+      text: t('ticket.copy.text', { number, firstText }),
+    });
+  }
+}
+
+/** With `isRecovery` it comes from whoever has a dormant account's number, who may not be its owner. */
 export function openTicket(ctx, userId, request) {
   const { db, clock } = ctx;
   const {
@@ -43,11 +61,12 @@ export function openTicket(ctx, userId, request) {
     paymentId = null,
     claim = null,
     clientRequestId = null,
+    isRecovery = false,
   } = request;
   const text = parseField(request, 'text', parseMessage);
   return db.transactionFor(userId, async () => {
     const earlier = await db.one`
-      select * from tickets where user_id = ${userId} and client_request_id = ${clientRequestId}`;
+      select ${WHOLE} from tickets where user_id = ${userId} and client_request_id = ${clientRequestId}`;
     if (earlier && !saysTheSame(earlier, { text, orderId, paymentId, claim })) {
       throw requestIdReused();
     }
@@ -58,11 +77,15 @@ export function openTicket(ctx, userId, request) {
     await consumeRateLimit(ctx, TICKET_LIMIT, userId);
     const at = clock.now();
     const messages = json([{ from: 'user', text, at }]);
-    return db.one`
+    const ticket = await db.one`
       insert into tickets (user_id, id, client_request_id, order_id, payment_id, claim, about,
-        status, messages, waiting_since, created_at, updated_at)
+        is_recovery, status, messages, waiting_since, created_at, updated_at)
       values (${userId}, ${newId()}, ${clientRequestId}, ${orderId}, ${paymentId}, ${claim}, ${about},
-        'open', ${messages}, ${at}, ${at}, ${at})
-      returning *`;
+        ${isRecovery}, 'open', ${messages}, ${at}, ${at}, ${at})
+      returning ${WHOLE}`;
+    if (!isRecovery) {
+      await mailCopy(ctx, ticket);
+    }
+    return ticket;
   });
 }

@@ -1,11 +1,5 @@
 import { CLAIMS } from '../../../rules/tickets.js';
-import {
-  PAGE_ROWS,
-  pageOf,
-  pageQuery,
-  pageSchema,
-  startAfter,
-} from '../../platform/paging.js';
+import { pageQuery, pageSchema } from '../../platform/paging.js';
 import {
   clientRequestId,
   enumOf,
@@ -14,7 +8,9 @@ import {
   nullable,
   object,
 } from '../../platform/schemas.js';
-import { closeTicket, getTicket, writeToSupport } from './conversation.js';
+import { closeTicket } from './closing.js';
+import { getTicket, writeToSupport } from './conversation.js';
+import { listOwnTickets } from './lists.js';
 import { openTicket } from './open.js';
 import { messageText, ticket } from './schemas.js';
 import { ticketView } from './view.js';
@@ -49,18 +45,12 @@ export function routes(app, ctx) {
     '/tickets',
     {
       schema: {
-        summary: 'Tickets, newest first',
+        summary: 'Tickets, newest first, each with only its latest messages',
         querystring: pageQuery(),
         response: { 200: pageSchema(ticket) },
       },
     },
-    async ({ userId, query }) => {
-      const cursor = startAfter(query);
-      const rows = await ctx.db.many`
-        select * from tickets where user_id = ${userId} and id < ${cursor}
-        order by id desc limit ${PAGE_ROWS}`;
-      return pageOf(rows.map(ticketView));
-    },
+    ({ userId, query }) => listOwnTickets(ctx, userId, query),
   );
 
   app.get(

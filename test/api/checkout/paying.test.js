@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
+import { giveEmail } from '../../../harness/email.js';
 import {
   bankMovements,
   cartQuantities,
@@ -208,11 +209,7 @@ test('cash is for up to ₹50,000.00 with delivery, also in place of a failed pa
 
 test('a placed order is confirmed by one e-mail, in the shopper’s language', async () => {
   const shopper = await potli.shopper();
-  await shopper.patch('/me', { email: 'meera@example.com' });
-  async function inbox() {
-    await potli.advance(0);
-    return (await potli.controls.get('/mail?to=meera@example.com')).items;
-  }
+  const inbox = await giveEmail(potli, shopper, 'meera@example.com');
   await startOrder(shopper, [mixer]);
   assert.deepEqual(await inbox(), []);
   const order = await placeOrder(shopper, [{ ...mixer, qty: 2 }]);

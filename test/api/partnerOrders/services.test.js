@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import { describe, test } from 'node:test';
+import { confirmEmail, giveEmail } from '../../../harness/email.js';
 import {
   buy,
   flightsPath,
@@ -260,20 +261,22 @@ describe('flights', () => {
     const shopper = await newShopper();
     const email = 'aunt@example.com';
     const booking = await buy(potli, shopper, 'flight', { email });
+    await confirmEmail(potli, email);
+    await potli.advance(0);
     await cancel(shopper, booking);
     await potli.advance(0);
     const { items } = await potli.controls.get(`/mail?to=${email}`);
     assert.deepEqual(
       items.map(({ subject }) => subject.split(':')[0]),
-      ['Booking cancelled', 'Your ticket'],
+      ['Booking cancelled', 'Your ticket', 'Confirm your e-mail address'],
     );
   });
 
   test('the ticket goes to the profile’s e-mail address', async () => {
     const shopper = await newShopper();
-    await shopper.patch('/me', { email: 'flyer@example.com' });
+    const mails = await giveEmail(potli, shopper, 'flyer@example.com');
     const { pnr } = await buy(potli, shopper, 'flight');
-    const { items } = await potli.controls.get('/mail?to=flyer@example.com');
+    const items = await mails();
     assert.deepEqual(
       items.map(({ subject }) => subject),
       [`Your ticket: Delhi – Mumbai, PNR ${pnr}`],

@@ -177,6 +177,13 @@ test('after ten tries even the right password waits a quarter of an hour', async
   assert.equal((await signInStaff(potli, login)).role, 'agent');
 });
 
+test('right passwords do not count towards the lock-out', async () => {
+  const login = await addLogin(potli);
+  for (let signIns = 0; signIns < 11; signIns++) {
+    assert.equal((await signInStaff(potli, login)).role, 'agent');
+  }
+});
+
 test('the database refuses to change the action log', async () => {
   const { db } = potli.ctx;
   await assert.rejects(db.run`delete from staff_actions`, /append-only/);

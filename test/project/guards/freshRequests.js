@@ -12,8 +12,12 @@ import {
   softwarePasskey,
 } from '../../../harness/passkeys.js';
 import { addProducts } from '../../../harness/products.js';
-import { latestCode, newPhone } from '../../../harness/signIn.js';
-import { newLogin } from '../../../harness/staff.js';
+import {
+  codeFor,
+  newDormantAccount,
+  newPhone,
+} from '../../../harness/signIn.js';
+import { newLogin, staffClient } from '../../../harness/staff.js';
 import { rupees } from '../../../rules/money.js';
 import { addSeconds, HOUR_S } from '../../../rules/time.js';
 
@@ -34,11 +38,21 @@ export function freshRequests(potli, shopper) {
     );
   }
 
+  // An account for each operation, since wrong passwords lock one out.
+  function withPassword(path) {
+    let staff;
+    return async () => {
+      staff ??= await staffClient(potli);
+      return { path, body: { password: staff.password }, token: staff.token };
+    };
+  }
+
   return {
     async 'POST /auth/otp/verify'() {
-      const phone = newPhone();
-      await potli.api.post('/auth/otp/request', { phone });
-      return { body: { phone, code: await latestCode(potli, phone) } };
+      return { body: await codeFor(potli, { phone: newPhone() }) };
+    },
+    async 'POST /auth/recovery/support'() {
+      return { body: { ...(await newDormantAccount(potli)), text: 'Mine' } };
     },
     async 'POST /auth/passkeys'() {
       const { post, accessToken: token } = await potli.shopper();
@@ -78,6 +92,8 @@ export function freshRequests(potli, shopper) {
       const { lines } = await orderThatIs('delivered');
       return { path: { id: lines[0].productId }, body: { stars: 4 } };
     },
+    'POST /staff/passkeys/options': withPassword(),
+    'POST /staff/passkeys/{id}/remove': withPassword({ id: randomUUID() }),
     'POST /staff/sign-in': () => ({ body: newLogin() }),
     async 'POST /staff/orders/{id}/advance'() {
       return { path: await orderThatIs('packed'), body: { status: 'shipped' } };

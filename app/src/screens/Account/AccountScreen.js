@@ -16,6 +16,7 @@ import * as Routes from '../../constants/routes.js';
 import { confirm } from '../../utils/alerts';
 import { LanguageRow } from './LanguageRow';
 import { ProfileCard } from './ProfileCard';
+import { Reminders } from './Reminders';
 import { useSections } from './useSections';
 
 function SignOutButton() {
@@ -71,6 +72,7 @@ export function AccountScreen({ navigation }) {
   return (
     <Screen header={header} onRefresh={me.refetch}>
       <QueryState compact query={me} />
+      <Reminders />
       {sections.map(section => (
         <BandedCard
           divided

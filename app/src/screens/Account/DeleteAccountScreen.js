@@ -52,7 +52,7 @@ function DeleteButton({ isBlocked }) {
       destructive: true,
     };
     if ((await confirm(question)) && (await mutateAsync().catch(() => false))) {
-      showToast(t('delete.done'));
+      showToast(t('errors.accountDeleted'));
     }
   }
 

@@ -1,27 +1,27 @@
 import { useEffect } from 'react';
 import { useMe, useUpdateMe } from '../../api/account';
 import { useIsOnline } from '../../hooks/useIsOnline';
-import { chooseLanguage, useLanguageChoice } from '../../stores/language';
+import { takeAccountLanguage, useLanguageChoice } from '../../stores/language';
 import { useIsRestored } from '../../stores/savedStore';
 
-/** The server words notifications and mail, so it is told this phone's language. A new phone takes the account's. */
+/** The server words notifications and mail, so it is told of a choice made here. Otherwise the phone follows the account. */
 export function LanguageSync() {
-  const { language } = useLanguageChoice();
+  const { language, agreed } = useLanguageChoice();
   const isRestored = useIsRestored(useLanguageChoice);
   const accountLanguage = useMe().data?.language;
   const { mutate: updateMe } = useUpdateMe();
   const isOnline = useIsOnline();
 
   useEffect(() => {
-    if (!isRestored || !accountLanguage || language === accountLanguage) {
+    if (!isRestored || !accountLanguage) {
       return;
     }
-    if (!language) {
-      chooseLanguage(accountLanguage);
+    if ([null, agreed, accountLanguage].includes(language)) {
+      takeAccountLanguage(accountLanguage);
     } else if (isOnline) {
       updateMe({ language });
     }
-  }, [isRestored, language, accountLanguage, isOnline, updateMe]);
+  }, [isRestored, language, agreed, accountLanguage, isOnline, updateMe]);
 
   return null;
 }

@@ -31,6 +31,7 @@ const SECTIONS = [
     links: [
       { route: Routes.Notices, icon: 'bell-outline' },
       { route: Routes.Support, icon: 'headset' },
+      { route: Routes.About, icon: 'storefront-outline' },
     ],
   },
   {
@@ -38,6 +39,8 @@ const SECTIONS = [
     icon: 'shield-lock-outline',
     links: [
       { route: Routes.Passkeys, icon: 'fingerprint' },
+      { route: Routes.Phones, icon: 'cellphone-lock' },
+      { route: Routes.YourData, icon: 'database-outline' },
       { route: Routes.DeleteAccount, icon: 'account-remove-outline' },
     ],
   },

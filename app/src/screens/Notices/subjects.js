@@ -8,6 +8,7 @@ const SUBJECTS = [
   { key: 'receivedId', route: Routes.Received, icon: 'arrow-bottom-left' },
   { key: 'savedBillerId', route: Routes.Bills, icon: 'receipt-text-outline' },
   { key: 'ticketId', route: Routes.Ticket, icon: 'headset' },
+  { key: 'sessionId', route: Routes.Phones, icon: 'cellphone-lock' },
 ];
 
 export const subjectOf = about => SUBJECTS.find(({ key }) => about?.[key]);

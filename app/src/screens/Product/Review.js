@@ -4,6 +4,7 @@ import { Icon, Row, Text } from '../../components';
 import { Stars } from '../../components/shop';
 import { space } from '../../constants/theme';
 import { formatDay, formatShortDate } from '../../utils/dates';
+import { ReportReview } from './ReportReview';
 
 export function Review({ rating, isMine }) {
   const { t } = useTranslation('product');
@@ -29,7 +30,13 @@ export function Review({ rating, isMine }) {
             ' · ',
           )}
         </Text>
+        {!isMine && <ReportReview id={rating.id} author={author} />}
       </Row>
+      {rating.isHidden && (
+        <Text variant="caption" color="caution">
+          {t('reviews:hidden')}
+        </Text>
+      )}
     </View>
   );
 }

@@ -1,41 +1,23 @@
-import { parseSignInCode } from '@potli/rules';
-import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { useVerifyCode } from '../../api/account';
-import {
-  Button,
-  CODE_LENGTH,
-  CodeBoxes,
-  Hint,
-  LinkButton,
-  Row,
-  Text,
-} from '../../components';
-import { useParsedForm } from '../../hooks/useParsedForm';
+import { requestCode, verifyCode } from '../../api/account';
+import { Hint, LinkButton, Row, Text } from '../../components';
+import * as Routes from '../../constants/routes.js';
 import { formatPhone } from '../../utils/phone';
+import { CodeForm } from './CodeForm';
 import { PasskeyLink } from './PasskeyLink';
-import { ResendCode } from './ResendCode';
 import { SignInStep } from './SignInStep';
 
 export function CodeScreen({ navigation, route }) {
   const { phone } = route.params;
   const { t } = useTranslation('signIn');
-  const form = useParsedForm({ code: parseSignInCode }, { code: '' });
-  const { field, fieldState } = useController({
-    control: form.control,
-    name: 'code',
-  });
-  const verifyCode = useVerifyCode();
-  const verify = form.submit(({ code }) =>
-    verifyCode.mutateAsync({ phone, code }),
-  );
 
-  function type(code) {
-    field.onChange(code);
-    if (code.length === CODE_LENGTH && code !== field.value) {
-      verify();
+  function askForProof(error) {
+    if (error.code !== 'accountDormant') {
+      throw error;
     }
+    const { recoveryToken, proofs } = error;
+    navigation.replace(Routes.Recovery, { phone, recoveryToken, proofs });
   }
 
   const sentTo = (
@@ -54,21 +36,9 @@ export function CodeScreen({ navigation, route }) {
 
   return (
     <SignInStep back title={t('code.title')} intro={sentTo}>
-      <CodeBoxes
-        ref={field.ref}
-        label={t('code.label')}
-        value={field.value}
-        onChangeText={type}
-        onSubmitEditing={verify}
-        error={fieldState.error?.message}
-        autoFocus
-      />
-      <ResendCode phone={phone} onResent={form.reset} />
-      <Button
-        needsNetwork
-        label={t('code.verify')}
-        loading={form.formState.isSubmitting}
-        onPress={verify}
+      <CodeForm
+        onCode={code => verifyCode(phone, code).catch(askForProof)}
+        onResend={() => requestCode(phone)}
       />
       <PasskeyLink withPhone={signIn => signIn(phone)} />
       <Hint>{t('code.warning')}</Hint>

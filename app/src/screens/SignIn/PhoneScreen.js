@@ -1,19 +1,19 @@
 import { parseMobile } from '@potli/rules';
 import { useTranslation } from 'react-i18next';
-import { useRequestCode } from '../../api/account';
-import { Button, FormField, Hint } from '../../components';
+import { requestCode } from '../../api/account';
+import { Button, FormField } from '../../components';
 import * as Routes from '../../constants/routes.js';
 import { useParsedForm } from '../../hooks/useParsedForm';
+import { LegalLinks } from './LegalLinks';
 import { PasskeyLink } from './PasskeyLink';
 import { SignInStep } from './SignInStep';
 
 export function PhoneScreen({ navigation }) {
   const { t } = useTranslation('signIn');
   const form = useParsedForm({ phone: parseMobile }, { phone: '' });
-  const requestCode = useRequestCode();
 
   const send = form.submit(async ({ phone }) => {
-    await requestCode.mutateAsync(phone);
+    await requestCode(phone);
     navigation.navigate(Routes.SignInCode, { phone });
   });
 
@@ -23,6 +23,7 @@ export function PhoneScreen({ navigation }) {
         form={form}
         name="phone"
         label={t('phone.label')}
+        hint={t('phone.hint')}
         icon="cellphone"
         prefix="+91"
         inputMode="tel"
@@ -33,13 +34,13 @@ export function PhoneScreen({ navigation }) {
       <Button
         needsNetwork
         label={t('phone.send')}
-        loading={requestCode.isPending}
+        loading={form.formState.isSubmitting}
         onPress={send}
       />
       <PasskeyLink
         withPhone={signIn => form.submit(({ phone }) => signIn(phone))()}
       />
-      <Hint>{t('phone.hint')}</Hint>
+      <LegalLinks />
     </SignInStep>
   );
 }

@@ -1,20 +1,20 @@
+import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useRequestCode } from '../../api/account';
 import { Hint, LinkButton } from '../../components';
 import { useSecondsUntil } from '../../hooks/useSecondsUntil';
-import { showError, showToast } from '../../utils/alerts';
+import { showToast } from '../../utils/alerts';
 import { formatDuration } from '../../utils/dates';
 
 const WAIT_MS = 30_000;
 
 const afterTheWait = () => Date.now() + WAIT_MS;
 
-export function ResendCode({ phone, onResent }) {
+export function ResendCode({ resend, onResent }) {
   const { t } = useTranslation('signIn');
   const [allowedAt, setAllowedAt] = useState(afterTheWait);
   const secondsLeft = useSecondsUntil(allowedAt);
-  const requestCode = useRequestCode();
+  const requestCode = useMutation({ mutationFn: resend });
 
   function onSuccess() {
     setAllowedAt(afterTheWait());
@@ -34,9 +34,7 @@ export function ResendCode({ phone, onResent }) {
       inline
       label={t('code.resend')}
       disabled={requestCode.isPending}
-      onPress={() =>
-        requestCode.mutate(phone, { onSuccess, onError: showError })
-      }
+      onPress={() => requestCode.mutate(undefined, { onSuccess })}
     />
   );
 }

@@ -11,7 +11,7 @@ import {
 } from '../../components';
 import { sizes, space } from '../../constants/theme';
 import { LANGUAGES } from '../../i18n';
-import { chooseLanguage } from '../../stores/language';
+import { chooseLanguageToSignIn } from '../../stores/language';
 
 // On a shorter phone, the full masthead and the keyboard would leave no room for the form.
 const TALL_PHONE = 760;
@@ -27,7 +27,7 @@ function Masthead({ back }) {
         <LinkButton
           color="brass"
           label={LANGUAGES[other]}
-          onPress={() => chooseLanguage(other)}
+          onPress={() => chooseLanguageToSignIn(other)}
           style={styles.language}
         />
       }

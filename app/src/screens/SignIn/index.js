@@ -3,10 +3,16 @@ import { CodeScreen } from './CodeScreen';
 import { NameScreen } from './NameScreen';
 import { PasskeyOfferScreen } from './PasskeyOfferScreen';
 import { PhoneScreen } from './PhoneScreen';
+import { ByMailScreen } from './recovery/ByMailScreen';
+import { BySupportScreen } from './recovery/BySupportScreen';
+import { RecoveryScreen } from './recovery/RecoveryScreen';
 
 export const signInRoutes = [
   { name: Routes.SignIn, component: PhoneScreen },
   { name: Routes.SignInCode, component: CodeScreen },
+  { name: Routes.Recovery, component: RecoveryScreen },
+  { name: Routes.RecoveryByMail, component: ByMailScreen },
+  { name: Routes.RecoveryBySupport, component: BySupportScreen },
 ];
 
 export const nameRoutes = [{ name: Routes.SignInName, component: NameScreen }];

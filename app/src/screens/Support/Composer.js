@@ -1,4 +1,8 @@
-import { MAX_MESSAGE_LENGTH, parseMessage } from '@potli/rules/tickets.js';
+import {
+  MAX_MESSAGE_LENGTH,
+  parseMessage,
+  typedSinceSending,
+} from '@potli/rules/tickets.js';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useSendMessage } from '../../api/support';
@@ -17,9 +21,8 @@ export function Composer({ ticketId }) {
 
   const send = form.submit(async ({ text }) => {
     await sendMessage.mutateAsync({ text });
-    // What was typed while it was on its way stays.
-    const typedSince = form.getValues('text').replace(text, '').trimStart();
-    form.setValue('text', typedSince, { shouldDirty: true });
+    const left = typedSinceSending(form.getValues('text'), text);
+    form.setValue('text', left, { shouldDirty: true });
   });
 
   return (

@@ -2,13 +2,23 @@ import { istDay } from '@potli/rules/time.js';
 import { Fragment } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { Hint, Text } from '../../components';
+import { Hint, Notice, Text } from '../../components';
 import { colors, radii, space } from '../../constants/theme';
 import { formatDay, formatTime } from '../../utils/dates';
 
-function Bubble({ message: { from, agent, text, at } }) {
+function Bubble({ message: { from, agent, text, refundP, at } }) {
   const { t } = useTranslation('support');
   const isMine = from === 'user';
+  if (refundP) {
+    return (
+      <Notice
+        tone="positive"
+        icon="cash-refund"
+        title={t('chat.refunded', { refundP })}
+        message={`${t('guarantee.name')} · ${formatTime(at)}`}
+      />
+    );
+  }
   return (
     <View
       accessible

@@ -77,7 +77,7 @@ function TicketCard({ ticket, onPress }) {
       <ListRow
         iconTile
         {...ticketRow(ticket)}
-        subtitle={`${formatMoment(ticket.updatedAt)} · ${ticket.subject}`}
+        subtitle={`${ticket.number} · ${formatMoment(ticket.updatedAt)}\n${ticket.subject}`}
         numberOfLines={2}
         right={<TicketStatus ticket={ticket} />}
         style={styles.ticket}

@@ -16,6 +16,7 @@ import { space } from '../../constants/theme';
 import { Composer } from './Composer';
 import { Messages } from './Messages';
 import { ticketRow } from './rows';
+import { ShareTicket } from './ShareTicket';
 import { TicketStatus } from './TicketStatus';
 
 function Subject({ ticket }) {
@@ -86,7 +87,8 @@ export function TicketScreen({ route }) {
   const query = useTicket(id);
   return (
     <Screen
-      title={t('chat.team')}
+      title={query.data?.number ?? t('chat.team')}
+      right={query.data && <ShareTicket ticket={query.data} />}
       scroll={false}
       savedAt={query.dataUpdatedAt}
       footer={query.data && <Composer key={id} ticketId={id} />}

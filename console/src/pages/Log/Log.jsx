@@ -12,6 +12,7 @@ const PATHS = {
   ticket: '/tickets',
   product: '/products',
   coupon: '/coupons',
+  shopper: '/shoppers',
 };
 
 const COLUMNS = [

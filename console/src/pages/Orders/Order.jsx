@@ -7,9 +7,10 @@ import { Page } from '../../components/Page.jsx';
 import { ShopperCard } from '../../components/Shopper.jsx';
 import { Loaded } from '../../components/States.jsx';
 import { Timeline } from '../../components/Timeline.jsx';
-import { describeAction } from '../../utils/actions.js';
-import { joinFacts, ORDER_STATES } from '../../utils/words.js';
+import { actionEvent } from '../../utils/actions.js';
+import { ORDER_STATES } from '../../utils/words.js';
 import { PaymentsCard, RefundsCard } from '../Payments/parts.jsx';
+import { TicketsCard } from '../Tickets/TicketsCard.jsx';
 import { FailDelivery } from './CallingOff.jsx';
 import { InvoicesCard } from './InvoicesCard.jsx';
 import { ItemCards } from './ItemCards.jsx';
@@ -23,11 +24,6 @@ const statusEvent = ({ status, at }) => ({
   label: ORDER_STATES[status][0],
   at,
 });
-
-function actionEvent(entry) {
-  const { label, facts, who } = describeAction(entry);
-  return { label, note: joinFacts(who, facts), at: entry.at };
-}
 
 const DeliveryCard = ({ order, order: { address } }) => (
   <Card icon={mdiTruckOutline} title="Delivery">
@@ -87,6 +83,7 @@ const Details = ({ order }) => (
       <Card icon={mdiHistory} title="Timeline">
         <Timeline events={order.statusHistory.map(statusEvent)} />
       </Card>
+      {showsMoney(order) && <TicketsCard orderId={order.id} />}
       {showsMoney(order) && <ShopperCard shopper={order.shopper} />}
     </div>
   </div>

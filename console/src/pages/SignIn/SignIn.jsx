@@ -6,14 +6,25 @@ import { Brand } from '../../components/Brand.jsx';
 import { Field, Form, Submit } from '../../components/Form.jsx';
 import { Notice } from '../../components/States.jsx';
 import { required } from '../../utils/parsers.js';
+import { signWithPasskey } from '../../utils/passkeys.js';
 
 const PARSERS = {
   email: parseEmail,
   password: required('Enter your password.'),
 };
 
+async function finishWithPasskey(typed, refusal) {
+  if (refusal.code !== 'passkeyNeeded') {
+    throw refusal;
+  }
+  const credential = await signWithPasskey(refusal.options);
+  return api.post('/sign-in', { ...typed, credential });
+}
+
 async function signIn(typed) {
-  const { token, staff } = await api.post('/sign-in', typed);
+  const { token, staff } = await api
+    .post('/sign-in', typed)
+    .catch(refusal => finishWithPasskey(typed, refusal));
   useSession.setState({ token, staff });
 }
 

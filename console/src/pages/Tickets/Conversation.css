@@ -27,3 +27,7 @@
   background: var(--navy);
   color: var(--paper);
 }
+
+.messages .event {
+  justify-items: center;
+}

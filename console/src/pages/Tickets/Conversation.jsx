@@ -1,12 +1,12 @@
 import './Conversation.css';
 import { mdiForumOutline, mdiSendOutline } from '@mdi/js';
-import { parseMessage } from '@potli/rules/tickets.js';
+import { formatRupees } from '@potli/rules';
+import { parseMessage, typedSinceSending } from '@potli/rules/tickets.js';
 import { useRef } from 'react';
 import { api, newRequestId } from '../../api/client.js';
 import { useSession } from '../../api/session.js';
 import { Card } from '../../components/Card.jsx';
 import { Field, Form, Submit } from '../../components/Form.jsx';
-import { nameOf } from '../../components/Shopper.jsx';
 import { formatTime } from '../../utils/time.js';
 import { joinFacts } from '../../utils/words.js';
 
@@ -31,9 +31,13 @@ function ReplyForm({ ticketId }) {
   }
 
   function startAfresh(_ticket, form) {
+    const left = typedSinceSending(
+      form.getValues('text'),
+      lastTry.current.text,
+    );
     lastTry.current = null;
-    drafts.delete(draftKey);
-    form.setValue('text', '');
+    drafts.set(draftKey, left);
+    form.setValue('text', left);
   }
 
   return (
@@ -60,19 +64,33 @@ function ReplyForm({ ticketId }) {
   );
 }
 
-export const Conversation = ({ ticket }) => (
-  <Card icon={mdiForumOutline} title="Conversation" note={ticket.about}>
+function Message({ writer, from, agent = 'Support', text, refundP, at }) {
+  const author = from === 'user' ? writer : agent;
+  // A refund's text is in the shopper's language.
+  return refundP ? (
+    <li className="event">
+      <span className="pill positive">
+        {formatRupees(refundP)} refunded under the guarantee
+      </span>
+      <small>{formatTime(at)}</small>
+    </li>
+  ) : (
+    <li className={from}>
+      <p className="typed">{text}</p>
+      <small>{joinFacts(author, formatTime(at))}</small>
+    </li>
+  );
+}
+
+export const Conversation = ({ ticket, writer }) => (
+  <Card
+    icon={mdiForumOutline}
+    title="Conversation"
+    note={joinFacts(ticket.number, ticket.about)}
+  >
     <ol className="messages">
-      {ticket.messages.map(({ from, agent = 'Support', text, at }, index) => (
-        <li key={index} className={from}>
-          <p className="typed">{text}</p>
-          <small>
-            {joinFacts(
-              from === 'user' ? nameOf(ticket.shopper) : agent,
-              formatTime(at),
-            )}
-          </small>
-        </li>
+      {ticket.messages.map((message, index) => (
+        <Message key={index} writer={writer} {...message} />
       ))}
     </ol>
     <ReplyForm ticketId={ticket.id} />

@@ -20,13 +20,13 @@ import { arrivalOf, Lines, totalsOf } from '../Orders/parts.jsx';
 import { PaymentsCard } from '../Payments/parts.jsx';
 import { Conversation } from './Conversation.jsx';
 
-const CloseTicket = ({ id }) => (
+const CloseTicket = ({ ticket: { id, messageCount } }) => (
   <Action
     label="Close ticket"
     icon={mdiCheck}
     title="Close this ticket?"
     confirm="Close ticket"
-    send={() => api.post(`/tickets/${id}/close`)}
+    send={() => api.post(`/tickets/${id}/close`, { messageCount })}
     done="Ticket closed"
   >
     <p>It opens again if the shopper writes back.</p>
@@ -52,15 +52,20 @@ const OrderCard = ({ order }) => (
   </Card>
 );
 
+const writerOf = ({ isRecovery, shopper }) =>
+  isRecovery ? 'the number’s holder' : nameOf(shopper);
+
 export function Ticket({ id }) {
   const query = useRecord(`/tickets/${id}`);
   const ticket = query.data;
   return (
     <Page
-      title={ticket ? `Ticket from ${nameOf(ticket.shopper)}` : 'Ticket'}
+      title={ticket ? `Ticket from ${writerOf(ticket)}` : 'Ticket'}
       back={{ href: '/tickets', label: 'tickets' }}
       badge={ticket && <Pill words={TICKET_STATES} value={ticket.status} />}
-      actions={ticket && ticket.status !== 'closed' && <CloseTicket id={id} />}
+      actions={
+        ticket && ticket.status !== 'closed' && <CloseTicket ticket={ticket} />
+      }
     >
       <Loaded query={query}>
         {({ claim, order, payments, paymentId, shopper }) => (
@@ -71,7 +76,15 @@ export function Ticket({ id }) {
                   A claim under the purchase guarantee: <b>{CLAIMS[claim]}</b>
                 </Notice>
               )}
-              <Conversation ticket={ticket} />
+              {ticket.isRecovery && (
+                <Notice>
+                  Whoever has this number says that its dormant account is
+                  theirs. They cannot read replies, so call them. Tell them
+                  nothing from the account, and if they show that it is theirs,{' '}
+                  <Link href={`/shoppers/${shopper.id}`}>reopen it</Link>.
+                </Notice>
+              )}
+              <Conversation ticket={ticket} writer={writerOf(ticket)} />
             </div>
             <div className="stack">
               {order && <OrderCard order={order} />}

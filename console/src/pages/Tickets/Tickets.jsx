@@ -1,7 +1,8 @@
 import { mdiCheckAll, mdiForumOutline } from '@mdi/js';
 import { useList, useRecord } from '../../api/queries.js';
-import { Tabs, useFilters } from '../../components/Filters.jsx';
+import { SearchBox, Tabs, useFilters } from '../../components/Filters.jsx';
 import { Page } from '../../components/Page.jsx';
+import { Pill } from '../../components/Pill.jsx';
 import { shopperColumn } from '../../components/Shopper.jsx';
 import {
   PagedTable,
@@ -10,22 +11,27 @@ import {
   TwoLines,
 } from '../../components/Table.jsx';
 import { formatWait } from '../../utils/time.js';
-import { CLAIMS } from '../../utils/words.js';
+import { CLAIMS, TICKET_STATES } from '../../utils/words.js';
 
 const COLUMNS = [
   shopperColumn,
   {
     title: 'Message',
-    cell: ({ id, subject }) => (
-      <RowLink href={`/tickets/${id}`}>
-        <span className="clamped typed">{subject}</span>
-      </RowLink>
+    cell: ({ id, number, subject }) => (
+      <>
+        <RowLink href={`/tickets/${id}`}>
+          <span className="clamped typed">{subject}</span>
+        </RowLink>
+        <small>{number}</small>
+      </>
     ),
   },
   {
     title: 'About',
-    cell: ({ about, claim }) => (
-      <TwoLines below={CLAIMS[claim]}>{about ?? 'Something else'}</TwoLines>
+    cell: ({ about, claim, isRecovery }) => (
+      <TwoLines below={CLAIMS[claim]}>
+        {about ?? (isRecovery ? 'A dormant account' : 'Something else')}
+      </TwoLines>
     ),
   },
 ];
@@ -55,9 +61,32 @@ const HANDLED = {
   },
 };
 
+const FOUND = {
+  columns: [
+    ...COLUMNS,
+    {
+      title: 'Status',
+      cell: ({ status }) => <Pill words={TICKET_STATES} value={status} />,
+    },
+    timeColumn('Last change', 'updatedAt'),
+  ],
+  empty: {
+    icon: mdiForumOutline,
+    title: 'No ticket found',
+    text: 'Enter a ticket, order or mobile number, or whole words from a message.',
+  },
+};
+
 export function Tickets() {
-  const { status } = useFilters();
-  const list = useList(status ? '/tickets' : '/tickets/waiting', { status });
+  const { status, q, orderId, userId } = useFilters();
+  const isSearch = Boolean(q || orderId || userId);
+  const view = (isSearch && FOUND) || (status ? HANDLED : WAITING);
+  const list = useList(view === WAITING ? '/tickets/waiting' : '/tickets', {
+    status,
+    q,
+    orderId,
+    userId,
+  });
   const waiting = useRecord('/counts').data?.tickets;
   const tabs = [
     { title: 'Waiting', count: waiting },
@@ -65,13 +94,12 @@ export function Tickets() {
     { title: 'Closed', status: 'closed' },
   ];
   return (
-    <Page title="Tickets">
-      <Tabs path="/tickets" tabs={tabs} current={status} />
-      <PagedTable
-        label="Tickets"
-        list={list}
-        {...(status ? HANDLED : WAITING)}
-      />
+    <Page
+      title="Tickets"
+      actions={<SearchBox path="/tickets" label="Number or words" />}
+    >
+      <Tabs path="/tickets" tabs={tabs} current={isSearch ? null : status} />
+      <PagedTable label="Tickets" list={list} {...view} />
     </Page>
   );
 }

@@ -1,4 +1,5 @@
 import { parseEmail } from '../../../../rules/index.js';
+import { signedCredentialSchema } from '../../../domains/identity/index.js';
 import { parseField } from '../../../platform/errors.js';
 import {
   enumOf,
@@ -11,6 +12,7 @@ import {
 } from '../../../platform/schemas.js';
 import { forAdmins, forAnyone, forPackers } from '../access.js';
 import { listStaff, ROLES } from './members.js';
+import { passkeyRoutes } from './passkeyRoutes.js';
 import { MAX_PASSWORD_LENGTH } from './passwords.js';
 import { signIn, signOut } from './sessions.js';
 
@@ -20,16 +22,21 @@ const member = object(
 );
 
 export function accountRoutes(app, ctx) {
+  passkeyRoutes(app, ctx);
+
   app.post(
     '/staff/sign-in',
     forAnyone('Sign in to the console', {
-      body: object({ email: text(254), password: text(MAX_PASSWORD_LENGTH) }),
+      body: object(
+        { email: text(254), password: text(MAX_PASSWORD_LENGTH) },
+        { credential: signedCredentialSchema },
+      ),
       reply: object({ token: string, expiresAt: time, staff: member }),
     }),
     ({ body, ip }) =>
       signIn(ctx, {
+        ...body,
         email: parseField(body, 'email', parseEmail),
-        password: body.password,
         address: ip,
       }),
   );

@@ -1,34 +1,17 @@
 import { randomBytes } from 'node:crypto';
-import { addSeconds, HOUR_S, MINUTE_S } from '../../../../rules/time.js';
-import { badField } from '../../../platform/errors.js';
-import { consumeRateLimit } from '../../../platform/rateLimits.js';
+import { addSeconds, HOUR_S } from '../../../../rules/time.js';
 import { sign } from '../../../platform/signing.js';
 import { recordAction } from '../log/actions.js';
-import { findStaff } from './members.js';
-import { isPassword } from './passwords.js';
-
-const windowS = 15 * MINUTE_S;
-// One address runs out well before the account does, so a lone stranger cannot lock its owner out.
-const PAIR_LIMIT = { name: 'staffTries', max: 10, windowS };
-const ADDRESS_LIMIT = { name: 'staffTriesByAddress', max: 200, windowS };
-const ACCOUNT_LIMIT = { name: 'staffTriesByAccount', max: 50, windowS };
+import { requirePasskey } from './passkeys.js';
+import { tryPassword } from './tries.js';
 
 const hashToken = ({ settings }, token) =>
   sign(settings.SIGNING_SECRET, 'staffToken', token);
 
-export async function signIn(ctx, { email, password, address }) {
+export async function signIn(ctx, { email, password, credential, address }) {
   const { db, clock, settings } = ctx;
-  await consumeRateLimit(ctx, PAIR_LIMIT, `${email} ${address}`);
-  await consumeRateLimit(ctx, ADDRESS_LIMIT, address);
-  await consumeRateLimit(ctx, ACCOUNT_LIMIT, email);
-  const staff = await findStaff(ctx, email);
-  if (!(await isPassword(password, staff?.passwordHash))) {
-    throw badField(
-      'password',
-      'wrongPassword',
-      'That e-mail and password do not match.',
-    );
-  }
+  const staff = await tryPassword(ctx, { email, password, address });
+  await requirePasskey(ctx, staff, credential);
   const token = randomBytes(32).toString('base64url');
   const tokenHash = hashToken(ctx, token);
   const lifeS = settings.STAFF_SIGN_IN_HOURS * HOUR_S;

@@ -1,5 +1,5 @@
 import {
-  closeTicket,
+  closeForSupport,
   getTicket,
   replyToTicket,
 } from '../../../domains/support/index.js';
@@ -11,12 +11,12 @@ async function actOnTicket(ctx, staff, ticketId, action, change) {
   const { userId } = await getTicket(ctx, { ticketId });
   await ctx.db.transactionFor(userId, async () => {
     const before = await getTicket(ctx, { ticketId });
-    const { status, messages, about } = await change();
+    const { status, messages, number } = await change();
     if (status !== before.status || messages.length > before.messages.length) {
       await recordAction(ctx, staff, {
         action,
         subjectId: ticketId,
-        subject: before.orderId ? `Ticket on ${about}` : 'Ticket',
+        subject: number,
       });
     }
   });
@@ -33,7 +33,7 @@ export const reply = (ctx, staff, ticketId, message) =>
     }),
   );
 
-export const close = (ctx, staff, ticketId) =>
+export const close = (ctx, staff, ticketId, { messageCount }) =>
   actOnTicket(ctx, staff, ticketId, 'ticket.closed', () =>
-    closeTicket(ctx, { ticketId }),
+    closeForSupport(ctx, { ticketId, messageCount }),
   );

@@ -1,23 +1,26 @@
 import {
+  findTickets,
   messageTextSchema,
   ticketSchema,
+  waitingTickets,
 } from '../../../domains/support/index.js';
 import { pageQuery, pageSchema } from '../../../platform/paging.js';
 import {
   array,
   clientRequestId,
   count,
-  enumOf,
   id,
   idParams,
+  integer,
   object,
+  text,
 } from '../../../platform/schemas.js';
 import { forStaff } from '../access.js';
 import { staffOrder } from '../orders/schemas.js';
 import { staffPayment } from '../payments/schemas.js';
 import { shopperSchema } from '../shoppers.js';
 import { close, reply } from './actions.js';
-import { ticketDetail, ticketsByStatus, waitingTickets } from './queries.js';
+import { ticketDetail } from './queries.js';
 
 const { messages, ...heading } = ticketSchema.properties;
 const listed = object(
@@ -50,14 +53,19 @@ export function ticketRoutes(app, ctx) {
 
   app.get(
     '/staff/tickets',
-    forStaff('Answered or closed tickets, newest first', {
-      querystring: object(
-        { status: enumOf(['answered', 'closed']) },
-        { cursor: id },
-      ),
-      reply: pageSchema(listed),
-    }),
-    ({ query }) => ticketsByStatus(ctx, query),
+    forStaff(
+      'Tickets, newest first. `q` is words, or a ticket’s, order’s or mobile number',
+      {
+        querystring: pageQuery({
+          q: text(100, 0),
+          status: heading.status,
+          orderId: id,
+          userId: id,
+        }),
+        reply: pageSchema(listed),
+      },
+    ),
+    ({ query }) => findTickets(ctx, query),
   );
 
   app.get(
@@ -81,7 +89,14 @@ export function ticketRoutes(app, ctx) {
 
   app.post(
     '/staff/tickets/:id/close',
-    forStaff('Close a ticket', { params: idParams, reply: detail }),
-    ({ staff, params }) => close(ctx, staff, params.id),
+    forStaff(
+      'Close a ticket, unless the shopper has written past `messageCount`',
+      {
+        params: idParams,
+        body: object({}, { messageCount: integer(1, 100_000) }),
+        reply: detail,
+      },
+    ),
+    ({ staff, params, body }) => close(ctx, staff, params.id, body),
   );
 }

@@ -6,6 +6,7 @@ import { addRating } from '../../catalogue/index.js';
 
 // Other shoppers see a first name and nothing else of the author.
 const ratingColumns = sql`id, stars, text, options, created_at,
+  moderation is not distinct from 'hidden' as is_hidden,
   (select split_part(name, ' ', 1) from user_profiles where user_profiles.id = user_id) as author`;
 
 /** The item that a product is a variant of, and the options of the one that this shopper received, if any. */
@@ -31,6 +32,7 @@ export async function listRatings(ctx, { userId, productId, query }) {
   const [ratings, mine = null] = await Promise.all([
     ctx.db.many`
       select ${ratingColumns} from ratings where group_id = ${groupId} and id < ${after}
+        and moderation is distinct from 'hidden'
       order by id desc limit ${PAGE_ROWS}`,
     ctx.db.one`
       select ${ratingColumns} from ratings where user_id = ${userId} and group_id = ${groupId}`,

@@ -1,8 +1,13 @@
-import { MAX_REVIEW_LENGTH, MAX_STARS } from '../../../../rules/ratings.js';
+import {
+  MAX_REVIEW_LENGTH,
+  MAX_STARS,
+  REPORT_REASONS,
+} from '../../../../rules/ratings.js';
 import { pageQuery, pageSchema } from '../../../platform/paging.js';
 import {
   boolean,
   count,
+  enumOf,
   idParams,
   integer,
   nullable,
@@ -12,6 +17,7 @@ import {
   time,
 } from '../../../platform/schemas.js';
 import { productFields } from '../../catalogue/index.js';
+import { reportReview } from './moderation.js';
 import { listRatings, rateProduct } from './ratings.js';
 
 const rating = object({
@@ -20,6 +26,7 @@ const rating = object({
   stars: count,
   text: string,
   options: productFields.options,
+  isHidden: boolean,
   createdAt: time,
 });
 
@@ -60,5 +67,21 @@ export function routes(app, ctx) {
     },
     ({ userId, params, body }) =>
       rateProduct(ctx, { ...body, userId, productId: params.id }),
+  );
+
+  app.post(
+    '/ratings/:id/reports',
+    {
+      schema: {
+        summary: 'Ask staff to look at a review',
+        params: idParams,
+        body: object({ reason: enumOf(REPORT_REASONS) }),
+        response: { 200: object({}) },
+      },
+    },
+    async ({ userId, params, body }) => {
+      await reportReview(ctx, { ...body, userId, ratingId: params.id });
+      return {};
+    },
   );
 }

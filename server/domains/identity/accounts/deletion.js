@@ -6,6 +6,7 @@ async function scrub(ctx, userId) {
   await keepNumberHash(ctx, userId);
   await db.run`
     update users set phone = null, name = '', email = null, language = default,
+      former_phone = null, detached_at = null,
       member_until = null, deleted_at = coalesce(deleted_at, ${clock.now()})
     where id = ${userId}`;
   const sessions = await db.many`
@@ -13,4 +14,4 @@ async function scrub(ctx, userId) {
   sessions.forEach(({ id }) => db.publish(SESSION_ENDED, id));
 }
 
-export const deletion = { scrub, erases: ['sessions'] };
+export const deletion = { scrub, erases: ['sessions', 'email_addresses'] };

@@ -7,7 +7,7 @@ const RECHECK_MS = 30_000;
 const REMEMBERED = 5000;
 
 // A browser's WebSocket cannot send headers, so it alone may put the token in the address.
-const tokenOf = ({ headers, query }) =>
+export const tokenOf = ({ headers, query }) =>
   headers.authorization?.replace(/^Bearer /i, '') ??
   (headers.upgrade && query.access_token);
 

@@ -1,11 +1,38 @@
+export { redeemCode, sendCode } from './codes.js';
+export { askToConfirmOnce } from './emails/confirmation.js';
+export { consumeAll, networkOf } from './limits.js';
 export { accountsOfNumber, numberHash } from './numbers.js';
-export { signedIn as signedInSchema } from './schemas.js';
-export { SESSION_ENDED, startSession } from './sessions.js';
+export { issuePass, readPass } from './passes.js';
+export { restoreAccount } from './recovery/detaching.js';
+export {
+  dormantUserOf,
+  proofNotOffered,
+  refuseIfDormant,
+} from './recovery/proofs.js';
+export { recoveryRoute } from './recovery/routes.js';
+export {
+  device as deviceFields,
+  pass as passSchema,
+  sessionFields,
+  signedIn as signedInSchema,
+  typedCode,
+  typedPhone,
+} from './schemas.js';
+export {
+  endSessionOf,
+  listSessions,
+  SESSION_ENDED,
+  signIn,
+} from './sessions.js';
 export {
   describeUser,
   findOrCreateUser,
+  findUserByPhone,
   getUser,
   isDeleted,
+  isDormant,
+  listUsersOfPhone,
+  recordActivity,
   setMemberUntil,
   updateProfile,
 } from './users.js';

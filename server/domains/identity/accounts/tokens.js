@@ -5,8 +5,8 @@ import { sameSecret, sign } from '../../../platform/signing.js';
 
 const ACCESS_LIFE_S = 15 * MINUTE_S;
 
-export const signedOut = () =>
-  new ApiError(401, 'signedOut', 'Please sign in again.');
+export const signedOut = details =>
+  new ApiError(401, 'signedOut', 'Please sign in again.', details);
 
 const accessKey = ({ SIGNING_SECRET }) => sign(SIGNING_SECRET, 'accessToken');
 

@@ -1,7 +1,7 @@
 import { randomBytes } from 'node:crypto';
 import { addSeconds, HOUR_S, MINUTE_S } from '../../../../rules/time.js';
 import { badField } from '../../../platform/errors.js';
-import { sameSecret, sign } from '../../../platform/signing.js';
+import { issuePass, readPass } from '../accounts/index.js';
 import { trustedCallers } from './relyingParty.js';
 
 export const CHALLENGE_LIFE_MS = 5 * MINUTE_S * 1000;
@@ -13,31 +13,20 @@ export const passkeyRefused = () =>
     'We could not confirm that passkey. Try again.',
   );
 
-const signed = ({ settings }, subject, nonce, expiresMs) =>
-  [
-    nonce,
-    expiresMs,
-    sign(settings.SIGNING_SECRET, 'passkey', subject, nonce, expiresMs),
-  ].join('.');
+const passFor = subject => ({
+  use: `passkey ${subject}`,
+  lifeS: CHALLENGE_LIFE_MS / 1000,
+});
 
 /** Signed, not stored: asking for one writes nothing, so it needs no limit that could lock its owner out. */
 export const newChallenge = (ctx, subject) =>
-  signed(
-    ctx,
-    subject,
-    randomBytes(16).toString('base64url'),
-    ctx.clock.now().getTime() + CHALLENGE_LIFE_MS,
-  );
+  issuePass(ctx, passFor(subject), randomBytes(16).toString('base64url'));
 
 function readChallenge(ctx, subject, encoded) {
-  const challenge = Buffer.from(encoded, 'base64url').toString();
-  const [nonce, expiry] = challenge.split('.');
-  const expiresAt = new Date(Number(expiry));
-  const isOurs = sameSecret(
-    challenge,
-    signed(ctx, subject, nonce, Number(expiry)),
-  );
-  return isOurs && expiresAt > ctx.clock.now() ? { nonce, expiresAt } : null;
+  const kind = passFor(subject);
+  const pass = Buffer.from(encoded, 'base64url').toString();
+  const nonce = readPass(ctx, kind, pass);
+  return nonce && { nonce, expiresAt: addSeconds(ctx.clock.now(), kind.lifeS) };
 }
 
 const spend = ({ db }, { nonce, expiresAt }) => db.run`

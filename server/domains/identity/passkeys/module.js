@@ -1,6 +1,7 @@
 import { HOUR_S } from '../../../../rules/time.js';
 import { defineModule } from '../../../platform/defineModule.js';
 import { forgetExpiredChallenges } from './challenges.js';
+import { listPasskeys } from './keys.js';
 import { settings } from './relyingParty.js';
 import { routes } from './routes.js';
 
@@ -12,5 +13,9 @@ export default defineModule({
   schedules: { 'passkeys.tidy': HOUR_S },
   mailedNotices: ['passkeyAdded'],
   deletion: { erases: ['passkeys'] },
+  on: {
+    ownershipProof: async (ctx, userId) =>
+      (await listPasskeys(ctx, userId)).length > 0 && 'passkey',
+  },
   wording: new URL('wording/', import.meta.url),
 });

@@ -7,11 +7,11 @@ import {
   string,
   text,
 } from '../../../platform/schemas.js';
-import { signedInSchema } from '../accounts/index.js';
+import { deviceFields, signedInSchema, typedPhone } from '../accounts/index.js';
 import {
   addPasskey,
-  creationOptions,
   listPasskeys,
+  optionsToAddPasskey,
   removePasskey,
 } from './keys.js';
 import { associationFiles } from './relyingParty.js';
@@ -33,7 +33,7 @@ function signInRoutes(app, ctx) {
       config,
       schema: {
         summary: 'A challenge for this number’s passkey to sign',
-        body: object({ phone: text(40) }),
+        body: object({ phone: typedPhone }),
         response: { 200: options },
       },
     },
@@ -46,11 +46,14 @@ function signInRoutes(app, ctx) {
       config,
       schema: {
         summary: 'Sign in with the signed challenge',
-        body: object({ phone: text(40), credential: signedCredential }),
+        body: object(
+          { phone: typedPhone, credential: signedCredential },
+          deviceFields,
+        ),
         response: { 200: signedInSchema },
       },
     },
-    ({ body }) => signInByPasskey(ctx, phoneOf(body), body.credential),
+    ({ body }) => signInByPasskey(ctx, phoneOf(body), body),
   );
 }
 
@@ -74,7 +77,7 @@ function keyRoutes(app, ctx) {
         response: { 200: options },
       },
     },
-    ({ userId }) => creationOptions(ctx, userId),
+    ({ userId }) => optionsToAddPasskey(ctx, userId),
   );
 
   app.post(

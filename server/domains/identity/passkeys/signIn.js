@@ -1,17 +1,9 @@
-import { badField } from '../../../platform/errors.js';
-import { getUser, startSession } from '../accounts/index.js';
-import { CHALLENGE_LIFE_MS, newChallenge, verifyOnce } from './challenges.js';
-import { relyingPartyId } from './relyingParty.js';
-import { loadWebAuthn } from './webAuthn.js';
+import { badField, conflict } from '../../../platform/errors.js';
+import { getUser, signIn } from '../accounts/index.js';
+import { requestOptions, verifySignature } from './ceremonies.js';
 
 /** Looks nothing up and lists no passkeys, so the answer cannot show whether the number has an account. */
-export const signInOptions = async (ctx, phone) =>
-  (await loadWebAuthn()).generateAuthenticationOptions({
-    rpID: relyingPartyId(ctx.settings),
-    challenge: newChallenge(ctx, phone),
-    timeout: CHALLENGE_LIFE_MS,
-    userVerification: 'required',
-  });
+export const signInOptions = (ctx, phone) => requestOptions(ctx, phone);
 
 async function findPasskey({ db }, credentialId) {
   const passkey = await db.one`
@@ -26,26 +18,13 @@ async function findPasskey({ db }, credentialId) {
   return passkey;
 }
 
-export async function signInByPasskey(ctx, phone, credential) {
-  const { userId, id, publicKey, counter } = await findPasskey(
-    ctx,
-    credential.id,
-  );
-  const { isoBase64URL, verifyAuthenticationResponse } = await loadWebAuthn();
-  const { authenticationInfo } = await verifyOnce(
-    ctx,
-    phone,
-    verifyAuthenticationResponse,
-    {
-      response: credential,
-      credential: {
-        id: credential.id,
-        publicKey: isoBase64URL.toBuffer(publicKey),
-        counter,
-      },
-    },
-  );
-  const user = await getUser(ctx, userId);
+function requireNumber(user, phone) {
+  if (user.detachedAt) {
+    throw conflict(
+      'accountDetached',
+      'That account’s number has passed to someone else. Sign in with your present number, and ask support to restore it.',
+    );
+  }
   if (user.phone !== phone) {
     throw badField(
       'credential',
@@ -53,9 +32,16 @@ export async function signInByPasskey(ctx, phone, credential) {
       'That passkey is for another mobile number.',
     );
   }
+}
+
+/** A passkey is its owner's, whoever has the number, so it opens a dormant account too. */
+export async function signInByPasskey(ctx, phone, { credential, ...device }) {
+  const passkey = await findPasskey(ctx, credential.id);
+  const counter = await verifySignature(ctx, phone, passkey, credential);
+  const user = await getUser(ctx, passkey.userId);
+  requireNumber(user, phone);
   await ctx.db.run`
-    update passkeys set last_used_at = ${ctx.clock.now()},
-      counter = greatest(counter, ${authenticationInfo.newCounter})
-    where user_id = ${userId} and id = ${id}`;
-  return startSession(ctx, user);
+    update passkeys set last_used_at = ${ctx.clock.now()}, counter = greatest(counter, ${counter})
+    where user_id = ${user.id} and id = ${passkey.id}`;
+  return signIn(ctx, user, device);
 }

@@ -35,12 +35,12 @@ export function openHub({ clock }) {
       }
     },
 
-    call(userId, method, argument) {
-      byUser
-        .get(userId)
-        ?.forEach(connection =>
-          connection.send(callMessage(method, argument), clock.now()),
-        );
+    call(userId, method, argument, exceptSessionId) {
+      byUser.get(userId)?.forEach(connection => {
+        if (connection.session.id !== exceptSessionId) {
+          connection.send(callMessage(method, argument), clock.now());
+        }
+      });
     },
 
     endSession: sessionId =>

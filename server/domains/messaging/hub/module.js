@@ -36,7 +36,7 @@ async function routes(app, ctx) {
     hub.call(userId, 'orderChanged', { orderId }),
   );
   ctx.db.subscribe(NOTICE_SENT, ({ userId, notice }) =>
-    hub.call(userId, 'notice', notice),
+    hub.call(userId, 'notice', notice, notice.about.sessionId),
   );
   ctx.db.subscribe(SESSION_ENDED, hub.endSession);
   ctx.db.subscribe(LISTENING_AGAIN, hub.reconnectAll);

@@ -10,8 +10,10 @@ export const registerDevice = ({ db }, session, { token, platform }) =>
   });
 
 export async function pushToDevices({ db, providers }, userId, notice) {
-  const devices =
-    await db.many`select token, platform from devices where user_id = ${userId}`;
+  // News of a sign-in is for the other phones.
+  const devices = await db.many`
+    select token, platform from devices
+    where user_id = ${userId} and session_id is distinct from ${notice.about.sessionId ?? null}`;
   if (devices.length === 0) {
     return;
   }

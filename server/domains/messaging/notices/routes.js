@@ -33,6 +33,7 @@ const notice = object({
       receivedId: string,
       savedBillerId: string,
       ticketId: string,
+      sessionId: string,
     },
   ),
   isRead: boolean,

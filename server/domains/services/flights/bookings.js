@@ -62,7 +62,10 @@ export async function createBooking(ctx, userId, request) {
   ]);
   checkOnSale(ctx, flight);
   checkFare(flight, request);
-  const contact = { phone: user.phone, email: request.email ?? user.email };
+  const contact = {
+    phone: user.phone,
+    email: request.email ?? user.givenEmail,
+  };
   return createPartnerOrder(ctx, orderKind, {
     userId,
     title: routeName(journeyOf(flight)),
@@ -71,10 +74,18 @@ export async function createBooking(ctx, userId, request) {
   });
 }
 
-export const findUpcoming = ({ db, clock }, userId) => db.one`
-  select id from partner_orders
+export const listUpcoming = ({ db, clock }, userId) => db.many`
+  select * from partner_orders
   where user_id = ${userId} and purpose = 'flight' and status = 'success'
-    and (details #>> '{segments,-1,arrive}')::timestamptz > ${clock.now()} limit 1`;
+    and (details #>> '{segments,-1,arrive}')::timestamptz > ${clock.now()}`;
+
+export async function mailHeldTickets(ctx, { userId, address }) {
+  for (const booking of await listUpcoming(ctx, userId)) {
+    if (booking.details.email === address) {
+      await mailTicket(ctx, booking);
+    }
+  }
+}
 
 export const listCancellable = ({ db, clock }, userId) => db.many`
   select id from partner_orders

@@ -1,13 +1,19 @@
 import { defineModule } from '../../../platform/defineModule.js';
 import { purposeFor, unanswered } from '../partnerOrders/index.js';
-import { findUpcoming, listCancellable, orderKind } from './bookings.js';
+import {
+  listCancellable,
+  listUpcoming,
+  mailHeldTickets,
+  orderKind,
+} from './bookings.js';
 import { cancelWithoutAirline, followCancellation } from './cancelling.js';
 import { routes } from './routes.js';
 
 const { purposes, jobs, jobsWhenOff } = purposeFor(orderKind);
 
 const flightOpen = async (ctx, userId) =>
-  (await unanswered(orderKind)(ctx, userId)) ?? findUpcoming(ctx, userId);
+  (await unanswered(orderKind)(ctx, userId)) ??
+  (await listUpcoming(ctx, userId))[0];
 
 export default defineModule({
   needs: ['bank', 'airline'],
@@ -16,6 +22,9 @@ export default defineModule({
   jobs: { ...jobs, 'flight.cancel': followCancellation },
   jobsWhenOff: { ...jobsWhenOff, 'flight.cancel': cancelWithoutAirline },
   deletion: { obstacles: { flightOpen } },
-  on: { cancellablePurchases: listCancellable },
+  on: {
+    cancellablePurchases: listCancellable,
+    emailConfirmed: mailHeldTickets,
+  },
   wording: new URL('wording/', import.meta.url),
 });

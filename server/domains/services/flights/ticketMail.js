@@ -2,7 +2,7 @@ import { cityOf } from '../../../../rules/airports.js';
 import { journeyOf, routeName } from '../../../../rules/flights.js';
 import { formatRupees } from '../../../../rules/index.js';
 import { sendMail } from '../../../platform/outbox.js';
-import { getUser } from '../../identity/index.js';
+import { askToConfirmOnce, getUser } from '../../identity/index.js';
 
 function ticketText(t, { partnerRef, details }, language) {
   const cabin = t(`ticketMail.${details.cabin}`);
@@ -33,13 +33,14 @@ function ticketText(t, { partnerRef, details }, language) {
   return paragraphs.map(lines => lines.join('\n')).join('\n\n');
 }
 
-/** Every mail about a booking goes to the address that was given for its ticket. */
+/** Every mail about a booking goes to the address that was given for its ticket, once that is confirmed. */
 const mailing = write => async (ctx, booking) => {
   const { userId, partnerRef: pnr, refundP, details } = booking;
-  if (!details.email) {
+  const user = await getUser(ctx, userId);
+  if (!details.email || !(await askToConfirmOnce(ctx, user, details.email))) {
     return;
   }
-  const { language } = await getUser(ctx, userId);
+  const { language } = user;
   const route = routeName(journeyOf(details), language);
   const t = ctx.wordingIn(language);
   await sendMail(ctx, {

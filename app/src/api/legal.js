@@ -1,0 +1,38 @@
+import { useMutation, useQuery } from '@tanstack/react-query';
+import { Linking } from 'react-native';
+import { api } from './client';
+import { queryClient } from './queryClient';
+
+const CONSENT = ['consent'];
+
+export const useShopFacts = () =>
+  useQuery({ queryKey: ['legal'], queryFn: () => api.get('/legal') });
+
+export const useLegalText = (name, language) =>
+  useQuery({
+    queryKey: ['legal', name, language],
+    queryFn: async () => (await api.get(`/legal/${name}`, { language })).blocks,
+  });
+
+export const useConsent = () =>
+  useQuery({
+    queryKey: CONSENT,
+    queryFn: () => api.get('/me/consent'),
+    select: consent => ({
+      ...consent,
+      isNeeded: Boolean(consent.version) && !consent.givenAt,
+    }),
+  });
+
+export const useAgree = () =>
+  useMutation({
+    mutationFn: version => api.post('/me/consent', { version }),
+    onSettled: () => queryClient.invalidateQueries({ queryKey: CONSENT }),
+  });
+
+/** The phone's browser saves the file. */
+export const useDownloadData = () =>
+  useMutation({
+    mutationFn: async () =>
+      Linking.openURL((await api.post('/me/data-copy')).url),
+  });

@@ -1,0 +1,33 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { Hint, LinkButton, Row } from '../../components';
+import * as Routes from '../../constants/routes.js';
+import { space } from '../../constants/theme';
+
+export function LegalLinks() {
+  const { t } = useTranslation('legal');
+  const navigation = useNavigation();
+  return (
+    <View>
+      <Hint>{t('consent.bySigningIn')}</Hint>
+      <Row wrap style={styles.links}>
+        {['terms', 'privacy'].map(name => (
+          <LinkButton
+            key={name}
+            label={t(`titles.${name}`)}
+            onPress={() => navigation.navigate(Routes.LegalText, { name })}
+          />
+        ))}
+        <LinkButton
+          label={t('titles.about')}
+          onPress={() => navigation.navigate(Routes.About)}
+        />
+      </Row>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  links: { justifyContent: 'center', columnGap: space.xl, rowGap: 0 },
+});

@@ -1,0 +1,5 @@
+export {
+  listModeratedReviews,
+  moderateReview,
+  MODERATIONS,
+} from './moderation.js';

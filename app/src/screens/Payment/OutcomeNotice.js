@@ -16,12 +16,13 @@ const LOOKS = {
 };
 const TIMED_OUT = { transfer: 'transferTimedOut', addMoney: 'topUpTimedOut' };
 
-function situationOf({ stage, purpose, needsResend }, { awaitsPayer }) {
+function situationOf(payment, { awaitsPayer }) {
+  const { stage, purpose, needsResend, responseCode } = payment;
   if (needsResend) {
     return 'reachingBank';
   }
   if (awaitsPayer) {
-    return 'awaitsPayer';
+    return responseCode ? 'tryFailed' : 'awaitsPayer';
   }
   return (stage === 'timedOut' && TIMED_OUT[purpose]) || stage;
 }

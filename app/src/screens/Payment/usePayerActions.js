@@ -20,7 +20,10 @@ export function usePayerActions(payment, { attempt, opensNextAction }) {
   // The server may still offer the page just after the payer has approved, so only a tap reopens it.
   const [page, setPage] = useState(opensNextAction ? 'open' : 'shut');
   const isAtBank = page === 'open' && Boolean(payment.nextAction);
-  const awaitsPayer = page !== 'finished' && Boolean(payment.nextAction);
+  // A code beside a `nextAction` is that of a try that failed, and the partner allows another.
+  const awaitsPayer = Boolean(
+    payment.nextAction && (page !== 'finished' || payment.responseCode),
+  );
   const canRetry = Boolean(attempt) && mayBeTriedAgain(payment);
 
   function openBank() {

@@ -58,10 +58,14 @@ export async function placeOrder(
   }
   const payment = await payFor(shopper, order, { walletP });
   if (payment.nextAction) {
-    await sendJson('POST', new URL('/answer', payment.nextAction.url), {
-      paymentId: payment.id,
-      outcome: 'success',
-    });
+    await sendJson(
+      'POST',
+      new URL('/answer', shopper.bankUrl ?? payment.nextAction.url),
+      {
+        paymentId: payment.id,
+        outcome: 'success',
+      },
+    );
   }
   const placed = await shopper.post('/orders', request);
   assert.equal(placed.status, 'placed');

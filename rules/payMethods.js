@@ -66,3 +66,23 @@ export function emiPlan(principalP, { months, yearlyRateBp }) {
     interestP: totalP - principalP,
   };
 }
+
+/** For each tenure among some EMI plans, the highest rate: the most that a card of an unknown issuer pays. */
+export const dearestEmiRates = plans =>
+  [...new Set(plans.map(plan => plan.months))]
+    .sort((a, b) => a - b)
+    .map(months => ({
+      months,
+      yearlyRateBp: Math.max(
+        ...plans
+          .filter(plan => plan.months === months)
+          .map(plan => plan.yearlyRateBp),
+      ),
+    }));
+
+/** Whether the gateway's `down` list covers a method, at every bank or at this one. */
+export const isDown = (down, method, bankId) =>
+  down.some(
+    outage =>
+      outage.method === method && (!outage.bankId || outage.bankId === bankId),
+  );

@@ -60,7 +60,7 @@ export const STAGES = {
     label: 'Paid too late',
     status: 'refunded',
     money: 'returning',
-    next: {},
+    next: { reversed: 'reversed' },
   },
   refundedLate: {
     label: 'Refunded',

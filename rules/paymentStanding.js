@@ -1,5 +1,6 @@
 import { PURPOSES } from './paymentPurposes.js';
 import { STAGES } from './paymentStages.js';
+import { RESPONSE_CODES } from './responseCodes.js';
 
 const moneyOf = ({ stage }) => STAGES[stage]?.money;
 
@@ -19,6 +20,10 @@ export const mayBeTriedAgain = payment =>
   payment.status === 'failed' &&
   !(awaitsBank(payment) && PURPOSES[payment.purpose]?.irrevocable);
 
-/** Time ran out with no sign that the payer approved it, so the bank may still cancel it. */
-export const seemsAbandoned = ({ stage, responseCode }) =>
-  stage === 'timedOut' && !responseCode;
+/** The payer has approved it, and the banks have yet to finish. */
+export const isApproved = ({ responseCode }) =>
+  RESPONSE_CODES[responseCode]?.next === 'wait';
+
+/** Time ran out with no sign that the payer approved it, so it can still be given up. */
+export const seemsAbandoned = payment =>
+  payment.stage === 'timedOut' && !isApproved(payment);

@@ -46,6 +46,8 @@ export const RESPONSE_CODES = {
   other: { next: 'retry', message: 'Your bank declined the payment.' },
 };
 
+export const CANCELLED_BY_PAYER = 'ZA';
+
 /** The key in RESPONSE_CODES for whatever a bank sent. */
 export const knownResponseCode = code =>
   Object.keys(RESPONSE_CODES).includes(code) ? code : 'other';

@@ -56,6 +56,22 @@ export const parseVpa = text =>
     'Enter a UPI ID such as name@bank.',
   );
 
+export const parseAccountNumber = text =>
+  take(
+    /^(\d{9,18})$/,
+    cleanTyped(text).replace(/[ -]/g, ''),
+    'badAccountNumber',
+    'Enter an account number of 9 to 18 digits.',
+  );
+
+export const parseIfsc = text =>
+  take(
+    /^([A-Z]{4}0[A-Z0-9]{6})$/,
+    cleanTyped(text).replace(/ /g, '').toUpperCase(),
+    'badIfsc',
+    'Enter an IFSC such as SBIN0001234.',
+  );
+
 export const parseEmail = text =>
   take(
     /^([\w.%+'-]{1,64}@(?:[a-z0-9-]{1,63}\.){1,4}[a-z]{2,24})$/,

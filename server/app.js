@@ -28,6 +28,7 @@ import bankLinks from './domains/money/bankLinks/module.js';
 import history from './domains/money/history/module.js';
 import ledger from './domains/money/ledger/module.js';
 import payments from './domains/money/payments/module.js';
+import settlements from './domains/money/settlements/module.js';
 import transfers from './domains/money/transfers/module.js';
 import wallet from './domains/money/wallet/module.js';
 import bills from './domains/services/bills/module.js';
@@ -42,7 +43,16 @@ export const DOMAINS = {
   platform: { platform },
   identity: { accounts, passkeys, addresses },
   messaging: { notices, mail, hub },
-  money: { ledger, bankLinks, payments, attempts, wallet, transfers, history },
+  money: {
+    ledger,
+    bankLinks,
+    payments,
+    settlements,
+    attempts,
+    wallet,
+    transfers,
+    history,
+  },
   catalogue: { catalogue },
   commerce: {
     seller,

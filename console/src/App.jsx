@@ -19,6 +19,7 @@ import { Orders } from './pages/Orders/Orders.jsx';
 import { Payment } from './pages/Payments/Payment.jsx';
 import { Payments } from './pages/Payments/Payments.jsx';
 import { Problems } from './pages/Payments/Problems.jsx';
+import { Settlements } from './pages/Payments/Settlements.jsx';
 import { Reviews } from './pages/Reviews/Reviews.jsx';
 import { ShopperAccount } from './pages/Shoppers/ShopperAccount.jsx';
 import { Shoppers } from './pages/Shoppers/Shoppers.jsx';
@@ -58,6 +59,7 @@ const PAGES = {
     '/coupons': Coupons,
     '/coupons/:id': Coupon,
     '/zones': Zones,
+    '/settlements': Settlements,
     '/log': Log,
   },
 };

@@ -57,6 +57,7 @@ export async function buildControls(server) {
           {
             walletP: integer(0, MAX_AMOUNT_P * 1000),
             member: boolean,
+            bankLink: boolean,
             name: text(80),
           },
         ),

@@ -43,7 +43,10 @@ export const guardProviders = (ctx, adapters) =>
       name,
       new Proxy(
         {},
-        { get: (_target, method) => guardCall(ctx, name, adapter, method) },
+        {
+          get: (_target, method) =>
+            adapter[method] && guardCall(ctx, name, adapter, method),
+        },
       ),
     ]),
   );

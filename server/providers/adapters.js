@@ -3,11 +3,11 @@ import { pathToFileURL } from 'node:url';
 import { str } from 'envalid';
 import { OperatorError } from '../platform/errors.js';
 
-const ESSENTIAL = ['bank', 'sms'];
+const ESSENTIAL = ['sms'];
 
 export const adapterSettings = {
   ADAPTERS_MODULE: str({
-    desc: 'the file that gives your bank and SMS adapters',
+    desc: 'the file that gives your partners’ adapters',
   }),
 };
 

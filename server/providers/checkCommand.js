@@ -71,8 +71,13 @@ export const defineAdapterCheck = program =>
     )
     .option('--list', 'say what would be sent, and send nothing')
     .option('--phone <number>', 'your own mobile number', phoneOption)
-    .option('--name <name>', 'your name, for a bank link and a ticket')
+    .option(
+      '--name <name>',
+      'your name, for a bank link, a payout and a ticket',
+    )
     .option('--bank-id <id>', 'a bank at which that number has an account')
+    .option('--device <text>', 'what your phone’s UpiPad gives as its device')
+    .option('--vpa <id>', 'a UPI ID of yours, to pay out to')
     .option('--biller <id>', 'a biller with which you have an account')
     .option('--consumer-no <number>', 'your number with that biller')
     .option('--receipt <text>', 'a membership receipt from an app store')

@@ -4,7 +4,8 @@ const withTimeLimit = adapter =>
   new Proxy(
     {},
     {
-      get: (_target, method) => request => withinTime(adapter[method](request)),
+      get: (_target, method) =>
+        adapter[method] && (request => withinTime(adapter[method](request))),
     },
   );
 

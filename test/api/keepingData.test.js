@@ -9,8 +9,11 @@ import { startPotli } from '../../harness/potli.js';
 import { findPostgresProgram } from '../../harness/programs.js';
 import { shopperClient } from '../../harness/shopper.js';
 import { latestCode } from '../../harness/signIn.js';
+import { startTransfer } from '../../harness/transfers.js';
+import { bindPhone } from '../../harness/upi.js';
 import { FILM, titleNamed } from '../../harness/video.js';
 import { rupees } from '../../rules/money.js';
+import { DAY_S } from '../../rules/time.js';
 import { checkBooks } from '../../server/domains/money/index.js';
 import {
   migrate,
@@ -62,6 +65,7 @@ async function carryOn(t, { phone, pages }, prepare) {
   });
   assert.deepEqual(asItWas(await pagesOf(shopper), pages), pages);
 
+  await bindPhone(reopened, shopper);
   const { items } = await shopper.get('/products?q=basmati');
   await placeOrder(shopper, items, { walletP: 100 });
   await reopened.advance(0);
@@ -125,6 +129,9 @@ for (const [version, snapshot] of [...releases(), ['today', today]]) {
     );
     assert.equal(rupees(10_00_000) - balanceP, rupees(2 * 929 - 50) + 25_050);
     assert.equal(await shopper.walletP(), rupees(450));
+    await assert.rejects(startTransfer(shopper), { code: 'notBound' });
+    await reopened.advance(9 * DAY_S);
+    assert.ok(await db.one`select id from settlements`);
     assert.deepEqual(await checkBooks(reopened.ctx), []);
   });
 }

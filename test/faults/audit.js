@@ -1,21 +1,14 @@
 import { formatRupees } from '../../rules/index.js';
 import { sumOf } from '../../rules/money.js';
-import { DAY_S, HOUR_S } from '../../rules/time.js';
 import { checkBooks } from '../../server/domains/money/index.js';
 import { OPENING_WALLET_P } from './market.js';
-
-/** The bank behaves again, gives its late answers, and two days pass. */
-export async function letSettle(potli, market) {
-  await market.giveLateAnswers();
-  await potli.bank.post('/behaviour', {});
-  for (const seconds of [HOUR_S, DAY_S, DAY_S]) {
-    await potli.advance(seconds);
-  }
-}
+import { auditPartners } from './partnerAudit.js';
 
 /** What left a shopper's bank account and wallet, by the bank's books, is what they got for it. */
 async function auditMoney({ bank, ctx }, { userId, phone }) {
-  const { items } = await bank.get(`/statement?phone=${phone}`);
+  const statement = await bank.get(`/statement?phone=${phone}`);
+  // A chargeback returns money for goods that the shopper keeps.
+  const items = statement.items.filter(({ kind }) => kind !== 'chargeback');
   const { walletP, goodsP, sentP } = await ctx.db.one`
     select
       (select balance_p from ledger_accounts where user_id = ${userId} and account = 'wallet') as wallet_p,
@@ -26,7 +19,7 @@ async function auditMoney({ bank, ctx }, { userId, phone }) {
   const spentP =
     OPENING_WALLET_P - walletP - sumOf(items, item => item.amountP);
   const debits = items
-    .filter(item => item.amountP < 0)
+    .filter(item => item.amountP < 0 && !item.kind)
     .map(item => item.paymentId);
   return [
     spentP !== goodsP + sentP &&
@@ -84,6 +77,7 @@ export async function audit(potli, market) {
   const findings = [
     await auditOrders(potli, market),
     await auditPayments(potli, market),
+    await auditPartners(potli),
     await checkBooks(potli.ctx),
   ];
   for (const shopper of market.shoppers) {

@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
+import { approveWithPin } from '../../harness/upi.js';
 
 const FAIR_REFUSALS = [
   'soldOut',
@@ -18,15 +19,16 @@ const FAIR_REFUSALS = [
 
 /** What a payer and the bank do once the bank's page is open. */
 export const ENDINGS = {
-  approves: ({ answer }) => answer('success'),
+  approves: ({ approve }) => approve(),
+  approvesAtSecondTry: ({ answer }) => answer('retried'),
   approvesSlowly: ({ answer }) => answer('success', 45),
   approvesTooSlowly: ({ answer }) => answer('success', 400),
   isDeclined: ({ answer }) => answer('declined'),
   isDebitedInVain: ({ answer }) => answer('debitedThenFailed'),
   isDebitedInVainSlowly: ({ answer }) => answer('debitedThenFailed', 400),
   closesThePage: ({ cancel }) => cancel(),
-  closesWhileApproving: ({ answer, cancel }) =>
-    Promise.all([cancel(), answer('success')]),
+  closesWhileApproving: ({ approve, cancel }) =>
+    Promise.all([cancel(), approve()]),
   walksAway: () => {},
   hearsNothingUntilLater: ({ answer, later }) => answer('silent').then(later),
   isDeclinedYetDebitedLater: ({ answer, later }) =>
@@ -56,6 +58,10 @@ async function pay(market, shopper, request, { ending, doubleTap }) {
       });
     await ENDINGS[ending]({
       answer,
+      approve: () =>
+        payment.nextAction?.challenge
+          ? approveWithPin(shopper, payment)
+          : answer('success'),
       cancel: () => shopper.post(`/payments/${payment.id}/cancel`),
       later: () => market.lateAnswers.push(() => answer('success')),
     });
@@ -94,6 +100,7 @@ async function buy(market, shopper, whim) {
     amountP: totalP,
     method,
     walletP: method === 'wallet' ? 0 : walletP,
+    upiApp: method === 'upi' ? whim.upiApp : undefined,
   };
   if (
     method === 'cod' ||
@@ -136,6 +143,7 @@ export const WHIMS = {
   errand: ['buy', 'buy', 'sendMoney', 'topUp'],
   ending: [...Object.keys(ENDINGS), ...Array(8).fill('approves')],
   method: ['wallet', 'upi', 'upi', 'card', 'netbanking', 'cod'],
+  upiApp: [undefined, undefined, 'phonepe', 'qr'],
   walletP: [0, 0, 1, 2_550],
   amountP: [1, 999, 25_050, 39_910],
   picks: [

@@ -39,6 +39,6 @@ export function persistentShopper(account, pickUrl) {
     return send(method, path, body);
   }
 
-  const { userId, phone, addressId } = account;
-  return { userId, phone, addressId, ...jsonClient(send) };
+  const { userId, phone, addressId, vpa } = account;
+  return { userId, phone, addressId, vpa, ...jsonClient(send) };
 }

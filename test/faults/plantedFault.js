@@ -1,7 +1,7 @@
-/** Every refund reaches the bank one paisa short, while the ledger stays in order. */
+/** Every refund reaches the gateway one paisa short, while the ledger stays in order. */
 export default function plant({ providers }) {
-  const { bank } = providers;
+  const { gateway } = providers;
   const refund = request =>
-    bank.refund({ ...request, amountP: request.amountP - 1 });
-  providers.bank = Object.create(bank, { refund: { value: refund } });
+    gateway.refund({ ...request, amountP: request.amountP - 1 });
+  providers.gateway = Object.create(gateway, { refund: { value: refund } });
 }

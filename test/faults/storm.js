@@ -6,9 +6,10 @@ import { eventually } from '../../harness/eventually.js';
 import { reservePorts } from '../../harness/ports.js';
 import { startPostgres } from '../../harness/postgres.js';
 import { startPotli } from '../../harness/potli.js';
-import { audit, letSettle } from './audit.js';
+import { audit } from './audit.js';
 import { runErrand, WHIMS } from './errands.js';
 import { openMarket } from './market.js';
+import { letSettle } from './settling.js';
 
 const SHOPPERS_AT_ONCE = 48;
 const PAYMENTS_PER_SHOPPER = 100;
@@ -140,7 +141,8 @@ async function storm(
     throw failure;
   }
   await letSettle(potli, market);
-  return { ...summary(), findings: await audit(potli, market) };
+  const { calls: npciCalls } = await potli.bank.get('/npci');
+  return { ...summary(), npciCalls, findings: await audit(potli, market) };
 }
 
 /** Shoppers use two server processes while those are killed, the database crashes and the bank misbehaves. */

@@ -19,7 +19,7 @@ export async function enterPin(app, pin = TEST_PIN) {
 }
 
 export async function setNewPin(app, pin) {
-  await type(app, 'Last 6 digits', '111111');
+  await type(app, 'OTP', '111111');
   await type(app, 'New PIN', pin);
   await type(app, 'Repeat the PIN', pin);
   await press(app, 'Set PIN');

@@ -39,14 +39,16 @@ export const useUnlink = () =>
     onSuccess: refreshLinks,
   });
 
-/** `visit(url)` shows the bank's page. Only the bank knows what happened there, however it was left. */
+/** `visit(url)` shows the bank's PIN pad, and gives its credential unless it was closed. */
 export const useRunAccountAction = visit =>
   useMutation({
     async mutationFn({ link, action }) {
       const path = `/bank-links/${link.id}/actions`;
       const { id, url } = await api.post(path, { action });
-      await visit(url);
-      return api.get(`${path}/${encodeURIComponent(id)}`);
+      const credential = await visit(url);
+      return credential
+        ? api.post(`${path}/${id}`, { action, credential })
+        : null;
     },
     onSuccess: refreshLinks,
   });

@@ -1,6 +1,7 @@
 import {
   mdiAccountOutline,
   mdiAlertOutline,
+  mdiBankTransferIn,
   mdiCommentTextOutline,
   mdiCurrencyInr,
   mdiFingerprint,
@@ -93,6 +94,9 @@ export function Sidebar({ staff }) {
               </Item>
               <Item href="/zones" icon={mdiTruckOutline}>
                 Delivery zones
+              </Item>
+              <Item href="/settlements" icon={mdiBankTransferIn}>
+                Settlements
               </Item>
               <Item href="/log" icon={mdiHistory}>
                 Action log

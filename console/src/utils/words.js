@@ -60,6 +60,7 @@ export const PAYMENT_STATES = {
 export const REFUND_STATES = {
   landed: ['Landed', 'positive'],
   onItsWay: ['On its way', 'caution'],
+  refused: ['Waiting for the shopper', 'negative'],
 };
 
 export const DEAL_STATES = {
@@ -109,6 +110,7 @@ export const REFUND_REASONS = {
   partnerFailed: 'Refused by the operator, biller or airline',
   guarantee: 'Purchase guarantee',
   paidLate: 'Paid too late',
+  walletClosed: 'Account deleted',
 };
 
 export const ROLES = {

@@ -15,6 +15,7 @@ const CLOCK_MOVES = {
 const BANK_ANSWERS = {
   Approve: { outcome: 'success' },
   'Approve in 20 s': { outcome: 'success', delayS: 20 },
+  'Fail once, then approve': { outcome: 'retried' },
   Decline: { outcome: 'declined' },
   'Debit, then fail': { outcome: 'debitedThenFailed' },
   'Stay silent': { outcome: 'silent' },

@@ -2,13 +2,13 @@ import { HOUR_S } from '../../../rules/time.js';
 import { sql } from '../../platform/database/index.js';
 import { defineModule } from '../../platform/defineModule.js';
 import { countGauge } from '../../platform/gauges.js';
-import { continueAfterPayout } from './deleting.js';
+import { continueAfterPayout, continueAfterRefund } from './deleting.js';
 import { eraseUser } from './erasing.js';
 import { forwardLateMoney } from './forwarding.js';
 import { routes } from './routes.js';
 
 export default defineModule({
-  tables: ['forwarding_accounts'],
+  tables: ['deletion_requests', 'forwarding_accounts'],
   routes,
   jobs: {
     'accountDeletion.eraseAgain': eraseUser,
@@ -23,7 +23,7 @@ export default defineModule({
         where deleted_at is not null and balance_p > 0`,
     ),
   },
-  deletion: { keeps: ['forwarding_accounts'] },
+  deletion: { erases: ['deletion_requests'], keeps: ['forwarding_accounts'] },
   wording: new URL('wording/', import.meta.url),
-  on: { payoutEnded: continueAfterPayout },
+  on: { payoutEnded: continueAfterPayout, refundLanded: continueAfterRefund },
 });

@@ -9,5 +9,6 @@ export const REASONS = {
   billOpen: 'A bill payment is still with the biller.',
   flightOpen: 'You have a flight coming up.',
   membershipRenews: 'Your membership is set to renew.',
-  nowhereToPayOut: 'Link a bank account to receive your wallet’s balance.',
+  nowhereToPayOut:
+    'Say where the rest of your wallet should go, or give it up.',
 };

@@ -1,9 +1,12 @@
+import { destinationFields } from '../../domains/money/index.js';
 import {
   array,
+  boolean,
   count,
   enumOf,
   nullable,
   object,
+  paise,
   string,
 } from '../../platform/schemas.js';
 import { deleteAccount, planDeletion } from './deleting.js';
@@ -11,6 +14,9 @@ import { deleteAccount, planDeletion } from './deleting.js';
 const plan = object({
   obstacles: array(string),
   walletP: count,
+  refundP: count,
+  restP: count,
+  canPayOut: boolean,
   bankLink: nullable(object({ bankName: string, maskedAccount: string })),
   payingOutP: count,
 });
@@ -33,10 +39,13 @@ export function routes(app, ctx) {
     {
       schema: {
         summary:
-          'Pay out the wallet and delete the account. After `payingOut`, it finishes when the bank confirms',
+          'Empty the wallet and delete the account. After `payingOut`, it finishes when the money has landed',
+        body: object({}, { to: object({}, destinationFields), giveUpP: paise }),
         response: { 200: object({ status: enumOf(['deleted', 'payingOut']) }) },
       },
     },
-    async ({ userId }) => ({ status: await deleteAccount(ctx, userId) }),
+    async ({ userId, body }) => ({
+      status: await deleteAccount(ctx, userId, body),
+    }),
   );
 }

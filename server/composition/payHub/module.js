@@ -37,7 +37,6 @@ async function readHub(ctx, userId) {
 }
 
 export default defineModule({
-  needs: ['bank'],
   routes(app, ctx) {
     app.get(
       '/pay-hub',

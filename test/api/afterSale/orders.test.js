@@ -1,10 +1,8 @@
 import assert from 'node:assert/strict';
 import { afterEach, test } from 'node:test';
-import { signCallback } from '../../../dev/standIns/bank/adapter.js';
-import { sendJson } from '../../../dev/support/http.js';
-import { demoSecret } from '../../../dev/support/secrets.js';
 import { BASKET, sell } from '../../../harness/afterSale.js';
 import { payFor, placeOrder, startOrder } from '../../../harness/orders.js';
+import { orderEvent, sendEvent } from '../../../harness/partnerEvents.js';
 import { rupees } from '../../../rules/money.js';
 import { DAY_S, HOUR_S } from '../../../rules/time.js';
 import {
@@ -148,13 +146,9 @@ test('word that the money went back, arriving before word that it was paid, leav
   const { shopper, order, read } = await sell(potli, MUGS, {
     place: startOrder,
   });
-  const { id: paymentId, amountP } = await payFor(shopper, order);
-  const secret = demoSecret(potli.env.DATA_DIR, 'bank');
-  for (const outcome of ['reversed', 'success']) {
-    const report = { paymentId, amountP, outcome };
-    await sendJson('POST', `${potli.urls.api}/bank/callback`, report, {
-      'x-bank-signature': signCallback(secret, JSON.stringify(report)),
-    });
+  const payment = await payFor(shopper, order);
+  for (const status of ['voided', 'paid']) {
+    await sendEvent(potli, 'gateway', orderEvent(payment, status));
   }
   const { status, paidP, payments } = await read();
   assert.deepEqual(

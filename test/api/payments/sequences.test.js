@@ -2,9 +2,10 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import fc from 'fast-check';
 import { FAULTS } from '../../../dev/standIns/bank/process/behaviour.js';
-import { audit, letSettle } from '../../faults/audit.js';
+import { audit } from '../../faults/audit.js';
 import { runErrand, WHIMS } from '../../faults/errands.js';
 import { openMarket } from '../../faults/market.js';
+import { letSettle } from '../../faults/settling.js';
 import { potliForTests } from '../../support/suite.js';
 
 const potli = await potliForTests({ settings: { LOG_LEVEL: 'silent' } });

@@ -115,7 +115,7 @@ test('a refund that the bank does not take is listed, with its failing job, unti
   );
 });
 
-test('a payment on which the bank’s statement disagrees is listed with both amounts', async t => {
+test('a payment on which the gateway’s settlement disagrees is listed with both amounts', async t => {
   const { id } = await topUp(await potli.shopper(), 'success');
   const setAmount = amountP =>
     ctx.db.run`update payments set amount_p = ${amountP} where id = ${id}`;
@@ -124,7 +124,7 @@ test('a payment on which the bank’s statement disagrees is listed with both am
     await setAmount(25_050);
     await ctx.db.run`delete from bank_differences`;
   });
-  await potli.advance(DAY_S);
+  await potli.advance(6 * DAY_S);
   const { differences, reconciledAt } = await problems();
   assert.deepEqual(
     differences.items.map(item => [item.paymentId, item.oursP, item.banksP]),

@@ -1,6 +1,10 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
+import { sendJson } from '../../../dev/support/http.js';
+import { signInByApi } from '../../../harness/signIn.js';
 import { sendMoney, withoutBankLink } from '../../../harness/transfers.js';
+import { bindPhone, typeOnPad } from '../../../harness/upi.js';
+import { addDays, DAY_S, istDay, startOfIstDay } from '../../../rules/time.js';
 import { potliForTests } from '../../support/suite.js';
 
 const potli = await potliForTests();
@@ -16,16 +20,13 @@ const linkedBanks = async shopper =>
     link.isPrimary,
   ]);
 
-async function onBankPage(shopper, link, action, form) {
-  const { id, url } = await shopper.post(`/bank-links/${link.id}/actions`, {
-    action,
+async function onPad(shopper, link, request, typed) {
+  const path = `/bank-links/${link.id}/actions`;
+  const { id, challenge } = await shopper.post(path, request);
+  return shopper.post(`${path}/${id}`, {
+    ...request,
+    credential: await typeOnPad(challenge, typed),
   });
-  const ending = await fetch(url, {
-    method: 'POST',
-    body: new URLSearchParams(form),
-  });
-  assert.equal(new URL(ending.url).pathname, '/bank/return');
-  return shopper.get(`/bank-links/${link.id}/actions/${id}`);
 }
 
 test('accounts are found under the signed-in number, and nobody else’s can be linked or used', async () => {
@@ -73,12 +74,17 @@ test('with no account linked, UPI asks for one', async () => {
   await assert.rejects(sendMoney(potli, shopper), { code: 'noBankLink' });
 });
 
-test('the PIN is set, used, locked and reset on the bank’s page', async () => {
+test('the PIN is set, used, locked, reset and changed on the pad', async () => {
   const shopper = await potli.shopper();
   const link = await linkNeelam(shopper);
-  const balance = pin => onBankPage(shopper, link, 'balance', { pin });
+  const balance = pin => onPad(shopper, link, { action: 'balance' }, { pin });
   const setPin = pin =>
-    onBankPage(shopper, link, 'setPin', { card: '111111', pin, again: pin });
+    onPad(
+      shopper,
+      link,
+      { action: 'setPin', proof: { cardLast6: '111111', cardExpiry: '12/39' } },
+      { newPin: pin, again: pin },
+    );
   assert.equal(link.hasPin, false);
   assert.equal((await balance('1234')).code, 'AM');
   await setPin('246810');
@@ -92,5 +98,102 @@ test('the PIN is set, used, locked and reset on the bank’s page', async () => 
   }
   assert.equal((await balance('246810')).code, 'Z6');
   await setPin('1357');
-  assert.equal((await balance('1357')).status, 'success');
+  await onPad(
+    shopper,
+    link,
+    { action: 'changePin' },
+    { pin: '1357', newPin: '9753', again: '9753' },
+  );
+  assert.equal((await balance('9753')).status, 'success');
+});
+
+test('nothing is linked until the SIM is proved, in time, and in three tries a day', async () => {
+  const now = potli.ctx.clock.now();
+  await potli.advance((startOfIstDay(addDays(istDay(now), 1)) - now) / 1000);
+  const shopper = await potli.shopper({ bankLink: false });
+  const status = async () => (await shopper.get('/upi/binding')).status;
+  assert.equal(await status(), 'none');
+  assert.equal(
+    await bindPhone(potli, shopper, { from: '9000000001' }),
+    'wrongNumber',
+  );
+  const { text } = await shopper.post('/upi/binding', { device: 'mine' });
+  assert.equal(await status(), 'pending');
+  await potli.advance(46);
+  await potli.bank.post('/sms', { from: shopper.phone, text });
+  assert.equal(await status(), 'expired');
+  await assert.rejects(linkNeelam(shopper), { status: 409, code: 'notBound' });
+  await assert.rejects(
+    shopper.post('/bank-links', { accountRef: `tamra:${shopper.phone}` }),
+    { code: 'notBound' },
+  );
+  assert.equal(await bindPhone(potli, shopper), 'bound');
+  await assert.rejects(bindPhone(potli, shopper), { status: 429 });
+  assert.equal((await linkNeelam(shopper)).isPrimary, true);
+});
+
+test('a new phone verifies again and takes the old one’s place, as does a new SIM', async () => {
+  const old = await potli.shopper();
+  const fresh = await signInByApi(potli, old.phone);
+  await assert.rejects(sendMoney(potli, fresh), { code: 'notBound' });
+  await bindPhone(potli, fresh, { device: 'new phone' });
+  await sendMoney(potli, fresh);
+  await assert.rejects(sendMoney(potli, old), { code: 'notBound' });
+
+  const { body } = await sendJson(
+    'GET',
+    `${potli.urls.api}/banks/tamra/accounts`,
+    undefined,
+    {
+      authorization: `Bearer ${fresh.accessToken}`,
+      'upi-device': 'new phone, another SIM',
+    },
+  );
+  assert.equal(body.code, 'notBound');
+  assert.equal((await fresh.get('/payment-options')).isBound, false);
+});
+
+test('money sent to a mobile number lands in the primary account, while its owner agrees to that', async () => {
+  const [shopper, payer] = [await potli.shopper(), await potli.shopper()];
+  const reached = async () =>
+    (await payer.post('/upi/resolve', { phone: shopper.phone })).vpa;
+  const neelam = await linkNeelam(shopper);
+  assert.equal(await reached(), shopper.vpa);
+  await shopper.post(`/bank-links/${neelam.id}/primary`);
+  assert.equal(await reached(), neelam.vpa);
+  await shopper.patch(`/bank-links/${neelam.id}`, { mapNumber: false });
+  assert.doesNotMatch(await reached().catch(error => error.code), /@potli/);
+});
+
+test('a UPI ID can be chosen, and a taken one brings suggestions', async () => {
+  const choose = async (shopper, vpa) =>
+    shopper.patch(`/bank-links/${(await linkNeelam(shopper)).id}`, { vpa });
+  const [meera, other] = [await potli.shopper(), await potli.shopper()];
+  assert.equal((await choose(meera, ' Meera@Potli')).vpa, 'meera@potli');
+  assert.equal(
+    (await other.post('/upi/resolve', { vpa: 'meera@potli' })).name,
+    meera.name,
+  );
+  const { code, suggestions } = await choose(other, 'meera@potli').catch(
+    error => error,
+  );
+  assert.equal(code, 'vpaTaken');
+  assert.equal((await choose(other, suggestions[0])).vpa, suggestions[0]);
+});
+
+test('25 account searches and 50 balance checks a day reach the bank, and no more', async () => {
+  const shopper = await potli.shopper();
+  const [link] = (await shopper.get('/bank-links')).items;
+  const search = () => shopper.get('/banks/tamra/accounts');
+  const balance = () => onPad(shopper, link, { action: 'balance' });
+  for (const [ask, length] of [
+    [search, 25],
+    [balance, 50],
+  ]) {
+    await Promise.all(Array.from({ length }, ask));
+    await assert.rejects(ask(), { status: 429 });
+  }
+  await potli.advance(DAY_S);
+  assert.equal((await balance()).status, 'success');
+  assert.deepEqual((await potli.bank.get('/npci')).breaches, []);
 });

@@ -3,13 +3,17 @@ import standInAdapters from '../../support/standInAdapters.js';
 
 /** The stand-ins, with mistakes that would cost real money. */
 export default async function carelessAdapters(env) {
-  const { bank, sms, recharge } = await standInAdapters(env);
+  const { gateway, payouts, sms, recharge } = await standInAdapters(env);
   return {
     sms,
-    bank: {
-      ...bank,
-      readCallback: async ({ body }) => JSON.parse(body),
-      refund: refund => bank.refund({ ...refund, refundId: randomUUID() }),
+    gateway: {
+      ...gateway,
+      readEvents: async ({ body }) => [JSON.parse(body)],
+      refund: refund => gateway.refund({ ...refund, refundId: randomUUID() }),
+    },
+    payouts: {
+      ...payouts,
+      payOut: payout => payouts.payOut({ ...payout, payoutId: randomUUID() }),
     },
     recharge: {
       ...recharge,

@@ -29,6 +29,8 @@ async function checkAdapters(module, reply) {
     phone,
     name: 'Meera Nair',
     'bank-id': 'tamra',
+    device: 'my-phone',
+    vpa: 'meera.nair@tamra',
     biller,
     'consumer-no': consumerNo,
     receipt,
@@ -57,6 +59,8 @@ async function checkAdapters(module, reply) {
       child.stdin.write(`${reply}\n`);
     } else if (line.startsWith('Pay within')) {
       await payByCard(words.at(-1));
+    } else if (line.startsWith('Text this')) {
+      await potli.bank.post('/sms', { from: phone, text: line.split(': ')[1] });
     }
   }
   const [code] = await exited;
@@ -80,20 +84,20 @@ test('no money moves without a yes', async () => {
   assert.deepEqual(moved, []);
   assert.deepEqual(
     skipped.map(check => check.split(' ')[0]),
-    ['airline', 'bank', 'bank', 'billers', 'recharge'],
+    ['airline', 'gateway', 'payouts', 'billers', 'recharge'],
   );
 });
 
-test('adapters that trust any callback, or act twice on a repeat, fail it', async () => {
+test('adapters that trust any event, or act twice on a repeat, fail it', async () => {
   const { FAILED, code } = await checkAdapters('carelessAdapters.js', 'yes');
   assert.equal(code, 1);
   assert.match(
     FAILED.join('\n'),
-    /^bank refuses a callback.*\nbank takes ₹2.*\nrecharge buys.*$/,
+    /^gateway refuses an event.*\ngateway takes ₹2.*\npayouts pays.*\nrecharge buys.*$/,
   );
 });
 
-test('each missing adapter and method is named', async () => {
+test('each missing method and unknown adapter is named', async () => {
   const ADAPTERS_MODULE = join(env.DATA_DIR, 'unfinished.mjs');
   writeFileSync(
     ADAPTERS_MODULE,
@@ -104,8 +108,5 @@ test('each missing adapter and method is named', async () => {
     'adapters:check',
   );
   assert.equal(code, 1);
-  assert.match(
-    stderr,
-    /bank is missing\s+sms.send is missing\s+pigeon is not one of/,
-  );
+  assert.match(stderr, /sms.send is missing\s+pigeon is not one of/);
 });

@@ -24,6 +24,7 @@ const PUBLIC = [
   'GET /.well-known/assetlinks.json',
   'GET /about',
   'GET /about/{name}',
+  'GET /bank/forms/{id}/{key}',
   'GET /bank/return',
   'GET /confirm-email',
   'GET /data-copy',
@@ -47,10 +48,11 @@ const PUBLIC = [
   'POST /auth/recovery/support',
   'POST /auth/refresh',
   'POST /auth/revoke',
-  'POST /bank/callback',
+  'POST /bank/return',
   'POST /confirm-email',
   'POST /delete-account',
   'POST /staff/sign-in',
+  'POST /webhooks/{provider}',
 ];
 
 // The kinds of record that are the same for every shopper.

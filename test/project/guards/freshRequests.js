@@ -65,6 +65,10 @@ export function freshRequests(potli, shopper) {
       passkey ??= await addPasskey(shopper, origin);
       return { body: await signChallenge(potli.api, passkey, shopper.phone) };
     },
+    'POST /upi/binding': async () => ({
+      body: { device: 'mine' },
+      token: (await potli.shopper({ bankLink: false })).accessToken,
+    }),
     async 'POST /orders'() {
       await fillCart(shopper, await newProducts());
       return { body: await orderRequest(shopper) };

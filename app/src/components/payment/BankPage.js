@@ -23,7 +23,7 @@ export function BankPage({ url, onFinish, onClose }) {
 
   function mayLoad(request) {
     if (isReturn(request.url)) {
-      onFinish();
+      onFinish(request.url);
     }
     return !isReturn(request.url);
   }

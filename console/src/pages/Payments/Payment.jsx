@@ -39,6 +39,11 @@ const factsOf = payment => ({
   'Bank’s reference': payment.gatewayRef,
   'Bank’s answer': joinFacts(payment.responseCode, payment.message),
   'Reversal due by': payment.reversalDueOn && formatDay(payment.reversalDueOn),
+  Chargeback: joinFacts(
+    ...payment.disputes.map(
+      ({ amountP, status }) => `${formatRupees(amountP)}, ${status}`,
+    ),
+  ),
   'Payment id': payment.id,
 });
 
@@ -65,7 +70,7 @@ export function Payment({ id }) {
             <div className="stack">
               {difference && (
                 <Notice>
-                  The bank’s statement shows a net debit of{' '}
+                  The bank shows a net debit of{' '}
                   {formatRupees(difference.banksP)}, and our books show{' '}
                   {formatRupees(difference.oursP)}. Take it up with the bank.
                 </Notice>

@@ -3,6 +3,7 @@ import {
   mdiCashRefund,
   mdiCheckAll,
   mdiCogOutline,
+  mdiGavel,
   mdiTimerSand,
 } from '@mdi/js';
 import { useRecord } from '../../api/queries.js';
@@ -15,9 +16,11 @@ import {
   RowLink,
   Table,
   timeColumn,
+  TwoLines,
 } from '../../components/Table.jsx';
 import { formatTime } from '../../utils/time.js';
 import { formatCount } from '../../utils/words.js';
+import { RefundPill } from './parts.jsx';
 import { PAYMENT_COLUMNS } from './Payments.jsx';
 
 const paymentColumn = {
@@ -31,6 +34,22 @@ const paymentColumn = {
 };
 
 const KINDS = {
+  disputes: {
+    icon: mdiGavel,
+    title: 'Chargebacks to answer',
+    advice:
+      'Answer each in the gateway’s dashboard. One that is not answered in time is lost.',
+    columns: [
+      paymentColumn,
+      shopperColumn,
+      moneyColumn('Amount', 'amountP'),
+      {
+        title: 'Answer by',
+        end: true,
+        cell: ({ respondBy }) => respondBy && formatTime(respondBy),
+      },
+    ],
+  },
   differences: {
     icon: mdiBankOutline,
     title: 'Differences with the bank',
@@ -53,10 +72,11 @@ const KINDS = {
     icon: mdiCashRefund,
     title: 'Refunds not landed',
     advice:
-      'Potli sends each again until the bank takes it. Do not refund it a second time.',
+      'Potli follows each until it lands, and asks the shopper where to send one that is refused. Do not refund it a second time.',
     columns: [
       paymentColumn,
       shopperColumn,
+      { title: 'State', cell: refund => <RefundPill refund={refund} /> },
       moneyColumn('Amount', 'amountP'),
       timeColumn('Started', 'createdAt'),
     ],
@@ -64,9 +84,12 @@ const KINDS = {
   jobs: {
     icon: mdiCogOutline,
     title: 'Jobs that keep failing',
-    advice: 'Each is retried until it passes. The server’s log has the cause.',
+    advice: 'Each is retried until it passes.',
     columns: [
-      { title: 'Job', cell: job => job.name },
+      {
+        title: 'Job',
+        cell: job => <TwoLines below={job.lastError}>{job.name}</TwoLines>,
+      },
       paymentColumn,
       { title: 'Failures', end: true, cell: job => job.failures },
       timeColumn('Next try', 'runAt'),
@@ -93,8 +116,8 @@ function Report({ problems }) {
     <>
       <p>
         {problems.reconciledAt
-          ? `Last compared with the bank’s statement on ${formatTime(problems.reconciledAt)}.`
-          : 'The first daily comparison with the bank’s statement has yet to run.'}
+          ? `Last compared with the gateway’s settlements on ${formatTime(problems.reconciledAt)}.`
+          : 'The first daily comparison with the gateway’s settlements has yet to run.'}
       </p>
       {kinds.map(kind => (
         <Kind key={kind} {...KINDS[kind]} {...problems[kind]} />

@@ -56,10 +56,16 @@ export const PaymentsCard = ({ payments, askedAbout }) => (
   </Card>
 );
 
-const describeRefund = ({ amountP, walletP, createdAt }) =>
+export function RefundPill({ refund: { landedAt, refusedAt } }) {
+  const open = refusedAt ? 'refused' : 'onItsWay';
+  return <Pill words={REFUND_STATES} value={landedAt ? 'landed' : open} />;
+}
+
+const describeRefund = ({ amountP, walletP, bankRef, createdAt }) =>
   joinFacts(
     walletP > 0 && `${formatRupees(walletP)} to the wallet`,
     walletP < amountP && `${formatRupees(amountP - walletP)} to the bank`,
+    bankRef,
     formatTime(createdAt),
   );
 
@@ -72,10 +78,7 @@ export const RefundsCard = ({ refunds }) =>
             <TwoLines below={describeRefund(refund)}>
               {REFUND_REASONS[refund.reason] ?? 'Refund'}
             </TwoLines>
-            <Pill
-              words={REFUND_STATES}
-              value={refund.landedAt ? 'landed' : 'onItsWay'}
-            />
+            <RefundPill refund={refund} />
             <b>{formatRupees(refund.amountP)}</b>
           </li>
         ))}

@@ -1,15 +1,18 @@
-import { randomUUID } from 'node:crypto';
 import { addSeconds, DAY_S } from '../../../../rules/time.js';
 import { openJournal } from '../../../support/journal.js';
 import { madeUpName } from '../../../support/names.js';
 import { seededRandom } from '../../../support/random.js';
-import { BANKS, outsidePayee } from './directory.js';
+import { BANKS, outsidePayee, PERSON } from './directory.js';
 
 const MAX_WRONG_PINS = 3;
 
+// A chosen UPI ID starts with a letter, so that none can pass for someone else's number.
+const CHOSEN_VPA = /^(?!taken@)[a-z][\w.-]{2,}@potli$/;
+
 export function openAccounts({ dataDir, clock }) {
   const changes = openJournal(dataDir, 'bank-accounts');
-  const actions = openJournal(dataDir, 'bank-account-actions');
+  // A chosen UPI ID, or a mobile number, and the account that it names. Null unmaps a number.
+  const names = openJournal(dataDir, 'bank-upi-names');
 
   function get(accountRef) {
     const [bankId, phone] = accountRef.split(':');
@@ -17,12 +20,15 @@ export function openAccounts({ dataDir, clock }) {
     if (!bank) {
       return null;
     }
+    const usualVpa = `${phone}${bank === BANKS[0] ? '' : `.${bankId}`}@potli`;
     return {
       accountRef,
       phone,
+      bankId,
       bankName: bank.name,
       maskedAccount: `••${seededRandom(accountRef).integer(1000, 9999)}`,
-      vpa: `${phone}${bank === BANKS[0] ? '' : `.${bankId}`}@potli`,
+      usualVpa,
+      vpa: usualVpa,
       openingP: bank.openingP,
       pin: bank.pin,
       wrongPins: 0,
@@ -33,8 +39,9 @@ export function openAccounts({ dataDir, clock }) {
   const change = (accountRef, fields) =>
     changes.set(accountRef, { ...changes.get(accountRef), ...fields });
 
-  const describe = ({ accountRef, bankName, maskedAccount, pin }) => ({
+  const describe = ({ accountRef, bankId, bankName, maskedAccount, pin }) => ({
     accountRef,
+    bankId,
     bankName,
     maskedAccount,
     accountType: 'savings',
@@ -46,35 +53,74 @@ export function openAccounts({ dataDir, clock }) {
       account => account?.holder,
     );
 
-  const withVpa = vpa =>
-    linkedTo(vpa.slice(0, 10)).find(account => account.vpa === vpa);
+  const withVpa = (vpa = '') =>
+    linkedTo(names.get(vpa)?.slice(-10) ?? vpa.slice(0, 10)).find(
+      account => account.vpa === vpa,
+    );
+
+  function withNumber(number) {
+    const linked = names.get(number) === null ? [] : linkedTo(number);
+    return (
+      linked.find(({ accountRef }) => accountRef === names.get(number)) ??
+      linked[0]
+    );
+  }
+
+  const mayHave = (account, vpa) =>
+    vpa === account.usualVpa ||
+    (CHOSEN_VPA.test(vpa) &&
+      (withVpa(vpa) ?? account).accountRef === account.accountRef);
 
   return {
     get,
     withVpa,
-    actions,
+    unmap: phone => names.set(phone, null),
 
-    find: ({ phone, bankId }) =>
-      [get(`${bankId}:${phone}`)].filter(Boolean).map(describe),
+    find: ({ customer, bankId }) =>
+      [get(`${bankId}:${customer.phone}`)].filter(Boolean).map(describe),
 
-    link({ phone, accountRef, name }) {
+    link({
+      customer: { phone, name },
+      accountRef,
+      vpa: wanted,
+      primary,
+      mapNumber,
+    }) {
       const account = get(accountRef);
-      if (account?.phone !== phone || !accountRef.endsWith(`:${phone}`)) {
+      if (accountRef !== `${account?.bankId}:${phone}`) {
         return null;
       }
-      change(accountRef, { holder: name || madeUpName(phone) });
-      return { ...describe(account), vpa: account.vpa };
+      const vpa = wanted ?? account.usualVpa;
+      if (!mayHave(account, vpa)) {
+        const ideas = [2, 4].map(
+          digits => `${vpa.split('@')[0]}${phone.slice(-digits)}@potli`,
+        );
+        return {
+          suggestions: [...ideas, account.usualVpa].filter(idea =>
+            mayHave(account, idea),
+          ),
+        };
+      }
+      change(accountRef, {
+        holder: account.holder || name || madeUpName(phone),
+        vpa,
+      });
+      names.set(vpa, accountRef);
+      if (primary || !mapNumber) {
+        names.set(phone, mapNumber ? accountRef : null);
+      }
+      return { ...describe(account), vpa };
     },
 
     unlink({ accountRef }) {
       change(accountRef, { holder: null });
     },
 
-    resolve({ vpa, phone }) {
-      const account = phone ? linkedTo(phone)[0] : withVpa(vpa);
+    resolve({ vpa, number }) {
+      const account = number ? withNumber(number) : withVpa(vpa);
       return account
-        ? { vpa: account.vpa, name: account.holder }
-        : outsidePayee({ vpa, phone });
+        ? { vpa: account.vpa, name: account.holder, ...PERSON }
+        : outsidePayee({ vpa, number });
     },
 
     /** Gives the response code that refuses this PIN, or null. */
@@ -102,11 +148,11 @@ export function openAccounts({ dataDir, clock }) {
     },
 
     setPin: (accountRef, pin) =>
-      change(accountRef, { pin, wrongPins: 0, lockedUntil: null }),
-
-    startAction(request) {
-      const id = randomUUID();
-      return actions.set(id, { ...request, id, status: 'pending' });
-    },
+      change(accountRef, {
+        pin,
+        wrongPins: 0,
+        lockedUntil: null,
+        pinSetAt: clock.now(),
+      }),
   };
 }

@@ -1,21 +1,28 @@
 import { sumOf } from '../../../../rules/money.js';
 import { istDay } from '../../../../rules/time.js';
-import { openJournal } from '../../../support/journal.js';
+import { openAgenda } from './parts.js';
 
-/** A payment is saved together with its postings, so no kill can part a debit from its cause. */
-export function openBooks({ dataDir, clock, accounts }) {
-  const journal = openJournal(dataDir, 'bank-payments');
+const total = items => sumOf(items, item => item.amountP);
+
+/**
+ * A record is saved together with its postings, so no kill can part a debit from its cause. A
+ * posting is `{accountRef, amountP, at}`, and may have a `kind`, or be `toPayee`.
+ */
+export function openBooks(bank) {
+  const { clock, accounts } = bank;
+  const records = openAgenda(bank, 'bank-payments', 'paymentId');
   const byAccount = new Map();
-  const inOrder = [];
 
-  function enter(paymentId, { accountRef, amountP, at }) {
+  function enter(paymentId, { accountRef, amountP, at, kind }) {
     if (!byAccount.has(accountRef)) {
       byAccount.set(accountRef, []);
     }
-    byAccount.get(accountRef).push({ paymentId, amountP, at });
-    inOrder.push({ paymentId, at });
+    // The passbook already shows the transfer that paid this order.
+    if (kind !== 'paidByTransfer') {
+      byAccount.get(accountRef).push({ paymentId, amountP, at, kind });
+    }
   }
-  journal
+  records
     .values()
     .flatMap(({ paymentId, postings }) =>
       postings.map(posting => [paymentId, posting]),
@@ -24,26 +31,27 @@ export function openBooks({ dataDir, clock, accounts }) {
     .forEach(entry => enter(...entry));
 
   const itemsOf = accountRef => byAccount.get(accountRef) ?? [];
-  const total = items => sumOf(items, item => item.amountP);
-  const netDebitP = ({ postings }) =>
-    0 - total(postings.filter(posting => !posting.toPayee));
 
   return {
-    get: journal.get,
-    all: journal.values,
-    netDebitP,
+    ...records,
 
-    save(payment, postings = []) {
+    /** Changes the given fields of a record, and adds to its postings. */
+    save(fields, postings = []) {
+      const saved = records.get(fields.paymentId);
       const dated = postings.map(posting => ({
         ...posting,
         at: clock.now().toISOString(),
       }));
-      dated.forEach(posting => enter(payment.paymentId, posting));
-      return journal.set(payment.paymentId, {
-        ...payment,
-        postings: [...(payment.postings ?? []), ...dated],
+      dated.forEach(posting => enter(fields.paymentId, posting));
+      return records.save({
+        ...saved,
+        ...fields,
+        postings: [...(saved?.postings ?? []), ...dated],
       });
     },
+
+    netDebitP: ({ postings }) =>
+      0 - total(postings.filter(posting => !posting.toPayee)),
 
     passbook: accountRef => ({
       balanceP: accounts.get(accountRef).openingP + total(itemsOf(accountRef)),
@@ -57,21 +65,5 @@ export function openBooks({ dataDir, clock, accounts }) {
             amountP < 0 && istDay(at) === istDay(clock.now()),
         ),
       ),
-
-    partnerStatement({ from, to, cursor = '0' }, pageSize = 1000) {
-      const end = Number(cursor) + pageSize;
-      const inPeriod = inOrder
-        .slice(Number(cursor), end)
-        .filter(({ at }) => at >= from && at <= to);
-      return {
-        items: [...new Set(inPeriod.map(({ paymentId }) => paymentId))].map(
-          paymentId => ({
-            paymentId,
-            netDebitP: netDebitP(journal.get(paymentId)),
-          }),
-        ),
-        cursor: end < inOrder.length ? String(end) : undefined,
-      };
-    },
   };
 }

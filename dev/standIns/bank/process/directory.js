@@ -5,6 +5,9 @@ export const TEST_PIN = '1234';
 export const TEST_CARD = '4111 1111 1111 1111';
 export const DECLINED_CARD = '4000 0000 0000 0002';
 export const TEST_PASSWORD = 'potli';
+/** The phone to which POST /shoppers binds a sign-in. */
+export const DEMO_DEVICE = 'demo-phone';
+export const SHOP_VPA = 'potli@tamra';
 
 /** Every mobile number has an account at each bank that lists an opening balance. */
 export const BANKS = [
@@ -20,11 +23,18 @@ export const BANKS = [
   { id: 'sagwan', name: 'Sagwan Gramin Bank' },
 ];
 
-export const EMI_RATES = [
-  { months: 3, yearlyRateBp: 1600 },
-  { months: 6, yearlyRateBp: 1600 },
-  { months: 9, yearlyRateBp: 1550 },
-  { months: 12, yearlyRateBp: 1500 },
+const plansOf = (issuer, minP, ratesBp) =>
+  Object.entries(ratesBp).map(([months, yearlyRateBp]) => ({
+    issuer,
+    minP,
+    months: Number(months),
+    yearlyRateBp,
+  }));
+
+export const EMI_PLANS = [
+  ...plansOf('tamra', rupees(3_000), { 3: 1600, 6: 1600, 9: 1550, 12: 1500 }),
+  ...plansOf('neelam', rupees(5_000), { 3: 1300, 6: 1400, 12: 1450 }),
+  ...plansOf('panna', rupees(10_000), { 6: 1250, 9: 1350 }),
 ];
 
 export const mainAccountRef = phone => `tamra:${phone}`;
@@ -43,12 +53,24 @@ const isHandle = handle =>
 
 const titleCase = word => word[0].toUpperCase() + word.slice(1);
 
+export const PERSON = { mcc: '0000', verified: false };
+
+/** An address says what its owner is: `online` makes a verified shop, and `tea` or `kirana` a small one. */
+function kindOf(vpa) {
+  if (vpa === SHOP_VPA || vpa.includes('online')) {
+    return { mcc: '5399', verified: true };
+  }
+  return /shop|store|mart|kirana|tapri|\btea\b/.test(vpa)
+    ? { mcc: '5411', verified: false }
+    : PERSON;
+}
+
 /** Payees at other banks are made up from the address. `nobody@…` and numbers ending in 99 do not exist. */
-export function outsidePayee({ vpa, phone }) {
-  if (phone) {
-    return phone.endsWith('99')
+export function outsidePayee({ vpa, number }) {
+  if (number) {
+    return number.endsWith('99')
       ? null
-      : outsidePayee({ vpa: `${phone}@tamra` });
+      : outsidePayee({ vpa: `${number}@tamra` });
   }
   const [local, handle] = vpa.split('@');
   if (!isHandle(handle) || local.startsWith('nobody')) {
@@ -61,5 +83,6 @@ export function outsidePayee({ vpa, phone }) {
     name: readsAsName
       ? words.slice(0, 3).map(titleCase).join(' ')
       : madeUpName(local),
+    ...kindOf(vpa),
   };
 }

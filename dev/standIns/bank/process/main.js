@@ -4,26 +4,67 @@ import { openMovableClock } from '../../../support/movableClock.js';
 import { demoSecret } from '../../../support/secrets.js';
 import { openAccounts } from './accounts.js';
 import { createBehaviour } from './behaviour.js';
-import { createCallbacks } from './callbacks.js';
+import { openBooks } from './books.js';
 import { controlRoutes } from './controlRoutes.js';
-import { accountPages } from './pages/accountPages.js';
+import { openDisputes } from './gateway/disputes.js';
+import { announceOrder } from './gateway/orders.js';
+import { openRefunds } from './gateway/refunds.js';
+import { gatewayRoutes } from './gateway/routes.js';
+import { openSettlements } from './gateway/settlements.js';
+import { padPages } from './pages/padPages.js';
 import { paymentPages } from './pages/paymentPages.js';
-import { partnerRoutes } from './partnerRoutes.js';
 import { openPayments } from './payments.js';
+import { openPayouts, payoutRoutes } from './payouts.js';
+import { openBindings } from './upi/bindings.js';
+import { openComplaints } from './upi/complaints.js';
+import { openNpci } from './upi/npci.js';
+import { openPad } from './upi/pad.js';
+import { upiRoutes } from './upi/routes.js';
+import { announceTransfer } from './upi/transfers.js';
+import { createWebhooks } from './webhooks.js';
 
 const SWEEP_MS = 250;
 
-await runAsChild(async ({ dataDir, port, publicUrl, callbackUrl }) => {
+/** Each is opened with the bank so far, and may have a `sweep` for what falls due. */
+const DESKS = {
+  webhooks: createWebhooks,
+  accounts: openAccounts,
+  books: openBooks,
+  payments: openPayments,
+  refunds: openRefunds,
+  disputes: openDisputes,
+  settlements: openSettlements,
+  npci: openNpci,
+  bindings: openBindings,
+  pad: openPad,
+  complaints: openComplaints,
+  payouts: openPayouts,
+};
+
+const ROUTES = [
+  gatewayRoutes,
+  upiRoutes,
+  payoutRoutes,
+  paymentPages,
+  padPages,
+  controlRoutes,
+];
+
+await runAsChild(async ({ dataDir, port, callbackUrl, ...urls }) => {
   const bank = {
+    ...urls,
     dataDir,
-    publicUrl,
     secret: demoSecret(dataDir, 'bank'),
     clock: openMovableClock(dataDir),
     behaviour: createBehaviour({ callbackUrls: [callbackUrl] }),
+    announce: payment =>
+      (payment.payee ? announceTransfer : announceOrder)(bank, payment),
+    sweep: () =>
+      Promise.all(Object.keys(DESKS).map(name => bank[name].sweep?.())),
   };
-  bank.accounts = openAccounts(bank);
-  bank.callBack = createCallbacks(bank);
-  bank.payments = openPayments(bank);
+  for (const [name, open] of Object.entries(DESKS)) {
+    bank[name] = open(bank);
+  }
 
   const app = Fastify({ forceCloseConnections: true });
   app.addContentTypeParser(
@@ -31,15 +72,8 @@ await runAsChild(async ({ dataDir, port, publicUrl, callbackUrl }) => {
     { parseAs: 'string' },
     async (_request, body) => Object.fromEntries(new URLSearchParams(body)),
   );
-  for (const routes of [
-    partnerRoutes,
-    paymentPages,
-    accountPages,
-    controlRoutes,
-  ]) {
-    routes(app, bank);
-  }
+  ROUTES.forEach(routes => routes(app, bank));
   await app.listen({ host: '127.0.0.1', port });
-  setInterval(bank.payments.finishDue, SWEEP_MS);
+  setInterval(bank.sweep, SWEEP_MS);
   return app;
 });

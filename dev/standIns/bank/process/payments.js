@@ -1,223 +1,205 @@
-import { randomInt, randomUUID } from 'node:crypto';
-import { addSeconds, MINUTE_S } from '../../../../rules/time.js';
-import { openBooks } from './books.js';
-import { mainAccountRef } from './directory.js';
+import { addSeconds, DAY_S, MINUTE_S } from '../../../../rules/time.js';
+import { known, newRef, refuse } from './parts.js';
 
-const PAGE_LIFE_S = 30 * MINUTE_S;
+const REVERSAL_RETRY_S = 30 * MINUTE_S;
 const USUAL_CODES = {
   success: '00',
   declined: 'U30',
   debitedThenFailed: 'U30',
 };
-const PENDING_STATES = ['waiting', 'silent', 'processing'];
+const ANSWERABLE = ['waiting', 'silent', 'declined'];
 
-const refuse = (statusCode, message) =>
-  Object.assign(new Error(message), { statusCode, code: 'refused' });
-
-/** A payment is `waiting` for the payer, `silent`, `processing`, or in the state that its Report names. */
+/**
+ * The payer's side of a gateway's order and of a transfer, which is a record with a `payee`. Each
+ * is `waiting` for the payer, `silent`, `processing`, or in the state that a Report would name.
+ */
 export function openPayments(bank) {
-  const { accounts, behaviour, clock } = bank;
-  const books = openBooks(bank);
-  const timed = new Set(
-    books
-      .all()
-      .filter(({ dueAt }) => dueAt)
-      .map(({ paymentId }) => paymentId),
-  );
+  const { accounts, behaviour, books, clock } = bank;
 
-  function save(payment, postings) {
-    timed[payment.dueAt ? 'add' : 'delete'](payment.paymentId);
-    return books.save(payment, postings);
+  const debitOf = ({ accountRef, amountP }, kind) => ({
+    accountRef,
+    amountP: -amountP,
+    kind,
+  });
+  const creditOf = ({ accountRef, amountP }, kind) => ({
+    accountRef,
+    amountP,
+    kind,
+  });
+
+  async function reverse(payment) {
+    const { paymentId } = payment;
+    if (behaviour.happens('slowReversals')) {
+      books.save({
+        paymentId,
+        dueAt: addSeconds(clock.now(), REVERSAL_RETRY_S),
+      });
+    } else if (books.get(paymentId).state === 'debitedThenFailed') {
+      await bank.announce(
+        books.save({ paymentId, state: 'reversed', dueAt: null }, [
+          creditOf(payment),
+        ]),
+      );
+    }
   }
 
-  function report(paymentId) {
-    const {
-      state = 'unknown',
-      amountP,
-      code,
-      ref,
-      source,
-      card,
-      pageKey,
-    } = books.get(paymentId) ?? {};
-    return {
-      paymentId,
-      amountP,
-      outcome: PENDING_STATES.includes(state) ? 'pending' : state,
-      code,
-      ref,
-      source,
-      card,
-      url:
-        state === 'waiting'
-          ? `${bank.publicUrl}/pay/${paymentId}/${pageKey}`
-          : undefined,
-    };
+  async function failAfterDebit(fields, postings) {
+    const dueAt = addSeconds(clock.now(), REVERSAL_RETRY_S);
+    const failed = books.save(
+      { ...fields, state: 'debitedThenFailed', dueAt },
+      postings,
+    );
+    await bank.announce(failed);
+    await reverse(failed);
+  }
+
+  // Release 0.1.0's bank reversed a debit only when it was asked.
+  books
+    .values()
+    .filter(({ state, dueAt }) => state === 'debitedThenFailed' && !dueAt)
+    .forEach(({ paymentId }) => books.save({ paymentId, dueAt: clock.now() }));
+
+  function postingsOfSuccess(payment) {
+    if (payment.payee) {
+      const payee = accounts.withVpa(payment.payee.vpa);
+      return payee
+        ? [
+            {
+              accountRef: payee.accountRef,
+              amountP: payment.amountP,
+              toPayee: true,
+            },
+          ]
+        : [];
+    }
+    // The gateway itself refunds a second success on one order.
+    return behaviour.happens('doubleSuccesses')
+      ? [debitOf(payment, 'duplicate'), creditOf(payment, 'duplicate')]
+      : [];
   }
 
   function finish(payment, postings = []) {
-    const { paymentId, ending, amountP } = payment;
-    const payee =
-      ending.state === 'success' &&
-      payment.payee &&
-      accounts.withVpa(payment.payee.vpa);
-    const credit = payee
-      ? [{ accountRef: payee.accountRef, amountP, toPayee: true }]
-      : [];
-    save({ ...payment, ...ending, dueAt: null }, [...postings, ...credit]);
-    return bank.callBack(report(paymentId));
+    const ended = { ...payment, ...payment.ending, dueAt: null };
+    if (ended.state === 'debitedThenFailed') {
+      return failAfterDebit(ended, postings);
+    }
+    if (ended.state !== 'success') {
+      return bank.announce(books.save(ended, postings));
+    }
+    ended.capturedAt = clock.now().toISOString();
+    const isLate = new Date(payment.expireBy) < clock.now();
+    return isLate && behaviour.happens('ownRefunds')
+      ? failAfterDebit({ ...ended, code: 'U69' }, postings)
+      : bank.announce(
+          books.save(ended, [...postings, ...postingsOfSuccess(payment)]),
+        );
   }
 
-  function debitRefusal({ accountRef, amountP }) {
+  function debitRefusal({ accountRef, amountP, method }) {
+    const { dailyLimitP, newUserLimitP } = behaviour.now;
+    const passes = limitP =>
+      limitP < Infinity && books.spentTodayP(accountRef) + amountP > limitP;
+    const isNewUser = () =>
+      method === 'upi' &&
+      addSeconds(bank.bindings.lastChangeAt(accountRef), DAY_S) > clock.now();
     if (books.passbook(accountRef).balanceP < amountP) {
       return 'Z9';
     }
-    const { dailyLimitP } = behaviour.now;
-    return dailyLimitP < Infinity &&
-      books.spentTodayP(accountRef) + amountP > dailyLimitP
+    return passes(dailyLimitP) || (passes(newUserLimitP) && isNewUser())
       ? 'Z7'
       : null;
   }
 
-  return {
-    books,
-    report,
+  async function decide(
+    saved,
+    { outcome, delayS, code = USUAL_CODES[outcome], debitKind, ...paidWith },
+  ) {
+    const payment = { ...saved, ...paidWith };
+    if (outcome === 'silent') {
+      books.save({ ...payment, state: 'silent', dueAt: null });
+      return;
+    }
+    const refusal =
+      outcome === 'declined' ? code : !debitKind && debitRefusal(payment);
+    const debit = refusal ? [] : [debitOf(payment, debitKind)];
+    payment.ending = {
+      state: refusal ? 'declined' : outcome,
+      code: refusal || code,
+    };
+    payment.ref = newRef();
+    if (delayS) {
+      const waitCode = payment.payee && !refusal ? 'RB' : '01';
+      books.save(
+        {
+          ...payment,
+          state: 'processing',
+          code: waitCode,
+          dueAt: addSeconds(clock.now(), delayS),
+        },
+        debit,
+      );
+    } else {
+      await finish(payment, debit);
+    }
+  }
 
-    start(request) {
-      if (!books.get(request.paymentId)) {
-        save({
-          accountRef: mainAccountRef(request.phone),
-          ...request,
-          state: 'waiting',
-          pageKey: randomUUID(),
-          dueAt: addSeconds(clock.now(), PAGE_LIFE_S),
-          ending: { state: 'declined', code: 'U69' },
-          refundIds: [],
-        });
-      }
-      return report(request.paymentId);
-    },
+  /** An order stays open after a failed attempt. At the pad, a transfer's PIN is simply typed again. */
+  const failAttempt = ({ paymentId, payee }, code) =>
+    !payee && bank.announce(books.save({ paymentId, code }));
+
+  return {
+    failAttempt,
 
     /** A decline can be answered again, as when a bank authorises a failed payment days later. */
-    async answer({
-      paymentId,
-      outcome,
-      delayS,
-      code = USUAL_CODES[outcome],
-      ...paidWith
-    }) {
-      const saved = books.get(paymentId);
-      if (!saved) {
-        throw refuse(404, 'The bank has no such payment.');
+    async answer({ paymentId, ...answer }) {
+      const isRetried = answer.outcome === 'retried';
+      if (isRetried && books.get(paymentId)?.state === 'waiting') {
+        await failAttempt(books.get(paymentId), 'ZM');
       }
-      if (saved.state === outcome && outcome === 'success') {
-        await bank.callBack(report(paymentId));
-        return report(paymentId);
-      }
-      if (
-        saved.cancelled ||
-        !['waiting', 'silent', 'declined'].includes(saved.state)
-      ) {
+      const outcome = isRetried ? 'success' : answer.outcome;
+      const saved = known(books.get(paymentId), 'payment');
+      if (saved.state === 'success' && outcome === 'success') {
+        await bank.announce(saved);
+      } else if (saved.cancelled || !ANSWERABLE.includes(saved.state)) {
         throw refuse(
           409,
           'That payment has already been answered or cancelled.',
         );
-      }
-      const payment = { ...saved, ...paidWith };
-      if (outcome === 'silent') {
-        save({ ...payment, state: 'silent', dueAt: null });
-        return report(paymentId);
-      }
-      const refusal = outcome === 'declined' ? code : debitRefusal(payment);
-      const debit = refusal
-        ? []
-        : [{ accountRef: payment.accountRef, amountP: -payment.amountP }];
-      payment.ending = {
-        state: refusal ? 'declined' : outcome,
-        code: refusal ?? code,
-      };
-      payment.ref = String(randomInt(1e11, 1e12));
-      if (delayS) {
-        save(
-          {
-            ...payment,
-            state: 'processing',
-            code: '01',
-            dueAt: addSeconds(clock.now(), delayS),
-          },
-          debit,
-        );
       } else {
-        await finish(payment, debit);
+        await decide(saved, { ...answer, outcome });
       }
-      return report(paymentId);
+      return books.get(paymentId);
     },
 
-    finishDue: () =>
-      Promise.all(
-        [...timed]
-          .map(books.get)
-          .filter(({ dueAt }) => new Date(dueAt) <= clock.now())
-          .map(payment => finish(payment)),
-      ),
-
-    cancel({ paymentId }) {
-      const payment = books.get(paymentId) ?? { paymentId, state: 'waiting' };
-      if (payment.state === 'waiting') {
-        save({
-          ...payment,
-          state: 'declined',
-          code: 'ZA',
-          cancelled: true,
-          dueAt: null,
-        });
-      }
-      return report(paymentId);
-    },
-
-    reverse({ paymentId }) {
-      const payment = books.get(paymentId);
+    /** The gateway sends back, unasked, money that it had reported as paid. */
+    async takeBack(payment) {
       if (
-        payment?.state === 'debitedThenFailed' &&
-        !behaviour.happens('slowReversals')
+        payment.state !== 'success' ||
+        payment.payee ||
+        books.netDebitP(payment) < payment.amountP
       ) {
-        save({ ...payment, state: 'reversed' }, [
-          { accountRef: payment.accountRef, amountP: payment.amountP },
-        ]);
+        throw refuse(409, 'Only a paid order with no refund can be reversed.');
       }
-      return report(paymentId);
+      await failAfterDebit({ paymentId: payment.paymentId, code: 'U69' });
     },
 
-    payOut({ payoutId, accountRef, amountP }) {
-      if (!books.get(payoutId) && !behaviour.happens('slowPayouts')) {
-        const isRefused = behaviour.happens('refusedPayouts');
-        save(
-          {
-            paymentId: payoutId,
-            amountP,
-            state: isRefused ? 'refused' : 'landed',
-          },
-          isRefused ? [] : [{ accountRef, amountP }],
-        );
-      }
-      return { outcome: books.get(payoutId)?.state ?? 'pending' };
-    },
-
-    refund({ refundId, paymentId, amountP }) {
-      const payment = books.get(paymentId);
-      if (payment?.refundIds?.includes(refundId)) {
-        return { landed: true };
-      }
-      if (payment?.state !== 'success' || amountP > books.netDebitP(payment)) {
-        throw refuse(409, 'That is more than was paid.');
-      }
-      if (behaviour.happens('refusedRefunds')) {
-        return { landed: false };
-      }
-      save({ ...payment, refundIds: [...payment.refundIds, refundId] }, [
-        { accountRef: payment.accountRef, amountP },
-      ]);
-      return { landed: true };
-    },
+    sweep: () =>
+      Promise.all(
+        books
+          .due()
+          .map(payment =>
+            (payment.state === 'debitedThenFailed' ? reverse : finish)(payment),
+          ),
+      ),
   };
 }
+
+export const reportOf = ({ paymentId, state, amountP, code, ref }) => ({
+  paymentId,
+  outcome: ['waiting', 'silent', 'processing'].includes(state)
+    ? 'pending'
+    : state,
+  amountP,
+  code,
+  ref,
+});

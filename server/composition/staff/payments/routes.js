@@ -1,10 +1,11 @@
-import { pageSchema } from '../../../platform/paging.js';
+import { listSettlements } from '../../../domains/money/index.js';
+import { pageOf, pageQuery, pageSchema } from '../../../platform/paging.js';
 import { idParams } from '../../../platform/schemas.js';
-import { forStaff } from '../access.js';
+import { forAdmins, forStaff } from '../access.js';
 import { lookUpQuery } from '../lookUp.js';
 import { listProblems } from './problems.js';
 import { findPayments, paymentDetail } from './queries.js';
-import { problems, staffPayment } from './schemas.js';
+import { problems, settlement, staffPayment } from './schemas.js';
 
 export function paymentRoutes(app, ctx) {
   app.get(
@@ -29,5 +30,14 @@ export function paymentRoutes(app, ctx) {
     '/staff/problems',
     forStaff('What is stuck, or disagrees with the bank', { reply: problems }),
     () => listProblems(ctx),
+  );
+
+  app.get(
+    '/staff/settlements',
+    forAdmins('What the gateway has paid the shop, newest first', {
+      querystring: pageQuery(),
+      reply: pageSchema(settlement),
+    }),
+    async ({ query }) => pageOf(await listSettlements(ctx, query)),
   );
 }

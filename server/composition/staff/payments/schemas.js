@@ -1,6 +1,8 @@
 import { paymentSchema, refundSchema } from '../../../domains/money/index.js';
 import {
+  array,
   count,
+  day,
   listOf,
   nullable,
   object,
@@ -16,6 +18,17 @@ const difference = object({
   foundAt: time,
 });
 
+const dispute = object(
+  {
+    id: string,
+    paymentId: string,
+    amountP: count,
+    status: string,
+    respondBy: nullable(time),
+  },
+  { shopper: shopperSchema },
+);
+
 const purchase = object({ status: string, partnerRef: nullable(string) });
 
 // The address of the bank's page is the payer's alone.
@@ -23,7 +36,13 @@ const { nextAction, ...shownToStaff } = paymentSchema.properties;
 
 export const staffPayment = object(
   {},
-  { ...shownToStaff, shopper: shopperSchema, difference, purchase },
+  {
+    ...shownToStaff,
+    shopper: shopperSchema,
+    difference,
+    purchase,
+    disputes: array(dispute),
+  },
 );
 
 const counted = item => listOf(item, { total: count });
@@ -33,6 +52,7 @@ export const problems = object({
   refunds: counted(
     object({ ...refundSchema.properties, shopper: shopperSchema }),
   ),
+  disputes: counted(dispute),
   differences: counted(difference),
   jobs: counted(
     object({
@@ -40,8 +60,22 @@ export const problems = object({
       name: string,
       failures: count,
       runAt: time,
+      lastError: nullable(string),
       paymentId: nullable(string),
     }),
   ),
   reconciledAt: nullable(time),
+});
+
+export const settlement = object({
+  id: string,
+  day,
+  utr: string,
+  paymentsP: count,
+  refundsP: count,
+  chargebacksP: count,
+  feesP: count,
+  taxP: count,
+  otherP: count,
+  netP: count,
 });

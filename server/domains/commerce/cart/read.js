@@ -7,6 +7,7 @@ import {
 import { sumOf } from '../../../../rules/money.js';
 import { methodsFor } from '../../../../rules/payMethods.js';
 import { found } from '../../../platform/errors.js';
+import { canPayOrdersBy } from '../../money/index.js';
 import { couponFor } from '../coupons/index.js';
 import { deliveryOffer } from '../delivery/index.js';
 import { lacksGstRate } from '../seller/index.js';
@@ -101,7 +102,9 @@ export function cartView(ctx, cart) {
   return {
     ...cart,
     ...totals,
-    payMethods: methodsFor(totals.totalP),
+    payMethods: methodsFor(totals.totalP).filter(method =>
+      canPayOrdersBy(ctx, method),
+    ),
     delivery: deliveryOffer(ctx, cart, cart.address?.pincode),
     heldProducts: heldProducts(ctx, cart),
   };

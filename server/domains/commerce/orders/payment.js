@@ -1,6 +1,6 @@
 import { methodRefusal } from '../../../../rules/payMethods.js';
 import { badField, conflict } from '../../../platform/errors.js';
-import { requireOpenAttempt } from '../../money/index.js';
+import { canPayOrdersBy, requireOpenAttempt } from '../../money/index.js';
 import { getUser } from '../../identity/index.js';
 import { cashRefusals } from './cash.js';
 import { confirmOrder } from './confirm.js';
@@ -16,6 +16,13 @@ export const paymentInProgress = details =>
 
 /** `shopper` is `{userId, phone, address}`. */
 export async function checkPayMethod(ctx, shopper, { payMethod, totalP }) {
+  if (!canPayOrdersBy(ctx, payMethod)) {
+    throw badField(
+      'payMethod',
+      'methodNotAllowed',
+      'This shop does not take that method.',
+    );
+  }
   const refusal = methodRefusal(payMethod, totalP);
   if (refusal) {
     throw badField('payMethod', refusal.code, refusal.message);

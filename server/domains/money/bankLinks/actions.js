@@ -1,29 +1,43 @@
-import { found } from '../../../platform/errors.js';
+import { newId } from '../../../platform/ids.js';
+import { requireBound } from './binding.js';
+import { consumeNpciLimit } from './limits.js';
 import { getLink } from './links.js';
 
-export const bankReturnUrl = ({ settings }) =>
-  `${settings.PUBLIC_URL}/bank/return`;
+const SUCCESS = '00';
 
-/** Both actions need the PIN, so both happen on the bank's page. */
-export async function startAction(ctx, userId, linkId, action) {
-  const { accountRef } = await getLink(ctx, userId, linkId);
-  return ctx.providers.bank.startAccountAction({
-    accountRef,
-    action,
-    returnUrl: bankReturnUrl(ctx),
-  });
+// A `proof` for setting a PIN, a credential and a balance pass through here and are never stored.
+
+/** Gives what the pad needs to take the PIN for `{linkId, kind, proof?}`. */
+export async function prepareAction(ctx, caller, { linkId, kind, proof }) {
+  const { accountRef } = await getLink(ctx, caller.userId, linkId);
+  const callBank = await requireBound(ctx, caller);
+  const action = { id: newId(), kind, accountRef, proof };
+  return { ...(await callBank('prepare', { action })), id: action.id };
 }
 
-/** A balance is passed on, and never stored. */
-export async function readAction(ctx, userId, linkId, id) {
+/** Sends the pad's credential for `{linkId, id, kind, proof?}`. Gives `{status, code?, balanceP?}`. */
+export async function submitAction(
+  ctx,
+  caller,
+  { linkId, credential, ...action },
+) {
+  const { userId } = caller;
   const { accountRef, hasPin } = await getLink(ctx, userId, linkId);
-  const result = found(
-    await ctx.providers.bank.getAccountAction({ accountRef, id }),
-    'request',
-  );
-  if (result.status === 'success' && !hasPin) {
+  const callBank = await requireBound(ctx, caller);
+  if (action.kind === 'balance') {
+    await consumeNpciLimit(ctx, 'balanceChecks', userId);
+  }
+  const { code, balanceP } = await callBank('submit', {
+    action: { ...action, accountRef },
+    credential,
+    sentAt: ctx.clock.now(),
+  });
+  if (code !== SUCCESS) {
+    return { status: 'failed', code };
+  }
+  if (!hasPin) {
     await ctx.db.run`
       update bank_links set has_pin = true where user_id = ${userId} and id = ${linkId}`;
   }
-  return result;
+  return { status: 'success', balanceP };
 }

@@ -1,4 +1,14 @@
-export { bankReturnUrl } from './actions.js';
-export { getBankOffers } from './bankOffers.js';
+export { prepareAction, submitAction } from './actions.js';
+export {
+  callerOf,
+  customerOf,
+  isBound,
+  readBinding,
+  requireBound,
+  startBinding,
+} from './binding.js';
 export { findPrimaryLink, getLink, linkAccount, listLinks } from './links.js';
-export { bankLink as bankLinkSchema } from './schemas.js';
+export {
+  bankLink as bankLinkSchema,
+  credential as credentialSchema,
+} from './schemas.js';

@@ -1,6 +1,13 @@
-import { found } from '../../../platform/errors.js';
+import { DAY_S } from '../../../../rules/time.js';
+import { conflict, found } from '../../../platform/errors.js';
 import { newId } from '../../../platform/ids.js';
-import { getUser } from '../../identity/index.js';
+import { remembered } from '../../../platform/remembered.js';
+import { customerOf, isBound, requireBound } from './binding.js';
+import { consumeNpciLimit } from './limits.js';
+
+export const listBanks = remembered(DAY_S, ({ providers }) =>
+  providers.upi.listBanks(),
+);
 
 export const listLinks = ({ db }, userId) =>
   db.many`select * from bank_links where user_id = ${userId} order by is_primary desc, id`;
@@ -14,59 +21,100 @@ export const getLink = async ({ db }, userId, id) =>
     'bank account',
   );
 
-/** The accounts that a bank holds under the signed-in number, and no other. */
-export async function findAccounts(ctx, userId, bankId) {
-  const [{ phone }, links] = await Promise.all([
-    getUser(ctx, userId),
-    listLinks(ctx, userId),
-  ]);
-  const accounts = await ctx.providers.bank.findAccounts({ phone, bankId });
+/** The accounts that a bank holds under the bound number, and no other. */
+export async function findAccounts(ctx, caller, bankId) {
+  found(
+    (await listBanks(ctx)).find(({ id }) => id === bankId),
+    'bank',
+  );
+  const callBank = await requireBound(ctx, caller);
+  await consumeNpciLimit(ctx, 'accountSearches', caller.userId);
+  const accounts = await callBank('findAccounts', { bankId });
+  const links = await listLinks(ctx, caller.userId);
   return accounts.map(account => ({
     ...account,
     isLinked: links.some(link => link.accountRef === account.accountRef),
   }));
 }
 
-/** The first account linked is the primary one. */
-export async function linkAccount(ctx, userId, accountRef) {
-  const { db, providers } = ctx;
-  const { phone, name } = await getUser(ctx, userId);
-  const account = found(
-    await providers.bank.linkAccount({ phone, accountRef, name }),
-    'bank account',
+const setPrimary = ({ db }, { userId, id }) =>
+  db.transactionFor(userId, async () => {
+    await db.run`update bank_links set is_primary = false where user_id = ${userId} and is_primary`;
+    const link = await db.one`
+      update bank_links set is_primary = true where user_id = ${userId} and id = ${id} returning *`;
+    return found(link, 'bank account');
+  });
+
+const saveLink = ({ db }, userId, account, mapsNumber) =>
+  db.transactionFor(userId, async () => {
+    await db.run`update bank_links set maps_number = ${mapsNumber} where user_id = ${userId}`;
+    return db.one`
+      insert into bank_links (user_id, id, account_ref, bank_id, bank_name, masked_account,
+        account_type, vpa, has_pin, maps_number, is_primary)
+      values (${userId}, ${newId()}, ${account.accountRef}, ${account.bankId}, ${account.bankName},
+        ${account.maskedAccount}, ${account.accountType}, ${account.vpa}, ${account.hasPin},
+        ${mapsNumber}, not exists (select from bank_links where user_id = ${userId}))
+      on conflict (user_id, account_ref) do update
+      set vpa = excluded.vpa, has_pin = excluded.has_pin, bank_id = excluded.bank_id
+      returning *`;
+  });
+
+/**
+ * Links an account, or changes a linked one. The bank is told first, and the first account linked
+ * is the primary one. Takes `{accountRef, vpa?, mapNumber?, primary?}`; what is left out stays.
+ */
+export async function linkAccount(ctx, caller, wishes) {
+  const { accountRef } = wishes;
+  const callBank = await requireBound(ctx, caller);
+  const links = await listLinks(ctx, caller.userId);
+  const linked = links.find(link => link.accountRef === accountRef);
+  const mapNumber = wishes.mapNumber ?? links[0]?.mapsNumber ?? true;
+  const account = await callBank('linkAccount', {
+    accountRef,
+    vpa: wishes.vpa ?? linked?.vpa,
+    primary: wishes.primary ?? linked?.isPrimary ?? links.length === 0,
+    mapNumber,
+  });
+  const { suggestions } = found(account, 'bank account');
+  if (suggestions) {
+    throw conflict(
+      'vpaTaken',
+      'That UPI ID is not available. Choose another.',
+      { suggestions },
+    );
+  }
+  const link = await saveLink(
+    ctx,
+    caller.userId,
+    { ...account, accountRef },
+    mapNumber,
   );
-  return db.transactionFor(
-    userId,
-    () => db.one`
-      insert into bank_links
-        (user_id, id, account_ref, bank_name, masked_account, account_type, vpa, has_pin, is_primary)
-      values (${userId}, ${newId()}, ${accountRef}, ${account.bankName}, ${account.maskedAccount},
-        ${account.accountType}, ${account.vpa}, ${account.hasPin},
-        not exists (select from bank_links where user_id = ${userId}))
-      on conflict (user_id, account_ref) do update set vpa = excluded.vpa, has_pin = excluded.has_pin
-      returning *`,
-  );
+  return wishes.primary ? setPrimary(ctx, link) : link;
 }
 
-export function makePrimary(ctx, userId, id) {
-  const { db } = ctx;
-  return db.transactionFor(userId, async () => {
-    await getLink(ctx, userId, id);
-    await db.run`update bank_links set is_primary = false where user_id = ${userId} and is_primary`;
-    return db.one`update bank_links set is_primary = true where user_id = ${userId} and id = ${id} returning *`;
-  });
+export async function changeLink(ctx, caller, id, wishes) {
+  const { accountRef } = await getLink(ctx, caller.userId, id);
+  return linkAccount(ctx, caller, { ...wishes, accountRef });
 }
 
 /** The bank is told first: a job could arrive after the account was linked again, and undo that. */
-export async function unlinkAccount(ctx, userId, id) {
-  const { db, providers } = ctx;
-  const { accountRef } = await getLink(ctx, userId, id);
-  await providers.bank.unlinkAccount({ accountRef });
-  await db.transactionFor(userId, async () => {
-    await db.run`delete from bank_links where user_id = ${userId} and id = ${id}`;
+export async function unlinkAccount(ctx, caller, id) {
+  const { userId } = caller;
+  const { accountRef, isPrimary } = await getLink(ctx, userId, id);
+  const heir = (await listLinks(ctx, userId)).find(link => link.id !== id);
+  if (isPrimary && heir && (await isBound(ctx, caller))) {
+    await changeLink(ctx, caller, heir.id, { primary: true });
+  }
+  await ctx.providers.upi.unlinkAccount({
+    customer: await customerOf(ctx, userId),
+    accountRef,
+  });
+  await ctx.db.transactionFor(userId, async () => {
+    await ctx.db
+      .run`delete from bank_links where user_id = ${userId} and id = ${id}`;
     const [first] = await listLinks(ctx, userId);
     if (first && !first.isPrimary) {
-      await makePrimary(ctx, userId, first.id);
+      await setPrimary(ctx, first);
     }
   });
 }

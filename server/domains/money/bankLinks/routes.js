@@ -1,33 +1,36 @@
-import { HOUR_S } from '../../../../rules/time.js';
-import { found } from '../../../platform/errors.js';
-import { consumeRateLimit } from '../../../platform/rateLimits.js';
+import { parseVpa } from '../../../../rules/index.js';
+import { parseField } from '../../../platform/errors.js';
 import {
-  enumOf,
-  id,
+  boolean,
   idParams,
   listOf,
   object,
-  string,
   text,
 } from '../../../platform/schemas.js';
-import { getBankOffers } from './bankOffers.js';
-import { readAction, startAction } from './actions.js';
+import { callerOf } from './binding.js';
+import { countBankRequest } from './limits.js';
 import {
+  changeLink,
   findAccounts,
   linkAccount,
+  listBanks,
   listLinks,
-  makePrimary,
   unlinkAccount,
 } from './links.js';
-import { actionResult, bank, bankLink, foundAccount } from './schemas.js';
+import { bank, bankLink, foundAccount } from './schemas.js';
 
-export function routes(app, ctx) {
-  const limit = {
-    name: 'bankAccountRequests',
-    max: ctx.settings.BANK_ACCOUNT_REQUESTS_PER_HOUR,
-    windowS: HOUR_S,
-  };
-  const countBankRequest = ({ userId }) => consumeRateLimit(ctx, limit, userId);
+const choices = { vpa: text(300), mapNumber: boolean };
+
+const wishesIn = ({ body }) => ({
+  ...body,
+  vpa: body.vpa && parseField(body, 'vpa', parseVpa),
+});
+
+export function linkRoutes(app, ctx) {
+  const changing = (summary, request) => ({
+    preHandler: countBankRequest(ctx),
+    schema: { summary, ...request, response: { 200: bankLink } },
+  });
 
   app.get(
     '/banks',
@@ -37,27 +40,21 @@ export function routes(app, ctx) {
         response: { 200: listOf(bank) },
       },
     },
-    async () => ({ items: (await getBankOffers(ctx)).banks }),
+    async () => ({ items: await listBanks(ctx) }),
   );
 
   app.get(
     '/banks/:bankId/accounts',
     {
-      preHandler: countBankRequest,
       schema: {
-        summary: 'The signed-in number’s accounts at a bank',
+        summary: 'The verified number’s accounts at a bank',
         params: object({ bankId: text(40) }),
         response: { 200: listOf(foundAccount) },
       },
     },
-    async ({ userId, params: { bankId } }) => {
-      const { banks } = await getBankOffers(ctx);
-      found(
-        banks.find(listed => listed.id === bankId),
-        'bank',
-      );
-      return { items: await findAccounts(ctx, userId, bankId) };
-    },
+    async request => ({
+      items: await findAccounts(ctx, callerOf(request), request.params.bankId),
+    }),
   );
 
   app.get(
@@ -73,27 +70,30 @@ export function routes(app, ctx) {
 
   app.post(
     '/bank-links',
-    {
-      preHandler: countBankRequest,
-      schema: {
-        summary: 'Link an account, which gives it a UPI ID',
-        body: object({ accountRef: text(200) }),
-        response: { 200: bankLink },
+    changing('Link an account, which gives it a UPI ID', {
+      body: object({ accountRef: text(200) }, choices),
+    }),
+    request => linkAccount(ctx, callerOf(request), wishesIn(request)),
+  );
+
+  app.patch(
+    '/bank-links/:id',
+    changing(
+      'Choose an account’s UPI ID, or whether the mobile number can be paid',
+      {
+        params: idParams,
+        body: object({}, choices),
       },
-    },
-    ({ userId, body }) => linkAccount(ctx, userId, body.accountRef),
+    ),
+    request =>
+      changeLink(ctx, callerOf(request), request.params.id, wishesIn(request)),
   );
 
   app.post(
     '/bank-links/:id/primary',
-    {
-      schema: {
-        summary: 'Make an account the primary one',
-        params: idParams,
-        response: { 200: bankLink },
-      },
-    },
-    ({ userId, params }) => makePrimary(ctx, userId, params.id),
+    changing('Make an account the primary one', { params: idParams }),
+    request =>
+      changeLink(ctx, callerOf(request), request.params.id, { primary: true }),
   );
 
   app.delete(
@@ -105,37 +105,9 @@ export function routes(app, ctx) {
         response: { 200: object({}) },
       },
     },
-    async ({ userId, params }) => {
-      await unlinkAccount(ctx, userId, params.id);
+    async request => {
+      await unlinkAccount(ctx, callerOf(request), request.params.id);
       return {};
     },
-  );
-
-  app.post(
-    '/bank-links/:id/actions',
-    {
-      preHandler: countBankRequest,
-      schema: {
-        summary: 'Open the bank’s page, to check the balance or to set the PIN',
-        params: idParams,
-        body: object({ action: enumOf(['balance', 'setPin']) }),
-        response: { 200: object({ id: string, url: string }) },
-      },
-    },
-    ({ userId, params, body }) =>
-      startAction(ctx, userId, params.id, body.action),
-  );
-
-  app.get(
-    '/bank-links/:id/actions/:actionId',
-    {
-      preHandler: countBankRequest,
-      schema: {
-        summary: 'What came of a visit to the bank’s page',
-        params: object({ id, actionId: text(100) }),
-        response: { 200: actionResult },
-      },
-    },
-    ({ userId, params }) => readAction(ctx, userId, params.id, params.actionId),
   );
 }

@@ -1,12 +1,13 @@
 import {
   boolean,
-  count,
+  nullable,
   object,
-  enumOf,
   string,
+  text,
 } from '../../../platform/schemas.js';
 
 const accountFields = {
+  bankId: nullable(string),
   bankName: string,
   maskedAccount: string,
   accountType: string,
@@ -27,9 +28,7 @@ export const bankLink = object({
   userId: string,
   vpa: string,
   isPrimary: boolean,
+  mapsNumber: boolean,
 });
 
-export const actionResult = object(
-  { status: enumOf(['pending', 'success', 'failed']) },
-  { code: string, balanceP: count },
-);
+export const credential = text(8000);

@@ -19,17 +19,17 @@ async function ledgerAgreesWithPayments({ db }) {
         ('wallet', -p.wallet_p, stage in ('pending', 'paid')),
         ('held', p.wallet_p, stage = 'pending'),
         (case method when 'cod' then 'cash' when 'store' then 'store' else 'bank' end,
-          p.wallet_p - p.amount_p, stage in ('paid', 'reversing', 'paidLate')),
-        ('refundsPayable', p.amount_p - p.wallet_p, stage in ('reversing', 'paidLate')),
+          p.wallet_p - p.amount_p, stage in ('paid', 'reversing', 'paidLate', 'refundedLate')),
+        ('refundsPayable', p.amount_p - p.wallet_p, stage = 'reversing'),
         (${json(accounts)} ->> purpose, p.amount_p - p.refunded_p, stage = 'paid'),
-        ('wallet', r.wallet_p, stage = 'paid'),
-        ('refundsPayable', r.all_p - r.wallet_p - r.landed_p, stage = 'paid'),
-        ('bank', r.landed_p, stage = 'paid')
+        ('wallet', r.wallet_p, p.refunded_p > 0),
+        ('refundsPayable', r.all_p - r.wallet_p - r.landed_p, p.refunded_p > 0),
+        ('bank', r.landed_p, p.refunded_p > 0)
       ) as leg (account, amount_p, applies) where applies
     )
     select payment_id, account, sum(amount_p) as off_p from (
       select payment_id, account, amount_p from ledger_entries
-      where payment_id is not null and reason <> 'cashback'
+      where payment_id is not null and reason not in ('cashback', 'settlement')
       union all select payment_id, account, -amount_p from expected) as both_sides
     group by payment_id, account having sum(amount_p) <> 0`;
   return rows.map(
@@ -53,10 +53,10 @@ async function ledgerAgreesWithPayouts({ db }) {
   const rows = await db.many`
     select user_id, account, sum(amount_p) as off_p from (
       select user_id, account, amount_p from ledger_entries where reason in ('payout', 'payoutRefused')
-      union all select user_id, 'wallet', amount_p from payouts
+      union all select user_id, 'wallet', amount_p from payouts where refund_id is null
       union all select user_id,
-        case outcome when 'landed' then 'bank' when 'refused' then 'wallet' else 'refundsPayable' end,
-        -amount_p from payouts) as both_sides
+        case outcome when 'landed' then 'bank' when 'pending' then 'refundsPayable' else 'wallet' end,
+        -amount_p from payouts where refund_id is null) as both_sides
     group by user_id, account having sum(amount_p) <> 0`;
   return rows.map(({ userId, account, offP }) => {
     const off = formatRupees(offP);

@@ -1,18 +1,14 @@
 import { addSeconds, MINUTE_S } from '../../../../rules/time.js';
 import { sql } from '../../../platform/database/index.js';
 import { found } from '../../../platform/errors.js';
+import { listDisputesOf } from './disputes.js';
 import { findPaymentById, listRefundsOf } from './queries.js';
-import { stageIs } from './stages.js';
+import { WITH_THE_BANK } from './stages.js';
 import { paymentView } from './view.js';
 
 const LATEST_SHOWN = 5;
 // A payment or refund younger than this is under way, not stuck.
 const PATIENCE_S = 5 * MINUTE_S;
-
-const UNFINISHED = stageIs(
-  ({ money, status }) =>
-    money === 'unknown' || (money === 'returning' && status === 'failed'),
-);
 
 const withShopper = rows => sql`
   select theirs.*, json_build_object('name', u.name, 'phone', u.phone) as shopper
@@ -36,11 +32,12 @@ export async function paymentsBeside({ db }, { userId, orderId, paymentId }) {
 
 export async function inspectPayment(ctx, id) {
   const payment = found(await findPaymentById(ctx, id), 'payment');
-  const [refunds, difference] = await Promise.all([
+  const [refunds, disputes, difference] = await Promise.all([
     listRefundsOf(ctx, payment),
+    listDisputesOf(ctx, payment),
     ctx.db.one`select * from bank_differences where payment_id = ${id}`,
   ]);
-  return { ...paymentView(payment), refunds, difference };
+  return { ...paymentView(payment), refunds, disputes, difference };
 }
 
 /** The rows of each kind of problem, and what puts them in order. Each condition matches an index. */
@@ -49,7 +46,7 @@ function problemKinds({ clock }) {
   return {
     payments: {
       rows: withShopper(
-        sql`select * from payments where ${UNFINISHED} and created_at <= ${before}`,
+        sql`select * from payments where ${WITH_THE_BANK} and created_at <= ${before}`,
       ),
       order: sql`id`,
       view: paymentView,
@@ -59,6 +56,10 @@ function problemKinds({ clock }) {
         sql`select * from refunds where landed_at is null and created_at <= ${before}`,
       ),
       order: sql`id`,
+    },
+    disputes: {
+      rows: withShopper(sql`select * from disputes where status = 'open'`),
+      order: sql`respond_by, id`,
     },
     differences: {
       rows: sql`select * from bank_differences`,

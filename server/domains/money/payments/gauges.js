@@ -11,8 +11,12 @@ export const gauges = {
     sql`select min(created_at) from refunds where landed_at is null`,
   ),
   oldest_pending_payout_age_seconds: ageGauge(
-    'Age of the oldest wallet payout that the bank has not answered',
+    'Age of the oldest payout that its partner has not answered',
     sql`select min(created_at) from payouts where outcome = 'pending'`,
+  ),
+  open_disputes: countGauge(
+    'Chargebacks that wait for the shop’s answer',
+    sql`select count(*) from disputes where status = 'open'`,
   ),
   bank_differences: countGauge(
     'Payments on which the bank and our books disagree',

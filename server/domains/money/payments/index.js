@@ -1,3 +1,4 @@
+export { recordDifference } from './differences.js';
 export {
   countPaymentProblems,
   inspectPayment,
@@ -5,20 +6,26 @@ export {
   paymentsBeside,
   searchPayments,
 } from './forStaff.js';
+export { tryToEnquire } from './followUp.js';
+export { canPayOrdersBy } from './methods.js';
+export { submitCredential } from './opening.js';
+export { bankReturnUrl } from './partners.js';
+export { findPendingPayout, payOutWallet, sendPayout } from './payouts.js';
 export {
-  canRefundToBank,
-  findPendingPayout,
-  sendPayout,
-  startPayout,
-} from './payouts.js';
-export {
+  findPaymentById,
   getPayment,
   hasPendingPayment,
   listPaymentsAndRefunds,
   listPaymentsFor,
 } from './queries.js';
-export { lastReconciledAt } from './reconcile.js';
+export {
+  canRefundToBank,
+  destinationFields,
+  primaryRecipient,
+  recipientFrom,
+} from './recipients.js';
 export { recordPayment } from './record.js';
+export { sendRefund } from './refundDelivery.js';
 export { refundPayment } from './refunds.js';
 export {
   payment as paymentSchema,

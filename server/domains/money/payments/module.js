@@ -1,16 +1,16 @@
-import { DAY_S } from '../../../../rules/time.js';
+import { bool } from 'envalid';
 import { defineModule } from '../../../platform/defineModule.js';
 import { wholeNumber } from '../../../platform/settings.js';
 import { bookChecks } from './bookChecks.js';
-import { callbackRoutes } from './callbackRoutes.js';
 import { deletion } from './deletion.js';
 import { followReversal, followUp } from './followUp.js';
 import { gauges } from './gauges.js';
 import { optionRoutes } from './optionRoutes.js';
+import { partnerRoutes } from './partnerRoutes.js';
+import { partner } from './partners.js';
 import { followPayout } from './payouts.js';
 import { checkPurposes } from './purposes.js';
-import { reconcile } from './reconcile.js';
-import { sendRefundToBank } from './refunds.js';
+import { sendRefund } from './refundDelivery.js';
 import { paymentRoutes } from './routes.js';
 
 export default defineModule({
@@ -20,31 +20,37 @@ export default defineModule({
     'payouts',
     'saved_cards',
     'bank_differences',
-    'reconciliations',
+    'disputes',
   ],
   views: ['payment_outcomes'],
-  needs: ['bank'],
-  settings: { BANK_PAYMENTS_PER_MINUTE: wholeNumber({ default: 120 }) },
+  settings: {
+    BANK_PAYMENTS_PER_MINUTE: wholeNumber({ default: 120 }),
+    WALLET_OWN_GOODS_ONLY: bool({ default: false }),
+  },
   routes(app, ctx) {
     paymentRoutes(app, ctx);
     optionRoutes(app, ctx);
-    app.register(async scope => callbackRoutes(scope, ctx));
+    app.register(async scope => partnerRoutes(scope, ctx));
   },
   start: checkPurposes,
   jobs: {
     'payments.followUp': followUp,
     'payments.reverse': followReversal,
-    'payments.refund': sendRefundToBank,
+    'payments.refund': sendRefund,
     'payments.payOut': followPayout,
-    'payments.reconcile': reconcile,
     'payments.forgetCard': async (ctx, card) => {
-      await ctx.providers.bank.forgetCard(card);
+      await partner(ctx, 'gateway').forgetCard(card);
     },
   },
-  schedules: { 'payments.reconcile': DAY_S },
   bookChecks,
   gauges,
   deletion,
-  hooks: ['payoutEnded'],
+  hooks: [
+    'refundLanded',
+    'payoutEnded',
+    'disputeChanged',
+    'upiCredited',
+    'complaintChanged',
+  ],
   wording: new URL('wording/', import.meta.url),
 });

@@ -1,3 +1,5 @@
+import { dearestEmiRates } from '../../../../rules/payMethods.js';
+import { UPI_APP_CHOICES } from '../../../../rules/upiApps.js';
 import { found } from '../../../platform/errors.js';
 import {
   array,
@@ -8,47 +10,80 @@ import {
   object,
   string,
 } from '../../../platform/schemas.js';
-import { getBankOffers, listLinks } from '../bankLinks/index.js';
+import {
+  bankLinkSchema,
+  callerOf,
+  isBound,
+  listLinks,
+} from '../bankLinks/index.js';
 import { walletBalance } from '../ledger/index.js';
+import { forgetCardLater } from './deletion.js';
+import { gatewayOptionsIfAny } from './gatewayOptions.js';
+import { offeredMethods } from './methods.js';
+import { openPurposeNames } from './purposes.js';
 import { payment } from './schemas.js';
 
+const emiRate = { months: count, yearlyRateBp: count };
+
 const options = object({
+  methods: { type: 'object', additionalProperties: array(string) },
+  upiApps: array(string),
+  canPayOut: boolean,
   walletP: count,
-  bankLinks: array(
+  isBound: boolean,
+  bankLinks: array(bankLinkSchema),
+  cards: array(
     object({
       id: string,
-      bankName: string,
-      maskedAccount: string,
-      accountType: string,
-      vpa: string,
-      hasPin: boolean,
-      isPrimary: boolean,
+      network: string,
+      last4: string,
+      issuer: nullable(string),
     }),
   ),
-  cards: array(object({ id: string, network: string, last4: string })),
   banks: array(object({ id: string, name: string })),
-  emiRates: array(object({ months: count, yearlyRateBp: count })),
+  emi: array(object({ issuer: string, minP: count, ...emiRate })),
+  emiRates: array(object(emiRate)),
+  down: array(object({ method: string }, { bankId: nullable(string) })),
   last: nullable(object({ method: string, source: payment.properties.source })),
 });
 
-async function paymentOptions(ctx, userId) {
-  const { db } = ctx;
-  const [walletP, bankLinks, cards, last, offers] = await Promise.all([
-    walletBalance(ctx, userId),
-    listLinks(ctx, userId),
-    db.many`select * from saved_cards where user_id = ${userId} order by id desc`,
-    db.one`select method, source from payments where user_id = ${userId} and stage = 'paid' order by id desc limit 1`,
-    // The wallet and cash still work while the bank is away.
-    getBankOffers(ctx).catch(() => ({ banks: [], emiRates: [] })),
-  ]);
-  return { walletP, bankLinks, cards, last: last ?? null, ...offers };
+const whatTheShopOffers = ctx => ({
+  methods: Object.fromEntries(
+    openPurposeNames(ctx).map(name => [name, offeredMethods(ctx, name)]),
+  ),
+  upiApps: ctx.providers.gateway ? UPI_APP_CHOICES : [],
+  canPayOut: Boolean(ctx.providers.payouts),
+});
+
+async function paymentOptions(ctx, caller) {
+  const { db, providers } = ctx;
+  const { userId } = caller;
+  const [walletP, bound, bankLinks, cards, last = null, ofGateway] =
+    await Promise.all([
+      walletBalance(ctx, userId),
+      isBound(ctx, caller),
+      providers.upi ? listLinks(ctx, userId) : [],
+      db.many`select * from saved_cards where user_id = ${userId} order by id desc`,
+      db.one`select method, source from payments where user_id = ${userId} and stage = 'paid' order by id desc limit 1`,
+      gatewayOptionsIfAny(ctx),
+    ]);
+  return {
+    ...whatTheShopOffers(ctx),
+    ...ofGateway,
+    emiRates: dearestEmiRates(ofGateway.emi),
+    walletP,
+    isBound: bound,
+    bankLinks,
+    cards,
+    last,
+  };
 }
 
-const removeCard = ({ db, jobs }, userId, id) =>
-  db.transaction(async () => {
-    const card =
-      await db.one`delete from saved_cards where user_id = ${userId} and id = ${id} returning token`;
-    await jobs.enqueue('payments.forgetCard', found(card, 'card'));
+const removeCard = (ctx, userId, id) =>
+  ctx.db.transaction(async () => {
+    const card = await ctx.db.one`
+      delete from saved_cards where user_id = ${userId} and id = ${id} returning *`;
+    await forgetCardLater(ctx, found(card, 'card'));
     return {};
   });
 
@@ -61,7 +96,7 @@ export function optionRoutes(app, ctx) {
         response: { 200: options },
       },
     },
-    ({ userId }) => paymentOptions(ctx, userId),
+    request => paymentOptions(ctx, callerOf(request)),
   );
 
   app.delete(

@@ -14,6 +14,7 @@ export function insertPayment({ db, clock }, payment) {
     title: payment.title,
     subject: json(payment.subject ?? {}),
     method: payment.method,
+    provider: payment.provider ?? null,
     amount_p: payment.amountP,
     wallet_p: payment.walletP,
     stage: payment.stage,
@@ -65,6 +66,9 @@ export async function listPaymentsAndRefunds(
     select * from refunds where user_id = ${userId} and payment_id = any(${refundedIds}::uuid[]) order by id`;
   return { payments, refunds };
 }
+
+export const findRefund = ({ db }, userId, id) =>
+  db.one`select * from refunds where user_id = ${userId} and id = ${id}`;
 
 export const listRefundsOf = ({ db }, { userId, id }) =>
   db.many`select * from refunds where user_id = ${userId} and payment_id = ${id} order by id`;

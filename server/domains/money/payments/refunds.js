@@ -1,35 +1,37 @@
+import { PURPOSES } from '../../../../rules/paymentPurposes.js';
 import { walletShareOfRefund } from '../../../../rules/refunds.js';
-import { addSeconds, HOUR_S } from '../../../../rules/time.js';
-import { json } from '../../../platform/database/index.js';
 import { conflict } from '../../../platform/errors.js';
 import { newId } from '../../../platform/ids.js';
-import { sendNotice } from '../../../platform/outbox.js';
 import { postJournalEntry } from '../ledger/index.js';
-import { purposeOf } from './purposes.js';
+import { tellPayer } from './notices.js';
+import { payOutRefund } from './payouts.js';
 import { getPayment } from './queries.js';
+import { primaryRecipient } from './recipients.js';
 import { outsidePart } from './stages.js';
 
-const tellRefunded = (ctx, code, { userId, id, title }, amountP) =>
-  sendNotice(ctx, {
-    userId,
-    code,
-    params: { amountP, title },
-    about: { paymentId: id },
-  });
+const LATE = 'late';
 
-/** Stores the refund first: the bank is then asked under the refund's id until it lands. */
-async function openRefund(ctx, payment, { key, reason, amountP, walletP }) {
+const addRefunded = ({ db }, { userId, id }, amountP) => db.run`
+  update payments set refunded_p = refunded_p + ${amountP} where user_id = ${userId} and id = ${id}`;
+
+/** Stores the refund first: a partner is then asked under its id until it lands. */
+async function openRefund(
+  ctx,
+  payment,
+  { key, reason, amountP, walletP, recipient },
+) {
   const { userId, id: paymentId } = payment;
   const now = ctx.clock.now();
   const goesToBank = walletP < amountP;
-  await ctx.db.run`
-    update payments set refunded_p = refunded_p + ${amountP} where user_id = ${userId} and id = ${paymentId}`;
+  await addRefunded(ctx, payment, amountP);
   const refund = await ctx.db.one`
     insert into refunds (user_id, id, payment_id, key, reason, amount_p, wallet_p, created_at, landed_at)
     values (${userId}, ${newId()}, ${paymentId}, ${key}, ${reason}, ${amountP}, ${walletP}, ${now},
       ${goesToBank ? null : now})
     returning *`;
-  if (goesToBank) {
+  if (recipient) {
+    await payOutRefund(ctx, refund, recipient);
+  } else if (goesToBank) {
     await ctx.jobs.enqueue('payments.refund', { userId, refundId: refund.id });
   }
   return refund;
@@ -37,106 +39,81 @@ async function openRefund(ctx, payment, { key, reason, amountP, walletP }) {
 
 export const refundLateMoney = (ctx, payment) =>
   openRefund(ctx, payment, {
-    key: 'late',
+    key: LATE,
     reason: 'paidLate',
     amountP: outsidePart(payment),
     walletP: 0,
   });
 
-/**
- * Gives back some of a paid purchase the way it came: the wallet's part first, and cash to the
- * wallet. The same `key` gives the same refund. `reason` is a code, such as `cancelled`.
- */
-export function refundPayment(
-  ctx,
-  { userId, paymentId, amountP, key, reason },
-) {
-  const { db } = ctx;
-  return db.transactionFor(userId, async () => {
-    const earlier = await db.one`
-      select * from refunds where user_id = ${userId} and payment_id = ${paymentId} and key = ${key}`;
-    if (earlier && earlier.amountP !== amountP) {
-      throw conflict(
-        'requestIdReused',
-        'That request was used for a different refund.',
-      );
-    }
-    if (earlier) {
-      return earlier;
-    }
-    const payment = await getPayment(ctx, userId, paymentId);
-    const isRefundable =
-      payment.stage === 'paid' && !purposeOf(ctx, payment).irrevocable;
-    const refundableP = isRefundable ? payment.amountP - payment.refundedP : 0;
-    if (amountP > refundableP) {
-      throw conflict('refundTooLarge', 'That is more than is left to refund.', {
-        refundableP,
-      });
-    }
-    const walletP = walletShareOfRefund(payment, amountP);
-    const refund = await openRefund(ctx, payment, {
-      key,
-      reason,
-      amountP,
-      walletP,
-    });
-    const legs = {
-      sales: -amountP,
-      wallet: walletP,
-      refundsPayable: amountP - walletP,
-    };
-    await postJournalEntry(ctx, {
-      userId,
-      key: refund.id,
-      reason: 'refund',
-      paymentId,
-      legs,
-    });
-    if (walletP > 0) {
-      await tellRefunded(ctx, 'refundedToWallet', payment, walletP);
-    }
-    return refund;
-  });
+/** For late money that the gateway has sent back by itself. Gives false if ours has gone too. */
+export async function withdrawLateRefund(ctx, payment) {
+  const refund = await ctx.db.one`
+    delete from refunds where user_id = ${payment.userId} and payment_id = ${payment.id}
+      and key = ${LATE} and landed_at is null and payout_id is null
+    returning amount_p`;
+  if (refund) {
+    await addRefunded(ctx, payment, -refund.amountP);
+  }
+  return Boolean(refund);
 }
 
-export async function sendRefundToBank(ctx, { userId, refundId }) {
-  const { db, clock } = ctx;
-  const refund =
-    await db.one`select * from refunds where user_id = ${userId} and id = ${refundId}`;
-  const { paymentId } = refund;
-  const amountP = outsidePart(refund);
-  const { landed } = await ctx.providers.bank.refund({
-    refundId,
-    paymentId,
-    amountP,
-  });
-  if (!landed) {
-    return { againAt: addSeconds(clock.now(), HOUR_S) };
+async function findEarlier({ db }, { userId, paymentId, key, amountP }) {
+  const earlier = await db.one`
+    select * from refunds where user_id = ${userId} and payment_id = ${paymentId} and key = ${key}`;
+  if (earlier && earlier.amountP !== amountP) {
+    throw conflict(
+      'requestIdReused',
+      'That request was used for a different refund.',
+    );
   }
-  await db.transactionFor(userId, async () => {
-    const isNews = await db.run`
-      update refunds set landed_at = ${clock.now()}
-      where user_id = ${userId} and id = ${refundId} and landed_at is null`;
-    if (isNews) {
-      const legs = { refundsPayable: -amountP, bank: amountP };
-      await postJournalEntry(ctx, {
-        userId,
-        key: `${refundId}:landed`,
-        reason: 'refund',
-        paymentId,
-        legs,
-      });
-      await db.run`
-        update payments set stage = 'refundedLate',
-          history = history || ${json([{ stage: 'refundedLate', at: clock.now() }])}
-        where user_id = ${userId} and id = ${paymentId} and stage = 'paidLate'`;
-      await tellRefunded(
-        ctx,
-        'refundedToBank',
-        await getPayment(ctx, userId, paymentId),
-        amountP,
-      );
-    }
-  });
-  return null;
+  return earlier;
 }
+
+async function makeRefund(
+  ctx,
+  { userId, paymentId, amountP, key, reason, toBank },
+) {
+  const payment = await getPayment(ctx, userId, paymentId);
+  const { account, goesToPayee } = PURPOSES[payment.purpose];
+  const isRefundable = payment.stage === 'paid' && !goesToPayee;
+  const refundableP = isRefundable ? payment.amountP - payment.refundedP : 0;
+  if (amountP > refundableP) {
+    throw conflict('refundTooLarge', 'That is more than is left to refund.', {
+      refundableP,
+    });
+  }
+  const recipient =
+    toBank && payment.method === 'cod' && (await primaryRecipient(ctx, userId));
+  const walletP = recipient ? 0 : walletShareOfRefund(payment, amountP);
+  const refund = await openRefund(ctx, payment, {
+    key,
+    reason,
+    amountP,
+    walletP,
+    recipient,
+  });
+  const legs = { wallet: walletP, refundsPayable: amountP - walletP };
+  legs[account] = (legs[account] ?? 0) - amountP;
+  await postJournalEntry(ctx, {
+    userId,
+    key: refund.id,
+    reason: 'refund',
+    paymentId,
+    legs,
+  });
+  if (walletP > 0) {
+    await tellPayer(ctx, 'refundedToWallet', payment, walletP);
+  }
+  return refund;
+}
+
+/**
+ * Takes `{userId, paymentId, amountP, key, reason, toBank?}`, and gives back some of a payment the
+ * way it came, the wallet's part first. Cash goes to the wallet or, with `toBank` and where that is
+ * possible, to the primary account. The same `key` gives the same refund. `reason` is a code.
+ */
+export const refundPayment = (ctx, request) =>
+  ctx.db.transactionFor(
+    request.userId,
+    async () => (await findEarlier(ctx, request)) ?? makeRefund(ctx, request),
+  );

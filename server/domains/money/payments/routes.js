@@ -1,4 +1,5 @@
 import { PAY_METHODS } from '../../../../rules/payMethods.js';
+import { UPI_APP_CHOICES } from '../../../../rules/upiApps.js';
 import {
   PAGE_ROWS,
   pageOf,
@@ -19,8 +20,12 @@ import {
   paise,
   text,
 } from '../../../platform/schemas.js';
-import { cancelPayment } from './followUp.js';
+import { callerOf, credentialSchema } from '../bankLinks/index.js';
+import { cancelPayment } from './cancel.js';
+import { submitCredential } from './opening.js';
 import { getPayment, listRefundsOf } from './queries.js';
+import { destinationFields } from './recipients.js';
+import { redirectRefunds } from './refundDelivery.js';
 import { payment } from './schemas.js';
 import { startPayment } from './start.js';
 import { paymentView } from './view.js';
@@ -36,12 +41,21 @@ const paymentRequest = object(
     refId: nullable(id),
     walletP: integer(0, MAX_AMOUNT_P),
     bankLinkId: id,
+    upiApp: enumOf(UPI_APP_CHOICES),
+    platform: enumOf(['android', 'ios']),
     cardId: id,
     saveCard: boolean,
     emiMonths: integer(1, 120),
+    emiIssuer: text(40),
     bankId: text(40),
   },
 );
+
+async function readPayment(ctx, userId, paymentId) {
+  const row = await getPayment(ctx, userId, paymentId);
+  const refunds = row.refundedP > 0 ? await listRefundsOf(ctx, row) : [];
+  return { ...paymentView(row), refunds };
+}
 
 export function paymentRoutes(app, ctx) {
   app.post(
@@ -54,8 +68,8 @@ export function paymentRoutes(app, ctx) {
         response: { 200: payment },
       },
     },
-    async ({ userId, body }) =>
-      paymentView(await startPayment(ctx, userId, body)),
+    async request =>
+      paymentView(await startPayment(ctx, callerOf(request), request.body)),
   );
 
   app.get(
@@ -84,10 +98,44 @@ export function paymentRoutes(app, ctx) {
         response: { 200: payment },
       },
     },
-    async ({ userId, params }) => {
-      const row = await getPayment(ctx, userId, params.id);
-      const refunds = row.refundedP > 0 ? await listRefundsOf(ctx, row) : [];
-      return { ...paymentView(row), refunds };
+    ({ userId, params }) => readPayment(ctx, userId, params.id),
+  );
+
+  app.post(
+    '/payments/:id/submit',
+    {
+      schema: {
+        summary:
+          'Send the PIN pad’s credential for a payment from a linked account. Only the first is sent on',
+        params: idParams,
+        body: object({ credential: credentialSchema }),
+        response: { 200: payment },
+      },
+    },
+    async request =>
+      paymentView(
+        await submitCredential(
+          ctx,
+          callerOf(request),
+          request.params.id,
+          request.body.credential,
+        ),
+      ),
+  );
+
+  app.post(
+    '/payments/:id/refund-destination',
+    {
+      schema: {
+        summary: 'Say where a refund that the bank refused should go',
+        params: idParams,
+        body: object({}, { wallet: boolean, ...destinationFields }),
+        response: { 200: payment },
+      },
+    },
+    async ({ userId, params, body }) => {
+      await redirectRefunds(ctx, userId, params.id, body);
+      return readPayment(ctx, userId, params.id);
     },
   );
 
@@ -96,7 +144,7 @@ export function paymentRoutes(app, ctx) {
     {
       schema: {
         summary:
-          'Cancel a payment, if the bank confirms that nothing was debited',
+          'Give up a payment that the payer has not approved. Money that still arrives is refunded',
         params: idParams,
         response: { 200: payment },
       },

@@ -13,13 +13,16 @@ import {
 /** The codes and values of what was paid for, such as an order's `number`. */
 export const subject = { type: 'object', additionalProperties: true };
 
-export const emiPlan = object({
-  months: count,
-  yearlyRateBp: count,
-  monthlyP: count,
-  interestP: count,
-  totalP: count,
-});
+export const emiPlan = object(
+  {
+    months: count,
+    yearlyRateBp: count,
+    monthlyP: count,
+    interestP: count,
+    totalP: count,
+  },
+  { issuer: string },
+);
 
 export const refund = object({
   id: string,
@@ -29,6 +32,9 @@ export const refund = object({
   reason: string,
   createdAt: time,
   landedAt: nullable(time),
+  refusedAt: nullable(time),
+  payoutId: nullable(string),
+  bankRef: nullable(string),
 });
 
 export const payment = object(
@@ -43,12 +49,14 @@ export const payment = object(
     walletP: count,
     refundedP: count,
     method: string,
+    provider: nullable(string),
     source: object(
       {},
       {
         label: string,
         vpa: string,
         bankLinkId: string,
+        upiApp: string,
         cardId: string,
         bankId: string,
         emi: emiPlan,
@@ -70,7 +78,7 @@ export const payment = object(
       { vpa: string },
       { note: nullable(string), qrText: nullable(string) },
     ),
-    nextAction: object({ url: string }),
+    nextAction: object({}, { url: string, upiLink: string, challenge: string }),
     refunds: array(refund),
   },
 );

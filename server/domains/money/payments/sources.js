@@ -1,58 +1,87 @@
-import { emiPlan } from '../../../../rules/payMethods.js';
+import {
+  dearestEmiRates,
+  emiPlan,
+  isDown,
+} from '../../../../rules/payMethods.js';
+import { UPI_APPS } from '../../../../rules/upiApps.js';
 import { badField, conflict, found } from '../../../platform/errors.js';
-import { findPrimaryLink, getLink } from '../bankLinks/index.js';
+import { findPrimaryLink, getLink, requireBound } from '../bankLinks/index.js';
 
-async function upiSource(ctx, userId, { bankLinkId }) {
+async function upiSource(
+  ctx,
+  { userId, caller, bankLinkId, upiApp, platform },
+) {
+  if (upiApp) {
+    return {
+      shown: { label: UPI_APPS[upiApp]?.name, upiApp },
+      forBank: { upiApp, platform },
+    };
+  }
   const link = await (bankLinkId
     ? getLink(ctx, userId, bankLinkId)
     : findPrimaryLink(ctx, userId));
-  if (!link) {
+  if (!link || !ctx.providers.upi) {
     throw conflict('noBankLink', 'Link a bank account to pay by UPI.');
   }
-  const { id, accountRef, bankName, maskedAccount, vpa } = link;
+  const { id, accountRef, bankId, bankName, maskedAccount, vpa } = link;
   return {
     shown: { label: `${bankName} ${maskedAccount}`, vpa, bankLinkId: id },
     forBank: { accountRef },
+    bankId,
+    callBank: await requireBound(ctx, caller),
   };
 }
 
-async function cardSource({ db }, userId, { cardId, saveCard = false }) {
+async function cardSource({ db }, { userId, cardId, saveCard = false }) {
   if (!cardId) {
     return { shown: {}, forBank: { saveCard } };
   }
-  const { token, network, last4 } = found(
+  const { token, network, last4, issuer } = found(
     await db.one`select * from saved_cards where user_id = ${userId} and id = ${cardId}`,
     'card',
   );
   return {
     shown: { label: `${network} ••${last4}`, cardId },
     forBank: { cardToken: token },
+    bankId: issuer,
   };
 }
 
-async function emiSource(ctx, userId, request, { emiRates }) {
-  const { shown, forBank } = await cardSource(ctx, userId, request);
-  const { emiMonths, amountP, walletP } = request;
-  const rate = emiRates?.find(({ months }) => months === emiMonths);
-  if (emiMonths && !rate) {
+/** While the card's issuer is not known, the plan shown is the dearest that it could be. */
+async function emiSource(ctx, request, { emi }) {
+  const card = await cardSource(ctx, request);
+  const { emiMonths: months, amountP, walletP } = request;
+  if (!months) {
+    return card;
+  }
+  const issuer = card.bankId ?? request.emiIssuer;
+  const principalP = amountP - walletP;
+  const rate = dearestEmiRates(
+    emi.filter(
+      plan =>
+        plan.issuer === (issuer ?? plan.issuer) && plan.minP <= principalP,
+    ),
+  ).find(plan => plan.months === months);
+  if (!rate) {
     throw badField(
       'emiMonths',
       'badEmiMonths',
-      'The bank does not offer EMI over that many months.',
+      'The bank does not offer EMI on this amount over that many months.',
     );
   }
   return {
-    shown: { ...shown, emi: rate && emiPlan(amountP - walletP, rate) },
-    forBank: { ...forBank, emiMonths },
+    shown: { ...card.shown, emi: { ...emiPlan(principalP, rate), issuer } },
+    forBank: { ...card.forBank, emi: { months, issuer } },
+    bankId: issuer,
   };
 }
 
-async function netBankingSource(_ctx, _userId, { bankId }, { banks }) {
-  const bank = banks?.find(({ id }) => id === bankId);
+async function netBankingSource(_ctx, { bankId }, { banks }) {
+  const bank = banks.find(({ id }) => id === bankId);
   if (bankId && !bank) {
     throw badField('bankId', 'badBank', 'Choose a bank from the list.');
   }
-  return { shown: { label: bank?.name, bankId }, forBank: { bankId } };
+  return { shown: { label: bank?.name, bankId }, forBank: { bankId }, bankId };
 }
 
 const SOURCES = {
@@ -62,6 +91,18 @@ const SOURCES = {
   netbanking: netBankingSource,
 };
 
-/** The account or card that pays: what the receipt shows of it, and what the bank is told. */
-export const findSource = (ctx, userId, request, bankOffers) =>
-  SOURCES[request.method](ctx, userId, request, bankOffers);
+/**
+ * The account, app or card that pays: what the receipt shows of it, and what the partner is told.
+ * A linked account also gives `callBank`, for the bound phone.
+ */
+export async function findSource(ctx, request, gatewayOptions) {
+  const { method } = request;
+  const source = await SOURCES[method](ctx, request, gatewayOptions);
+  if (gatewayOptions && isDown(gatewayOptions.down, method, source.bankId)) {
+    throw conflict(
+      'methodDown',
+      'That bank or way to pay is not working just now. Choose another.',
+    );
+  }
+  return source;
+}

@@ -26,6 +26,15 @@ export const stageIs = test =>
 
 export const AWAITS_BANK = stageIs(({ money }) => money === 'unknown');
 
+/** The bank still owes its answer, or its reversal. */
+export const WITH_THE_BANK = stageIs(
+  ({ money, status }) =>
+    money === 'unknown' || (money === 'returning' && status === 'failed'),
+);
+
+export const ageS = ({ clock }, since) =>
+  (clock.now() - new Date(since)) / 1000;
+
 export const outsidePart = ({ amountP, walletP }) => amountP - walletP;
 
 /** Where a payment's money sits in a stage, as `[account, paise]` pairs that sum to zero. */

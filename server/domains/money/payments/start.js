@@ -1,14 +1,16 @@
-import { methodRefusal } from '../../../../rules/payMethods.js';
-import { badField, conflict, found } from '../../../platform/errors.js';
+import { badField, conflict } from '../../../platform/errors.js';
 import { consumeRateLimit } from '../../../platform/rateLimits.js';
 import { fingerprint } from '../../../platform/signing.js';
-import { bankReturnUrl, getBankOffers } from '../bankLinks/index.js';
+import { customerOf } from '../bankLinks/index.js';
 import { scheduleFollowUp } from './followUp.js';
+import { gatewayOptions, gatewayOptionsIfAny } from './gatewayOptions.js';
+import { divide } from './methods.js';
+import { openWithPartners } from './opening.js';
 import { openPurposeNames, purposeOf } from './purposes.js';
 import { insertPayment } from './queries.js';
-import { applyReport, enterStage } from './settle.js';
+import { enterStage } from './settle.js';
 import { findSource } from './sources.js';
-import { outsidePart } from './stages.js';
+import { needsResend } from './view.js';
 
 function acceptedPurpose(ctx, request) {
   const names = openPurposeNames(ctx);
@@ -20,41 +22,6 @@ function acceptedPurpose(ctx, request) {
     );
   }
   return purposeOf(ctx, request);
-}
-
-/** Settles how the amount divides between the wallet and one other method. */
-function divide(request, purpose) {
-  const { amountP, method } = request;
-  const walletP = request.walletP || (method === 'wallet' ? amountP : 0);
-  if (!purpose.methods.includes(method)) {
-    throw badField(
-      'method',
-      'methodNotAllowed',
-      'That method cannot pay for this.',
-    );
-  }
-  if (walletP > 0 && !purpose.methods.includes('wallet')) {
-    throw badField(
-      'walletP',
-      'methodNotAllowed',
-      'The wallet cannot pay for this.',
-    );
-  }
-  if (walletP > amountP || (method === 'wallet' && walletP < amountP)) {
-    throw badField(
-      'walletP',
-      'badWalletPart',
-      'The wallet’s part does not fit the amount.',
-    );
-  }
-  if (walletP === amountP) {
-    return { method: 'wallet', walletP };
-  }
-  const refusal = methodRefusal(method, amountP - walletP);
-  if (refusal) {
-    throw badField('method', refusal.code, refusal.message);
-  }
-  return { method, walletP };
 }
 
 /** The payment that this very request made before, if any. Refuses a request that clashes with one. */
@@ -90,7 +57,7 @@ async function findRepeat(
   return repeat;
 }
 
-async function prepareForBank(ctx, request, { payee }, bankOffers) {
+async function prepareForPartner(ctx, request, { payee, via }, options) {
   const { userId } = request;
   const limit = {
     name: 'bankPayments',
@@ -98,30 +65,26 @@ async function prepareForBank(ctx, request, { payee }, bankOffers) {
     windowS: 60,
   };
   await consumeRateLimit(ctx, limit, userId);
-  const { shown, forBank } = await findSource(ctx, userId, request, bankOffers);
-  const { phone } = found(
-    await ctx.db.one`
-      select phone from user_profiles where id = ${userId} and deleted_at is null`,
-    'account',
-  );
+  const { shown, forBank, callBank } = await findSource(ctx, request, options);
+  const { phone, email } = await customerOf(ctx, userId);
   return {
     stage: 'pending',
     source: shown,
-    bankRequest: { ...forBank, phone, payee },
+    bankRequest: { ...forBank, phone, email, payee, via },
+    callBank,
   };
 }
 
-async function recordAttempt(ctx, request, purpose, bankOffers) {
+async function recordAttempt(ctx, request, purpose, options) {
   const owed = await purpose.owed(ctx, request);
   if (owed.amountP !== request.amountP) {
     throw conflict('amountChanged', 'The amount to pay has changed.', {
       amountP: owed.amountP,
     });
   }
-  const opening =
-    request.method === 'wallet'
-      ? { stage: 'paid' }
-      : await prepareForBank(ctx, request, owed, bankOffers);
+  const { callBank, ...opening } = request.provider
+    ? await prepareForPartner(ctx, request, owed, options)
+    : { stage: 'paid' };
   const payment = await insertPayment(ctx, {
     ...request,
     ...opening,
@@ -129,47 +92,45 @@ async function recordAttempt(ctx, request, purpose, bankOffers) {
     subject: owed.subject,
   });
   await enterStage(ctx, payment, null);
-  if (payment.stage === 'pending') {
+  if (payment.provider) {
     await scheduleFollowUp(ctx, payment);
   }
-  return payment;
+  return { payment, callBank };
 }
 
-async function sendToBank(ctx, payment) {
-  const { id: paymentId, method, bankRequest } = payment;
-  const report = await ctx.providers.bank
-    .startPayment({
-      ...bankRequest,
-      paymentId,
-      method,
-      amountP: outsidePart(payment),
-      returnUrl: bankReturnUrl(ctx),
-    })
-    .catch(() => null);
-  // No answer means unknown, not failed: a repeat of the request or the follow-up settles it.
-  return report ? applyReport(ctx, payment, report) : payment;
-}
+/** A bank or plan that the payer chose must be checked. Otherwise the options only warn of a downtime. */
+const optionsFor = (ctx, { emiMonths, bankId }) =>
+  (emiMonths || bankId ? gatewayOptions : gatewayOptionsIfAny)(ctx);
 
-export async function startPayment(ctx, userId, body) {
+export async function startPayment(ctx, caller, body) {
+  const { userId } = caller;
   const purpose = acceptedPurpose(ctx, body);
   if (!body.refId && !purpose.needsNoRef) {
     throw badField('refId', 'badRequest', 'refId is required.');
   }
+  const parts = divide(ctx, body);
+  const partner = purpose.goesToPayee ? 'upi' : 'gateway';
   const request = {
     ...body,
-    ...divide(body, purpose),
+    ...parts,
+    caller,
     userId,
+    provider: parts.method === 'wallet' ? null : partner,
     refId: purpose.needsNoRef ? null : body.refId,
     requestFingerprint: fingerprint(body),
   };
-  const bankOffers =
-    body.emiMonths || body.bankId ? await getBankOffers(ctx) : {};
-  const payment = await ctx.db.transactionFor(
+  const options =
+    request.provider === 'gateway' ? await optionsFor(ctx, body) : null;
+  const { payment, callBank } = await ctx.db.transactionFor(
     userId,
-    async () =>
-      (await findRepeat(ctx, request)) ??
-      recordAttempt(ctx, request, purpose, bankOffers),
+    async () => {
+      const repeat = await findRepeat(ctx, request);
+      return repeat
+        ? { payment: repeat }
+        : recordAttempt(ctx, request, purpose, options);
+    },
   );
-  const isUnsent = payment.stage === 'pending' && !payment.bankPageUrl;
-  return isUnsent ? sendToBank(ctx, payment) : payment;
+  return needsResend(payment)
+    ? openWithPartners(ctx, payment, { caller, callBank })
+    : payment;
 }

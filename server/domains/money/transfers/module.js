@@ -8,7 +8,7 @@ import { forgetUnpaid } from './transfers.js';
 
 export default defineModule({
   tables: ['transfers', 'payees', 'received_transfers'],
-  needs: ['bank'],
+  needs: ['upi'],
   settings: {
     PAYEE_LOOKUPS_PER_HOUR: wholeNumber({ default: 300 }),
     REPEAT_WARNING_MINUTES: wholeNumber({ default: 10 }),

@@ -1,6 +1,7 @@
 import { HOUR_S } from '../../../../rules/time.js';
 import { ApiError } from '../../../platform/errors.js';
 import { consumeRateLimit } from '../../../platform/rateLimits.js';
+import { customerOf } from '../bankLinks/index.js';
 
 const RECENT_PAYEES = 20;
 
@@ -28,7 +29,11 @@ export async function resolvePayee(ctx, userId, address) {
     { name: 'payeeLookups', max, windowS: HOUR_S },
     userId,
   );
-  const payee = await ctx.providers.bank.resolvePayee(address);
+  const payee = await ctx.providers.upi.resolvePayee({
+    customer: await customerOf(ctx, userId),
+    vpa: address.vpa,
+    number: address.phone,
+  });
   if (!payee) {
     throw noSuchPayee(address);
   }

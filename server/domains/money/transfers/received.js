@@ -31,7 +31,10 @@ export async function tellPayee(ctx, paid) {
   const account = `${link.bankName} ${link.maskedAccount}`;
   const paidAt = new Date(paid.paidAt);
   // The bank's name for the payer, since anyone can type any name into a profile.
-  const payer = await providers.bank.resolvePayee({ vpa: payerVpa });
+  const payer = await providers.upi.resolvePayee({
+    customer: { id: userId },
+    vpa: payerVpa,
+  });
   const payerName = payer?.name ?? payerVpa;
   await db.transactionFor(userId, async () => {
     const isNews = await db.run`

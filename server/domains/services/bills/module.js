@@ -9,7 +9,7 @@ const { purposes, jobs, jobsWhenOff } = purposeFor(orderKind);
 
 export default defineModule({
   tables: ['saved_billers', 'paid_bills'],
-  needs: ['bank', 'billers'],
+  needs: ['gateway', 'billers'],
   settings: { BILL_LOOKUPS_PER_HOUR: wholeNumber({ default: 120 }) },
   routes,
   purposes,

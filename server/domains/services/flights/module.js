@@ -16,7 +16,7 @@ const flightOpen = async (ctx, userId) =>
   (await listUpcoming(ctx, userId))[0];
 
 export default defineModule({
-  needs: ['bank', 'airline'],
+  needs: ['gateway', 'airline'],
   routes,
   purposes,
   jobs: { ...jobs, 'flight.cancel': followCancellation },

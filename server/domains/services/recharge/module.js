@@ -4,7 +4,7 @@ import { orderKind } from './recharges.js';
 import { routes } from './routes.js';
 
 export default defineModule({
-  needs: ['bank', 'recharge'],
+  needs: ['gateway', 'recharge'],
   routes,
   ...purposeFor(orderKind),
   deletion: { obstacles: { rechargeOpen: unanswered(orderKind) } },

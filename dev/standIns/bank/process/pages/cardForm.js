@@ -1,10 +1,11 @@
 import { sumOf } from '../../../../../rules/money.js';
 import { sign } from '../../../../../server/platform/signing.js';
 import { html } from '../../../../support/html.js';
-import { DECLINED_CARD, EMI_RATES, TEST_CARD } from '../directory.js';
+import { DECLINED_CARD, EMI_PLANS, TEST_CARD } from '../directory.js';
 import { hint } from './layout.js';
 
 const NETWORKS = { 4: 'Visa', 5: 'Mastercard' };
+const ISSUERS = { 4: 'tamra', 5: 'neelam' };
 const DOUBLED = [0, 2, 4, 6, 8, 1, 3, 5, 7, 9];
 
 const digitsOf = text => String(text).replace(/\D/g, '');
@@ -20,7 +21,7 @@ const tenureField = () =>
   html`<label
     >EMI tenure
     <select name="months">
-      ${EMI_RATES.map(
+      ${EMI_PLANS.filter(({ issuer }) => issuer === ISSUERS[4]).map(
         ({ months, yearlyRateBp }) =>
           html`<option>
             ${months} months at ${yearlyRateBp / 100}% a year
@@ -81,6 +82,7 @@ export const cardForm = {
       token: sign(secret, 'card', payment.phone, number),
       network: NETWORKS[number[0]] ?? 'RuPay',
       last4: number.slice(-4),
+      issuer: ISSUERS[number[0]] ?? 'panna',
     };
     return {
       outcome: number === digitsOf(DECLINED_CARD) ? 'declined' : 'success',

@@ -83,6 +83,10 @@ export const frontPage = () =>
         nobody@tamra and mobile numbers ending in 99 cannot.
       </li>
       <li>Card ${TEST_CARD} is accepted, and ${DECLINED_CARD} is declined.</li>
+      <li>
+        To pay a upi:// link as another UPI app would, open
+        /upi-app?link=&lt;the link, URL-encoded&gt;.
+      </li>
       <li>The net banking password is ${TEST_PASSWORD}.</li>
     </ul>`,
   );

@@ -1,14 +1,26 @@
+import { UPI_APPS } from '../../../../../rules/upiApps.js';
 import { html, sendPage } from '../../../../support/html.js';
 import { BANKS, TEST_PASSWORD } from '../directory.js';
+import {
+  orderIdOf,
+  pagePathOf,
+  withLink,
+  withOrderId,
+} from '../gateway/orders.js';
+import { known } from '../parts.js';
 import { cardForm } from './cardForm.js';
 import { hint, page, pinPad } from './layout.js';
+
+// A form's `decide` gives an answer, or a `problem`. With a `code`, that counts as a failed attempt.
 
 const upiForm = {
   title: () => 'Enter UPI PIN',
   render: pinPad,
   decide({ accounts }, { accountRef }, { pin }) {
     const code = accounts.refusePin(accountRef, pin);
-    return code ? { outcome: 'declined', code } : { outcome: 'success' };
+    return code
+      ? { problem: 'That PIN was refused. Try again.', code }
+      : { outcome: 'success' };
   },
 };
 
@@ -34,7 +46,7 @@ const netBankingForm = {
   decide: (_bank, _payment, { password, bank }) =>
     password === TEST_PASSWORD
       ? { outcome: 'success', source: bank }
-      : { problem: 'That password is wrong.' },
+      : { problem: 'That password is wrong.', code: 'U30' },
 };
 
 const FORMS = {
@@ -44,48 +56,95 @@ const FORMS = {
   netbanking: netBankingForm,
 };
 
-export function paymentPages(app, bank) {
-  const { accounts, payments } = bank;
+const returnByPost = order =>
+  page(
+    { bankName: BANKS[0].name, title: 'Returning to the shop' },
+    html`<form method="post" action="${order.returnUrl}">
+        <input type="hidden" name="order_id" value="${orderIdOf(order)}" />
+      </form>
+      <script>
+        document.forms[0].submit();
+      </script>`,
+  );
 
-  function render(payment, problem) {
-    const form = FORMS[payment.method];
-    const account = accounts.get(payment.accountRef);
+// In the browser this page is a frame over the app, which closes it.
+const BACK_TO_POTLI = html`${hint('Go back to Potli.')}
+  <script>
+    parent.postMessage('upiAppDone', '*');
+  </script>`;
+
+export function paymentPages(app, bank) {
+  const { accounts, books, payments } = bank;
+
+  /** Takes what the payer sent, and gives the form to show next, or null once they have finished. */
+  async function visit(order, form, bankName) {
+    if (order.state !== 'waiting') {
+      return null;
+    }
+    const { title, render, decide } = FORMS[order.method];
+    const { problem, ...decision } = form ? decide(bank, order, form) : {};
+    if (decision.outcome) {
+      const twist =
+        decision.outcome === 'success' && bank.behaviour.now.afterApproval;
+      await payments.answer({
+        paymentId: order.paymentId,
+        ...decision,
+        ...twist,
+      });
+      return null;
+    }
+    if (decision.code) {
+      await payments.failAttempt(order, decision.code);
+    }
+    const account =
+      order.method === 'upi' && accounts.get(order.accountRef).maskedAccount;
     const heading = {
-      bankName:
-        BANKS.find(({ id }) => id === payment.bankId)?.name ?? account.bankName,
-      account: payment.method === 'upi' && account.maskedAccount,
-      payee: payment.payee ? accounts.resolve(payment.payee)?.name : 'Potli',
-      amountP: payment.amountP,
-      title: form.title(payment),
+      bankName,
+      account,
+      payee: 'Potli',
+      amountP: order.amountP,
+      title: title(order),
       problem,
     };
-    return page(heading, form.render(payment));
+    return page(heading, render(order));
   }
+
+  const withKey = (order, key) =>
+    known(order && order.pageKey === key && order, 'order');
+
+  app.post('/checkout', ({ body }, reply) =>
+    reply.redirect(
+      pagePathOf(withKey(withOrderId(bank, body.order_id), body.key)),
+      303,
+    ),
+  );
 
   app.route({
     method: ['GET', 'POST'],
     url: '/pay/:paymentId/:pageKey',
     async handler({ params, body }, reply) {
-      const payment = payments.books.get(params.paymentId);
-      if (payment?.pageKey !== params.pageKey) {
-        return reply.callNotFound();
-      }
-      if (payment.state === 'waiting') {
-        const { problem, ...decision } = body
-          ? FORMS[payment.method].decide(bank, payment, body)
-          : {};
-        if (!decision.outcome) {
-          return sendPage(reply, render(payment, problem));
-        }
-        const twist =
-          decision.outcome === 'success' && bank.behaviour.now.afterApproval;
-        await payments.answer({
-          paymentId: payment.paymentId,
-          ...decision,
-          ...twist,
-        });
-      }
-      return reply.redirect(payment.returnUrl, 303);
+      const order = withKey(books.get(params.paymentId), params.pageKey);
+      const { name } = BANKS.find(({ id }) => id === order.bankId) ?? BANKS[0];
+      return sendPage(
+        reply,
+        (await visit(order, body, name)) ?? returnByPost(order),
+      );
+    },
+  });
+
+  // Another UPI app, opened with a link or by scanning its QR code. It tells Potli nothing.
+  app.route({
+    method: ['GET', 'POST'],
+    url: '/upi-app',
+    async handler({ query, body }, reply) {
+      const order = known(withLink(bank, query.link), 'order');
+      const bankName = `Stand-in for ${UPI_APPS[query.app]?.name ?? 'a UPI app'}`;
+      const form = await visit(order, body, bankName);
+      const title =
+        books.get(order.paymentId).state === 'success'
+          ? 'Paid to Potli'
+          : 'Not confirmed';
+      return sendPage(reply, form ?? page({ bankName, title }, BACK_TO_POTLI));
     },
   });
 }

@@ -1,0 +1,19 @@
+export const recordDifference = (
+  { db, clock },
+  { paymentId, oursP, banksP },
+) => db.run`
+  insert into bank_differences (payment_id, ours_p, banks_p, found_at)
+  values (${paymentId}, ${oursP}, ${banksP}, ${clock.now()})
+  on conflict (payment_id) do update set ours_p = excluded.ours_p, banks_p = excluded.banks_p`;
+
+/** Lists a payment for staff. `banksFrom(oursP)` gives the partner's net debit from the one that we booked. */
+export async function listDifference(ctx, { userId, id }, banksFrom) {
+  const { oursP } = await ctx.db.one`
+    select coalesce(-sum(amount_p), 0) as ours_p from ledger_entries
+    where user_id = ${userId} and account = 'bank' and payment_id = ${id} and reason <> 'settlement'`;
+  await recordDifference(ctx, {
+    paymentId: id,
+    oursP,
+    banksP: banksFrom(oursP),
+  });
+}

@@ -1,0 +1,2 @@
+export { lastReconciledAt } from './reconcile.js';
+export { listSettlements } from './settlements.js';

@@ -1,0 +1,12 @@
+import { DAY_S } from '../../../../rules/time.js';
+import { defineModule } from '../../../platform/defineModule.js';
+import { bookChecks } from './bookChecks.js';
+import { reconcile } from './reconcile.js';
+
+export default defineModule({
+  tables: ['settlements', 'settlement_lines', 'reconciliations'],
+  jobs: { 'payments.reconcile': reconcile },
+  schedules: { 'payments.reconcile': DAY_S },
+  bookChecks,
+  deletion: { keeps: ['settlement_lines'] },
+});

@@ -1,0 +1,7 @@
+export {
+  forfeitWallet,
+  hurryWithdrawal,
+  planWithdrawal,
+  refundTopUps,
+  WALLET_CLOSED,
+} from './withdrawal.js';

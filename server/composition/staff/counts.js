@@ -5,7 +5,8 @@ import { countProblems } from './payments/problems.js';
 
 async function countDeskWork(ctx) {
   const [{ tickets }, problems] = await Promise.all([
-    ctx.db.one`select count(*) as tickets from tickets where status = 'open'`,
+    ctx.db
+      .one`select count(*) as tickets from ticket_summaries where status = 'open'`,
     countProblems(ctx),
   ]);
   return { tickets, problems };

@@ -78,9 +78,9 @@ export async function openContext({
   ctx.jobs = createJobs(ctx);
   ctx.replica = db.replica === db ? ctx : { ...ctx, db: db.replica };
   const stops = [];
-  ctx.startModules = async () => {
+  ctx.startModules = async (roles = { api: true, jobs: true }) => {
     for (const { start } of ctx.modules) {
-      stops.push(await db.inLane('jobs', () => start?.(ctx)));
+      stops.push(await db.inLane('jobs', () => start?.(ctx, roles)));
     }
   };
   ctx.close = async () => {

@@ -81,7 +81,7 @@ export async function serve(env, roles) {
   }
 
   try {
-    await ctx.startModules();
+    await ctx.startModules(roles);
     if (roles.jobs) {
       await ctx.jobs.start();
     }

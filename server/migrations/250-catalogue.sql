@@ -11,6 +11,7 @@ create table stock_counters (
 insert into stock_counters select id, on_hand::bigint + sold, sold, held from products;
 
 drop view product_listings;
+drop function search_standing, search_rating_rank, search_traits;
 alter table products
   drop on_hand cascade,
   drop held cascade,

@@ -8,7 +8,7 @@ const KEYS = {
   guards: 'the kinds of access that a route may ask for',
   commands: '(program, withContext), which adds commands to `potli`',
   start:
-    '(ctx), run before a server takes requests or jobs; may give a function to run at its end',
+    '(ctx, {api, jobs}), run before a server takes requests or jobs; may give a function to run at its end',
   jobs: 'job handlers by name',
   jobsWhenOff: 'handlers that take over those jobs while it is switched off',
   schedules: 'the seconds between runs of the jobs that recur',

@@ -7,7 +7,7 @@ import { sourcesIn, textsOf, textsPassedTo } from './support/sources.js';
 
 const ORDER = Object.keys(DOMAINS);
 
-const NOT_YET_MOVED = ['server/domains/discovery/search/'];
+const NOT_YET_MOVED = [];
 
 const relations = new Map(
   allModules.flatMap(({ domain, tables = [], views = [] }) => [

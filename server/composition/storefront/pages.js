@@ -16,6 +16,8 @@ const MAX_TILES = 16;
 const tilesOf = ({ sections }, grocery) =>
   sections.map(section => ({
     name: section.name,
+    hindiName: section.hindiName,
+    parent: section.parent,
     picture: section.picture,
     isGrocery: grocery,
     hasSubcategories: section.sections.length > 1,
@@ -30,7 +32,13 @@ const bestSellerRows = ({ best, sections }, sectionRows) => [
   { kind: 'topSellers', picks: best },
   ...sections
     .slice(0, sections.length > 1 ? sectionRows : 0)
-    .map(({ name, best: picks }) => ({ kind: 'category', about: name, picks })),
+    .map(({ name, hindiName, parent, best: picks }) => ({
+      kind: 'category',
+      about: name,
+      hindiName,
+      parent,
+      picks,
+    })),
 ];
 
 /** Each page is a function of the shopper's id that gives all that its screen shows. */
@@ -46,7 +54,7 @@ export function createPages(ctx, recommender) {
     const views = history.filter(event => event.kind === 'view');
     const [picks, alike, trending] = await Promise.all([
       picksFor(ctx.replica, recommender, history),
-      views[0] ? recommender.similarTo(views[0].groupId) : [],
+      views[0] ? recommender.similarTo(views[0].productId) : [],
       recommender.trending(store.grocery),
     ]);
     const shown = new Set(alike.slice(0, ROW_LENGTH).map(pick => pick.groupId));
@@ -87,6 +95,7 @@ export function createPages(ctx, recommender) {
 
   return {
     async front(userId, name) {
+      await recommender.refresh();
       const { openStore, rowsOf, grocery } = fronts[name];
       const store = await openStore();
       const [rows, deals, [address = null]] = await Promise.all([
@@ -98,6 +107,7 @@ export function createPages(ctx, recommender) {
     },
 
     async wholeRow(userId, name, kind) {
+      await recommender.refresh();
       const { openStore, rowsOf } = fronts[name];
       const rows = await rowsOf(userId, await openStore());
       const [row] = await fillRows(ctx, {
@@ -109,9 +119,16 @@ export function createPages(ctx, recommender) {
     },
 
     async category(userId, { name, grocery }) {
+      await recommender.refresh();
       const store = await (grocery ? recommender.store(true) : mainStore());
       if (!name) {
-        return { categories: tilesOf(store, store.grocery), rows: [] };
+        return {
+          categories: tilesOf(store, store.grocery),
+          subcategories: store.sections.flatMap(each =>
+            tilesOf(each, store.grocery),
+          ),
+          rows: [],
+        };
       }
       const subcategories = store.categories.flatMap(each => each.sections);
       const section = found(
@@ -127,6 +144,7 @@ export function createPages(ctx, recommender) {
     },
 
     async related(userId, productId) {
+      await recommender.refresh();
       const { groupId } = found(
         await ctx.replica.db
           .one`select group_id from product_listings where id = ${productId}`,
@@ -134,7 +152,7 @@ export function createPages(ctx, recommender) {
       );
       const [partners, alike] = await Promise.all([
         boughtWith(ctx.replica, [groupId]),
-        recommender.similarTo(groupId),
+        recommender.similarTo(productId),
       ]);
       const rows = [
         { kind: 'boughtTogether', picks: partners },

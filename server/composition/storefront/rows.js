@@ -33,8 +33,7 @@ export async function fillRows(ctx, { userId, rows, length = ROW_LENGTH }) {
   const products = await productsFor(ctx.replica, userId, [...picks.values()]);
   return rows
     .map(row => ({
-      kind: row.kind,
-      about: row.about,
+      ...row,
       items: wantedIn(row)
         .flatMap(pick => products.get(keyOf(pick)) ?? [])
         .slice(0, length),

@@ -30,7 +30,7 @@ export const row = object(
     ]),
     items: array(object({ ...productFields, variantCount: count })),
   },
-  { about: string },
+  { about: string, hindiName: nullable(string), parent: nullable(string) },
 );
 
 const rows = array(row);
@@ -38,6 +38,8 @@ const rows = array(row);
 const categories = array(
   object({
     name: string,
+    hindiName: nullable(string),
+    parent: nullable(string),
     picture: nullable(string),
     isGrocery: boolean,
     hasSubcategories: boolean,
@@ -53,7 +55,10 @@ export const frontPage = object({
   rows,
 });
 
-export const categoryPage = object({ categories, rows });
+export const categoryPage = object(
+  { categories, rows },
+  { subcategories: categories },
+);
 
 export const dealsPage = object({ now: time, items: array(productSchema) });
 

@@ -23,6 +23,7 @@ export default defineModule({
     'category_listings',
     'deal_listings',
     'catalogue_changes',
+    'spent_deals',
   ],
   routes,
   jobs: {
@@ -34,12 +35,7 @@ export default defineModule({
     'catalogue.forgetOldChanges': 10 * MINUTE_S,
   },
   events: ['catalogueChanged'],
-  hooks: [
-    'productsChanged',
-    'productsSaved',
-    'unshippedUnits',
-    'categoryMoved',
-  ],
+  hooks: ['productsSaved', 'unshippedUnits', 'categoryMoved'],
   bookChecks: [dealsMatchClaims],
   deletion: { keeps: ['deal_claims'] },
   commands,

@@ -113,6 +113,10 @@ test('bought together counts placed orders, and neither unpaid nor cancelled one
   assert.ok((await together()).includes(pans[11].title));
   await shopper.post(`/orders/${order.id}/cancel`);
   assert.deepEqual(await together(), titlesOf(novels[9], pans[9]));
+  assert.deepEqual(
+    await potli.ctx.db.many`select * from bought_together where orders = 0`,
+    [],
+  );
 
   const newcomer = await potli.shopper();
   await fillCart(newcomer, [shoes[9]]);

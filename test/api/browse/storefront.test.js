@@ -105,11 +105,20 @@ test('a category is pictured by its main goods, and opens on its subcategories',
   assert.deepEqual((await shopper.get('/home')).categories, [
     {
       name: 'Mobiles & more',
+      hindiName: null,
+      parent: null,
       picture: '/phone.png',
       isGrocery: false,
       hasSubcategories: true,
     },
-    { name: 'Books', picture: null, isGrocery: false, hasSubcategories: false },
+    {
+      name: 'Books',
+      hindiName: null,
+      parent: null,
+      picture: null,
+      isGrocery: false,
+      hasSubcategories: false,
+    },
   ]);
   const page = await shopper.get('/categories?name=Mobiles%20%26%20more');
   assert.deepEqual(namesOf(page), ['Cables', 'Phones']);
@@ -120,6 +129,14 @@ test('a category is pictured by its main goods, and opens on its subcategories',
       ['Cables', 'Cable'],
       ['Phones', 'Phone'],
     ],
+  );
+});
+
+test('the list of every category has the subcategories too', async () => {
+  const { subcategories } = await shopper.get('/categories');
+  assert.deepEqual(
+    subcategories.map(({ name, parent }) => `${parent} > ${name}`),
+    ['Mobiles & more > Cables', 'Mobiles & more > Phones'],
   );
 });
 

@@ -157,7 +157,7 @@ test('the thing itself ranks above better-selling accessories', async () => {
   assert.equal(await first('iphone'), IPHONE);
   assert.equal(await first('iphone 15 pro max'), IPHONE);
   assert.equal(await first('iphone cover'), 'iPhone cover');
-  assert.deepEqual(await titlesFound(shopper, 'shirt'), [SHIRT, TSHIRT]);
+  assert.deepEqual(await titlesFound(shopper, 'shirt'), [SHIRT]);
 });
 
 test('a correction is announced, and can be turned down', async () => {
@@ -277,7 +277,7 @@ test('bad parameters are refused by name', async () => {
   const refused = {
     q: 'a'.repeat(201),
     category: 'a\u0000',
-    sort: 'newest',
+    sort: 'oldest',
     page: 0,
     minPriceP: -1,
     minRating: 9,

@@ -1,6 +1,4 @@
 import { sql } from '../../../platform/database/index.js';
-import { runHooks } from '../../../platform/modules.js';
-import { inBatches } from '../batches.js';
 
 /** For the `set` list of every edit. The price history takes its time from it. */
 export const markEdited = ({ clock }) =>
@@ -11,16 +9,7 @@ export const lockCatalogue = ({ db }) =>
   db.run`select pg_advisory_xact_lock(hashtext('saving products'), 0)`;
 
 /** Triggers log what has changed. This tells each process to read the log at once. */
-export async function announceChange(ctx) {
-  ctx.db.publish('catalogueChanged', {});
-  const groups = sql`
-    select group_id from product_changes join products on id = product_id
-    where xid = pg_current_xact_id() group by group_id order by min(id::text collate "C")`;
-  for await (const batch of inBatches(ctx, groups)) {
-    const groupIds = batch.map(({ groupId }) => groupId);
-    await runHooks(ctx, 'productsChanged', { groupIds });
-  }
-}
+export const announceChange = ({ db }) => db.publish('catalogueChanged', {});
 
 // The log is stamped by the database's clock, so it is judged by it.
 export const forgetOldChanges = ({ db }) =>

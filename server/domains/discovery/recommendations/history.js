@@ -38,6 +38,7 @@ export function historyOf({ db, clock }, userId) {
     select kind, product_id, at, item.*,
       (select stars from item_ratings where user_id = ${userId} and group_id = item.group_id)
     from events, lateral (
-      select group_id, title, category, is_grocery from product_listings where id = product_id limit 1) item
+      select group_id, title, category, is_grocery from product_listings
+      where id = product_id and status = 'active' limit 1) item
     order by at desc, product_id`;
 }

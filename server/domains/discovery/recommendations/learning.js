@@ -1,15 +1,14 @@
 import { istDay } from '../../../../rules/time.js';
 import { json, sql } from '../../../platform/database/index.js';
-import { firstTrendingDay } from './sales.js';
-import { reshelve } from './shelves.js';
+import { firstTrendingDay, SALES_COUNTED } from './sales.js';
 
 const ORDERS_AT_ONCE = 500;
 
 // Pairs grow as the square of a basket, so only its dearest items are paired.
 const MAX_PAIRED_ITEMS = 12;
 
-// A cancelled order is unlearned. A return changes no count, but puts stock back on its shelves.
-const WEIGHTS = { placed: 1, cancelled: -1, returned: 0 };
+// A cancelled order is unlearned.
+const WEIGHTS = { placed: 1, cancelled: -1 };
 
 export async function queueOrder({ db }, { id, userId, status, placedAt }) {
   if (placedAt && status in WEIGHTS) {
@@ -50,13 +49,9 @@ const countPairs = ({ db }, items) => db.run`
   where one.group_id <> other.group_id group by 1, 2
   on conflict (group_id, other_group_id) do update set orders = old.orders + excluded.orders`;
 
-// A locked item is being reshelved by someone else, and waiting could deadlock with an import.
-async function reshelveSold(ctx, items) {
-  const sold = items.map(item => item.group_id);
-  const free = await ctx.db.many`
-    select group_id from shelf_items where group_id = any(${sold}::uuid[]) for update skip locked`;
-  await reshelve(ctx, { groupIds: free.map(item => item.groupId) });
-}
+const forgetEmptyPairs = ({ db }, items) => db.run`
+  delete from bought_together
+  where orders = 0 and group_id = any(${items.filter(item => item.weight < 0).map(item => item.group_id)}::uuid[])`;
 
 async function learnBatch(ctx) {
   const orders = await takeOrders(ctx);
@@ -71,7 +66,8 @@ async function learnBatch(ctx) {
   if (items.length > 0) {
     await countSales(ctx, items);
     await countPairs(ctx, items);
-    await reshelveSold(ctx, items);
+    await forgetEmptyPairs(ctx, items);
+    ctx.db.publish(SALES_COUNTED, {});
   }
   return orders.length;
 }

@@ -2,11 +2,10 @@ import { MINUTE_S } from '../../../../rules/time.js';
 import { defineModule } from '../../../platform/defineModule.js';
 import { learnFromOrders, queueOrder } from './learning.js';
 import { routes } from './routes.js';
-import { reshelve, SHELVES_CHANGED } from './shelves.js';
+import { SALES_COUNTED } from './sales.js';
 
 export default defineModule({
   tables: [
-    'shelf_items',
     'product_views',
     'orders_to_learn',
     'bought_together',
@@ -16,6 +15,6 @@ export default defineModule({
   jobs: { 'recommendations.learn': learnFromOrders },
   schedules: { 'recommendations.learn': MINUTE_S },
   deletion: { erases: ['product_views'], keeps: ['orders_to_learn'] },
-  events: [SHELVES_CHANGED],
-  on: { productsChanged: reshelve, orderStatusChanged: queueOrder },
+  events: [SALES_COUNTED],
+  on: { orderStatusChanged: queueOrder },
 });

@@ -1,19 +1,29 @@
 import { LRUCache } from 'lru-cache';
-import { firstTrendingDay, listTrending } from './sales.js';
-import { bestOf, listShelves, SHELVES_CHANGED } from './shelves.js';
+import { searchEngineOf } from '../search/index.js';
+import { firstTrendingDay, listTrending, SALES_COUNTED } from './sales.js';
+import { listShelves } from './shelves.js';
 import { findSimilar } from './similar.js';
 import { arrangeStore } from './store.js';
 
 // A process that missed the news of a change catches up within this time.
 const REMEMBER_MS = 60_000;
 
+// Ranking the shelves reads every product, so a large shop does not do it again for each sale.
+const restMsFor = index => Math.floor(index.size / 10_000) * 300;
+
 /**
- * The lists that are the same for every shopper, remembered until the shelves change. They hold
- * only ids: prices and stock are read afresh for each reply.
+ * The lists that are the same for every shopper, remembered until the catalogue changes. They hold
+ * only ids: prices and stock are read afresh for each reply. Call `refresh` first.
  */
 export function createRecommender(ctx) {
   const answers = new LRUCache({ max: 2000, ttl: REMEMBER_MS });
-  ctx.db.subscribe(SHELVES_CHANGED, () => answers.clear());
+  let [index, revision, restsUntil] = [null, null, 0];
+  const forget = () => {
+    answers.clear();
+    restsUntil = 0;
+  };
+  ctx.db.subscribe('catalogueChanged', forget);
+  ctx.db.subscribe(SALES_COUNTED, forget);
 
   function remember(key, load) {
     let answer = answers.get(key);
@@ -25,25 +35,31 @@ export function createRecommender(ctx) {
     return answer;
   }
 
-  const shelves = grocery =>
-    remember(`shelves ${grocery}`, () => listShelves(ctx.replica, { grocery }));
+  const store = grocery =>
+    remember(`store ${grocery}`, () =>
+      arrangeStore(ctx, listShelves(index, { grocery }), grocery),
+    );
 
   return {
-    store: grocery =>
-      remember(`store ${grocery}`, async () =>
-        arrangeStore(await shelves(grocery), grocery),
-      ),
-    bestIn: (category, grocery) =>
-      remember(`best ${grocery} ${category}`, async () =>
-        bestOf(
-          (await shelves(grocery)).filter(shelf => shelf.category === category),
-        ),
-      ),
+    async refresh() {
+      index = await searchEngineOf(ctx).currentIndex();
+      if (index.revision !== revision && performance.now() >= restsUntil) {
+        answers.clear();
+        revision = index.revision;
+        restsUntil = performance.now() + restMsFor(index);
+      }
+    },
+    store,
+    bestIn: async (category, grocery) =>
+      (await store(grocery)).categories.find(({ name }) => name === category)
+        ?.best ?? [],
     trending: grocery =>
       remember(`trending ${grocery} ${firstTrendingDay(ctx)}`, () =>
         listTrending(ctx.replica, { grocery }),
       ),
-    similarTo: groupId =>
-      remember(`similar ${groupId}`, () => findSimilar(ctx.replica, groupId)),
+    similarTo: productId =>
+      remember(`similar ${productId}`, async () =>
+        findSimilar(index, productId),
+      ),
   };
 }

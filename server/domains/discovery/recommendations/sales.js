@@ -1,5 +1,7 @@
 import { addDays, istDay } from '../../../../rules/time.js';
 
+export const SALES_COUNTED = 'salesCounted';
+
 const TRENDING_DAYS = 7;
 const TRENDING_ITEMS = 50;
 const PARTNERS = 12;

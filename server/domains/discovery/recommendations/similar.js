@@ -1,47 +1,67 @@
-const CANDIDATES = 40;
+import { docOf, highestOf } from '../search/index.js';
 
-const wordsOf = ({ title }) =>
-  new Set(title.toLowerCase().match(/[\p{L}\p{M}]{2,}/gu));
+const CANDIDATES = 80;
+const SIMILAR_ITEMS = 40;
 
 function sharedShare(words, otherWords) {
   const shared = [...words].filter(word => otherWords.has(word)).length;
   return shared && shared / (words.size + otherWords.size - shared);
 }
 
-function rankByLikeness(item, candidates) {
-  const words = wordsOf(item);
-  const isShelved = item.category !== '' || item.subcategory !== '';
-  return candidates
-    .map(other => ({
-      groupId: other.groupId,
-      wording:
-        2 * sharedShare(words, wordsOf(other)) +
-        Number(other.peerKey === item.peerKey),
-      price:
-        Math.min(item.priceP, other.priceP) /
-        Math.max(item.priceP, other.priceP),
-    }))
-    .filter(({ wording }) => isShelved || wording > 0)
-    .sort((a, b) => b.wording - a.wording + (b.price - a.price) / 2)
-    .slice(0, CANDIDATES)
-    .map(({ groupId }) => ({ groupId }));
+/** One variant in stock from each of the other groups in the list. */
+function othersIn(index, item, postings, isAlike) {
+  const docs = [];
+  for (const entry of postings?.read(index) ?? []) {
+    const doc = docOf(entry);
+    const group = index.group[doc];
+    if (
+      isAlike(doc) &&
+      index.isInStock[doc] &&
+      group !== index.group[item] &&
+      group !== index.group[docs.at(-1)]
+    ) {
+      docs.push(doc);
+    }
+  }
+  return docs;
 }
 
-/** The same kind of thing at the nearest prices, and the best of the same shelf, the most alike first. */
-export async function findSimilar({ db }, groupId) {
-  const items = await db.many`
-    select near.group_id, near.peer_key, near.title, near.price_p, near.category, near.subcategory
-    from shelf_items item, lateral (
-      select item.*
-      union (select * from shelf_items where peer_key = item.peer_key and price_p >= item.price_p
-        order by price_p limit ${CANDIDATES})
-      union (select * from shelf_items where peer_key = item.peer_key and price_p < item.price_p
-        order by price_p desc limit ${CANDIDATES})
-      union (select * from shelf_items
-        where is_grocery = item.is_grocery and category = item.category and subcategory = item.subcategory
-        order by merit desc, group_id limit ${CANDIDATES})) near
-    where item.group_id = ${groupId} and (near.merit > 0 or near.group_id = item.group_id)
-    order by near.group_id = item.group_id desc, near.merit desc, near.group_id`;
-  const [item, ...candidates] = items;
-  return item ? rankByLikeness(item, candidates) : [];
+/** The same kind of thing at the nearest prices, and the best of the same leaf category, the most alike first. */
+export function findSimilar(index, productId) {
+  const item = index.ids.find(productId);
+  if (item < 0) {
+    return [];
+  }
+  const { kind, leafCategory, priceP, facetValues } = index;
+  const isSameKind = doc => kind[doc] === kind[item];
+  const nearnessInPrice = doc =>
+    Math.min(priceP[doc], priceP[item]) / Math.max(priceP[doc], priceP[item]);
+  const category = facetValues.categoryOf(facetValues.byId[leafCategory[item]]);
+  const ofItsKind = othersIn(
+    index,
+    item,
+    index.vocabulary.byId[kind[item]],
+    isSameKind,
+  );
+  const besideIt = othersIn(
+    index,
+    item,
+    category?.postings,
+    doc => leafCategory[doc] === leafCategory[item],
+  );
+  const candidates = new Set([
+    ...highestOf(index, ofItsKind, CANDIDATES, nearnessInPrice),
+    ...highestOf(index, besideIt, CANDIDATES, doc => index.staticRank[doc]),
+  ]);
+  const wordsOf = doc =>
+    new Set(index.titleOf(doc).filter(({ text }) => /^\D./.test(text)));
+  const words = wordsOf(item);
+  const likeness = doc =>
+    2 * sharedShare(words, wordsOf(doc)) +
+    isSameKind(doc) +
+    (leafCategory[doc] === leafCategory[item]) +
+    nearnessInPrice(doc) / 2;
+  return highestOf(index, [...candidates], SIMILAR_ITEMS, likeness).map(
+    doc => ({ groupId: index.groupIds.at(doc) }),
+  );
 }

@@ -52,14 +52,20 @@ export async function picksFor(ctx, recommender, history) {
     ctx,
     interests.map(({ groupId }) => groupId),
   );
-  const listsFor = async ({ groupId, category, isGrocery, weight }) => [
+  const listsFor = async ({
+    productId,
+    groupId,
+    category,
+    isGrocery,
+    weight,
+  }) => [
     {
       weight: weight * PULL.boughtWith,
       items: partners.filter(({ withGroupId }) => withGroupId === groupId),
     },
     {
       weight: weight * PULL.similar,
-      items: await recommender.similarTo(groupId),
+      items: await recommender.similarTo(productId),
     },
     {
       weight: weight * PULL.sameCategory,

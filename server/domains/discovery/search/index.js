@@ -1,8 +1,16 @@
-import { searchProducts } from './search.js';
-import { keepVocabulary } from './vocabulary.js';
+import { engineOf } from './engine.js';
 
-/** Gives `find(q)`: the first page of Products for those words, priced for no shopper. */
-export function createProductFinder(ctx) {
-  const withVocabulary = keepVocabulary(ctx);
-  return async q => (await withVocabulary(searchProducts, { q })).items;
-}
+export { engineOf as searchEngineOf };
+export { docOf } from './indexing/postings.js';
+export { highestOf } from './results/ordering.js';
+export {
+  DAYS_KEPT as SEARCH_DAYS_KEPT,
+  listSearches,
+} from './staff/searchCounts.js';
+export { listSynonyms, removeSynonym, saveSynonym } from './staff/synonyms.js';
+
+/** Gives `find(q)`: the first page of Products on sale for those words, priced for no shopper. */
+export const createProductFinder = ctx => async q => {
+  const { items } = await engineOf(ctx).search({ q });
+  return items.map(item => JSON.parse(item));
+};

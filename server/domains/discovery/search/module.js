@@ -1,17 +1,22 @@
+import { DAY_S } from '../../../../rules/time.js';
 import { defineModule } from '../../../platform/defineModule.js';
-import { wholeNumber } from '../../../platform/settings.js';
-import { indexProducts } from './indexing.js';
+import { indexSavedProducts, startEngine } from './engine.js';
+import { deleteOrphanedDocuments } from './indexing/documents.js';
 import { routes } from './routes.js';
+import { forgetOldSearches } from './staff/searchCounts.js';
+import { SYNONYMS_CHANGED } from './staff/synonyms.js';
+
+async function tidy(ctx) {
+  await forgetOldSearches(ctx);
+  await deleteOrphanedDocuments(ctx);
+}
 
 export default defineModule({
-  tables: [
-    'search_entries',
-    'search_words',
-    'search_shelves',
-    'search_edition',
-    'search_count_changes',
-  ],
-  settings: { SEARCH_EXACT_COUNTS_UP_TO: wholeNumber({ default: 25_000 }) },
+  tables: ['search_documents', 'search_synonyms', 'search_counts'],
+  start: (ctx, { api }) => (api ? startEngine(ctx) : undefined),
   routes,
-  on: { productsChanged: indexProducts },
+  jobs: { 'search.tidy': tidy },
+  schedules: { 'search.tidy': DAY_S },
+  events: [SYNONYMS_CHANGED],
+  on: { productsSaved: indexSavedProducts },
 });

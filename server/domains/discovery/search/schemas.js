@@ -12,13 +12,15 @@ import {
   text,
 } from '../../../platform/schemas.js';
 import { productFields } from '../../catalogue/index.js';
-import { MIN_RATINGS } from './facets.js';
-import { MAX_BRANDS } from './results.js';
+import { MIN_RATINGS } from './results/counting.js';
+import { SORT_KEYS } from './results/ordering.js';
 
 const MAX_PAGE = 100_000;
+const MAX_CHOSEN = 40;
 
 const q = text(200, 0);
 const name = text(200, 0);
+const brand = array(name, MAX_CHOSEN);
 const priceP = integer(0, MAX_AMOUNT_P);
 
 export const searchQuery = object(
@@ -26,15 +28,22 @@ export const searchQuery = object(
   {
     q,
     category: name,
-    brand: array(name, MAX_BRANDS),
+    subcategory: name,
+    brand,
+    brandLike: name,
+    attribute: array(
+      { allOf: [text(401), { type: 'string', pattern: '^[^:]+:.' }] },
+      MAX_CHOSEN,
+    ),
     grocery: boolean,
     minPriceP: priceP,
     maxPriceP: priceP,
     minRating: { type: 'integer', enum: MIN_RATINGS },
+    minDiscount: integer(1, 99),
     inStock: boolean,
     primeEligible: boolean,
     exact: boolean,
-    sort: enumOf(['relevance', 'priceAsc', 'priceDesc', 'rating']),
+    sort: enumOf(Object.keys(SORT_KEYS)),
     page: integer(1, MAX_PAGE),
   },
 );
@@ -54,19 +63,33 @@ export const searchResults = object({
     categories: namedCounts,
     subcategories: namedCounts,
     brands: namedCounts,
+    brandCount: count,
+    attributes: array(object({ name: string, values: namedCounts })),
     prices: array(
       object({ minPriceP: count, maxPriceP: nullable(count), count }),
     ),
     ratings: array(object({ minRating: count, count })),
+    discounts: array(object({ minDiscount: count, count })),
     inStock: count,
     primeEligible: count,
   }),
   correctedTo: nullable(string),
+  guesses: array(
+    object({
+      typed: string,
+      meant: string,
+      kind: enumOf(['spelling', 'completion', 'sound']),
+    }),
+  ),
+  missingWords: array(string),
   priceInWords: object({}, { minPriceP: count, maxPriceP: count }),
   closestFrom: nullable(count),
   broader: array(suggestion),
 });
 
-export const suggestionsQuery = object({}, { q, grocery: boolean });
+export const suggestionsQuery = object(
+  {},
+  { q, grocery: boolean, category: name, subcategory: name, brand },
+);
 
 export const suggestions = listOf(suggestion);

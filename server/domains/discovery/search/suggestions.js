@@ -1,166 +1,156 @@
-import { sql } from '../../../platform/database/index.js';
-import { entriesMatching } from './matches.js';
-import { filterTags } from './plan.js';
-import { asShown, understand } from './query.js';
-import { strictly } from './ranking.js';
-import { IS_SAMPLED, isLarge } from './sample.js';
-import { allOf, phrase } from './terms.js';
-import { readTitle } from './text/titles.js';
+import { FACET } from './indexing/facetValues.js';
+import {
+  docOf,
+  intersection,
+  NO_POSTINGS,
+  ROLE,
+  roleOf,
+} from './indexing/postings.js';
+import { completionsOf, listedCompletionsOf } from './query/guesses.js';
+import { understand, written } from './query/understand.js';
+import {
+  categoryNamed,
+  filtersOf,
+  PASSES,
+  verdictOn,
+} from './results/filters.js';
+import { typeNamed } from './text/productTypes.js';
+import { isIndic } from './text/sounds.js';
 import { isUnit } from './text/units.js';
-import { isNumber, termsOf, wordsOf } from './text/words.js';
+import { isNumber } from './text/words.js';
 
 const MAX_SUGGESTIONS = 8;
-const MAX_ENDINGS = 5;
-const TITLES_FOR_EACH = sql.lit(16);
+const SAMPLE_SIZE = 40;
+const MAX_LOOKED_AT = 20_000;
 
-/** A few products for each query, and how many it has, counting no further than 200. */
-async function sampleProducts(ctx, vocabulary, queries) {
-  const parts = isLarge(ctx, vocabulary)
-    ? [IS_SAMPLED, sql`not ${IS_SAMPLED}`]
-    : [sql`true`];
-  const matchesIn = part =>
-    sql`select e.* from ${entriesMatching(sql`array[wanted.query]`, part)}`;
-  const matches = sql.join(parts.map(matchesIn), sql` union all `);
-  const rows = await ctx.db.many`
-    select edition, sample.* from search_edition left join (
-      select wanted.place, few.products, p.*
-      from unnest((select ${queries}::tsquery[])) with ordinality as wanted (query, place),
-      lateral (
-        select product_id, count(*) over () as products from (
-          select distinct on (group_id) product_id, standing, group_id
-          from (${matches} limit 200) first) groups
-        order by standing desc, group_id limit ${TITLES_FOR_EACH}) few,
-      lateral (select title, brand, category, subcategory from products where id = few.product_id offset 0) p
-    ) sample on true`;
-  vocabulary.sawEdition(rows[0].edition);
-  return rows.filter(row => row.place);
+/** Some documents from all along the list, each with its share of the list's votes. */
+function sampleOf(postings, filters) {
+  const docs = [];
+  const stride = Math.ceil(postings.length / MAX_LOOKED_AT);
+  for (let at = 0; at < postings.length; at += stride) {
+    if (
+      roleOf(postings[at]) !== ROLE.description &&
+      verdictOn(filters, docOf(postings[at])) === PASSES
+    ) {
+      docs.push(docOf(postings[at]));
+    }
+  }
+  const sample = docs.filter(
+    (_, at) => at % Math.ceil(docs.length / SAMPLE_SIZE) === 0,
+  );
+  return sample.map(doc => ({
+    doc,
+    votes: Math.sqrt(docs.length * stride) / sample.length,
+  }));
 }
 
-const asQuery = words => ({
-  text: words.map(asShown).join(' '),
-  kind: 'query',
-  terms: words.map(({ term }) => term),
-  weight: 1,
-});
+const isWord = term =>
+  term?.text.length > 2 && !isNumber(term.text) && !isUnit(term.text);
 
-/** How one product's title would finish the query, whose last word is read as `ending`. */
-function phrasesFrom(product, earlier, ending) {
-  const { name, thing, details } = readTitle(product.title);
-  const inTitle = [...name, ...details];
-  const asWritten = wanted => {
-    const isIt = ({ term }) => term === wanted;
-    return (
-      inTitle.find(isIt) ??
-      wordsOf(`${product.brand} ${product.subcategory}`).find(isIt)
-    );
-  };
-  const last = ending.split(' ').map(asWritten);
-  if (last.includes(undefined)) {
-    return [];
+/** How one product's title would go on from the term at `at`: by the next word, or to what the product is. */
+function phrasesAt(title, at, kind) {
+  const [before, last, after] = [title[at - 1], title[at], title[at + 1]];
+  const kindAt = title.findLastIndex(({ text }) =>
+    kind?.text.split(' ').includes(text),
+  );
+  const isModelNumber = /^\d+$/.test(after?.text) && at !== kindAt;
+  if (isNumber(last.text)) {
+    return [[last]];
   }
-  const typed = [...earlier, ...last];
-  const next = inTitle[inTitle.indexOf(last.at(-1)) + 1];
-  if (isNumber(ending) && isUnit(next?.term)) {
-    return [asQuery([...typed, next])];
-  }
-  const isNew = word =>
-    word &&
-    !typed.some(({ term, readings = [term] }) => readings.includes(word.term));
-  const isWord = word =>
-    isNew(word) &&
-    word.term.length > 2 &&
-    !isNumber(word.term) &&
-    !isUnit(word.term);
-  const at = name.indexOf(last.at(-1));
-  const [before, after] = [name[at - last.length], at >= 0 && name[at + 1]];
-  const isModelNumber =
-    isNew(after) && isNumber(after.term) && !isUnit(name[at + 2]?.term);
   return [
-    typed,
-    (isWord(after) || isModelNumber) && [...typed, after],
-    isNew(thing) &&
-      thing !== after &&
-      at < name.indexOf(thing) &&
-      (at >= 0 || termsOf(product.brand).includes(ending)) && [...typed, thing],
-    name[at] === thing && isWord(before) && [...earlier, before, ...last],
-  ]
-    .filter(Boolean)
-    .map(asQuery);
+    [last],
+    ((isWord(after) && at !== kindAt) || isModelNumber) && [last, after],
+    at < kindAt - 1 && !kind.text.includes(last.text) && [last, kind],
+    (at === kindAt || typeNamed(last.text)) && isWord(before) && [before, last],
+  ].filter(Boolean);
 }
 
 /** The product's brand and categories, where the whole query is part of their name. */
-function namesFrom(product, earlier, ending) {
-  const isNamedBy = terms =>
-    terms.includes(ending) &&
-    earlier.every(({ readings }) =>
-      readings.some(term => terms.includes(term)),
-    );
-  return [
-    { text: product.brand, kind: 'brand' },
-    { text: product.subcategory, kind: 'category' },
-    { text: product.category, kind: 'category' },
-  ].flatMap(name => {
-    const terms = termsOf(name.text);
-    return isNamedBy(terms)
-      ? { ...name, terms, weight: (earlier.length + 1) / terms.length }
-      : [];
-  });
+const namesOf = (index, doc, earlier, isEnding) =>
+  index
+    .valuesOf(doc)
+    .filter(
+      ({ terms }) =>
+        terms?.some(isEnding) &&
+        earlier.every(({ expansions }) =>
+          expansions.some(term => terms.includes(term)),
+        ),
+    )
+    .filter(({ facet, postings }) => postings || facet === FACET.brand)
+    .map(({ name, facet, terms }) => ({
+      key: terms.join(' '),
+      text: name,
+      kind: facet === FACET.brand ? 'brand' : 'category',
+      weight: ((earlier.length + 1) / terms.length) ** 2,
+    }));
+
+function queriesOf(index, doc, earlier, isEnding) {
+  const title = index.titleOf(doc);
+  const at = title.findIndex(({ text }) => isEnding(text));
+  const isNew = ({ text }) =>
+    !earlier.some(({ expansions }) => expansions.includes(text));
+  const typed = earlier.map(({ guess, term, word }) =>
+    guess ? written(index, term) : word,
+  );
+  return (
+    at < 0 ? [] : phrasesAt(title, at, index.vocabulary.byId[index.kind[doc]])
+  )
+    .filter(terms => terms.every(isNew))
+    .map(terms => terms.map(({ text }) => text).join(' '))
+    .map(ending => ({
+      key: [...earlier.map(({ term }) => term), ending].join(' '),
+      text: [...typed, written(index, ending)].join(' '),
+      kind: 'query',
+      weight: 1,
+    }));
 }
 
-const canEnd = term => isNumber(term) || (term.length > 1 && !isUnit(term));
+/** Ways to finish a query, by the votes of the products that it would find within the request's filters. */
+export function suggest(index, request, staffSynonyms) {
+  const { words } = understand(index, request, staffSynonyms);
+  if (words.length === 0) {
+    return [];
+  }
+  const [earlier, last] = [words.slice(0, -1), words.at(-1)];
+  const filters = filtersOf(index, request, { priceInWords: {} });
+  const scope = request.category
+    ? [
+        categoryNamed(index, request.category)?.postings.read(index) ??
+          NO_POSTINGS,
+      ]
+    : [];
+  const context = [...earlier.map(({ postings }) => postings), ...scope].reduce(
+    (shared, list) => (shared ? intersection(shared, list) : list),
+    null,
+  );
 
-function mostVoted(ballots) {
+  const endings = new Set([
+    ...last.expansions,
+    ...completionsOf(index, last.word),
+    ...(isIndic(last.word) ? listedCompletionsOf(index, last.word) : []),
+  ]);
+  const lists = [...endings].map(ending => index.postingsOf(ending));
+  // The context alone turns up endings that are common only there: `samsung g`.
+  const sampled = context
+    ? [...lists.map(list => intersection(list, context)), context]
+    : lists;
+  const isEnding = term =>
+    (endings.has(term) || term.startsWith(last.word)) &&
+    (isNumber(term) || (term.length > 1 && !isUnit(term)));
+
   const offers = new Map();
-  for (const ballot of ballots) {
-    const key = ballot.terms.join(' ');
-    const known = offers.get(key);
-    offers.set(
-      key,
-      known ? { ...known, votes: known.votes + ballot.votes } : ballot,
-    );
+  for (const { doc, votes } of sampled.flatMap(list =>
+    sampleOf(list, filters),
+  )) {
+    for (const offer of [namesOf, queriesOf].flatMap(from =>
+      from(index, doc, earlier, isEnding),
+    )) {
+      const known = offers.get(offer.key) ?? { ...offer, votes: 0 };
+      known.votes += votes * offer.weight;
+      offers.set(offer.key, known);
+    }
   }
   return [...offers.values()]
     .sort((a, b) => b.votes - a.votes)
     .slice(0, MAX_SUGGESTIONS);
-}
-
-/** Ways to finish a query, drawn from the products that it would find. */
-export async function suggest(ctx, vocabulary, request) {
-  const { words } = await understand(ctx, vocabulary, request);
-  if (words.length === 0) {
-    return [];
-  }
-  const earlier = words.slice(0, -1);
-  const last = words.at(-1);
-  const endings = [...new Set([...last.readings, ...last.completions])]
-    .filter(canEnd)
-    .slice(0, MAX_ENDINGS);
-  const context = [
-    ...earlier.map(word => strictly(word)),
-    ...filterTags(request),
-  ];
-  // The earlier words alone turn up endings that are common only beside them: `samsung g`.
-  const queries = endings.map(ending => allOf([...context, phrase(ending)]));
-  const products = await sampleProducts(
-    ctx,
-    vocabulary,
-    earlier.length > 0 ? [...queries, allOf(context)] : queries,
-  );
-  const startsAsTyped = term => term.startsWith(last.term);
-
-  return mostVoted(
-    products.flatMap(product => {
-      const ending =
-        endings[product.place - 1] ??
-        termsOf(product.title).filter(canEnd).find(startsAsTyped);
-      if (!ending || earlier.some(({ term }) => term === ending)) {
-        return [];
-      }
-      const votes =
-        Math.log(product.products + 1) * (startsAsTyped(ending) ? 2 : 1);
-      return [namesFrom, phrasesFrom]
-        .flatMap(from => from(product, earlier, ending))
-        .map(offer => ({ ...offer, votes: votes * offer.weight }));
-    }),
-  );
 }

@@ -1,3 +1,5 @@
+import { readLines } from './wordLists.js';
+
 // The first rule that fits is used. A term need not be a real word, only the same for both
 // forms: `hoodie` and `hoodies` are both `hoody`.
 const SINGULAR_RULES = [
@@ -10,12 +12,24 @@ const SINGULAR_RULES = [
   [/(.[^s])s$/, '$1'],
 ];
 
-export function singular(word) {
+function singular(word) {
   if (!word.endsWith('s') && !word.endsWith('e')) {
     return word;
   }
   const rule = SINGULAR_RULES.find(([ending]) => ending.test(word));
   return rule ? word.replace(...rule) : word;
+}
+
+const SPELLINGS = new Map(
+  readLines('spellings.txt')
+    .map(line => line.split(', ').map(singular))
+    .flatMap(forms => forms.map(form => [form, forms[0]])),
+);
+
+/** The term under which a lower-case word is indexed. */
+export function stem(word) {
+  const one = singular(word);
+  return SPELLINGS.get(one) ?? one;
 }
 
 /** Spellings that may be other forms of a term: `print`, `printed`, `printing`, `printer`. */
@@ -31,14 +45,11 @@ export function relatedForms(term) {
   return [...new Set(forms)].filter(form => form !== term);
 }
 
-/** Every way to read a word as two: `t shirt`, `ts hirt` and so on. */
-export function halvesOf(word) {
-  const letters = [...word];
-  return letters
-    .slice(1)
-    .map((_, at) =>
-      [letters.slice(0, at + 1), letters.slice(at + 1)]
-        .map(half => singular(half.join('')))
-        .join(' '),
-    );
+/** Every way to read a word as two: `air fryer`, `airf ryer` and so on. */
+export function halvesOf(word, shortest) {
+  const halves = [];
+  for (let cut = shortest; cut <= word.length - shortest; cut++) {
+    halves.push([stem(word.slice(0, cut)), stem(word.slice(cut))]);
+  }
+  return halves;
 }

@@ -1,6 +1,6 @@
 import { paiseFromDecimal } from '../../../../../rules/money.js';
 import { MAX_AMOUNT_P } from '../../../../platform/schemas.js';
-import { singular } from './inflections.js';
+import { stem } from './inflections.js';
 import { isUnit } from './units.js';
 import { fold } from './words.js';
 
@@ -73,7 +73,7 @@ function isPrice(match, mustNameMoney) {
   const leastP = namesMoney ? 1 : LEAST_BARE_PRICE_P;
   return (
     (namesMoney || !mustNameMoney) &&
-    (nextWord === 'in' || !isUnit(singular(nextWord))) &&
+    (nextWord === 'in' || !isUnit(stem(nextWord))) &&
     Object.values(limitsIn(match.groups)).every(
       priceP => priceP >= leastP && priceP <= MAX_AMOUNT_P,
     )
@@ -85,7 +85,7 @@ export function takePriceLimits(query) {
   let rest = fold(query).replace(/\s+/g, ' ');
   const limits = {};
   const phrases = [];
-  for (const { pattern, mustNameMoney } of PHRASES) {
+  for (const { pattern, mustNameMoney } of /\d/.test(rest) ? PHRASES : []) {
     const match = [...rest.matchAll(pattern)].find(candidate =>
       isPrice(candidate, mustNameMoney),
     );

@@ -1,58 +1,117 @@
-import { readWordList } from './equivalents.js';
+import { lineageOf, typeBySpecification, typeNamed } from './productTypes.js';
 import { isUnit } from './units.js';
-import { isNumber, wordsOf } from './words.js';
+import {
+  findPhrases,
+  isEnglish,
+  isNumber,
+  readPhrases,
+  termsOf,
+} from './words.js';
 
-const ACCESSORIES = new Set(readWordList('accessories.txt').flat());
-const QUALIFIERS = new Set(readWordList('qualifiers.txt').flat());
+export const COLOURS = readPhrases('colours.txt');
+const QUALIFIERS = new Set([...readPhrases('qualifiers.txt'), ...COLOURS]);
+const FLAVOURS = ['fruit', 'vegetable', 'spice', 'dry fruit'].map(typeNamed);
 
 // Neither `12,000` nor the bracket in `80 cm (32 inches) TV` ends a name.
 const END_OF_NAME =
-  /(?<=.{3})(?:\s(?:for|with|w\/|compatible|fits|by|(?<!\d\s)in|(?:pack|set) of|[-–—/])\s|\s\+\s?[a-z]{4}|[|[:]|,(?!\d{3})|\((?!\d[^)]{0,12}\) \w))/gi;
-const WHAT_IT_IS_FOR = /\s(?:for|compatible|fits)\s[^(|[]*/i;
-const MODEL_CODE = /(?<=[\s-])[a-z]*\d\S*\s*$/i;
-const OTHER_NAME = /(?<=[a-z]{3})\/[a-z]+(?: [a-z]+)?\s*$/i;
+  /(?<=.{3})(?:\s(?:for|with|without|w\/|compatible|fits|by|(?<!\d\s)in(?![ -]ear)|(?:pack|set) of|[-–—/])\s|\s\+\s?(?=[a-z]{4})|[|[:;]|,(?!\d{3})|\((?!\d[^)]{0,12}\) \w))/gi;
+const PURPOSE = /\s(?:for|compatible|fits)\s[^(|[]*/gi;
+const STARTS_AN_EXTRA = /^\s(?:for|with|w\/|compatible|fits|\+)/i;
 
-export const isAccessory = term => ACCESSORIES.has(term);
+const mayBeNoun = term =>
+  term.length > 1 &&
+  !isNumber(term) &&
+  !isUnit(term) &&
+  !QUALIFIERS.has(term) &&
+  !/...(ed|able)$/.test(term);
 
-const canNameAThing = ({ term }) =>
-  term.length > 1 && !isNumber(term) && !isUnit(term);
+const isFlavour = type => lineageOf(type).some(kind => FLAVOURS.includes(kind));
 
-/** The word of a name that says what it is. */
-export const thingIn = words =>
-  words.findLast(word => canNameAThing(word) && !QUALIFIERS.has(word.term)) ??
-  words.findLast(canNameAThing);
-
-/** `Organic - Turmeric` goes on past its dash, since a qualifier alone names nothing. */
-export function nameIn(text) {
-  for (const { index } of text.matchAll(END_OF_NAME)) {
-    const name = text.slice(0, index);
-    if (!QUALIFIERS.has(name.toLowerCase())) {
-      return name;
-    }
-  }
-  return text;
+/** The last type named, unless it only widens or flavours the one before: "cashew nuts", "face wash lemon". */
+function lastTypeIn(terms) {
+  const named = findPhrases(terms, typeNamed);
+  const uncoloured = named.filter(({ found }) => !COLOURS.has(found.term));
+  // In "mustard printed kaftan" mustard is a colour, and in "mustard seeds" the thing itself.
+  const mayBeColour = terms.some(term => /men$|...ed$/.test(term));
+  return (uncoloured.length > 0 || mayBeColour ? uncoloured : named).reduce(
+    (earlier, later) =>
+      earlier &&
+      (lineageOf(earlier.found).includes(later.found) ||
+        (isFlavour(later.found) && !isFlavour(earlier.found)))
+        ? { ...earlier, reach: later.end }
+        : { ...later, reach: later.end },
+    null,
+  );
 }
 
 /**
- * In `Spigen back cover for iPhone 13 (black)`, the name is `Spigen back cover`, its last word
- * is the thing itself, and `iPhone 13` is only what it is for. `Salt/Uppu` names two `things`.
+ * What a name says that the thing is. `at` is the place of its head noun, and `type` its product
+ * type. A type that another noun follows, as in "mug magic", is only `possible`.
  */
-export function readTitle(title) {
-  const written = nameIn(title);
-  const name = wordsOf(written);
-  const thingBefore = ending =>
-    thingIn(name.slice(0, name.length - wordsOf(ending?.[0]).length));
-  const thing = thingBefore(MODEL_CODE.exec(written));
-  const otherName = written.includes('/') && OTHER_NAME.exec(written);
-  const rest = title.slice(written.length);
-  const purpose = WHAT_IT_IS_FOR.exec(rest)?.[0] ?? '';
+export function headOf(terms) {
+  const named = lastTypeIn(terms);
+  const lastNoun = terms.findLastIndex(mayBeNoun);
+  if (!named) {
+    return {
+      at:
+        lastNoun >= 0 ? lastNoun : terms.findLastIndex(term => !isNumber(term)),
+    };
+  }
+  const following = terms.slice(named.reach).filter(mayBeNoun);
+  if (following.some(term => /...[eo]r$/.test(term))) {
+    return { at: lastNoun };
+  }
+  return following.some(isEnglish)
+    ? { at: lastNoun, possible: named.found }
+    : { at: named.end - 1, type: named.found };
+}
+
+/** A text in parts, each after the first starting with what set it off. */
+export function partsOf(text) {
+  const cuts = [
+    0,
+    ...[...text.matchAll(END_OF_NAME)].map(({ index }) => index),
+  ];
+  return cuts.map((cut, at) => text.slice(cut, cuts[at + 1]));
+}
+
+function withoutBrand(terms, brand) {
+  const start = terms.findIndex((_, at) =>
+    brand.every((term, step) => terms[at + step] === term),
+  );
+  return start < 0 ? terms : terms.toSpliced(start, brand.length);
+}
+
+/**
+ * In "Spigen back cover for iPhone 13 (black)", the `name` is "back cover", its `head` noun and its
+ * `type` are cover, "iPhone 13" is its `purpose`, and "black" a detail. All are terms.
+ */
+export function readTitle(title, brand = [], negated = []) {
+  const statedIn = text =>
+    termsOf(text).filter(term => !negated.includes(term));
+  const [first, ...later] = partsOf(title);
+  const rest = later.join('');
+  let name = withoutBrand(statedIn(first), brand);
+  let { at, type, possible } = headOf(name);
+  // "Mach3 - Shaving razor" and "Pack of 2 bras" say what they are only further on.
+  for (const part of later.slice(0, 2)) {
+    if (type || possible || STARTS_AN_EXTRA.test(part)) {
+      break;
+    }
+    const terms = statedIn(part);
+    const further = headOf(terms);
+    if (!name.some(mayBeNoun) || (further.type && !isFlavour(further.type))) {
+      ({ type, possible } = further);
+      at = name.length + further.at;
+      name = [...name, ...terms];
+    }
+  }
   return {
     name,
-    thing,
-    things: [...new Set([thing, otherName && thingBefore(otherName)])].filter(
-      Boolean,
-    ),
-    details: wordsOf(rest.replace(purpose, ' ')),
-    purpose: wordsOf(purpose),
+    head: name[at],
+    type: type ?? typeBySpecification(title),
+    possible,
+    details: termsOf(rest.replace(PURPOSE, ' ')),
+    purpose: termsOf(rest.match(PURPOSE)?.join(' ')),
   };
 }

@@ -73,20 +73,29 @@ function inUsualUnit(amount, unit) {
   return [amount, unit];
 }
 
-/** Gives `1000 gms`, `ek kilo` and `1 kg` the same terms. */
-export function normaliseQuantities(words) {
-  for (let at = 1; at < words.length; at++) {
-    const [amount, unit] = [words[at - 1], words[at]];
-    if (THOUSANDTH.has(UNITS.get(unit.term))) {
-      amount.term = AMOUNTS_IN_WORDS.get(amount.word) ?? amount.term;
-    }
-    if (UNITS.has(unit.term) && /^\d/.test(amount.term)) {
-      unit.term = UNITS.get(unit.term);
-      if (/^[\d.]{1,9}$/.test(amount.term)) {
-        const usual = inUsualUnit(Number(amount.term), unit.term);
-        [amount.term, unit.term] = usual.map(String);
-      }
-    }
+function quantityOf(amount, unitWord) {
+  const unit = UNITS.get(unitWord.term);
+  const digits =
+    (THOUSANDTH.has(unit) && AMOUNTS_IN_WORDS.get(amount.word)) || amount.term;
+  if (!unit || amount.parts || !/^\d/.test(digits)) {
+    return null;
   }
-  return words;
+  const parts = /^[\d.]{1,9}$/.test(digits)
+    ? inUsualUnit(Number(digits), unit).map(String)
+    : [digits, unit];
+  const term = parts.join(' ');
+  return { word: `${amount.word} ${unitWord.word}`, term, parts };
+}
+
+/** Makes one word of `1000 gms`, `ek kilo` or `1 kg`, whose term is `1 kg` and whose `parts` are `1` and `kg`. */
+export function joinQuantities(words) {
+  const joined = [];
+  for (const word of words) {
+    const quantity = joined.length > 0 && quantityOf(joined.at(-1), word);
+    if (quantity) {
+      joined.pop();
+    }
+    joined.push(quantity || word);
+  }
+  return joined;
 }

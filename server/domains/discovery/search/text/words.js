@@ -1,62 +1,95 @@
 import { cleanTyped } from '../../../../../rules/typedInput.js';
-import { singular } from './inflections.js';
-import { normaliseQuantities } from './units.js';
+import { stem } from './inflections.js';
+import { joinQuantities } from './units.js';
+import { filesIn, lazily, readLines } from './wordLists.js';
 
-const MAX_WORD_LENGTH = 30;
-const WORD = new RegExp(
-  `\\d{1,${MAX_WORD_LENGTH}}(?:[./]\\d{1,4})?|\\p{L}[\\p{L}\\p{M}]{0,${MAX_WORD_LENGTH}}`,
-  'gu',
-);
+const WORD =
+  /\d{1,30}(?:[./]\d{1,4})?|\bc\+\+|\b[cf]#|\p{L}[\p{L}\p{M}]{0,30}/gu;
 const BETWEEN_DIMENSIONS =
   /x(?= ?\d)(?<=\d ?(?:in|inch|ft|feet|cm|mm)?\.? *[dhlw]? ?x)/g;
-const BARCODE_PADDING = /\b0+(?=\d{10,13}\b)/g;
-const PLAIN_ASCII = /^[ -~]*$/;
 
-const FILLERS = new Set(
+const STOP_WORDS = new Set(
   `an and at by for from in of on or the to with
    aur chahiye ka ke ki ko liye wala wale wali
-   और का की के को चाहिए में लिए वाला वाली वाले`.split(/\s+/),
+   और का की के को चाहिए में लिए वाला वाली वाले साठी কোন জন্য માટે కోసం`.split(/\s+/),
 );
+
+const ACCENTS_AND_NUKTAS = /[\u0300-\u036f]|\u093c|\u09bc|\u0abc|\u0cbc/g;
+
+// Malayalam writes these closing consonants either as one letter, or as two and a joiner.
+const CHILLUS = { ൺ: 'ണ്', ൻ: 'ന്', ർ: 'ര്', ൽ: 'ല്', ൾ: 'ള്', ൿ: 'ക്' };
 
 const withoutMarks = text =>
   cleanTyped(text.replace(/[™®©℠]/g, ' ').replace(/[´‘’ʼ]/g, "'"))
     .replace(/[¼-¾]/g, ' $&')
     .replace(/[“”″]/g, '"')
     .normalize('NFKD')
-    .replace(/[\u0300-\u036f]|\u093c|\ufe0f/g, '')
+    .replace(ACCENTS_AND_NUKTAS, '')
+    .normalize('NFC')
     .replace(/\u0901|[नम]्(?=[क-धप-भस])/g, '\u0902')
+    .replace(/[ൺ-ൿ]/g, letter => CHILLUS[letter])
     .replace(/⁄/g, '/');
 
-/** Lower case, without accents, and with one spelling for Devanagari's dots and nasals. */
+/** Lower case, without accents, and with one spelling for the dots and nasals of Indian scripts. */
 export const fold = text =>
-  (PLAIN_ASCII.test(text) ? text : withoutMarks(text)).toLowerCase();
+  (/^[ -~]*$/.test(text) ? text : withoutMarks(text)).toLowerCase();
 
 export const isNumber = term => term.charCodeAt(0) <= 57;
 
-export const isBarcode = term => /^\d{7}/.test(term);
-
 const spelledOut = text =>
   fold(text)
-    .replace(BARCODE_PADDING, '')
-    .replace(/(?<=\d),(?=(\d\d,)*\d{3}(?!\d))/g, '')
+    .replace(/(?<=\d),(?=(\d\d,){0,9}\d{3}(?!\d))/g, '')
     .replace(/(?<=\d)(?:"|'')/g, ' inch ')
     .replace(/(?<=\d)'(?!s)/g, ' feet ')
+    .replace(/(?<=\w)\+(?![\w+])/g, ' plus ')
     .replace(/['`]/g, '')
     .replace(BETWEEN_DIMENSIONS, ' ')
     .replace(/\bt(?:ee)?[- ]+(?=shirt)/g, 't');
 
 /**
  * The words of a title or a query as `{word, term}`: as written, and as indexed. Letters and
- * digits are separate words, so `5kg` and `5 kg` read alike.
+ * digits are separate words, so `iphone13` and `iphone 13` read alike.
  */
 export function wordsOf(text) {
   const written = (text && spelledOut(text).match(WORD)) || [];
-  const words = written.map(word => ({ word, term: singular(word) }));
-  const telling = normaliseQuantities(words).filter(
-    ({ term }) => !FILLERS.has(term),
+  const words = joinQuantities(
+    written.map(word => ({ word, term: stem(word) })),
   );
+  const telling = words.filter(({ term }) => !STOP_WORDS.has(term));
   // On its own, `on` is more likely the start of `onion`.
   return telling.length > 0 ? telling : words;
 }
 
 export const termsOf = text => wordsOf(text).map(({ term }) => term);
+
+/** A phrase is terms with spaces between them. */
+export const phraseOf = text => termsOf(text).join(' ');
+
+export const phrasesIn = list => list.split(',').map(phraseOf).filter(Boolean);
+
+export const readPhrases = file => new Set(readLines(file).flatMap(phrasesIn));
+
+export const LONGEST_PHRASE = 4;
+
+/** The longest runs of `terms` for which `lookUp(phrase)` gives something, as `{start, end, found}`. */
+export function findPhrases(terms, lookUp, shortest = 1) {
+  const runs = [];
+  for (let start = 0; start < terms.length; start++) {
+    const furthest = Math.min(start + LONGEST_PHRASE, terms.length);
+    for (let end = furthest; end >= start + shortest; end--) {
+      const found = lookUp(terms.slice(start, end).join(' '));
+      if (found) {
+        runs.push({ start, end, found });
+        start = end - 1;
+        break;
+      }
+    }
+  }
+  return runs;
+}
+
+const englishTerms = lazily(
+  () => new Set(filesIn('english').flatMap(readLines).map(stem)),
+);
+
+export const isEnglish = term => englishTerms().has(term);

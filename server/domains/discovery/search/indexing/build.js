@@ -1,0 +1,60 @@
+import { readOffersAfter } from './catalogueReads.js';
+import {
+  analyseGroups,
+  BATCH_ROWS,
+  inTurns,
+  pagesOf,
+  storedDocuments,
+} from './documents.js';
+import { setOffer } from './offers.js';
+import { SearchIndex } from './searchIndex.js';
+
+/** Brings the index in line with these products. Only those whose text is new are analysed. */
+export async function applyOffers(ctx, index, offers) {
+  const reworded = [];
+  for (const offer of offers) {
+    const doc = index.ids.find(offer.id);
+    if (!offer.isOnSale) {
+      index.remove(doc);
+    } else if (
+      doc >= 0 &&
+      index.isListed[doc] &&
+      index.textHash[doc] === offer.textHash
+    ) {
+      setOffer(index, doc, offer);
+    } else {
+      reworded.push(offer.groupId);
+    }
+  }
+  await inTurns(
+    await analyseGroups(ctx, reworded),
+    ({ groupId, products, variants }) => {
+      const first = index.size;
+      index.addGroup(groupId, variants);
+      products.forEach((product, at) => setOffer(index, first + at, product));
+    },
+  );
+}
+
+/** Loads the stored documents, then checks them against every product. */
+export async function buildIndex(ctx, signal) {
+  const index = new SearchIndex();
+  for await (const documents of storedDocuments(ctx)) {
+    signal.throwIfAborted();
+    await inTurns(documents, ({ groupId, variants }) =>
+      index.addGroup(groupId, JSON.parse(variants) ?? []),
+    );
+  }
+  for await (const offers of pagesOf('id', after =>
+    readOffersAfter(ctx, after, BATCH_ROWS),
+  )) {
+    signal.throwIfAborted();
+    await applyOffers(ctx, index, offers);
+  }
+  for (let doc = 0; doc < index.size; doc++) {
+    if (index.priceP[doc] === 0) {
+      index.remove(doc);
+    }
+  }
+  return index;
+}

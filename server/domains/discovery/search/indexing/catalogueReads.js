@@ -1,0 +1,61 @@
+import { sql } from '../../../../platform/database/index.js';
+
+/** All that the analyser reads. */
+const TEXT = sql`p.group_id, p.sku, p.barcode, p.title, p.brand, p.category, p.subcategory,
+  p.other_categories, p.options, p.attributes, p.keywords, p.description, p.is_grocery`;
+
+export const textHash = sql`hash_record(row(${TEXT}))`;
+
+const offer = ({ clock }) => sql`
+  p.id, ${textHash} as text_hash, p.status = 'active' as is_on_sale, p.price_p, p.mrp_p,
+  p.stock > 0 as is_in_stock, p.prime_eligible, p.images <> '{}' as has_picture, p.rating,
+  p.rating_count, p.sold, date_part('epoch', p.created_at) as created_at,
+  (select json_agg(json_build_object('id', id, 'priceP', price_p,
+      'membersFrom', date_part('epoch', members_from), 'startsAt', date_part('epoch', starts_at),
+      'endsAt', date_part('epoch', ends_at)) order by ends_at)
+    from deal_listings where product_id = p.id and ends_at > ${clock.now()} and claimed < quantity) as deals`;
+
+// `offset 0` keeps each look-up on its index while an import is outgrowing the statistics.
+const listingsBy = (column, ids) => sql`
+  unnest(${ids}::uuid[]) as wanted (id),
+  lateral (select * from product_listings where ${sql.id(column)} = wanted.id offset 0) p`;
+
+export const readOffers = (ctx, ids) =>
+  ctx.db.many`select p.group_id, ${offer(ctx)} from ${listingsBy('id', ids)}`;
+
+export const readOffersAfter = (ctx, id, limit) => ctx.db.many`
+  select p.group_id, ${offer(ctx)}
+  from ${listingsBy('id', sql`array(select id from product_listings where id > ${id} order by id limit ${limit})`)}`;
+
+/** The text and the offer of each variant on sale, as a list for each group. */
+export async function readGroups(ctx, groupIds) {
+  const groups = new Map();
+  const products = await ctx.db.many`
+    select ${TEXT}, ${offer(ctx)} from ${listingsBy('group_id', groupIds)}
+    where p.status = 'active' order by p.id`;
+  products.forEach(({ groupId }) => groups.set(groupId, []));
+  products.forEach(product => groups.get(product.groupId).push(product));
+  return [...groups.values()];
+}
+
+// A snapshot says which transactions had committed. A change is new to it if its transaction
+// began later, or was still running.
+const asSnapshot = text => sql`(select ${text}::text::pg_snapshot)`;
+
+const changesAfter = snapshot => sql`(
+  (select product_id from catalogue_changes
+    where xid >= pg_snapshot_xmax(${asSnapshot(snapshot)}) and xid < pg_snapshot_xmax(pg_current_snapshot())
+    order by xid)
+  union all
+  select product_id from pg_snapshot_xip(${asSnapshot(snapshot)}) as running,
+    lateral (select product_id from catalogue_changes where xid between running and running order by xid) change)`;
+
+export const hasChangedAfter = snapshot =>
+  sql`exists ${changesAfter(snapshot)}`;
+
+/** Today's `snapshot`, taken at `atS`, and the `ids` of the products changed since the given one, run together. */
+export const readChanges = ({ db }, snapshot = null) => db.one`
+  select pg_current_snapshot()::text as snapshot, date_part('epoch', statement_timestamp()) as at_s,
+    pg_snapshot_xmax(pg_current_snapshot()) < pg_snapshot_xmax(${asSnapshot(snapshot)}) as was_rewound,
+    (select coalesce(string_agg(product_id::text, ''), '')
+      from (select distinct product_id from ${changesAfter(snapshot)} change order by 1) changed) as ids`;

@@ -1,0 +1,100 @@
+import { union } from '../indexing/postings.js';
+import { halvesOf, relatedForms, stem } from '../text/inflections.js';
+import { lineageOf, typeNamed } from '../text/productTypes.js';
+import { otherNamesOf, translationsOf } from '../text/synonyms.js';
+import { asUnit } from '../text/units.js';
+import { findPhrases, isNumber } from '../text/words.js';
+
+const distinct = items => [...new Set(items)];
+
+/** The phrase and its translations. `atta` is a type of its own, and so is not widened to all flour. */
+function meaningsOf(phrase, staffSynonyms) {
+  const type = typeNamed(phrase);
+  const wider = type ? lineageOf(type).slice(1) : [];
+  return [
+    ...(staffSynonyms.get(phrase) ?? []),
+    phrase,
+    ...translationsOf(phrase).filter(name => !wider.includes(typeNamed(name))),
+  ];
+}
+
+const withOtherNames = (index, meanings) =>
+  meanings.flatMap(meaning =>
+    index.remember(`names ${meaning}`, () =>
+      distinct([meaning, ...otherNamesOf(meaning), ...asUnit(meaning)]).filter(
+        name => index.postingsOf(name).length > 0,
+      ),
+    ),
+  );
+
+/** `air fryer` for `airfryer`, where titles write it so often enough. */
+const splitsOf = (index, { word, term }) =>
+  index.remember(`splits ${word}`, () => {
+    const own = index.postingsOf(term).length;
+    return halvesOf(isNumber(term) ? '' : word, own > 0 ? 3 : 1)
+      .map(halves => halves.join(' '))
+      .filter(phrase => index.postingsOf(phrase).length * 20 > own);
+  });
+
+const inEnglish = meanings => meanings.find(typeNamed) ?? meanings.at(-1);
+
+/** Neighbours that mean something together: `kali mirch`, `washing machine`, `blue tooth`. */
+function compoundsIn(index, words, staffSynonyms) {
+  const listed = findPhrases(
+    words.map(({ term }) => term),
+    phrase => {
+      const meanings = meaningsOf(phrase, staffSynonyms);
+      return (meanings.length > 1 || typeNamed(phrase)) && meanings;
+    },
+    2,
+  );
+  const joined = words.slice(1).flatMap((word, start) => {
+    const term = stem(words[start].word + word.word);
+    const isWord =
+      !isNumber(term) &&
+      term !== words[start].term &&
+      index.postingsOf(term).length > 0;
+    return isWord
+      ? { start, end: start + 2, found: [term], isJoined: true }
+      : [];
+  });
+  return [...listed, ...joined];
+}
+
+/**
+ * Gives each word its `expansions`, the phrases of which a product must have one, with their
+ * `postings`, and its `english`. The last word of a `compound` has that compound's expansions.
+ */
+export function expand(index, words, staffSynonyms) {
+  const compounds = compoundsIn(index, words, staffSynonyms);
+  return words.map((word, at) => {
+    const around = compounds.filter(
+      ({ start, end }) => start <= at && at < end,
+    );
+    const unit = around.find(
+      ({ found, isJoined }) => !isJoined || typeNamed(found[0]),
+    );
+    const own = word.guess?.meanings ?? [word.term];
+    const meanings = unit
+      ? own
+      : own.flatMap(phrase => meaningsOf(phrase, staffSynonyms));
+    const expansions = distinct([
+      ...withOtherNames(index, [
+        ...meanings,
+        ...around.flatMap(({ found }) => found),
+        ...(word.guess ? [stem(word.word)] : []),
+        ...(word.negation ? meanings.flatMap(relatedForms) : []),
+      ]),
+      ...splitsOf(index, word),
+    ]);
+    const endsUnit = unit?.end === at + 1;
+    return {
+      ...word,
+      expansions,
+      postings: union(expansions.map(phrase => index.postingsOf(phrase))),
+      isListed: Boolean(unit) || meanings.length > own.length,
+      english: unit && !endsUnit ? '' : inEnglish(unit?.found ?? meanings),
+      compound: endsUnit ? withOtherNames(index, unit.found) : null,
+    };
+  });
+}

@@ -1,0 +1,117 @@
+import quickselect from 'quickselect';
+import { sumOf } from '../../../../../rules/money.js';
+import { compareOptionValues } from '../../../../../rules/variants.js';
+import { FACET, nameKey } from '../indexing/facetValues.js';
+import { BAND_TOPS_P, MIN_DISCOUNTS, MIN_RATINGS } from './counting.js';
+import { categoryNamed, subcategoryFacetFor } from './filters.js';
+
+const MAX_NAMES = 1000;
+const MAX_ATTRIBUTES = 12;
+const MAX_ATTRIBUTE_VALUES = 100;
+
+// An attribute that fewer of the results have does not suit them, as Storage does not suit shirts.
+const LEAST_COVERAGE = 0.1;
+
+function valuesByFacet({ facetValues }, { keys }) {
+  const byFacet = new Map();
+  for (const id of keys) {
+    const value = facetValues.byId[id];
+    if (!byFacet.get(value.facet)?.push(value)) {
+      byFacet.set(value.facet, [value]);
+    }
+  }
+  return byFacet;
+}
+
+function largest(values = [], counts, limit) {
+  const compare = (a, b) =>
+    counts[b.id] - counts[a.id] ||
+    (a.name < b.name ? -1 : Number(a.name > b.name));
+  if (values.length > limit) {
+    quickselect(values, limit, 0, values.length - 1, compare);
+  }
+  return values.slice(0, limit).sort(compare);
+}
+
+/** The chosen attributes, then those that can narrow the most results. */
+function suitedAttributes(byFacet, counts, { filters, total }) {
+  return [...byFacet.values()]
+    .filter(([{ attribute }]) => attribute)
+    .map(values => ({
+      name: values[0].attribute,
+      values,
+      isChosen: filters.some(({ facet }) => facet === values[0].facet),
+      canNarrow: values.length > 1,
+      coverage: Math.min(sumOf(values, ({ id }) => counts[id]) / total, 1),
+    }))
+    .filter(({ isChosen, coverage }) => isChosen || coverage >= LEAST_COVERAGE)
+    .sort(
+      (a, b) =>
+        b.isChosen - a.isChosen ||
+        b.canNarrow - a.canNarrow ||
+        b.coverage - a.coverage ||
+        (a.name < b.name ? -1 : 1),
+    )
+    .slice(0, MAX_ATTRIBUTES);
+}
+
+const steps = (choices, { counts }) =>
+  choices
+    .map((choice, at) => ({ ...choice, count: counts[at] }))
+    .filter(({ count }) => count > 0);
+
+const BANDS = [...BAND_TOPS_P, null].map((maxPriceP, at) => ({
+  minPriceP: at === 0 ? 0 : BAND_TOPS_P[at - 1] + 1,
+  maxPriceP,
+}));
+const RATINGS = MIN_RATINGS.map(minRating => ({ minRating }));
+const DISCOUNTS = MIN_DISCOUNTS.map(minDiscount => ({ minDiscount }));
+
+/** The reply's `facets`, from the tallies. */
+export function facetsOf(index, tallies, { request, filters, total }) {
+  const { counts } = tallies.values;
+  const byFacet = valuesByFacet(index, tallies.values);
+  const listed = (values, limit = MAX_NAMES) =>
+    largest(values, counts, limit).map(({ id, name }) => ({
+      name,
+      count: counts[id],
+    }));
+  const chosenCategory =
+    request.category && categoryNamed(index, request.category);
+  const brandLike = request.brandLike && nameKey(request.brandLike);
+  return {
+    categories: listed(
+      byFacet
+        .get(FACET.category)
+        ?.filter(value => !chosenCategory || value === chosenCategory),
+    ),
+    subcategories: listed(
+      byFacet
+        .get(subcategoryFacetFor(index, request))
+        ?.filter(({ name }) => name),
+    ),
+    brands: listed(
+      byFacet
+        .get(FACET.brand)
+        ?.filter(({ name }) => !brandLike || nameKey(name).includes(brandLike)),
+    ),
+    brandCount: byFacet.get(FACET.brand)?.length ?? 0,
+    attributes: suitedAttributes(byFacet, counts, { filters, total }).map(
+      ({ name, values }) => {
+        const commonest = listed(values, MAX_ATTRIBUTE_VALUES);
+        const isMeasured = compareOptionValues(commonest[0].name, '') < 0;
+        return {
+          name,
+          values: isMeasured
+            ? commonest.sort((a, b) => compareOptionValues(a.name, b.name))
+            : commonest,
+        };
+      },
+    ),
+    prices: steps(BANDS, tallies.prices),
+    ratings: steps(RATINGS, tallies.ratings).reverse(),
+    discounts: steps(DISCOUNTS, tallies.discounts),
+    inStock: tallies.inStock.counts[0],
+    primeEligible: tallies.primeEligible.counts[0],
+  };
+}

@@ -1,0 +1,143 @@
+/* eslint-disable no-bitwise -- A set of the query's words is an integer, with a bit for each. */
+import { docOf, ROLE, roleOf, withRoom } from '../indexing/postings.js';
+import { firstOf, sliceOf } from './ordering.js';
+import { POINTS } from './weights.js';
+
+/** A whole number of pages, so that none is part ranked and part not. */
+export const SHORTLIST = 200;
+
+// So that a category of one product is no proof.
+const DOUBT_IN_PRODUCTS = 2;
+
+function sizeOf(set) {
+  let size = 0;
+  for (let rest = set; rest > 0; rest &= rest - 1) {
+    size++;
+  }
+  return size;
+}
+
+/**
+ * How full of the thing each leaf category is, from 0 to 1. That is what its name means in this
+ * catalogue: the milk under Dairy rather than the one under Face care.
+ */
+function fullnessByCategory(index, expansions) {
+  const counts = new Map();
+  for (const entry of expansions.flatMap(phrase =>
+    Array.from(index.postingsOf(phrase)),
+  )) {
+    const leaf = index.leafCategory[docOf(entry)];
+    if (
+      roleOf(entry) <= ROLE.headNoun &&
+      index.facetValues.byId[leaf].terms.length > 0
+    ) {
+      counts.set(leaf, (counts.get(leaf) ?? 0) + 1);
+    }
+  }
+  const shares = [...counts].map(([leaf, count]) => [
+    leaf,
+    count / (index.facetValues.byId[leaf].products + DOUBT_IN_PRODUCTS),
+  ]);
+  const enough = Math.min(
+    shares.reduce((most, [, share]) => Math.max(most, share), 0.1),
+    0.5,
+  );
+  return new Map(
+    shares.map(([leaf, share]) => [leaf, Math.min(share / enough, 1)]),
+  );
+}
+
+/** By term id, the words that it stands for. It is shared by all searches, and blank between them. */
+let wordsByTerm = new Int32Array(0);
+const AS_TYPED = 1 << 20;
+
+function markTerms({ vocabulary }, words) {
+  wordsByTerm = withRoom(wordsByTerm, vocabulary.byId.length);
+  const marked = [];
+  words.forEach((word, at) => {
+    for (const text of word.parts
+      ? word.expansions
+      : word.expansions.join(' ').split(' ')) {
+      const id = vocabulary.get(text)?.id;
+      if (
+        id !== undefined &&
+        (text === word.term || !words.some(({ term }) => term === text))
+      ) {
+        wordsByTerm[id] |= (1 << at) | (text === word.term ? AS_TYPED : 0);
+        marked.push(id);
+      }
+    }
+  });
+  return marked;
+}
+
+function titlePoints({ titleTerms, titleStart }, doc, wordCount) {
+  let [asTyped, pairs, before] = [0, 0, 0];
+  for (let at = titleStart[doc]; at < titleStart[doc + 1]; at++) {
+    const marks = wordsByTerm[titleTerms.items[at]];
+    const here = marks & ~AS_TYPED;
+    asTyped |= marks === here ? 0 : here;
+    pairs |= ((before | here) << 1) & here;
+    before = here;
+  }
+  return (
+    (POINTS.asTyped * sizeOf(asTyped)) / wordCount +
+    POINTS.eachPairSideBySide * sizeOf(pairs)
+  );
+}
+
+function categoryPoints(index, leaf, { words, head }) {
+  const named = index.facetValues.byId[leaf].terms.reduce(
+    (set, text) => set | wordsByTerm[index.vocabulary.get(text)?.id],
+    0,
+  );
+  const thing = head?.compound ?? head?.expansions ?? [];
+  const fullness = index.remember(`fullness ${thing}`, () =>
+    fullnessByCategory(index, thing),
+  );
+  return (
+    (POINTS.categoryNamesWord * sizeOf(named & ~AS_TYPED)) / words.length +
+    POINTS.categoryIsFullOfIt * (fullness.get(leaf) ?? 0)
+  );
+}
+
+function lowerRepeatedTitles({ titleHash, sortKey, ids }, docs) {
+  const bestByTitle = new Map();
+  for (const doc of docs) {
+    const rival = bestByTitle.get(titleHash[doc]);
+    const wins =
+      rival === undefined ||
+      (sortKey[rival] - sortKey[doc] || ids.compare(doc, rival)) < 0;
+    if (wins) {
+      bestByTitle.set(titleHash[doc], doc);
+    }
+    if (rival !== undefined) {
+      sortKey[wins ? rival : doc] += POINTS.repeatedTitle;
+    }
+  }
+}
+
+function rerank(index, shortlist, query) {
+  const marked = markTerms(index, query.words);
+  const pointsByCategory = new Map();
+  for (const doc of shortlist) {
+    const leaf = index.leafCategory[doc];
+    if (!pointsByCategory.has(leaf)) {
+      pointsByCategory.set(leaf, categoryPoints(index, leaf, query));
+    }
+    index.sortKey[doc] +=
+      titlePoints(index, doc, query.words.length) + pointsByCategory.get(leaf);
+  }
+  marked.forEach(id => (wordsByTerm[id] = 0));
+  lowerRepeatedTitles(index, shortlist);
+}
+
+/** Step 3: a page by relevance. The best matches get a closer look, and the rest follow as they are. */
+export function rankedSlice(index, docs, query, start, end) {
+  if (start >= SHORTLIST) {
+    return sliceOf(index, docs, start, end);
+  }
+  const shortlist = firstOf(index, docs, SHORTLIST);
+  rerank(index, shortlist, query);
+  return sliceOf(index, shortlist, start, end);
+}

@@ -1,0 +1,43 @@
+/** What a match scores, on top of its static rank. */
+export const POINTS = {
+  // For each word, by its role in the product. The words share these out, the rarer taking more.
+  role: {
+    type: 1500,
+    headNoun: 1500,
+    brand: 1800,
+    name: 1500,
+    attribute: 1400,
+    category: 1000,
+    detail: 1000,
+    partOfBrand: 1400,
+    purpose: 0,
+    mixedCategory: -500,
+    description: -2000,
+  },
+  // For the query's head noun alone.
+  headRole: {
+    type: 3500,
+    headNoun: 2000,
+    brand: 1000,
+    name: 400,
+    attribute: 800,
+    category: 1200,
+  },
+  saysItIsWithout: 2500,
+  // Where not every word is found, these are shared out too.
+  hasWord: 12_000,
+  hasLooseForm: 9000,
+
+  eachDoublingOfLength: -700,
+  unaskedAccessory: -2000,
+  unaskedNiche: -700,
+  onDeal: 300,
+  hasCode: 100_000,
+
+  // For the shortlist.
+  asTyped: 1000,
+  eachPairSideBySide: 1200,
+  categoryNamesWord: 800,
+  categoryIsFullOfIt: 1500,
+  repeatedTitle: -2000,
+};

@@ -122,3 +122,19 @@ test('while the bank is slow the screen says so, and signs out when it is done',
   await app.see('Your account is deleted.');
   await app.see('Enter your mobile number');
 });
+
+test('a top-up is refunded, and a rest with nowhere to go can be given up', async () => {
+  const shopper = await potli.shopper({ walletP: 700, bankLink: false });
+  const { id } = await shopper.pay({
+    purpose: 'addMoney',
+    method: 'card',
+    amountP: 5000,
+  });
+  await potli.bank.post('/answer', { paymentId: id, outcome: 'success' });
+  const app = await browser.openApp({ shopper, route: 'DeleteAccount' });
+  await app.see('₹50.00 is refunded first');
+  await app.tap(/^Give up the remaining ₹7.00/, 'checkbox');
+  await confirmDeletion(app);
+  await app.see('Your account is deleted.');
+  assert.deepEqual(await bankAmounts(potli, shopper), [-5000, 5000]);
+});

@@ -70,7 +70,8 @@ export const useDeletionPlan = () =>
 /** Gives whether the account has gone. If not, it will once the bank confirms the wallet's payout. */
 export const useDeleteAccount = () =>
   useMutation({
-    mutationFn: async () => (await api.delete('/me')).status === 'deleted',
+    mutationFn: async choices =>
+      (await api.delete('/me', choices)).status === 'deleted',
     onSettled: isDeleted =>
       isDeleted ? endSession() : queryClient.invalidateQueries(),
   });

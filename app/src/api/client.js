@@ -39,7 +39,7 @@ export const api = {
   post: write('post'),
   put: write('put'),
   patch: write('patch'),
-  delete: url => call({ method: 'delete', url }),
+  delete: (url, data) => call({ method: 'delete', url, data }),
 };
 
 /** A token that the server has just accepted, for a connection that `api` does not make. */

@@ -46,6 +46,17 @@ export default {
     await open({ shopper, route: 'DeleteAccount' });
   },
 
+  async deleteWithNoBank({ potli, open }) {
+    const shopper = await potli.shopper({ walletP: 1_250, bankLink: false });
+    const { id } = await shopper.pay({
+      purpose: 'addMoney',
+      method: 'card',
+      amountP: 200_000,
+    });
+    await potli.bank.post('/answer', { paymentId: id, outcome: 'success' });
+    await open({ shopper, route: 'DeleteAccount' });
+  },
+
   async deleteRefused({ potli, open }) {
     const { shopper } = await sell(potli, [{ title: 'Lamp', priceP: 90_000 }]);
     await open({ shopper, route: 'DeleteAccount' });

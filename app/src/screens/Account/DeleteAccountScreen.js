@@ -1,8 +1,10 @@
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDeleteAccount, useDeletionPlan, useMe } from '../../api/account';
 import {
   BandedCard,
   Button,
+  Card,
   ListRow,
   Notice,
   QueryState,
@@ -12,18 +14,21 @@ import { useRefetchOnFocus } from '../../hooks/useRefetchOnFocus';
 import { confirm, showToast } from '../../utils/alerts';
 import { Obstacles } from './Obstacles';
 
-function Consequences({ plan: { walletP, bankLink } }) {
+const NOWHERE = 'nowhereToPayOut';
+
+function Consequences({ plan: { refundP, restP, canPayOut, bankLink } }) {
   const { t } = useTranslation('account');
   const isMember = useMe().data?.isMember;
   const icons = {
-    wallet: walletP > 0 && bankLink && 'wallet-outline',
+    refund: refundP > 0 && 'cash-refund',
+    wallet: restP > 0 && canPayOut && bankLink && 'wallet-outline',
     erased: 'delete-outline',
     returns: 'package-variant-closed',
     membership: isMember && 'crown-outline',
     kept: 'book-open-outline',
     number: 'cellphone',
   };
-  const values = { walletP, ...bankLink };
+  const values = { refundP, restP, ...bankLink };
   return (
     <BandedCard divided icon="information-outline" title={t('delete.what')}>
       {Object.entries(icons)
@@ -40,7 +45,22 @@ function Consequences({ plan: { walletP, bankLink } }) {
   );
 }
 
-function DeleteButton({ isBlocked }) {
+function GiveUpRest({ restP, isChosen, onToggle }) {
+  const { t } = useTranslation('account');
+  return (
+    <Card divided>
+      <ListRow
+        control="checkbox"
+        checked={isChosen}
+        title={t('delete.giveUp.title', { restP })}
+        subtitle={t('delete.giveUp.detail')}
+        onPress={onToggle}
+      />
+    </Card>
+  );
+}
+
+function DeleteButton({ isBlocked, giveUpP }) {
   const { t } = useTranslation('account');
   const { mutateAsync, isPending } = useDeleteAccount();
 
@@ -51,7 +71,10 @@ function DeleteButton({ isBlocked }) {
       confirmLabel: t('delete.confirm.action'),
       destructive: true,
     };
-    if ((await confirm(question)) && (await mutateAsync().catch(() => false))) {
+    if (
+      (await confirm(question)) &&
+      (await mutateAsync({ giveUpP }).catch(() => false))
+    ) {
       showToast(t('errors.accountDeleted'));
     }
   }
@@ -73,14 +96,28 @@ export function DeleteAccountScreen() {
   const { t } = useTranslation('account');
   const query = useDeletionPlan();
   useRefetchOnFocus(query);
-  const { obstacles = [], payingOutP } = query.data ?? {};
-  const isBlocked = obstacles.length > 0;
+  const { obstacles = [], payingOutP, restP, canPayOut } = query.data ?? {};
+  // The amount that was agreed to, so that a rest which has changed must be agreed to again.
+  const [agreedP, setAgreedP] = useState();
+  const hasStrandedRest = obstacles.includes(NOWHERE);
+  const givesUp = hasStrandedRest && agreedP === restP;
+  const toSeeTo = obstacles.filter(
+    name => name !== NOWHERE || (canPayOut && !givesUp),
+  );
+  const isBlocked = toSeeTo.length > 0 || (hasStrandedRest && !givesUp);
 
   return (
     <Screen
       title={t('links.DeleteAccount.title')}
       onRefresh={query.refetch}
-      footer={payingOutP === 0 && <DeleteButton isBlocked={isBlocked} />}
+      footer={
+        payingOutP === 0 && (
+          <DeleteButton
+            isBlocked={isBlocked}
+            giveUpP={givesUp ? restP : undefined}
+          />
+        )
+      }
     >
       <QueryState query={query}>
         {plan => (
@@ -92,7 +129,14 @@ export function DeleteAccountScreen() {
                 message={t('delete.payingOut.message')}
               />
             )}
-            {isBlocked && <Obstacles names={obstacles} />}
+            {toSeeTo.length > 0 && <Obstacles names={toSeeTo} />}
+            {hasStrandedRest && (
+              <GiveUpRest
+                restP={restP}
+                isChosen={givesUp}
+                onToggle={() => setAgreedP(givesUp ? undefined : restP)}
+              />
+            )}
             <Consequences plan={plan} />
           </>
         )}

@@ -5,7 +5,8 @@ import { eventually } from '../../harness/eventually.js';
 import { payFor, startOrder } from '../../harness/orders.js';
 import { openConsole } from '../../harness/staff.js';
 import { rupees } from '../../rules/money.js';
-import { DAY_S, HOUR_S } from '../../rules/time.js';
+import { DAY_S, HOUR_S, MINUTE_S } from '../../rules/time.js';
+import { advanceOrder } from '../../server/domains/commerce/index.js';
 import { browserForTests } from '../support/browser.js';
 import { potliForTests } from '../support/suite.js';
 
@@ -102,11 +103,12 @@ test('part of an order is returned for the refund that was shown first', async (
   await app.tap('Request return ₹750.00');
   await app.see('Damaged: The bag was torn');
 
-  await (
-    await openDesk(sale)
-  ).act('Receive return', { 'Can the goods be sold?': 'none' });
+  const desk = await openDesk(sale);
+  await desk.see('ReasonDamaged');
+  await desk.act('Receive return', { 'Can the goods be sold?': 'none' });
   await app.see('₹750.00 refunded');
   await app.see('Partly refunded');
+  await desk.page.locator('h1 + .pill').getByText('Partly refunded').waitFor();
   assert.equal(await sale.spentAtBankP(), rupees(1350));
 });
 
@@ -117,18 +119,56 @@ test('cancelling asks first, and shows where each part of the refund went', asyn
   await app.tap('Cancel order');
   await app.see('₹2,100.00 will go back the way you paid.');
   await app.tap('Yes, cancel it');
-  await app.see(/To your wallet.*₹100\.00/);
-  await app.see(/To your bank or card.*₹2,000\.00/);
+  await app.see('₹100.00 refunded to your wallet');
+  await app.see('₹2,000.00 refunded to your bank');
 });
 
 test('cancelling an unpaid order first calls off its payment at the bank', async () => {
   const sale = await sell(potli, BASKET, { place: startOrder });
   await payFor(sale.shopper, sale.order);
   const app = await openOrder(sale);
+  await app.see('Waiting for your bank. Don’t pay again.');
   await app.tap('Cancel order');
+  await app.see('Any debit for it will come back');
   await app.tap('Yes, cancel it');
   await app.see('Order not placed');
   assert.equal((await sale.read()).payments[0].status, 'failed');
+});
+
+test('an item is cancelled, and the open order follows its invoice and its tracking', async () => {
+  const sale = await sell(potli, BASKET);
+  const app = await openOrder(sale);
+  await app.tap('Cancel some items');
+  await app.tap(/Basmati/, 'checkbox');
+  await app.see('under the ₹499.00 that free delivery needs');
+  await app.tap(/One less of Basmati/);
+  await app.see('cashback will fall from ₹210.00 to ₹60.00');
+  await app.tap('Cancel these items');
+  await app.see('Cancelled by you');
+  await app.see('₹900.00 refunded to your bank');
+
+  await sale.advance('shipped');
+  await app.see('with ₹183.04 GST');
+  await advanceOrder(potli.ctx, { orderId: sale.orderId, status: 'shipped', trackingNumber: 'DX43' });
+  await app.see('DX43');
+  const [response] = await Promise.all([
+    app.page.context().waitForEvent('response', each => each.url().includes('/pdf?')),
+    app.tap(/^Download Tax invoice/),
+  ]);
+  assert.equal(response.headers()['content-type'], 'application/pdf');
+});
+
+test('an order whose debit is unconfirmed never says that nothing was paid', async () => {
+  const sale = await sell(potli, BASKET, { place: startOrder });
+  const { id: paymentId } = await payFor(sale.shopper, sale.order);
+  await potli.bank.post('/answer', { paymentId, outcome: 'success', delayS: HOUR_S });
+  await potli.advance(6 * MINUTE_S);
+  const app = await openOrder(sale);
+  await app.see('Payment unconfirmed');
+  await app.see('Any debit will come back');
+  await app.tap('Cancel order');
+  await app.see('Any debit for it will come back');
+  assert.equal(await app.text(/Not paid|won’t be charged/).count(), 0);
 });
 
 test('an unpaid order leads to paying for it, and a delivered one to rating it', async () => {

@@ -1,6 +1,8 @@
 import { advanceTo } from '../../../harness/afterSale.js';
+import { addCoupon } from '../../../harness/coupons.js';
 import { placeOrder, startOrder } from '../../../harness/orders.js';
 import { rupees } from '../../../rules/money.js';
+import { cancelLines } from '../../../server/domains/commerce/index.js';
 
 async function find(shopper, q, qty) {
   const { items } = await shopper.get(`/products?q=${q}`);
@@ -57,9 +59,12 @@ export default {
 
   shipped: scene => openOrder(scene, 'shipped'),
 
-  async details(scene) {
-    const app = await openOrder(scene, 'packed');
-    await app.tap(scene.t('orders:bill.details'));
+  packed: async scene => scrollToEnd(await openOrder(scene, 'packed'), scene.t),
+
+  async cancellingItems(scene) {
+    const app = await openOrder(scene, 'placed');
+    await app.tap(scene.t('orders:cancelItems.title'));
+    await app.tap(/3 ×/, 'checkbox');
   },
 
   async unpaid({ potli, open }) {
@@ -70,8 +75,14 @@ export default {
 
   cancelled: scene => openOrder(scene, 'cancelled'),
 
-  delivered: async scene =>
-    scrollToEnd(await openOrder(scene, 'delivered'), scene.t),
+  async delivered({ potli, open }) {
+    const { shopper, lines } = await orderThatIs(potli, 'placed');
+    const { code } = await addCoupon(potli, { amountP: rupees(150) });
+    const order = await placeOrder(shopper, lines, { coupon: code });
+    await cancelLines(potli.ctx, { orderId: order.id, lines: [lines[2]], reason: 'out of stock', restock: true });
+    await advanceTo(potli, order, 'delivered');
+    await open({ shopper, route: 'Order', params: { id: order.id } });
+  },
 
   async returning({ potli, open, t }) {
     const { shopper, order } = await orderThatIs(potli, 'delivered');
@@ -85,18 +96,13 @@ export default {
     await app.text(t('orders:return.when')).scrollIntoViewIfNeeded();
   },
 
-  async refunded({ potli, open, t }) {
+  async refunded({ potli, open }) {
     const { shopper, order, lines } = await orderThatIs(potli, 'delivered');
     await shopper.post(`/orders/${order.id}/return`, {
       reason: 'Damaged',
       lines: [lines[2]],
     });
     await advanceTo(potli, order, 'refunded');
-    const app = await open({
-      shopper,
-      route: 'Order',
-      params: { id: order.id },
-    });
-    await app.text(t('orders:refunds.to.wallet')).scrollIntoViewIfNeeded();
+    await open({ shopper, route: 'Order', params: { id: order.id } });
   },
 };

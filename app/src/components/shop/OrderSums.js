@@ -5,14 +5,14 @@ import { Divider } from '../Divider';
 import { Row } from '../Row';
 import { Text } from '../Text';
 
-export const TotalRow = ({ label, totalP }) => (
+export const TotalRow = ({ label, note, totalP }) => (
   <Row accessible spread wrap>
-    <Text variant="heading">{label}</Text>
+    <Text variant="heading">{label}{note && <Text variant="caption" color="quiet">{` ${note}`}</Text>}</Text>
     <Amount variant="title" amountP={totalP} />
   </Row>
 );
 
-const Saving = ({ label, amountP }) =>
+export const Saving = ({ label, amountP }) =>
   amountP > 0 && (
     <AmountRow label={label} amountP={-amountP} color="positive" />
   );

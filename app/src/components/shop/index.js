@@ -11,7 +11,7 @@ export { DealCard } from './DealCard';
 export { DealCountdown, DealStrip } from './DealStatus';
 export { LinePicture, LineRow } from './LineRow';
 export { MemberPerkNote } from './MemberPerkNote';
-export { OrderSums, TotalRow } from './OrderSums';
+export { OrderSums, Saving, TotalRow } from './OrderSums';
 export { DiscountPill, Price } from './Price';
 export {
   ProductGrid,

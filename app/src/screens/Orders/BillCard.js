@@ -7,12 +7,8 @@ import { isOnItsWay } from '@potli/rules/orderProgress.js';
 import { cashbackAtDelivery } from '@potli/rules/refunds.js';
 import { useTranslation } from 'react-i18next';
 import { AmountRow, Card, Divider } from '../../components';
+import { Saving, TotalRow } from '../../components/shop';
 import { bankDoubtOf } from './progress';
-
-const Less = ({ label, amountP }) =>
-  amountP > 0 && (
-    <AmountRow color="positive" label={label} amountP={-amountP} />
-  );
 
 function HowPaid({ order }) {
   const { t } = useTranslation('orders');
@@ -69,11 +65,10 @@ function Total({ order }) {
     kind === 'invoice' ? taxP : -taxP,
   );
   return (
-    <AmountRow
-      total
+    <TotalRow
       label={refundedP > 0 ? t('bill.finalTotal') : t('bill.total')}
       note={gstP > 0 && t('bill.withGst', { gstP })}
-      amountP={paidP > 0 ? paidP - refundedP : totalP}
+      totalP={paidP > 0 ? paidP - refundedP : totalP}
     />
   );
 }
@@ -91,18 +86,18 @@ export function BillCard({ order }) {
         label={t('bill.ordered', { count: unitsIn(ordered) })}
         amountP={subtotalP}
       />
-      <Less
-        label={`${t('bill.coupon')} ${order.couponCode}`}
+      <Saving
+        label={t('cart:summary.coupon', { code: order.couponCode })}
         amountP={couponP}
       />
       {deliveryFeeP > 0 && (
         <AmountRow label={t('bill.delivery')} amountP={deliveryFeeP} />
       )}
       {order.payMethod === 'cod' && (
-        <Less label={t('status.cancelled')} amountP={order.cancelledP} />
+        <Saving label={t('status.cancelled')} amountP={order.cancelledP} />
       )}
       <HowPaid order={order} />
-      <Less label={t('status.refunded')} amountP={order.refundedP} />
+      <Saving label={t('status.refunded')} amountP={order.refundedP} />
       <Divider />
       <Total order={order} />
       <Cashback order={order} />

@@ -149,10 +149,16 @@ test('an item is cancelled, and the open order follows its invoice and its track
 
   await sale.advance('shipped');
   await app.see('with ₹183.04 GST');
-  await advanceOrder(potli.ctx, { orderId: sale.orderId, status: 'shipped', trackingNumber: 'DX43' });
+  await advanceOrder(potli.ctx, {
+    orderId: sale.orderId,
+    status: 'shipped',
+    trackingNumber: 'DX43',
+  });
   await app.see('DX43');
   const [response] = await Promise.all([
-    app.page.context().waitForEvent('response', each => each.url().includes('/pdf?')),
+    app.page
+      .context()
+      .waitForEvent('response', each => each.url().includes('/pdf?')),
     app.tap(/^Download Tax invoice/),
   ]);
   assert.equal(response.headers()['content-type'], 'application/pdf');
@@ -161,7 +167,11 @@ test('an item is cancelled, and the open order follows its invoice and its track
 test('an order whose debit is unconfirmed never says that nothing was paid', async () => {
   const sale = await sell(potli, BASKET, { place: startOrder });
   const { id: paymentId } = await payFor(sale.shopper, sale.order);
-  await potli.bank.post('/answer', { paymentId, outcome: 'success', delayS: HOUR_S });
+  await potli.bank.post('/answer', {
+    paymentId,
+    outcome: 'success',
+    delayS: HOUR_S,
+  });
   await potli.advance(6 * MINUTE_S);
   const app = await openOrder(sale);
   await app.see('Payment unconfirmed');

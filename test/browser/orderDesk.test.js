@@ -12,7 +12,9 @@ import { potliForTests } from '../support/suite.js';
 
 const ORDERS = 200;
 
-const potli = await potliForTests({ settings: { CASH_ORDERS_PER_NUMBER: String(ORDERS + 1) } });
+const potli = await potliForTests({
+  settings: { CASH_ORDERS_PER_NUMBER: String(ORDERS + 1) },
+});
 const browser = await browserForTests(potli);
 
 test('a packer takes 200 orders from placed to shipped, with papers and tracking, in under 20 clicks', async t => {
@@ -51,7 +53,9 @@ test('a packer takes 200 orders from placed to shipped, with papers and tracking
   await desk.see(`${dropped.number}This order has moved on. It is cancelled.`);
 
   const rows = parse(await (await download('CSV')).text(), { columns: true });
-  const booked = rows.map(({ order }) => `${order},Dak Express,DX${order.slice(3)}`);
+  const booked = rows.map(
+    ({ order }) => `${order},Dak Express,DX${order.slice(3)}`,
+  );
   await desk.press('Courier’s file');
   const [chooser] = await Promise.all([
     page.waitForEvent('filechooser'),
@@ -68,7 +72,10 @@ test('a packer takes 200 orders from placed to shipped, with papers and tracking
   assert.equal(await pageCountOf(await download('Labels')), ORDERS);
   assert.equal(await pageCountOf(await download('Invoices')), ORDERS);
 
-  const shipped = await ordersByIds(potli.ctx, orders.map(({ id }) => id));
+  const shipped = await ordersByIds(
+    potli.ctx,
+    orders.map(({ id }) => id),
+  );
   assert.deepEqual(
     shipped.map(({ status, trackingNumber }) => [status, trackingNumber]),
     orders.map(({ number }) => ['shipped', `DX${number.slice(3)}`]),

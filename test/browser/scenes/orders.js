@@ -79,7 +79,12 @@ export default {
     const { shopper, lines } = await orderThatIs(potli, 'placed');
     const { code } = await addCoupon(potli, { amountP: rupees(150) });
     const order = await placeOrder(shopper, lines, { coupon: code });
-    await cancelLines(potli.ctx, { orderId: order.id, lines: [lines[2]], reason: 'out of stock', restock: true });
+    await cancelLines(potli.ctx, {
+      orderId: order.id,
+      lines: [lines[2]],
+      reason: 'out of stock',
+      restock: true,
+    });
     await advanceTo(potli, order, 'delivered');
     await open({ shopper, route: 'Order', params: { id: order.id } });
   },

@@ -7,7 +7,10 @@ import { Text } from '../Text';
 
 export const TotalRow = ({ label, note, totalP }) => (
   <Row accessible spread wrap>
-    <Text variant="heading">{label}{note && <Text variant="caption" color="quiet">{` ${note}`}</Text>}</Text>
+    <Text variant="heading">
+      {label}
+      {note && <Text variant="caption" color="quiet">{` ${note}`}</Text>}
+    </Text>
     <Amount variant="title" amountP={totalP} />
   </Row>
 );

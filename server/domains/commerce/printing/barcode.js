@@ -1,5 +1,5 @@
 import { sumOf } from '../../../../rules/money.js';
-import { frameOf, write } from './pdf.js';
+import { frameOf, write } from './layout.js';
 
 // A label printer has 203 dots to the inch. Bars of whole dots stay sharp, and one dot is too fine to scan.
 const DOT = 72 / 203;

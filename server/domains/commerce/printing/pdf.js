@@ -1,11 +1,6 @@
 import { buffer } from 'node:stream/consumers';
 import { setImmediate as yieldTurn } from 'node:timers/promises';
-import { fileURLToPath } from 'node:url';
-
-const fontFile = name =>
-  fileURLToPath(new URL(`fonts/Poppins-${name}.ttf`, import.meta.url));
-
-export const QUIET = '#555555';
+import { frameOf, QUIET, write } from './layout.js';
 
 export const pdfSchema = {
   content: {
@@ -21,53 +16,6 @@ const DATE = new Intl.DateTimeFormat('en-IN', {
 });
 
 export const printedDate = time => DATE.format(new Date(time));
-
-/** The page within its margins. */
-export function frameOf({ page: { margins, width, height } }) {
-  return {
-    left: margins.left,
-    width: width - margins.left - margins.right,
-    bottom: height - margins.bottom,
-  };
-}
-
-function withStyle(pdf, { size = 9, isBold, color = 'black', ...options }) {
-  pdf.font(isBold ? 'bold' : 'regular', size).fillColor(color);
-  return { width: frameOf(pdf).width, lineGap: -size / 8, ...options };
-}
-
-/** Writes a paragraph at `x` and `y`, or under the last. The other options are PDFKit's. */
-export function write(
-  pdf,
-  text,
-  { x = frameOf(pdf).left, y = pdf.y, ...style } = {},
-) {
-  pdf.text(text, x, y, withStyle(pdf, style));
-}
-
-export const heightOf = (pdf, text, style) =>
-  pdf.heightOfString(text, withStyle(pdf, style));
-
-/** Draws a line across the page, with `gap` above and below. */
-export function rule(pdf, gap = 0) {
-  const { left, width } = frameOf(pdf);
-  const y = pdf.y + gap;
-  pdf
-    .moveTo(left, y)
-    .lineTo(left + width, y)
-    .lineWidth(0.5)
-    .stroke('#999999');
-  pdf.y = y + gap;
-}
-
-/** Starts a new page unless `height` still fits on this one, and says whether it did. */
-export function makeRoom(pdf, height) {
-  const isFull = pdf.y + height > frameOf(pdf).bottom;
-  if (isFull) {
-    pdf.addPage();
-  }
-  return isFull;
-}
 
 function numberPages(pdf, footer) {
   const { start, count } = pdf.bufferedPageRange();
@@ -99,8 +47,6 @@ export async function printEach(
     bufferPages: true,
     info: { Title: title },
   });
-  pdf.registerFont('regular', fontFile('Regular'));
-  pdf.registerFont('bold', fontFile('Bold'));
   const bytes = buffer(pdf);
   for (const item of items) {
     pdf.addPage();

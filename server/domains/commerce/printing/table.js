@@ -1,6 +1,7 @@
 import { setImmediate as yieldTurn } from 'node:timers/promises';
 import { sumOf } from '../../../../rules/money.js';
-import { frameOf, heightOf, makeRoom, rule, write } from './pdf.js';
+import { fontFor } from './fonts.js';
+import { frameOf, heightOf, makeRoom, rule, write } from './layout.js';
 
 // PDFKit's own tables do not repeat their heading on each page.
 
@@ -8,7 +9,7 @@ const PADDING = 3;
 
 /** A column of figures is as wide as its widest, and the one with no `width` takes the rest. */
 function widthsOf(pdf, columns, rows, size) {
-  pdf.font('bold', size);
+  pdf.font(fontFor(true), size);
   // PDFKit counts a line break's own width when it wraps, so each line keeps its break.
   const widest = place =>
     rows
@@ -56,7 +57,12 @@ export async function drawTable(pdf, { columns, items, size = 9 }) {
     }
     let x = left + PADDING;
     cells.forEach((text, place) => {
-      write(pdf, text, { ...styles[place], x, y: top + PADDING, height });
+      write(pdf, text, {
+        ...styles[place],
+        x,
+        y: top + PADDING,
+        height: Infinity,
+      });
       x += widths[place];
     });
     pdf.y = top + height;

@@ -54,7 +54,7 @@ export const PAYMENT_STATES = {
     ]),
   ),
   refunded: ['Refunded'],
-  partlyRefunded: ['Part refunded'],
+  partlyRefunded: ['Partly refunded'],
 };
 
 export const REFUND_STATES = {

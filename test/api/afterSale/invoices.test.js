@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { sell } from '../../../harness/afterSale.js';
+import { giveEmail } from '../../../harness/email.js';
 import { staffClient } from '../../../harness/staff.js';
 import { rupees } from '../../../rules/money.js';
 import { HOUR_S, istDay, startOfIstDay } from '../../../rules/time.js';
@@ -155,9 +156,7 @@ test('`potli serve` has no setting by which to assume a rate', () =>
 
 test('the invoice and the credit note are mailed as PDFs', async () => {
   const sale = await sell(potli, KETTLES);
-  await sale.shopper.patch('/me', { email: 'bills@example.com' });
-  const mails = async () =>
-    (await potli.controls.get('/mail?to=bills@example.com')).items;
+  const mails = await giveEmail(potli, sale.shopper, 'bills@example.com');
   await sale.advance('refunded');
   const attached = (await mails())
     .flatMap(mail => mail.attachments ?? [])

@@ -53,6 +53,14 @@ test('cash is refunded to the wallet', async () => {
   assert.equal(await sale.shopper.walletP(), rupees(340));
 });
 
+test('cash is refunded to the bank of a shopper who asks for that', async () => {
+  const sale = await deliver(SOCKS, { payMethod: 'cod' });
+  assert.equal((await sale.read()).canRefundToBank, true);
+  await sale.refundFor({ refundToBank: true });
+  assert.equal(await sale.spentAtBankP(), -rupees(340));
+  assert.equal(await sale.shopper.walletP(), 0);
+});
+
 test('cashback is worked out again on what is kept, and taken back out of the refund', async () => {
   const sale = await deliver(BASKET);
   assert.equal(

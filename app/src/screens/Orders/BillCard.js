@@ -25,22 +25,16 @@ function HowPaid({ order }) {
     );
   }
   const { walletP } = payments.find(({ id }) => id === paymentId);
-  const parts = [
-    [t('payment:methods.wallet'), walletP],
-    [method, paidP - walletP],
-  ].filter(([, amountP]) => amountP > 0);
-  return (
-    <AmountRow
-      label={
-        payMethod === 'cod'
-          ? t('bill.paidInCash')
-          : t('bill.paidWith', {
-              method: parts.map(([name]) => name).join(' + '),
-            })
-      }
-      value={parts.map(([, amountP]) => formatRupees(amountP)).join(' + ')}
-    />
-  );
+  const rest =
+    payMethod === 'cod' ? t('bill.paidInCash') : t('bill.paidWith', { method });
+  return [
+    [t('bill.paidWith', { method: t('payment:methods.wallet') }), walletP],
+    [rest, paidP - walletP],
+  ]
+    .filter(([, amountP]) => amountP > 0)
+    .map(([label, amountP]) => (
+      <AmountRow key={label} label={label} amountP={amountP} />
+    ));
 }
 
 function Cashback({ order }) {

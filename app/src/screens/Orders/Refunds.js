@@ -5,6 +5,7 @@ import { Icon, LinkButton, Row, Text } from '../../components';
 import * as Routes from '../../constants/routes.js';
 import { colors, radii, space, tones } from '../../constants/theme';
 import { formatShortDate } from '../../utils/dates';
+import { unbroken } from '../../utils/unbroken';
 
 const LOOKS = {
   landed: { ...tones.positive, icon: 'check-circle' },
@@ -31,7 +32,7 @@ function Part({ to, amountP, landedAt, refusedAt, paymentId }) {
         {landedAt
           ? t(`refunds.landed.${to}`, {
               amountP,
-              date: formatShortDate(landedAt),
+              date: unbroken(formatShortDate(landedAt)),
             })
           : t(`refunds.${waiting}`, { amountP })}
       </Text>

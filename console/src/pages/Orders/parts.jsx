@@ -84,6 +84,8 @@ export const totalsOf = order => ({
   [`Coupon ${order.couponCode}`]: lessIfAny(order.couponP),
   'Delivery fee': rupeesIfAny(order.deliveryFeeP),
   Total: <b>{formatRupees(order.totalP)}</b>,
+  'Paid before items were cancelled':
+    order.paidP > order.totalP && formatRupees(order.paidP),
   'Cashback credited': rupeesIfAny(order.cashbackCreditedP),
   'Cashback taken back': rupeesIfAny(order.cashbackTakenBackP),
   Refunded: rupeesIfAny(order.refundedP),

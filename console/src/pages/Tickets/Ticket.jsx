@@ -9,14 +9,9 @@ import { Page } from '../../components/Page.jsx';
 import { Pill } from '../../components/Pill.jsx';
 import { nameOf, ShopperCard } from '../../components/Shopper.jsx';
 import { Loaded, Notice } from '../../components/States.jsx';
-import {
-  CLAIMS,
-  joinFacts,
-  ORDER_STATES,
-  TICKET_STATES,
-} from '../../utils/words.js';
+import { CLAIMS, joinFacts, TICKET_STATES } from '../../utils/words.js';
 import { GuaranteeRefund } from '../Orders/GuaranteeRefund.jsx';
-import { arrivalOf, Lines, totalsOf } from '../Orders/parts.jsx';
+import { arrivalOf, Lines, OrderPill, totalsOf } from '../Orders/parts.jsx';
 import { PaymentsCard } from '../Payments/parts.jsx';
 import { Conversation } from './Conversation.jsx';
 
@@ -42,7 +37,7 @@ const OrderCard = ({ order }) => (
     <Lines lines={order.lines} />
     <Facts
       facts={{
-        Status: <Pill words={ORDER_STATES} value={order.status} />,
+        Status: <OrderPill order={order} />,
         ...arrivalOf(order),
         Courier: joinFacts(order.courier, order.trackingNumber),
         ...totalsOf(order),

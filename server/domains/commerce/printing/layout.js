@@ -1,4 +1,4 @@
-import { fontFor, runsOf } from './fonts.js';
+import { runsOf } from './fonts.js';
 
 export const QUIET = '#555555';
 

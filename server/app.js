@@ -2,6 +2,7 @@ import accountDeletion from './composition/accountDeletion/module.js';
 import attemptOutcomes from './composition/attemptOutcomes/module.js';
 import legal from './composition/legal/module.js';
 import payHub from './composition/payHub/module.js';
+import pinRecovery from './composition/pinRecovery/module.js';
 import staff from './composition/staff/module.js';
 import storefront from './composition/storefront/module.js';
 import catalogue from './domains/catalogue/module.js';
@@ -74,6 +75,7 @@ export const DOMAINS = {
     attemptOutcomes,
     staff,
     accountDeletion,
+    pinRecovery,
     legal,
   },
 };

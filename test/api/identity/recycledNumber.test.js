@@ -2,6 +2,7 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { giveEmail } from '../../../harness/email.js';
 import { addPasskey, signChallenge } from '../../../harness/passkeys.js';
+import { shopperClient } from '../../../harness/shopper.js';
 import {
   makeDormant,
   meetDormantAccount,
@@ -9,6 +10,7 @@ import {
   signInByApi,
 } from '../../../harness/signIn.js';
 import { staffClient } from '../../../harness/staff.js';
+import { typeOnPad } from '../../../harness/upi.js';
 import { rupees } from '../../../rules/money.js';
 import { DAY_S, HOUR_S } from '../../../rules/time.js';
 import { potliForTests } from '../../support/suite.js';
@@ -78,11 +80,37 @@ test('a code mailed to a confirmed address opens it', async () => {
   assert.equal((await recover('email/verify', { code })).user.id, owner.userId);
 });
 
-test('an address that was never confirmed proves nothing, and a token lapses', async () => {
+test('the PIN of an account already linked opens it, and leaves the phone bound', async () => {
   const owner = await potli.shopper(OWNER);
+  const { proofs, recover } = await takeOverNumber(owner);
+  assert.ok(proofs.includes('pin'));
+  const { text } = await recover('pin/binding', { device: 'a new phone' });
+  assert.deepEqual(await recover('pin/request'), { status: 'pending' });
+  await potli.bank.post('/sms', { from: owner.phone, text });
+
+  async function type(typed) {
+    const { id, challenge } = await recover('pin/request');
+    return recover('pin/verify', {
+      id,
+      credential: await typeOnPad(challenge, typed),
+    });
+  }
+  await assert.rejects(type({ pin: '9999' }), {
+    code: 'pinRefused',
+    responseCode: 'ZM',
+  });
+  await assert.rejects(signInByApi(potli, owner.phone), DORMANT);
+  const back = shopperClient(potli.urls.api, await type());
+  assert.equal(await back.walletP(), OWNER.walletP);
+  assert.equal((await back.get('/upi/binding')).status, 'bound');
+});
+
+test('an address that was never confirmed proves nothing, and a token lapses', async () => {
+  const owner = await potli.shopper({ ...OWNER, bankLink: false });
   await owner.patch('/me', { email: 'mistyped@example.com' });
   const { proofs, recover } = await takeOverNumber(owner);
-  assert.ok(!proofs.includes('email') && !proofs.includes('passkey'));
+  assert.deepEqual(proofs, ['support']);
+  await assert.rejects(recover('pin/request'), { code: 'proofNotOffered' });
   await assert.rejects(recover('email/request'), { code: 'proofNotOffered' });
   const forged = { recoveryToken: `${owner.phone}.9999999999999.x` };
   await assert.rejects(recover('new-account', forged), EXPIRED);

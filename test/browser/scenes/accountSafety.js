@@ -6,14 +6,12 @@ import {
   signInByCode,
 } from '../../../harness/signIn.js';
 
-async function meetDormantAccount({ potli, open, language, t }) {
+async function meetDormantAccount({ potli, open, t }) {
   const owner = await potli.shopper();
-  await owner.patch('/me', { language });
   await giveEmail(potli, owner, `${owner.phone}@example.com`);
   await addPasskey(owner, potli.urls.api);
   await makeDormant(potli, owner);
-  const app = await open({ route: 'Account' });
-  await app.forgetUser();
+  const app = await open({ shopper: null });
   await signInByCode(potli, app, owner.phone, t);
   await app.see(t('signIn:recovery.title'));
   return app;

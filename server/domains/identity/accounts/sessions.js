@@ -43,14 +43,14 @@ export async function endSessionOf(ctx, userId, id) {
   return found(ended, 'sign-in');
 }
 
-async function startSession(ctx, user, { deviceName = '' } = {}) {
+async function startSession(ctx, user, { deviceName = '' }, id) {
   const now = ctx.clock.now();
   // The update waits for a deletion or a detaching that is under way, so that no sign-in outlives it.
   const session = await ctx.db.one`
     with active as (
       update users set last_active_at = ${now} where id = ${user.id} and phone = ${user.phone} returning id)
     insert into sessions (id, user_id, device_name, created_at, refreshed_at)
-    select ${newId()}, id, ${deviceName}, ${now}, ${now} from active
+    select ${id}, id, ${deviceName}, ${now}, ${now} from active
     returning *`;
   if (!session) {
     throw signedOut();
@@ -63,18 +63,18 @@ async function startSession(ctx, user, { deviceName = '' } = {}) {
 }
 
 /** The last step of every way of signing in. The user's other phones are told. */
-export const signIn = (ctx, user, device) =>
+export const signIn = (ctx, user, device = {}, sessionId = newId()) =>
   ctx.db.transactionFor(user.id, async () => {
     const others = await listSessions(ctx, user.id);
     if (others.length === MAX_SESSIONS) {
       await endSession(ctx, others.at(-1).id);
     }
-    const started = await startSession(ctx, user, device);
+    const started = await startSession(ctx, user, device, sessionId);
     if (others.length > 0) {
       await sendNotice(ctx, {
         userId: user.id,
         code: 'newSignIn',
-        about: { sessionId: started.sessionId },
+        about: { sessionId },
       });
     }
     await runHooks(ctx, 'signedIn', user.id);

@@ -67,7 +67,6 @@ async function tapPay(walk) {
 }
 
 const MEANWHILE = [
-  () => {},
   ({ phone }) => phone.restart(),
   ({ phone }) => phone.network.deliverDelayed(),
   ({ random }) => potli.advance(random.pick([10, 100, 400])),
@@ -77,12 +76,14 @@ const MEANWHILE = [
     await phone.setOnline(true);
   },
   // Only a payment that has been on show can have been approved at the bank.
-  async ({ shopper, phone, random }) => {
+  async ({ shopper, phone, random, answered }) => {
     const { items } = await shopper.get('/payments');
     const open = items.find(
-      ({ id, nextAction }) => nextAction && phone.shownIds.has(id),
+      ({ id, nextAction }) =>
+        nextAction && phone.shownIds.has(id) && !answered.has(id),
     );
     if (open) {
+      answered.add(open.id);
       await potli.bank.post('/answer', {
         paymentId: open.id,
         outcome: random.pick(['success', 'declined', 'debitedThenFailed']),
@@ -111,8 +112,9 @@ async function tryOnce(walk, purpose) {
   if (network.isHanging) {
     await phone.restart();
   }
-  await random.pick(MEANWHILE)(walk);
-  await random.pick(MEANWHILE)(walk);
+  for (let events = random.pick([0, 0, 1, 2, 3]); events > 0; events--) {
+    await random.pick(MEANWHILE)(walk);
+  }
   network.isDown = false;
 }
 
@@ -123,7 +125,7 @@ describe.each(SEEDS)('from seed %s', seed => {
       const shopper = await potli.shopper({ walletP: 500_000 });
       const phone = await openPhone(potli, shopper);
       const random = seededRandom(`${seed} ${purpose}`);
-      const walk = { potli, shopper, phone, random };
+      const walk = { potli, shopper, phone, random, answered: new Set() };
       for (let tries = 0; tries < TRIES; tries++) {
         await tryOnce(walk, purpose);
       }

@@ -86,6 +86,14 @@ function driverOf(page) {
     route: () => remote('route'),
     pressBack: () => remote('pressBack'),
     openLink: url => remote('openLink', url),
+    /** Gives what the calling app hears in the end: the `response` text, or null for "cancelled". */
+    openLinkForResult: url => remote('openLinkForResult', url),
+    switchToCaller: () => remote('switchToCaller'),
+    changePhone: settings =>
+      page.evaluate(
+        changed => Object.assign(globalThis.phoneSettings, changed),
+        settings,
+      ),
     chooseLanguage: language => remote('chooseLanguage', language),
     setTextScale: scale => remote('setTextScale', scale),
     refreshAll: () => remote('refreshAll'),
@@ -142,6 +150,7 @@ export async function openApp(
     params,
     language,
     link,
+    phone,
     width = 390,
     height = 844,
     beforeLoad,
@@ -154,6 +163,12 @@ export async function openApp(
     storageState: shopper && signedInState(potli.urls.api, shopper),
     ...options,
   });
+  await page.addInitScript(
+    settings => {
+      globalThis.phoneSettings = settings;
+    },
+    { lock: 'opens', ...phone },
+  );
   await beforeLoad?.(page);
   await page.goto(
     `${potli.urls.api}/app/${link ? `?${new URLSearchParams({ link })}` : ''}`,

@@ -15,6 +15,7 @@ import { goToTab, navigationRef } from '../../app/src/utils/navigation';
 import { pressBack } from './system/backButton.js';
 import { openLink } from './system/linking.js';
 import { setTextScale } from './system/textSize.js';
+import { openLinkForResult, switchToCaller } from './system/upiCaller.js';
 
 // The persister is throttled, so its promise does not say that the write has happened.
 async function saveQueries() {
@@ -65,4 +66,6 @@ export const remote = {
   chooseLanguage,
   pressBack,
   openLink,
+  openLinkForResult,
+  switchToCaller,
 };

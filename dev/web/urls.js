@@ -1,3 +1,8 @@
 export const apiUrl = location.origin;
 
-export const controlsUrl = `http://${location.hostname}:${Number(location.port) + 1}`;
+const portsAbove = count =>
+  `http://${location.hostname}:${Number(location.port) + count}`;
+
+export const controlsUrl = portsAbove(1);
+
+export const bankUrl = portsAbove(2);

@@ -22,9 +22,12 @@ const projectFor = platform => ({
     ],
   },
   transformIgnorePatterns: [
-    'node_modules/(?!@?react-native|@react-navigation|@gorhom|@notifee)',
+    'node_modules/(?!@?react-native|@react-navigation|@gorhom|@notifee|@sbaiahmed1)',
   ],
-  setupFiles: ['react-native-gesture-handler/jestSetup'],
+  setupFiles: [
+    'react-native-gesture-handler/jestSetup',
+    at('nativeModules/index.js'),
+  ],
   setupFilesAfterEnv: [at('support/setup.js')],
 });
 

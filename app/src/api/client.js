@@ -36,6 +36,8 @@ const write =
 export const api = {
   get: (url, params, { signal } = {}) =>
     call({ method: 'get', url, params, signal }),
+  getBlob: (url, params) =>
+    call({ method: 'get', url, params, responseType: 'blob' }),
   post: write('post'),
   put: write('put'),
   patch: write('patch'),

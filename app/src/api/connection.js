@@ -1,6 +1,6 @@
 import { focusManager, onlineManager } from '@tanstack/react-query';
-import { AppState } from 'react-native';
 import { config } from '../config';
+import { watchAppState } from '../device/appState';
 import { watchNetwork } from '../device/network';
 
 /** Stale queries are fetched again when the connection or the app comes back. */
@@ -8,7 +8,5 @@ export function watchConnection() {
   onlineManager.setEventListener(setOnline =>
     watchNetwork(`${config.apiUrl}/health`, setOnline),
   );
-  AppState.addEventListener('change', state =>
-    focusManager.setFocused(state === 'active'),
-  );
+  watchAppState(isInFront => focusManager.setFocused(isInFront));
 }

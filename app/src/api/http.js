@@ -2,6 +2,7 @@ import { onlineManager } from '@tanstack/react-query';
 import axios from 'axios';
 import { config } from '../config';
 import { recheckNetwork } from '../device/network';
+import { blobAsJson } from '../utils/blobs';
 
 export const http = axios.create({
   timeout: 15_000,
@@ -26,12 +27,17 @@ export class RequestError extends Error {
   }
 }
 
-function asRequestError({ response, code }) {
+// A request for a file gets its refusal as a file too.
+const refusalIn = ({ data }) =>
+  data instanceof Blob ? blobAsJson(data).catch(() => null) : data;
+
+async function asRequestError({ response, code }) {
   if (response?.status) {
+    const refusal = await refusalIn(response);
     // A proxy's error page has no code.
     return new RequestError(
       response.status,
-      response.data?.code ? response.data : { code: 'noAnswer' },
+      refusal?.code ? refusal : { code: 'noAnswer' },
     );
   }
   return new RequestError(0, {
@@ -58,6 +64,6 @@ export async function send(request, accessToken) {
     if (!error.response && onlineManager.isOnline()) {
       recheckNetwork();
     }
-    throw asRequestError(error);
+    throw await asRequestError(error);
   }
 }

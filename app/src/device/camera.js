@@ -1,16 +1,20 @@
-import { useEffect, useState, useSyncExternalStore } from 'react';
-import { AppState, StyleSheet } from 'react-native';
+import { useEffect, useState } from 'react';
+import { StyleSheet } from 'react-native';
 import {
   Camera,
   useCameraDevice,
   useCameraPermission,
   useCodeScanner,
 } from 'react-native-vision-camera';
+import { useIsInFront } from './appState';
 
-function watchAppState(onChange) {
-  const subscription = AppState.addEventListener('change', onChange);
-  return () => subscription.remove();
-}
+const CODE_TYPES = ['qr', 'ean-13', 'ean-8', 'upc-a', 'upc-e', 'code-128'];
+
+// iOS reads a UPC-A as the EAN-13 that starts with 0. Android gives the 12 digits that are printed.
+const asPrinted = ({ type, value }) =>
+  type === 'ean-13' || type === 'upc-a'
+    ? value.replace(/^0(?=\d{12}$)/, '')
+    : value;
 
 /** Asks for permission, and gives `asking`, `denied` or `granted`. */
 export function useCameraAccess() {
@@ -44,16 +48,19 @@ export function useBackCamera() {
   };
 }
 
-/** Fills its parent, and calls `onRead(text)` many times a second while a QR code is in view. */
-export function QrCamera({ camera, isTorchOn, onRead, onError }) {
-  const isInFront = useSyncExternalStore(
-    watchAppState,
-    () => AppState.currentState === 'active',
-  );
+/**
+ * Fills its parent, and calls `onRead(text, kind)` many times a second while a code is in view.
+ * `kind` is `qr` or `barcode`.
+ */
+export function CodeCamera({ camera, isTorchOn, onRead, onError }) {
+  const isInFront = useIsInFront();
   const codeScanner = useCodeScanner({
-    codeTypes: ['qr'],
-    onCodeScanned: codes =>
-      codes.forEach(({ value }) => value && onRead(value)),
+    codeTypes: CODE_TYPES,
+    onCodeScanned(codes) {
+      for (const code of codes.filter(({ value }) => value)) {
+        onRead(asPrinted(code), code.type === 'qr' ? 'qr' : 'barcode');
+      }
+    },
   });
   return (
     <Camera

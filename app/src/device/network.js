@@ -1,5 +1,5 @@
 import NetInfo from '@react-native-community/netinfo';
-import { AppState } from 'react-native';
+import { watchAppState } from './appState';
 
 export const recheckNetwork = () => NetInfo.refresh();
 
@@ -12,9 +12,8 @@ export function watchNetwork(url, onChange) {
     useNativeReachability: false,
   });
   // A probe fails while the phone holds the app in the background.
-  const returning = AppState.addEventListener(
-    'change',
-    state => state === 'active' && recheckNetwork(),
+  const stopRechecking = watchAppState(
+    isInFront => isInFront && recheckNetwork(),
   );
   const stopListening = NetInfo.addEventListener(({ isInternetReachable }) => {
     if (typeof isInternetReachable === 'boolean') {
@@ -22,7 +21,7 @@ export function watchNetwork(url, onChange) {
     }
   });
   return () => {
-    returning.remove();
+    stopRechecking();
     stopListening();
   };
 }

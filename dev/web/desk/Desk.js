@@ -1,7 +1,9 @@
 import { useQuery } from '@tanstack/react-query';
+import { useRef } from 'react';
 import mark from '../../../app/src/assets/mark.svg';
 import { formatPhone } from '../../../app/src/utils/phone';
 import { controlsUrl } from '../urls.js';
+import { ThisPhone } from './ThisPhone.js';
 
 const SMS_POLL_MS = 1000;
 
@@ -51,9 +53,11 @@ function Hints() {
 
 /** The app in a phone's frame, with what it takes to try it. */
 export function Desk() {
+  const frame = useRef(null);
   return (
     <div className="desk">
       <iframe
+        ref={frame}
         title="Potli"
         src={location.href}
         allow="camera; autoplay; fullscreen"
@@ -68,6 +72,7 @@ export function Desk() {
         </header>
         <SignInCode />
         <Hints />
+        <ThisPhone frame={frame} />
         <nav>
           <a href={controlsUrl} target="controls">
             Inboxes and controls

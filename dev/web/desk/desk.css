@@ -28,7 +28,11 @@
 .desk aside {
   display: grid;
   gap: 16px;
+  grid-auto-rows: max-content;
   width: 380px;
+  max-height: calc(100vh - 32px);
+  overflow: auto;
+  scrollbar-width: thin;
 }
 
 .desk header {
@@ -65,6 +69,7 @@
 }
 
 .desk p,
+.desk form,
 .desk dl {
   display: grid;
   gap: 8px;
@@ -92,7 +97,36 @@
   font-family: Poppins-Medium;
 }
 
-.desk a {
+.desk a,
+.desk button {
   color: var(--link);
   font-family: Poppins-Bold;
+}
+
+.desk fieldset {
+  display: flex;
+  flex-wrap: wrap;
+  gap: 0 8px;
+  margin: 0;
+  padding: 0;
+  border: 0;
+}
+
+.desk label {
+  color: var(--navy);
+  font: 12px/24px Poppins-Medium;
+  accent-color: var(--navy);
+}
+
+.desk button {
+  padding: 0;
+  border: 0;
+  background: none;
+  font-size: inherit;
+  text-align: left;
+  cursor: pointer;
+}
+
+.desk samp {
+  overflow-wrap: anywhere;
 }

@@ -1,4 +1,3 @@
-import jsQR from 'jsqr';
 import {
   useCallback,
   useEffect,
@@ -6,6 +5,7 @@ import {
   useRef,
   useState,
 } from 'react';
+import { readCodes } from '../system/codeReader.js';
 
 const READ_EVERY_MS = 150;
 const FILL = {
@@ -49,23 +49,18 @@ export const useCameraDevice = () => found.device;
 
 export const useCodeScanner = scanner => scanner;
 
-function decode(video) {
-  const { videoWidth: width, videoHeight: height } = video;
-  const canvas = new OffscreenCanvas(width, height).getContext('2d');
-  canvas.drawImage(video, 0, 0);
-  return jsQR(canvas.getImageData(0, 0, width, height).data, width, height)
-    ?.data;
-}
-
 /** Like the phone's, it reports a code again and again for as long as it is in view. */
 export function Camera({ device, isActive, torch, codeScanner, onError }) {
   const video = useRef(null);
   const [track, setTrack] = useState(null);
   const fail = useEffectEvent(onError);
-  const readFrame = useEffectEvent(() => {
-    const value = video.current?.videoWidth > 0 && decode(video.current);
-    if (value) {
-      codeScanner.onCodeScanned([{ type: 'qr', value }]);
+  const readFrame = useEffectEvent(async () => {
+    const { videoWidth: width, videoHeight: height } = video.current ?? {};
+    const codes = width
+      ? await readCodes(video.current, { width, height }, codeScanner.codeTypes)
+      : [];
+    if (codes.length > 0 && video.current) {
+      codeScanner.onCodeScanned(codes);
     }
   });
 

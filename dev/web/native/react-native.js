@@ -7,8 +7,13 @@ import {
   View,
 } from 'react-native-web';
 import { BackHandler } from '../system/backButton.js';
+import { QrReader } from '../system/codeReader.js';
+import { FileSaver } from '../system/fileSaver.js';
+import { UpiApps } from '../system/upiApps.js';
+import { UpiCaller } from '../system/upiCaller.js';
 
 export * from 'react-native-web';
+export { AppState } from '../system/appState.js';
 export { Linking } from '../system/linking.js';
 export { Text } from '../system/textSize.js';
 export { BackHandler };
@@ -16,8 +21,15 @@ export { BackHandler };
 // Imported on every platform, and called only on Android.
 export const PermissionsAndroid = {};
 
-// A browser has none of the app's own native code, but a test may set `window.nativeModules`.
-export const NativeModules = { ...WebModules, ...window.nativeModules };
+// The app's own native modules. Try-on has no twin, but a test may set `window.nativeModules`.
+export const NativeModules = {
+  ...WebModules,
+  FileSaver,
+  QrReader,
+  UpiApps,
+  UpiCaller,
+  ...window.nativeModules,
+};
 export const requireNativeComponent = () => View;
 
 // A bottom sheet's input asks for this by its name in React Native.

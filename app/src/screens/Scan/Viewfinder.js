@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { IconButton, Notice, Row, Text } from '../../components';
 import * as Routes from '../../constants/routes.js';
 import { colors, radii, space } from '../../constants/theme';
-import { QrCamera } from '../../device/camera';
+import { CodeCamera } from '../../device/camera';
 import { useScan } from './useScan';
 
 const FRAME_SIZE = 280;
@@ -43,10 +43,10 @@ function LiveView({ camera, scan, onError }) {
   const [isTorchOn, setTorchOn] = useState(false);
   return (
     <View style={styles.view}>
-      <QrCamera
+      <CodeCamera
         camera={camera}
         isTorchOn={isTorchOn}
-        onRead={scan.read}
+        onRead={(text, kind) => kind === 'qr' && scan.read(text)}
         onError={onError}
       />
       <Frame />

@@ -1,4 +1,5 @@
 import { colors, fonts, radii } from '../../../../app/src/constants/theme';
+import { element } from '../../system/cover.js';
 
 export const AndroidImportance = { HIGH: 4 };
 export const AndroidStyle = { BIGTEXT: 1 };
@@ -15,18 +16,15 @@ const LOOK = `
 const listeners = new Set();
 let banner = null;
 
-function element(tag, style, ...children) {
-  const made = document.createElement(tag);
-  made.style.cssText = style;
-  made.append(...children);
-  return made;
-}
-
 /** In place of the system's, a banner that replaces the last one. `window.notifications` lists them all. */
 async function displayNotification(notification) {
   (window.notifications ??= []).push(notification);
-  const title = element('div', `font: 14px ${fonts.bold}`, notification.title);
-  const shown = element('button', LOOK, title, notification.body);
+  const title = element(
+    'div',
+    { style: `font: 14px ${fonts.bold}` },
+    notification.title,
+  );
+  const shown = element('button', { style: LOOK }, title, notification.body);
   shown.onclick = () => {
     shown.remove();
     listeners.forEach(listener =>

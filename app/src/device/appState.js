@@ -1,0 +1,15 @@
+import { useSyncExternalStore } from 'react';
+import { AppState } from 'react-native';
+
+export const isInFront = () => AppState.currentState === 'active';
+
+/** Calls `onChange(isInFront)` when the user leaves the app or comes back. Gives a function that stops it. */
+export function watchAppState(onChange) {
+  const subscription = AppState.addEventListener('change', state =>
+    onChange(state === 'active'),
+  );
+  return () => subscription.remove();
+}
+
+export const useIsInFront = () =>
+  useSyncExternalStore(watchAppState, isInFront);

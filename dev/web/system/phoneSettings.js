@@ -1,0 +1,20 @@
+import { UPI_APPS } from '@potli/rules/upiApps.js';
+
+const KEY = 'phoneSettings';
+
+const DEFAULTS = { lock: 'asks', upiApps: Object.keys(UPI_APPS) };
+
+/**
+ * What kind of phone the browser plays. The desk changes it, and a test sets `window.phoneSettings`.
+ *
+ *   lock      `asks` with a prompt, `opens` at a glance, or `none`
+ *   upiApps   the other UPI apps that are installed
+ */
+export const phoneSettings = () => ({
+  ...DEFAULTS,
+  ...JSON.parse(localStorage.getItem(KEY)),
+  ...window.phoneSettings,
+});
+
+export const savePhoneSettings = settings =>
+  localStorage.setItem(KEY, JSON.stringify(settings));

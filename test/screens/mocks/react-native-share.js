@@ -1,1 +1,0 @@
-export default { open: jest.fn(async () => ({ success: true, message: '' })) };

@@ -1,5 +1,4 @@
 import assert from 'node:assert/strict';
-import { EventEmitter, once } from 'node:events';
 import { test } from 'node:test';
 import { BASKET, listenToHub, sell } from '../../harness/afterSale.js';
 import { giveEmail } from '../../harness/email.js';
@@ -80,31 +79,49 @@ test('mail and pushes sent by another process reach the inboxes', async t => {
   }
 });
 
-test('two processes number invoices with no gap or repeat, and no checkout waits for a number', async () => {
-  const packer = await staffClient(potli, 'packer');
-  const sales = await tenTimes(async () => {
+const tenPacked = () =>
+  tenTimes(async () => {
     const sale = await sell(potli, BASKET);
     await sale.advance('packed');
     return sale;
   });
-  const [first, ...rest] = sales;
-  const events = new EventEmitter();
-  const holding = ctx.db.transaction(async () => {
-    await advanceOrder(ctx, { orderId: first.orderId, status: 'shipped' });
-    events.emit('numbered');
-    await once(events, 'checkedOut');
+
+test('no checkout waits while an invoice number is being taken', async () => {
+  const { orderId, lines, advance } = await sell(potli, BASKET);
+  await advance('packed');
+  const buyer = (await potli.shopper()).at(other.url);
+  const order = await ctx.db.transaction(async () => {
+    await advanceOrder(ctx, { orderId, status: 'shipped' });
+    return placeOrder(buyer, lines, { payMethod: 'cod' });
   });
-  await once(events, 'numbered');
-  await placeOrder((await potli.shopper()).at(other.url), first.lines);
-  events.emit('checkedOut');
-  await Promise.all([
-    holding,
-    ...rest.map(({ orderId }, place) =>
-      packer
-        .at(place % 2 ? other.url : potli.urls.api)
-        .post(`/orders/${orderId}/advance`, { status: 'shipped' }),
+  assert.equal(order.status, 'placed');
+});
+
+test('invoice numbers have no gap or repeat across processes, even when one is killed', async () => {
+  const packer = await staffClient(potli, 'packer');
+  const doomed = await potli.addServer();
+  const sales = [...(await tenPacked()), ...(await tenPacked())];
+  const ids = sales.map(sale => sale.orderId);
+  const ship = (url, orderIds) =>
+    packer
+      .at(url)
+      .post('/orders/advance', { orderIds, status: 'shipped', courier: 'Dak' });
+
+  const firstShipped = new Promise(resolve =>
+    ctx.db.subscribe(
+      'orderStatus',
+      ({ status }) => status === 'shipped' && resolve(),
     ),
+  );
+  await Promise.allSettled([
+    ...ids.map(id => ship(doomed.url, [id])),
+    firstShipped.then(() => doomed.stop('SIGKILL')),
   ]);
+  await Promise.all([
+    ship(potli.urls.api, ids),
+    ship(other.url, ids.toReversed()),
+  ]);
+
   const invoices = (
     await Promise.all(sales.map(sale => sale.invoices()))
   ).flat();

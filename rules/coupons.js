@@ -1,5 +1,5 @@
 import { formatRupees, sumOf } from './money.js';
-import { grossOf, spreadCoupon } from './orderPricing.js';
+import { grossOf, LEAST_TO_PAY_P, spreadCoupon } from './orderPricing.js';
 import { Refusal } from './refusal.js';
 import { cleanTyped } from './typedInput.js';
 
@@ -86,7 +86,11 @@ export function applyCoupon(coupon, lines, standardFeeP) {
   const goodsP = sumOf(lines.filter(appliesTo), grossOf);
   const amountP = faceValueP(coupon, goodsP);
   const shared = spreadCoupon(lines, { amountP, appliesTo });
-  const waivedFeeP = coupon.kind === 'freeDelivery' ? standardFeeP : 0;
+  const roomP = sumOf(lines, grossOf) + standardFeeP - LEAST_TO_PAY_P;
+  const waivedFeeP =
+    coupon.kind === 'freeDelivery'
+      ? Math.min(standardFeeP, Math.max(roomP, 0))
+      : 0;
   const savesP = waivedFeeP + sumOf(shared, line => line.couponP);
   const refusal = refusalOf(coupon, { goodsP, savesP });
   return refusal

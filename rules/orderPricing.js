@@ -4,7 +4,7 @@ import { lowestGroceryPriceP } from './pricing.js';
 // The cart, the order, its invoice and every refund take their amounts from here.
 // A line is `{priceP, qty}`, and `couponP` once a coupon has been spread over it.
 
-const LEAST_TO_PAY_P = rupees(1);
+export const LEAST_TO_PAY_P = rupees(1);
 
 export const grossOf = line => line.priceP * line.qty;
 

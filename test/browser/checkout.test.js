@@ -162,7 +162,7 @@ test('the groceries alone go to a new address in a slot', async () => {
   await app.tap('One more of Rice');
   await app.see('Add ₹900.00 for 15%');
   await app.tap(/^Go to checkout/);
-  await app.tap(/^Order groceries alone · Tomorrow.*groceries wait/);
+  await app.tap(/^Order the groceries alone.*Tomorrow, instead of waiting/);
   await app.see('Total ₹2,100.00');
 
   await app.tap('Add a delivery address');
@@ -221,6 +221,23 @@ test('a business buys one product now, and its cart is left alone', async () => 
   await app.tap('Place order ₹3,990.10');
   await app.see('Thank you for your order');
   assert.equal((await onlyOrder(shopper)).buyerGstin, '27ZZZCY0000Y1Z4');
+  assert.deepEqual(await cartQuantities(shopper), { [rice.id]: 1 });
+});
+
+test('ordering again opens the cart, and names what has sold out', async () => {
+  const shopper = await potli.shopper();
+  const [vase] = await addProducts(potli, [{ title: 'Vase', stock: 1 }]);
+  const order = await placeOrder(shopper, [rice, vase]);
+  await potli.controls.post(`/orders/${order.id}/advance`, {
+    status: 'delivered',
+  });
+  const app = await browser.openApp({
+    shopper,
+    route: 'Order',
+    params: { id: order.id },
+  });
+  await app.tap('Buy again');
+  await app.see('Vase: not available');
   assert.deepEqual(await cartQuantities(shopper), { [rice.id]: 1 });
 });
 

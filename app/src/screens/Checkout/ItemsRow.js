@@ -43,7 +43,7 @@ export function ItemsRow({ totals }) {
         {lines.slice(0, MAX_PICTURES).map(line => (
           <Thumbnail key={line.productId} line={line} />
         ))}
-        <View style={styles.words}>
+        <View style={[styles.words, lines.length === 1 && styles.named]}>
           <Text variant="strong" align={align} numberOfLines={2}>
             {lines.length === 1 ? fullTitle(lines[0].product) : items}
           </Text>
@@ -78,4 +78,5 @@ const styles = StyleSheet.create({
   },
   count: { position: 'absolute', top: -space.xs, right: -space.xs },
   words: { flex: 1 },
+  named: { marginLeft: space.sm },
 });

@@ -27,12 +27,10 @@ export function SplitOrderRow({ cart, delivery: { address, option } }) {
     <Card divided>
       <ListRow
         icon="basket-outline"
-        title={
-          areBarred
-            ? t('cart:checkoutOnly.shop')
-            : t('groceries.alone', { day: formatDay(groceryDay) })
+        title={areBarred ? t('cart:checkoutOnly.shop') : t('groceries.alone')}
+        subtitle={
+          !areBarred && t('groceries.sooner', { day: formatDay(groceryDay) })
         }
-        subtitle={!areBarred && t('groceries.wait')}
         onPress={orderAlone}
       />
     </Card>

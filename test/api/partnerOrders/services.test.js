@@ -89,6 +89,8 @@ describe('bills', () => {
     await whilePartner(potli, 'billers', { down: true }, async () => {
       await bill.pay();
       await assert.rejects(same.pay(), { code: 'alreadyPaid' });
+      // After this long without an answer, the biller is not asked again for minutes.
+      await potli.advance(600);
     });
     await assert.rejects(second.post('/bills', account), {
       code: 'nothingDue',

@@ -23,7 +23,7 @@ export const DECLARATIONS = {
   maker: 'Made by',
   packer: 'Packed by',
   importer: 'Imported by',
-  netQuantity: 'Net contents',
+  netQuantity: 'Net quantity',
   madeOn: 'Month of manufacture',
   bestBefore: 'Best before',
   fssaiLicence: 'FSSAI licence',

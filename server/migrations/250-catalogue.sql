@@ -42,6 +42,7 @@ set created_at = to_timestamp(('x' || left(replace(id::text, '-', ''), 12))::bit
 
 create index products_by_folded_sku on products ((lower(sku) collate "C"));
 create index products_by_category on products (category, subcategory);
+create index products_withdrawn on products (id) where status = 'withdrawn';
 create index products_in_other_categories on products (id) where other_categories <> '[]';
 create index products_by_next_price on products ((upcoming_prices -> 0 ->> 'at') collate "C")
 where upcoming_prices <> '[]';

@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
+import { placeOrder } from '../../harness/orders.js';
 import { addProducts } from '../../harness/products.js';
 import * as catalogue from '../../server/domains/catalogue/index.js';
 import { potliForTests } from '../support/suite.js';
@@ -55,4 +56,26 @@ test('imports amid sales in every order neither deadlock nor lose a sale', async
     after.map(({ stock }) => stock),
     times(6, () => 0),
   );
+});
+
+test('checkouts go on while an import has rewritten their products, and its failure undoes only itself', async () => {
+  const shopper = await potli.shopper();
+  const [product] = await addProducts(potli, [{ stock: 5, priceP: 20_000 }]);
+  const file = Buffer.from(`sku,price,stock\n${product.sku},150,9`);
+
+  // The order reaches the server over HTTP, and so is no part of the transaction that waits for it.
+  const importAround = lastStep =>
+    ctx.db.transaction(async () => {
+      await catalogue.importCatalogue(ctx, [file]);
+      await placeOrder(shopper, [product]);
+      lastStep();
+    });
+  const shown = async () => {
+    const { priceP, stock } = await shopper.get(`/products/${product.id}`);
+    return [priceP, stock];
+  };
+  await assert.rejects(importAround(() => assert.fail('The disk is full')), /disk is full/);
+  assert.deepEqual(await shown(), [20_000, 4]);
+  await importAround(() => {});
+  assert.deepEqual(await shown(), [15_000, 7]);
 });

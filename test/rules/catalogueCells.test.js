@@ -6,8 +6,8 @@ import { lowestGroceryPriceP } from '../../rules/pricing.js';
 import {
   descriptionCell,
   readDescription,
-} from '../../server/domains/catalogue/import/descriptions.js';
-import * as numbers from '../../server/domains/catalogue/import/numberCells.js';
+} from '../../server/domains/catalogue/import/cells/descriptions.js';
+import * as numbers from '../../server/domains/catalogue/import/cells/numbers.js';
 import {
   RowProblem,
   unlessRefused,
@@ -16,7 +16,7 @@ import {
   readAddresses,
   readBarcode,
   tidy,
-} from '../../server/domains/catalogue/import/textCells.js';
+} from '../../server/domains/catalogue/import/cells/text.js';
 import {
   MAX_PRICE_P,
   MAX_STOCK,
@@ -85,6 +85,22 @@ test('a count reads the same however it is written', () =>
     }
   }));
 
+test('stock is whole units that can be sold, however the software writes it', () => {
+  const counts = {
+    '8.0000': 8, '12.000': 12, 4.5: 4, '.5': 0, '1,250.00': 1250, '6 pcs': 6, '12 Nos.': 12,
+    '-2': 0, '(-)3 Nos': 0, '(4)': 0, 'Out of stock': 0, InStock: undefined,
+  };
+  for (const [written, count] of Object.entries(counts)) {
+    assert.equal(readStock(written), count, written);
+  }
+  assert.throws(() => readStock('1.500', { pointMayGroup: true }), RowProblem);
+});
+
+test('a description of endless unclosed tags is refused, not parsed', () => {
+  assert.throws(() => readDescription('<b>'.repeat(330_000)), /longer than/);
+  assert.throws(() => readDescription('<b>'.repeat(60_000)), /never closed/);
+});
+
 test('any cell gives a number in range or a refusal', () =>
   holdsFor(fc.oneof(numberLike, fc.string({ unit: 'binary' })), cell => {
     const read = parse =>
@@ -104,7 +120,6 @@ test('an amount that could be misread is refused', () => {
   for (const text of [
     '1.299',
     '1,2,3',
-    '12.3456',
     '-5',
     '(5)',
     '$5',

@@ -1,16 +1,22 @@
+export { getCategory, listCategories, placeCategory, updateCategory } from './categories/categories.js';
+export { moveCategory } from './categories/moving.js';
 export { claimDeals, releaseDeals } from './deals/claims.js';
 export { createDeal, endDeal, listDeals } from './deals/deals.js';
 export { listDealsForStaff } from './deals/forStaff.js';
 export { joinDeal } from './deals/offer.js';
 export { exportCatalogue } from './import/export.js';
-export { importCatalogue } from './import/importCatalogue.js';
-export { addRating, changeProduct, updateProduct } from './products/changes.js';
+export { getImport, listImports } from './import/history.js';
+export { importCatalogue, previewImport } from './import/importCatalogue.js';
+export { addProduct } from './products/adding.js';
+export { addRating, changeStockBy, setFields, updateProduct } from './products/changes.js';
 export { editableFields } from './products/fields.js';
-export { findProductsForStaff, productForStaff } from './products/forStaff.js';
+export { findProductsForStaff, PRODUCT_LISTS, productsMatching, productsWithVariants } from './products/finding.js';
+export { productForStaff } from './products/forStaff.js';
 export { pictureRoute } from './products/pictureRoute.js';
 export {
   addPicture,
   MAX_PICTURE_BYTES,
+  movePicture,
   removePicture,
   storePicture,
 } from './products/pictures.js';
@@ -22,8 +28,10 @@ export {
 } from './products/read.js';
 export { saveProducts } from './products/save.js';
 export {
+  detailFields,
   MAX_STOCK,
   newDealSchema,
+  placeSchema,
   productFields,
   productSchema,
 } from './products/schemas.js';
@@ -35,4 +43,3 @@ export {
   sellHeldStock,
   sellStock,
 } from './stock/moves.js';
-export { adjustStock } from './stock/shelf.js';

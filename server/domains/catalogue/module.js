@@ -15,6 +15,8 @@ export default defineModule({
     'pictures',
     'categories',
     'category_aliases',
+    'import_reports',
+    'import_choices',
     'deals',
     'deal_claims',
   ],

@@ -1,26 +1,18 @@
 import assert from 'node:assert/strict';
-import { createReadStream, writeFileSync } from 'node:fs';
+import { writeFileSync } from 'node:fs';
 import { join } from 'node:path';
-import { PassThrough } from 'node:stream';
-import { text } from 'node:stream/consumers';
 import { test } from 'node:test';
 import { eventually } from '../../../harness/eventually.js';
 import { runCommand, startPotli } from '../../../harness/potli.js';
 import * as catalogue from '../../../server/domains/catalogue/index.js';
+import { importing } from '../../support/importing.js';
 import { potliForTests } from '../../support/suite.js';
 
 const potli = await potliForTests();
 const { ctx } = potli;
 const shopper = await potli.shopper();
 
-const load = (lines, options, into = ctx) =>
-  catalogue.importCatalogue(into, [Buffer.from(lines.join('\n'))], options);
-const loadFile = (name, options) =>
-  catalogue.importCatalogue(
-    ctx,
-    createReadStream(new URL(`files/${name}`, import.meta.url)),
-    options,
-  );
+const { load, loadFile, page, exported } = importing(potli, shopper);
 const counts = ({ added, updated, unchanged, skippedCount }) => [
   added,
   updated,
@@ -35,26 +27,9 @@ const variantsOf = ({ variants }) =>
     stock,
   ]);
 
-async function page(skuOrTitle) {
-  const { id } = await ctx.db
-    .one`select id from products where ${skuOrTitle} in (sku, title) order by id`;
-  return shopper.get(`/products/${id}`);
-}
-
-async function exported(from = ctx) {
-  const stream = new PassThrough();
-  const [csv] = await Promise.all([
-    text(stream),
-    catalogue.exportCatalogue(from, stream),
-  ]);
-  return csv;
-}
-
 test('a Shopify export gives its variants, pictures and plain descriptions', async () => {
   const report = await loadFile('shopify.csv');
-  assert.deepEqual(report.skipped, [
-    { line: 6, reason: 'It is not published in Shopify.' },
-  ]);
+  assert.deepEqual(counts(report), [4, 0, 0, 0]);
   const kurta = await page('KK-L');
   assert.deepEqual(variantsOf(kurta), [
     [{ Size: 'S', Colour: 'White' }, 89_900, 129_900, 4],
@@ -73,14 +48,14 @@ test('a Shopify export gives its variants, pictures and plain descriptions', asy
   assert.deepEqual(variantsOf(await page('Brass diya')), [
     [{}, 25_000, 25_000, 9],
   ]);
-  assert.deepEqual(counts(await loadFile('shopify.csv')), [0, 0, 3, 1]);
+  assert.deepEqual(counts(await loadFile('shopify.csv')), [0, 0, 4, 0]);
 });
 
 test('a WooCommerce export gives its variations, and only the sales that are on', async () => {
   const report = await loadFile('woocommerce.csv', { stock: 7 });
   assert.deepEqual(
     report.skipped.map(({ line }) => line),
-    [6, 7],
+    [6],
   );
   const tee = await page('tee-red');
   assert.deepEqual(variantsOf(tee), [
@@ -131,7 +106,7 @@ test('importing again updates, and leaves held stock and what the file does not 
     'sku,title,price,stock',
     'H1,Copper surahi,450,1',
   ]);
-  assert.match(notes[0].text, /Unpaid orders hold 3/);
+  assert.match(notes[0].text, /need 3, but the shelf has only 1/);
   assert.equal((await page('H1')).stock, 0);
   await catalogue.releaseHeldStock(ctx, lines);
 });
@@ -164,7 +139,7 @@ test('with no SKU, a product is known by its link, or by title, brand and varian
     (await page('Vest')).variants.map(({ priceP }) => priceP),
     [10_000, 11_000],
   );
-  assert.match(report.doubts[0], /sold out.*: 3/);
+  assert.match(report.warnings[0].text, /sold out.*: 3/);
   assert.deepEqual(counts(await load(rows)), [0, 0, 3, 2]);
 });
 
@@ -188,8 +163,8 @@ test('products that a shopper could not tell apart are not variants', async () =
 
 test('a group too large for a product page becomes separate products', async () => {
   const rows = Array.from({ length: 2049 }, (_, n) => `B${n},Button,5,all`);
-  const { doubts } = await load(['sku,title,price,group id', ...rows]);
-  assert.match(doubts[0], /at most 2048 variants/);
+  const { warnings } = await load(['sku,title,price,group id', ...rows]);
+  assert.match(warnings[0].text, /at most 2048 variants/);
   assert.equal((await page('B7')).variants.length, 1);
 });
 
@@ -212,7 +187,7 @@ test('a grocery price is raised to the cap, also when a later file does not say 
 test('an import that fails part of the way changes nothing', async () => {
   const before = await exported();
   const many = Array.from(
-    { length: 4500 },
+    { length: 9000 },
     (_, n) => `F${n},Filler ${'x'.repeat(60)},10\n`,
   );
   const steps = [];
@@ -231,14 +206,14 @@ test('an import that fails part of the way changes nothing', async () => {
 
 test('the export reads back to the same catalogue, and its cells stay text', async () => {
   await load([
-    'sku,title,brand,price,barcode,member delivery,description',
-    '007,"=SUM(1,2) ""mug""",@home,12.50,8901234567890,no,<p>Use &lt;b&gt; for bold</p><p>चाय</p>',
+    'sku,title,brand,price,barcode,member delivery,fabric,origin,net contents,hsn,gst,categories,description',
+    '007,"=SUM(1,2) ""mug""",@home,12.50,8901234567890,no,Clay,India,1 mug,0401,0.25,;Gifts > Mugs;Sale;,<p>Use &lt;b&gt; for bold</p><p>चाय</p>',
   ]);
   const csv = await exported();
   assert.match(csv, /^sku,title,brand,category,price,mrp,stock,/);
   assert.match(
     csv,
-    /^'007,"'=SUM\(1,2\) ""mug""",'@home,,12.50,12.50,0,.*,'8901234567890,/m,
+    /^'007,"'=SUM\(1,2\) ""mug""",'@home,Gifts,12.50,12.50,0,.*,'8901234567890,/m,
   );
 
   const again = await load([csv]);
@@ -248,8 +223,9 @@ test('the export reads back to the same catalogue, and its cells stay text', asy
   );
   const empty = await startPotli();
   try {
-    await load([csv], {}, empty.ctx);
-    assert.equal(await exported(empty.ctx), csv);
+    const copy = importing(empty);
+    await copy.load([csv]);
+    assert.equal(await copy.exported(), csv);
   } finally {
     await empty.close();
   }
@@ -293,4 +269,12 @@ test('the commands work with the server stopped, and exit 1 when nothing can be 
       refused.stderr,
       /^No row could be used.*Line 2: Thing.*Nothing was changed/s,
     );
+
+    writeFileSync(file, 'Name,Shop price,Web price\nSteel ladle,99,89');
+    const doubted = await run('catalogue:import', file, '--dry-run');
+    assert.equal(doubted.code, 1);
+    assert.match(doubted.stdout, /1 added/);
+    assert.match(doubted.stderr, /could equally be.*--map.*--yes/s);
+    const accepted = await run('catalogue:import', file, '--yes');
+    assert.match(accepted.stdout, /1 added/);
   }));

@@ -214,3 +214,37 @@ test('an uploaded picture is served to anyone, resized and cacheable', async () 
     );
   }
 });
+
+test('a deal shows the lowest price of the 30 days before it, earlier deals included', async () => {
+  const { id } = await addProduct({ priceP: 700, mrpP: 2000 });
+  async function lowestBesideNewDeal(priceP) {
+    const { id: dealId } = await addDeal(potli, { productId: id, priceP });
+    const { deal } = await page({ id });
+    await catalogue.endDeal(ctx, dealId);
+    return deal.lowestPriceP;
+  }
+  await catalogue.updateProduct(ctx, id, { priceP: 1500 });
+  await potli.advance(20 * DAY_S);
+  assert.equal(await lowestBesideNewDeal(900), 700);
+  await potli.advance(11 * DAY_S);
+  assert.equal(await lowestBesideNewDeal(1000), 900);
+  await potli.advance(31 * DAY_S);
+  assert.equal(await lowestBesideNewDeal(1000), 1500);
+});
+
+test('the page of an item with 2,048 variants lists 100, among them all that are one tap away', async () => {
+  const variants = await addProducts(
+    potli,
+    Array.from({ length: 2048 }, (_, n) => ({
+      group: 'thread',
+      options: { Shade: `No ${n % 32}`, Size: String(Math.floor(n / 32)) },
+    })),
+  );
+  const product = await page(variants[1500]);
+  const sharing = name =>
+    product.variants.filter(({ options }) => options[name] === product.options[name]).length;
+  assert.deepEqual(
+    [product.id, product.variantCount, product.variants.length, sharing('Size'), sharing('Shade')],
+    [variants[1500].id, 2048, 100, 32, 64],
+  );
+});

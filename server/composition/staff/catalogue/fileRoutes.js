@@ -1,75 +1,70 @@
-import {
-  MAX_PICTURE_BYTES,
-  MAX_STOCK,
-} from '../../../domains/catalogue/index.js';
-import { badField } from '../../../platform/errors.js';
-import {
-  boolean,
-  idParams,
-  integer,
-  object,
-  string,
-  text,
-} from '../../../platform/schemas.js';
+import * as catalogue from '../../../domains/catalogue/index.js';
+import { pageQuery, pageSchema } from '../../../platform/paging.js';
+import { idParams, object, string } from '../../../platform/schemas.js';
 import { forAdmins } from '../access.js';
+import { fileOf, takeFilesAsBodies } from '../uploads.js';
 import { addPicture } from './actions.js';
+import { actOnCategory } from './categories.js';
 import { exportFile, importFile } from './files.js';
-import { importReport, productDetail } from './schemas.js';
+import { importQuery, importReport, importSummary } from './importSchemas.js';
+import { productDetail } from './schemas.js';
 
-const MAX_CSV_BYTES = 50 * 2 ** 20;
+const MAX_CATALOGUE_BYTES = 50 * 2 ** 20;
 
-function fileOf({ body }) {
-  if (!Buffer.isBuffer(body)) {
-    throw badField(
-      'file',
-      'badRequest',
-      'Send the file as the request’s body.',
-    );
-  }
-  return body;
-}
+const forPicture = (summary, reply) => ({
+  bodyLimit: catalogue.MAX_PICTURE_BYTES,
+  ...forAdmins(summary, { params: idParams, reply }),
+});
 
 /** In a scope of their own, where a request's body is the file, whatever its content type. */
 export function fileRoutes(app, ctx) {
-  app.removeAllContentTypeParsers();
-  app.addContentTypeParser(
-    '*',
-    { parseAs: 'buffer' },
-    async (_request, bytes) => bytes,
-  );
+  takeFilesAsBodies(app);
 
   app.post(
     '/staff/products/:id/pictures',
-    {
-      bodyLimit: MAX_PICTURE_BYTES,
-      ...forAdmins('Add the picture that is the request’s body', {
-        params: idParams,
-        reply: productDetail,
-      }),
-    },
+    forPicture('Add the picture that is the request’s body', productDetail),
     request =>
       addPicture(ctx, request.staff, request.params.id, fileOf(request)),
   );
 
   app.post(
+    '/staff/categories/:id/picture',
+    forPicture('Give a category the picture that is the request’s body', object({})),
+    request => {
+      const { id } = request.params;
+      const about = { id, action: 'category.pictured' };
+      return actOnCategory(ctx, request.staff, about, async () => {
+        const picture = await catalogue.storePicture(ctx, fileOf(request));
+        await catalogue.updateCategory(ctx, id, { picture });
+      });
+    },
+  );
+
+  app.post(
     '/staff/catalogue/import',
     {
-      bodyLimit: MAX_CSV_BYTES,
-      ...forAdmins('Import the CSV file that is the request’s body', {
-        querystring: object(
-          {},
-          {
-            name: text(255),
-            map: text(2000),
-            grocery: boolean,
-            paise: boolean,
-            stock: integer(0, MAX_STOCK),
-          },
-        ),
+      bodyLimit: MAX_CATALOGUE_BYTES,
+      ...forAdmins('Import or preview the CSV file or workbook that is the request’s body', {
+        querystring: importQuery,
         reply: importReport,
       }),
     },
     request => importFile(ctx, request.staff, fileOf(request), request.query),
+  );
+
+  app.get(
+    '/staff/imports',
+    forAdmins('The latest imports', {
+      querystring: pageQuery(),
+      reply: pageSchema(importSummary),
+    }),
+    ({ query }) => catalogue.listImports(ctx, query),
+  );
+
+  app.get(
+    '/staff/imports/:id',
+    forAdmins('An import’s report', { params: idParams, reply: importReport }),
+    ({ params }) => catalogue.getImport(ctx, params.id),
   );
 
   app.get(

@@ -2,40 +2,25 @@ import { createReadStream, createWriteStream } from 'node:fs';
 import { rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
-import { setImmediate as yieldTurn } from 'node:timers/promises';
 import {
   exportCatalogue,
   importCatalogue,
+  previewImport,
 } from '../../../domains/catalogue/index.js';
 import { newId } from '../../../platform/ids.js';
 import { recordAction } from '../log/actions.js';
 
-const PIECE_BYTES = 64 * 1024;
-
-// Shoppers' requests are served between the pieces.
-async function* inPieces(bytes) {
-  for (let start = 0; start < bytes.length; start += PIECE_BYTES) {
-    yield bytes.subarray(start, start + PIECE_BYTES);
-    await yieldTurn();
-  }
-}
-
-export const importFile = (
-  ctx,
-  staff,
-  bytes,
-  { name = 'A CSV file', ...options },
-) =>
-  ctx.db.transaction(async () => {
-    const report = await importCatalogue(ctx, inPieces(bytes), options);
-    const { added, updated, skippedCount } = report;
-    await recordAction(ctx, staff, {
+export function importFile(ctx, staff, bytes, { dryRun, ...options }) {
+  const beforeSaving = ({ name, choices, added, updated, skippedCount, doubts }) =>
+    recordAction(ctx, staff, {
       action: 'catalogue.imported',
       subject: name,
-      details: { ...options, added, updated, skippedCount },
+      details: { ...choices, added, updated, skippedCount, doubtsAccepted: doubts.length },
     });
-    return report;
-  });
+  return dryRun
+    ? previewImport(ctx, [bytes], options)
+    : importCatalogue(ctx, [bytes], { ...options, beforeSaving });
+}
 
 /** Goes by way of a file, so that a slow download holds no database connection. */
 export async function exportFile(ctx, staff) {

@@ -1,8 +1,9 @@
 import { createReadStream } from 'node:fs';
+import { basename } from 'node:path';
 import { InvalidArgumentError } from 'commander';
 import { ApiError, OperatorError } from '../../../platform/errors.js';
 import { exportCatalogue } from './export.js';
-import { importCatalogue } from './importCatalogue.js';
+import { checkCanImport, importCatalogue, previewImport } from './importCatalogue.js';
 import { describeProgress, describeReport } from './reportText.js';
 import { MAX_STOCK } from '../products/schemas.js';
 
@@ -38,12 +39,18 @@ async function* bytesOf(file) {
 
 async function importFile(ctx, file, options) {
   try {
-    const report = await importCatalogue(ctx, bytesOf(file), {
+    const load = options.dryRun ? previewImport : importCatalogue;
+    const report = await load(ctx, bytesOf(file), {
       ...options,
+      name: basename(file),
       listedRows: LISTED_ROWS,
       onProgress: progressPrinter(),
     });
     console.log(describeReport(report));
+    if (options.dryRun) {
+      checkCanImport(report, options);
+      console.log('This was a dry run. Nothing was changed.');
+    }
   } catch (error) {
     throw error instanceof ApiError
       ? new OperatorError(`${error.message}\nNothing was changed.`)
@@ -61,7 +68,7 @@ function ignoreClosedPipe(error) {
 export function commands(program, withContext) {
   program
     .command('catalogue:import <file>')
-    .description('add and update products from a CSV file')
+    .description('add and update products from a CSV file or an Excel workbook')
     .option(
       '--map <pairs>',
       'which column is what: title=Brand+Model,price=Offer',
@@ -74,6 +81,11 @@ export function commands(program, withContext) {
       'the stock of new products whose row gives none',
       stockOption,
     )
+    .option('--category <name>', 'the category of new products whose row gives none')
+    .option('--add-tax', 'add each row’s GST rate to prices that leave it out')
+    .option('--sheet <name>', 'which sheet of a workbook to read')
+    .option('--dry-run', 'report what would change, and change nothing')
+    .option('--yes', 'go ahead in spite of doubts')
     .action((file, options) =>
       withContext(ctx => importFile(ctx, file, options)),
     );

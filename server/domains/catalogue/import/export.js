@@ -1,12 +1,18 @@
 import { pipeline } from 'node:stream/promises';
-import { stringify } from 'csv-stringify/sync';
 import { decimalFromPaise } from '../../../../rules/money.js';
+import { DECLARATIONS } from '../../../../rules/products.js';
 import { sql } from '../../../platform/database/index.js';
+import { csvLines } from '../../../platform/tables/index.js';
 import { inBatches } from '../batches.js';
-import { descriptionCell } from './descriptions.js';
-import { guardText } from '../../../platform/tables/index.js';
+import { columnOf } from '../products/fields.js';
+import { stockCounts } from '../stock/shelf.js';
+import { placesCell } from './cells/categories.js';
+import { descriptionCell } from './cells/descriptions.js';
 
 const yesOrNo = flag => (flag ? 'yes' : 'no');
+
+// In other files, a column named Net Quantity tells variants apart.
+const headingOf = name => (name === 'netQuantity' ? 'net_contents' : columnOf(name));
 
 const CELLS = {
   sku: product => product.sku,
@@ -15,7 +21,7 @@ const CELLS = {
   category: product => product.category,
   price: product => decimalFromPaise(product.priceP),
   mrp: product => decimalFromPaise(product.mrpP),
-  stock: product => product.onHand,
+  stock: product => product.onShelf,
   subcategory: product => product.subcategory,
   group_id: product => product.groupId,
   barcode: product => product.barcode,
@@ -27,6 +33,24 @@ const CELLS = {
   images: product => product.images.join(' '),
   try_on_model: product => product.tryOnModelUrl,
   description: product => descriptionCell(product.description),
+  status: product => product.status,
+  hsn: product => product.hsn,
+  gst_rate: ({ gstRateBp }) => (gstRateBp === null ? '' : gstRateBp / 100),
+  stock_exported: product => product.onShelf,
+  keywords: product => product.keywords,
+  other_categories: product => placesCell(product.otherCategories),
+  upcoming_prices: ({ upcomingPrices }) =>
+    upcomingPrices
+      .map(({ at, priceP }) => `${at}=${decimalFromPaise(priceP)}`)
+      .join(' '),
+  attributes: ({ attributes }) =>
+    Object.keys(attributes).length > 0 ? JSON.stringify(attributes) : '',
+  ...Object.fromEntries(
+    Object.keys(DECLARATIONS).map(name => [
+      headingOf(name),
+      product => product.declarations[name],
+    ]),
+  ),
 };
 
 async function* csvText(ctx) {
@@ -38,7 +62,7 @@ async function* csvText(ctx) {
     `option${place + 1}_name`,
     `option${place + 1}_value`,
   ]);
-  yield stringify([[...Object.keys(CELLS), ...optionNames]]);
+  yield csvLines([[...Object.keys(CELLS), ...optionNames]]);
 
   const cellMakers = Object.values(CELLS);
   function asRow(product) {
@@ -46,21 +70,23 @@ async function* csvText(ctx) {
     return [
       ...cellMakers.map(cellOf => cellOf(product)),
       ...places.flatMap(place => options[place] ?? ['', '']),
-    ].map(value => guardText(String(value ?? '')));
+    ];
   }
-  for await (const products of inBatches(
-    ctx,
-    sql`select * from product_listings order by id`,
-  )) {
-    // Some spreadsheets split on semicolons too, which would start a new, unguarded cell.
-    yield stringify(products.map(asRow), { quoted_match: /[;\t\r]/ });
+  const everyProduct = sql`
+    select p.*, greatest(sold + sold_elsewhere, 0) as sold,
+      greatest(stock_base + adjusted - sold + unshipped, 0) as on_shelf
+    from products p join (${await stockCounts(ctx)}) counts on product_id = id order by id`;
+  for await (const products of inBatches(ctx, everyProduct)) {
+    yield csvLines(products.map(asRow));
   }
 }
 
 /** Writes the whole catalogue, as it stood at one moment, in a form that the import reads back. */
 export const exportCatalogue = (ctx, destination) =>
-  ctx.db.transaction(async () => {
-    await ctx.db
-      .run`set transaction isolation level repeatable read, read only`;
-    await pipeline(csvText(ctx), destination);
-  });
+  ctx.db.inLane('bulk', () =>
+    ctx.db.transaction(async () => {
+      await ctx.db
+        .run`set transaction isolation level repeatable read, read only`;
+      await pipeline(csvText(ctx), destination);
+    }),
+  );

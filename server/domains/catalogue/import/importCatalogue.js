@@ -1,93 +1,101 @@
+import { badField, conflict } from '../../../platform/errors.js';
 import { runHooks } from '../../../platform/modules.js';
+import { badFile } from '../../../platform/tables/index.js';
 import { mergeStaged, stageProducts } from '../products/save.js';
-import { isUsualName } from './columnNames.js';
-import { planColumns } from './columns.js';
+import { placesOf, readPaths } from './cells/categories.js';
+import { tidy } from './cells/text.js';
 import { createFindings } from './findings.js';
-import { plain } from './layouts/plain.js';
-import { shopify } from './layouts/shopify.js';
-import { wooCommerce } from './layouts/wooCommerce.js';
-import { isMappedName, parseMap } from './map.js';
-import { columnsOf, describeColumns } from './plan.js';
-import { badFile } from './problems.js';
-import { reviewStaged } from './review.js';
-import { createPriceReader, priceDoubts } from './rowPrices.js';
-import { wellFormedRows } from './rows.js';
-import { openTable } from '../../../platform/tables/index.js';
+import { LISTED_ROWS, recordImport, rememberedChoices } from './history.js';
+import { unlessRefused } from './problems.js';
+import { openCatalogueFile, readProducts } from './readFile.js';
+import { describeDoubts, describeUnusable } from './reportText.js';
+import { reviewStaged } from './review/index.js';
 
-const LAYOUTS = [shopify, wooCommerce, plain];
-const LISTED_ROWS = 1000;
-const EXAMPLE_ROWS = 10;
+/** The options that say how a file is read. docs/importing.md describes them. */
+const CHOICES = ['map', 'grocery', 'paise', 'addTax', 'stock', 'category'];
 
-async function* asGroceries(products) {
-  for await (const product of products) {
-    product.isGrocery ??= true;
-    yield product;
+const choicesIn = options =>
+  Object.fromEntries(
+    Object.entries(options).filter(([name]) => CHOICES.includes(name)),
+  );
+
+function placeNamed(category = '') {
+  const [path] = unlessRefused(
+    () => readPaths(tidy(category)),
+    reason => {
+      throw badField('category', 'badRequest', `The category ${reason}.`);
+    },
+  );
+  return path && placesOf(path)[0];
+}
+
+/** Stages and reviews a file, then calls `finish({report, columnsKey, defaults})` in the same transaction. */
+const withReviewedFile = (ctx, bytes, options, finish) =>
+  ctx.db.inLane('bulk', async () => {
+    const { name = 'A file', listedRows = LISTED_ROWS, onProgress } = options;
+    const table = await openCatalogueFile(bytes, options);
+    const { columnsKey, sheet, otherSheets } = table;
+    const choices = {
+      ...(options.asLastTime && (await rememberedChoices(ctx, columnsKey))),
+      ...choicesIn(options),
+    };
+    const defaults = { stock: choices.stock, place: placeNamed(choices.category) };
+    const findings = createFindings(listedRows);
+    const now = ctx.clock.now();
+    const { plan, products } = readProducts(table, { ...choices, now }, findings);
+    return ctx.db.transaction(async () => {
+      const done = await stageProducts(ctx, products, onProgress);
+      onProgress?.({ step: 'comparing', done });
+      const outcome = await reviewStaged(ctx, findings, choices);
+      const report = {
+        name,
+        choices,
+        sheets: sheet ? [sheet, ...otherSheets] : [],
+        columns: plan.describe(),
+        missing: plan.missing,
+        ...outcome,
+        ...findings.summary(),
+      };
+      return finish({ report, columnsKey, defaults });
+    });
+  });
+
+/** Throws why the import that a report describes cannot go ahead, if it cannot. `yes` accepts its doubts. */
+export function checkCanImport(report, { yes }) {
+  if (report.added + report.updated + report.unchanged === 0) {
+    throw badFile(describeUnusable(report));
+  }
+  if (report.doubts.length > 0 && !yes) {
+    const { doubts } = report;
+    throw conflict('importInDoubt', describeDoubts(doubts), { doubts });
   }
 }
 
-/** Gives the file's products as a stream, and how its columns were read. It needs no database. */
-export async function openCatalogueFile(bytes, options, findings) {
-  const map = parseMap(options.map);
-  const table = await openTable(
-    bytes,
-    name => isUsualName(name) || isMappedName(map, name),
-  );
-  const columns = columnsOf(table);
-  const has = key => columns.some(column => column.key === key);
-  const layout = LAYOUTS.find(({ recognises }) => recognises(has));
-  const plan = planColumns(columns, layout, map);
-  findings.doubt(...plan.doubts, ...priceDoubts(plan, options));
+class Previewed extends Error {}
 
-  const products = layout.products(wellFormedRows(table, plan, findings), {
-    pricesOf: createPriceReader(plan, options),
-    now: options.now,
-  });
-  return {
-    products: options.grocery ? asGroceries(products) : products,
-    reading: { layout: layout.name, ...describeColumns(columns, plan) },
-  };
-}
-
-function nothingUsable({ skipped, skippedCount }) {
-  const examples = skipped
-    .slice(0, EXAMPLE_ROWS)
-    .map(({ line, reason }) => `\nLine ${line}: ${reason}`);
-  return badFile(
-    skippedCount === 0
-      ? 'The file has no products below its column names.'
-      : `No row could be used: ${skippedCount} skipped.${examples.join('')}`,
+/** Gives the report of an import, and changes nothing. */
+export const previewImport = (ctx, bytes, options = {}) =>
+  withReviewedFile(ctx, bytes, options, ({ report }) => {
+    // Only a throw rolls a transaction back.
+    throw Object.assign(new Previewed(), { report });
+  }).catch(error =>
+    error instanceof Previewed ? error.report : Promise.reject(error),
   );
-}
 
 /**
- * Loads a stream of CSV bytes in one transaction, and gives the report. The options are
- * `{map, grocery, paise, stock}` as in docs/importing.md, `listedRows` and `onProgress({step, done})`.
+ * Loads the bytes of a CSV file or workbook in one transaction, and gives the report. Besides the
+ * choices, the options are `name`, `sheet`, `yes`, `asLastTime`, `listedRows`,
+ * `onProgress({step, done})` and `beforeSaving(report)`, which runs inside the transaction.
  */
 export async function importCatalogue(ctx, bytes, options = {}) {
-  const findings = createFindings(options.listedRows ?? LISTED_ROWS);
-  const now = ctx.clock.now();
-  const { products, reading } = await openCatalogueFile(
-    bytes,
-    { ...options, now },
-    findings,
-  );
-  const report = await ctx.db.transaction(async () => {
-    const staged = await stageProducts(ctx, products, options.onProgress);
-    if (staged === 0) {
-      throw nothingUsable(findings.summary());
-    }
-    options.onProgress?.({ step: 'saving', done: staged });
-    await reviewStaged(ctx, findings, options);
-    const { count } = await ctx.db.one`select count(*) from incoming`;
-    const { added, updated } = await mergeStaged(ctx, options);
-    return {
-      added,
-      updated,
-      unchanged: count - added - updated,
-      ...reading,
-      ...findings.summary(),
-    };
-  });
-  await runHooks(ctx, 'productsSaved');
+  async function save({ report, columnsKey, defaults }) {
+    checkCanImport(report, options);
+    await options.beforeSaving?.(report);
+    options.onProgress?.({ step: 'saving', done: report.added + report.updated });
+    await mergeStaged(ctx, defaults);
+    return { ...report, id: await recordImport(ctx, columnsKey, report) };
+  }
+  const report = await withReviewedFile(ctx, bytes, options, save);
+  await ctx.db.inLane('bulk', () => runHooks(ctx, 'productsSaved'));
   return report;
 }

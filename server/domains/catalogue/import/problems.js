@@ -10,7 +10,7 @@ export function refuse(reason) {
 }
 
 /** Gives `work()`, or if it meets a RowProblem, `otherwise(reason)`. */
-export function unlessRefused(work, otherwise) {
+export function unlessRefused(work, otherwise = () => undefined) {
   try {
     return work();
   } catch (error) {
@@ -21,12 +21,14 @@ export function unlessRefused(work, otherwise) {
   }
 }
 
-export const badFile = message => badField('file', 'badFile', message);
-
 export const badMap = message => badField('map', 'badMap', message);
 
-export const quoted = text =>
-  `“${text.length > QUOTED_LENGTH ? `${text.slice(0, QUOTED_LENGTH).toWellFormed()}…` : text}”`;
+export const shortened = text =>
+  text.length > QUOTED_LENGTH
+    ? `${text.slice(0, QUOTED_LENGTH).toWellFormed()}…`
+    : text;
+
+export const quoted = text => `“${shortened(text)}”`;
 
 export const quotedNames = columns =>
   columns.map(({ name }) => quoted(name)).join(', ');

@@ -1,6 +1,6 @@
 import { json, sql } from '../../../platform/database/index.js';
+import { badField } from '../../../platform/errors.js';
 import { openFiler } from '../categories/filing.js';
-import { idList } from '../lists.js';
 import { adjustStock } from '../stock/shelf.js';
 import { announceChange, markEdited } from './changeLog.js';
 import { asColumns, FIELDS } from './fields.js';
@@ -9,14 +9,22 @@ import { lockProduct, productsByIds } from './read.js';
 
 const columns = sql.raw(FIELDS.map(({ column }) => column).join());
 
-/** Replaces the fields that `changes` has, in each of those products. Call it in a transaction. */
-export async function setFields(ctx, ids, changes) {
+// A subcategory means nothing under another category, or under none.
+function withWholePlace(changes) {
+  if (changes.subcategory && !changes.category) {
+    throw badField('category', 'badRequest', 'Give the category too.');
+  }
+  return 'category' in changes ? { subcategory: '', ...changes } : changes;
+}
+
+/** Replaces the fields that `changes` has, in each product that `isChosen` is true of. Call it in a transaction. */
+export async function setFields(ctx, isChosen, changes) {
   const filer = await openFiler(ctx);
-  const row = json(asColumns(filer.file(changes)));
+  const row = json(asColumns(filer.file(withWholePlace(changes))));
   await filer.saveNewCategories();
   const count = await ctx.db.run`
     update products p set (${columns}) = (select ${columns} from jsonb_populate_record(p, ${row})), ${markEdited(ctx)}
-    where id in (select id from products where id = any(${idList(ids)}) order by id for no key update)`;
+    where id in (select id from products where ${isChosen} order by id for no key update)`;
   await announceChange(ctx);
   return count;
 }
@@ -24,7 +32,8 @@ export async function setFields(ctx, ids, changes) {
 /** Sets the fields that `change(stored)` gives, under the product's lock, and gives the Product as it then is. */
 export const changeProduct = (ctx, id, change) =>
   ctx.db.transaction(async () => {
-    await setFields(ctx, [id], await change(await lockProduct(ctx, id)));
+    const changes = await change(await lockProduct(ctx, id));
+    await setFields(ctx, sql`id = ${id}`, changes);
     const [product] = await productsByIds(ctx, { ids: [id] });
     return product;
   });
@@ -40,6 +49,12 @@ export const updateProduct = (ctx, id, { onHand, ...changes }) =>
     return product.priceP === stored.priceP
       ? changes
       : { ...changes, upcomingPrices: [] };
+  });
+
+export const changeStockBy = (ctx, id, change) =>
+  changeProduct(ctx, id, async () => {
+    await adjustStock(ctx, id, { change });
+    return {};
   });
 
 // An imported rating that came without a count stands for at least one buyer.

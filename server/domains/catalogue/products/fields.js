@@ -16,6 +16,8 @@ import {
 } from '../../../platform/schemas.js';
 import { namedValues, placeSchema, price, shortText } from './schemas.js';
 
+// A figure that is still the one that we exported is no new count.
+const COUNT = 'nullif(i.last_count, i.exported_count)';
 const SHIPPED = 'stock.sold - stock.unshipped';
 
 const emptyIsNull = column => ({
@@ -82,9 +84,9 @@ const DECLARED = {
   },
   images: {
     initial: [],
-    // Pictures that staff uploaded are in no merchant's file, and stay.
-    merged: `case when i.images <> p.images and i.images <> array(
-        select image from unnest(p.images) as image where image not like '/pictures/%')
+    // Staff's uploads are in no merchant's file, and stay. So does their order, until the file's pictures change.
+    merged: `case when i.images <> p.images and not (i.images <@ p.images and i.images @> array(
+        select image from unnest(p.images) as image where image not like '/pictures/%'))
       then i.images || array(
         select image from unnest(p.images) as image where image like '/pictures/%' and image <> all(i.images))
       else p.images end`,
@@ -108,17 +110,17 @@ const DECLARED = {
   hsn: { schema: nullable({ ...text(8), pattern: HSN.source }) },
   gstRateBp: { schema: nullable({ type: 'integer', enum: GST_RATES_BP }) },
   status: { initial: 'active', schema: enumOf(PRODUCT_STATUSES) },
-  lastCount: { from: 'stock', isBookkeeping: true },
+  lastCount: { from: 'stock', merged: `coalesce(${COUNT}, p.last_count)`, isBookkeeping: true },
   shippedAtCount: {
     initial: 0,
-    merged: `case when i.last_count is null then p.shipped_at_count else ${SHIPPED} end`,
+    merged: `case when ${COUNT} is null then p.shipped_at_count else ${SHIPPED} end`,
     isBookkeeping: true,
   },
   // A count is of the shelf, which still holds what is sold and not yet shipped.
   stockBase: {
     initial: 0,
     added: 'coalesce(i.last_count, initial.stock_base)',
-    merged: `coalesce(i.last_count - stock.adjusted + ${SHIPPED}, p.stock_base)`,
+    merged: `coalesce(${COUNT} - stock.adjusted + ${SHIPPED}, p.stock_base)`,
   },
   soldElsewhere: {
     from: 'sold',
@@ -146,8 +148,10 @@ const DECLARED = {
   },
 };
 
+export const columnOf = name => name.replace(/[A-Z]/g, '_$&').toLowerCase();
+
 export const FIELDS = Object.entries(DECLARED).map(([name, declared]) => {
-  const column = name.replace(/[A-Z]/g, '_$&').toLowerCase();
+  const column = columnOf(name);
   return {
     name,
     column,

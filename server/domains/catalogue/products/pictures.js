@@ -1,10 +1,10 @@
+import { PRODUCT_LIMITS } from '../../../../rules/products.js';
 import { badField, conflict, found } from '../../../platform/errors.js';
 import { newId } from '../../../platform/ids.js';
 import { changeProduct } from './changes.js';
 import { FULL_WIDTH } from './pictureRoute.js';
 
 export const MAX_PICTURE_BYTES = 10 * 1024 * 1024;
-export const MAX_PICTURES = 12;
 
 const MAX_PIXELS = 50_000_000;
 const FORMATS = ['jpeg', 'png', 'webp'];
@@ -51,10 +51,10 @@ export const addPicture = (ctx, { productId, bytes }) =>
   ctx.db.transaction(async () => {
     const image = await storePicture(ctx, bytes);
     return changeProduct(ctx, productId, ({ images }) => {
-      if (images.length >= MAX_PICTURES) {
+      if (images.length >= PRODUCT_LIMITS.pictures) {
         throw conflict(
           'tooManyPictures',
-          `A product has at most ${MAX_PICTURES} pictures. Remove one first.`,
+          `A product has at most ${PRODUCT_LIMITS.pictures} pictures. Remove one first.`,
         );
       }
       return { images: [...images, image] };
@@ -66,6 +66,14 @@ export const removePicture = (ctx, { productId, image }) =>
   changeProduct(ctx, productId, ({ images }) => ({
     images: images.filter(other => other !== image),
   }));
+
+/** Puts a picture at that place in the gallery, from 1. */
+export const movePicture = (ctx, { productId, image, position }) =>
+  changeProduct(ctx, productId, ({ images }) => {
+    found(images.includes(image), 'picture');
+    const others = images.filter(other => other !== image);
+    return { images: others.toSpliced(position - 1, 0, image) };
+  });
 
 export async function resizedPicture(ctx, id, width) {
   const readFrom = ({ db }) =>

@@ -21,8 +21,15 @@ const columns = listOf(({ column }) => column);
 const differsIn = fields => sql`
   (${listOf(({ column }) => `p.${column}`, fields)}) is distinct from (${listOf(field => field.merged, fields)})`;
 
+const SHOWN = FIELDS.filter(field => !field.isBookkeeping);
+
 /** Whether the incoming row `i` updates the stored product `p`. */
-export const isUpdate = differsIn(FIELDS.filter(field => !field.isBookkeeping));
+export const isUpdate = differsIn(SHOWN);
+
+/** The names of the fields that it updates. */
+export const changedFields = sql`array_remove(array[${sql.join(
+  SHOWN.map(field => sql`case when ${differsIn([field])} then ${sql.lit(field.name)} end`),
+)}], null)`;
 
 export const merged = name =>
   sql.raw(FIELDS.find(field => field.name === name).merged);

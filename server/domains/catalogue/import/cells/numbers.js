@@ -1,16 +1,18 @@
-import { formatRupees, paiseFromDecimal } from '../../../../rules/money.js';
-import { cleanTyped } from '../../../../rules/typedInput.js';
-import { MAX_PRICE_P, MAX_STOCK } from '../products/schemas.js';
-import { refuse } from './problems.js';
-import { isFlag, meansNothing, readFlag } from './textCells.js';
+import { formatRupees, paiseFromDecimal } from '../../../../../rules/money.js';
+import { cleanTyped } from '../../../../../rules/typedInput.js';
+import { MAX_PRICE_P, MAX_STOCK } from '../../products/schemas.js';
+import { refuse } from '../problems.js';
+import { isFlag, readFlag } from './flags.js';
+import { meansNothing } from './text.js';
 
 const RUPEE_SIGNS =
   /^(m\.?r\.?p\.?:? ?)?(₹|rs\.?|re\.?|inr|रु\.?)? ?|( ?(\/[-–=]|₹|rs\.?|inr|rupees?|only))+$/gi;
 const PAISE_SIGN = / ?(p|paise)$/i;
-const UNITS = / ?(pcs?|pieces?|units?|nos?)\.?$/i;
+const UNITS = / ?(pc|piece|unit|no|number|ea|each|box|boxe|pkt|packet|pack|pac|btl|bottle|set|pair|pr|strip|bag|tin|jar|roll)s?\.?$/i;
+const NEGATIVE = /^(\(-\)|[-−–]) ?\d[\d.,]*$|^\(\d[\d.,]*\)$|^\d[\d.,]*-$/;
 const DECIMAL_COMMA = /^(\d+|\d{1,3}([. ]\d{3})+),\d{1,2}$/;
 const EXPONENT = /^\d(\.\d+)?e[+-]?\d{1,2}$/i;
-const FLOAT_NOISE = /^\d+\.\d\d(0{4}|9{4})\d*$/;
+const FINER_THAN_PAISE = /^\d+\.\d{4,}$/;
 const THOUSANDS_OR_DECIMALS = /^[1-9]\d{0,2}\.\d{3}$/;
 const MAX_LENGTH = 60;
 
@@ -30,7 +32,7 @@ function asDecimal(text) {
     );
   }
   const decimal = EXPONENT.test(text) ? Number(text).toFixed(8) : text;
-  return FLOAT_NOISE.test(decimal)
+  return FINER_THAN_PAISE.test(decimal)
     ? Number(decimal).toFixed(2)
     : decimal.replace(/(\.\d\d)0+$/, '$1');
 }
@@ -71,16 +73,29 @@ export function readCount(text) {
   return count > MAX_STOCK ? refuse(`is more than ${MAX_STOCK}`) : count;
 }
 
-/** "Sold out" is none. "In stock" gives no number, like an empty cell. */
-export function readStock(text) {
+/**
+ * "Sold out" and a count below zero are none, and a part of a unit cannot be sold. "In stock" gives
+ * no number, like an empty cell. Where `pointMayGroup`, 1.500 may as well be 1,500.
+ */
+export function readStock(text, { pointMayGroup } = {}) {
+  if (meansNothing(text) || /^parent$/i.test(text)) {
+    return /^none$/i.test(text) ? 0 : undefined;
+  }
   if (isFlag(text) && !/\d/.test(text)) {
     return readFlag(text) ? undefined : 0;
   }
-  return /^(nil|none)$/i.test(text) ? 0 : readCount(text);
+  const number = plainDigits(text).replace(UNITS, '');
+  if (NEGATIVE.test(number) || /^nil$/i.test(number)) {
+    return 0;
+  }
+  const isDecimal =
+    /^[\d,]*\.\d+$/.test(number) &&
+    !(pointMayGroup && THOUSANDS_OR_DECIMALS.test(number));
+  return readCount(isDecimal ? number.split('.')[0] || '0' : number || text);
 }
 
 export function readRating(text) {
-  if (meansNothing(text)) {
+  if (meansNothing(text) || /^(no|not|un) ?(yet )?rat/i.test(text)) {
     return undefined;
   }
   const stars = plainDigits(text)

@@ -1,8 +1,7 @@
 import { stripVTControlCharacters } from 'node:util';
-import { unguardText } from '../../../platform/tables/index.js';
-import { refuse } from './problems.js';
-
-const MAX_ADDRESS_LENGTH = 2000;
+import { PRODUCT_LIMITS } from '../../../../../rules/products.js';
+import { unguardText } from '../../../../platform/tables/index.js';
+import { refuse } from '../problems.js';
 
 // Joiners are not among these: Indian scripts spell with them.
 const UNPRINTED =
@@ -41,27 +40,14 @@ export function readCode(text) {
   }
   return meansNothing(text)
     ? ''
-    : textUpTo(100)(text.replace(/^'+(?=\d+$)/, ''));
+    : textUpTo(PRODUCT_LIMITS.sku)(text.replace(/^'+(?=\d+$)/, ''));
 }
 
 export function readBarcode(text) {
-  const barcode = readCode(text).replace(/[ -]|\.0$/g, '');
+  const barcode = readCode(text).replace(/[ -]|,(?=\d{3}\b)|\.0$/g, '');
   return /^([\da-z]{4,48})?$/i.test(barcode)
     ? barcode
     : refuse('is not a barcode');
-}
-
-const YES = /^(y|yes|t|true|1|1\.0|in[ _]?stock|available|active|backorder)$/i;
-const NO =
-  /^(n|no|f|false|0|0\.0|-1|out[ _]?of[ _]?stock|sold out|unavailable|not available)$/i;
-
-export const isFlag = text => YES.test(text) || NO.test(text);
-
-export function readFlag(text) {
-  if (meansNothing(text)) {
-    return undefined;
-  }
-  return isFlag(text) ? YES.test(text) : refuse('is neither yes nor no');
 }
 
 export function readAddress(text) {
@@ -71,7 +57,7 @@ export function readAddress(text) {
   const address = text.replace(/^\/\//, 'https://').replaceAll(' ', '%20');
   const isOurs = OWN_PATH.test(address) && !PICTURE_FILE.test(address);
   return WEB_ADDRESS.test(address) || isOurs
-    ? textUpTo(MAX_ADDRESS_LENGTH)(address)
+    ? textUpTo(PRODUCT_LIMITS.address)(address)
     : refuse('is not a web address');
 }
 
@@ -82,9 +68,3 @@ export const readAddresses = text =>
     .split(/["']?[ ,;|]{1,3}["']?(?=https?:\/\/|\/)/i)
     .map(readAddress)
     .filter(Boolean);
-
-/** `Clothing > Men > Shirts` is the category Clothing and the subcategory Shirts. */
-export function readCategoryPath(text) {
-  const [category, ...below] = text.split(/ ?>+ ?/).map(textUpTo(200));
-  return { category, subcategory: below.at(-1) };
-}

@@ -1,25 +1,25 @@
-import { FIELD_NAMES, keyOf } from './columnNames.js';
-import { badMap, quoted, quotedNames } from './problems.js';
-import { tidy } from './textCells.js';
+import { tidy } from '../cells/text.js';
+import { badMap, quoted, quotedNames } from '../problems.js';
+import { MEANINGS } from './meanings.js';
+import { keyOf } from './names.js';
+
+const JOINABLE = `sku title brand description keywords group stock images status
+  variant attribute ignore`.split(/\s+/);
 
 const FIELDS = [
-  ...Object.keys(FIELD_NAMES),
-  'price',
-  'mrp',
-  'images',
-  'variant',
-  'ignore',
+  ...new Set([...Object.keys(MEANINGS), 'price', 'mrp', 'discount', ...JOINABLE]),
 ];
-const JOINABLE = [
-  'sku',
-  'title',
-  'brand',
-  'description',
-  'group',
-  'images',
-  'variant',
-  'ignore',
-];
+
+function fieldNamed(name) {
+  const key = name.toLowerCase().replace(/[^a-z]/g, '');
+  const field = FIELDS.find(known => [key, `${key}s`].includes(known.toLowerCase()));
+  if (!field) {
+    throw badMap(
+      `The map names the field ${quoted(name)}. The fields are ${FIELDS.join(', ')}.`,
+    );
+  }
+  return field;
+}
 
 function readPair(pair) {
   const [, name, columns] = /^([^=]+)=(.+)$/.exec(tidy(pair)) ?? [];
@@ -28,15 +28,7 @@ function readPair(pair) {
       `The map has ${quoted(tidy(pair))} where it needs field=Column, such as title=Name.`,
     );
   }
-  const field = FIELDS.find(known =>
-    [keyOf(name), `${keyOf(name)}s`].includes(known.toLowerCase()),
-  );
-  if (!field) {
-    throw badMap(
-      `The map names the field ${quoted(name)}. The fields are ${FIELDS.join(', ')}.`,
-    );
-  }
-  return [field, columns.trim()];
+  return [fieldNamed(name), columns.trim()];
 }
 
 /** Reads `title=Brand+Model,price=Offer` as `{title: 'Brand+Model', price: 'Offer'}`. */
@@ -62,12 +54,14 @@ export const isMappedName = (map, name) =>
     [wanted, ...wanted.split('+')].some(part => sameName(part, name)),
   );
 
-/** Gives the columns that the map names for each field. */
+/** Gives the columns that the map names for each field. `#3` is the third column, whatever its name. */
 export function resolveMap(map, columns) {
   const exactly = name => columns.find(column => sameName(column.name, name));
   function named(name) {
     const column =
-      exactly(name) ?? columns.find(({ key }) => key === keyOf(name));
+      columns.find(({ index }) => name.trim() === `#${index + 1}`) ??
+      exactly(name) ??
+      columns.find(({ keys }) => keys[0] === keyOf(name));
     if (!column) {
       throw badMap(
         `The map names the column ${quoted(name)}, but the file has ${quotedNames(columns)}.`,
@@ -76,11 +70,13 @@ export function resolveMap(map, columns) {
     return column;
   }
   const resolved = Object.entries(map).map(([field, wanted]) => {
-    const parts = exactly(wanted) ? [wanted] : wanted.split('+');
-    if (parts.length > 1 && !JOINABLE.includes(field)) {
-      throw badMap(`The map joins columns for ${field}, which takes only one.`);
+    const found = (exactly(wanted) ? [wanted] : wanted.split('+')).map(named);
+    if (found.length > 1 && !JOINABLE.includes(field)) {
+      throw badMap(
+        `The ${field} takes only one column, but was given ${quotedNames(found)}.`,
+      );
     }
-    return [field, parts.map(named)];
+    return [field, found];
   });
   return Object.fromEntries(resolved);
 }

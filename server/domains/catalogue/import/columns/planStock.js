@@ -1,0 +1,98 @@
+import { isFlag } from '../cells/flags.js';
+import { readStock } from '../cells/numbers.js';
+import { quoted, quotedNames, unlessRefused } from '../problems.js';
+import { filledFirst } from './plan.js';
+import { holdsPackSizes } from './planOptions.js';
+import { stockKindOf } from './stockNames.js';
+
+// A shop's software writes many columns, and its Quantity is always the stock.
+const MOST_COLUMNS_BY_HAND = 12;
+const USUAL_PACK = /^(100|125|150|180|200|250|300|350|400|450|500|750|900|1000)$/;
+
+const isCount = text => /^[(\-−]*\d/.test(text);
+const countIn = text => unlessRefused(() => readStock(text));
+
+// "In stock?" holds 1 and 0 as yes and no, but "In stock" may hold counts.
+const holdsOnlyFlags = column =>
+  /^(is )?(in ?stock|availab)\w*$/.test(column.words) && column.mostly(isFlag, 1);
+
+const ofKind = (plan, kind) =>
+  plan.unread
+    .filter(column => stockKindOf(column.words) === kind)
+    .filter(column => !holdsOnlyFlags(column))
+    .filter(
+      column =>
+        kind === 'bare' ||
+        /^(stock|inventory)$/.test(column.words) ||
+        column.mostly(isCount),
+    )
+    .sort(
+      (a, b) =>
+        b.values.some(isCount) - a.values.some(isCount) ||
+        filledFirst(a, b) ||
+        /hand|closing/.test(b.words) - /hand|closing/.test(a.words) ||
+        a.words.length - b.words.length,
+    );
+
+const disagrees = (chosen, other) =>
+  other.cells.some(
+    (text, row) => isCount(text) && countIn(text) !== countIn(chosen.cells[row]),
+  );
+
+function planCounts(plan) {
+  const [toSet] = ofKind(plan, 'new');
+  const present = ofKind(plan, 'present');
+  const [counted] = [...present, ...ofKind(plan, 'opening')].sort(filledFirst);
+  const isOutdone =
+    !present[0]?.isFilled &&
+    ofKind(plan, 'bare').some(bare => bare.isFilled && !holdsPackSizes(bare));
+  plan.setField('stock', counted && !isOutdone ? [counted] : []);
+  plan.setField(plan.fields.stock ? 'newStock' : 'stock', toSet ? [toSet] : []);
+
+  const [chosen, ...others] = [toSet, ...present].filter(c => c?.isFilled);
+  const rivals = others.filter(other => disagrees(chosen, other));
+  if (rivals.length > 0) {
+    plan.findings.doubt({
+      text: `${quoted(chosen.name)} was read as the stock, but ${quotedNames(rivals)} could equally be.`,
+      advice: `Choose with --map "stock=${rivals[0].name}", or add them up with --map "stock=${chosen.name}+${rivals[0].name}".`,
+    });
+  }
+}
+
+const mayBePackSizes = (plan, column) =>
+  plan.fields.title &&
+  plan.columns.length <= MOST_COLUMNS_BY_HAND &&
+  (plan.isToldApartBy(column) ||
+    (column.mostly(text => USUAL_PACK.test(text)) &&
+      column.values.some(text => USUAL_PACK.test(text) && text !== '100')));
+
+function planBareQuantity(plan, column) {
+  const { name } = column;
+  const asStock = `If it is the stock, use --map "stock=${name}".`;
+  const asPack = `If it is the size of the pack, use --map "variant=${name}".`;
+  if (plan.valuation && !plan.fields.stock) {
+    plan.setField('stock', [column]);
+  } else if (holdsPackSizes(column)) {
+    plan.addOption(column, 'Quantity');
+  } else if (plan.fields.stock) {
+    plan.findings.warn({
+      text: `${quoted(name)} was not read, since another column is the stock.`,
+      advice: asPack,
+    });
+  } else if (mayBePackSizes(plan, column)) {
+    plan.addOption(column, 'Quantity');
+    plan.findings.doubt({
+      text: `${quoted(name)} was read as the size of the pack, but its numbers have no unit and could be the stock.`,
+      advice: `${asStock} ${asPack}`,
+    });
+  } else {
+    plan.setField('stock', [column]);
+  }
+}
+
+export function planStock(plan) {
+  if (!plan.fields.stock) {
+    planCounts(plan);
+  }
+  ofKind(plan, 'bare').forEach(column => planBareQuantity(plan, column));
+}

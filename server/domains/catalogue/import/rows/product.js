@@ -1,0 +1,157 @@
+import { PRODUCT_LIMITS } from '../../../../../rules/products.js';
+import { MAX_STOCK } from '../../products/schemas.js';
+import { readDescription } from '../cells/descriptions.js';
+import { readFlag, readStatus } from '../cells/flags.js';
+import { readCount, readRating, readStock } from '../cells/numbers.js';
+import {
+  meansNothing,
+  readAddress,
+  readBarcode,
+  readCode,
+  textUpTo,
+} from '../cells/text.js';
+import { quoted, refuse, unlessRefused } from '../problems.js';
+import {
+  attributesOf,
+  declarationsOf,
+  keywordsOf,
+  optionsOf,
+  taxOf,
+} from './facts.js';
+import { bareLink, itemKey, optionsKey, skuFrom } from './identity.js';
+import { nameIn, parentNameOf } from './parents.js';
+import { galleryOf } from './pictures.js';
+import { createPlaceReader } from './places.js';
+import { createPriceReader } from './prices.js';
+
+const TOTAL = /^(grand |sub ?)?totals? ?:?$/i;
+const RUPEES = /^(inr|rs\.?|₹|rupees?|)$/i;
+
+const readTitle = textUpTo(PRODUCT_LIMITS.title);
+const readBrand = text =>
+  meansNothing(text) ? '' : textUpTo(PRODUCT_LIMITS.name)(text);
+
+function checkIsProduct(row, name) {
+  if (TOTAL.test(name || row.cells.find(Boolean)?.trim())) {
+    refuse('It is a row of totals');
+  }
+  if (!name) {
+    refuse(row.plan.fields.title ? 'It has no title' : 'It has no SKU');
+  }
+  if (row.kind === 'grouping') {
+    refuse('It only groups other products');
+  }
+  if (row.kinds.includes('unshipped')) {
+    row.note('The file says that it is not shipped, but Potli will take orders to deliver it');
+  }
+  row.read('currency', text => RUPEES.test(text) || refuse('is not rupees'));
+}
+
+function statusOf(row) {
+  const isWithdrawn = row.read('withdrawn', readFlag);
+  const said = [
+    ...row.readEach('status', readStatus),
+    isWithdrawn !== undefined && (isWithdrawn ? 'withdrawn' : 'active'),
+    row.parent && statusOf(row.parent),
+  ];
+  return ['withdrawn', 'active'].find(status => said.includes(status));
+}
+
+function stockOf(row, { pointMayGroup }) {
+  if (
+    row.readExtra('inStock', readFlag) === false ||
+    row.readExtra('outOfStock', readFlag)
+  ) {
+    return 0;
+  }
+  function read(text, { name }) {
+    const count = readStock(text, { pointMayGroup });
+    if (/^[\d,]*\.\d*[1-9]\d*( |$)/.test(text)) {
+      row.note(`${name} ${quoted(text)} was rounded down to ${count}`);
+    }
+    return count ?? [];
+  }
+  const [toSet] = row.readEach('newStock', read).flat();
+  const counts = toSet >= 0 ? [toSet] : row.readEach('stock', read).flat();
+  return counts.length > 0
+    ? Math.min(counts.reduce((sum, count) => sum + count), MAX_STOCK)
+    : undefined;
+}
+
+function madeUpSku(row, item, options) {
+  const link = row.text('link') ?? '';
+  return skuFrom(
+    nameIn(row, 'handle') || (meansNothing(link) ? itemKey(item) : bareLink(link)),
+    optionsKey(options),
+  );
+}
+
+function groupOf(row, item, options = {}) {
+  const group = row.family?.name || nameIn(row, 'group') || parentNameOf(row);
+  if (group) {
+    return { group };
+  }
+  return item.title && Object.keys(options).length > 0
+    ? { group: itemKey(item), groupIsGuessed: true }
+    : undefined;
+}
+
+const extrasOf = row => ({
+  description: row.readExtra('description', () =>
+    readDescription(row.written('description'), {
+      escapesLineEnds: Boolean(row.kind),
+    }),
+  ),
+  keywords: keywordsOf(row),
+  declarations: declarationsOf(row),
+  images: galleryOf(row),
+  barcode: row.readExtra('barcode', readBarcode),
+  rating: row.readExtra('rating', readRating),
+  ratingCount: row.readExtra('ratingCount', readCount),
+  sold: row.readExtra('sold', readCount),
+  primeEligible: row.read('memberDelivery', readFlag),
+  tryOnModelUrl: row.readExtra('tryOnModel', readAddress),
+});
+
+/** Gives `productIn(row)`, which may refuse the row. One with no title or no price can only update. */
+export function createProductReader(plan, settings) {
+  const pricesOf = createPriceReader(plan, settings);
+  const placesIn = createPlaceReader(plan);
+
+  function pricesIn(row, { title, status, gstRateBp }) {
+    // Whatever its price, a row that says so must still take its product off sale.
+    if (status === 'withdrawn') {
+      return unlessRefused(() => pricesOf(row, gstRateBp));
+    }
+    const prices = pricesOf(row, gstRateBp);
+    return !prices && title && plan.prices.length > 0
+      ? refuse('It has no price, or a price of zero')
+      : prices;
+  }
+
+  return row => {
+    const code = row.read('sku', readCode) || row.read('id', readCode);
+    const title = row.read('title', readTitle) || undefined;
+    checkIsProduct(row, code || title);
+    const item = { title, brand: row.read('brand', readBrand) };
+    const options = optionsOf(row);
+    const product = { title, status: statusOf(row), ...taxOf(row) };
+    return Object.assign(
+      product,
+      pricesIn(row, product),
+      {
+        line: row.line,
+        sku: code || madeUpSku(row, item, options),
+        brand: item.brand,
+        options,
+        attributes: attributesOf(row, options),
+        stock: stockOf(row, settings),
+        stockExported: row.read('stockExported', readCount),
+        isGrocery: row.read('grocery', readFlag) ?? (settings.grocery || undefined),
+      },
+      groupOf(row, item, options),
+      placesIn(row, item),
+      extrasOf(row),
+    );
+  };
+}

@@ -1,0 +1,42 @@
+import { tidyAttributes } from '../../../../rules/attributes.js';
+import { badField, conflict } from '../../../platform/errors.js';
+import { newId } from '../../../platform/ids.js';
+import { lockCatalogue } from './changeLog.js';
+import { checkPrices } from './prices.js';
+import { mergeStaged, stageProducts } from './save.js';
+
+function checkDistinct(variants, keyOf, message) {
+  if (new Set(variants.map(keyOf)).size < variants.length) {
+    throw badField('variants', 'variantsAlike', message);
+  }
+}
+
+/** Adds an item as its `variants`, and gives the first one's id. Call it in a transaction. */
+export async function addProduct(ctx, { variants, ...item }) {
+  const { db } = ctx;
+  const group = newId();
+  const products = variants.map(variant => ({ ...item, ...variant, group }));
+  products.forEach(checkPrices);
+  checkDistinct(
+    variants,
+    ({ sku }) => sku.toLowerCase(),
+    'Each variant needs a SKU of its own.',
+  );
+  checkDistinct(
+    variants,
+    ({ options = {} }) => Object.entries(tidyAttributes(options)).sort().join(),
+    'Two variants have the same options, so a shopper could not choose.',
+  );
+
+  await lockCatalogue(ctx);
+  const skus = variants.map(({ sku }) => sku);
+  const taken = await db.one`
+    select sku from products
+    where lower(sku) collate "C" = any(array(select lower(unnest(${skus}::text[])))) limit 1`;
+  if (taken) {
+    throw conflict('skuTaken', `Another product has the SKU ${taken.sku}.`);
+  }
+  await stageProducts(ctx, products);
+  await mergeStaged(ctx);
+  return (await db.one`select id from products where sku = ${skus[0]}`).id;
+}

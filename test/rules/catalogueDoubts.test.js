@@ -1,0 +1,108 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+import { readCatalogue as read } from '../support/catalogueFiles.js';
+
+/** Each has a file, its doubt, an answer, and what the first product then is. */
+const DOUBTS = {
+  'prices that look like paise': [
+    `name,price\n${'Onion,2500\n'.repeat(30)}`,
+    /end in 00.*--paise/,
+    { paise: true },
+    { priceP: 2500 },
+  ],
+  'two selling prices': [
+    'Name,MRP,Price,Selling Price\nMug,200,120,150',
+    /“Selling Price” was read.*“Price” could equally be/,
+    { map: 'price=Price' },
+    { priceP: 12_000, mrpP: 20_000 },
+  ],
+  'a sale price above the price, which may be the cost': [
+    'Name,Price,Sale Price\nMug,90,150',
+    /could equally be/,
+    { map: 'price=Sale Price' },
+    { priceP: 15_000 },
+  ],
+  'an unknown column of figures just below the MRP': [
+    'Name,MRP,Hamara\nMug,200,150',
+    /“Hamara” could equally be/,
+    { map: 'price=Hamara' },
+    { priceP: 15_000 },
+  ],
+  'a discount that the price may already allow for': [
+    'Name,Price,Discount\nMug,200,10',
+    /“Discount” was not taken off/,
+    { map: 'discount=Discount' },
+    { priceP: 18_000 },
+  ],
+  'a price named as without tax': [
+    'Name;Price tax excluded;GST\nMug;100;18',
+    /leave out tax.*--add-tax/,
+    { addTax: true },
+    { priceP: 11_800 },
+  ],
+  'a row marked as without tax': [
+    'Item name*,Sale price,Tax Rate,Inclusive Of Tax\nMug,100,GST@5%,N\nCup,50,,N',
+    /leave out tax.*See line 2\./,
+    { addTax: true },
+    { priceP: 10_500 },
+  ],
+  'two counts of the stock': [
+    'SKU,Title,Price,Shop stock,Godown stock\nM,Mug,99,4,30',
+    /was read as the stock.*could equally be/,
+    { map: 'stock=Shop stock+Godown stock' },
+    { stock: 34 },
+  ],
+  'a Quantity that may be pack sizes': [
+    'Name,Price,Quantity\nPeanuts,180,500\nCashews,320,250',
+    /could be the stock/,
+    { map: 'stock=Quantity' },
+    { stock: 500 },
+  ],
+};
+
+for (const [name, [content, doubt, answer, expected]] of Object.entries(DOUBTS)) {
+  test(`a file with ${name} is in doubt until that is answered`, async () => {
+    const { doubts } = await read(content);
+    assert.equal(doubts.length, 1);
+    assert.match(`${doubts[0].text} ${doubts[0].advice}`, doubt);
+    const answered = await read(content, answer);
+    const [product] = answered.products;
+    assert.deepEqual([answered.doubts, product], [[], { ...product, ...expected }]);
+  });
+}
+
+test('cost, benchmark, opening, minimum and empty columns raise no doubt', async () => {
+  const { products, doubts } = await read(
+    'Name,Price,Cost Price,Benchmark Price,Min Price,Web Price,Opening Stock,Stock,Minimum Stock,New Stock\nMug,99,40,120,80,,50,7,5,',
+  );
+  assert.deepEqual([products[0].priceP, products[0].stock, doubts], [9900, 7, []]);
+});
+
+test('Quantity is the pack size or the stock where its values tell', async () => {
+  const firstOf = async quantity => {
+    const { products, doubts } = await read(`name,price,quantity\nRice,90,${quantity}`);
+    return [products[0].options, products[0].stock, doubts];
+  };
+  assert.deepEqual(await firstOf('1 kg'), [{ Quantity: '1 kg' }, undefined, []]);
+  assert.deepEqual(await firstOf('12'), [undefined, 12, []]);
+});
+
+test('a sale’s date is read only where the file tells its day from its month', async () => {
+  const saleOf = dates =>
+    read(`name,price,sale price,sale starts,sale ends\nMug,90,70,${dates}`);
+  for (const dates of [
+    '2027-01-03,2027-02-14',
+    '03/01/2027,14/02/2027',
+    '1/3/27,2/14/27',
+    '3-Jan-27,"Feb 14, 2027"',
+  ]) {
+    const [{ priceP, upcomingPrices }] = (await saleOf(dates)).products;
+    assert.deepEqual(
+      [priceP, upcomingPrices],
+      [7000, [{ at: new Date('2027-02-15T00:00+05:30'), priceP: 9000 }]],
+      dates,
+    );
+  }
+  const { skipped } = await saleOf('03/01/2027,04/02/2027');
+  assert.match(skipped[0].reason, /could be 2027-01-03 or 2027-03-01/);
+});

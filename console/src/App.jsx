@@ -8,11 +8,14 @@ import { Sidebar } from './components/Sidebar.jsx';
 import { Empty } from './components/States.jsx';
 import { Toast } from './components/Toast.jsx';
 import { Deals } from './pages/Catalogue/Deals.jsx';
-import { Import } from './pages/Catalogue/Import.jsx';
+import { NewProduct } from './pages/Catalogue/NewProduct.jsx';
 import { Product } from './pages/Catalogue/Product.jsx';
 import { Products } from './pages/Catalogue/Products.jsx';
+import { Categories } from './pages/Categories/Categories.jsx';
 import { Coupon } from './pages/Coupons/Coupon.jsx';
 import { Coupons } from './pages/Coupons/Coupons.jsx';
+import { Import } from './pages/Imports/Import.jsx';
+import { ImportReport } from './pages/Imports/ImportReport.jsx';
 import { Log } from './pages/Log/Log.jsx';
 import { Order } from './pages/Orders/Order.jsx';
 import { Orders } from './pages/Orders/Orders.jsx';
@@ -54,7 +57,10 @@ const PAGES = {
     ...FOR_AGENTS,
     '/products': Products,
     '/products/import': Import,
+    '/products/imports/:id': ImportReport,
+    '/products/new': NewProduct,
     '/products/:id': Product,
+    '/categories': Categories,
     '/deals': Deals,
     '/coupons': Coupons,
     '/coupons/:id': Coupon,

@@ -74,7 +74,10 @@ test('checkouts go on while an import has rewritten their products, and its fail
     const { priceP, stock } = await shopper.get(`/products/${product.id}`);
     return [priceP, stock];
   };
-  await assert.rejects(importAround(() => assert.fail('The disk is full')), /disk is full/);
+  await assert.rejects(
+    importAround(() => assert.fail('The disk is full')),
+    /disk is full/,
+  );
   assert.deepEqual(await shown(), [20_000, 4]);
   await importAround(() => {});
   assert.deepEqual(await shown(), [15_000, 7]);

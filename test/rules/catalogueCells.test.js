@@ -87,8 +87,18 @@ test('a count reads the same however it is written', () =>
 
 test('stock is whole units that can be sold, however the software writes it', () => {
   const counts = {
-    '8.0000': 8, '12.000': 12, 4.5: 4, '.5': 0, '1,250.00': 1250, '6 pcs': 6, '12 Nos.': 12,
-    '-2': 0, '(-)3 Nos': 0, '(4)': 0, 'Out of stock': 0, InStock: undefined,
+    '8.0000': 8,
+    '12.000': 12,
+    4.5: 4,
+    '.5': 0,
+    '1,250.00': 1250,
+    '6 pcs': 6,
+    '12 Nos.': 12,
+    '-2': 0,
+    '(-)3 Nos': 0,
+    '(4)': 0,
+    'Out of stock': 0,
+    InStock: undefined,
   };
   for (const [written, count] of Object.entries(counts)) {
     assert.equal(readStock(written), count, written);

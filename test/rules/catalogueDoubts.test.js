@@ -60,14 +60,19 @@ const DOUBTS = {
   ],
 };
 
-for (const [name, [content, doubt, answer, expected]] of Object.entries(DOUBTS)) {
+for (const [name, [content, doubt, answer, expected]] of Object.entries(
+  DOUBTS,
+)) {
   test(`a file with ${name} is in doubt until that is answered`, async () => {
     const { doubts } = await read(content);
     assert.equal(doubts.length, 1);
     assert.match(`${doubts[0].text} ${doubts[0].advice}`, doubt);
     const answered = await read(content, answer);
     const [product] = answered.products;
-    assert.deepEqual([answered.doubts, product], [[], { ...product, ...expected }]);
+    assert.deepEqual(
+      [answered.doubts, product],
+      [[], { ...product, ...expected }],
+    );
   });
 }
 
@@ -75,15 +80,24 @@ test('cost, benchmark, opening, minimum and empty columns raise no doubt', async
   const { products, doubts } = await read(
     'Name,Price,Cost Price,Benchmark Price,Min Price,Web Price,Opening Stock,Stock,Minimum Stock,New Stock\nMug,99,40,120,80,,50,7,5,',
   );
-  assert.deepEqual([products[0].priceP, products[0].stock, doubts], [9900, 7, []]);
+  assert.deepEqual(
+    [products[0].priceP, products[0].stock, doubts],
+    [9900, 7, []],
+  );
 });
 
 test('Quantity is the pack size or the stock where its values tell', async () => {
   const firstOf = async quantity => {
-    const { products, doubts } = await read(`name,price,quantity\nRice,90,${quantity}`);
+    const { products, doubts } = await read(
+      `name,price,quantity\nRice,90,${quantity}`,
+    );
     return [products[0].options, products[0].stock, doubts];
   };
-  assert.deepEqual(await firstOf('1 kg'), [{ Quantity: '1 kg' }, undefined, []]);
+  assert.deepEqual(await firstOf('1 kg'), [
+    { Quantity: '1 kg' },
+    undefined,
+    [],
+  ]);
   assert.deepEqual(await firstOf('12'), [undefined, 12, []]);
 });
 

@@ -9,7 +9,10 @@ const EXPORTS = {
     `item-name\tlisting-id\tseller-sku\tprice\tquantity\tproduct-id-type\tasin1\tproduct-id\tpending-quantity\tBusiness Price\tQuantity Price 1\tstatus\tmaximum-retail-price
 Jute Rug\tL1\tAZ-1\t799\t500\t1\tB01\tB01\t2\t700\t650\tActive\t1299
 Jute Mat\tL2\tAZ-2\t299\t0\t1\tB02\tB02\t0\t\t\tInactive\t499`,
-    ['AZ-1|Jute Rug|799|1299|500||active', 'AZ-2|Jute Mat|299|499|0||withdrawn'],
+    [
+      'AZ-1|Jute Rug|799|1299|500||active',
+      'AZ-2|Jute Mat|299|499|0||withdrawn',
+    ],
   ],
   'an Amazon flat file': [
     `item_sku,item_name,brand_name,parent_child,parent_sku,size_name,standard_price,maximum_retail_price,quantity
@@ -48,7 +51,11 @@ H-S,,simple,Hoodie-S,1,1500.0000,8.0000,0.0000,0.0000,1,"cost=Hidden,size=S",
 H-S,hi,simple,,,,,,,,,
 H-M,,simple,Hoodie-M,1,1600.0000,3.0000,0.0000,0.0000,0,size=M,
 H,,configurable,Hoodie,1,1500.0000,0.0000,0.0000,0.0000,1,,"sku=H-S,size=S|sku=H-M,size=M"`,
-    ['H-S|Hoodie|1500||8|S|active', 'H-S|Hoodie|1500|||S|active', 'H-M|Hoodie|1600||0|M|active'],
+    [
+      'H-S|Hoodie|1500||8|S|active',
+      'H-S|Hoodie|1500|||S|active',
+      'H-M|Hoodie|1600||0|M|active',
+    ],
   ],
   'BigCommerce’s products': [
     `Item,Name,Type,SKU,Options,Current Stock,Low Stock,Price,Cost Price,Retail Price,Sale Price,Is Visible,Image URL (Import)
@@ -90,19 +97,33 @@ GM-2,Tote,out of stock,900.00 INR,700.00 INR,2026-01-01T00:00+0530/2026-01-31T23
     `S.No,Item Code,Item Description,Colour,Size,MRP,Disc %,Closing Qty
 1,K-S,Cotton Kurta,Blue,S,1000,10,4
 2,K-M,,,M,,,2`,
-    ['K-S|Cotton Kurta|900|1000|4|Blue,S', 'K-M|Cotton Kurta|900|1000|2|Blue,M'],
+    [
+      'K-S|Cotton Kurta|900|1000|4|Blue,S',
+      'K-M|Cotton Kurta|900|1000|2|Blue,M',
+    ],
   ],
 };
 
 const summary = ({ sku, title, priceP, mrpP, stock, options = {}, status }) =>
-  [sku, title, priceP / 100, mrpP && mrpP / 100, stock, Object.values(options), status]
+  [
+    sku,
+    title,
+    priceP / 100,
+    mrpP && mrpP / 100,
+    stock,
+    Object.values(options),
+    status,
+  ]
     .join('|')
     .replace(/\|+$/, '');
 
 for (const [name, [content, expected]] of Object.entries(EXPORTS)) {
   test(`${name} is read without a doubt, and shows no cost or supplier`, async () => {
     const { products, doubts, skipped } = await readCatalogue(content);
-    assert.deepEqual([products.map(summary), doubts, skipped], [expected, [], []]);
+    assert.deepEqual(
+      [products.map(summary), doubts, skipped],
+      [expected, [], []],
+    );
     assert.doesNotMatch(JSON.stringify(products), /Hidden/);
   });
 }

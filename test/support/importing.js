@@ -22,7 +22,10 @@ export const importing = ({ ctx }, shopper) => ({
   },
   async exported() {
     const stream = new PassThrough();
-    const [csv] = await Promise.all([text(stream), exportCatalogue(ctx, stream)]);
+    const [csv] = await Promise.all([
+      text(stream),
+      exportCatalogue(ctx, stream),
+    ]);
     return csv;
   },
 });

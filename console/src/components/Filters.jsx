@@ -26,12 +26,13 @@ export const Tabs = ({ path, tabs, current }) => (
   </nav>
 );
 
-export function SearchBox({ label, path }) {
+/** A search drops the other filters, but for those that are `kept`. */
+export function SearchBox({ label, path, kept }) {
   const [, navigate] = useLocation();
   const { register, handleSubmit } = useForm({
     values: { q: useFilters().q ?? '' },
   });
-  const search = ({ q }) => navigate(withQuery(path, { q: q.trim() }));
+  const search = ({ q }) => navigate(withQuery(path, { ...kept, q: q.trim() }));
   return (
     <form className="search" role="search" onSubmit={handleSubmit(search)}>
       <input

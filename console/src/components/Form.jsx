@@ -49,7 +49,7 @@ export function Form({
   async function submit(values) {
     try {
       const result = await mutateAsync(values);
-      announce(done);
+      announce(typeof done === 'function' ? done(result) : done);
       onDone?.(result, form);
     } catch ({ field, message }) {
       const name = field in form.getValues() ? field : 'root.server';
@@ -93,6 +93,13 @@ export function Field({ name, label, hint, as: Input = 'input', ...rest }) {
       </small>
     </div>
   );
+}
+
+/** What is wrong with a value that several fields make up. */
+export function FieldError({ name }) {
+  const error = useFormState({ name }).errors[name];
+  const message = error?.message ?? error?.root?.message;
+  return message && <Notice tone="negative">{message}</Notice>;
 }
 
 export const Submit = props => (

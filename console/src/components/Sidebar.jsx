@@ -10,6 +10,7 @@ import {
   mdiLightningBoltOutline,
   mdiLogout,
   mdiPackageVariantClosed,
+  mdiShapeOutline,
   mdiTagOutline,
   mdiTicketPercentOutline,
   mdiTruckOutline,
@@ -85,6 +86,9 @@ export function Sidebar({ staff }) {
             <>
               <Item href="/products" icon={mdiTagOutline}>
                 Catalogue
+              </Item>
+              <Item href="/categories" icon={mdiShapeOutline}>
+                Categories
               </Item>
               <Item href="/deals" icon={mdiLightningBoltOutline}>
                 Deals

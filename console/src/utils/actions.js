@@ -1,5 +1,6 @@
 import { formatRupees } from '@potli/rules';
 import { unitsIn } from '@potli/rules/cart.js';
+import { describePlace, formatGstRate, nameFields } from './productWords.js';
 import { formatTime } from './time.js';
 import { formatCount, joinFacts, ORDER_STATES, ROLES } from './words.js';
 
@@ -56,6 +57,12 @@ const WORDING = {
   'orders.exported': ({ count }) => ['Exported orders', formatCount(count)],
   'order.returnRejected': ({ reason }) => ['Rejected a return', reason],
   'order.refunded': ({ reason }) => ['Refunded under the guarantee', reason],
+  'product.added': () => ['Added a product'],
+  'product.edited': ({ fields, status }) =>
+    status
+      ? [status === 'active' ? 'Put a product on sale' : 'Withdrew a product']
+      : ['Edited a product', nameFields(fields)],
+  'product.pictureMoved': () => ['Reordered pictures'],
   'product.repriced': ({ oldPriceP, priceP, oldMrpP, mrpP }) => [
     'Changed a price',
     fromTo('Price', oldPriceP, priceP),
@@ -85,6 +92,26 @@ const WORDING = {
     ...pincodes.slice(0, 5),
   ],
   'zone.removed': () => ['Removed a delivery zone'],
+  'catalogue.edited': ({ count, hsn, gstRateBp, ...place }) => [
+    `Changed ${formatCount(count)} products`,
+    describePlace(place),
+    hsn && `HSN ${hsn}`,
+    formatGstRate(gstRateBp),
+  ],
+  'category.moved': ({ merge, ...place }) => [
+    merge ? 'Moved a category' : 'Renamed a category',
+    `To ${describePlace(place)}`,
+  ],
+  'category.placed': ({ position }) => [
+    'Reordered a category',
+    `To place ${position}`,
+  ],
+  'category.namedInHindi': ({ hindiName }) => [
+    'Changed a Hindi name',
+    hindiName,
+  ],
+  'category.pictured': () => ['Gave a category a picture'],
+  'category.pictureRemoved': () => ['Removed a category’s picture'],
   'catalogue.exported': () => ['Exported the catalogue'],
 };
 

@@ -68,6 +68,8 @@ export const DEAL_STATES = {
   membersOnly: ['Members only', 'caution'],
   running: ['Running', 'positive'],
   soldOut: ['Sold out', 'negative'],
+  notCheaper: ['Off: not below the usual price', 'negative'],
+  withdrawn: ['Off: product withdrawn', 'negative'],
 };
 
 export const WHERE_THE_MONEY_IS = {

@@ -1,4 +1,9 @@
-export { getCategory, listCategories, placeCategory, updateCategory } from './categories/categories.js';
+export {
+  getCategory,
+  listCategories,
+  placeCategory,
+  updateCategory,
+} from './categories/categories.js';
 export { moveCategory } from './categories/moving.js';
 export { claimDeals, releaseDeals } from './deals/claims.js';
 export { createDeal, endDeal, listDeals } from './deals/deals.js';
@@ -8,9 +13,19 @@ export { exportCatalogue } from './import/export.js';
 export { getImport, listImports } from './import/history.js';
 export { importCatalogue, previewImport } from './import/importCatalogue.js';
 export { addProduct } from './products/adding.js';
-export { addRating, changeStockBy, setFields, updateProduct } from './products/changes.js';
+export {
+  addRating,
+  changeStockBy,
+  setFields,
+  updateProduct,
+} from './products/changes.js';
 export { editableFields } from './products/fields.js';
-export { findProductsForStaff, PRODUCT_LISTS, productsMatching, productsWithVariants } from './products/finding.js';
+export {
+  findProductsForStaff,
+  PRODUCT_LISTS,
+  productsMatching,
+  productsWithVariants,
+} from './products/finding.js';
 export { productForStaff } from './products/forStaff.js';
 export { pictureRoute } from './products/pictureRoute.js';
 export {

@@ -18,17 +18,15 @@ async function readingsOf(file) {
     : csvReadings(bytes);
 }
 
-function onlySheet(readings, wanted) {
-  const names = readings.flatMap(({ sheet }) => sheet ?? []);
-  const named = readings.filter(
-    ({ sheet }) => sheet?.toLowerCase() === wanted.toLowerCase(),
+function tableOnSheet(tables, wanted) {
+  const table = tables.find(
+    ({ sheet }) => sheet.toLowerCase() === wanted.toLowerCase(),
   );
-  if (names.length > 0 && named.length === 0) {
-    throw badFile(
-      `The workbook has no sheet “${wanted}”. It has “${names.join('”, “')}”.`,
-    );
+  if (!table) {
+    const names = tables.map(({ sheet }) => sheet).join('”, “');
+    throw badFile(`The workbook has no sheet “${wanted}”. It has “${names}”.`);
   }
-  return names.length > 0 ? named : readings;
+  return table;
 }
 
 async function tablesIn(readings, isColumnName) {
@@ -66,14 +64,13 @@ const fitting = width => record => ({
  */
 export async function openTable(bytes, isKnownName, { sheet } = {}) {
   const isColumnName = shortNamesOnly(isKnownName);
-  const readings = await readingsOf(bytes);
-  const [table, ...others] = await tablesIn(
-    sheet ? onlySheet(readings, sheet) : readings,
-    isColumnName,
-  );
-  if (!table) {
+  const tables = await tablesIn(await readingsOf(bytes), isColumnName);
+  if (tables.length === 0) {
     throw badFile('The file is empty, or has no row of column names.');
   }
+  const table =
+    sheet && tables[0].sheet ? tableOnSheet(tables, sheet) : tables[0];
+  const others = tables.filter(other => other !== table);
   const fit = table.delimiter ? () => record => record : fitting;
   const first = await table.firstRecords(HEAD.rows);
   const head = first.map(fit(Math.max(...first.map(row => row.cells.length))));

@@ -12,7 +12,8 @@ const { ctx } = potli;
 const shop = importing(potli, await potli.shopper());
 const { load, page, exported } = shop;
 
-const loadFile = (name, options) => shop.loadFile(name, { stock: 20, ...options });
+const loadFile = (name, options) =>
+  shop.loadFile(name, { stock: 20, ...options });
 const onSale = () => ctx.db.many`
   select sku, title, price_p, mrp_p, stock from product_listings where status = 'active' order by id`;
 const inDoubt = message => ({ code: 'importInDoubt', message });
@@ -27,7 +28,9 @@ test('a stock summary’s Rate is a valuation, and no price unless it is named a
     message: /“Rate” is what the stock is valued at.*--map "price=Rate"/,
   }));
 
-for (const [name, expected] of Object.entries(JSON.parse(merchantFile('expected.json')))) {
+for (const [name, expected] of Object.entries(
+  JSON.parse(merchantFile('expected.json')),
+)) {
   test(`${name} puts its products on sale, and no others`, async () => {
     const earlier = (await onSale())
       .map(({ sku }) => sku)
@@ -36,7 +39,10 @@ for (const [name, expected] of Object.entries(JSON.parse(merchantFile('expected.
     const loaded = (await onSale()).filter(({ sku }) => !earlier.includes(sku));
     assert.deepEqual(
       loaded,
-      expected.map((product, place) => ({ sku: loaded[place]?.sku, ...product })),
+      expected.map((product, place) => ({
+        sku: loaded[place]?.sku,
+        ...product,
+      })),
     );
   });
 }
@@ -46,7 +52,11 @@ test('those files also give tax, options, categories and attributes, but no cost
   await assertShows('VY-1', { hsn: '48202000', gstRateBp: 0, attributes: {} });
   await assertShows('WX-L', { options: { Size: 'Large' }, variantCount: 2 });
   await assertShows('MD-M', { options: { Size: 'M' }, variantCount: 2 });
-  await assertShows('MG-1', { category: 'Sports', subcategory: 'Cricket', options: {} });
+  await assertShows('MG-1', {
+    category: 'Sports',
+    subcategory: 'Cricket',
+    options: {},
+  });
   await assertShows('CT-1', {
     category: 'Clothing',
     subcategory: 'Kurtis',
@@ -88,7 +98,12 @@ for (const [name, priceP, stock] of [
     await loadFile('update-1-base.csv');
     const { added, updated } = await loadFile(name);
     assert.deepEqual([added, updated], [0, 1]);
-    await assertShows('UP-1', { title: 'Iron Kadai', priceP, mrpP: 70_000, stock });
+    await assertShows('UP-1', {
+      title: 'Iron Kadai',
+      priceP,
+      mrpP: 70_000,
+      stock,
+    });
   });
 }
 
@@ -97,14 +112,23 @@ test('a short file adds nothing, and asks before a price passes the MRP or leaps
   assert.match(skipped[0].reason, /“NEW-1” is not in the catalogue/);
   await assertShows('UP-1', { priceP: 58_000, mrpP: 80_000 });
   await assert.rejects(load(['sku,mrp', 'UP-1,500']), /MRP is below the price/);
-  await assert.rejects(load(['sku,price', 'UP-1,801']), inDoubt(/above the product’s MRP/));
-  await assert.rejects(load(['sku,price', 'UP-1,5.80']), inDoubt(/rupees and paise/));
+  await assert.rejects(
+    load(['sku,price', 'UP-1,801']),
+    inDoubt(/above the product’s MRP/),
+  );
+  await assert.rejects(
+    load(['sku,price', 'UP-1,5.80']),
+    inDoubt(/rupees and paise/),
+  );
 });
 
 test('SKUs that differ only by case stay apart, and an exact match wins', async () => {
   await load(['sku,title,price', 'ab-1,Small bell,10', 'AB-1,Large bell,20']);
   await load(['sku,price', 'AB-1,25']);
-  await assert.rejects(load(['sku,price', 'Ab-1,30', 'ab-1,15']), inDoubt(/letter case/));
+  await assert.rejects(
+    load(['sku,price', 'Ab-1,30', 'ab-1,15']),
+    inDoubt(/letter case/),
+  );
   await assertShows('ab-1', { priceP: 1000 });
   await assertShows('AB-1', { priceP: 2500 });
 });
@@ -112,9 +136,15 @@ test('SKUs that differ only by case stay apart, and an exact match wins', async 
 test('a second supplier’s ID 1 does not replace the first one’s rice', async () => {
   await loadFile('supplier-1.csv');
   const before = await exported();
-  await assert.rejects(loadFile('supplier-2.csv'), inDoubt(/Basmati Rice.*Drain Cleaner/));
+  await assert.rejects(
+    loadFile('supplier-2.csv'),
+    inDoubt(/Basmati Rice.*Drain Cleaner/),
+  );
   for (const title of ['Rat Poison 1 kg', 'Basmati Rice 5 kg']) {
-    await assert.rejects(load(['ID,Name,Price', `1,${title},120`]), inDoubt(/different thing/));
+    await assert.rejects(
+      load(['ID,Name,Price', `1,${title},120`]),
+      inDoubt(/different thing/),
+    );
   }
   assert.equal(await exported(), before);
   await load(['ID,Name,Price', '1,Aged Basmati Rice 1kg,120']);
@@ -122,7 +152,12 @@ test('a second supplier’s ID 1 does not replace the first one’s rice', async
 
 test('a product listed under two categories is one product, and --category is for the rest', async () => {
   const report = await load(
-    ['name,category,price', 'Yoga mat,Fitness,500', 'Yoga mat,Gifts,500', 'Yoga block,,200'],
+    [
+      'name,category,price',
+      'Yoga mat,Fitness,500',
+      'Yoga mat,Gifts,500',
+      'Yoga block,,200',
+    ],
     { category: 'Fitness > Props' },
   );
   assert.deepEqual([report.added, report.skippedCount], [2, 0]);
@@ -131,7 +166,10 @@ test('a product listed under two categories is one product, and --category is fo
     subcategory: '',
     otherCategories: [{ category: 'Gifts', subcategory: '' }],
   });
-  await assertShows('Yoga block', { category: 'Fitness', subcategory: 'Props' });
+  await assertShows('Yoga block', {
+    category: 'Fitness',
+    subcategory: 'Props',
+  });
 });
 
 test('attributes are tidied, an unknown column is shown only if asked, and http pictures are reported', async () => {
@@ -144,7 +182,9 @@ test('attributes are tidied, an unknown column is shown only if asked, and http 
   const attributes = { Fabric: 'Pure Silk', Gender: 'Women' };
   await assertShows('AT-1', { attributes, declarations: { origin: 'India' } });
   await load(file, { map: 'attribute=Weave' });
-  await assertShows('AT-1', { attributes: { ...attributes, Weave: 'Jamdani' } });
+  await assertShows('AT-1', {
+    attributes: { ...attributes, Weave: 'Jamdani' },
+  });
 });
 
 test('an imported rating with no count outlives the first review', async () => {
@@ -160,7 +200,10 @@ test('sales start and end on time, also after the export has been read back', as
       .replace('TODAY', today)
       .replace('TOMORROW', addDays(today, 1)),
   ]);
-  const prices = async () => [(await page('SD-1')).priceP, (await page('SD-2')).priceP];
+  const prices = async () => [
+    (await page('SD-1')).priceP,
+    (await page('SD-2')).priceP,
+  ];
   assert.deepEqual(await prices(), [90_000, 120_000]);
   assert.equal((await load([await exported()])).updated, 0);
   await potli.advance(2 * DAY_S);

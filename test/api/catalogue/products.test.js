@@ -242,9 +242,17 @@ test('the page of an item with 2,048 variants lists 100, among them all that are
   );
   const product = await page(variants[1500]);
   const sharing = name =>
-    product.variants.filter(({ options }) => options[name] === product.options[name]).length;
+    product.variants.filter(
+      ({ options }) => options[name] === product.options[name],
+    ).length;
   assert.deepEqual(
-    [product.id, product.variantCount, product.variants.length, sharing('Size'), sharing('Shade')],
+    [
+      product.id,
+      product.variantCount,
+      product.variants.length,
+      sharing('Size'),
+      sharing('Shade'),
+    ],
     [variants[1500].id, 2048, 100, 32, 64],
   );
 });

@@ -31,23 +31,32 @@ async function pathOf(place) {
 
 async function move(from, to, more) {
   const [category, subcategory = ''] = to.split(' > ');
-  return admin.post(`${await pathOf(from)}/move`, { category, subcategory, ...more });
+  return admin.post(`${await pathOf(from)}/move`, {
+    category,
+    subcategory,
+    ...more,
+  });
 }
 
 async function placesOf(sku) {
   const product = await page(sku);
-  return [product, ...product.otherCategories].map(({ category, subcategory }) =>
-    [category, subcategory].filter(Boolean).join(' > '),
+  return [product, ...product.otherCategories].map(
+    ({ category, subcategory }) =>
+      [category, subcategory].filter(Boolean).join(' > '),
   );
 }
 
-const assertImportKeepsAll = async () => assert.equal((await load(FILE)).unchanged, 4);
+const assertImportKeepsAll = async () =>
+  assert.equal((await load(FILE)).unchanged, 4);
 
 test('a renamed category keeps its Hindi name and picture, and its name through an import', async () => {
   const create = { width: 9, height: 9, channels: 3, background: 'teal' };
   const path = await pathOf('stores');
   await admin.post(`${path}/hindi-name`, { hindiName: 'जूते' });
-  await admin.upload(`${path}/picture`, await sharp({ create }).png().toBuffer());
+  await admin.upload(
+    `${path}/picture`,
+    await sharp({ create }).png().toBuffer(),
+  );
   await move('stores > Chappals', 'stores > Sandals');
   await move('stores', 'Stores');
   await move('Stores', 'Footwear');
@@ -70,12 +79,17 @@ test('categories stay in the order that staff give them', async () => {
 
 test('a merge must be meant, and then takes in new products under any former name', async () => {
   await assert.rejects(move('Footwear', 'fashion'), { code: 'categoryExists' });
-  await assert.rejects(move('Footwear', 'Footwear > All'), { code: 'intoItself' });
+  await assert.rejects(move('Footwear', 'Footwear > All'), {
+    code: 'intoItself',
+  });
   await move('Footwear', 'fashion', { merge: true });
   await assertImportKeepsAll();
   await load([FILE[0], 'C5,Flip-flops,150,STORES > chappals']);
   assert.deepEqual(
-    (await listed('Fashion')).map(({ subcategory, products }) => [subcategory, products]),
+    (await listed('Fashion')).map(({ subcategory, products }) => [
+      subcategory,
+      products,
+    ]),
     [
       ['Sandals', 3],
       ['Shoes', 2],

@@ -19,12 +19,25 @@ async function edit(product, changes) {
 }
 
 test('a product is added with its variants, and then any field is edited', async () => {
-  const variant = (sku, Size) => ({ sku, options: { Size }, priceP: 900, mrpP: 1000, stock: 4 });
+  const variant = (sku, Size) => ({
+    sku,
+    options: { Size },
+    priceP: 900,
+    mrpP: 1000,
+    stock: 4,
+  });
   const add = (...variants) =>
-    admin.post('/products', { title: 'Kurta', category: 'Fashion', subcategory: 'Kurtas', variants });
+    admin.post('/products', {
+      title: 'Kurta',
+      category: 'Fashion',
+      subcategory: 'Kurtas',
+      variants,
+    });
   const kurta = await add(variant('KU-L', 'l'), variant('KU-S', 's'));
   await assert.rejects(add(variant('ku-l', 'M')), { code: 'skuTaken' });
-  await assert.rejects(add(variant('A', 'M'), variant('B', 'm')), { code: 'variantsAlike' });
+  await assert.rejects(add(variant('A', 'M'), variant('B', 'm')), {
+    code: 'variantsAlike',
+  });
 
   const changes = {
     title: 'Khadi kurta',
@@ -41,12 +54,26 @@ test('a product is added with its variants, and then any field is edited', async
     subcategory: '',
     attributes: { Fabric: 'Khadi', Size: 'L' },
   });
-  assert.deepEqual(shown.variants.map(({ sku }) => sku), ['KU-S', 'KU-L']);
+  assert.deepEqual(
+    shown.variants.map(({ sku }) => sku),
+    ['KU-S', 'KU-L'],
+  );
   assert.equal((await edit(kurta, { hsn: null })).hsn, null);
+  const { variants } = await edit(kurta, {
+    brand: 'Bunkari',
+    allVariants: true,
+  });
+  assert.deepEqual(
+    [variants[0].brand, variants[0].title],
+    ['Bunkari', 'Kurta'],
+  );
 });
 
 test('a withdrawn product cannot be bought, even after a cancellation, and old orders show it', async () => {
-  const [lamp, other] = await addProducts(potli, [{ group: 'lamp', stock: 2 }, { group: 'lamp' }]);
+  const [lamp, other] = await addProducts(potli, [
+    { group: 'lamp', stock: 2 },
+    { group: 'lamp' },
+  ]);
   const order = await placeOrder(shopper, [lamp]);
   await fillCart(shopper, [lamp]);
   const request = await orderRequest(shopper);
@@ -56,7 +83,10 @@ test('a withdrawn product cannot be bought, even after a cancellation, and old o
   await assert.rejects(shopper.post('/orders', request), { status: 409 });
   assert.equal((await shopper.get(pathOf(lamp))).stock, 0);
   assert.equal((await shopper.get(pathOf(other))).variants.length, 1);
-  assert.equal((await shopper.get(`/orders/${order.id}`)).lines[0].title, lamp.title);
+  assert.equal(
+    (await shopper.get(`/orders/${order.id}`)).lines[0].title,
+    lamp.title,
+  );
   assert.deepEqual(await skusIn({ show: 'withdrawn' }), [lamp.sku]);
   assert.equal((await edit(lamp, { status: 'active' })).stock, 2);
 });
@@ -65,20 +95,30 @@ test('of two people who save a stock of 450 over 400, the second is told', async
   const [product] = await addProducts(potli, [{ stock: 400 }]);
   const { version } = await admin.get(pathOf(product));
   const save = clientRequestId =>
-    admin.post(`${pathOf(product)}/stock`, { change: 50, version, clientRequestId });
+    admin.post(`${pathOf(product)}/stock`, {
+      change: 50,
+      version,
+      clientRequestId,
+    });
   await placeOrder(shopper, [product]);
   await save('first');
   await assert.rejects(save('second'), { code: 'changedMeanwhile' });
-  await assert.rejects(admin.post(`${pathOf(product)}/edit`, { version, title: 'Stale' }), {
-    code: 'changedMeanwhile',
-  });
+  await assert.rejects(
+    admin.post(`${pathOf(product)}/edit`, { version, title: 'Stale' }),
+    {
+      code: 'changedMeanwhile',
+    },
+  );
   const { onHand, unshipped } = await save('first');
   assert.deepEqual([onHand, unshipped], [449, 1]);
 });
 
 test('products are found by the start of a SKU, in any letter case, over several pages', async () => {
   const skus = Array.from({ length: 25 }, (_, n) => `DHR-2207-${10 + n}`);
-  await addProducts(potli, [...skus, 'DHR-2208'].map(sku => ({ sku })));
+  await addProducts(
+    potli,
+    [...skus, 'DHR-2208'].map(sku => ({ sku })),
+  );
   assert.deepEqual(await skusIn({ q: 'dhr-2207' }), skus);
 });
 
@@ -89,24 +129,44 @@ test('a category, HSN or rate is set on chosen items, or on all in a list', asyn
     bare('J-32', 'Men jeans (slim)', 'jeans'),
     bare('J-W', 'Women jeans (slim)'),
   ]);
-  const setOn = (chosen, changes) => admin.post('/catalogue/edit', { ...chosen, changes });
-  assert.deepEqual(await setOn({ ids: [jeans.id] }, { hsn: '6203', gstRateBp: 500 }), { count: 2 });
-  await setOn({ matching: { show: 'noCategory', q: '(slim men' } }, { category: 'Denim' });
+  const setOn = (chosen, changes) =>
+    admin.post('/catalogue/edit', { ...chosen, changes });
+  assert.deepEqual(
+    await setOn({ ids: [jeans.id] }, { hsn: '6203', gstRateBp: 500 }),
+    { count: 2 },
+  );
+  await setOn(
+    { matching: { show: 'noCategory', q: '(slim men' } },
+    { category: 'Denim' },
+  );
   assert.deepEqual(await skusIn({ category: 'Denim' }), ['J-32', 'J-30']);
   assert.deepEqual(await skusIn({ show: 'noGstRate', q: 'jeans' }), ['J-W']);
-  await assert.rejects(setOn({ matching: {} }, { hsn: '6203' }), { status: 400 });
+  await assert.rejects(setOn({ matching: {} }, { hsn: '6203' }), {
+    status: 400,
+  });
 });
 
 test('pictures keep the order that staff gave them through an import', async () => {
   const images = ['https://a.example/1.jpg', 'https://a.example/2.jpg'];
   const [product] = await addProducts(potli, [{ sku: 'PIC-1', images }]);
-  await admin.post(`${pathOf(product)}/pictures/move`, { image: images[1], position: 1 });
-  await admin.upload('/catalogue/import', `sku,images\nPIC-1,${images.join(' ')}`);
-  assert.deepEqual((await shopper.get(pathOf(product))).images, images.toReversed());
+  await admin.post(`${pathOf(product)}/pictures/move`, {
+    image: images[1],
+    position: 1,
+  });
+  await admin.upload(
+    '/catalogue/import',
+    `sku,images\nPIC-1,${images.join(' ')}`,
+  );
+  assert.deepEqual(
+    (await shopper.get(pathOf(product))).images,
+    images.toReversed(),
+  );
 });
 
 test('a deal shows staff the price and state that shoppers get', async () => {
-  const [rice] = await addProducts(potli, [{ isGrocery: true, priceP: 900, mrpP: 1000 }]);
+  const [rice] = await addProducts(potli, [
+    { isGrocery: true, priceP: 900, mrpP: 1000 },
+  ]);
   await addDeal(potli, { productId: rice.id, priceP: 650 });
   const dealAfter = async prices =>
     (await admin.post(`${pathOf(rice)}/price`, prices)).deals[0];
@@ -115,8 +175,14 @@ test('a deal shows staff the price and state that shoppers get', async () => {
     [capped.state, capped.setPriceP, capped.priceP],
     ['running', 650, (await shopper.get(pathOf(rice))).priceP],
   );
-  assert.equal((await dealAfter({ priceP: 600, mrpP: 700 })).state, 'notCheaper');
-  assert.equal((await edit(rice, { status: 'withdrawn' })).deals[0].state, 'withdrawn');
+  assert.equal(
+    (await dealAfter({ priceP: 600, mrpP: 700 })).state,
+    'notCheaper',
+  );
+  assert.equal(
+    (await edit(rice, { status: 'withdrawn' })).deals[0].state,
+    'withdrawn',
+  );
 });
 
 test('an upload is previewed, its choices are remembered, and its report is kept', async () => {
@@ -124,15 +190,18 @@ test('an upload is previewed, its choices are remembered, and its report is kept
     { sku: 'PV-1', title: 'Tray', priceP: 10_000 },
     { sku: 'PV-2', title: 'Bowl', priceP: 10_000 },
   ]);
-  const csv = 'Code,Naam,Daam,Active\nPV-1,Tray,80,yes\nPV-2,Bowl,100,no\nPV-3,Jug,50,yes';
+  const csv =
+    'Code,Naam,Daam,Active\nPV-1,Tray,80,yes\nPV-2,Bowl,100,no\nPV-3,Jug,50,yes';
   const send = async query =>
-    (await admin.upload(`/catalogue/import?${new URLSearchParams(query)}`, csv)).body;
+    (await admin.upload(`/catalogue/import?${new URLSearchParams(query)}`, csv))
+      .body;
 
   const unmapped = await send({ dryRun: true, asLastTime: true });
   assert.deepEqual(unmapped.columns[1], {
     index: 1,
     column: 'Naam',
     field: 'ignore',
+    isChosen: false,
     samples: ['Tray', 'Bowl', 'Jug'],
   });
   const choices = { map: 'title=#2,price=#3', stock: 6 };
@@ -147,7 +216,10 @@ test('an upload is previewed, its choices are remembered, and its report is kept
 
   const { id } = await send({ name: 'trays.csv', ...choices });
   const [latest] = (await admin.get('/imports')).items;
-  assert.deepEqual([latest.id, latest.name, latest.added], [id, 'trays.csv', 1]);
+  assert.deepEqual(
+    [latest.id, latest.name, latest.added],
+    [id, 'trays.csv', 1],
+  );
   assert.deepEqual((await admin.get(`/imports/${id}`)).examples, examples);
   const next = await send({ dryRun: true, asLastTime: true });
   assert.deepEqual([next.choices, next.unchanged], [choices, 3]);

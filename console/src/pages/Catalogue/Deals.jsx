@@ -15,7 +15,19 @@ export const DEAL_COLUMNS = [
     title: 'State',
     cell: ({ state }) => <Pill words={DEAL_STATES} value={state} />,
   },
-  { title: 'Price', cell: ({ priceP }) => <b>{formatRupees(priceP)}</b> },
+  {
+    title: 'Price',
+    cell: ({ priceP, setPriceP }) => (
+      <TwoLines
+        below={
+          priceP > setPriceP &&
+          `Raised from ${formatRupees(setPriceP)} by the grocery cap`
+        }
+      >
+        <b>{formatRupees(priceP)}</b>
+      </TwoLines>
+    ),
+  },
   {
     title: 'Runs',
     cell: ({ startsAt, endsAt }) => (

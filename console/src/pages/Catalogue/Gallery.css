@@ -16,3 +16,14 @@
   width: 128px;
   height: 128px;
 }
+
+.gallery .arrows {
+  display: flex;
+  flex-wrap: wrap;
+  justify-content: space-between;
+  width: 128px;
+}
+
+.gallery .arrows :disabled {
+  visibility: hidden;
+}

@@ -7,15 +7,35 @@ import { Card } from '../../components/Card.jsx';
 import { Facts } from '../../components/Facts.jsx';
 import { Field } from '../../components/Form.jsx';
 import { countFrom } from '../../utils/parsers.js';
+import { formatTime } from '../../utils/time.js';
 import { formatCount } from '../../utils/words.js';
 
-export const PriceCard = ({ product: { id, priceP, mrpP } }) => (
+const FORMER_PRICES_SHOWN = 3;
+
+const datedPrices = ({ upcomingPrices, formerPrices }) =>
+  Object.fromEntries([
+    ...upcomingPrices.map(({ at, priceP }) => [
+      `From ${formatTime(at)}`,
+      formatRupees(priceP),
+    ]),
+    ...formerPrices
+      .slice(0, FORMER_PRICES_SHOWN)
+      .map(({ endedAt, priceP }) => [
+        `Until ${formatTime(endedAt)}`,
+        formatRupees(priceP),
+      ]),
+  ]);
+
+export const PriceCard = ({
+  product: { id, version, priceP, mrpP, ...dated },
+}) => (
   <Card icon={mdiTagOutline} title="Price">
     <Facts
       facts={{
         'Selling price': formatRupees(priceP),
         MRP: formatRupees(mrpP),
         Discount: `${discountPercent(mrpP, priceP)}%`,
+        ...datedPrices(dated),
       }}
     />
     <div className="row">
@@ -29,10 +49,16 @@ export const PriceCard = ({ product: { id, priceP, mrpP } }) => (
           mrpP: decimalFromPaise(mrpP),
         }}
         parsers={{ priceP: parseAmount, mrpP: parseAmount }}
-        send={prices => api.post(`/products/${id}/price`, prices)}
+        send={prices =>
+          api.post(`/products/${id}/price`, { ...prices, version })
+        }
         done="Price saved"
       >
-        <p>Shoppers see it at once. Orders already made keep their price.</p>
+        <p>
+          Shoppers see it at once. Orders already made keep their price.
+          {dated.upcomingPrices.length > 0 &&
+            ' A new price calls off the planned one.'}
+        </p>
         <div className="pair">
           <Field name="priceP" label="Selling price (₹)" inputMode="decimal" />
           <Field name="mrpP" label="MRP (₹)" inputMode="decimal" />
@@ -42,13 +68,16 @@ export const PriceCard = ({ product: { id, priceP, mrpP } }) => (
   </Card>
 );
 
-export const StockCard = ({ product: { id, onHand, held, sold } }) => (
+export const StockCard = ({
+  product: { id, version, onHand, held, unshipped, sold },
+}) => (
   <Card icon={mdiWarehouse} title="Stock">
     <Facts
       facts={{
         'On hand': formatCount(onHand),
         'Held by unpaid orders': formatCount(held),
-        Sold: formatCount(sold),
+        'Sold and not yet shipped': formatCount(unshipped),
+        'Sold in all': formatCount(sold),
       }}
     />
     <div className="row">
@@ -60,7 +89,11 @@ export const StockCard = ({ product: { id, onHand, held, sold } }) => (
         initial={{ change: String(onHand) }}
         parsers={{ change: typed => countFrom(0)(typed) - onHand }}
         send={({ change }, clientRequestId) =>
-          api.post(`/products/${id}/stock`, { change, clientRequestId })
+          api.post(`/products/${id}/stock`, {
+            change,
+            version,
+            clientRequestId,
+          })
         }
         done="Stock saved"
       >
@@ -68,7 +101,7 @@ export const StockCard = ({ product: { id, onHand, held, sold } }) => (
           name="change"
           label="Units on hand"
           inputMode="numeric"
-          hint="Leave out units that are sold and waiting to be packed. Any sold while this is open come off your count."
+          hint="Leave out units that are sold and not yet shipped. Any sold while this is open come off your count."
         />
       </Action>
     </div>

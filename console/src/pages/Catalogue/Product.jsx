@@ -4,12 +4,15 @@ import { Card } from '../../components/Card.jsx';
 import { Page } from '../../components/Page.jsx';
 import { Loaded } from '../../components/States.jsx';
 import { moneyColumn, Table } from '../../components/Table.jsx';
-import { describeVariant, joinFacts } from '../../utils/words.js';
+import { describeVariant, formatCount } from '../../utils/words.js';
+import { productColumn, stockColumn, WithdrawnPill } from './columns.jsx';
 import { DEAL_COLUMNS } from './Deals.jsx';
+import { DetailsCard } from './DetailsCard.jsx';
+import { Withdrawing } from './Editing.jsx';
+import { AttributesCard, LawCard } from './FactCards.jsx';
 import { Gallery } from './Gallery.jsx';
 import { NewDeal } from './NewDeal.jsx';
 import { PriceCard, StockCard } from './PriceAndStock.jsx';
-import { productColumn, stockColumn } from './Products.jsx';
 
 const VARIANT_COLUMNS = [
   productColumn,
@@ -17,20 +20,30 @@ const VARIANT_COLUMNS = [
   stockColumn,
 ];
 
+const Variants = ({ product: { variants, variantCount } }) =>
+  variants.length > 0 && (
+    <Card
+      icon={mdiShapeOutline}
+      title="Other variants"
+      note={
+        variantCount > variants.length + 1 &&
+        `The nearest ${variants.length} of ${formatCount(variantCount - 1)}`
+      }
+    >
+      <Table label="Other variants" columns={VARIANT_COLUMNS} rows={variants} />
+    </Card>
+  );
+
 const Details = ({ product }) => (
   <>
-    <p className="typed">
-      {joinFacts(
-        product.brand,
-        product.category,
-        product.subcategory,
-        describeVariant(product),
-      )}
-    </p>
+    <p className="typed">{describeVariant(product)}</p>
     <div className="pair">
       <PriceCard product={product} />
       <StockCard product={product} />
+      <DetailsCard product={product} />
+      <AttributesCard product={product} />
     </div>
+    <LawCard product={product} />
     <Gallery product={product} />
     <Card icon={mdiLightningBoltOutline} title="Deals">
       {product.deals.length > 0 ? (
@@ -42,24 +55,19 @@ const Details = ({ product }) => (
         <NewDeal product={product} />
       </div>
     </Card>
-    {product.variants.length > 0 && (
-      <Card icon={mdiShapeOutline} title="Other variants">
-        <Table
-          label="Other variants"
-          columns={VARIANT_COLUMNS}
-          rows={product.variants}
-        />
-      </Card>
-    )}
+    <Variants product={product} />
   </>
 );
 
 export function Product({ id }) {
   const query = useRecord(`/products/${id}`);
+  const { data } = query;
   return (
     <Page
-      title={query.data?.title ?? 'Product'}
+      title={data?.title ?? 'Product'}
+      badge={data?.status === 'withdrawn' && <WithdrawnPill />}
       back={{ href: '/products', label: 'the catalogue' }}
+      actions={data && <Withdrawing product={data} />}
     >
       <Loaded query={query}>{product => <Details product={product} />}</Loaded>
     </Page>

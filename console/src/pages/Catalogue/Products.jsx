@@ -1,48 +1,41 @@
-import { mdiDownload, mdiTagOutline, mdiUpload } from '@mdi/js';
+import { mdiDownload, mdiPlus, mdiTagOutline, mdiUpload } from '@mdi/js';
 import { useMutation } from '@tanstack/react-query';
+import { useState } from 'react';
 import { Link } from 'wouter';
 import { api } from '../../api/client.js';
 import { useList } from '../../api/queries.js';
 import { Button } from '../../components/Button.jsx';
-import { SearchBox, useFilters } from '../../components/Filters.jsx';
+import { SearchBox, Tabs, useFilters } from '../../components/Filters.jsx';
 import { Icon } from '../../components/Icon.jsx';
 import { Page } from '../../components/Page.jsx';
-import { Pictured } from '../../components/Picture.jsx';
+import { selectionColumn } from '../../components/Selection.jsx';
 import { Notice } from '../../components/States.jsx';
-import {
-  moneyColumn,
-  PagedTable,
-  RowLink,
-  TwoLines,
-} from '../../components/Table.jsx';
-import { describeVariant, formatCount } from '../../utils/words.js';
+import { moneyColumn, PagedTable, TwoLines } from '../../components/Table.jsx';
+import { describePlace, formatGstRate } from '../../utils/productWords.js';
+import { productColumn, stockColumn } from './columns.jsx';
+import { EditMany } from './EditMany.jsx';
 
-export const productColumn = {
-  title: 'Product',
-  cell: product => (
-    <Pictured image={product.images[0]} below={describeVariant(product)}>
-      <RowLink href={`/products/${product.id}`}>{product.title}</RowLink>
-    </Pictured>
-  ),
-};
-
-export const stockColumn = {
-  title: 'On hand',
-  end: true,
-  cell: ({ onHand }) =>
-    onHand > 0 ? (
-      formatCount(onHand)
-    ) : (
-      <span className="pill negative">Sold out</span>
-    ),
-};
+const TABS = [
+  { title: 'All' },
+  { title: 'Withdrawn', status: 'withdrawn' },
+  { title: 'No category', status: 'noCategory' },
+  { title: 'No HSN', status: 'noHsn' },
+  { title: 'No GST rate', status: 'noGstRate' },
+];
 
 const COLUMNS = [
   productColumn,
   {
     title: 'Brand',
-    cell: ({ brand, category }) => (
-      <TwoLines below={category}>{brand}</TwoLines>
+    cell: product => (
+      <TwoLines below={describePlace(product)}>{product.brand}</TwoLines>
+    ),
+  },
+  {
+    title: 'GST',
+    end: true,
+    cell: ({ hsn, gstRateBp }) => (
+      <TwoLines below={hsn}>{formatGstRate(gstRateBp) || '–'}</TwoLines>
     ),
   },
   moneyColumn('Price', 'priceP'),
@@ -50,18 +43,53 @@ const COLUMNS = [
   stockColumn,
 ];
 
-const NONE_FOUND = {
-  title: 'No product found',
-  text: 'Try other words, or the whole SKU.',
-};
-const NONE_YET = {
-  title: 'No products yet',
-  text: 'Import a CSV file to fill the shop.',
-};
+function emptyFor({ q }, isNarrowed) {
+  if (q) {
+    return {
+      title: 'No product found',
+      text: 'Try other words, or the start of its SKU.',
+    };
+  }
+  return isNarrowed
+    ? {
+        title: 'Nothing in this list',
+        text: 'Choose All to see every product.',
+      }
+    : {
+        title: 'No products yet',
+        text: 'Import a file, or add a product, to fill the shop.',
+      };
+}
+
+function ProductList({ filters }) {
+  const list = useList('/products', filters);
+  const [selectedIds, select] = useState([]);
+  const isNarrowed = filters.show || filters.category;
+  return (
+    <>
+      {list.data?.length > 0 && (
+        <EditMany
+          selectedIds={selectedIds}
+          onSelect={select}
+          matching={isNarrowed && filters}
+        />
+      )}
+      <PagedTable
+        label="Products"
+        list={list}
+        columns={[
+          selectionColumn(selectedIds, select, ({ sku }) => sku),
+          ...COLUMNS,
+        ]}
+        empty={{ icon: mdiTagOutline, ...emptyFor(filters, isNarrowed) }}
+      />
+    </>
+  );
+}
 
 export function Products() {
-  const { q } = useFilters();
-  const list = useList('/products', { q });
+  const { q, status, category, subcategory } = useFilters();
+  const filters = { q, show: status, category, subcategory };
   const saving = useMutation({
     mutationFn: () => api.download('/catalogue/export', 'catalogue.csv'),
   });
@@ -77,23 +105,33 @@ export function Products() {
       <Link className="button" href="/products/import">
         <Icon path={mdiUpload} /> Import
       </Link>
-      <SearchBox path="/products" label="Name or SKU" />
+      <Link className="button primary" href="/products/new">
+        <Icon path={mdiPlus} /> Add a product
+      </Link>
     </>
   );
-  const empty = { icon: mdiTagOutline, ...(q ? NONE_FOUND : NONE_YET) };
   return (
-    <Page title="Catalogue" actions={actions}>
+    <Page
+      title={category ? describePlace(filters) : 'Catalogue'}
+      back={category && { href: '/categories', label: 'the categories' }}
+      actions={actions}
+    >
       {saving.error && (
         <Notice tone="negative">
           The export failed. {saving.error.message}
         </Notice>
       )}
-      <PagedTable
-        label="Products"
-        list={list}
-        columns={COLUMNS}
-        empty={empty}
-      />
+      <div className="row">
+        <Tabs path="/products" tabs={TABS} current={category ? null : status} />
+        <div className="row end">
+          <SearchBox
+            path="/products"
+            label="Name, or the start of a SKU"
+            kept={{ status, category, subcategory }}
+          />
+        </div>
+      </div>
+      <ProductList key={JSON.stringify(filters)} filters={filters} />
     </Page>
   );
 }

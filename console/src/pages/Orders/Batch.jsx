@@ -118,22 +118,3 @@ export function Batch({ status, count, selectedIds, onSelect, onReport }) {
     </div>
   );
 }
-
-export const selectionColumn = (selectedIds, onSelect) => ({
-  title: 'Select',
-  cell: ({ id, number }) => (
-    <input
-      type="checkbox"
-      className="selects"
-      aria-label={`Select ${number}`}
-      checked={selectedIds.includes(id)}
-      onChange={({ target }) =>
-        onSelect(
-          target.checked
-            ? [...selectedIds, id]
-            : selectedIds.filter(other => other !== id),
-        )
-      }
-    />
-  ),
-});

@@ -5,10 +5,11 @@ import { useState } from 'react';
 import { useList, useRecord } from '../../api/queries.js';
 import { SearchBox, Tabs, useFilters } from '../../components/Filters.jsx';
 import { Page } from '../../components/Page.jsx';
+import { selectionColumn } from '../../components/Selection.jsx';
 import { PagedTable, RowLink, TwoLines } from '../../components/Table.jsx';
 import { formatDay } from '../../utils/time.js';
 import { joinFacts } from '../../utils/words.js';
-import { Batch, selectionColumn } from './Batch.jsx';
+import { Batch } from './Batch.jsx';
 import { BatchReport, showReport } from './BatchReport.jsx';
 import { CourierFile } from './CourierFile.jsx';
 import { LatePill, OrderPill, speedOf } from './parts.jsx';
@@ -115,7 +116,10 @@ function Queue({ status, count }) {
         empty={QUEUE.empty}
         columns={
           canAdvance
-            ? [selectionColumn(selectedIds, select), ...QUEUE.columns]
+            ? [
+                selectionColumn(selectedIds, select, ({ number }) => number),
+                ...QUEUE.columns,
+              ]
             : QUEUE.columns
         }
       />

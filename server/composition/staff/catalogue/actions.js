@@ -37,18 +37,38 @@ const productAction =
   };
 
 const asRequested = (_stored, request) => request;
-const update = (ctx, { id }, changes) => catalogue.updateProduct(ctx, id, changes);
+const update = (ctx, { id }, changes) =>
+  catalogue.updateProduct(ctx, id, changes);
 
 export const changePrice = productAction(
   'product.repriced',
-  ({ priceP, mrpP }, prices) => ({ ...prices, oldPriceP: priceP, oldMrpP: mrpP }),
+  ({ priceP, mrpP }, prices) => ({
+    ...prices,
+    oldPriceP: priceP,
+    oldMrpP: mrpP,
+  }),
   update,
 );
 
 export const editProduct = productAction(
   'product.edited',
-  (_stored, changes) => ({ fields: Object.keys(changes), status: changes.status }),
-  update,
+  (_stored, { allVariants, ...changes }) => ({
+    fields: Object.keys(changes),
+    status: changes.status,
+    allVariants,
+  }),
+  async (ctx, stored, { allVariants, ...changes }) => {
+    await update(ctx, stored, changes);
+    // Whether a variant may be a grocery depends on its own price.
+    const { options, barcode, isGrocery, ...shared } = changes;
+    if (allVariants) {
+      await catalogue.setFields(
+        ctx,
+        catalogue.productsWithVariants([stored.id]),
+        shared,
+      );
+    }
+  },
 );
 
 /** Takes a difference, not a new count, so that a sale made while the form was open still counts. */
@@ -83,7 +103,12 @@ export const createDeal = productAction(
 const logged = (ctx, staff, action, work) =>
   ctx.db.transaction(async () => {
     const { id, title, details } = await work();
-    await recordAction(ctx, staff, { action, subjectId: id, subject: title, details });
+    await recordAction(ctx, staff, {
+      action,
+      subjectId: id,
+      subject: title,
+      details,
+    });
     return catalogue.productForStaff(ctx, id);
   });
 
@@ -108,7 +133,11 @@ export const addProduct = (ctx, staff, item) =>
 
 export function editMany(ctx, staff, { ids, matching, changes }) {
   if (Boolean(ids) === Boolean(matching?.show ?? matching?.category)) {
-    throw badField('ids', 'badRequest', 'Give either ids, or a list or category to match.');
+    throw badField(
+      'ids',
+      'badRequest',
+      'Give either ids, or a list or category to match.',
+    );
   }
   if (Object.keys(changes).length === 0) {
     throw badField('changes', 'badRequest', 'Give at least one thing to set.');

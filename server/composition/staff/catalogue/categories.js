@@ -48,7 +48,8 @@ const CHANGES = {
     summary: 'Put a category at that place among its neighbours, from 1',
     body: object({ position: integer(1, 10_000) }),
     action: 'category.placed',
-    change: (ctx, id, { position }) => catalogue.placeCategory(ctx, id, position),
+    change: (ctx, id, { position }) =>
+      catalogue.placeCategory(ctx, id, position),
   },
   'hindi-name': {
     summary: 'Name a category in Hindi',
@@ -67,16 +68,21 @@ const CHANGES = {
 export function categoryRoutes(app, ctx) {
   app.get(
     '/staff/categories',
-    forAdmins('The categories that hold products, or the subcategories of one', {
-      querystring: object({}, { parent: name }),
-      reply: listOf(staffCategory),
-    }),
+    forAdmins(
+      'The categories that hold products, or the subcategories of one',
+      {
+        querystring: object({}, { parent: name }),
+        reply: listOf(staffCategory),
+      },
+    ),
     async ({ query }) => ({
       items: await catalogue.listCategories(ctx, query.parent),
     }),
   );
 
-  for (const [path, { summary, body, action, change }] of Object.entries(CHANGES)) {
+  for (const [path, { summary, body, action, change }] of Object.entries(
+    CHANGES,
+  )) {
     app.post(
       `/staff/categories/:id/${path}`,
       forAdmins(summary, { params: idParams, body, reply: object({}) }),

@@ -29,7 +29,10 @@ export function fileRoutes(app, ctx) {
 
   app.post(
     '/staff/categories/:id/picture',
-    forPicture('Give a category the picture that is the request’s body', object({})),
+    forPicture(
+      'Give a category the picture that is the request’s body',
+      object({}),
+    ),
     request => {
       const { id } = request.params;
       const about = { id, action: 'category.pictured' };
@@ -44,10 +47,13 @@ export function fileRoutes(app, ctx) {
     '/staff/catalogue/import',
     {
       bodyLimit: MAX_CATALOGUE_BYTES,
-      ...forAdmins('Import or preview the CSV file or workbook that is the request’s body', {
-        querystring: importQuery,
-        reply: importReport,
-      }),
+      ...forAdmins(
+        'Import or preview the CSV file or workbook that is the request’s body',
+        {
+          querystring: importQuery,
+          reply: importReport,
+        },
+      ),
     },
     request => importFile(ctx, request.staff, fileOf(request), request.query),
   );

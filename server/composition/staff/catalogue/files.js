@@ -11,11 +11,24 @@ import { newId } from '../../../platform/ids.js';
 import { recordAction } from '../log/actions.js';
 
 export function importFile(ctx, staff, bytes, { dryRun, ...options }) {
-  const beforeSaving = ({ name, choices, added, updated, skippedCount, doubts }) =>
+  const beforeSaving = ({
+    name,
+    choices,
+    added,
+    updated,
+    skippedCount,
+    doubts,
+  }) =>
     recordAction(ctx, staff, {
       action: 'catalogue.imported',
       subject: name,
-      details: { ...choices, added, updated, skippedCount, doubtsAccepted: doubts.length },
+      details: {
+        ...choices,
+        added,
+        updated,
+        skippedCount,
+        doubtsAccepted: doubts.length,
+      },
     });
   return dryRun
     ? previewImport(ctx, [bytes], options)

@@ -32,8 +32,14 @@ export const importQuery = object(
 );
 
 const remark = object({ text: string, advice: string });
-const examples = fields => array(object({ sku: string, title: string, ...fields }));
-const counts = { name: string, added: count, updated: count, skippedCount: count };
+const examples = fields =>
+  array(object({ sku: string, title: string, ...fields }));
+const counts = {
+  name: string,
+  added: count,
+  updated: count,
+  skippedCount: count,
+};
 
 export const importSummary = object({ id: string, at: time, ...counts });
 
@@ -53,7 +59,13 @@ export const importReport = object(
     noteCount: count,
     notes: array(object({ line: count, text: string })),
     columns: array(
-      object({ index: count, column: string, field: string, samples: array(string) }),
+      object({
+        index: count,
+        column: string,
+        field: string,
+        isChosen: boolean,
+        samples: array(string),
+      }),
     ),
     choices: object({}, choices),
     sheets: array(string),

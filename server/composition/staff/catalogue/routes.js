@@ -10,6 +10,7 @@ import {
 import { createProductFinder } from '../../../domains/discovery/index.js';
 import { pageQuery, pageSchema } from '../../../platform/paging.js';
 import {
+  boolean,
   clientRequestId,
   count,
   idParams,
@@ -37,7 +38,7 @@ const image = text(4000);
 const CHANGES = {
   '/staff/products/:id/edit': {
     summary: 'Change a product’s details, or withdraw it',
-    body: object({ version }, detailsToEdit),
+    body: object({ version }, { ...detailsToEdit, allVariants: boolean }),
     act: actions.editProduct,
   },
   '/staff/products/:id/price': {

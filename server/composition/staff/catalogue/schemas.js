@@ -25,7 +25,14 @@ export const staffDeal = object({
   productId: string,
   title: string,
   sku: string,
-  state: enumOf(['upcoming', 'membersOnly', 'running', 'soldOut', 'notCheaper', 'withdrawn']),
+  state: enumOf([
+    'upcoming',
+    'membersOnly',
+    'running',
+    'soldOut',
+    'notCheaper',
+    'withdrawn',
+  ]),
   priceP: count,
   setPriceP: count,
   startsAt: time,
@@ -72,7 +79,8 @@ export const productFilters = {
   subcategory: text(PRODUCT_LIMITS.name),
 };
 
-const { title, priceP, mrpP, options, barcode, ...sharedFields } = editableFields;
+const { title, priceP, mrpP, options, barcode, ...sharedFields } =
+  editableFields;
 const { category, subcategory, hsn, gstRateBp } = sharedFields;
 
 const newVariant = object(

@@ -30,7 +30,7 @@ export async function updateCategory(ctx, id, { hindiName, picture }) {
   await ctx.db.run`
     update categories c set (hindi_name, picture) = (select hindi_name, picture from jsonb_populate_record(c, ${changes}))
     where id = ${id}`;
-  await announceChange(ctx);
+  announceChange(ctx);
 }
 
 /** Puts a category at that place, from 1, among its neighbours, whose order is fixed from then on. */
@@ -43,5 +43,5 @@ export async function placeCategory(ctx, id, position) {
   await ctx.db.run`
     update categories set position = array_position(${ids}::uuid[], id)
     where id in (select id from categories where id = any(${ids}::uuid[]) order by id for no key update)`;
-  await announceChange(ctx);
+  announceChange(ctx);
 }

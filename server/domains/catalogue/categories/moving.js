@@ -25,7 +25,11 @@ async function findPlace({ db }, wanted, moved) {
 
 function checkMove(from, { to, exists }, { merge }) {
   if (!from.subcategory && to.category === from.category) {
-    throw badField('category', 'intoItself', 'A category cannot go inside itself.');
+    throw badField(
+      'category',
+      'intoItself',
+      'A category cannot go inside itself.',
+    );
   }
   if (exists && !merge) {
     throw conflict(
@@ -90,10 +94,13 @@ export async function moveCategory(ctx, id, { merge, ...wanted }) {
     select id, to_jsonb(c) || ${json(change)} as "to" from category_listings c
     where category = ${category} and to_jsonb(c) @> ${json(match)} order by subcategory`;
 
-  await addCategories(ctx, moved.map(move => move.to));
+  await addCategories(
+    ctx,
+    moved.map(move => move.to),
+  );
   await leaveAliases(ctx, from, moved);
   await ctx.db.run`delete from categories where id = ${id}`;
   await refileProducts(ctx, match, change);
   await runHooks(ctx, 'categoryMoved', { from: { category, subcategory }, to });
-  await announceChange(ctx);
+  announceChange(ctx);
 }

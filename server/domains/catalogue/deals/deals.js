@@ -85,7 +85,7 @@ export const createDeal = (ctx, deal) =>
         'This product has another deal at that time, counting the members’ early start.',
       );
     }
-    await announceChange(ctx);
+    announceChange(ctx);
     return created;
   });
 
@@ -95,6 +95,6 @@ export const endDeal = (ctx, id) =>
     const ended = await ctx.db.one`
       update deals d set ends_at = least(ends_at, ${ctx.clock.now()})
       from products p where d.id = ${id} and p.id = d.product_id returning d.*, p.title`;
-    await announceChange(ctx);
+    announceChange(ctx);
     return found(ended, 'deal');
   });

@@ -3,7 +3,11 @@ import { basename } from 'node:path';
 import { InvalidArgumentError } from 'commander';
 import { ApiError, OperatorError } from '../../../platform/errors.js';
 import { exportCatalogue } from './export.js';
-import { checkCanImport, importCatalogue, previewImport } from './importCatalogue.js';
+import {
+  checkCanImport,
+  importCatalogue,
+  previewImport,
+} from './importCatalogue.js';
 import { describeProgress, describeReport } from './reportText.js';
 import { MAX_STOCK } from '../products/schemas.js';
 
@@ -81,7 +85,10 @@ export function commands(program, withContext) {
       'the stock of new products whose row gives none',
       stockOption,
     )
-    .option('--category <name>', 'the category of new products whose row gives none')
+    .option(
+      '--category <name>',
+      'the category of new products whose row gives none',
+    )
     .option('--add-tax', 'add each row’s GST rate to prices that leave it out')
     .option('--sheet <name>', 'which sheet of a workbook to read')
     .option('--dry-run', 'report what would change, and change nothing')

@@ -12,7 +12,8 @@ import { descriptionCell } from './cells/descriptions.js';
 const yesOrNo = flag => (flag ? 'yes' : 'no');
 
 // In other files, a column named Net Quantity tells variants apart.
-const headingOf = name => (name === 'netQuantity' ? 'net_contents' : columnOf(name));
+const headingOf = name =>
+  name === 'netQuantity' ? 'net_contents' : columnOf(name);
 
 const CELLS = {
   sku: product => product.sku,

@@ -22,7 +22,9 @@ function createRemarks() {
   const remarks = new Map();
   function where({ line, example, count }) {
     const more = count > 1 ? ` and ${count - 1} more` : '';
-    return line ? ` See line ${line}${example ? ` (${example})` : ''}${more}.` : '';
+    return line
+      ? ` See line ${line}${example ? ` (${example})` : ''}${more}.`
+      : '';
   }
   return {
     add(remark, line, example) {

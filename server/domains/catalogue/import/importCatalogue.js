@@ -39,10 +39,17 @@ const withReviewedFile = (ctx, bytes, options, finish) =>
       ...(options.asLastTime && (await rememberedChoices(ctx, columnsKey))),
       ...choicesIn(options),
     };
-    const defaults = { stock: choices.stock, place: placeNamed(choices.category) };
+    const defaults = {
+      stock: choices.stock,
+      place: placeNamed(choices.category),
+    };
     const findings = createFindings(listedRows);
     const now = ctx.clock.now();
-    const { plan, products } = readProducts(table, { ...choices, now }, findings);
+    const { plan, products } = readProducts(
+      table,
+      { ...choices, now },
+      findings,
+    );
     return ctx.db.transaction(async () => {
       const done = await stageProducts(ctx, products, onProgress);
       onProgress?.({ step: 'comparing', done });
@@ -91,7 +98,10 @@ export async function importCatalogue(ctx, bytes, options = {}) {
   async function save({ report, columnsKey, defaults }) {
     checkCanImport(report, options);
     await options.beforeSaving?.(report);
-    options.onProgress?.({ step: 'saving', done: report.added + report.updated });
+    options.onProgress?.({
+      step: 'saving',
+      done: report.added + report.updated,
+    });
     await mergeStaged(ctx, defaults);
     return { ...report, id: await recordImport(ctx, columnsKey, report) };
   }

@@ -21,7 +21,10 @@ export async function openCatalogueFile(bytes, { map, sheet }) {
     name => isUsualName(name) || isMappedName(mapped, name),
     { sheet },
   );
-  return { ...table, columnsKey: hash('sha1', table.header.map(phraseOf).join()) };
+  return {
+    ...table,
+    columnsKey: hash('sha1', table.header.map(phraseOf).join()),
+  };
 }
 
 async function* productsIn(table, plan, options) {

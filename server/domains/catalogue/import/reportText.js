@@ -33,14 +33,18 @@ export function describeUnusable({ missing, skipped, skippedCount }) {
       skipped.slice(0, EXAMPLE_ROWS).map(byLine),
     ),
   ];
-  return causes.join('\n') || 'The file has no products below its column names.';
+  return (
+    causes.join('\n') || 'The file has no products below its column names.'
+  );
 }
 
 function describeColumns(columns) {
   const isRead = ({ field }) => field !== 'ignore';
   const unread = columns.filter(column => !isRead(column));
   return [
-    ...columns.filter(isRead).map(({ column, field }) => `${column} → ${field}`),
+    ...columns
+      .filter(isRead)
+      .map(({ column, field }) => `${column} → ${field}`),
     ...(unread.length > 0
       ? [`Not read: ${unread.map(({ column }) => column).join(', ')}`]
       : []),

@@ -25,7 +25,7 @@ export async function setFields(ctx, isChosen, changes) {
   const count = await ctx.db.run`
     update products p set (${columns}) = (select ${columns} from jsonb_populate_record(p, ${row})), ${markEdited(ctx)}
     where id in (select id from products where ${isChosen} order by id for no key update)`;
-  await announceChange(ctx);
+  announceChange(ctx);
   return count;
 }
 

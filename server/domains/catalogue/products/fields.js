@@ -110,7 +110,11 @@ const DECLARED = {
   hsn: { schema: nullable({ ...text(8), pattern: HSN.source }) },
   gstRateBp: { schema: nullable({ type: 'integer', enum: GST_RATES_BP }) },
   status: { initial: 'active', schema: enumOf(PRODUCT_STATUSES) },
-  lastCount: { from: 'stock', merged: `coalesce(${COUNT}, p.last_count)`, isBookkeeping: true },
+  lastCount: {
+    from: 'stock',
+    merged: `coalesce(${COUNT}, p.last_count)`,
+    isBookkeeping: true,
+  },
   shippedAtCount: {
     initial: 0,
     merged: `case when ${COUNT} is null then p.shipped_at_count else ${SHIPPED} end`,

@@ -20,7 +20,9 @@ const skuStartsWith = start =>
 const titleHas = q =>
   sql`brand || ' ' || title ~* all(${q
     .split(/\s+/)
-    .map(word => `(^|[^a-z0-9])${word.replace(/[!-/:-@[-`{-~]/g, '\\$&')}`)}::text[])`;
+    .map(
+      word => `(^|[^a-z0-9])${word.replace(/[!-/:-@[-`{-~]/g, '\\$&')}`,
+    )}::text[])`;
 
 const isNarrowed = ({ show, category }) => Boolean(show ?? category);
 

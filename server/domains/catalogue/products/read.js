@@ -24,9 +24,11 @@ export async function productsByIds(ctx, { userId, ids }) {
   return ids.flatMap(id => byId.get(id) ?? []);
 }
 
-/** The product as it is stored. Other edits wait until the transaction ends, but sales go on. */
+/** The product as it is stored. Edits to it or its variants wait until the transaction ends, but sales go on. */
 export async function lockProduct({ db }, id) {
-  await db.run`select from products where id = ${id} for no key update`;
+  await db.run`
+    select from products where group_id = (select group_id from products where id = ${id})
+    order by id for no key update`;
   return found(
     await db.one`select * from product_listings where id = ${id}`,
     'product',

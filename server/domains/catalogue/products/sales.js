@@ -16,7 +16,7 @@ const applyBatch = ctx =>
           and (upcoming_prices -> 0 ->> 'at') collate "C" <= ${ctx.clock.now().toISOString()}
         limit ${sql.lit(BATCH_ROWS)} for no key update skip locked))`;
     if (count > 0) {
-      await announceChange(ctx);
+      announceChange(ctx);
     }
     return count;
   });

@@ -28,7 +28,10 @@ export const isUpdate = differsIn(SHOWN);
 
 /** The names of the fields that it updates. */
 export const changedFields = sql`array_remove(array[${sql.join(
-  SHOWN.map(field => sql`case when ${differsIn([field])} then ${sql.lit(field.name)} end`),
+  SHOWN.map(
+    field =>
+      sql`case when ${differsIn([field])} then ${sql.lit(field.name)} end`,
+  ),
 )}], null)`;
 
 export const merged = name =>
@@ -127,7 +130,7 @@ export async function mergeStaged(ctx, defaults = {}) {
     await db.run`analyze (skip_locked) products (id, group_id, sku), stock_counters, product_changes`;
   }
   await db.run`drop table incoming`;
-  await announceChange(ctx);
+  announceChange(ctx);
   return { added, updated };
 }
 

@@ -8,7 +8,8 @@ import { meansNothing } from './text.js';
 const RUPEE_SIGNS =
   /^(m\.?r\.?p\.?:? ?)?(₹|rs\.?|re\.?|inr|रु\.?)? ?|( ?(\/[-–=]|₹|rs\.?|inr|rupees?|only))+$/gi;
 const PAISE_SIGN = / ?(p|paise)$/i;
-const UNITS = / ?(pc|piece|unit|no|number|ea|each|box|boxe|pkt|packet|pack|pac|btl|bottle|set|pair|pr|strip|bag|tin|jar|roll)s?\.?$/i;
+const UNITS =
+  / ?(pc|piece|unit|no|number|ea|each|box|boxe|pkt|packet|pack|pac|btl|bottle|set|pair|pr|strip|bag|tin|jar|roll)s?\.?$/i;
 const NEGATIVE = /^(\(-\)|[-−–]) ?\d[\d.,]*$|^\(\d[\d.,]*\)$|^\d[\d.,]*-$/;
 const DECIMAL_COMMA = /^(\d+|\d{1,3}([. ]\d{3})+),\d{1,2}$/;
 const EXPONENT = /^\d(\.\d+)?e[+-]?\d{1,2}$/i;

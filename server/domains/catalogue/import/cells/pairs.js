@@ -14,7 +14,9 @@ const NOTATIONS = [
 function pairsInJson(text) {
   try {
     const entries = Object.entries(JSON.parse(text));
-    return entries.some(([, value]) => Object(value) === value) ? null : entries;
+    return entries.some(([, value]) => Object(value) === value)
+      ? null
+      : entries;
   } catch {
     return null;
   }

@@ -54,7 +54,9 @@ class Column {
   }
 
   get cells() {
-    return (this.#cells ??= this.sample.map(row => tidy(row[this.index] ?? '')));
+    return (this.#cells ??= this.sample.map(row =>
+      tidy(row[this.index] ?? ''),
+    ));
   }
 
   /** The cells that say something. */

@@ -7,12 +7,20 @@ const JOINABLE = `sku title brand description keywords group stock images status
   variant attribute ignore`.split(/\s+/);
 
 const FIELDS = [
-  ...new Set([...Object.keys(MEANINGS), 'price', 'mrp', 'discount', ...JOINABLE]),
+  ...new Set([
+    ...Object.keys(MEANINGS),
+    'price',
+    'mrp',
+    'discount',
+    ...JOINABLE,
+  ]),
 ];
 
 function fieldNamed(name) {
   const key = name.toLowerCase().replace(/[^a-z]/g, '');
-  const field = FIELDS.find(known => [key, `${key}s`].includes(known.toLowerCase()));
+  const field = FIELDS.find(known =>
+    [key, `${key}s`].includes(known.toLowerCase()),
+  );
   if (!field) {
     throw badMap(
       `The map names the field ${quoted(name)}. The fields are ${FIELDS.join(', ')}.`,

@@ -1,4 +1,9 @@
-import { isFlag, rowKindsOf, statusOf, taxInclusionOf } from '../cells/flags.js';
+import {
+  isFlag,
+  rowKindsOf,
+  statusOf,
+  taxInclusionOf,
+} from '../cells/flags.js';
 import { readGstRate } from '../cells/tax.js';
 import { unlessRefused } from '../problems.js';
 import { names } from './names.js';
@@ -22,22 +27,27 @@ const SALE = '(date)? (sale|special|offer|discount|promo|promotion) (price)?';
  */
 export const MEANINGS = {
   rowKind: {
-    names: names('(field|row)? type (id)?, item, parentage (level)?, parent child'),
+    names: names(
+      '(field|row)? type (id)?, item, parentage (level)?, parent child',
+    ),
     holds: isRowKind,
     mustBeFilled: true,
   },
   sku: {
-    names: names(`sku, sku (code|id|no|number), (seller|merchant|your|contribution) sku (id|code)?, code sku,
+    names:
+      names(`sku, sku (code|id|no|number), (seller|merchant|your|contribution) sku (id|code)?, code sku,
       custom label sku, stock code, code, (article|part) (number|no|code), internal reference, default code,
       reference, (product|item) (number|no), alias`),
   },
   id: {
-    names: names(`(variant|variation) id, product id, item id, id, asin 1?, fsn, pid, (uniq|unique) id, token,
+    names:
+      names(`(variant|variation) id, product id, item id, id, asin 1?, fsn, pid, (uniq|unique) id, token,
       flipkart serial number, external id, listing id`),
   },
   link: { names: names('link, url, absolute url, page url, permalink') },
   title: {
-    names: names(`product title, product name, item name, title, name, display name,
+    names:
+      names(`product title, product name, item name, title, name, display name,
       name of (the)? (item|product|goods), stock item (name)?, (article|medicine|book) (name|title),
       description of goods, item details, products?, items?, particulars, नाम, उत्पाद, सामान`),
     holds: hasLetters,
@@ -47,16 +57,21 @@ export const MEANINGS = {
   parent: { names: names('parent (sku|id|code|product id)?') },
   children: { names: names('configurable variations') },
   brand: {
-    names: names('brands? (name)?, manufacturer, make, company (name)?, vendor, ब्रांड'),
+    names: names(
+      'brands? (name)?, manufacturer, make, company (name)?, vendor, ब्रांड',
+    ),
   },
   category: {
-    names: names(`(main|master|primary|top) category, category, categories, category (complete)? name,
+    names:
+      names(`(main|master|primary|top) category, category, categories, category (complete)? name,
       category (tree|path), category (level|l)? 1, l 1 (category)?, reporting category, department, product type,
       collections?, (stock|parent)? group (name)?, under, google product category, category code, श्रेणी`),
     holds: isCategory,
   },
   subcategory: {
-    names: names('sub category (name)?, category (level|l)? 2, l 2 (category)?, sub group, aisle'),
+    names: names(
+      'sub category (name)?, category (level|l)? 2, l 2 (category)?, sub group, aisle',
+    ),
     holds: isCategory,
   },
   type: { names: names('(article)? type'), holds: isCategory },
@@ -65,15 +80,20 @@ export const MEANINGS = {
     holds: isCategory,
   },
   description: {
-    names: names(`description, body html, (long|plain|sales|full) description, desc, details,
+    names:
+      names(`description, body html, (long|plain|sales|full) description, desc, details,
       about (product|this item)?, short description, summary, विवरण`),
   },
   keywords: {
-    names: names('(search|generic|meta)? keywords? \\d?, search terms \\d?, tags? \\d?'),
+    names: names(
+      '(search|generic|meta)? keywords? \\d?, search terms \\d?, tags? \\d?',
+    ),
     many: true,
   },
   specifications: {
-    names: names('specifications?, specs, attributes, features?, technical details'),
+    names: names(
+      'specifications?, specs, attributes, features?, technical details',
+    ),
   },
   customFields: { names: names('additional attributes, custom fields') },
   options: {
@@ -82,17 +102,21 @@ export const MEANINGS = {
   },
   variantImage: { names: names('variant image (url)?') },
   images: {
-    names: names(`(main|base|front|featured|hosted|internal|additional|other|gallery)?
+    names:
+      names(`(main|base|front|featured|hosted|internal|additional|other|gallery)?
       (image|img|picture|photo|thumbnail|media) s? \\d* (url|link|src|location)? s? \\d*`),
     holds: hasLetters,
     many: true,
   },
   barcode: {
-    names: names('bar code (no|number)?, ean (13|code)?, upc (ean)?, gtin, isbn (13)?, gtin upc ean or isbn'),
+    names: names(
+      'bar code (no|number)?, ean (13|code)?, upc (ean)?, gtin, isbn (13)?, gtin upc ean or isbn',
+    ),
   },
   hsn: { names: names('hsn (sac)? (code|no|number)?, hs code') },
   gstRate: {
-    names: names(`(gst|igst) (tax)? (rate|slab)? (percent|percentage)?, (inter|intra) state tax rate,
+    names:
+      names(`(gst|igst) (tax)? (rate|slab)? (percent|percentage)?, (inter|intra) state tax rate,
       rate of (gst|tax|duty), tax (rate|slab)? (percent|percentage)?,
       (gst)? tax (code|category|class|name|type code), (customer|sales) tax (es)?`),
     holds: isGstRate(1),
@@ -102,22 +126,28 @@ export const MEANINGS = {
     holds: isGstRate(2),
   },
   taxIncluded: {
-    names: names(`(is|price|sales? price)? (inclusive|incl|including|includes) (of)? (tax|gst),
+    names:
+      names(`(is|price|sales? price)? (inclusive|incl|including|includes) (of)? (tax|gst),
       (is|sales?)? (tax|gst) (inclusive|included|type|mode)`),
     holds: taxInclusionOf,
   },
   status: {
-    names: names(`(listing|post)? status, (is)? (published|active|enabled|visible), published on online store,
+    names:
+      names(`(listing|post)? status, (is)? (published|active|enabled|visible), published on online store,
       product online, allow purchases, available for order, can be sold`),
     holds: statusOf,
     many: true,
   },
   withdrawn: {
-    names: names('(is)? (withdrawn|archived|discontinued|inactive|disabled|deleted)'),
+    names: names(
+      '(is)? (withdrawn|archived|discontinued|inactive|disabled|deleted)',
+    ),
     holds: isFlag,
   },
   inStock: {
-    names: names('(is)? in stock, availability, (is)? available, stock status, status'),
+    names: names(
+      '(is)? in stock, availability, (is)? available, stock status, status',
+    ),
     holds: isFlag,
   },
   outOfStock: { names: names('out of stock, sold out'), holds: isFlag },
@@ -132,7 +162,9 @@ export const MEANINGS = {
   currency: { names: names('currency (code)?') },
   rating: { names: names('rating, (average|avg|star) rating, stars, ratings') },
   ratingCount: {
-    names: names('ratings? count, (no of|number of|num|total) ratings, reviews? count'),
+    names: names(
+      'ratings? count, (no of|number of|num|total) ratings, reviews? count',
+    ),
   },
   sold: { names: names('(units)? sold') },
   grocery: { names: names('(is)? grocery') },
@@ -144,15 +176,21 @@ export const MEANINGS = {
     names: names('country of (origin|manufacture), origin (country)?, made in'),
   },
   maker: {
-    names: names('maker, (made|manufactured) by, manufacturer s? (name)? (and)? (details|address)?'),
+    names: names(
+      'maker, (made|manufactured) by, manufacturer s? (name)? (and)? (details|address)?',
+    ),
   },
-  packer: { names: names('packed by, packer s? (name)? (and)? (details|address)?') },
+  packer: {
+    names: names('packed by, packer s? (name)? (and)? (details|address)?'),
+  },
   importer: {
     names: names('imported by, importer s? (name)? (and)? (details|address)?'),
   },
   netQuantity: { names: names('net contents?') },
   madeOn: {
-    names: names('made on, (month|date) (and year)? of manufacture, (mfg|manufacturing) date'),
+    names: names(
+      'made on, (month|date) (and year)? of manufacture, (mfg|manufacturing) date',
+    ),
   },
   bestBefore: { names: names('best before, shelf life, use by') },
   fssaiLicence: { names: names('fssai (licen[cs]e)? (no|number)?') },

@@ -45,6 +45,4 @@ export const names = list =>
 
 /** Makes a pattern that finds any of these words in a phrase. One that ends in * may go on. */
 export const anyWord = list =>
-  new RegExp(
-    `\\b(${list.split(/,\s+/).join('|').replaceAll('*', '\\w*')})\\b`,
-  );
+  new RegExp(`\\b(${list.split(/,\s+/).join('|').replaceAll('*', '\\w*')})\\b`);

@@ -13,6 +13,8 @@ export class Plan {
   options = [];
   attributes = [];
   uses = [];
+  /** The columns that the merchant named. */
+  chosen = [];
 
   constructor(columns, findings) {
     Object.assign(this, { columns, findings, unreadSet: new Set(columns) });
@@ -81,7 +83,10 @@ export class Plan {
       index: column.index,
       column: column.name,
       field: this.uses.find(use => use.column === column)?.field ?? 'ignore',
-      samples: [...new Set(column.values)].slice(0, SAMPLES_SHOWN).map(shortened),
+      isChosen: this.chosen.includes(column),
+      samples: [...new Set(column.values)]
+        .slice(0, SAMPLES_SHOWN)
+        .map(shortened),
     }));
   }
 }

@@ -13,6 +13,7 @@ const OF_PURCHASING = anyWord('purchase, reorder');
 
 function planMapped(plan, mapped) {
   const { price, mrp, variant, attribute, ignore, ...fields } = mapped;
+  plan.chosen = Object.values(mapped).flat();
   for (const [field, columns] of Object.entries(fields)) {
     plan.setField(field, columns);
     // In title=Brand+Model, Brand is still the brand.
@@ -30,7 +31,8 @@ const FITS_THE_FILE = {
   // To a shop a vendor is the brand, and to its accounts a supplier.
   brand: (plan, { words }) =>
     !(words.includes('vendor') && plan.mentions(OF_PURCHASING)),
-  type: ({ fields }) => !fields.subcategory && (fields.handle ?? fields.category),
+  type: ({ fields }) =>
+    !fields.subcategory && (fields.handle ?? fields.category),
   gstRate: (_plan, column) =>
     !/code|class|category|name/.test(column.words) || column.mostly(hasLetters),
   inStock: (_plan, column) =>
@@ -42,7 +44,9 @@ function planField(plan, field, { names, holds, many, mustBeFilled }) {
     .named(names)
     .filter(column => column.isFilled || !mustBeFilled)
     .filter(column => !holds || column.mostly(holds))
-    .filter(column => !FITS_THE_FILE[field] || FITS_THE_FILE[field](plan, column));
+    .filter(
+      column => !FITS_THE_FILE[field] || FITS_THE_FILE[field](plan, column),
+    );
   const [best, ...rivals] = many ? [] : found.sort(filledFirst);
   plan.setField(field, best ? [best] : found);
   const filled = rivals.filter(({ isFilled }) => isFilled);
@@ -58,7 +62,11 @@ function planField(plan, field, { names, holds, many, mustBeFilled }) {
 function takeDescriptionAsTitle(plan) {
   const { title, description } = plan.fields;
   const isName = text => text.length <= PRODUCT_LIMITS.name && hasLetters(text);
-  if (!title && plan.prices.length > 0 && description?.[0].mostly(isName, 0.9)) {
+  if (
+    !title &&
+    plan.prices.length > 0 &&
+    description?.[0].mostly(isName, 0.9)
+  ) {
     plan.setField('title', plan.dropField('description'));
   }
 }

@@ -11,8 +11,8 @@ const UNIT = names('unit, size quantity');
 const VARIANT_NAME = names('(variant|variation) (name|title)?');
 const OF_A_PARCEL = anyWord('length, width, height, breadth, depth, shipping');
 
-export const holdsPackSizes = column =>
-  column.isFilled && column.mostly(text => MEASURE.test(text), 0.101);
+export const holdsPackSizes = (column, share = 0.1) =>
+  column.isFilled && column.mostly(text => MEASURE.test(text), share);
 
 /** Finds columns such as `Option1 Name` and `Option1 Value`, or `productOptionName1` and so on. */
 function planPairs(plan) {

@@ -5,7 +5,8 @@ import { NOT_THE_PRESENT, priceKindOf, PRIVATE } from './priceNames.js';
 
 const ENOUGH_TO_JUDGE = 20;
 const WORTH = names('(closing|stock|total)? (balance|stock)? (value|amount)');
-const DISCOUNT = /^(sales? )?(discount|disc)( (percent|percentage|amount|value))?$|^percent off$/;
+const DISCOUNT =
+  /^(sales? )?(discount|disc)( (percent|percentage|amount|value))?$|^percent off$/;
 const NO_PRICE_AT_ALL = anyWord(
   'id, no, number, code, weight, length, width, height, stock, qty, quantity, count, tax, gst, discount',
 );
@@ -166,7 +167,8 @@ export function planPrices(plan, mapped, { paise }) {
   const filled = plan.prices.filter(({ column }) => hasPrices(column));
   const lowest = filled[0] ?? plan.prices[0];
   for (const entry of plan.prices) {
-    const isSelling = ['offer', 'price'].includes(entry.kind) && entry !== filled.at(-1);
+    const isSelling =
+      ['offer', 'price'].includes(entry.kind) && entry !== filled.at(-1);
     const isPrice = entry.kind !== 'mrp' && (entry === lowest || isSelling);
     plan.use(entry.column, isPrice ? 'price' : 'mrp');
   }

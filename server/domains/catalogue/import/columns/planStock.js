@@ -7,14 +7,16 @@ import { stockKindOf } from './stockNames.js';
 
 // A shop's software writes many columns, and its Quantity is always the stock.
 const MOST_COLUMNS_BY_HAND = 12;
-const USUAL_PACK = /^(100|125|150|180|200|250|300|350|400|450|500|750|900|1000)$/;
+const USUAL_PACK =
+  /^(100|125|150|180|200|250|300|350|400|450|500|750|900|1000)$/;
 
 const isCount = text => /^[(\-−]*\d/.test(text);
 const countIn = text => unlessRefused(() => readStock(text));
 
 // "In stock?" holds 1 and 0 as yes and no, but "In stock" may hold counts.
 const holdsOnlyFlags = column =>
-  /^(is )?(in ?stock|availab)\w*$/.test(column.words) && column.mostly(isFlag, 1);
+  /^(is )?(in ?stock|availab)\w*$/.test(column.words) &&
+  column.mostly(isFlag, 1);
 
 const ofKind = (plan, kind) =>
   plan.unread
@@ -36,7 +38,8 @@ const ofKind = (plan, kind) =>
 
 const disagrees = (chosen, other) =>
   other.cells.some(
-    (text, row) => isCount(text) && countIn(text) !== countIn(chosen.cells[row]),
+    (text, row) =>
+      isCount(text) && countIn(text) !== countIn(chosen.cells[row]),
   );
 
 function planCounts(plan) {
@@ -72,14 +75,18 @@ function planBareQuantity(plan, column) {
   const asPack = `If it is the size of the pack, use --map "variant=${name}".`;
   if (plan.valuation && !plan.fields.stock) {
     plan.setField('stock', [column]);
-  } else if (holdsPackSizes(column)) {
+  } else if (holdsPackSizes(column, plan.fields.stock ? undefined : 0.5)) {
     plan.addOption(column, 'Quantity');
+    plan.findings.warn({
+      text: `${quoted(name)} was read as the size of the pack.`,
+      advice: asStock,
+    });
   } else if (plan.fields.stock) {
     plan.findings.warn({
       text: `${quoted(name)} was not read, since another column is the stock.`,
       advice: asPack,
     });
-  } else if (mayBePackSizes(plan, column)) {
+  } else if (holdsPackSizes(column) || mayBePackSizes(plan, column)) {
     plan.addOption(column, 'Quantity');
     plan.findings.doubt({
       text: `${quoted(name)} was read as the size of the pack, but its numbers have no unit and could be the stock.`,

@@ -7,7 +7,8 @@ const BARE = /^((product|item|variant) ?)?(quantity|qn?ty|units|मात्र�
 const OPENING = /^(opening|op)\b|^opening/;
 const TO_SET = anyWord('new, your, counted, physical');
 
-const NOT_ON_THE_SHELF = anyWord(`max*, low, reorder, alert, threshold, safety, notify, below, bound, limit, exported,
+const NOT_ON_THE_SHELF =
+  anyWord(`max*, low, reorder, alert, threshold, safety, notify, below, bound, limit, exported,
   value, amount, amt, rate, price, mrp, status, policy, track*, manage*, config, account, code, id, group, name,
   date, type, method, time, label, text, action, update, decimal, increments, cart, depends, yes,
   pending, reserved, committed, incoming, unavailable, blocked, bad, damaged, expired, transit, return*,

@@ -79,9 +79,15 @@ const renamed = sql`
 
 export const reviewRenames = (ctx, findings) =>
   forEachRow(ctx, renamed, row => {
-    const [sku, title, oldTitle] = [row.sku, row.title, row.oldTitle].map(quoted);
+    const [sku, title, oldTitle] = [row.sku, row.title, row.oldTitle].map(
+      quoted,
+    );
     findings.note(row.line, `It renames ${sku}, which was ${oldTitle}`);
     if (isAnotherThing(row)) {
-      findings.doubt(ANOTHER_THING, row.line, `${sku} was ${oldTitle}, and would be ${title}`);
+      findings.doubt(
+        ANOTHER_THING,
+        row.line,
+        `${sku} was ${oldTitle}, and would be ${title}`,
+      );
     }
   });

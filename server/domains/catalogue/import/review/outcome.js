@@ -22,7 +22,8 @@ export async function foreseeOutcome(ctx) {
     select (select count(*) from incoming) as usable, (select count(*) from incoming i where ${isNew}) as added,
       count(*) as updated, count(*) filter (where is_withdrawn) as withdrawn
     from updates`;
-  const whenAny = (count, query) => (count > 0 ? db.many`${query} limit ${EXAMPLES}` : []);
+  const whenAny = (count, query) =>
+    count > 0 ? db.many`${query} limit ${EXAMPLES}` : [];
   const examples = {
     added: await whenAny(
       added,

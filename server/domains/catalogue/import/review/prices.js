@@ -23,7 +23,10 @@ export const dropMrpsBelowPrice = (ctx, findings) =>
       select i.line, p.price_p from incoming i join products p using (sku)
       where i.price_p is null and i.mrp_p < p.price_p`,
     ({ line, priceP }) =>
-      findings.skip(line, `Its MRP is below the price, ${formatRupees(priceP)}`),
+      findings.skip(
+        line,
+        `Its MRP is below the price, ${formatRupees(priceP)}`,
+      ),
   );
 
 const surprisingPrices = sql`
@@ -36,7 +39,9 @@ const surprisingPrices = sql`
 
 export const doubtSurprisingPrices = (ctx, findings) =>
   forEachRow(ctx, surprisingPrices, row => {
-    const [price, oldPrice, mrp] = [row.priceP, row.oldPriceP, row.mrpP].map(formatRupees);
+    const [price, oldPrice, mrp] = [row.priceP, row.oldPriceP, row.mrpP].map(
+      formatRupees,
+    );
     if (row.leaps) {
       findings.doubt(LEAPS, row.line, `from ${oldPrice} to ${price}`);
     } else {

@@ -20,7 +20,11 @@ export const reviewCounts = async (ctx, findings) =>
   forEachRow(ctx, surprisingCounts(await knownRows(ctx)), row => {
     const { line, count, needed, shipped } = row;
     if (row.isRepeated && shipped > 0) {
-      findings.doubt(STALE_COUNT, line, `still ${count}, with ${shipped} shipped`);
+      findings.doubt(
+        STALE_COUNT,
+        line,
+        `still ${count}, with ${shipped} shipped`,
+      );
     }
     if (count < needed) {
       findings.note(
@@ -34,7 +38,8 @@ export async function warnOfMissingStock({ db }, findings, { stock }) {
   const { added, known } = await db.one`
     select count(*) filter (where p.id is null) as added, count(*) filter (where p.on_hand = 0) as known
     from incoming i left join product_listings p using (sku) where i.last_count is null`;
-  const remedy = 'Export the catalogue, fill in the stock column and import that.';
+  const remedy =
+    'Export the catalogue, fill in the stock column and import that.';
   if (stock === undefined && added > 0) {
     findings.warn({
       text: `New products that show as sold out, since they were given no stock: ${added}. ${remedy}`,

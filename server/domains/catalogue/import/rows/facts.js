@@ -34,13 +34,17 @@ function pairsIn(row, options) {
     }
     const shownName =
       name ?? (row.readColumns([nameColumn], readName) || column.name);
-    return [[shownName, unit && /\d$/.test(value) ? `${value} ${unit}` : value]];
+    return [
+      [shownName, unit && /\d$/.test(value) ? `${value} ${unit}` : value],
+    ];
   });
 }
 
 // On a product that has no variants, a pair of name and value columns only describes it.
 const describes = (row, { nameColumn }) =>
-  Boolean(nameColumn) && !row.parent && ['single', 'unshipped'].includes(row.kind);
+  Boolean(nameColumn) &&
+  !row.parent &&
+  ['single', 'unshipped'].includes(row.kind);
 
 /** What tells the row from the other variants of its item, as the file spells it. */
 export function optionsOf(row) {
@@ -59,7 +63,9 @@ export function optionsOf(row) {
     refuse(`It has more than ${LIMITS.options} options`);
   }
   const lastResorts = options.filter(({ isLastResort }) => isLastResort);
-  return Object.fromEntries(pairs.length > 0 ? pairs : pairsIn(row, lastResorts));
+  return Object.fromEntries(
+    pairs.length > 0 ? pairs : pairsIn(row, lastResorts),
+  );
 }
 
 const knownNameOf = name =>
@@ -106,7 +112,9 @@ const readDeclaration = orNull(textUpTo(LIMITS.declaration));
 export function declarationsOf(row) {
   const given = Object.keys(DECLARATIONS).filter(name => row.plan.fields[name]);
   return given.length > 0
-    ? Object.fromEntries(given.map(name => [name, row.readExtra(name, readDeclaration)]))
+    ? Object.fromEntries(
+        given.map(name => [name, row.readExtra(name, readDeclaration)]),
+      )
     : undefined;
 }
 

@@ -42,7 +42,10 @@ function follows(row, first) {
   if (groupName && groupName !== groupNameOf(first)) {
     return false;
   }
-  if (nameIn(row, 'handle') || ['variant', 'picture', 'rule'].includes(row.kind)) {
+  if (
+    nameIn(row, 'handle') ||
+    ['variant', 'picture', 'rule'].includes(row.kind)
+  ) {
     return true;
   }
   return (
@@ -83,7 +86,9 @@ function soldIn(run, parents) {
   const rest = run.filter(row => row !== first);
   const rules = rest.filter(({ kind }) => kind === 'rule');
   rules.filter(hasPrice).forEach(rule => rule.doubt(PRICED_BY_RULE));
-  const variants = rest.filter(row => row.kind !== 'rule' && !onlyAddsPictures(row));
+  const variants = rest.filter(
+    row => row.kind !== 'rule' && !onlyAddsPictures(row),
+  );
 
   if (isOnlyAParent(first, variants)) {
     const pictured = [first, ...rest.filter(onlyAddsPictures)];
@@ -109,7 +114,10 @@ function soldIn(run, parents) {
 async function* runsOf(rows) {
   let run = [];
   for await (const row of rows) {
-    if (run.length > 0 && (run.length >= LONGEST_RUN || !follows(row, run[0]))) {
+    if (
+      run.length > 0 &&
+      (run.length >= LONGEST_RUN || !follows(row, run[0]))
+    ) {
       yield run;
       run = [];
     }
@@ -131,7 +139,9 @@ export async function* soldRows(rows) {
     row.parent ? { parent: row.parent } : parents.get(parentNameOf(row));
   function atLast(row) {
     if (!homeOf(row) && row.kind === 'variant') {
-      row.note('Its parent was not found, so it has only what its own row says');
+      row.note(
+        'Its parent was not found, so it has only what its own row says',
+      );
     }
     return homeOf(row) ? adopted(row, homeOf(row)) : row;
   }

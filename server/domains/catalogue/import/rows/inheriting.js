@@ -3,7 +3,8 @@ import { readPairs } from '../cells/pairs.js';
 
 const fields = list => new Set(list.split(/\s+/));
 
-const SHARED = fields(`title brand category subcategory type otherCategories description keywords
+const SHARED =
+  fields(`title brand category subcategory type otherCategories description keywords
   specifications attribute variantName hsn gstRate cgstRate taxIncluded status withdrawn currency
   rating ratingCount grocery memberDelivery ${Object.keys(DECLARATIONS).join(' ')}`);
 const OF_THE_PARENT = fields('title description');
@@ -15,7 +16,9 @@ const OF_THE_PRICE = fields(
 const OPTIONS_AS_TITLE = /^\[\w+\].+=/;
 
 const columnsFor = ({ plan }, wanted) =>
-  plan.uses.filter(({ field }) => wanted.has(field)).map(({ column }) => column);
+  plan.uses
+    .filter(({ field }) => wanted.has(field))
+    .map(({ column }) => column);
 
 export const hasPrice = row =>
   row.plan.prices.some(({ column }) => /[^0.\s]/.test(row.cells[column.index]));

@@ -64,7 +64,10 @@ export async function* withListedChildren(rows) {
     for (const child of row.text('children').split('|').filter(Boolean)) {
       const pairs = unlessRefused(() => readPairs(child)) ?? [];
       const { sku, ...options } = Object.fromEntries(pairs);
-      children.set(sku ?? '', { parent: row, options: Object.entries(options) });
+      children.set(sku ?? '', {
+        parent: row,
+        options: Object.entries(options),
+      });
     }
     yield* [...waiting.admit(row)].map(linked);
   }

@@ -18,8 +18,7 @@ export const picturesOfAll = rows =>
 
 export function galleryOf(row) {
   // Where variants have a picture column of their own, the other is the whole item's, in order.
-  const own =
-    row.plan.fields.variantImage && row.family ? [] : picturesIn(row);
+  const own = row.plan.fields.variantImage && row.family ? [] : picturesIn(row);
   const all = new Set([
     ...addressesIn(row, 'variantImage'),
     ...own,

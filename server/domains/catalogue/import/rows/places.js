@@ -23,7 +23,9 @@ function withoutOwnNames(path, { brand, title }) {
       level.endsWith('...')
     );
   };
-  return path.filter((level, at) => (at < 2 ? !level.endsWith('...') : !isOwn(level)));
+  return path.filter((level, at) =>
+    at < 2 ? !level.endsWith('...') : !isOwn(level),
+  );
 }
 
 /** Gives `placesIn(row, item)`: a row's category, subcategory and other categories, where it has any. */

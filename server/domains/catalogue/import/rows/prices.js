@@ -46,12 +46,15 @@ const readSurcharge = text =>
 
 function withTax(row, amounts, gstRateBp, { addTax }) {
   const { gstRate, cgstRate } = row.plan.fields;
-  const rowLacksTax = taxInclusionOf(row.text('taxIncluded') ?? '') === 'excluded';
+  const rowLacksTax =
+    taxInclusionOf(row.text('taxIncluded') ?? '') === 'excluded';
   const lacksTax = amount =>
     amount.kind !== 'mrp' && (rowLacksTax || amount.lacksTax);
   const bearsNone =
     gstRateBp === 0 ||
-    (rowLacksTax && (gstRate ?? cgstRate) && meansNothing(row.textOf(gstRate ?? cgstRate)));
+    (rowLacksTax &&
+      (gstRate ?? cgstRate) &&
+      meansNothing(row.textOf(gstRate ?? cgstRate)));
   if (bearsNone || !amounts.some(lacksTax)) {
     return amounts;
   }
@@ -71,7 +74,9 @@ function withTax(row, amounts, gstRateBp, { addTax }) {
 function amountsOf(row, prices) {
   const surchargeP = row.read('surcharge', readSurcharge) || 0;
   const amounts = prices.flatMap(price => {
-    const paise = row.readColumns([price.column], text => readAmount(text, price, surchargeP));
+    const paise = row.readColumns([price.column], text =>
+      readAmount(text, price, surchargeP),
+    );
     return paise ? { ...price, paise } : [];
   });
   const usual = amounts.find(({ kind }) => kind !== 'offer');
@@ -129,7 +134,11 @@ export function createPriceReader(plan, options) {
     readMoney: moneyReaderFor(price.column, options),
     lacksTax: saysWithoutTax(price.column.name),
   }));
-  if (options.addTax && !plan.fields.taxIncluded && !prices.some(p => p.lacksTax)) {
+  if (
+    options.addTax &&
+    !plan.fields.taxIncluded &&
+    !prices.some(p => p.lacksTax)
+  ) {
     prices.forEach(price => (price.lacksTax = true));
   }
   const [main] = prices;
@@ -151,7 +160,9 @@ export function createPriceReader(plan, options) {
       first.column !== main.column &&
       (main.kind === 'price' || first.kind === 'mrp')
     ) {
-      row.note(`${main.column.name} is empty, so it sells at ${first.column.name}`);
+      row.note(
+        `${main.column.name} is empty, so it sells at ${first.column.name}`,
+      );
     }
     const { priceP, mrpP } = rangeOf(row, amounts);
     const changes =

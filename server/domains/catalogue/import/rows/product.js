@@ -42,7 +42,9 @@ function checkIsProduct(row, name) {
     refuse('It only groups other products');
   }
   if (row.kinds.includes('unshipped')) {
-    row.note('The file says that it is not shipped, but Potli will take orders to deliver it');
+    row.note(
+      'The file says that it is not shipped, but Potli will take orders to deliver it',
+    );
   }
   row.read('currency', text => RUPEES.test(text) || refuse('is not rupees'));
 }
@@ -74,14 +76,18 @@ function stockOf(row, { pointMayGroup }) {
   const [toSet] = row.readEach('newStock', read).flat();
   const counts = toSet >= 0 ? [toSet] : row.readEach('stock', read).flat();
   return counts.length > 0
-    ? Math.min(counts.reduce((sum, count) => sum + count), MAX_STOCK)
+    ? Math.min(
+        counts.reduce((sum, count) => sum + count),
+        MAX_STOCK,
+      )
     : undefined;
 }
 
 function madeUpSku(row, item, options) {
   const link = row.text('link') ?? '';
   return skuFrom(
-    nameIn(row, 'handle') || (meansNothing(link) ? itemKey(item) : bareLink(link)),
+    nameIn(row, 'handle') ||
+      (meansNothing(link) ? itemKey(item) : bareLink(link)),
     optionsKey(options),
   );
 }
@@ -147,7 +153,8 @@ export function createProductReader(plan, settings) {
         attributes: attributesOf(row, options),
         stock: stockOf(row, settings),
         stockExported: row.read('stockExported', readCount),
-        isGrocery: row.read('grocery', readFlag) ?? (settings.grocery || undefined),
+        isGrocery:
+          row.read('grocery', readFlag) ?? (settings.grocery || undefined),
       },
       groupOf(row, item, options),
       placesIn(row, item),

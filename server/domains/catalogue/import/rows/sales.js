@@ -49,7 +49,9 @@ export const readUpcoming = (text, now) =>
     .map(entry => {
       const [at, price = ''] = entry.split('=');
       return {
-        at: readMoment(at, { orders: ['dayFirst'], now }) ?? refuse('has no time'),
+        at:
+          readMoment(at, { orders: ['dayFirst'], now }) ??
+          refuse('has no time'),
         priceP: readRupees(price) || refuse('has a price of zero'),
       };
     })

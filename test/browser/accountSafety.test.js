@@ -121,11 +121,7 @@ test('the terms and the grievance officer are shown before signing in, and conse
   await app.tap('Account', 'tab');
   await app.tap(/^Your data/);
   await app.see('You agreed to these');
-  const context = app.page.context();
-  const downloaded = new Promise(resolve => {
-    app.page.once('download', resolve);
-    context.once('page', opened => opened.once('download', resolve));
-  });
+  const downloaded = app.page.waitForEvent('download');
   await app.tap('Download my data');
   const copy = await readJson(await (await downloaded).createReadStream());
   assert.equal(copy.account.phone, phone);

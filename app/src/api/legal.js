@@ -1,5 +1,4 @@
 import { useMutation, useQuery } from '@tanstack/react-query';
-import { Linking } from 'react-native';
 import { api } from './client';
 import { queryClient } from './queryClient';
 
@@ -28,11 +27,4 @@ export const useAgree = () =>
   useMutation({
     mutationFn: version => api.post('/me/consent', { version }),
     onSettled: () => queryClient.invalidateQueries({ queryKey: CONSENT }),
-  });
-
-/** The phone's browser saves the file. */
-export const useDownloadData = () =>
-  useMutation({
-    mutationFn: async () =>
-      Linking.openURL((await api.post('/me/data-copy')).url),
   });

@@ -32,7 +32,7 @@ const STYLE = new Markup(`
   h2 { margin: 24px 0 4px; font-size: 18px }
   p { margin: 4px 0 12px }
   a { color: #7a6020 }
-  dl { display: grid; grid-template-columns: 8em 1fr; gap: 8px 16px; margin: 8px 0; padding: 16px; border-radius: 18px; background: #fff }
+  dl { display: grid; grid-template-columns: 4.5em 1fr; gap: 8px 16px; margin: 8px 0; padding: 16px; border-radius: 18px; background: #fff }
   dt { color: #69645e }
   dd { margin: 0 }
   label { display: block; margin-top: 16px; font-weight: 500 }

@@ -27,7 +27,6 @@ const PUBLIC = [
   'GET /bank/forms/{id}/{key}',
   'GET /bank/return',
   'GET /confirm-email',
-  'GET /data-copy',
   'GET /delete-account',
   'GET /health',
   'GET /invoices/{id}/pdf',

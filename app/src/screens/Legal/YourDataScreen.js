@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { useAgree, useConsent, useDownloadData } from '../../api/legal';
+import { useSaveDownload } from '../../api/files';
+import { useAgree, useConsent } from '../../api/legal';
 import {
   BandedCard,
   Button,
@@ -12,6 +13,8 @@ import {
 import * as Routes from '../../constants/routes.js';
 import { formatDateTime } from '../../utils/dates';
 import { LegalTextRow } from './LegalTextRow';
+
+const DATA_COPY = { url: '/me/data-copy', name: 'potli-data.json' };
 
 function Consent({ consent: { isNeeded, givenAt } }) {
   const { t } = useTranslation('legal');
@@ -46,7 +49,7 @@ function Consent({ consent: { isNeeded, givenAt } }) {
 
 function DataCopy() {
   const { t } = useTranslation('legal');
-  const download = useDownloadData();
+  const download = useSaveDownload();
   return (
     <BandedCard icon="database-outline" title={t('copy.title')}>
       <Text color="quiet">{t('copy.detail')}</Text>
@@ -57,7 +60,7 @@ function DataCopy() {
         icon="download-outline"
         label={t('copy.action')}
         loading={download.isPending}
-        onPress={download.mutate}
+        onPress={() => download.mutate(DATA_COPY)}
       />
     </BandedCard>
   );

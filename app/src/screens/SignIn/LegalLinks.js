@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { Hint, LinkButton, Row } from '../../components';
+import { Hint, LinkButton } from '../../components';
 import * as Routes from '../../constants/routes.js';
 import { space } from '../../constants/theme';
 
@@ -11,7 +11,7 @@ export function LegalLinks() {
   return (
     <View>
       <Hint>{t('consent.bySigningIn')}</Hint>
-      <Row wrap style={styles.links}>
+      <View style={styles.links}>
         {['terms', 'privacy'].map(name => (
           <LinkButton
             key={name}
@@ -23,11 +23,16 @@ export function LegalLinks() {
           label={t('titles.about')}
           onPress={() => navigation.navigate(Routes.About)}
         />
-      </Row>
+      </View>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  links: { justifyContent: 'center', columnGap: space.xl, rowGap: 0 },
+  links: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'center',
+    columnGap: space.xxl,
+  },
 });

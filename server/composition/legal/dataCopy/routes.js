@@ -1,18 +1,9 @@
 import { Readable } from 'node:stream';
-import { HOUR_S, MINUTE_S } from '../../../../rules/time.js';
-import {
-  describeUser,
-  getUser,
-  issuePass,
-  passSchema,
-  readPass,
-} from '../../../domains/identity/index.js';
-import { found } from '../../../platform/errors.js';
+import { HOUR_S } from '../../../../rules/time.js';
+import { describeUser, getUser } from '../../../domains/identity/index.js';
 import { consumeRateLimit } from '../../../platform/rateLimits.js';
-import { count, object, string } from '../../../platform/schemas.js';
 import { recordsIn, userTables } from './records.js';
 
-const LINK = { use: 'dataCopy', lifeS: 5 * MINUTE_S };
 const DOWNLOAD_LIMIT = { name: 'dataCopies', max: 10, windowS: HOUR_S };
 
 /** One JSON object, with a record on each line. */
@@ -39,40 +30,16 @@ async function* copyOf(ctx, user) {
 }
 
 export function dataCopyRoutes(app, ctx) {
-  app.post(
-    '/me/data-copy',
-    {
-      schema: {
-        summary: 'A short-lived link that downloads a copy of the user’s data',
-        response: { 200: object({ url: string, expiresInS: count }) },
-      },
-    },
-    async ({ userId }) => ({
-      url: `${ctx.settings.PUBLIC_URL}/data-copy?pass=${issuePass(ctx, LINK, userId)}`,
-      expiresInS: LINK.lifeS,
-    }),
-  );
-
-  // A phone's browser does the downloading, and has no token.
   app.get(
-    '/data-copy',
-    {
-      config: { access: 'public' },
-      exposeHeadRoute: false,
-      schema: {
-        summary: 'The file behind that link',
-        querystring: object({ pass: passSchema }),
-      },
-    },
-    async ({ query }, reply) => {
-      const userId = readPass(ctx, LINK, query.pass);
-      const user = await getUser(ctx, found(userId, 'link'));
-      found(user.phone, 'account');
+    '/me/data-copy',
+    { schema: { summary: 'A copy of all the user’s data, as a JSON file' } },
+    async ({ userId }, reply) => {
       await consumeRateLimit(ctx, DOWNLOAD_LIMIT, userId);
+      const copy = copyOf(ctx, await getUser(ctx, userId));
       return reply
         .type('application/json; charset=utf-8')
         .header('content-disposition', 'attachment; filename="potli-data.json"')
-        .send(Readable.from(copyOf(ctx, user), { objectMode: false }));
+        .send(Readable.from(copy, { objectMode: false }));
     },
   );
 }

@@ -21,6 +21,7 @@ const WORDED_REFUSALS = [
   'badMobile',
   'codeExpired',
   'notFound',
+  'nowhereToPayOut',
   'wrongCode',
 ];
 
@@ -78,7 +79,8 @@ function refusalPage(t, { phone }, error) {
   if (!(error instanceof ApiError)) {
     throw error;
   }
-  const { status, code, message } = error;
+  const { status, message, details } = error;
+  const code = details.obstacles?.[0] ?? error.code;
   const words = WORDED_REFUSALS.includes(code)
     ? t(`deletionPage.refusals.${code}`)
     : message;

@@ -12,7 +12,6 @@ export {
 export { recoveryRoute } from './recovery/routes.js';
 export {
   device as deviceFields,
-  pass as passSchema,
   sessionFields,
   signedIn as signedInSchema,
   typedCode,

@@ -5,9 +5,10 @@ import { eventually } from '../../harness/eventually.js';
 import { payFor, startOrder } from '../../harness/orders.js';
 import { openConsole } from '../../harness/staff.js';
 import { rupees } from '../../rules/money.js';
-import { DAY_S, HOUR_S, MINUTE_S } from '../../rules/time.js';
+import { DAY_S, HOUR_S, istDay, MINUTE_S } from '../../rules/time.js';
 import { advanceOrder } from '../../server/domains/commerce/index.js';
 import { browserForTests } from '../support/browser.js';
+import { pageCountOf } from '../support/pdf.js';
 import { potliForTests } from '../support/suite.js';
 
 const potli = await potliForTests();
@@ -155,13 +156,14 @@ test('an item is cancelled, and the open order follows its invoice and its track
     trackingNumber: 'DX43',
   });
   await app.see('DX43');
-  const [response] = await Promise.all([
-    app.page
-      .context()
-      .waitForEvent('response', each => each.url().includes('/pdf?')),
+  const [file] = await Promise.all([
+    app.page.waitForEvent('download'),
     app.tap(/^Download Tax invoice/),
   ]);
-  assert.equal(response.headers()['content-type'], 'application/pdf');
+  assert.equal(
+    await pageCountOf(new Response(await file.createReadStream())),
+    1,
+  );
 });
 
 test('an order whose debit is unconfirmed never says that nothing was paid', async () => {
@@ -273,4 +275,18 @@ test('Acceptance check 6: on day 11 after delivery, the Return button is hidden'
   await potli.advance(11 * DAY_S);
   await app.see('Returns closed on');
   assert.equal(await app.text('Return items').count(), 0);
+});
+
+test('an order that is out for delivery early, or for ten days, shows one date', async () => {
+  const sale = await sell(potli, [{ priceP: rupees(600) }]);
+  await sale.advance('outForDelivery');
+  const dateOf = day => Number(day.slice(-2));
+  const app = await openOrder(sale);
+  await app.see(
+    new RegExp(`Arriving today\\w+, ${dateOf(istDay(potli.ctx.clock.now()))} `),
+  );
+  await potli.advance(10 * DAY_S);
+  await app.see(
+    new RegExp(`Running lateWas due \\w+, ${dateOf(sale.order.deliveryDay)} `),
+  );
 });

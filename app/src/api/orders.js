@@ -76,11 +76,12 @@ export const useCancelItems = orderId =>
     ...showsTheChange,
   });
 
-/** Fetches the address of an invoice's PDF when it is wanted, since an address soon expires. */
+/** Fetches the path of an invoice's PDF when it is wanted, since its signature soon expires. */
 export const useInvoiceLink = orderId =>
   useMutation({
     async mutationFn(invoiceId) {
       const { items } = await api.get(`/orders/${orderId}/invoices`);
-      return items.find(({ id }) => id === invoiceId).pdfUrl;
+      const { pdfUrl } = items.find(({ id }) => id === invoiceId);
+      return pdfUrl.slice(pdfUrl.lastIndexOf('/invoices/'));
     },
   });

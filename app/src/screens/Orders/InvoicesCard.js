@@ -1,8 +1,7 @@
 import { useTranslation } from 'react-i18next';
-import { Linking } from 'react-native';
+import { useSaveDownload } from '../../api/files';
 import { useInvoiceLink } from '../../api/orders';
 import { Card, ListRow } from '../../components';
-import { showError } from '../../utils/alerts';
 
 function InvoiceRow({ orderId, invoice: { id, kind, number, taxP } }) {
   const { t } = useTranslation('orders');
@@ -10,7 +9,9 @@ function InvoiceRow({ orderId, invoice: { id, kind, number, taxP } }) {
   const title = t(
     `invoices.kind.${kind === 'invoice' && taxP === 0 ? 'bill' : kind}`,
   );
-  const open = url => Linking.openURL(url).catch(showError);
+  const download = useSaveDownload();
+  const save = url =>
+    download.mutate({ url, name: `${number.replaceAll('/', '-')}.pdf` });
   return (
     <ListRow
       icon="file-document-outline"
@@ -20,8 +21,8 @@ function InvoiceRow({ orderId, invoice: { id, kind, number, taxP } }) {
         icon: 'tray-arrow-down',
         label: t('invoices.download'),
         spokenLabel: `${t('invoices.download')} ${title} ${number}`,
-        disabled: link.isPending,
-        onPress: () => link.mutate(id, { onSuccess: open }),
+        disabled: link.isPending || download.isPending,
+        onPress: () => link.mutate(id, { onSuccess: save }),
       }}
     />
   );

@@ -6,6 +6,8 @@ const moneyOf = ({ stage }) => STAGES[stage]?.money;
 
 export const awaitsBank = payment => moneyOf(payment) === 'unknown';
 
+export const isPaid = payment => moneyOf(payment) === 'kept';
+
 export const hasRefundOnItsWay = ({ refunds = [] }) =>
   refunds.some(({ landedAt }) => !landedAt);
 

@@ -35,6 +35,8 @@ alter table refunds
   add refused_at timestamptz,
   -- The payout that carries it, in place of the gateway.
   add payout_id uuid,
+  -- A lost chargeback had already returned this money.
+  add by_chargeback boolean not null default false,
   add bank_ref text;
 
 alter table payouts

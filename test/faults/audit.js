@@ -13,7 +13,7 @@ async function auditMoney({ bank, ctx }, { userId, phone }) {
     select
       (select balance_p from ledger_accounts where user_id = ${userId} and account = 'wallet') as wallet_p,
       (select coalesce(sum(total_p), 0) from orders
-        where user_id = ${userId} and status = 'placed' and pay_method <> 'cod') as goods_p,
+        where user_id = ${userId} and status in ('placed', 'shipped') and pay_method <> 'cod') as goods_p,
       (select coalesce(sum(amount_p), 0) from payments
         where user_id = ${userId} and purpose = 'transfer' and stage = 'paid') as sent_p`;
   const spentP =
@@ -32,6 +32,7 @@ async function auditMoney({ bank, ctx }, { userId, phone }) {
 const STATUSES_AFTER = {
   made: ['placed', 'cancelled'],
   placed: ['placed'],
+  shipped: ['shipped'],
   cancelled: ['cancelled'],
 };
 
@@ -51,7 +52,7 @@ async function auditStock({ ctx }, { id, stock }) {
   const { onHand, held, ordered } = await ctx.db.one`
     select on_hand, held, (
       select coalesce(sum(l.qty), 0) from order_lines l join orders o on o.id = l.order_id
-      where l.product_id = ${id} and o.status = 'placed') as ordered
+      where l.product_id = ${id} and o.status in ('placed', 'shipped')) as ordered
     from product_listings where id = ${id}`;
   return (
     (held !== 0 || onHand + ordered !== stock) &&

@@ -107,8 +107,17 @@ async function buy(market, shopper, whim) {
     (await payAndRetry(market, shopper, request, whim)).status === 'success'
   ) {
     market.orders.set(id, 'placed');
+    for (const status of whim.ships ? ['packed', 'shipped'] : []) {
+      await market.staff.post(`/staff/orders/${id}/advance`, { status });
+      market.orders.set(id, status);
+    }
     if (whim.regrets) {
-      await shopper.post(`/orders/${id}/cancel`);
+      await (whim.ships
+        ? market.staff.post(`/staff/orders/${id}/fail-delivery`, {
+            reason: 'Refused',
+            restock: true,
+          })
+        : shopper.post(`/orders/${id}/cancel`));
       market.orders.set(id, 'cancelled');
     }
   }
@@ -160,6 +169,7 @@ export const WHIMS = {
   qty: [1, 1, 2],
   doubleTap: [false, false, true],
   retries: [false, true],
+  ships: [false, true],
   regrets: [false, false, true],
 };
 

@@ -1,4 +1,5 @@
 import { addProducts } from '../../harness/products.js';
+import { staffClient } from '../../harness/staff.js';
 import { rupees } from '../../rules/money.js';
 import { persistentShopper } from './persistentShopper.js';
 
@@ -17,10 +18,14 @@ export async function openMarket(potli, { payments, pickUrl }) {
   const market = {
     bank: potli.bank,
     products,
+    staff: persistentShopper(
+      { accessToken: (await staffClient(potli)).token },
+      pickUrl,
+    ),
     shoppers: [],
     lateAnswers: [],
     paymentIds: new Set(),
-    /** Order id → `made`, `placed` or `cancelled`. */
+    /** Order id → `made`, `placed`, `shipped` or `cancelled`. */
     orders: new Map(),
     async giveLateAnswers() {
       for (const answer of market.lateAnswers.splice(0)) {

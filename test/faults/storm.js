@@ -151,7 +151,7 @@ export async function runStorm(options) {
   try {
     const potli = await startPotli({
       postgresUrl: postgres.url,
-      settings: { LOG_LEVEL: 'silent' },
+      settings: { STAFF_SIGN_IN_HOURS: '100000', LOG_LEVEL: 'silent' },
     });
     return await storm(postgres, potli, options).finally(potli.close);
   } finally {

@@ -10,7 +10,8 @@ async function ledgerAgreesWithPayments({ db }) {
   const rows = await db.many`
     with given_back as (
       select payment_id, sum(amount_p) as all_p, sum(wallet_p) as wallet_p,
-        coalesce(sum(amount_p - wallet_p) filter (where landed_at is not null), 0) as landed_p
+        coalesce(sum(amount_p - wallet_p) filter (where landed_at is not null), 0) as landed_p,
+        coalesce(sum(amount_p - wallet_p) filter (where by_chargeback), 0) as charged_back_p
       from refunds group by payment_id
     ), expected as (
       select p.id as payment_id, leg.account, leg.amount_p
@@ -24,7 +25,8 @@ async function ledgerAgreesWithPayments({ db }) {
         (${json(accounts)} ->> purpose, p.amount_p - p.refunded_p, stage = 'paid'),
         ('wallet', r.wallet_p, p.refunded_p > 0),
         ('refundsPayable', r.all_p - r.wallet_p - r.landed_p, p.refunded_p > 0),
-        ('bank', r.landed_p, p.refunded_p > 0)
+        ('chargebacks', r.charged_back_p, p.refunded_p > 0),
+        ('bank', r.landed_p - r.charged_back_p, p.refunded_p > 0)
       ) as leg (account, amount_p, applies) where applies
     )
     select payment_id, account, sum(amount_p) as off_p from (

@@ -21,5 +21,14 @@ export const recordDispute = (
 export const listDisputesOf = ({ db }, { id }) =>
   db.many`select * from disputes where payment_id = ${id} order by created_at`;
 
+/** What lost chargebacks have given the payer, less the refunds already set against that. */
+export async function chargedBackP({ db }, { userId, paymentId }) {
+  const { leftP } = await db.one`
+    select (select coalesce(sum(amount_p), 0) from disputes where payment_id = ${paymentId} and status = 'lost')
+      - (select coalesce(sum(amount_p - wallet_p), 0) from refunds
+        where user_id = ${userId} and payment_id = ${paymentId} and by_chargeback) as left_p`;
+  return leftP;
+}
+
 export const isDisputed = async (ctx, payment) =>
   (await listDisputesOf(ctx, payment)).some(({ status }) => status !== 'won');

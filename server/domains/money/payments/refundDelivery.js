@@ -1,39 +1,53 @@
 import { addSeconds, DAY_S, HOUR_S } from '../../../../rules/time.js';
 import { conflict } from '../../../platform/errors.js';
 import { listDifference } from './differences.js';
-import { isDisputed } from './disputes.js';
+import { chargedBackP, isDisputed } from './disputes.js';
 import { askPartner, keyOf, partner } from './partners.js';
 import { payOutRefund } from './payouts.js';
 import { findRefund, getPayment, listRefundsOf } from './queries.js';
 import { recipientFrom } from './recipients.js';
-import { holdForShopper, landInBank, landInWallet } from './refundEndings.js';
+import {
+  holdForShopper,
+  landByChargeback,
+  landInBank,
+  landInWallet,
+} from './refundEndings.js';
 import { applyReport } from './settle.js';
 import { ageS, outsidePart } from './stages.js';
 
 const isWithGateway = refund =>
   Boolean(refund) && !refund.landedAt && !refund.refusedAt && !refund.payoutId;
 
-/** A gateway also refuses to refund money that has gone back by a reversal or a chargeback. */
-async function isStillOwed(ctx, payment) {
+/**
+ * A gateway also refuses to refund money that has gone back by a reversal or a chargeback. Gives
+ * what its refusal comes to: `refused`, `chargedBack`, or `pending` while that is in doubt.
+ */
+async function readRefusal(ctx, payment, refund) {
   const report = await askPartner(ctx, payment);
   await applyReport(ctx, payment, report);
-  return (
+  if ((await chargedBackP(ctx, refund)) >= outsidePart(refund)) {
+    return 'chargedBack';
+  }
+  const isOwed =
     ['success', 'unknown'].includes(report.outcome) &&
-    !(await isDisputed(ctx, payment))
-  );
+    !(await isDisputed(ctx, payment));
+  return isOwed ? 'refused' : 'pending';
 }
+
+const ENDINGS = {
+  landed: landInBank,
+  refused: holdForShopper,
+  chargedBack: landByChargeback,
+};
 
 /** Books the gateway's final answer about a refund that it was sent. */
 export const endRefund = (ctx, sent, { outcome, ref }) =>
   ctx.db.transactionFor(sent.userId, async () => {
     const { userId, paymentId } = sent;
     const refund = await findRefund(ctx, userId, sent.id);
-    const hasLanded = outcome === 'landed';
     if (isWithGateway(refund)) {
-      await (hasLanded
-        ? landInBank(ctx, refund, ref)
-        : holdForShopper(ctx, refund));
-    } else if (!refund && hasLanded) {
+      await ENDINGS[outcome](ctx, refund, ref);
+    } else if (!refund && outcome === 'landed') {
       // It was withdrawn meanwhile for a reversal, so the money has gone back twice.
       await listDifference(
         ctx,
@@ -55,11 +69,12 @@ export async function sendRefund(ctx, { userId, refundId }) {
     refundId,
     amountP: outsidePart(refund),
   });
-  const isFinal =
-    answer.outcome === 'landed' ||
-    (answer.outcome === 'refused' && (await isStillOwed(ctx, payment)));
-  if (isFinal) {
-    await endRefund(ctx, refund, answer);
+  const outcome =
+    answer.outcome === 'refused'
+      ? await readRefusal(ctx, payment, refund)
+      : answer.outcome;
+  if (ENDINGS[outcome]) {
+    await endRefund(ctx, refund, { ...answer, outcome });
     return null;
   }
   const waitS = ageS(ctx, refund.createdAt) < DAY_S ? HOUR_S : 6 * HOUR_S;

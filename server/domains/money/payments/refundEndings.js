@@ -31,7 +31,8 @@ const restage = ({ db, clock }, { userId, paymentId }, from, stage) => db.run`
 async function land(ctx, refund, { account, notice, ref = null }) {
   const walletP = account === 'wallet' ? refund.amountP : refund.walletP;
   await ctx.db.run`
-    update refunds set landed_at = ${ctx.clock.now()}, refused_at = null, wallet_p = ${walletP}, bank_ref = ${ref}
+    update refunds set landed_at = ${ctx.clock.now()}, refused_at = null, wallet_p = ${walletP},
+      bank_ref = ${ref}, by_chargeback = ${account === 'chargebacks'}
     where user_id = ${refund.userId} and id = ${refund.id}`;
   await move(ctx, refund, 'landed', 'refundsPayable', account);
   await restage(ctx, refund, 'paidLate', 'refundedLate');
@@ -45,6 +46,9 @@ export const landInBank = (ctx, refund, ref) =>
     notice: refund.payoutId ? 'refundPaidOut' : 'refundedToBank',
     ref,
   });
+
+export const landByChargeback = (ctx, refund) =>
+  land(ctx, refund, { account: 'chargebacks', notice: 'refundedToBank' });
 
 export const landInWallet = (ctx, refund) =>
   land(ctx, refund, { account: 'wallet', notice: 'refundedToWallet' });

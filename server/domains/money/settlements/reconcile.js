@@ -34,7 +34,8 @@ const findDifferences = ({ db }, candidates, overdueAt) => db.many`
       coalesce(sum(r.amount_p - r.wallet_p) filter (where landed_at is not null), 0) as landed_p,
       coalesce(sum(r.amount_p - r.wallet_p) filter (where landed_at <= ${overdueAt}), 0) as overdue_p
     from refunds r
-    where (r.user_id, r.payment_id) = (p.user_id, p.id) and payout_id is null and refused_at is null) refunded
+    where (r.user_id, r.payment_id) = (p.user_id, p.id)
+      and payout_id is null and refused_at is null and not by_chargeback) refunded
   cross join lateral (
     select case when ${WAS_TAKEN} then p.amount_p - p.wallet_p else 0 end as taken_p,
       case when ${IS_REVERSAL} and (history -> -1 ->> 'at')::timestamptz > ${overdueAt}

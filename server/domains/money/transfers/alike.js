@@ -1,9 +1,7 @@
-import { awaitsBank } from '../../../../rules/paymentStanding.js';
+import { awaitsBank, isPaid } from '../../../../rules/paymentStanding.js';
 import { addSeconds, MINUTE_S } from '../../../../rules/time.js';
 
 const MOST_COMPARED = 20;
-
-const isPaid = ({ stage }) => stage === 'paid';
 
 /** The latest payments of a transfer's amount to its payee, its own among them. */
 export const listAlike = ({ db }, { userId, id }) => db.many`

@@ -1,3 +1,4 @@
+import { isPaid } from '../../../../rules/paymentStanding.js';
 import { addSeconds, DAY_S } from '../../../../rules/time.js';
 import { found } from '../../../platform/errors.js';
 import { newId } from '../../../platform/ids.js';
@@ -15,8 +16,7 @@ export const getTransfer = async ({ db }, userId, id) =>
 
 async function transferView(ctx, transfer, attempts) {
   const alike = await listAlike(ctx, transfer);
-  const payment =
-    attempts.find(({ stage }) => stage === 'paid') ?? attempts.at(-1);
+  const payment = attempts.find(isPaid) ?? attempts.at(-1);
   return {
     ...transfer,
     payerId: transfer.userId,

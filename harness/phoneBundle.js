@@ -8,14 +8,17 @@ export const HOST = 'api.potli.example';
 
 // Babel makes much short-lived garbage.
 const ROOMY_HEAP = '--max-semi-space-size=128';
-const HERMESC_FOLDERS = {
+const HERMES_FOLDERS = {
   'linux-x64': 'linux64-bin',
   'darwin-x64': 'osx-bin',
   'darwin-arm64': 'osx-bin',
   'win32-x64': 'win64-bin',
 };
-const hermescFolder = HERMESC_FOLDERS[`${process.platform}-${process.arch}`];
-export const hasHermesCompiler = Boolean(hermescFolder);
+const hermesFolder = HERMES_FOLDERS[`${process.platform}-${process.arch}`];
+export const hasHermesCompiler = Boolean(hermesFolder);
+
+export const hermesProgram = (folder, name) =>
+  join(ROOT, 'node_modules', folder, hermesFolder, name);
 
 const run = promisify(execFile);
 
@@ -53,20 +56,12 @@ export function bundle(path, { host, ...given }) {
 
 /** Gives the bytecode's path. A release is `optimised`, which takes far longer. */
 export async function compileForHermes(path, { optimised }) {
-  await run(
-    join(
-      ROOT,
-      'node_modules/hermes-compiler/hermesc',
-      hermescFolder,
-      'hermesc',
-    ),
-    [
-      '-w',
-      ...(optimised ? ['-O', '-output-source-map'] : ['-O0']),
-      '-emit-binary',
-      `-out=${path}.hbc`,
-      path,
-    ],
-  );
+  await run(hermesProgram('hermes-compiler/hermesc', 'hermesc'), [
+    '-w',
+    ...(optimised ? ['-O', '-output-source-map'] : ['-O0']),
+    '-emit-binary',
+    `-out=${path}.hbc`,
+    path,
+  ]);
   return `${path}.hbc`;
 }

@@ -2,6 +2,7 @@ import compress from '@fastify/compress';
 import swagger from '@fastify/swagger';
 import swaggerUi from '@fastify/swagger-ui';
 import { MODULE_LANES } from './app.js';
+import { refuseOldApps } from './platform/http/appVersion.js';
 import { createLanes } from './platform/http/laneHooks.js';
 import { limitRate } from './platform/http/limits.js';
 import { createHttpServer } from './platform/http/server.js';
@@ -56,6 +57,9 @@ export async function buildApi(ctx, { listsStaffRoutes, ...options } = {}) {
     arriveWithinS: REQUEST_ARRIVAL_SECONDS,
     ...options,
   });
+  if (ctx.settings.OLDEST_APP_VERSION) {
+    app.addHook('onRequest', refuseOldApps(ctx.settings));
+  }
   if (REQUESTS_PER_MINUTE) {
     app.addHook('preParsing', limitRate(ctx.clock, REQUESTS_PER_MINUTE));
   }

@@ -3,6 +3,7 @@ import { Redirect, Route, Switch } from 'wouter';
 import { useRecord } from './api/queries.js';
 import { useSession } from './api/session.js';
 import { ActionDialog } from './components/Action.jsx';
+import { CrashBoundary } from './components/CrashBoundary.jsx';
 import { Page } from './components/Page.jsx';
 import { Sidebar } from './components/Sidebar.jsx';
 import { Empty } from './components/States.jsx';
@@ -76,28 +77,30 @@ function Workspace({ signedInAs }) {
     <div className="frame">
       <Sidebar staff={staff} />
       <main>
-        <Switch>
-          <Route path="/">
-            <Redirect
-              to={staff.role === 'packer' ? '/orders' : '/tickets'}
-              replace
-            />
-          </Route>
-          {Object.entries(PAGES[staff.role]).map(([path, Content]) => (
-            <Route key={path} path={path}>
-              {({ id }) => <Content key={id} id={encodeURIComponent(id)} />}
-            </Route>
-          ))}
-          <Route>
-            <Page title="Not found">
-              <Empty
-                icon={mdiCompassOffOutline}
-                title="Nothing here"
-                text="This page does not exist, or it is for administrators. Choose one from the menu."
+        <CrashBoundary>
+          <Switch>
+            <Route path="/">
+              <Redirect
+                to={staff.role === 'packer' ? '/orders' : '/tickets'}
+                replace
               />
-            </Page>
-          </Route>
-        </Switch>
+            </Route>
+            {Object.entries(PAGES[staff.role]).map(([path, Content]) => (
+              <Route key={path} path={path}>
+                {({ id }) => <Content key={id} id={encodeURIComponent(id)} />}
+              </Route>
+            ))}
+            <Route>
+              <Page title="Not found">
+                <Empty
+                  icon={mdiCompassOffOutline}
+                  title="Nothing here"
+                  text="This page does not exist, or it is for administrators. Choose one from the menu."
+                />
+              </Page>
+            </Route>
+          </Switch>
+        </CrashBoundary>
         <ActionDialog />
         <Toast />
       </main>

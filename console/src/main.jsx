@@ -12,12 +12,15 @@ import { createRoot } from 'react-dom/client';
 import { Router } from 'wouter';
 import { queryClient } from './api/queries.js';
 import { App } from './App.jsx';
+import { CrashBoundary } from './components/CrashBoundary.jsx';
 
 createRoot(document.getElementById('root')).render(
   <StrictMode>
     <QueryClientProvider client={queryClient}>
       <Router base="/console">
-        <App />
+        <CrashBoundary>
+          <App />
+        </CrashBoundary>
       </Router>
     </QueryClientProvider>
   </StrictMode>,

@@ -7,6 +7,7 @@ import {
   str,
 } from 'envalid';
 import { OperatorError } from './errors.js';
+import { appVersionSettings } from './http/appVersion.js';
 
 export const wholeNumber = makeValidator(text => {
   if (!/^\d{1,15}$/.test(text)) {
@@ -56,6 +57,7 @@ export const servingSettings = {
   SIGNING_SECRET: secret({ desc: '32 or more random characters' }),
   REQUEST_ARRIVAL_SECONDS: atLeastOne({ default: 300 }),
   REQUESTS_PER_MINUTE: wholeNumber({ default: 0 }),
+  ...appVersionSettings,
 };
 
 /** Checks every setting, and names all that are wrong at once. */

@@ -36,6 +36,24 @@ test('every address of the console comes under a strict content security policy'
   );
 });
 
+test('a page that cannot be drawn says so, and the menu still works', async () => {
+  const desk = await open('/tickets');
+  await desk.page.route(/\/staff\/orders(\?|$)/, route =>
+    route.fulfill({ json: { items: [null] } }),
+  );
+  const follow = name =>
+    desk.page
+      .getByRole('navigation')
+      .getByRole('link', { name })
+      .first()
+      .click();
+  await follow('Orders');
+  await desk.see('This page could not be shown');
+  await follow('Payments');
+  await desk.page.getByRole('heading', { name: 'Payments' }).waitFor();
+  assert.match(browser.takeProblems().join(), /TypeError/);
+});
+
 test('an agent has no catalogue, signs out, and is told of a wrong password', async () => {
   const staff = await addLogin(potli);
   const desk = await open('/products', { staff });

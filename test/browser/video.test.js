@@ -147,6 +147,27 @@ test('a stream that fails can be retried, and its end starts the next episode, s
   await app.see('Now playing');
 });
 
+test('leaving at an ad does not skip it, and a lost network is said and waited out', async () => {
+  const { shopper, app } = await openSeriesAt(100);
+  await app.tap(/^Resume/);
+  await playing(app, FIRST_EPISODE_S);
+  await app.tap('Pause');
+  await seekTo(app, 750);
+  await app.see(/^Ad ·/);
+  await app.tap('Back');
+  await eventually(async () => assertAbout(await savedS(shopper), 750));
+
+  await app.tap(/^Resume/);
+  await playing(app, AD_S);
+  // The browser's cache would otherwise go on serving the stream.
+  await app.page.route('**/streams/**', route => route.abort());
+  await app.setOffline(true);
+  await app.see('The video goes on when you’re connected');
+  await app.page.unroute('**/streams/**');
+  await app.setOffline(false);
+  assertAbout(await playing(app, FIRST_EPISODE_S), 750);
+});
+
 test('the watchlist opens offline from a cold start', async () => {
   const app = await browser.openApp({
     shopper: await potli.shopper(),
@@ -193,7 +214,7 @@ test('joining opens a premium title, and cancelling happens on the store’s pag
   assertAbout(await playing(app, 180), 0);
 });
 
-test('a purchase that never reached Potli is restored, and charged once', async () => {
+test('a purchase that never reached Potli is restored, charged once and acknowledged', async () => {
   const shopper = await potli.shopper();
   const app = await browser.openApp({ shopper, route: 'Membership' });
   await app.tap('Restore purchase');
@@ -206,4 +227,10 @@ test('a purchase that never reached Potli is restored, and charged once', async 
   await app.tap('Restore purchase');
   await app.see('You’re a member');
   assert.equal((await shopper.get('/payments')).items.length, 1);
+  await eventually(async () => {
+    const { items } = await shopper.get(
+      `/stand-ins/store/receipts?account=${shopper.phone}`,
+    );
+    assert.equal(items[0].isAcknowledged, true);
+  });
 });

@@ -26,7 +26,7 @@ const projectFor = platform => ({
   ],
   setupFiles: [
     'react-native-gesture-handler/jestSetup',
-    at('nativeModules/index.js'),
+    at('support/nativeModules.js'),
   ],
   setupFilesAfterEnv: [at('support/setup.js')],
 });

@@ -1,7 +1,11 @@
 import { RESPONSE_CODES } from '@potli/rules/responseCodes.js';
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { AppState, PermissionsAndroid, Platform } from 'react-native';
-import Contacts from 'react-native-contacts';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import {
+  AppState,
+  NativeModules,
+  PermissionsAndroid,
+  Platform,
+} from 'react-native';
 import { PayButton, PayMethodPicker } from '../../app/src/components/payment';
 import { BankPage } from '../../app/src/components/payment/BankPage';
 import { useMethodChoice } from '../../app/src/hooks/useMethodChoice';
@@ -9,6 +13,7 @@ import { ScanScreen } from '../../app/src/screens/Scan/ScanScreen';
 import { SendMoneyScreen } from '../../app/src/screens/SendMoney/SendMoneyScreen';
 import { paymentFields, workOutChoice } from '../../app/src/utils/payChoice';
 import { responseMessage } from '../../app/src/utils/payments';
+import { nativeView, sendFromView, showQrCodes } from './support/nativeViews';
 import { currentRoute, renderScreen } from './support/render';
 import { serve } from './support/server';
 
@@ -93,6 +98,7 @@ test('the app words every bank response code as the server does', () => {
 
 test('contacts are asked for in the platform’s own way, and limited access counts', async () => {
   serve({ 'GET /pay-hub': { payees: [], transactions: [] } });
+  const { Contacts } = NativeModules;
   const asks = {
     android: jest
       .spyOn(PermissionsAndroid, 'request')
@@ -119,18 +125,17 @@ test('the torch lights, and only the first of many reads counts', async () => {
   AppState.currentState = 'active';
   await renderScreen(ScanScreen, { leadsTo: ['Amount'] });
   fireEvent.press(screen.getByRole('switch', { name: 'Torch' }));
-  const { torch, codeScanner } = screen.getByTestId('camera').props;
-  expect(torch).toBe('on');
+  expect(nativeView('CameraView').props.torch).toBe('on');
   const values = [
     undefined,
     'upi://pay?pa=first@ybl',
     'upi://pay?pa=second@ybl',
   ];
-  act(() => codeScanner.onCodeScanned(values.map(value => ({ value }))));
+  await showQrCodes(...values);
   expect(currentRoute().params).toEqual({ qrText: values[1] });
 });
 
-test.each(['shouldStartLoadWithRequest', 'navigationStateChange'])(
+test.each(['onShouldStartLoadWithRequest', 'onLoadingStart'])(
   'the bank’s page ends at the return address, on %s',
   async event => {
     serve({});
@@ -138,13 +143,10 @@ test.each(['shouldStartLoadWithRequest', 'navigationStateChange'])(
     await renderScreen(() => (
       <BankPage url="https://bank.test/pay" onFinish={onFinish} />
     ));
-    const goTo = url =>
-      fireEvent(screen.getByLabelText('Secure bank page'), event, {
-        url,
-      });
-    goTo('https://bank.test/otp?next=https://potli.test/bank/return');
+    const goTo = url => sendFromView('RNCWebView', event, { url });
+    await goTo('https://bank.test/otp?next=https://potli.test/bank/return');
     expect(onFinish).not.toHaveBeenCalled();
-    goTo('https://potli.test/bank/return?ref=1');
+    await goTo('https://potli.test/bank/return?ref=1');
     expect(onFinish).toHaveBeenCalled();
   },
 );

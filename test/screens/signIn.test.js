@@ -4,7 +4,7 @@ import {
   screen,
   userEvent,
 } from '@testing-library/react-native';
-import { Passkey } from 'react-native-passkey';
+import { NativeModules } from 'react-native';
 import { loadTokens } from '../../app/src/device/keychain';
 import { Stack } from '../../app/src/navigation/Stack';
 import { signInRoutes } from '../../app/src/screens/SignIn';
@@ -78,9 +78,10 @@ test('a closed passkey sheet passes quietly, and a missing or removed passkey is
     'POST /auth/passkey/request': { rpId: 'potli.test', challenge: 'abc' },
     'POST /auth/passkey/verify': refuse(400, 'passkeyUnknown'),
   });
-  Passkey.getPlatformKey
-    .mockRejectedValueOnce({ error: 'UserCancelled' })
-    .mockRejectedValueOnce({ error: 'NoCredentials' })
+  const { Passkey } = NativeModules;
+  Passkey.get
+    .mockRejectedValueOnce({ code: 'UserCancelled' })
+    .mockRejectedValueOnce({ code: 'NoCredentials' })
     .mockResolvedValueOnce({ id: 'removed' });
   const name = 'Use a passkey instead';
   const tryPasskey = async () =>
@@ -97,6 +98,6 @@ test('a closed passkey sheet passes quietly, and a missing or removed passkey is
   await tryPasskey();
   await screen.findByText(/That passkey no longer works/);
   expect(Passkey.signalUnknownCredential.mock.calls).toEqual([
-    [{ rpId: 'potli.test', credentialId: 'removed' }],
+    ['potli.test', 'removed'],
   ]);
 });

@@ -1,11 +1,18 @@
 import { onlineManager } from '@tanstack/react-query';
 import axios from 'axios';
+import { Platform } from 'react-native';
+import { version } from '../../package.json';
 import { config } from '../config';
 import { recheckNetwork } from '../device/network';
+import { useUpdate } from '../stores/update';
 import { blobAsJson } from '../utils/blobs';
 
+const TIMEOUT_MS = 15_000;
+const CLOCK_SLACK_MS = 100;
+
 export const http = axios.create({
-  timeout: 15_000,
+  timeout: TIMEOUT_MS,
+  headers: { 'Potli-App': `${Platform.OS}/${version}` },
   transitional: { clarifyTimeoutError: true },
 });
 
@@ -23,7 +30,7 @@ export class RequestError extends Error {
 
   /** The request was not looked at, which says nothing of an earlier copy of it. */
   get isPutOff() {
-    return this.status === 408 || this.status === 429;
+    return [408, 426, 429].includes(this.status);
   }
 }
 
@@ -31,7 +38,7 @@ export class RequestError extends Error {
 const refusalIn = ({ data }) =>
   data instanceof Blob ? blobAsJson(data).catch(() => null) : data;
 
-async function asRequestError({ response, code }) {
+async function asRequestError({ response, code }, waitedMs) {
   if (response?.status) {
     const refusal = await refusalIn(response);
     // A proxy's error page has no code.
@@ -40,9 +47,10 @@ async function asRequestError({ response, code }) {
       refusal?.code ? refusal : { code: 'noAnswer' },
     );
   }
-  return new RequestError(0, {
-    code: code === 'ETIMEDOUT' ? 'timeout' : 'noAnswer',
-  });
+  // Android reports its time-out as it does a lost connection, so only the wait tells them apart.
+  const isTimeout =
+    code === 'ETIMEDOUT' || waitedMs > TIMEOUT_MS - CLOCK_SLACK_MS;
+  return new RequestError(0, { code: isTimeout ? 'timeout' : 'noAnswer' });
 }
 
 /** One request, with no refresh. Gives the reply's body or throws a RequestError. */
@@ -50,6 +58,7 @@ export async function send(request, accessToken) {
   if (request.method !== 'get' && !onlineManager.isOnline()) {
     throw new RequestError(0, { code: 'offline' });
   }
+  const sentAt = Date.now();
   try {
     const { data } = await http.request({
       ...request,
@@ -64,6 +73,10 @@ export async function send(request, accessToken) {
     if (!error.response && onlineManager.isOnline()) {
       recheckNetwork();
     }
-    throw await asRequestError(error);
+    const failure = await asRequestError(error, Date.now() - sentAt);
+    if (failure.code === 'updateNeeded') {
+      useUpdate.setState({ isNeeded: true, storeUrl: failure.storeUrl });
+    }
+    throw failure;
   }
 }

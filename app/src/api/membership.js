@@ -1,21 +1,35 @@
 import { useMutation, useQuery } from '@tanstack/react-query';
+import { useEffect } from 'react';
 import { billing } from '../device/billing';
 import { refreshMe } from './account';
 import { api } from './client';
 import { errorShownInline, keptOffline, queryClient } from './queryClient';
 
 const MEMBERSHIP = ['membership'];
+const UNACKNOWLEDGED = 'unacknowledgedPurchases';
 
-/** With `askStore`, each fetch has the server ask the app store, which it otherwise does daily. */
-export const useMembership = ({ askStore }) =>
-  useQuery({
+async function askStore() {
+  const membership = await api.post('/membership/refresh');
+  await queryClient.cancelQueries({ queryKey: MEMBERSHIP });
+  queryClient.setQueryData(MEMBERSHIP, membership);
+  refreshMe();
+  return membership;
+}
+
+/** Shows what the server knows, and has it ask the app store, where the user may have just cancelled. */
+export function useMembership() {
+  const known = useQuery({
     queryKey: MEMBERSHIP,
-    queryFn: () =>
-      askStore
-        ? api.post('/membership/refresh').finally(refreshMe)
-        : api.get('/membership'),
+    queryFn: () => api.get('/membership'),
     ...keptOffline,
   });
+  useQuery({
+    queryKey: ['membershipInStore'],
+    queryFn: askStore,
+    enabled: Boolean(known.data?.subscription),
+  });
+  return known;
+}
 
 export const usePlans = () =>
   useQuery({
@@ -29,7 +43,11 @@ async function redeem(receipts) {
     membership = await api.post('/membership/receipt', { receipt });
     queryClient.setQueryData(MEMBERSHIP, membership);
     // Fees, deal prices and streams all change with it.
-    queryClient.invalidateQueries();
+    queryClient.invalidateQueries({
+      predicate: ({ queryKey }) => queryKey[0] !== UNACKNOWLEDGED,
+    });
+    // If this fails, the store lists the receipt as unacknowledged, and it comes this way again.
+    await Promise.allSettled([billing().acknowledge?.(receipt)]);
   }
   return membership;
 }
@@ -48,3 +66,20 @@ export const useJoin = () =>
 
 export const useRestore = () =>
   useMutation({ mutationFn: async () => redeem(await billing().restore()) });
+
+async function redeemUnacknowledged() {
+  const receipts = await billing().getUnacknowledged();
+  // One that serves another account must not hold up the rest.
+  await Promise.allSettled(receipts.map(receipt => redeem([receipt])));
+  return receipts.length;
+}
+
+/** Redeems them at the start, when the store reports one, and when the app or the connection comes back. */
+export function useUnacknowledgedPurchases() {
+  const { refetch } = useQuery({
+    queryKey: [UNACKNOWLEDGED],
+    queryFn: redeemUnacknowledged,
+    enabled: Boolean(billing()?.getUnacknowledged),
+  });
+  useEffect(() => billing()?.onPurchase?.(() => refetch()), [refetch]);
+}

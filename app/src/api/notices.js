@@ -1,5 +1,5 @@
 import { useMutation, useQuery } from '@tanstack/react-query';
-import { Platform } from 'react-native';
+import { showNotification } from '../device/notifications';
 import { api } from './client';
 import { usePagedQuery } from './paging';
 import { errorShownInline, queryClient } from './queryClient';
@@ -25,15 +25,24 @@ export const useMarkNoticesRead = () =>
     ...errorShownInline,
   });
 
-/** A query, so that it waits for a connection, and is tried again until the server has the token. */
-export const useDeviceRegistration = push =>
-  useQuery({
-    queryKey: ['device'],
-    queryFn: async () =>
-      api.put('/device', {
-        token: await push.register(),
-        platform: Platform.OS,
-      }),
-    enabled: Boolean(push),
-    staleTime: Infinity,
-  });
+export const markNoticeRead = id =>
+  api.post(`/notices/${id}/read`).then(refreshNotices, () => {});
+
+const receivedIds = new Set();
+const listeners = new Set();
+
+export function onNewNotice(listener) {
+  listeners.add(listener);
+  return () => {
+    listeners.delete(listener);
+  };
+}
+
+/** The same notice comes by the hub and by push, in either order, and is shown once. */
+export async function receiveNotice(notice) {
+  if (!receivedIds.has(notice.id)) {
+    receivedIds.add(notice.id);
+    listeners.forEach(listener => listener(notice));
+    await showNotification(notice);
+  }
+}

@@ -12,6 +12,7 @@ import {
   space,
   type,
 } from '../constants/theme';
+import { useAnnouncement } from '../hooks/useAnnouncement';
 import { Icon } from './Icon';
 import { Row } from './Row';
 import { InSheet } from './Sheet';
@@ -97,6 +98,7 @@ export function Field({
 }
 
 export function FieldError(props) {
+  useAnnouncement(props.children);
   return (
     <Text
       role="alert"

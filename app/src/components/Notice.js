@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { colors, radii, space, tones } from '../constants/theme';
+import { useAnnouncement } from '../hooks/useAnnouncement';
 import { errorMessage } from '../i18n';
 import { Icon } from './Icon';
 import { LinkButton } from './LinkButton';
@@ -24,6 +25,9 @@ export function Notice({
   style,
 }) {
   const { ink, ground } = tones[tone];
+  useAnnouncement(
+    tone === 'negative' && [title, message].filter(Boolean).join('. '),
+  );
   return (
     <Row
       gap="md"

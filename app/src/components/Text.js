@@ -1,4 +1,4 @@
-import { StyleSheet, Text as NativeText } from 'react-native';
+import { Platform, StyleSheet, Text as NativeText } from 'react-native';
 import { colors, fonts, MAX_TEXT_SCALE, type } from '../constants/theme';
 import { i18n } from '../i18n';
 
@@ -27,6 +27,7 @@ export function Text({
         isSpaced && styles.spaced,
         struck && styles.struck,
         style,
+        props.adjustsFontSizeToFit && styles.shrinking,
       ]}
       {...props}
     />
@@ -35,6 +36,9 @@ export function Text({
 
 const styles = StyleSheet.create({
   text: { includeFontPadding: false },
+  // iOS shrinks the letters until the line fits its box, so a fixed line that is a hair too tall
+  // takes them down to 4 points.
+  shrinking: Platform.OS === 'ios' ? { lineHeight: undefined } : {},
   spaced: { letterSpacing: 0.6 },
   struck: { textDecorationLine: 'line-through' },
 });

@@ -1,5 +1,11 @@
-import { useImperativeHandle, useRef, useState } from 'react';
-import { ActivityIndicator, StyleSheet } from 'react-native';
+import {
+  useEffect,
+  useEffectEvent,
+  useImperativeHandle,
+  useRef,
+  useState,
+} from 'react';
+import { ActivityIndicator, Platform, StyleSheet } from 'react-native';
 import Video from 'react-native-video';
 import { colors } from '../constants/theme';
 
@@ -8,12 +14,14 @@ const NEAR_S = 3;
 /**
  * Fills its parent with one HLS stream, from `startS`; another stream needs another `key`. `ref`
  * has `seek(seconds)`. `onInterrupt` is for a call, another app's sound or unplugged earphones.
+ * A player may wait for data for ever, so a wait longer than `patienceMs` is an error.
  */
 export function VideoStream({
   ref,
   url,
   startS,
   paused,
+  patienceMs,
   onPosition,
   onEnd,
   onError,
@@ -27,6 +35,15 @@ export function VideoStream({
   const [isWaiting, setWaiting] = useState(true);
   // Until a seek lands, the player may still report where it was.
   const soughtS = useRef(startS || null);
+  const clock = useRef({ positionS: startS, durationS: Infinity }).current;
+
+  const giveUp = useEffectEvent(() => onError());
+  useEffect(() => {
+    if (isWaiting && !paused) {
+      const timer = setTimeout(() => giveUp(), patienceMs);
+      return () => clearTimeout(timer);
+    }
+  }, [isWaiting, paused, patienceMs]);
 
   useImperativeHandle(ref, () => ({
     seek(seconds) {
@@ -39,7 +56,25 @@ export function VideoStream({
     soughtS.current = null;
   }
 
+  function load({ duration }) {
+    clock.durationS = duration;
+    setWaiting(false);
+  }
+
+  // iOS tells of an interruption only by stopping, which it also does to seek and at the end.
+  function noticeStop({ isPlaying, isSeeking }) {
+    const isExpected =
+      paused ||
+      isSeeking ||
+      soughtS.current !== null ||
+      clock.durationS - clock.positionS < NEAR_S;
+    if (!isPlaying && !isExpected) {
+      onInterrupt();
+    }
+  }
+
   function report({ currentTime }) {
+    clock.positionS = currentTime;
     if (Math.abs(currentTime - (soughtS.current ?? currentTime)) < NEAR_S) {
       land();
       onPosition(currentTime);
@@ -55,12 +90,13 @@ export function VideoStream({
         resizeMode="contain"
         ignoreSilentSwitch="ignore"
         progressUpdateInterval={500}
-        onLoad={() => setWaiting(false)}
+        onLoad={load}
         onBuffer={({ isBuffering }) => setWaiting(isBuffering)}
         onProgress={report}
         onSeek={land}
         onEnd={onEnd}
         onError={onError}
+        onPlaybackStateChanged={Platform.OS === 'ios' ? noticeStop : undefined}
         onAudioBecomingNoisy={onInterrupt}
         onAudioFocusChanged={({ hasAudioFocus }) =>
           hasAudioFocus || onInterrupt()

@@ -3,18 +3,16 @@ import notifee, {
   AndroidStyle,
   EventType,
 } from '@notifee/react-native';
-import { AppState, Platform } from 'react-native';
+import { Platform } from 'react-native';
 import { colors } from '../constants/theme';
 import { i18n } from '../i18n';
+import { createMailbox } from '../utils/mailbox';
+import { isInFront } from './appState';
 
-let hasAsked = false;
-let openTapped = null;
-let waitingTap = null;
+/** Each is `{id, about}`. */
+export const tappedNotices = createMailbox();
 
-function tapped({ data }) {
-  waitingTap = openTapped ? null : data;
-  openTapped?.(data);
-}
+const tapped = ({ id, data }) => tappedNotices.put({ id, about: data });
 
 async function onEvent({ type, detail }) {
   if (type === EventType.PRESS) {
@@ -22,28 +20,25 @@ async function onEvent({ type, detail }) {
   }
 }
 
-// At import, because a tap can start the app, and is reported before any screen is there.
-notifee.onForegroundEvent(onEvent);
-notifee.onBackgroundEvent(onEvent);
+/** Call it as the bundle loads: a tap can start the app, and is reported before any screen is there. */
+export function collectTaps() {
+  notifee.onForegroundEvent(onEvent);
+  notifee.onBackgroundEvent(onEvent);
+}
 
-/** Calls `open(about)` for each tap on a notification, the one that started the app included. */
-export function onNotificationTap(open) {
-  openTapped = open;
-  if (waitingTap) {
-    tapped({ data: waitingTap });
-  }
+/** The tap that opened the app's window. iOS reports it as it does any other. */
+export function collectOpeningTap() {
   if (Platform.OS === 'android') {
     notifee
       .getInitialNotification()
       .then(initial => initial && tapped(initial.notification));
   }
-  return () => {
-    openTapped = null;
-  };
 }
 
+let hasAsked = false;
+
 export async function askToNotify() {
-  if (!hasAsked && AppState.currentState === 'active') {
+  if (!hasAsked && isInFront()) {
     hasAsked = true;
     await notifee.requestPermission();
   }
@@ -79,7 +74,4 @@ export async function showNotification({ id, title, text, about }) {
   });
 }
 
-export function clearNotifications() {
-  waitingTap = null;
-  return notifee.cancelAllNotifications();
-}
+export const clearNotifications = () => notifee.cancelAllNotifications();

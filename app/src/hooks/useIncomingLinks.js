@@ -1,13 +1,7 @@
 import { useEffect } from 'react';
-import { Linking } from 'react-native';
+import { incomingLinks } from '../device/links';
 
-/** Calls `open` with the link that started the app, and with each that another app hands it later. */
+/** Calls `open` once with each link from another app, including one that came before signing in. */
 export function useIncomingLinks(open) {
-  useEffect(() => {
-    Linking.getInitialURL().then(url => url && open(url));
-    const subscription = Linking.addEventListener('url', ({ url }) =>
-      open(url),
-    );
-    return () => subscription.remove();
-  }, [open]);
+  useEffect(() => incomingLinks.listen(open), [open]);
 }

@@ -10,9 +10,11 @@ import {
   signInRoutes,
   usePasskeyOffer,
 } from '../screens/SignIn';
+import { useUpdate } from '../stores/update';
 import { hosts, stackRoutes } from './routes';
 import { Stack } from './Stack';
 import { Tabs } from './Tabs';
+import { UpdateNeeded } from './UpdateNeeded';
 
 const appRoutes = [{ name: Routes.Tabs, component: Tabs }, ...stackRoutes];
 
@@ -44,6 +46,10 @@ function SignedIn() {
 export function RootNavigator() {
   const { isRestored, signIn } = useSession();
   const isRestoringQueries = useIsRestoring();
+  const update = useUpdate();
+  if (update.isNeeded) {
+    return <UpdateNeeded storeUrl={update.storeUrl} />;
+  }
   if (!isRestored || isRestoringQueries) {
     return <Splash />;
   }

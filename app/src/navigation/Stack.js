@@ -4,6 +4,7 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useState } from 'react';
 import { colors } from '../constants/theme';
 import { navigationRef } from '../utils/navigation';
+import { withCrashBoundary } from './CrashBoundary';
 
 const { Navigator, Screen } = createNativeStackNavigator();
 
@@ -24,6 +25,7 @@ export function Stack({ routes, children }) {
     >
       <BottomSheetModalProvider>
         <Navigator
+          screenLayout={withCrashBoundary}
           screenOptions={{ headerShown: false, orientation: 'portrait' }}
         >
           {routes.map(route => (

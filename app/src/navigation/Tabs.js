@@ -1,5 +1,6 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { TabBar } from '../components/TabBar';
+import { withCrashBoundary } from './CrashBoundary';
 import { tabRoutes } from './routes';
 
 const { Navigator, Screen } = createBottomTabNavigator();
@@ -8,7 +9,11 @@ const renderTabBar = props => <TabBar {...props} />;
 
 export function Tabs() {
   return (
-    <Navigator tabBar={renderTabBar} screenOptions={{ headerShown: false }}>
+    <Navigator
+      screenLayout={withCrashBoundary}
+      tabBar={renderTabBar}
+      screenOptions={{ headerShown: false }}
+    >
       {tabRoutes.map(route => (
         <Screen key={route.name} {...route} />
       ))}

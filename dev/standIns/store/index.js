@@ -1,6 +1,7 @@
 import { redeemReceipt } from '../../../server/domains/media/index.js';
 import { found } from '../../../server/platform/errors.js';
 import {
+  boolean,
   enumOf,
   object,
   string,
@@ -45,9 +46,16 @@ function billingRoutes(app, books) {
 
   app.post(
     '/stand-ins/store/receipts',
-    { schema: { body: ofAccount } },
+    {
+      schema: {
+        body: object(ofAccount.properties, {
+          onPlay: boolean,
+          isSandbox: boolean,
+        }),
+      },
+    },
     async ({ body }) => ({
-      receipt: books.purchase(body.account),
+      receipt: books.purchase(body.account, body),
     }),
   );
 
@@ -55,8 +63,22 @@ function billingRoutes(app, books) {
     '/stand-ins/store/receipts',
     { schema: { querystring: ofAccount } },
     async ({ query }) => ({
-      items: books.liveReceipts(query.account),
+      items: books
+        .liveSales(query.account)
+        .map(({ receipt, acknowledgeBy }) => ({
+          receipt,
+          isAcknowledged: !acknowledgeBy,
+        })),
     }),
+  );
+
+  app.post(
+    '/stand-ins/store/acknowledgements',
+    { schema: { body: object({ ...ofAccount.properties, receipt: string }) } },
+    async ({ body }) => {
+      books.acknowledge(body);
+      return {};
+    },
   );
 }
 

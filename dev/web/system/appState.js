@@ -3,7 +3,9 @@ let covers = 0;
 
 export const AppState = {
   get currentState() {
-    return covers > 0 || document.hidden ? 'background' : 'active';
+    return covers > 0 || document.visibilityState === 'hidden'
+      ? 'background'
+      : 'active';
   },
   addEventListener(event, listener) {
     if (event === 'change') {

@@ -10,6 +10,7 @@
  *   willRenew   true while the store means to charge again, or is retrying a failed charge
  *   manageUrl   the store's page on which the subscriber cancels
  *   charges     `[{id, amountP}]`, the recent ones or all: each id is booked once
+ *   isSandbox   optional: true for a tester's or reviewer's purchase, whose charges are not money
  */
 export default {
   /** `{receipt}`, from the app's Billing. Gives null unless the store issued it for a Potli plan. */

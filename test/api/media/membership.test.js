@@ -155,3 +155,33 @@ test('a cancelled membership lasts its time, cannot be revived by its receipt, a
   );
   assert.equal((await paymentsOf(shopper)).length, 2);
 });
+
+const buyAs = (shopper, how) =>
+  shopper.post('/stand-ins/store/receipts', { account: shopper.phone, ...how });
+
+test('a reviewer’s sandbox purchase gives the perks, and is not booked as money', async () => {
+  const shopper = await potli.shopper();
+  await shopper.post(
+    '/membership/receipt',
+    await buyAs(shopper, { isSandbox: true }),
+  );
+  assert.equal(await isMember(shopper), true);
+  assert.deepEqual(await paymentsOf(shopper), []);
+});
+
+test('Play takes back, after three days, only the purchase that was not acknowledged', async () => {
+  const shoppers = [await potli.shopper(), await potli.shopper()];
+  const [{ receipt }] = await Promise.all(
+    shoppers.map(async shopper => {
+      const bought = await buyAs(shopper, { onPlay: true });
+      await shopper.post('/membership/receipt', bought);
+      return bought;
+    }),
+  );
+  await shoppers[0].post('/stand-ins/store/acknowledgements', {
+    account: shoppers[0].phone,
+    receipt,
+  });
+  await potli.advance(4 * DAY_S);
+  assert.deepEqual(await Promise.all(shoppers.map(isMember)), [true, false]);
+});

@@ -31,6 +31,16 @@ export default {
   title: asViewer('Title'),
   premiumTitle: asViewer('Title', PREMIUM),
   player: asViewer('Player'),
+
+  async playerOffline(stage) {
+    const app = await asViewer('Player')(stage);
+    await app.settle();
+    await app.page.route('**/streams/**', route => route.abort());
+    await app.setOffline(true);
+    await app.page.getByRole('slider').click({ position: { x: 40, y: 24 } });
+    await app.page.getByRole('alert').waitFor();
+  },
+
   films: ({ open }) =>
     open({ route: 'VideosOfKind', params: { kind: 'film' } }),
   watchlist: asViewer('Watchlist'),

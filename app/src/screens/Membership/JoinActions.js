@@ -46,6 +46,17 @@ function Offer({ plans, join }) {
   );
 }
 
+function JoinProblem({ error }) {
+  const { t } = useTranslation('membership');
+  if (error?.code === 'purchasePending') {
+    return <Notice icon="clock-outline" message={t('pending')} />;
+  }
+  if (error?.isPaid && !error.isRefusal) {
+    return <Notice message={t('unconfirmed')} />;
+  }
+  return <ErrorNotice error={error} />;
+}
+
 export function JoinActions() {
   const { t } = useTranslation('membership');
   const isOnline = useIsOnline();
@@ -60,11 +71,7 @@ export function JoinActions() {
   }
   return (
     <>
-      {join.error?.isPaid && !join.error.isRefusal ? (
-        <Notice message={t('unconfirmed')} />
-      ) : (
-        <ErrorNotice error={join.error} />
-      )}
+      <JoinProblem error={join.error} />
       <QueryState query={plans} compact empty={{ title: t('unavailable') }}>
         {offered => <Offer plans={offered} join={join} />}
       </QueryState>

@@ -1,4 +1,3 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Linking } from 'react-native';
 import { useMembership } from '../../api/membership';
@@ -14,12 +13,9 @@ import { JoinActions } from './JoinActions';
 import { Perks } from './Perks';
 import { StandingCard } from './StandingCard';
 
-function ManageActions({ subscription: { willRenew, manageUrl }, onLeave }) {
+function ManageActions({ subscription: { willRenew, manageUrl } }) {
   const { t } = useTranslation('membership');
-  function openStore() {
-    onLeave();
-    Linking.openURL(manageUrl).catch(showError);
-  }
+  const openStore = () => Linking.openURL(manageUrl).catch(showError);
   return (
     <>
       {willRenew && <Hint>{t('cancelHint')}</Hint>}
@@ -36,15 +32,9 @@ function ManageActions({ subscription: { willRenew, manageUrl }, onLeave }) {
 
 export function MembershipScreen() {
   const { t } = useTranslation('membership');
-  const [hasVisitedStore, setVisitedStore] = useState(false);
-  const query = useMembership({ askStore: hasVisitedStore });
+  const query = useMembership();
   const { isMember, subscription } = query.data ?? {};
-  const manage = subscription && (
-    <ManageActions
-      subscription={subscription}
-      onLeave={() => setVisitedStore(true)}
-    />
-  );
+  const manage = subscription && <ManageActions subscription={subscription} />;
   return (
     <Screen
       title={t('title')}

@@ -3,25 +3,27 @@ import { refreshMe } from '../../api/account';
 import { refreshAfterPayment } from '../../api/afterPayment';
 import { refreshCart } from '../../api/cart';
 import { stayOnHub } from '../../api/hub';
-import { refreshNotices, useDeviceRegistration } from '../../api/notices';
+import {
+  markNoticeRead,
+  onNewNotice,
+  receiveNotice,
+  refreshNotices,
+} from '../../api/notices';
 import { refreshOrders } from '../../api/orders';
 import { fetchPayment, rememberPayment } from '../../api/payments';
+import { useDeviceRegistration } from '../../api/push';
 import { refreshTickets } from '../../api/support';
 import { refreshWallet } from '../../api/wallet';
-import { config } from '../../config';
 import {
   askToNotify,
   clearNotifications,
-  onNotificationTap,
-  showNotification,
+  tappedNotices,
 } from '../../device/notifications';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { onSignOut } from '../../stores/signOut';
 import { openSubject } from './subjects';
 
 const POLL_MS = 30_000;
-
-const shownIds = new Set();
 
 onSignOut(clearNotifications);
 
@@ -38,18 +40,18 @@ const followPayment = id =>
     .then(rememberPayment)
     .then(refreshAfterPayment, () => {});
 
-// The same notice comes by the hub and by push, in either order.
-function onNotice(notice) {
-  if (!shownIds.has(notice.id)) {
-    shownIds.add(notice.id);
-    showNotification(notice);
-    refreshMe();
-    refreshWallet();
-    catchUp();
-    if (notice.about?.paymentId) {
-      followPayment(notice.about.paymentId);
-    }
+function refreshForNotice(notice) {
+  refreshMe();
+  refreshWallet();
+  catchUp();
+  if (notice.about?.paymentId) {
+    followPayment(notice.about.paymentId);
   }
+}
+
+function openTapped({ id, about }) {
+  markNoticeRead(id);
+  openSubject(about);
 }
 
 function onOrderStatus({ status }) {
@@ -70,7 +72,7 @@ function useIsOnHub() {
         onOrderChanged() {
           refreshOrders();
         },
-        onNotice,
+        onNotice: receiveNotice,
         onDisconnected: () => setConnected(false),
         onConnected() {
           setConnected(true);
@@ -92,8 +94,8 @@ export function LiveUpdates() {
     }
   }, [isOnHub]);
 
-  useDeviceRegistration(config.push);
-  useEffect(() => config.push?.onMessage(onNotice), []);
-  useEffect(() => onNotificationTap(openSubject), []);
+  useDeviceRegistration();
+  useEffect(() => onNewNotice(refreshForNotice), []);
+  useEffect(() => tappedNotices.listen(openTapped), []);
   return null;
 }

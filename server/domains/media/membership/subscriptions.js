@@ -57,7 +57,8 @@ const applyAnswer = (ctx, userId, answer, askedAt) =>
         'That purchase belongs to another Potli account.',
       );
     }
-    await bookCharges(ctx, userId, answer.charges);
+    // The stores' testers and reviewers get the perks, but have paid nothing.
+    await bookCharges(ctx, userId, answer.isSandbox ? [] : answer.charges);
     const { expiresAt } = await latestSubscription(ctx, userId);
     await setMemberUntil(ctx, userId, expiresAt);
     await startFollowing(ctx, answer.id);
@@ -79,9 +80,17 @@ export async function redeemReceipt(ctx, userId, receipt) {
 export async function askStoreAgain(ctx, { id, userId }) {
   const askedAt = ctx.clock.now();
   const answer = await ctx.providers.store.getSubscription({ id });
-  await (answer
-    ? applyAnswer(ctx, userId, answer, askedAt)
-    : ctx.db.run`update subscriptions set will_renew = false where id = ${id}`);
+  if (!answer) {
+    await ctx.db
+      .run`update subscriptions set will_renew = false where id = ${id}`;
+    return;
+  }
+  await ctx.db.transactionFor(userId, async () => {
+    // The account may have been deleted while the store was answering.
+    if ((await findSubscription(ctx, id))?.userId === userId) {
+      await applyAnswer(ctx, userId, answer, askedAt);
+    }
+  });
 }
 
 /** Daily and at expiry; then less and less often while the store retries a failed charge. */

@@ -19,9 +19,11 @@ async function saveProgress({ db, clock }, userId, save) {
   const watchedAt = new Date(
     Math.min(save.watchedAtMs ?? Infinity, clock.now()),
   );
+  // A break counts as played once the viewer has been that far, which must wait for its ad to end.
+  const furthestS = Math.min(positionS, (save.adDueAtS ?? Infinity) - 1);
   await db.run`
     insert into watch_progress as old (user_id, episode_id, position_s, furthest_s, updated_at)
-    values (${userId}, ${save.episodeId}, ${positionS}, ${positionS}, ${watchedAt})
+    values (${userId}, ${save.episodeId}, ${positionS}, ${furthestS}, ${watchedAt})
     on conflict (episode_id, user_id) do update set
       position_s = excluded.position_s, updated_at = excluded.updated_at,
       furthest_s = greatest(old.furthest_s, excluded.furthest_s)
@@ -41,7 +43,10 @@ export function progressRoutes(app, ctx) {
             episodeId: id,
             positionS: { type: 'number', minimum: 0, maximum: DAY_S },
           },
-          { watchedAtMs: integer(0, Number.MAX_SAFE_INTEGER) },
+          {
+            watchedAtMs: integer(0, Number.MAX_SAFE_INTEGER),
+            adDueAtS: integer(0, DAY_S),
+          },
         ),
         response: { 200: object({}) },
       },

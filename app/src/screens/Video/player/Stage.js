@@ -9,7 +9,9 @@ import {
   useBottomSpace,
 } from '../../../components';
 import { colors, radii, sizes, space } from '../../../constants/theme';
+import { recheckNetwork } from '../../../device/network';
 import { VideoStream } from '../../../device/VideoStream';
+import { useAnnouncement } from '../../../hooks/useAnnouncement';
 import { formatDuration } from '../../../utils/dates';
 import { Controls } from './Controls';
 
@@ -37,23 +39,30 @@ function useAutoHide(mayHide) {
   };
 }
 
-function Picture({ playback: { ad, stream, hasFailed }, onRetry }) {
+function Failure({ isOnline, onRetry }) {
+  const { t } = useTranslation('video');
+  const message = isOnline ? t('player.failed') : t('player.offline');
+  useAnnouncement(message);
+  return (
+    <View role="alert" aria-live="polite" style={styles.failure}>
+      <Text variant="label" color="white" align="center">
+        {message}
+      </Text>
+      <Button
+        variant="brass"
+        compact
+        icon="refresh"
+        label={t('common:retry')}
+        onPress={isOnline ? onRetry : recheckNetwork}
+      />
+    </View>
+  );
+}
+
+function Picture({ playback: { ad, stream, hasFailed, isOnline }, onRetry }) {
   const { t } = useTranslation('video');
   if (hasFailed) {
-    return (
-      <View role="alert" style={styles.failure}>
-        <Text variant="label" color="white" align="center">
-          {t('player.failed')}
-        </Text>
-        <Button
-          variant="brass"
-          compact
-          icon="refresh"
-          label={t('common:retry')}
-          onPress={onRetry}
-        />
-      </View>
-    );
+    return <Failure isOnline={isOnline} onRetry={onRetry} />;
   }
   return (
     <>

@@ -1,8 +1,13 @@
 import { dueAdBreak } from '@potli/rules/video.js';
 import { useIsFocused } from '@react-navigation/native';
+import { onlineManager } from '@tanstack/react-query';
 import { useEffect, useRef, useState } from 'react';
 import { AppState } from 'react-native';
+import { useIsOnline } from '../../../hooks/useIsOnline';
 import { useProgressSaver } from './useProgressSaver';
+
+// How long a stream that has run dry may wait for more.
+const PATIENCE_MS = { online: 30_000, offline: 1000 };
 
 /** Paused by the viewer, by leaving the app, or while another screen covers this one. */
 function usePause() {
@@ -22,9 +27,14 @@ function usePause() {
 function useAdBreaks({ adBreaks }) {
   const [ad, setAd] = useState(null);
   const furthestS = useRef(-1);
-  const end = () => setAd(null);
+  const dueAtS = useRef(undefined);
+  function end() {
+    dueAtS.current = undefined;
+    setAd(null);
+  }
   return {
     ad,
+    /** Gives the time of the break whose ad is still to be seen, if there is one. */
     reach(positionS) {
       const due = dueAdBreak(adBreaks, {
         furthestS: furthestS.current,
@@ -32,8 +42,10 @@ function useAdBreaks({ adBreaks }) {
       });
       furthestS.current = Math.max(furthestS.current, positionS);
       if (due) {
+        dueAtS.current = due.atS;
         setAd({ ...due, leftS: due.durationS });
       }
+      return dueAtS.current;
     },
     adStream: ad && {
       url: ad.streamUrl,
@@ -52,11 +64,22 @@ function useAdBreaks({ adBreaks }) {
   };
 }
 
+/** A failure is forgotten when the connection comes back, which starts the stream again. */
+function useFailure() {
+  const [hasFailed, setFailed] = useState(false);
+  useEffect(
+    () => onlineManager.subscribe(isOnline => isOnline && setFailed(false)),
+    [],
+  );
+  return [hasFailed, setFailed];
+}
+
 /** One sitting of an episode. `stream` holds the props of the VideoStream to show now. */
 export function usePlayback(episode, { startS, onEnd }) {
   const player = useRef(null);
   const [positionS, setPositionS] = useState(startS);
-  const [hasFailed, setFailed] = useState(false);
+  const [hasFailed, setFailed] = useFailure();
+  const isOnline = useIsOnline();
   const [isPaused, setPaused] = usePause();
   const { ad, adStream, reach } = useAdBreaks(episode);
   const note = useProgressSaver(episode.id);
@@ -65,8 +88,7 @@ export function usePlayback(episode, { startS, onEnd }) {
 
   function moveTo(seconds) {
     setPositionS(seconds);
-    note(seconds);
-    reach(seconds);
+    note(seconds, reach(seconds));
   }
 
   const episodeStream = {
@@ -87,8 +109,12 @@ export function usePlayback(episode, { startS, onEnd }) {
     ad,
     isPaused,
     hasFailed,
+    isOnline,
     stream: {
       ...(adStream ?? episodeStream),
+      // An ad that fails is dropped, unless the connection is to blame.
+      ...(!isOnline && { onError: episodeStream.onError }),
+      patienceMs: isOnline ? PATIENCE_MS.online : PATIENCE_MS.offline,
       paused: isPaused,
       onInterrupt: () => setPaused(true),
     },

@@ -1,13 +1,13 @@
 import { useEffect, useRef } from 'react';
-import { AppState } from 'react-native';
 import { useServerNow } from '../../../api/serverClock';
 import { useSaveProgress } from '../../../api/video';
+import { watchAppState } from '../../../device/appState';
 
 const SAVE_EVERY_MS = 10_000;
 
 /**
- * Gives `note(positionS)`. What was last noted is saved every 10 s, when the app leaves the front
- * and on exit, with the time at which it was watched: a player left paused undoes nothing.
+ * Gives `note(positionS, adDueAtS)`. What was last noted is saved every 10 s, when the app leaves
+ * the front and on exit, with the time at which it was watched: a player left paused undoes nothing.
  */
 export function useProgressSaver(episodeId) {
   const saveProgress = useSaveProgress();
@@ -23,18 +23,21 @@ export function useProgressSaver(episodeId) {
       }
     }
     const timer = setInterval(() => save(), SAVE_EVERY_MS);
-    const appState = AppState.addEventListener('change', () => save());
+    const stopWatching = watchAppState(() => save());
     return () => {
       clearInterval(timer);
-      appState.remove();
+      stopWatching();
       save({ isLast: true });
     };
   }, [saveProgress]);
 
-  return exactS => {
+  return (exactS, adDueAtS) => {
     const positionS = Math.floor(exactS);
-    if (positionS !== noted.current?.positionS) {
-      noted.current = { episodeId, positionS, watchedAtMs: nowMs };
+    if (
+      positionS !== noted.current?.positionS ||
+      adDueAtS !== noted.current.adDueAtS
+    ) {
+      noted.current = { episodeId, positionS, adDueAtS, watchedAtMs: nowMs };
     }
   };
 }

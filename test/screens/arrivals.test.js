@@ -1,0 +1,164 @@
+import { act, screen } from '@testing-library/react-native';
+import { Linking, NativeModules, Platform } from 'react-native';
+import { listenToPush } from '../../app/src/api/push';
+import { endSession, startSession } from '../../app/src/api/session';
+import { config } from '../../app/src/config';
+import { collectLinks } from '../../app/src/device/links';
+import {
+  collectOpeningTap,
+  collectTaps,
+} from '../../app/src/device/notifications';
+import { Stack } from '../../app/src/navigation/Stack';
+import { LiveUpdates } from '../../app/src/screens/Notices/LiveUpdates';
+import { ProductLinks } from '../../app/src/screens/Product/ProductLinks';
+import { UpiLinks } from '../../app/src/screens/SendMoney/UpiLinks';
+import { navigationRef } from '../../app/src/utils/navigation';
+import { tapNotification } from './support/nativeViews';
+import { renderInApp } from './support/render';
+import { serve } from './support/server';
+
+jest.mock('../../app/src/api/hub', () => ({ stayOnHub() {} }));
+
+const notifee = NativeModules.NotifeeApiModule;
+const TOKENS = { accessToken: 'access', refreshToken: 'refresh' };
+const UPI_LINK = 'upi://pay?pa=shop@tamra';
+const NOTICE = {
+  id: 'n1',
+  title: 'Reply',
+  text: 'Hi',
+  about: { ticketId: 't1' },
+};
+const SHOWN = { id: NOTICE.id, data: NOTICE.about };
+
+const Blank = () => null;
+const ROUTES = ['Tabs', 'Amount', 'Product', 'Ticket'].map(name => ({
+  name,
+  component: Blank,
+}));
+
+const opened = () =>
+  navigationRef
+    .getRootState()
+    .routes.slice(1)
+    .map(({ name }) => name);
+
+async function signIn() {
+  await startSession(TOKENS);
+  await renderInApp(
+    <Stack routes={ROUTES}>
+      <LiveUpdates />
+      <ProductLinks />
+      <UpiLinks />
+    </Stack>,
+  );
+}
+
+async function expectOpenedOnce(name) {
+  await signIn();
+  expect(opened()).toEqual([name]);
+  await screen.unmountAsync();
+  await endSession();
+  await signIn();
+  expect(opened()).toEqual([]);
+}
+
+function startWith(link) {
+  Linking.getInitialURL.mockResolvedValue(link);
+  collectLinks();
+  const [, hear] = Linking.addEventListener.mock.lastCall;
+  return url => hear({ url });
+}
+
+const service = { token: 'first' };
+let requests;
+
+beforeAll(() => {
+  const keep = name => callback => Object.assign(service, { [name]: callback });
+  config.push = {
+    register: async () => service.token,
+    onMessage: keep('deliver'),
+    onOpen: keep('open'),
+    onTokenChange: keep('changeToken'),
+  };
+  listenToPush();
+  collectTaps();
+});
+
+beforeEach(() => {
+  requests = serve({
+    'PUT /device': {},
+    'POST /notices/n1/read': { unread: 0 },
+  });
+});
+
+describe('a link', () => {
+  test('that started the app opens after signing in, and not for the next user', async () => {
+    startWith(UPI_LINK);
+    await expectOpenedOnce('Amount');
+  });
+
+  test('that arrives while signed out waits, and one reported twice opens once', async () => {
+    startWith(UPI_LINK)(UPI_LINK);
+    await expectOpenedOnce('Amount');
+  });
+
+  test('opens at once for someone who is signed in', async () => {
+    const arrive = startWith(null);
+    await signIn();
+    await act(async () =>
+      arrive('potli://p/01944a2e-7b1c-7000-8000-0123456789ab'),
+    );
+    expect(opened()).toEqual(['Product']);
+  });
+
+  test('is forgotten if nobody signs in for an hour', async () => {
+    jest.useFakeTimers();
+    startWith(null)(UPI_LINK);
+    jest.setSystemTime(Date.now() + 3_600_000);
+    await signIn();
+    expect(opened()).toEqual([]);
+  });
+});
+
+test.each([
+  ['while signed out', () => tapNotification(SHOWN)],
+  ['on what the system showed', () => service.open(NOTICE)],
+  ...Platform.select({
+    ios: [],
+    android: [
+      [
+        'that started the app',
+        () => {
+          notifee.getInitialNotification.mockResolvedValue({
+            notification: SHOWN,
+          });
+          collectOpeningTap();
+        },
+      ],
+    ],
+  }),
+])('a tap %s opens its notice once, and reads it', async (_, tap) => {
+  await tap();
+  await expectOpenedOnce('Ticket');
+  expect(
+    requests.filter(({ route }) => route === 'POST /notices/n1/read'),
+  ).toHaveLength(1);
+});
+
+describe('with no screen at all', () => {
+  test('a push is shown, unless the phone is signed out', async () => {
+    await service.deliver(NOTICE);
+    expect(notifee.displayNotification).not.toHaveBeenCalled();
+    await startSession(TOKENS);
+    await service.deliver(NOTICE);
+    expect(notifee.displayNotification.mock.calls).toMatchObject([[SHOWN]]);
+  });
+
+  test('a new token is registered', async () => {
+    await startSession(TOKENS);
+    for (service.token of ['second', 'third']) {
+      await service.changeToken();
+    }
+    expect(requests.map(({ body }) => body.token)).toEqual(['second', 'third']);
+  });
+});

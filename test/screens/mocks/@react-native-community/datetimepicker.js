@@ -1,3 +1,0 @@
-export { View as default } from 'react-native';
-
-export const DateTimePickerAndroid = { open: jest.fn() };

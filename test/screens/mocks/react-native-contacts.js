@@ -1,5 +1,0 @@
-export default {
-  checkPermission: jest.fn(async () => 'denied'),
-  requestPermission: jest.fn(async () => 'denied'),
-  getAllWithoutPhotos: jest.fn(async () => []),
-};

@@ -1,2 +1,0 @@
-export const getModel = () => 'Pixel 9';
-export const isPinOrFingerprintSet = async () => true;

@@ -1,1 +1,0 @@
-export const captureRef = jest.fn(async () => 'data:image/png;base64,');

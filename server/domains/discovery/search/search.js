@@ -2,16 +2,12 @@ import { codeOf } from './indexing/analyser.js';
 import { NO_POSTINGS } from './indexing/postings.js';
 import { understand } from './query/understand.js';
 import { broaderSearches } from './results/broader.js';
+import { score, soughtWords } from './results/clauses.js';
+import { hasOnlyLooseForms, matchSomeWords } from './results/closeMatches.js';
 import { countFacets } from './results/counting.js';
 import { facetsOf } from './results/facets.js';
 import { categoryNamed, filtersOf } from './results/filters.js';
-import {
-  hasTheThing,
-  matchEveryWord,
-  matchSomeWords,
-  score,
-  soughtWords,
-} from './results/matching.js';
+import { hasTheThing, matchEveryWord } from './results/matching.js';
 import { bestVariants, firstOf, sliceOf } from './results/ordering.js';
 import { rankedSlice, SHORTLIST } from './results/ranking.js';
 import { POINTS } from './results/weights.js';
@@ -76,7 +72,7 @@ function findMatches(index, request, query, coded) {
       areClosest: false,
     };
   }
-  return matches.docs.length > 0
+  return matches.docs.length > 0 && !sought.some(word => hasOnlyLooseForms(index, word))
     ? { matches, areClosest: lacksWord || !hasTheThing(query, matches) }
     : {
         matches: closestMatches(index, query, { ...request, leastShare: 0 }),

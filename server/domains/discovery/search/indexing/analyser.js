@@ -29,7 +29,7 @@ const AUDIENCES = new Map(
 
 /** A hash of the code and word lists that documents are made by. One of another version is made again. */
 export const indexVersion = lazily(() => {
-  const sources = ['../text/', '../data/', '../data/english/'].flatMap(folder =>
+  const sources = ['../text/', '../data/'].flatMap(folder =>
     readdirSync(new URL(folder, import.meta.url))
       .filter(name => /\.(js|txt)$/.test(name))
       .map(name => folder + name),
@@ -87,6 +87,14 @@ const readCategory = remembering(name => {
 
 const typeTerms = type => (type ? lineageOf(type).map(({ term }) => term) : []);
 
+// A "blue & red" saree is mainly blue.
+const SECOND_COLOUR = new RegExp(`\\b(?:${[...COLOURS].join('|')})\\S* (?:&|and) (\\S+ \\S+)`, 'i');
+
+const isClothing = type => typeTerms(type).includes('clothing');
+
+/** A "kurta with palazzos" is a set, though it does not say so. */
+const isOutfit = (type, title) => isClothing(type) && isClothing(headOf(termsOf(title.split(/ with /i)[1])).type);
+
 const placesOf = ({ category, subcategory, otherCategories }) => [
   { category, subcategory },
   ...otherCategories,
@@ -107,31 +115,33 @@ function termsByRole(product) {
   const inTitle = [...name, ...details, ...purpose];
   const categories = placesOf(product).flatMap(Object.values).map(readCategory);
   const description = readDescription(product.description);
+  const secondColours = termsOf(SECOND_COLOUR.exec(product.title)?.[1]).filter(term => COLOURS.has(term));
+  const isMain = term => !secondColours.includes(term);
   // Where a file has no brands, its titles start with them.
   const likelyBrand =
     brand.length > 0
       ? brand
       : name.slice(0, 1).filter(term => !typeNamed(term));
   return {
-    type: typeTerms(type),
+    type: typeTerms(type).slice(0, 1),
+    widerType: typeTerms(type),
     // The salt of "bath salt" names a type that this product is not.
-    headNoun: [
-      ...typeTerms(possible),
-      ...(head && !(type && typeNamed(head)) ? [head] : []),
-    ],
+    headNoun: head && !(type && typeNamed(head)) ? [head] : [],
+    possibleType: typeTerms(possible),
     negated: [
       ...negated,
       ...description.negated.filter(term => !inTitle.includes(term)),
     ],
     brand: likelyBrand.filter(term => brand.length === 1 || !typeNamed(term)),
-    name,
+    name: name.filter(isMain),
     attribute: [
-      ...stated,
-      ...inTitle.filter(isStatedFact),
+      ...stated.filter(isMain),
+      ...inTitle.filter(isStatedFact).filter(isMain),
+      ...(isOutfit(type, product.title) ? ['set'] : []),
       ...[...inTitle, ...stated].flatMap(term => AUDIENCES.get(term) ?? []),
     ],
     category: categories.flatMap(({ own }) => own),
-    detail: details,
+    detail: [...details, ...secondColours],
     partOfBrand: brand,
     purpose,
     mixedCategory: categories.flatMap(({ mixed }) => mixed),
@@ -178,7 +188,7 @@ export function analyse(product) {
   const fullTitle = nameKey(title).includes(nameKey(brand))
     ? title
     : `${brand} ${title}`;
-  const heads = [...byRole.type, ...byRole.headNoun];
+  const heads = [...byRole.type, ...byRole.possibleType, ...byRole.headNoun];
   return {
     id: product.id,
     textHash: product.textHash,

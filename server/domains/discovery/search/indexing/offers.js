@@ -4,7 +4,7 @@ import { lowestGroceryPriceP } from '../../../../../rules/pricing.js';
 export const STATIC_RANK = {
   inStock: 1000,
   eachStar: 100,
-  eachDoublingOfRatings: 4,
+  eachDoublingOfRatings: 50,
   eachDoublingOfSales: 12,
 };
 

@@ -3,7 +3,9 @@
 /** What a term can be to a product. Where it is several of these, the first counts. */
 export const ROLES = [
   'type',
+  'widerType',
   'headNoun',
+  'possibleType',
   'negated',
   'brand',
   'name',

@@ -1,20 +1,23 @@
 import { union } from '../indexing/postings.js';
 import { halvesOf, relatedForms, stem } from '../text/inflections.js';
 import { lineageOf, typeNamed } from '../text/productTypes.js';
-import { otherNamesOf, translationsOf } from '../text/synonyms.js';
+import { isIndianEnglish, otherNamesOf, translationsOf } from '../text/synonyms.js';
 import { asUnit } from '../text/units.js';
-import { findPhrases, isNumber } from '../text/words.js';
+import { findPhrases, isEnglish, isNumber } from '../text/words.js';
 
 const distinct = items => [...new Set(items)];
 
+/** People say `pampers` for any diapers, but in a shop that has Pampers they mean those. */
+const isStockedBrand = (index, phrase) => isIndianEnglish(phrase) && index.facetValues.brandPhrases.has(phrase);
+
 /** The phrase and its translations. `atta` is a type of its own, and so is not widened to all flour. */
-function meaningsOf(phrase, staffSynonyms) {
+function meaningsOf(index, phrase, staffSynonyms) {
   const type = typeNamed(phrase);
   const wider = type ? lineageOf(type).slice(1) : [];
   return [
     ...(staffSynonyms.get(phrase) ?? []),
     phrase,
-    ...translationsOf(phrase).filter(name => !wider.includes(typeNamed(name))),
+    ...translationsOf(phrase).filter(name => !wider.includes(typeNamed(name)) && !isStockedBrand(index, phrase)),
   ];
 }
 
@@ -43,7 +46,7 @@ function compoundsIn(index, words, staffSynonyms) {
   const listed = findPhrases(
     words.map(({ term }) => term),
     phrase => {
-      const meanings = meaningsOf(phrase, staffSynonyms);
+      const meanings = meaningsOf(index, phrase, staffSynonyms);
       return (meanings.length > 1 || typeNamed(phrase)) && meanings;
     },
     2,
@@ -77,7 +80,7 @@ export function expand(index, words, staffSynonyms) {
     const own = word.guess?.meanings ?? [word.term];
     const meanings = unit
       ? own
-      : own.flatMap(phrase => meaningsOf(phrase, staffSynonyms));
+      : own.flatMap(phrase => meaningsOf(index, phrase, staffSynonyms));
     const expansions = distinct([
       ...withOtherNames(index, [
         ...meanings,
@@ -93,6 +96,7 @@ export function expand(index, words, staffSynonyms) {
       expansions,
       postings: union(expansions.map(phrase => index.postingsOf(phrase))),
       isListed: Boolean(unit) || meanings.length > own.length,
+      isTranslated: (unit?.found ?? meanings).length > 1 && !typeNamed(unit?.found[0] ?? word.term) && !unit?.isJoined && (Boolean(unit) || !isEnglish(word.term)),
       english: unit && !endsUnit ? '' : inEnglish(unit?.found ?? meanings),
       compound: endsUnit ? withOtherNames(index, unit.found) : null,
     };

@@ -72,7 +72,7 @@ function withGuess(index, word, at, words) {
         guess.cost < 1.5 &&
         guess.products > products * FAR_COMMONER &&
         typeNamed(guess.meanings[0]) &&
-        word.word.length > 4),
+        word.word.length > 3),
   );
   const guess = likeliestBeside(index, guesses, [words[at - 1], words[at + 1]]);
   return guess ? { ...word, guess, term: guess.meanings[0] } : word;

@@ -1,5 +1,7 @@
 /* eslint-disable no-bitwise -- A set of the query's words is an integer, with a bit for each. */
 import { docOf, ROLE, roleOf, withRoom } from '../indexing/postings.js';
+import { withEachUnit } from '../text/units.js';
+import { isNumber } from '../text/words.js';
 import { firstOf, sliceOf } from './ordering.js';
 import { POINTS } from './weights.js';
 
@@ -28,7 +30,7 @@ function fullnessByCategory(index, expansions) {
   )) {
     const leaf = index.leafCategory[docOf(entry)];
     if (
-      roleOf(entry) <= ROLE.headNoun &&
+      roleOf(entry) <= ROLE.possibleType &&
       index.facetValues.byId[leaf].terms.length > 0
     ) {
       counts.set(leaf, (counts.get(leaf) ?? 0) + 1);
@@ -49,21 +51,23 @@ function fullnessByCategory(index, expansions) {
 
 /** By term id, the words that it stands for. It is shared by all searches, and blank between them. */
 let wordsByTerm = new Int32Array(0);
+const WORDS = (1 << 16) - 1;
 const AS_TYPED = 1 << 20;
+const AS_NUMBER = 1 << 21;
+
+/** A bare number also stands for itself with any unit, so that `4 x 6` is beside "4 ft x 6 ft". */
+const termsFor = ({ term, parts, expansions }) =>
+  parts ? [term] : [...expansions.join(' ').split(' '), ...(isNumber(term) ? withEachUnit(term) : [])];
 
 function markTerms({ vocabulary }, words) {
   wordsByTerm = withRoom(wordsByTerm, vocabulary.byId.length);
   const marked = [];
   words.forEach((word, at) => {
-    for (const text of word.parts
-      ? word.expansions
-      : word.expansions.join(' ').split(' ')) {
+    const isAsTyped = text => (word.isTranslated ? word.english.split(' ').includes(text) : text === word.term);
+    for (const text of termsFor(word)) {
       const id = vocabulary.get(text)?.id;
-      if (
-        id !== undefined &&
-        (text === word.term || !words.some(({ term }) => term === text))
-      ) {
-        wordsByTerm[id] |= (1 << at) | (text === word.term ? AS_TYPED : 0);
+      if (id !== undefined && (text === word.term || !words.some(({ term }) => term === text))) {
+        wordsByTerm[id] |= (1 << at) | (isAsTyped(text) ? AS_TYPED : 0) | (isNumber(text) ? AS_TYPED | AS_NUMBER : 0);
         marked.push(id);
       }
     }
@@ -72,17 +76,19 @@ function markTerms({ vocabulary }, words) {
 }
 
 function titlePoints({ titleTerms, titleStart }, doc, wordCount) {
-  let [asTyped, pairs, before] = [0, 0, 0];
+  let [asTyped, pairs, reversedPairs, before] = [0, 0, 0, 0];
   for (let at = titleStart[doc]; at < titleStart[doc + 1]; at++) {
     const marks = wordsByTerm[titleTerms.items[at]];
-    const here = marks & ~AS_TYPED;
-    asTyped |= marks === here ? 0 : here;
-    pairs |= ((before | here) << 1) & here;
+    const here = marks & WORDS;
+    asTyped |= marks & AS_TYPED ? here : 0;
+    // One term can stand for two words, as `bluetooth` does for `blue tooth`.
+    pairs |= ((before | (marks & AS_NUMBER ? 0 : here)) << 1) & here;
+    reversedPairs |= (here << 1) & before;
     before = here;
   }
   return (
     (POINTS.asTyped * sizeOf(asTyped)) / wordCount +
-    POINTS.eachPairSideBySide * sizeOf(pairs)
+    POINTS.eachPairSideBySide * sizeOf(pairs) + POINTS.eachPairReversed * sizeOf(reversedPairs & ~pairs)
   );
 }
 
@@ -96,7 +102,7 @@ function categoryPoints(index, leaf, { words, head }) {
     fullnessByCategory(index, thing),
   );
   return (
-    (POINTS.categoryNamesWord * sizeOf(named & ~AS_TYPED)) / words.length +
+    (POINTS.categoryNamesWord * sizeOf(named & WORDS)) / words.length +
     POINTS.categoryIsFullOfIt * (fullness.get(leaf) ?? 0)
   );
 }

@@ -3,7 +3,9 @@ export const POINTS = {
   // For each word, by its role in the product. The words share these out, the rarer taking more.
   role: {
     type: 1500,
+    widerType: 1500,
     headNoun: 1500,
+    possibleType: 1500,
     brand: 1800,
     name: 1500,
     attribute: 1400,
@@ -16,17 +18,17 @@ export const POINTS = {
   },
   // For the query's head noun alone.
   headRole: {
-    type: 3500,
-    headNoun: 2000,
+    type: 2600, widerType: 2400, headNoun: 2200, possibleType: 1600,
     brand: 1000,
-    name: 400,
+    name: 700,
     attribute: 800,
     category: 1200,
   },
   saysItIsWithout: 2500,
   // Where not every word is found, these are shared out too.
-  hasWord: 12_000,
-  hasLooseForm: 9000,
+  hasWord: 15_000,
+  hasLooseForm: 12_500,
+  hasPartOfWord: 7500,
 
   eachDoublingOfLength: -700,
   unaskedAccessory: -2000,
@@ -36,8 +38,12 @@ export const POINTS = {
 
   // For the shortlist.
   asTyped: 1000,
-  eachPairSideBySide: 1200,
+  eachPairSideBySide: 1100,
+  eachPairReversed: 400,
   categoryNamesWord: 800,
   categoryIsFullOfIt: 1500,
-  repeatedTitle: -2000,
+  repeatedTitle: -3000,
 };
+
+/** The part of `headRole` that is given for the last word of a compound, and where not every word is found. */
+export const HEAD_SHARE = { ofCompound: 0.3, inCloseMatch: 0.45 };

@@ -34,7 +34,7 @@ export function stem(word) {
 
 /** Spellings that may be other forms of a term: `print`, `printed`, `printing`, `printer`. */
 export function relatedForms(term) {
-  const root = term.replace(/(?<=...)(ing|ed|er|e)$/, '');
+  const root = term.replace(/(?<=...)(ing|ed|er|en|e)$/, '');
   if (!/^[a-z]{3,}$/.test(root)) {
     return [];
   }

@@ -1,8 +1,8 @@
+import { negatedIn } from './negation.js';
 import { lineageOf, typeBySpecification, typeNamed } from './productTypes.js';
 import { isUnit } from './units.js';
 import {
   findPhrases,
-  isEnglish,
   isNumber,
   readPhrases,
   termsOf,
@@ -14,9 +14,9 @@ const FLAVOURS = ['fruit', 'vegetable', 'spice', 'dry fruit'].map(typeNamed);
 
 // Neither `12,000` nor the bracket in `80 cm (32 inches) TV` ends a name.
 const END_OF_NAME =
-  /(?<=.{3})(?:\s(?:for|with|without|w\/|compatible|fits|by|(?<!\d\s)in(?![ -]ear)|(?:pack|set) of|[-–—/])\s|\s\+\s?(?=[a-z]{4})|[|[:;]|,(?!\d{3})|\((?!\d[^)]{0,12}\) \w))/gi;
-const PURPOSE = /\s(?:for|compatible|fits)\s[^(|[]*/gi;
-const STARTS_AN_EXTRA = /^\s(?:for|with|w\/|compatible|fits|\+)/i;
+  /(?<=.{3})(?:\s-?(?:for|with|without|w\/|compatible|fits|by|(?<!\d\s)in(?![ -]ear)|(?:pack|set) of|[-–—])\s|\s\+\s?(?=[a-z]{4})|[|[:]|,(?!\d{3})|\((?![^)]{0,14}\) \w))/gi;
+const PURPOSE = /\s-?(?:for|compatible|fits)\s[^(|[]*/gi;
+const STARTS_AN_EXTRA = /^\s-?(?:for|with|w\/|compatible|fits|\+)/i;
 
 const mayBeNoun = term =>
   term.length > 1 &&
@@ -61,7 +61,7 @@ export function headOf(terms) {
   if (following.some(term => /...[eo]r$/.test(term))) {
     return { at: lastNoun };
   }
-  return following.some(isEnglish)
+  return following.length > 0
     ? { at: lastNoun, possible: named.found }
     : { at: named.end - 1, type: named.found };
 }
@@ -75,6 +75,11 @@ export function partsOf(text) {
   return cuts.map((cut, at) => text.slice(cut, cuts[at + 1]));
 }
 
+function statedIn(text) {
+  const negated = negatedIn(text);
+  return termsOf(text).filter(term => !negated.includes(term));
+}
+
 function withoutBrand(terms, brand) {
   const start = terms.findIndex((_, at) =>
     brand.every((term, step) => terms[at + step] === term),
@@ -86,13 +91,16 @@ function withoutBrand(terms, brand) {
  * In "Spigen back cover for iPhone 13 (black)", the `name` is "back cover", its `head` noun and its
  * `type` are cover, "iPhone 13" is its `purpose`, and "black" a detail. All are terms.
  */
-export function readTitle(title, brand = [], negated = []) {
-  const statedIn = text =>
-    termsOf(text).filter(term => !negated.includes(term));
+export function readTitle(title, brand = []) {
   const [first, ...later] = partsOf(title);
   const rest = later.join('');
   let name = withoutBrand(statedIn(first), brand);
   let { at, type, possible } = headOf(name);
+  if (possible && first.includes('/')) {
+    // "Salt/Uppu" only gives the thing a second name.
+    const before = headOf(withoutBrand(statedIn(first.split('/')[0]), brand));
+    ({ at, type, possible } = before.type === possible ? before : { at, possible });
+  }
   // "Mach3 - Shaving razor" and "Pack of 2 bras" say what they are only further on.
   for (const part of later.slice(0, 2)) {
     if (type || possible || STARTS_AN_EXTRA.test(part)) {

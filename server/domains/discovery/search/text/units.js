@@ -42,6 +42,10 @@ const THOUSANDTH = new Map([...THOUSANDFOLD].map(pair => pair.reverse()));
 
 export const isUnit = term => UNITS.has(term);
 
+const USUAL_UNITS = [...new Set(UNITS.values())];
+
+export const withEachUnit = number => USUAL_UNITS.map(unit => `${number} ${unit}`);
+
 /** The index has `500 gms` as `500 gram`, where `gms` alone must still find it. */
 export const asUnit = term =>
   term.length > 1 && isUnit(term) && UNITS.get(term) !== term

@@ -5,13 +5,14 @@ import { filesIn, lazily, readLines } from './wordLists.js';
 
 const WORD =
   /\d{1,30}(?:[./]\d{1,4})?|\bc\+\+|\b[cf]#|\p{L}[\p{L}\p{M}]{0,30}/gu;
+const MIXED_FRACTION = /\b(\d{1,3})[- ]([1357])\/([248])\b/g;
 const BETWEEN_DIMENSIONS =
   /x(?= ?\d)(?<=\d ?(?:in|inch|ft|feet|cm|mm)?\.? *[dhlw]? ?x)/g;
 
 const STOP_WORDS = new Set(
   `an and at by for from in of on or the to with
    aur chahiye ka ke ki ko liye wala wale wali
-   और का की के को चाहिए में लिए वाला वाली वाले साठी কোন জন্য માટે కోసం`.split(/\s+/),
+   और का की के को चाहिए में लिए वाला वाली वाले साठी জন্য માટે కోసం`.split(/\s+/),
 );
 
 const ACCENTS_AND_NUKTAS = /[\u0300-\u036f]|\u093c|\u09bc|\u0abc|\u0cbc/g;
@@ -43,6 +44,7 @@ const spelledOut = text =>
     .replace(/(?<=\d)'(?!s)/g, ' feet ')
     .replace(/(?<=\w)\+(?![\w+])/g, ' plus ')
     .replace(/['`]/g, '')
+    .replace(MIXED_FRACTION, (_, whole, above, below) => +whole + above / below)
     .replace(BETWEEN_DIMENSIONS, ' ')
     .replace(/\bt(?:ee)?[- ]+(?=shirt)/g, 't');
 

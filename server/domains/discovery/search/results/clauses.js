@@ -1,0 +1,94 @@
+import { sumOf } from '../../../../../rules/money.js';
+import { docOf, roleOf, ROLES, seek, union } from '../indexing/postings.js';
+import { HEAD_SHARE, POINTS } from './weights.js';
+
+export const NO_MATCH = -Infinity;
+const LEAST_WEIGHT = 3;
+
+// "Pepe Jeans" shirts are not jeans, and salt under "Oil & Masala" is not oil.
+export const NEVER_THE_THING = ['partOfBrand', 'mixedCategory', 'description'];
+
+/** A clause scores a document by its role in the `postings`, or gives it `absent`. */
+export const clause = (postings, pointsFor, absent) => ({
+  postings,
+  points: ROLES.map(pointsFor),
+  absent,
+});
+
+/** Scores the candidates clause by clause, and keeps those that none turns down, as `{docs, scores}`. */
+export function score(candidates, clauses) {
+  const docs = new Int32Array(candidates.length);
+  const scores = new Float32Array(candidates.length);
+  let count = candidates.length;
+  for (let at = 0; at < count; at++) {
+    docs[at] = docOf(candidates[at]);
+  }
+  for (const { postings, points, absent } of clauses) {
+    let [kept, place] = [0, 0];
+    for (let at = 0; at < count; at++) {
+      const doc = docs[at];
+      place = seek(postings, place, doc);
+      const isThere = place < postings.length && docOf(postings[place]) === doc;
+      const gain = isThere ? points[roleOf(postings[place++])] : absent;
+      if (gain !== NO_MATCH) {
+        docs[kept] = doc;
+        scores[kept++] = scores[at] + gain;
+      }
+    }
+    count = kept;
+  }
+  return { docs: docs.subarray(0, count), scores: scores.subarray(0, count) };
+}
+
+const trustIn = ({ parts, guess }) => (parts ? 1.3 : guess ? 0.7 : 1);
+
+/** Each word's share of the query's meaning, by BM25's inverse document frequency. */
+export function sharesOf(index, words, lists) {
+  const all = index.size - index.removals;
+  const weights = lists.map(({ length }, at) => trustIn(words[at]) * (LEAST_WEIGHT + Math.log(1 + (all - length + 0.5) / (length + 0.5))));
+  const total = sumOf(weights, weight => weight);
+  return weights.map(weight => weight / total);
+}
+
+export function pointsForWord(word, share, query, role, scale = 1) {
+  if (word.negation || role === 'negated') {
+    return word.negation && role === 'negated'
+      ? POINTS.saysItIsWithout
+      : NO_MATCH;
+  }
+  const asAsked =
+    word.isAfterName && (role === 'purpose' || role === 'detail')
+      ? 'name'
+      : role;
+  const headShare = word === query.head ? (word.compound ? HEAD_SHARE.ofCompound : 1) : 0;
+  return (
+    share * POINTS.role[asAsked] + scale * headShare * (POINTS.headRole[role] ?? 0)
+  );
+}
+
+/** The clauses that find nothing themselves: what must be absent, and a head noun of several words. */
+export function sideClauses(index, { words, head }, scale = 1) {
+  const absences = words
+    .filter(({ negation }) => negation === 'implied')
+    .map(({ postings }) =>
+      clause(
+        postings,
+        role =>
+          ({
+            negated: POINTS.saysItIsWithout,
+            description: POINTS.role.description,
+            mixedCategory: 0,
+          })[role] ?? NO_MATCH,
+        0,
+      ),
+    );
+  if (!head?.compound) {
+    return absences;
+  }
+  const postings = union(head.compound.map(phrase => index.postingsOf(phrase)));
+  return [...absences, clause(postings, role => scale * (POINTS.headRole[role] ?? 0), 0)];
+}
+
+export const soughtWords = ({ words }) =>
+  words.filter(({ negation }) => negation !== 'implied');
+

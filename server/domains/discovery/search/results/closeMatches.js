@@ -1,0 +1,57 @@
+import { sumOf } from '../../../../../rules/money.js';
+import { union } from '../indexing/postings.js';
+import { guessesFor } from '../query/guesses.js';
+import { halvesOf, relatedForms } from '../text/inflections.js';
+import { isNumber } from '../text/words.js';
+import { clause, NEVER_THE_THING, pointsForWord, score, sharesOf, sideClauses, soughtWords } from './clauses.js';
+import { HEAD_SHARE, POINTS } from './weights.js';
+
+/** A word's other `forms` with the commoner words that it may be a slip for, and its `parts`: its halves, or a quantity's number. */
+function looseFormsOf(index, word) {
+  const isKnown = term => index.postingsOf(term).length > 0;
+  const products = index.postingsOf(word.term).length;
+  return index.remember(`loose ${word.word} ${word.term}`, () =>
+    isNumber(word.term)
+      ? { forms: [], parts: word.parts?.slice(0, 1) ?? [] }
+      : {
+          forms: [
+            ...relatedForms(word.term),
+            ...(products > 30 ? [] : guessesFor(index, word, true)).flatMap(guess => (guess.products > products * 10 ? guess.meanings : [])),
+          ].filter(isKnown),
+          parts: halvesOf(word.word, 3).filter(halves => halves[0].length > 3 && halves.every(isKnown)).flat(),
+        },
+  );
+}
+
+export const hasOnlyLooseForms = (index, word) =>
+  word.postings.length === 0 && Object.values(looseFormsOf(index, word)).flat().length > 0;
+
+/** The products that have at least `leastShare` of the query's meaning, counting loose forms of its words. */
+export function matchSomeWords(index, query, { leastShare, exact }) {
+  const widened = (postings, terms = []) => union([postings, ...terms.map(term => index.postingsOf(term))]);
+  const words = soughtWords(query)
+    .map(word => {
+      const { forms, parts } = exact || word.negation ? {} : looseFormsOf(index, word);
+      const loose = widened(word.postings, forms);
+      return { word, loose, partial: widened(loose, parts) };
+    })
+    .filter(({ partial }) => partial.length > 0)
+    .sort((a, b) => b.loose.length - a.loose.length);
+  const shares = sharesOf(index, words.map(({ word }) => word), words.map(({ loose }) => loose));
+  const clauses = words.flatMap(({ word, loose, partial }, at) => {
+    const tiers = [
+      [partial, POINTS.hasPartOfWord],
+      [loose, POINTS.hasLooseForm - POINTS.hasPartOfWord],
+      [word.postings, POINTS.hasWord - POINTS.hasLooseForm],
+    ];
+    return [...new Set(tiers.map(([postings]) => postings))].map(postings => {
+      const points = shares[at] * sumOf(tiers, ([list, gain]) => (list === postings ? gain : 0));
+      const byRole = role => (postings === partial ? pointsForWord(word, shares[at], query, role, HEAD_SHARE.inCloseMatch) : 0);
+      return clause(postings, role => points * (NEVER_THE_THING.includes(role) ? 0.5 : 1) + byRole(role), 0);
+    });
+  });
+  // A product with only the commonest words cannot reach the share, so they bring no candidates.
+  let share = 0;
+  const telling = words.filter((_, at) => (share += shares[at]) >= leastShare);
+  return score(union(telling.map(({ loose, partial }) => (loose.length > 0 ? loose : partial))), [...clauses, ...sideClauses(index, query, HEAD_SHARE.inCloseMatch)]);
+}

@@ -16,7 +16,7 @@ const PAGE_SIZE = 20;
 
 /** With fewer matches than this, close ones make up the number. */
 const FEW_MATCHES = 10;
-const LEAST_SHARE_OF_CLOSE_MATCH = 0.35;
+const LEAST_SHARE_OF_CLOSE_MATCH = 0.45;
 
 // A plain word or a short number is more likely meant as text than as a SKU.
 const MAY_BE_CODE = /^(?=.*[\d_/-])(?!\d{1,3}$)\S+$/;

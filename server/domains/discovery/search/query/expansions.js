@@ -64,6 +64,31 @@ function compoundsIn(index, words, staffSynonyms) {
   return [...listed, ...joined];
 }
 
+/** What a word means, given the compounds `around` it. */
+function readingOf(index, word, around, staffSynonyms) {
+  const unit = around.find(({ found, isJoined }) => !isJoined || typeNamed(found[0]));
+  const own = word.guess?.meanings ?? [word.term];
+  const meanings = unit ? own : own.flatMap(phrase => meaningsOf(index, phrase, staffSynonyms));
+  const expansions = distinct([
+    ...withOtherNames(index, [
+      ...meanings,
+      ...around.flatMap(({ found }) => found),
+      ...(word.guess ? [stem(word.word)] : []),
+      ...(word.negation ? meanings.flatMap(relatedForms) : []),
+    ]),
+    ...splitsOf(index, word),
+  ]);
+  const senses = unit?.found ?? meanings;
+  return {
+    expansions,
+    postings: union(expansions.map(phrase => index.postingsOf(phrase))),
+    isListed: Boolean(unit) || meanings.length > own.length,
+    isTranslated: senses.length > 1 && !typeNamed(senses[0]) && (Boolean(unit) || !isEnglish(word.term)),
+    english: inEnglish(senses),
+    unit,
+  };
+}
+
 /**
  * Gives each word its `expansions`, the phrases of which a product must have one, with their
  * `postings`, and its `english`. The last word of a `compound` has that compound's expansions.
@@ -71,33 +96,23 @@ function compoundsIn(index, words, staffSynonyms) {
 export function expand(index, words, staffSynonyms) {
   const compounds = compoundsIn(index, words, staffSynonyms);
   return words.map((word, at) => {
-    const around = compounds.filter(
-      ({ start, end }) => start <= at && at < end,
-    );
-    const unit = around.find(
-      ({ found, isJoined }) => !isJoined || typeNamed(found[0]),
-    );
-    const own = word.guess?.meanings ?? [word.term];
-    const meanings = unit
-      ? own
-      : own.flatMap(phrase => meaningsOf(index, phrase, staffSynonyms));
-    const expansions = distinct([
-      ...withOtherNames(index, [
-        ...meanings,
-        ...around.flatMap(({ found }) => found),
-        ...(word.guess ? [stem(word.word)] : []),
-        ...(word.negation ? meanings.flatMap(relatedForms) : []),
-      ]),
-      ...splitsOf(index, word),
-    ]);
+    const around = compounds.filter(({ start, end }) => start <= at && at < end);
+    const read = () => readingOf(index, word, around, staffSynonyms);
+    const isAlone = around.length === 0 && !word.guess && !word.negation && !staffSynonyms.has(word.term);
+    const { expansions, postings, isListed, isTranslated, english, unit } = isAlone ? index.remember(word.word, read) : read();
     const endsUnit = unit?.end === at + 1;
     return {
-      ...word,
+      word: word.word,
+      term: word.term,
+      parts: word.parts,
+      negation: word.negation,
+      isAfterName: word.isAfterName,
+      guess: word.guess,
       expansions,
-      postings: union(expansions.map(phrase => index.postingsOf(phrase))),
-      isListed: Boolean(unit) || meanings.length > own.length,
-      isTranslated: (unit?.found ?? meanings).length > 1 && !typeNamed(unit?.found[0] ?? word.term) && !unit?.isJoined && (Boolean(unit) || !isEnglish(word.term)),
-      english: unit && !endsUnit ? '' : inEnglish(unit?.found ?? meanings),
+      postings,
+      isListed,
+      isTranslated,
+      english: unit && !endsUnit ? '' : english,
       compound: endsUnit ? withOtherNames(index, unit.found) : null,
     };
   });

@@ -2,7 +2,7 @@ import { negatedIn, NEGATORS } from '../text/negation.js';
 import { nichesOf } from '../text/niches.js';
 import { takePriceLimits } from '../text/prices.js';
 import { typeNamed } from '../text/productTypes.js';
-import { headOf, partsOf } from '../text/titles.js';
+import { COLOURS, headOf, partsOf } from '../text/titles.js';
 import {
   findPhrases,
   isNumber,
@@ -101,7 +101,7 @@ function headNounOf(index, words) {
       })),
     );
   const { at, type } = headOf(named.map(({ term }) => term));
-  return { head: named[at]?.word, namesType: Boolean(type) };
+  return { head: named[at]?.word, namesType: Boolean(type) && !COLOURS.has(type.term) };
 }
 
 /** A phrase as the catalogue writes it. */

@@ -17,9 +17,10 @@ export const clause = (postings, pointsFor, absent) => ({
 
 /** Scores the candidates clause by clause, and keeps those that none turns down, as `{docs, scores}`. */
 export function score(candidates, clauses) {
-  const docs = new Int32Array(candidates.length);
-  const scores = new Float32Array(candidates.length);
   let count = candidates.length;
+  const { buffer, byteOffset } = Buffer.allocUnsafe(8 * count);
+  const docs = new Int32Array(buffer, byteOffset, count);
+  const scores = new Float32Array(buffer, byteOffset + 4 * count, count).fill(0);
   for (let at = 0; at < count; at++) {
     docs[at] = docOf(candidates[at]);
   }
@@ -27,7 +28,9 @@ export function score(candidates, clauses) {
     let [kept, place] = [0, 0];
     for (let at = 0; at < count; at++) {
       const doc = docs[at];
-      place = seek(postings, place, doc);
+      if (place < postings.length && docOf(postings[place]) < doc) {
+        place = seek(postings, place + 1, doc);
+      }
       const isThere = place < postings.length && docOf(postings[place]) === doc;
       const gain = isThere ? points[roleOf(postings[place++])] : absent;
       if (gain !== NO_MATCH) {

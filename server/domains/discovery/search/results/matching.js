@@ -1,4 +1,4 @@
-import { roleOf, ROLES, seek } from '../indexing/postings.js';
+import { ROLE, roleOf, ROLES, seek } from '../indexing/postings.js';
 import { typeNamed } from '../text/productTypes.js';
 import { clause, NEVER_THE_THING, NO_MATCH, pointsForWord, score, sharesOf, sideClauses, soughtWords } from './clauses.js';
 
@@ -32,15 +32,19 @@ const IS_THE_THING = ROLES.map(role =>
   ['type', 'widerType', 'headNoun', 'possibleType', 'brand', 'attribute', 'category'].includes(role),
 );
 
-/** False when the query names a type of product and the matches only mention it, as a "whisky glass" does. */
-export function hasTheThing({ head, namesType }, { docs }) {
+function namesAny({ postings }, docs, isEnough) {
   let place = 0;
-  return (
-    !namesType ||
-    docs.some(doc => {
-      place = seek(head.postings, place, doc);
-      return IS_THE_THING[roleOf(head.postings[place])];
-    })
-  );
+  return docs.some(doc => {
+    place = seek(postings, place, doc);
+    return isEnough(roleOf(postings[place]));
+  });
 }
 
+/**
+ * False when the query names a type of product and the matches only mention it, as a "whisky glass"
+ * does. `kurta dupatta` is answered by a kurta that comes with one.
+ */
+export const hasTheThing = (query, { docs }) =>
+  !query.namesType ||
+  namesAny(query.head, docs, role => IS_THE_THING[role]) ||
+  soughtWords(query).some(word => !word.isAfterName && namesAny(word, docs, role => role === ROLE.type));

@@ -1,51 +1,37 @@
 import DataLoader from 'dataloader';
-import { LRUCache } from 'lru-cache';
 import { sql } from '../../../../platform/database/index.js';
-import {
-  joinDeal,
-  productColumns,
-  productFields,
-} from '../../../catalogue/index.js';
+import { joinDeal, productColumns, productFields } from '../../../catalogue/index.js';
 import { hasChangedAfter } from '../indexing/catalogueReads.js';
 
-const MAX_CARD_CHARACTERS = 12_000_000;
+// A document's card has one place, so it takes that of any other whose number leaves the same remainder.
+const CARDS_KEPT = 2 ** 15;
 
-// Several batches are then under way at once, so the database works while this process does.
-const PAGES_IN_A_BATCH = 6;
+// Two batches are then under way at once, so the database works while this process does.
+const PAGES_IN_A_BATCH = 8;
 
-const FIELDS = Object.keys(productFields);
+const COLUMNS = Object.keys(productFields).map(field => [field, field.replace(/[A-Z]/g, '_$&').toLowerCase()]);
 
 /** A Product as JSON, without its closing brace. */
-const cardOf = row => ({
-  hash: row.hash,
-  json: JSON.stringify(
-    Object.fromEntries(FIELDS.map(name => [name, row[name]])),
-  ).slice(0, -1),
-});
+const openJsonOf = row => JSON.stringify(Object.fromEntries(COLUMNS.map(([field, column]) => [field, row[column]]))).slice(0, -1);
 
-/** For each page, a row about its shopper, or a row for each product that is not as its known card says. */
-function readChangedCards(ctx, snapshot, pages) {
+/** For each page `[isMember, spentDeals, changed]`, where `changed` are the products that are not as their cards say. */
+function readDifferences(ctx, snapshot, pages) {
   const now = ctx.clock.now();
-  const asked = pages.map(({ userId, ids, known }) => ({
-    user_id: userId,
-    ids: `{${ids}}`,
-    hashes: `{${known.map(card => card?.hash ?? 0)}}`,
-  }));
-  return ctx.db.many`
-    select place, ${hasChangedAfter(snapshot)} as is_behind, shopper.*, card.*
-    from rows from (json_to_recordset((select ${JSON.stringify(asked)}::text::json))
-      as (user_id uuid, ids uuid[], hashes bigint[])) with ordinality as page (user_id, ids, hashes, place)
-    cross join lateral (
-      select (select is_member_at(member_until, ${now}) from user_profiles where id = page.user_id) as is_member,
-        (select json_agg(deal_id) from spent_deals where user_id = page.user_id and ends_at > ${now}) as spent_deals
-      offset 0) shopper
-    left join lateral (
-      select known.at, product.*, hashtextextended(product::text, 0)::text as hash
-      from unnest(ids, hashes) with ordinality as known (id, hash, at),
-        lateral (
+  const asked = pages.map(({ userId = '', cards }) => `${userId};{${cards.map(card => card.id)}};{${cards.map(card => card.hash)}}`);
+  return ctx.db.one`
+    select ${hasChangedAfter(snapshot)} as is_behind, json_agg(json_build_array(
+      (select is_member_at(member_until, ${now}) from user_profiles where id = page.user_id),
+      array(select deal_id from spent_deals where user_id = page.user_id and ends_at > ${now}),
+      (select json_agg(json_build_array(card.place, hashtextextended(product::text, 0)::text, product))
+        from unnest(ids, hashes) with ordinality as card (id, hash, place), lateral (
           select ${productColumns} from product_listings p ${joinDeal(ctx, sql`page.user_id`)}
-          where p.id = known.id offset 0) product
-      where hashtextextended(product::text, 0) <> known.hash offset 0) card on true`;
+          where p.id = card.id offset 0) product
+        where hashtextextended(product::text, 0) <> card.hash)) order by page.place) as answers
+    from (
+      select place, nullif(split_part(asked, ';', 1), '')::uuid as user_id,
+        split_part(asked, ';', 2)::uuid[] as ids, split_part(asked, ';', 3)::bigint[] as hashes
+      from string_to_table((select ${asked.join(' ')}::text), ' ') with ordinality as pages (asked, place)
+      offset 0) page`;
 }
 
 /**
@@ -54,52 +40,45 @@ function readChangedCards(ctx, snapshot, pages) {
  * The same query says whether the index is behind, and how the shopper stands with deals.
  */
 export function createPageReader(ctx, follower) {
-  const cards = new LRUCache({
-    maxSize: MAX_CARD_CHARACTERS,
-    sizeCalculation: ({ json }) => json.length,
-  });
+  const keptByIndex = new WeakMap();
 
-  async function readPages(pages) {
-    for (const row of await readChangedCards(
-      ctx,
-      follower.position.snapshot,
-      pages,
-    )) {
-      const page = pages[row.place - 1];
-      page.isBehind = row.isBehind;
-      page.shopper = {
-        isMember: row.isMember,
-        spentDeals: row.spentDeals ?? [],
-      };
-      if (row.id) {
-        const card = row.status === 'active' ? cardOf(row) : undefined;
-        page.known[row.at - 1] = card;
-        cards.set(page.ids[row.at - 1], card);
-      }
+  function cardOf(index, kept, doc) {
+    if (kept[doc % CARDS_KEPT]?.doc !== doc) {
+      kept[doc % CARDS_KEPT] = { doc, id: index.ids.hexAt(doc), hash: '0', json: '' };
     }
-    return pages;
+    return kept[doc % CARDS_KEPT];
   }
 
-  const loader = new DataLoader(readPages, {
-    cache: false,
-    maxBatchSize: PAGES_IN_A_BATCH,
-    batchScheduleFn: setImmediate,
-  });
+  function withChanges({ kept, cards }, changed) {
+    for (const [place, hash, row] of changed ?? []) {
+      const old = cards[place - 1];
+      cards[place - 1] = { doc: old.doc, id: old.id, hash, json: row.status === 'active' ? openJsonOf(row) : '' };
+      if (kept[old.doc % CARDS_KEPT] === old) {
+        kept[old.doc % CARDS_KEPT] = cards[place - 1];
+      }
+    }
+    return cards;
+  }
+
+  async function readPages(pages) {
+    const { isBehind, answers } = await readDifferences(ctx, follower.position.snapshot, pages);
+    return answers.map(([isMember, spentDeals, changed], at) => ({
+      isBehind,
+      shopper: { isMember, spentDeals },
+      cards: withChanges(pages[at], changed),
+    }));
+  }
+
+  const loader = new DataLoader(readPages, { cache: false, maxBatchSize: PAGES_IN_A_BATCH, batchScheduleFn: setImmediate });
 
   return async (index, docs, userId) => {
-    const ids = docs.map(doc => index.ids.hexAt(doc));
+    if (!keptByIndex.has(index)) {
+      keptByIndex.set(index, new Array(CARDS_KEPT));
+    }
+    const kept = keptByIndex.get(index);
     const variantCounts = docs.map(doc => index.variantCountOf(doc));
-    const { known, isBehind, shopper } = await loader.load({
-      userId,
-      ids,
-      known: ids.map(id => cards.get(id)),
-    });
-    const items = known
-      .map(
-        (card, at) =>
-          card && `${card.json},"variantCount":${variantCounts[at]}}`,
-      )
-      .filter(Boolean);
+    const { cards, isBehind, shopper } = await loader.load({ userId, kept, cards: docs.map(doc => cardOf(index, kept, doc)) });
+    const items = cards.map(({ json }, at) => json && `${json},"variantCount":${variantCounts[at]}}`).filter(Boolean);
     return { items, isBehind, shopper };
   };
 }

@@ -68,6 +68,9 @@ export function headOf(terms) {
 
 /** A text in parts, each after the first starting with what set it off. */
 export function partsOf(text) {
+  if (text.search(END_OF_NAME) < 0) {
+    return [text];
+  }
   const cuts = [
     0,
     ...[...text.matchAll(END_OF_NAME)].map(({ index }) => index),

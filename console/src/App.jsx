@@ -25,6 +25,7 @@ import { Payments } from './pages/Payments/Payments.jsx';
 import { Problems } from './pages/Payments/Problems.jsx';
 import { Settlements } from './pages/Payments/Settlements.jsx';
 import { Reviews } from './pages/Reviews/Reviews.jsx';
+import { Searches } from './pages/Searches/Searches.jsx';
 import { ShopperAccount } from './pages/Shoppers/ShopperAccount.jsx';
 import { Shoppers } from './pages/Shoppers/Shoppers.jsx';
 import { Passkeys } from './pages/SignIn/Passkeys.jsx';
@@ -62,6 +63,7 @@ const PAGES = {
     '/products/new': NewProduct,
     '/products/:id': Product,
     '/categories': Categories,
+    '/searches': Searches,
     '/deals': Deals,
     '/coupons': Coupons,
     '/coupons/:id': Coupon,

@@ -67,3 +67,17 @@ test('an administrator adds a delivery zone, and edits it', async () => {
     takesCash: false,
   });
 });
+
+test('an administrator answers a search that found nothing with a synonym', async () => {
+  await addProducts(potli, [{ title: 'Steel lunch box' }]);
+  const shopper = await potli.shopper();
+  const totalFor = async q => (await shopper.get(`/products?q=${q}`)).total;
+  assert.deepEqual([await totalFor('lunch'), await totalFor('zobo')], [1, 0]);
+  const desk = await openConsole(potli, browser, { staff, path: '/searches' });
+  await desk.press('Add synonym for zobo');
+  await desk.fill('Also find', 'lunch box');
+  await desk.press('Save synonym');
+  await desk.see('Synonym saved');
+  assert.deepEqual(await axeFindings(desk.page), []);
+  assert.equal(await totalFor('zobo'), 1);
+});

@@ -9,6 +9,7 @@ import {
   mdiHistory,
   mdiLightningBoltOutline,
   mdiLogout,
+  mdiMagnify,
   mdiPackageVariantClosed,
   mdiShapeOutline,
   mdiTagOutline,
@@ -89,6 +90,9 @@ export function Sidebar({ staff }) {
               </Item>
               <Item href="/categories" icon={mdiShapeOutline}>
                 Categories
+              </Item>
+              <Item href="/searches" icon={mdiMagnify}>
+                Searches
               </Item>
               <Item href="/deals" icon={mdiLightningBoltOutline}>
                 Deals

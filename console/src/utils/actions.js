@@ -112,6 +112,8 @@ const WORDING = {
   ],
   'category.pictured': () => ['Gave a category a picture'],
   'category.pictureRemoved': () => ['Removed a category’s picture'],
+  'synonym.saved': ({ meaning }) => ['Saved a synonym', meaning],
+  'synonym.removed': ({ meaning }) => ['Removed a synonym', meaning],
   'catalogue.exported': () => ['Exported the catalogue'],
 };
 

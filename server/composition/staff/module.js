@@ -15,6 +15,7 @@ import { orderRoutes } from './orders/routes.js';
 import { paymentRoutes } from './payments/routes.js';
 import { reviewRoutes } from './reviews/routes.js';
 import { shopperAccountRoutes } from './shopperAccounts/routes.js';
+import { searchRoutes } from './searches/routes.js';
 import { ticketRoutes } from './tickets/routes.js';
 import { zoneRoutes } from './zones/routes.js';
 
@@ -34,6 +35,7 @@ export default defineModule({
     catalogueRoutes(app, ctx);
     app.register(async scope => fileRoutes(scope, ctx));
     couponRoutes(app, ctx);
+    searchRoutes(app, ctx);
     zoneRoutes(app, ctx);
     logRoutes(app, ctx);
   },

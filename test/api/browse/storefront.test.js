@@ -140,6 +140,22 @@ test('the list of every category has the subcategories too', async () => {
   );
 });
 
+test('tiles take the order, picture and Hindi name that staff gave', async t => {
+  const setBooks = async (position, picture, hindiName) => {
+    await potli.ctx.db.run`
+      update categories set position = ${position}, picture = ${picture}, hindi_name = ${hindiName} where name = 'Books'`;
+    potli.ctx.db.publish('catalogueChanged', {});
+  };
+  t.after(() => setBooks(null, null, null));
+  await setBooks(1, '/books.png', 'किताबें');
+  const [{ name, picture, hindiName }] = (await shopper.get('/home'))
+    .categories;
+  assert.deepEqual(
+    [name, picture, hindiName],
+    ['Books', '/books.png', 'किताबें'],
+  );
+});
+
 test('rows follow the catalogue: what sells out leaves, and what moves takes its category along', async () => {
   const lamp = { sku: 'lamp', title: 'Brass lamp', sold: 5000, stock: 1 };
   const [{ id }] = await add({ category: 'Lights' }, [lamp]);

@@ -9,13 +9,14 @@ import { facetsOf } from './results/facets.js';
 import { categoryNamed, filtersOf } from './results/filters.js';
 import { hasTheThing, matchEveryWord } from './results/matching.js';
 import { bestVariants, firstOf, sliceOf } from './results/ordering.js';
-import { rankedSlice, SHORTLIST } from './results/ranking.js';
+import { rankedSlice } from './results/ranking.js';
 import { POINTS } from './results/weights.js';
 
 const PAGE_SIZE = 20;
 
 /** With fewer matches than this, close ones make up the number. */
 const FEW_MATCHES = 10;
+const MAX_CLOSEST = 200;
 const LEAST_SHARE_OF_CLOSE_MATCH = 0.45;
 
 // A plain word or a short number is more likely meant as text than as a SKU.
@@ -49,7 +50,7 @@ function closestMatches(index, query, options) {
       (sortKey[doc] =
         scores[at] - (index.titleStart[doc + 1] - index.titleStart[doc])),
   );
-  return asMatches(firstOf(index, docs, SHORTLIST), doc => sortKey[doc]);
+  return asMatches(firstOf(index, docs, MAX_CLOSEST), doc => sortKey[doc]);
 }
 
 /** What the words find. No filter has a say in it, so a filter's count is what choosing it gives. */
@@ -72,7 +73,8 @@ function findMatches(index, request, query, coded) {
       areClosest: false,
     };
   }
-  return matches.docs.length > 0 && !sought.some(word => hasOnlyLooseForms(index, word))
+  return matches.docs.length > 0 &&
+    !sought.some(word => hasOnlyLooseForms(index, word))
     ? { matches, areClosest: lacksWord || !hasTheThing(query, matches) }
     : {
         matches: closestMatches(index, query, { ...request, leastShare: 0 }),

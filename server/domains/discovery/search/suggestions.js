@@ -21,6 +21,8 @@ import { isNumber } from './text/words.js';
 
 const MAX_SUGGESTIONS = 8;
 const SAMPLE_SIZE = 40;
+// `men tshirt` is a better offer than `men textured`.
+const UNFINISHED_WEIGHT = 0.3;
 const MAX_LOOKED_AT = 20_000;
 
 /** Some documents from all along the list, each with its share of the list's votes. */
@@ -95,13 +97,16 @@ function queriesOf(index, doc, earlier, isEnding) {
   return (
     at < 0 ? [] : phrasesAt(title, at, index.vocabulary.byId[index.kind[doc]])
   )
-    .filter(terms => terms.every(isNew))
+    .filter(
+      terms =>
+        terms.every(isNew) && (earlier.length === 0 || terms[0] === title[at]),
+    )
     .map(terms => terms.map(({ text }) => text).join(' '))
     .map(ending => ({
       key: [...earlier.map(({ term }) => term), ending].join(' '),
       text: [...typed, written(index, ending)].join(' '),
       kind: 'query',
-      weight: 1,
+      weight: typeNamed(ending.split(' ').at(-1)) ? 1 : UNFINISHED_WEIGHT,
     }));
 }
 

@@ -88,12 +88,17 @@ const readCategory = remembering(name => {
 const typeTerms = type => (type ? lineageOf(type).map(({ term }) => term) : []);
 
 // A "blue & red" saree is mainly blue.
-const SECOND_COLOUR = new RegExp(`\\b(?:${[...COLOURS].join('|')})\\S* (?:&|and) (\\S+ \\S+)`, 'i');
+const SECOND_COLOUR = new RegExp(
+  `\\b(?:${[...COLOURS].join('|')})\\S* (?:&|and) (\\S+ \\S+)`,
+  'i',
+);
 
 const isClothing = type => typeTerms(type).includes('clothing');
 
 /** A "kurta with palazzos" is a set, though it does not say so. */
-const isOutfit = (type, title) => isClothing(type) && isClothing(headOf(termsOf(title.split(/ with /i)[1])).type);
+const isOutfit = (type, title) =>
+  isClothing(type) &&
+  isClothing(headOf(termsOf(title.split(/ with /i)[1])).type);
 
 const placesOf = ({ category, subcategory, otherCategories }) => [
   { category, subcategory },
@@ -115,7 +120,9 @@ function termsByRole(product) {
   const inTitle = [...name, ...details, ...purpose];
   const categories = placesOf(product).flatMap(Object.values).map(readCategory);
   const description = readDescription(product.description);
-  const secondColours = termsOf(SECOND_COLOUR.exec(product.title)?.[1]).filter(term => COLOURS.has(term));
+  const secondColours = termsOf(SECOND_COLOUR.exec(product.title)?.[1]).filter(
+    term => COLOURS.has(term),
+  );
   const isMain = term => !secondColours.includes(term);
   // Where a file has no brands, its titles start with them.
   const likelyBrand =
@@ -202,7 +209,12 @@ export function analyse(product) {
       .join('\n'),
     kind: heads[0] ?? '',
     niches: nichesOf(
-      [...byRole.name, ...byRole.purpose, ...byRole.category],
+      [
+        ...byRole.name,
+        ...byRole.purpose,
+        ...byRole.category,
+        ...byRole.attribute,
+      ],
       heads.slice(0, 1),
     ),
     places: packLabels(placesOf(product).flatMap(placeLabels)),

@@ -64,7 +64,7 @@ export class SearchIndex {
   titleTerms = new IntegerList();
   values = new IntegerList();
   deals = new Map();
-  #memory = new LRUCache({ max: 5000 });
+  #memory = new LRUCache({ max: 20_000 });
 
   constructor() {
     Object.entries(COLUMNS).forEach(([name, Column]) =>
@@ -230,8 +230,10 @@ export class SearchIndex {
       }
       return false;
     };
-    return intersection(terms.at(-1).read(this), terms[0].read(this)).filter(
-      entry => isInTitle(docOf(entry)),
+    const [first, last] = [terms[0].read(this), terms.at(-1).read(this)];
+    const found = intersection(last, first).filter(entry =>
+      isInTitle(docOf(entry)),
     );
+    return union([found, intersection(first, found)]);
   }
 }

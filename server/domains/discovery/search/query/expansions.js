@@ -1,14 +1,19 @@
 import { union } from '../indexing/postings.js';
 import { halvesOf, relatedForms, stem } from '../text/inflections.js';
 import { lineageOf, typeNamed } from '../text/productTypes.js';
-import { isIndianEnglish, otherNamesOf, translationsOf } from '../text/synonyms.js';
+import {
+  isIndianEnglish,
+  otherNamesOf,
+  translationsOf,
+} from '../text/synonyms.js';
 import { asUnit } from '../text/units.js';
 import { findPhrases, isEnglish, isNumber } from '../text/words.js';
 
 const distinct = items => [...new Set(items)];
 
 /** People say `pampers` for any diapers, but in a shop that has Pampers they mean those. */
-const isStockedBrand = (index, phrase) => isIndianEnglish(phrase) && index.facetValues.brandPhrases.has(phrase);
+const isStockedBrand = (index, phrase) =>
+  isIndianEnglish(phrase) && index.facetValues.brandPhrases.has(phrase);
 
 /** The phrase and its translations. `atta` is a type of its own, and so is not widened to all flour. */
 function meaningsOf(index, phrase, staffSynonyms) {
@@ -17,7 +22,10 @@ function meaningsOf(index, phrase, staffSynonyms) {
   return [
     ...(staffSynonyms.get(phrase) ?? []),
     phrase,
-    ...translationsOf(phrase).filter(name => !wider.includes(typeNamed(name)) && !isStockedBrand(index, phrase)),
+    ...translationsOf(phrase).filter(
+      name =>
+        !wider.includes(typeNamed(name)) && !isStockedBrand(index, phrase),
+    ),
   ];
 }
 
@@ -66,9 +74,13 @@ function compoundsIn(index, words, staffSynonyms) {
 
 /** What a word means, given the compounds `around` it. */
 function readingOf(index, word, around, staffSynonyms) {
-  const unit = around.find(({ found, isJoined }) => !isJoined || typeNamed(found[0]));
+  const unit = around.find(
+    ({ found, isJoined }) => !isJoined || typeNamed(found[0]),
+  );
   const own = word.guess?.meanings ?? [word.term];
-  const meanings = unit ? own : own.flatMap(phrase => meaningsOf(index, phrase, staffSynonyms));
+  const meanings = unit
+    ? own
+    : own.flatMap(phrase => meaningsOf(index, phrase, staffSynonyms));
   const expansions = distinct([
     ...withOtherNames(index, [
       ...meanings,
@@ -83,7 +95,10 @@ function readingOf(index, word, around, staffSynonyms) {
     expansions,
     postings: union(expansions.map(phrase => index.postingsOf(phrase))),
     isListed: Boolean(unit) || meanings.length > own.length,
-    isTranslated: senses.length > 1 && !typeNamed(senses[0]) && (Boolean(unit) || !isEnglish(word.term)),
+    isTranslated:
+      senses.length > 1 &&
+      !typeNamed(senses[0]) &&
+      (Boolean(unit) || !isEnglish(word.term)),
     english: inEnglish(senses),
     unit,
   };
@@ -96,10 +111,17 @@ function readingOf(index, word, around, staffSynonyms) {
 export function expand(index, words, staffSynonyms) {
   const compounds = compoundsIn(index, words, staffSynonyms);
   return words.map((word, at) => {
-    const around = compounds.filter(({ start, end }) => start <= at && at < end);
+    const around = compounds.filter(
+      ({ start, end }) => start <= at && at < end,
+    );
     const read = () => readingOf(index, word, around, staffSynonyms);
-    const isAlone = around.length === 0 && !word.guess && !word.negation && !staffSynonyms.has(word.term);
-    const { expansions, postings, isListed, isTranslated, english, unit } = isAlone ? index.remember(word.word, read) : read();
+    const isAlone =
+      around.length === 0 &&
+      !word.guess &&
+      !word.negation &&
+      !staffSynonyms.has(word.term);
+    const { expansions, postings, isListed, isTranslated, english, unit } =
+      isAlone ? index.remember(word.word, read) : read();
     const endsUnit = unit?.end === at + 1;
     return {
       word: word.word,

@@ -26,7 +26,11 @@ function readWords(text) {
   const negated = negatedIn(text).filter(term =>
     words.some(word => word.term === term),
   );
-  const negation = /without|bina|बिना/.test(text) ? 'implied' : 'stated';
+  const namesMore = words.some(
+    ({ term }) => !negated.includes(term) && !NEGATORS.has(term),
+  );
+  const negation =
+    namesMore && /without|bina|बिना/.test(text) ? 'implied' : 'stated';
   const afterName = termsOf(partsOf(text).slice(1).join(''));
   return words
     .filter(({ term }) => negated.length === 0 || !NEGATORS.has(term))
@@ -101,7 +105,10 @@ function headNounOf(index, words) {
       })),
     );
   const { at, type } = headOf(named.map(({ term }) => term));
-  return { head: named[at]?.word, namesType: Boolean(type) && !COLOURS.has(type.term) };
+  return {
+    head: named[at]?.word,
+    namesType: Boolean(type) && !COLOURS.has(type.term),
+  };
 }
 
 /** A phrase as the catalogue writes it. */

@@ -20,7 +20,9 @@ export function score(candidates, clauses) {
   let count = candidates.length;
   const { buffer, byteOffset } = Buffer.allocUnsafe(8 * count);
   const docs = new Int32Array(buffer, byteOffset, count);
-  const scores = new Float32Array(buffer, byteOffset + 4 * count, count).fill(0);
+  const scores = new Float32Array(buffer, byteOffset + 4 * count, count).fill(
+    0,
+  );
   for (let at = 0; at < count; at++) {
     docs[at] = docOf(candidates[at]);
   }
@@ -48,7 +50,11 @@ const trustIn = ({ parts, guess }) => (parts ? 1.3 : guess ? 0.7 : 1);
 /** Each word's share of the query's meaning, by BM25's inverse document frequency. */
 export function sharesOf(index, words, lists) {
   const all = index.size - index.removals;
-  const weights = lists.map(({ length }, at) => trustIn(words[at]) * (LEAST_WEIGHT + Math.log(1 + (all - length + 0.5) / (length + 0.5))));
+  const weights = lists.map(
+    ({ length }, at) =>
+      trustIn(words[at]) *
+      (LEAST_WEIGHT + Math.log(1 + (all - length + 0.5) / (length + 0.5))),
+  );
   const total = sumOf(weights, weight => weight);
   return weights.map(weight => weight / total);
 }
@@ -63,9 +69,11 @@ export function pointsForWord(word, share, query, role, scale = 1) {
     word.isAfterName && (role === 'purpose' || role === 'detail')
       ? 'name'
       : role;
-  const headShare = word === query.head ? (word.compound ? HEAD_SHARE.ofCompound : 1) : 0;
+  const headShare =
+    word === query.head ? (word.compound ? HEAD_SHARE.ofCompound : 1) : 0;
   return (
-    share * POINTS.role[asAsked] + scale * headShare * (POINTS.headRole[role] ?? 0)
+    share * POINTS.role[asAsked] +
+    scale * headShare * (POINTS.headRole[role] ?? 0)
   );
 }
 
@@ -89,9 +97,11 @@ export function sideClauses(index, { words, head }, scale = 1) {
     return absences;
   }
   const postings = union(head.compound.map(phrase => index.postingsOf(phrase)));
-  return [...absences, clause(postings, role => scale * (POINTS.headRole[role] ?? 0), 0)];
+  return [
+    ...absences,
+    clause(postings, role => scale * (POINTS.headRole[role] ?? 0), 0),
+  ];
 }
 
 export const soughtWords = ({ words }) =>
   words.filter(({ negation }) => negation !== 'implied');
-

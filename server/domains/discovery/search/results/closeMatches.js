@@ -3,7 +3,15 @@ import { union } from '../indexing/postings.js';
 import { guessesFor } from '../query/guesses.js';
 import { halvesOf, relatedForms } from '../text/inflections.js';
 import { isNumber } from '../text/words.js';
-import { clause, NEVER_THE_THING, pointsForWord, score, sharesOf, sideClauses, soughtWords } from './clauses.js';
+import {
+  clause,
+  NEVER_THE_THING,
+  pointsForWord,
+  score,
+  sharesOf,
+  sideClauses,
+  soughtWords,
+} from './clauses.js';
 import { HEAD_SHARE, POINTS } from './weights.js';
 
 /** A word's other `forms` with the commoner words that it may be a slip for, and its `parts`: its halves, or a quantity's number. */
@@ -16,28 +24,39 @@ function looseFormsOf(index, word) {
       : {
           forms: [
             ...relatedForms(word.term),
-            ...(products > 30 ? [] : guessesFor(index, word, true)).flatMap(guess => (guess.products > products * 10 ? guess.meanings : [])),
+            ...(products > 30 ? [] : guessesFor(index, word, true)).flatMap(
+              guess => (guess.products > products * 10 ? guess.meanings : []),
+            ),
           ].filter(isKnown),
-          parts: halvesOf(word.word, 3).filter(halves => halves[0].length > 3 && halves.every(isKnown)).flat(),
+          parts: halvesOf(word.word, 3)
+            .filter(halves => halves[0].length > 3 && halves.every(isKnown))
+            .flat(),
         },
   );
 }
 
 export const hasOnlyLooseForms = (index, word) =>
-  word.postings.length === 0 && Object.values(looseFormsOf(index, word)).flat().length > 0;
+  word.postings.length === 0 &&
+  Object.values(looseFormsOf(index, word)).flat().length > 0;
 
 /** The products that have at least `leastShare` of the query's meaning, counting loose forms of its words. */
 export function matchSomeWords(index, query, { leastShare, exact }) {
-  const widened = (postings, terms = []) => union([postings, ...terms.map(term => index.postingsOf(term))]);
+  const widened = (postings, terms = []) =>
+    union([postings, ...terms.map(term => index.postingsOf(term))]);
   const words = soughtWords(query)
     .map(word => {
-      const { forms, parts } = exact || word.negation ? {} : looseFormsOf(index, word);
+      const { forms, parts } =
+        exact || word.negation ? {} : looseFormsOf(index, word);
       const loose = widened(word.postings, forms);
       return { word, loose, partial: widened(loose, parts) };
     })
     .filter(({ partial }) => partial.length > 0)
     .sort((a, b) => b.loose.length - a.loose.length);
-  const shares = sharesOf(index, words.map(({ word }) => word), words.map(({ loose }) => loose));
+  const shares = sharesOf(
+    index,
+    words.map(({ word }) => word),
+    words.map(({ loose }) => loose),
+  );
   const clauses = words.flatMap(({ word, loose, partial }, at) => {
     const tiers = [
       [partial, POINTS.hasPartOfWord],
@@ -45,13 +64,39 @@ export function matchSomeWords(index, query, { leastShare, exact }) {
       [word.postings, POINTS.hasWord - POINTS.hasLooseForm],
     ];
     return [...new Set(tiers.map(([postings]) => postings))].map(postings => {
-      const points = shares[at] * sumOf(tiers, ([list, gain]) => (list === postings ? gain : 0));
-      const byRole = role => (postings === partial ? pointsForWord(word, shares[at], query, role, HEAD_SHARE.inCloseMatch) : 0);
-      return clause(postings, role => points * (NEVER_THE_THING.includes(role) ? 0.5 : 1) + byRole(role), 0);
+      const points =
+        shares[at] *
+        sumOf(tiers, ([list, gain]) => (list === postings ? gain : 0));
+      const byRole = role =>
+        postings === partial
+          ? pointsForWord(
+              word,
+              shares[at],
+              query,
+              role,
+              HEAD_SHARE.inCloseMatch,
+            )
+          : 0;
+      return clause(
+        postings,
+        role =>
+          points * (NEVER_THE_THING.includes(role) ? 0.5 : 1) + byRole(role),
+        0,
+      );
     });
   });
   // A product with only the commonest words cannot reach the share, so they bring no candidates.
   let share = 0;
-  const telling = words.filter((_, at) => (share += shares[at]) >= leastShare);
-  return score(union(telling.map(({ loose, partial }) => (loose.length > 0 ? loose : partial))), [...clauses, ...sideClauses(index, query, HEAD_SHARE.inCloseMatch)]);
+  const rarest = words.filter((_, at) => (share += shares[at]) >= leastShare);
+  // What is close to mustard oil is another oil, not a mustard shirt.
+  const heads = words.filter(
+    ({ word }) => word === query.head && word.compound && words.length === 2,
+  );
+  const telling = heads.length > 0 ? heads : rarest;
+  return score(
+    union(
+      telling.map(({ loose, partial }) => (loose.length > 0 ? loose : partial)),
+    ),
+    [...clauses, ...sideClauses(index, query, HEAD_SHARE.inCloseMatch)],
+  );
 }

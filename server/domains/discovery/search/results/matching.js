@@ -1,13 +1,26 @@
 import { ROLE, roleOf, ROLES, seek } from '../indexing/postings.js';
 import { typeNamed } from '../text/productTypes.js';
-import { clause, NEVER_THE_THING, NO_MATCH, pointsForWord, score, sharesOf, sideClauses, soughtWords } from './clauses.js';
+import {
+  clause,
+  NEVER_THE_THING,
+  NO_MATCH,
+  pointsForWord,
+  score,
+  sharesOf,
+  sideClauses,
+  soughtWords,
+} from './clauses.js';
 
 /** Step 2: the products that have every word that any product has. */
 export function matchEveryWord(index, query) {
   const words = soughtWords(query)
     .filter(({ postings }) => postings.length > 0)
     .sort((a, b) => a.postings.length - b.postings.length);
-  const shares = sharesOf(index, words, words.map(({ postings }) => postings));
+  const shares = sharesOf(
+    index,
+    words,
+    words.map(({ postings }) => postings),
+  );
   const clauses = words.map((word, at) => {
     const isThing = word === query.head && query.namesType;
     const isRefused = role =>
@@ -29,7 +42,15 @@ export function matchEveryWord(index, query) {
 }
 
 const IS_THE_THING = ROLES.map(role =>
-  ['type', 'widerType', 'headNoun', 'possibleType', 'brand', 'attribute', 'category'].includes(role),
+  [
+    'type',
+    'widerType',
+    'headNoun',
+    'possibleType',
+    'brand',
+    'attribute',
+    'category',
+  ].includes(role),
 );
 
 function namesAny({ postings }, docs, isEnough) {
@@ -47,4 +68,7 @@ function namesAny({ postings }, docs, isEnough) {
 export const hasTheThing = (query, { docs }) =>
   !query.namesType ||
   namesAny(query.head, docs, role => IS_THE_THING[role]) ||
-  soughtWords(query).some(word => !word.isAfterName && namesAny(word, docs, role => role === ROLE.type));
+  soughtWords(query).some(
+    word =>
+      !word.isAfterName && namesAny(word, docs, role => role === ROLE.type),
+  );

@@ -1,6 +1,10 @@
 import DataLoader from 'dataloader';
 import { sql } from '../../../../platform/database/index.js';
-import { joinDeal, productColumns, productFields } from '../../../catalogue/index.js';
+import {
+  joinDeal,
+  productColumns,
+  productFields,
+} from '../../../catalogue/index.js';
 import { hasChangedAfter } from '../indexing/catalogueReads.js';
 
 // A document's card has one place, so it takes that of any other whose number leaves the same remainder.
@@ -9,15 +13,24 @@ const CARDS_KEPT = 2 ** 15;
 // Two batches are then under way at once, so the database works while this process does.
 const PAGES_IN_A_BATCH = 8;
 
-const COLUMNS = Object.keys(productFields).map(field => [field, field.replace(/[A-Z]/g, '_$&').toLowerCase()]);
+const COLUMNS = Object.keys(productFields).map(field => [
+  field,
+  field.replace(/[A-Z]/g, '_$&').toLowerCase(),
+]);
 
 /** A Product as JSON, without its closing brace. */
-const openJsonOf = row => JSON.stringify(Object.fromEntries(COLUMNS.map(([field, column]) => [field, row[column]]))).slice(0, -1);
+const openJsonOf = row =>
+  JSON.stringify(
+    Object.fromEntries(COLUMNS.map(([field, column]) => [field, row[column]])),
+  ).slice(0, -1);
 
 /** For each page `[isMember, spentDeals, changed]`, where `changed` are the products that are not as their cards say. */
 function readDifferences(ctx, snapshot, pages) {
   const now = ctx.clock.now();
-  const asked = pages.map(({ userId = '', cards }) => `${userId};{${cards.map(card => card.id)}};{${cards.map(card => card.hash)}}`);
+  const asked = pages.map(
+    ({ userId = '', cards }) =>
+      `${userId};{${cards.map(card => card.id)}};{${cards.map(card => card.hash)}}`,
+  );
   return ctx.db.one`
     select ${hasChangedAfter(snapshot)} as is_behind, json_agg(json_build_array(
       (select is_member_at(member_until, ${now}) from user_profiles where id = page.user_id),
@@ -44,7 +57,12 @@ export function createPageReader(ctx, follower) {
 
   function cardOf(index, kept, doc) {
     if (kept[doc % CARDS_KEPT]?.doc !== doc) {
-      kept[doc % CARDS_KEPT] = { doc, id: index.ids.hexAt(doc), hash: '0', json: '' };
+      kept[doc % CARDS_KEPT] = {
+        doc,
+        id: index.ids.hexAt(doc),
+        hash: '0',
+        json: '',
+      };
     }
     return kept[doc % CARDS_KEPT];
   }
@@ -52,7 +70,12 @@ export function createPageReader(ctx, follower) {
   function withChanges({ kept, cards }, changed) {
     for (const [place, hash, row] of changed ?? []) {
       const old = cards[place - 1];
-      cards[place - 1] = { doc: old.doc, id: old.id, hash, json: row.status === 'active' ? openJsonOf(row) : '' };
+      cards[place - 1] = {
+        doc: old.doc,
+        id: old.id,
+        hash,
+        json: row.status === 'active' ? openJsonOf(row) : '',
+      };
       if (kept[old.doc % CARDS_KEPT] === old) {
         kept[old.doc % CARDS_KEPT] = cards[place - 1];
       }
@@ -61,7 +84,11 @@ export function createPageReader(ctx, follower) {
   }
 
   async function readPages(pages) {
-    const { isBehind, answers } = await readDifferences(ctx, follower.position.snapshot, pages);
+    const { isBehind, answers } = await readDifferences(
+      ctx,
+      follower.position.snapshot,
+      pages,
+    );
     return answers.map(([isMember, spentDeals, changed], at) => ({
       isBehind,
       shopper: { isMember, spentDeals },
@@ -69,7 +96,11 @@ export function createPageReader(ctx, follower) {
     }));
   }
 
-  const loader = new DataLoader(readPages, { cache: false, maxBatchSize: PAGES_IN_A_BATCH, batchScheduleFn: setImmediate });
+  const loader = new DataLoader(readPages, {
+    cache: false,
+    maxBatchSize: PAGES_IN_A_BATCH,
+    batchScheduleFn: setImmediate,
+  });
 
   return async (index, docs, userId) => {
     if (!keptByIndex.has(index)) {
@@ -77,8 +108,17 @@ export function createPageReader(ctx, follower) {
     }
     const kept = keptByIndex.get(index);
     const variantCounts = docs.map(doc => index.variantCountOf(doc));
-    const { cards, isBehind, shopper } = await loader.load({ userId, kept, cards: docs.map(doc => cardOf(index, kept, doc)) });
-    const items = cards.map(({ json }, at) => json && `${json},"variantCount":${variantCounts[at]}}`).filter(Boolean);
+    const { cards, isBehind, shopper } = await loader.load({
+      userId,
+      kept,
+      cards: docs.map(doc => cardOf(index, kept, doc)),
+    });
+    const items = cards
+      .map(
+        ({ json }, at) =>
+          json && `${json},"variantCount":${variantCounts[at]}}`,
+      )
+      .filter(Boolean);
     return { items, isBehind, shopper };
   };
 }

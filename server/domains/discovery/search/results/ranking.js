@@ -6,7 +6,7 @@ import { firstOf, sliceOf } from './ordering.js';
 import { POINTS } from './weights.js';
 
 /** A whole number of pages, so that none is part ranked and part not. */
-export const SHORTLIST = 200;
+const SHORTLIST = 100;
 
 // So that a category of one product is no proof.
 const DOUBT_IN_PRODUCTS = 2;
@@ -57,17 +57,31 @@ const AS_NUMBER = 1 << 21;
 
 /** A bare number also stands for itself with any unit, so that `4 x 6` is beside "4 ft x 6 ft". */
 const termsFor = ({ term, parts, expansions }) =>
-  parts ? [term] : [...expansions.join(' ').split(' '), ...(isNumber(term) ? withEachUnit(term) : [])];
+  parts
+    ? [term]
+    : [
+        ...expansions.join(' ').split(' '),
+        ...(isNumber(term) ? withEachUnit(term) : []),
+      ];
 
 function markTerms({ vocabulary }, words) {
   wordsByTerm = withRoom(wordsByTerm, vocabulary.byId.length);
   const marked = [];
   words.forEach((word, at) => {
-    const isAsTyped = text => (word.isTranslated ? word.english.split(' ').includes(text) : text === word.term);
+    const isAsTyped = text =>
+      word.isTranslated
+        ? word.english.split(' ').includes(text)
+        : text === word.term;
     for (const text of termsFor(word)) {
       const id = vocabulary.get(text)?.id;
-      if (id !== undefined && (text === word.term || !words.some(({ term }) => term === text))) {
-        wordsByTerm[id] |= (1 << at) | (isAsTyped(text) ? AS_TYPED : 0) | (isNumber(text) ? AS_TYPED | AS_NUMBER : 0);
+      if (
+        id !== undefined &&
+        (text === word.term || !words.some(({ term }) => term === text))
+      ) {
+        wordsByTerm[id] |=
+          (1 << at) |
+          (isAsTyped(text) ? AS_TYPED : 0) |
+          (isNumber(text) ? AS_TYPED | AS_NUMBER : 0);
         marked.push(id);
       }
     }
@@ -88,7 +102,8 @@ function titlePoints({ titleTerms, titleStart }, doc, wordCount) {
   }
   return (
     (POINTS.asTyped * sizeOf(asTyped)) / wordCount +
-    POINTS.eachPairSideBySide * sizeOf(pairs) + POINTS.eachPairReversed * sizeOf(reversedPairs & ~pairs)
+    POINTS.eachPairSideBySide * sizeOf(pairs) +
+    POINTS.eachPairReversed * sizeOf(reversedPairs & ~pairs)
   );
 }
 
@@ -126,16 +141,16 @@ function lowerRepeatedTitles({ titleHash, sortKey, ids }, docs) {
 function rerank(index, shortlist, query) {
   const marked = markTerms(index, query.words);
   const pointsByCategory = new Map();
-  for (const doc of shortlist) {
+  for (let at = 0; at < shortlist.length; at++) {
+    const doc = shortlist[at];
     const leaf = index.leafCategory[doc];
-    if (!pointsByCategory.has(leaf)) {
-      pointsByCategory.set(leaf, categoryPoints(index, leaf, query));
-    }
+    const forCategory =
+      pointsByCategory.get(leaf) ??
+      pointsByCategory.set(leaf, categoryPoints(index, leaf, query)).get(leaf);
     index.sortKey[doc] +=
-      titlePoints(index, doc, query.words.length) + pointsByCategory.get(leaf);
+      titlePoints(index, doc, query.words.length) + forCategory;
   }
   marked.forEach(id => (wordsByTerm[id] = 0));
-  lowerRepeatedTitles(index, shortlist);
 }
 
 /** Step 3: a page by relevance. The best matches get a closer look, and the rest follow as they are. */
@@ -144,6 +159,9 @@ export function rankedSlice(index, docs, query, start, end) {
     return sliceOf(index, docs, start, end);
   }
   const shortlist = firstOf(index, docs, SHORTLIST);
-  rerank(index, shortlist, query);
+  if (query.words.length > 0) {
+    rerank(index, shortlist, query);
+  }
+  lowerRepeatedTitles(index, shortlist);
   return sliceOf(index, shortlist, start, end);
 }

@@ -18,7 +18,10 @@ export const POINTS = {
   },
   // For the query's head noun alone.
   headRole: {
-    type: 2600, widerType: 2400, headNoun: 2200, possibleType: 1600,
+    type: 2600,
+    widerType: 2400,
+    headNoun: 2200,
+    possibleType: 1600,
     brand: 1000,
     name: 700,
     attribute: 800,

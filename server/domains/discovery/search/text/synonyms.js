@@ -16,7 +16,9 @@ const lists = lazily(() => {
       const [english, others] = line.split('=').map(phrasesIn);
       const words = others.filter(word => isInTitles || !isEnglish(word));
       words.forEach(word => addTo(toEnglish, word, english));
-      words.forEach(word => file.includes('english') && indianEnglish.add(word));
+      words.forEach(
+        word => file.includes('english') && indianEnglish.add(word),
+      );
       const inTitles = words.filter(
         word =>
           isIndic(word) || (isInTitles && !isEnglish(word) && !typeNamed(word)),

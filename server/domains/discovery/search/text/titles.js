@@ -1,12 +1,7 @@
 import { negatedIn } from './negation.js';
 import { lineageOf, typeBySpecification, typeNamed } from './productTypes.js';
 import { isUnit } from './units.js';
-import {
-  findPhrases,
-  isNumber,
-  readPhrases,
-  termsOf,
-} from './words.js';
+import { findPhrases, isNumber, readPhrases, termsOf } from './words.js';
 
 export const COLOURS = readPhrases('colours.txt');
 const QUALIFIERS = new Set([...readPhrases('qualifiers.txt'), ...COLOURS]);
@@ -25,9 +20,12 @@ const mayBeNoun = term =>
   !QUALIFIERS.has(term) &&
   !/...(ed|able)$/.test(term);
 
-const isFlavour = type => lineageOf(type).some(kind => FLAVOURS.includes(kind));
+const isFlavour = type =>
+  lineageOf(type)
+    .slice(1)
+    .some(kind => FLAVOURS.includes(kind));
 
-/** The last type named, unless it only widens or flavours the one before: "cashew nuts", "face wash lemon". */
+/** The last type named, unless it only widens or flavours the one before: "cashew nuts", "face wash lemon". A toy phone is a toy. */
 function lastTypeIn(terms) {
   const named = findPhrases(terms, typeNamed);
   const uncoloured = named.filter(({ found }) => !COLOURS.has(found.term));
@@ -36,7 +34,8 @@ function lastTypeIn(terms) {
   return (uncoloured.length > 0 || mayBeColour ? uncoloured : named).reduce(
     (earlier, later) =>
       earlier &&
-      (lineageOf(earlier.found).includes(later.found) ||
+      (earlier.found.term === 'toy' ||
+        lineageOf(earlier.found).includes(later.found) ||
         (isFlavour(later.found) && !isFlavour(earlier.found)))
         ? { ...earlier, reach: later.end }
         : { ...later, reach: later.end },
@@ -102,7 +101,8 @@ export function readTitle(title, brand = []) {
   if (possible && first.includes('/')) {
     // "Salt/Uppu" only gives the thing a second name.
     const before = headOf(withoutBrand(statedIn(first.split('/')[0]), brand));
-    ({ at, type, possible } = before.type === possible ? before : { at, possible });
+    ({ at, type, possible } =
+      before.type === possible ? before : { at, possible });
   }
   // "Mach3 - Shaving razor" and "Pack of 2 bras" say what they are only further on.
   for (const part of later.slice(0, 2)) {

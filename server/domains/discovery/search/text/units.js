@@ -44,7 +44,8 @@ export const isUnit = term => UNITS.has(term);
 
 const USUAL_UNITS = [...new Set(UNITS.values())];
 
-export const withEachUnit = number => USUAL_UNITS.map(unit => `${number} ${unit}`);
+export const withEachUnit = number =>
+  USUAL_UNITS.map(unit => `${number} ${unit}`);
 
 /** The index has `500 gms` as `500 gram`, where `gms` alone must still find it. */
 export const asUnit = term =>

@@ -13,6 +13,7 @@ import { shopperClient } from '../../../harness/shopper.js';
 import { latestCode } from '../../../harness/signIn.js';
 import { staffClient } from '../../../harness/staff.js';
 import { addSeconds, DAY_S, HOUR_S } from '../../../rules/time.js';
+import { moveCategory } from '../../../server/domains/catalogue/index.js';
 import { checkBooks } from '../../../server/domains/money/index.js';
 import { potliForTests } from '../../support/suite.js';
 
@@ -168,6 +169,22 @@ test('after ten wrong codes even a right one is put off for an hour', async () =
   await assert.rejects(ways[0](code), { status: 429 });
   await potli.advance(HOUR_S);
   assert.equal((await ways[0](code)).couponP, 10_000);
+});
+
+test('a coupon follows its category to a new name', async () => {
+  const { ctx } = potli;
+  const kites = await addProducts(potli, [{ category: 'Toys' }]);
+  const { code } = await addCoupon({ categories: ['Toys'] });
+  const { id } = await ctx.db
+    .one`select id from categories where name = 'Toys'`;
+  await ctx.db.transaction(() =>
+    moveCategory(ctx, id, { category: 'Play', subcategory: '' }),
+  );
+  const cart = await fillCart(await potli.shopper(), kites, code);
+  assert.deepEqual(
+    [cart.lines[0].product.category, cart.couponP],
+    ['Play', 10_000],
+  );
 });
 
 test('staff are told what is wrong with a coupon', async () => {

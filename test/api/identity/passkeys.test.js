@@ -42,7 +42,10 @@ for (const [platform, origin] of Object.entries({
     assert.equal(listed.name, 'Pixel 9');
     assert.ok(listed.lastUsedAt);
     await potli.advance(0);
-    assert.equal((await shopper.get('/notices')).items[0].code, 'passkeyAdded');
+    assert.deepEqual(
+      (await shopper.get('/notices')).items.map(({ code }) => code),
+      ['newSignIn', 'passkeyAdded'],
+    );
   });
 }
 

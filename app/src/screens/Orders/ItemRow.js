@@ -31,7 +31,7 @@ export function ItemRow({ line, note, cancelledAs }) {
         style={cancelledAs && styles.faded}
       />
       <View style={styles.words}>
-        <Text variant="label" color={ink} numberOfLines={2}>
+        <Text variant="label" color={ink} numberOfLines={3}>
           {line.title}
         </Text>
         {[facts, note].filter(Boolean).map(words => (

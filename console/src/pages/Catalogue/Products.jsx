@@ -14,6 +14,7 @@ import { moneyColumn, PagedTable, TwoLines } from '../../components/Table.jsx';
 import { describePlace, formatGstRate } from '../../utils/productWords.js';
 import { productColumn, stockColumn } from './columns.jsx';
 import { EditMany } from './EditMany.jsx';
+import { UnratedProducts } from './UnratedProducts.jsx';
 
 const TABS = [
   { title: 'All' },
@@ -116,6 +117,7 @@ export function Products() {
       back={category && { href: '/categories', label: 'the categories' }}
       actions={actions}
     >
+      <UnratedProducts />
       {saving.error && (
         <Notice tone="negative">
           The export failed. {saving.error.message}

@@ -42,7 +42,8 @@ export const remote = {
   isReady: () => navigationRef.isReady(),
   isIdle: () => queryClient.isFetching() + queryClient.isMutating() === 0,
   isOnline: () => onlineManager.isOnline(),
-  route: () => navigationRef.getCurrentRoute(),
+  route: () =>
+    navigationRef.isReady() ? navigationRef.getCurrentRoute() : undefined,
   screens: () =>
     [signInRoutes, nameRoutes, offerRoutes, tabRoutes, stackRoutes]
       .flat()

@@ -38,7 +38,7 @@ test('every address of the console comes under a strict content security policy'
 
 test('a page that cannot be drawn says so, and the menu still works', async () => {
   const desk = await open('/tickets');
-  await desk.page.route(/\/staff\/orders(\?|$)/, route =>
+  await desk.page.route('**/staff/orders/queue*', route =>
     route.fulfill({ json: { items: [null] } }),
   );
   const follow = name =>

@@ -2,6 +2,7 @@ import assert from 'node:assert/strict';
 import {
   existsSync,
   mkdtempSync,
+  readdirSync,
   readFileSync,
   rmSync,
   statSync,
@@ -17,6 +18,10 @@ import {
   reactNative,
   ROOT,
 } from '../../harness/phoneBundle.js';
+import { potliForTests } from '../support/suite.js';
+import { journeyInHermes } from './support/hermesJourney.js';
+
+const potli = await potliForTests();
 
 const MODULE = /^__d\(function ([^]*?)\},(\d+),\[([\d,nul]*)\]\);$/gm;
 const IMPORT_AT_LOAD =
@@ -83,6 +88,12 @@ describe('the release bundle', { concurrency: true }, () => {
       });
 
       test(
+        'starts in Hermes, signs in to the real server and opens the link that waited',
+        { skip: !hasHermesCompiler && 'No Hermes for this processor' },
+        () => journeyInHermes(potli, path),
+      );
+
+      test(
         'compiles to Hermes bytecode',
         { skip: !hasHermesCompiler && 'No Hermes compiler for this processor' },
         async () => {
@@ -130,4 +141,24 @@ test('every native library links on both platforms', async () => {
     dependencies[name]?.platforms.android && dependencies[name].platforms.ios;
   assert.ok(native.includes('react-native-keychain'));
   assert.deepEqual(native.filter(isLinked), native);
+});
+
+test('codegen reads every library’s spec, for both platforms', async () => {
+  const folder = join(scratch, 'codegen');
+  await reactNative(['codegen', '--platform=all', `--outputPath=${folder}`]);
+  const generated = readdirSync(folder, { recursive: true });
+
+  const manifestOf = path =>
+    JSON.parse(readFileSync(join(ROOT, path, 'package.json')));
+  const specs = Object.keys(manifestOf('app').dependencies)
+    .filter(name => name !== 'react-native')
+    .flatMap(
+      name => manifestOf(`node_modules/${name}`).codegenConfig?.name ?? [],
+    );
+  assert.ok(specs.includes('ReactNativeBiometricsSpec'));
+  for (const platform of ['android', 'ios']) {
+    const isGenerated = spec =>
+      generated.some(file => file.includes(platform) && file.includes(spec));
+    assert.deepEqual(specs.filter(isGenerated), specs, platform);
+  }
 });

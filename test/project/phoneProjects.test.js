@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { existsSync, readdirSync, readFileSync } from 'node:fs';
 import { test } from 'node:test';
+import { UPI_APPS } from '../../rules/upiApps.js';
 
 const APP = new URL('../../app/', import.meta.url);
 const read = path => readFileSync(new URL(path, APP), 'utf8');
@@ -70,12 +71,53 @@ test('iOS gives each reason for a permission in both languages', () => {
   );
   assert.deepEqual(
     without(
-      ['NSCameraUsageDescription', 'NSContactsUsageDescription'],
+      [
+        'NSCameraUsageDescription',
+        'NSContactsUsageDescription',
+        'NSFaceIDUsageDescription',
+        'NSMicrophoneUsageDescription',
+      ],
       english,
     ),
     [],
   );
   assert.deepEqual(hindi.sort(), english.sort());
+});
+
+test('both projects may see each UPI app that a shopper can pay from', () => {
+  const apps = Object.values(UPI_APPS);
+  assert.deepEqual(
+    captures(
+      read(`${MAIN}AndroidManifest.xml`),
+      /<package android:name="(.*)"/g,
+    ),
+    apps.map(({ androidPackage }) => androidPackage),
+  );
+  const [schemes] = captures(
+    infoPlist,
+    /QueriesSchemes<\/key>([^]*?)<\/array>/g,
+  );
+  assert.deepEqual(
+    captures(schemes, /<string>(\w+)/g),
+    apps.map(({ iosLink }) => iosLink.split(':')[0]),
+  );
+});
+
+test('Android keeps a link that restarts it, and takes UPI links where it can give a result', () => {
+  assert.match(
+    read(`${MAIN}java/com/potli/app/MainActivity.kt`),
+    /fun onNewIntent.*\s+setIntent\(intent\)/,
+  );
+  const takers = captures(
+    read(`${MAIN}AndroidManifest.xml`),
+    /<activity([^]*?)<\/activity>/g,
+  ).filter(activity => activity.includes('scheme="upi"'));
+  assert.equal(takers.length, 1);
+  assert.doesNotMatch(takers[0], /launchMode/);
+});
+
+test('iOS may receive pushes', () => {
+  assert.match(read('ios/Potli/Potli.entitlements'), /<key>aps-environment</);
 });
 
 test('the Xcode project refers only to objects and files that exist', () => {

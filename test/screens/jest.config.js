@@ -33,5 +33,6 @@ const projectFor = platform => ({
 
 export default {
   projects: ['ios', 'android'].map(projectFor),
+  globalSetup: at('support/globalSetup.mjs'),
   testTimeout: 120_000,
 };

@@ -1,11 +1,11 @@
 export default {
-  async crashed({ open }) {
+  async crashed({ open, t }) {
     const app = await open({ route: 'Account', expected: [/TypeError/] });
     await app.page.route(/\/notices(\?|$)/, route =>
       route.fulfill({ json: { items: [null] } }),
     );
     await app.go('Notices');
-    await app.page.waitForEvent('console');
+    await app.see(t('common:crashed.title'));
   },
 
   async updateNeeded({ open }) {

@@ -103,7 +103,7 @@ export function createStage({ potli, browser, language, ...look }) {
           .then(app.settle),
         sleep(LONGEST_LOAD_MS, null, { ref: false }),
       ]);
-      const { name, params } = await app.route();
+      const { name, params } = (await app.route()) ?? opened;
       // The params that a scene gave are safer to use again than those that its taps led to.
       if (name === opened.name) {
         visits.set(name, { shopper, params: opened.params });

@@ -1,5 +1,6 @@
 import { AxiosError } from 'axios';
 import { http } from '../../../app/src/api/http';
+import { mismatchesOf } from './schemas';
 
 export const USER = {
   id: 'user-1',
@@ -13,6 +14,10 @@ export const USER = {
   createdAt: '2027-01-01T00:00:00.000Z',
 };
 
+// Kept for the test's end, since the app would take a throw for a failed request.
+const mismatches = [];
+afterEach(() => expect([...new Set(mismatches.splice(0))]).toEqual([]));
+
 class Reply {
   constructor(status, data) {
     Object.assign(this, { status, data });
@@ -25,6 +30,7 @@ export const refuse = (status, code, details) =>
 /**
  * Answers the app's requests from `routes`, such as `{'GET /orders/7': body}`. An answer may be
  * a function of `{body, params, headers}`. Gives the list of requests, which grows as they come.
+ * A reply that does not fit the server's schema fails the test.
  */
 export function serve(routes) {
   const answers = {
@@ -51,6 +57,7 @@ export function serve(routes) {
         reply,
       );
     }
+    mismatches.push(...mismatchesOf(method, url, reply));
     return { status: 200, data: reply, config };
   };
   return requests;

@@ -2,10 +2,11 @@ import assert from 'node:assert/strict';
 import { readdirSync, readFileSync } from 'node:fs';
 import { basename } from 'node:path';
 import { test } from 'node:test';
+import kotlin from '@ast-grep/lang-kotlin';
 import swift from '@ast-grep/lang-swift';
 import { parse, registerDynamicLanguage } from '@ast-grep/napi';
 
-registerDynamicLanguage({ swift });
+registerDynamicLanguage({ kotlin, swift });
 
 const IOS = new URL('../../app/ios/Potli/', import.meta.url);
 const read = path => readFileSync(new URL(path, IOS), 'utf8');
@@ -19,8 +20,8 @@ const nodesUnder = node =>
   node.children().flatMap(child => [child, ...nodesUnder(child)]);
 
 /** The parser marks what it cannot read, and fills a gap with an empty token. */
-const syntaxErrors = source =>
-  nodesUnder(parse('swift', source).root())
+const syntaxErrors = (source, language = 'swift') =>
+  nodesUnder(parse(language, source).root())
     .filter(node => node.kind() === 'ERROR' || node.text() === '')
     .map(node => `line ${node.range().start.line + 1}`);
 
@@ -29,6 +30,46 @@ test('every Swift file parses', () => {
   assert.notDeepEqual(syntaxErrors('class View { func wear() {}'), []);
   for (const path of sources.filter(name => name.endsWith('.swift'))) {
     assert.deepEqual([path, ...syntaxErrors(read(path))], [path]);
+  }
+});
+
+const KOTLIN = '../../android/app/src/main/java/com/potli/app/';
+const kotlinFiles = readdirSync(new URL(KOTLIN, IOS));
+
+test('every Kotlin file parses', () => {
+  assert.notDeepEqual(syntaxErrors('fun open( { val = }', 'kotlin'), []);
+  for (const file of kotlinFiles) {
+    assert.deepEqual(
+      [file, ...syntaxErrors(read(KOTLIN + file), 'kotlin')],
+      [file],
+    );
+  }
+});
+
+test('the app calls exactly the methods that its own Android modules have', () => {
+  const DEVICE = '../../src/device/';
+  const app = readdirSync(new URL(DEVICE, IOS))
+    .map(file => read(DEVICE + file))
+    .join('');
+  const registered = captures(
+    read(`${KOTLIN}PotliPackage.kt`),
+    /::(\w+)Module/g,
+  );
+  assert.deepEqual(
+    captures(kotlinFiles.join(), /(\w+)Module\.kt/g),
+    registered,
+  );
+  for (const name of registered) {
+    const source = read(`${KOTLIN}${name}Module.kt`);
+    assert.ok(source.includes(`NAME = "${name}"`), name);
+    assert.deepEqual(
+      [
+        ...new Set(
+          captures(app, new RegExp(`\\b${name}\\??\\.(\\w+)\\(`, 'g')),
+        ),
+      ],
+      captures(source, /@ReactMethod\s+fun (\w+)/g),
+    );
   }
 });
 

@@ -35,7 +35,7 @@ export const POINTS = {
 
   eachDoublingOfLength: -700,
   unaskedAccessory: -2000,
-  unaskedNiche: -700,
+  unaskedNiche: -1200,
   onDeal: 300,
   hasCode: 100_000,
 

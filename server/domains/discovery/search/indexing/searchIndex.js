@@ -129,12 +129,14 @@ export class SearchIndex {
     this.niches[doc] = variant.niches;
     this.kind[doc] = variant.kind[0]?.id ?? -1;
     this.leafCategory[doc] = variant.places[0].id;
-    variant.terms.forEach((terms, role) =>
-      terms.forEach(term => term.push(posting(doc, role))),
-    );
+    for (let role = 0; role < ROLES.length; role++) {
+      for (const term of variant.terms[role]) {
+        term.push(posting(doc, role));
+      }
+    }
     this.everything.push(posting(doc, ROLE.category));
     variant.title.forEach(term => this.titleTerms.push(term.id));
-    for (const value of [...variant.places, ...variant.facts]) {
+    for (const value of variant.places.concat(variant.facts)) {
       value.products++;
       value.postings?.push(posting(doc, ROLE.category));
       this.values.push(value.id);

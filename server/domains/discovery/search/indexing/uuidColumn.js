@@ -2,6 +2,11 @@ import { withRoom } from './postings.js';
 
 const BYTES = 16;
 
+// By character code. Buffer's own parser takes several times as long for so few bytes.
+const HEX = Uint8Array.from({ length: 128 }, (_, code) =>
+  parseInt(String.fromCharCode(code), 16),
+);
+
 /** A UUID for each document, as bytes. A million strings would take five times the memory. */
 export class UuidColumn {
   bytes = Buffer.alloc(0);
@@ -12,7 +17,11 @@ export class UuidColumn {
         withRoom(new Uint8Array(this.bytes.buffer), (doc + 1) * BYTES).buffer,
       );
     }
-    this.bytes.write(uuid.replaceAll('-', ''), doc * BYTES, 'hex');
+    for (let byte = doc * BYTES, at = 0; at < uuid.length; byte++, at += 2) {
+      at += Number(uuid[at] === '-');
+      this.bytes[byte] =
+        HEX[uuid.charCodeAt(at)] * 16 + HEX[uuid.charCodeAt(at + 1)];
+    }
   }
 
   /** Without its dashes, which PostgreSQL does not need. */

@@ -8,68 +8,48 @@ export const BAND_TOPS_P = [
 export const MIN_RATINGS = [3, 4];
 export const MIN_DISCOUNTS = [10, 25, 50, 70];
 
-/** Counts groups of variants. A group's variants come one after the other, and it counts once. */
-class Tally {
-  counts = new Int32Array(16);
-  lastGroup = new Int32Array(16);
-  /** The keys that were counted. */
-  keys = [];
-
-  reset(size = 0) {
-    this.keys.forEach(key => (this.counts[key] = 0));
-    this.keys = [];
-    this.counts = withRoom(this.counts, size);
-    this.lastGroup = withRoom(this.lastGroup, size);
-  }
-
-  add(key, group) {
-    if (this.counts[key] === 0) {
-      this.keys.push(key);
-    } else if (this.lastGroup[key] === group) {
-      return;
-    }
-    this.lastGroup[key] = group;
-    this.counts[key]++;
-  }
-}
+// Every choice has a counter. Each facet's start here, and the catalogue's values follow, by id.
+const [IN_STOCK, PRIME_ELIGIBLE, RATINGS] = [0, 1, 2];
+const DISCOUNTS = RATINGS + MIN_RATINGS.length;
+const PRICES = DISCOUNTS + MIN_DISCOUNTS.length;
+const VALUES = PRICES + BAND_TOPS_P.length + 1;
 
 // A search runs to its end before the next starts, so they can all use the same memory.
-const tallies = {
-  values: new Tally(),
-  prices: new Tally(),
-  ratings: new Tally(),
-  discounts: new Tally(),
-  inStock: new Tally(),
-  primeEligible: new Tally(),
-};
+const shared = { counts: new Int32Array(0), lastGroups: new Int32Array(0) };
+
+/** A group's variants come one after the other, and it counts once. */
+function add(counts, lastGroups, choice, group) {
+  counts[choice] += Number(lastGroups[choice] !== group);
+  lastGroups[choice] = group;
+}
 
 function countValues(index, doc, verdict) {
+  const { counts, lastGroups } = shared;
   const { byId } = index.facetValues;
   const { items } = index.values;
-  const isPlain = verdict === PASSES && index.isInStock[doc] === 1;
-  for (
-    let at = index.valuesStart[doc], end = index.valuesStart[doc + 1];
-    at < end;
-    at++
-  ) {
+  const group = index.group[doc];
+  const passes = verdict === PASSES;
+  const isInStock = index.isInStock[doc] === 1;
+  const end = index.valuesStart[doc + 1];
+  for (let at = index.valuesStart[doc]; at < end; at++) {
     const id = items[at];
     if (
-      isPlain ||
-      ((verdict === PASSES || verdict === byId[id].facet) &&
-        (index.isInStock[doc] || !byId[id].attribute))
+      (passes || verdict === byId[id].facet) &&
+      (isInStock || !byId[id].attribute)
     ) {
-      tallies.values.add(id, index.group[doc]);
+      add(counts, lastGroups, VALUES + id, group);
     }
   }
 }
 
-function countSteps(tally, steps, amount, group) {
+function countSteps(first, steps, amount, group) {
   for (let step = 0; step < steps.length && amount >= steps[step]; step++) {
-    tally.add(step, group);
+    add(shared.counts, shared.lastGroups, first + step, group);
   }
 }
 
 function countOffer(index, doc, verdict, priceP) {
+  const { counts, lastGroups } = shared;
   const group = index.group[doc];
   const passes = verdict === PASSES;
   if (passes || verdict === 'price') {
@@ -77,38 +57,60 @@ function countOffer(index, doc, verdict, priceP) {
     while (band < BAND_TOPS_P.length && priceP > BAND_TOPS_P[band]) {
       band++;
     }
-    tallies.prices.add(band, group);
+    add(counts, lastGroups, PRICES + band, group);
   }
   if (passes || verdict === 'rating') {
-    countSteps(tallies.ratings, MIN_RATINGS, index.rating[doc], group);
+    countSteps(RATINGS, MIN_RATINGS, index.rating[doc], group);
   }
   if (passes || verdict === 'discount') {
     countSteps(
-      tallies.discounts,
+      DISCOUNTS,
       MIN_DISCOUNTS,
       discountPercent(index.mrpP[doc], priceP),
       group,
     );
   }
   if (passes && index.isInStock[doc]) {
-    tallies.inStock.add(0, group);
+    add(counts, lastGroups, IN_STOCK, group);
   }
   if (passes && index.primeEligible[doc]) {
-    tallies.primeEligible.add(0, group);
+    add(counts, lastGroups, PRIME_ELIGIBLE, group);
   }
 }
 
-/** Counts every facet over the matches. The tallies hold until the next call. */
+/** Most variants differ from the one before them only in an option, and add nothing to the other counts. */
+const hasSameOffer = (index, doc, other) =>
+  index.group[doc] === index.group[other] &&
+  index.priceP[doc] === index.priceP[other] &&
+  index.mrpP[doc] === index.mrpP[other] &&
+  index.rating[doc] === index.rating[other] &&
+  index.isInStock[doc] <= index.isInStock[other] &&
+  index.primeEligible[doc] <= index.primeEligible[other] &&
+  index.hasDeal[doc] + index.hasDeal[other] === 0;
+
+/** Counts every facet over the matches. The counts hold until the next call. */
 export function countFacets(index, { docs }, filters, prices) {
-  Object.values(tallies).forEach(tally => tally.reset());
-  tallies.values.reset(index.facetValues.byId.length);
-  for (let at = 0; at < docs.length; at++) {
+  const choices = VALUES + index.facetValues.byId.length;
+  shared.counts = withRoom(shared.counts, choices).fill(0, 0, choices);
+  shared.lastGroups = withRoom(shared.lastGroups, choices).fill(-1, 0, choices);
+  for (let at = 0, counted = -1; at < docs.length; at++) {
     const doc = docs[at];
-    const verdict = verdictOn(filters, doc);
+    const verdict = filters.length > 0 ? verdictOn(filters, doc) : PASSES;
     if (verdict) {
       countValues(index, doc, verdict);
-      countOffer(index, doc, verdict, prices.of(doc));
+      if (counted < 0 || !hasSameOffer(index, doc, counted)) {
+        countOffer(index, doc, verdict, prices.of(doc));
+        counted = verdict === PASSES ? doc : counted;
+      }
     }
   }
-  return tallies;
+  const { counts } = shared;
+  return {
+    inStock: counts[IN_STOCK],
+    primeEligible: counts[PRIME_ELIGIBLE],
+    ratings: counts.subarray(RATINGS),
+    discounts: counts.subarray(DISCOUNTS),
+    prices: counts.subarray(PRICES),
+    values: counts.subarray(VALUES, choices),
+  };
 }

@@ -12,11 +12,11 @@ const MAX_ATTRIBUTE_VALUES = 100;
 // An attribute that fewer of the results have does not suit them, as Storage does not suit shirts.
 const LEAST_COVERAGE = 0.1;
 
-function valuesByFacet({ facetValues }, { keys }) {
+function valuesByFacet({ facetValues }, counts) {
   const byFacet = new Map();
-  for (const id of keys) {
-    const value = facetValues.byId[id];
-    if (!byFacet.get(value.facet)?.push(value)) {
+  for (let id = 0; id < counts.length; id++) {
+    const value = counts[id] > 0 && facetValues.byId[id];
+    if (value && !byFacet.get(value.facet)?.push(value)) {
       byFacet.set(value.facet, [value]);
     }
   }
@@ -55,7 +55,7 @@ function suitedAttributes(byFacet, counts, { filters, total }) {
     .slice(0, MAX_ATTRIBUTES);
 }
 
-const steps = (choices, { counts }) =>
+const steps = (choices, counts) =>
   choices
     .map((choice, at) => ({ ...choice, count: counts[at] }))
     .filter(({ count }) => count > 0);
@@ -69,8 +69,8 @@ const DISCOUNTS = MIN_DISCOUNTS.map(minDiscount => ({ minDiscount }));
 
 /** The reply's `facets`, from the tallies. */
 export function facetsOf(index, tallies, { request, filters, total }) {
-  const { counts } = tallies.values;
-  const byFacet = valuesByFacet(index, tallies.values);
+  const counts = tallies.values;
+  const byFacet = valuesByFacet(index, counts);
   const listed = (values, limit = MAX_NAMES) =>
     largest(values, counts, limit).map(({ id, name }) => ({
       name,
@@ -111,7 +111,7 @@ export function facetsOf(index, tallies, { request, filters, total }) {
     prices: steps(BANDS, tallies.prices),
     ratings: steps(RATINGS, tallies.ratings).reverse(),
     discounts: steps(DISCOUNTS, tallies.discounts),
-    inStock: tallies.inStock.counts[0],
-    primeEligible: tallies.primeEligible.counts[0],
+    inStock: tallies.inStock,
+    primeEligible: tallies.primeEligible,
   };
 }

@@ -42,7 +42,7 @@ export function bestVariants(
   let [count, bestRelevance] = [0, 0];
   for (let at = 0; at < docs.length; at++) {
     const doc = docs[at];
-    if (verdictOn(filters, doc) !== PASSES) {
+    if (filters.length > 0 && verdictOn(filters, doc) !== PASSES) {
       continue;
     }
     const priceP = prices.of(doc);

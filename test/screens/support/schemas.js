@@ -1,11 +1,13 @@
 import { readFileSync } from 'node:fs';
+// Babel would inline `process.env.NAME`, and its cache would keep an earlier run's value.
+import { env } from 'node:process';
 import Ajv from 'ajv';
 import addFormats from 'ajv-formats';
 
 // The tests of the API client and the kit need routes that mean nothing.
 const MADE_UP = ['/thing', '/things', '/slow', '/private'];
 
-const paths = JSON.parse(readFileSync(process.env.API_PATHS_FILE), (_, node) =>
+const paths = JSON.parse(readFileSync(env.API_PATHS_FILE), (_, node) =>
   // A canned reply may leave out what its screen does not show, but may not invent a field.
   node?.type && node.properties
     ? { additionalProperties: false, ...node, required: [] }

@@ -1,15 +1,13 @@
 import { cartLine, isShort } from '../../../../rules/cart.js';
-import { invoiceLines, taxesBetween, totalOf } from '../../../../rules/gst.js';
-import { parseGstin, stateOfGstin } from '../../../../rules/gstin.js';
-import { stateNamed } from '../../../../rules/states.js';
+import { parseGstin } from '../../../../rules/gstin.js';
 import { parseField } from '../../../platform/errors.js';
 import { listAddresses } from '../../identity/index.js';
 import { cartView, getCart, replaceableOrders } from '../cart/index.js';
 import { listSlots } from '../delivery/index.js';
-import { gstRateOf, sellerOf } from '../seller/index.js';
 import { cashRefusals } from './cash.js';
 import { addressRefusal } from './draft.js';
 import { readBuyNow } from './request.js';
+import { gstIn } from './tax.js';
 
 const lastPlacedOrder = ({ db }, userId) => db.one`
   select pay_method, buyer_gstin, buyer_name from orders
@@ -23,26 +21,9 @@ const whatIsLeftOf = lines =>
       ...cartLine(line.product, Math.min(line.qty, line.product.stock)),
     }));
 
-/** The tax that the invoice will show inside these `totals`. */
-function gstIn(ctx, totals, placeOfSupply) {
-  const { gstin } = sellerOf(ctx);
-  const home = gstin && stateOfGstin(gstin).code;
-  const lines = totals.lines.map(line => ({
-    ...line,
-    hsn: line.product.hsn,
-    gstRateBp: gstRateOf(ctx, line.product) ?? 0,
-  }));
-  const taxes = taxesBetween(home, placeOfSupply?.code ?? home);
-  const total = totalOf(invoiceLines({ ...totals, lines }, taxes));
-  return total.amountP - total.taxableP;
-}
-
-const placeOfSupplyFor = (query, address) =>
-  query.buyerGstin
-    ? stateOfGstin(parseField(query, 'buyerGstin', parseGstin))
-    : stateNamed(address?.state);
-
 export async function checkoutPage(ctx, userId, query) {
+  const buyerGstin =
+    query.buyerGstin && parseField(query, 'buyerGstin', parseGstin);
   const buyNow = query.productId && (await readBuyNow(ctx, userId, query));
   const [wanted, addresses, lastOrder] = await Promise.all([
     getCart(ctx, userId, { group: query.group, buyNow }),
@@ -70,7 +51,7 @@ export async function checkoutPage(ctx, userId, query) {
     lastBuyer: lastOrder?.buyerGstin ? lastOrder : null,
     deliveryOptions: cart.delivery.options.map(option => ({
       ...option,
-      gstP: gstIn(ctx, option.totals, placeOfSupplyFor(query, address)),
+      gstP: gstIn(ctx, option.totals, { buyerGstin, address }),
       coupon: option.totals.coupon,
       cashRefusal: cashRefusalAt(option.totalP),
     })),

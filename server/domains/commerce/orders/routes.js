@@ -1,5 +1,6 @@
 import {
   clientRequestId,
+  count,
   idParams,
   object,
 } from '../../../platform/schemas.js';
@@ -16,6 +17,7 @@ import {
   orderRequest,
   orderView,
 } from './schemas.js';
+import { gstIn } from './tax.js';
 
 export function routes(app, ctx) {
   app.get(
@@ -38,10 +40,13 @@ export function routes(app, ctx) {
         summary:
           'Order the cart, one group of it or one product. Safe to send again with the same clientRequestId',
         body: orderRequest,
-        response: { 200: order },
+        response: { 200: object({ ...order.properties, gstP: count }) },
       },
     },
-    async ({ userId, body }) => orderView(await createOrder(ctx, userId, body)),
+    async ({ userId, body }) => {
+      const made = await createOrder(ctx, userId, body);
+      return { ...orderView(made), gstP: gstIn(ctx, made) };
+    },
   );
 
   app.post(

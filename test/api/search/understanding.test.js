@@ -33,7 +33,7 @@ await addProducts(potli, [
   ...each(
     {},
     `First Steps in C | First Steps in C++ | First Steps in C# | Forest honey | Plain woollen winter cap
-    | Sugar-free biscuits | Sugar coated biscuits | Hooded sweatshirt | Plain sweatshirt | Unisex sneakers
+    | Sugar-free biscuits | Sugar coated biscuits | Hooded sweatshirt | Plain sweatshirt | Unisex sneakers | Wrinkle-free trousers
     | Fish curry masala | Whisky glass | Two-seater sofa | Matte lipstick | Hair accessories | Onion
     | Blue & red saree | Red & blue saree | പയര്\u200d`,
   ),
@@ -137,6 +137,10 @@ test('what the shop lacks is not offered as a match, and a real word is not corr
     const { total, closestFrom, guesses } = await search(shopper, q);
     assert.deepEqual([closestFrom ?? total, guesses], [0, []], q);
   }
+  assert.equal(
+    (await search(shopper, 'wrinkle')).items[0].title,
+    'Wrinkle-free trousers',
+  );
   const { closestFrom, missingWords } = await search(shopper, 'zzyzx phone');
   assert.deepEqual([closestFrom, missingWords], [0, ['zzyzx']]);
 });

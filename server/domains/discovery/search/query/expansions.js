@@ -133,7 +133,7 @@ export function expand(index, words, staffSynonyms) {
       expansions,
       postings,
       isListed,
-      isTranslated,
+      isTranslated: isTranslated && (!unit || endsUnit),
       english: unit && !endsUnit ? '' : english,
       compound: endsUnit ? withOtherNames(index, unit.found) : null,
     };

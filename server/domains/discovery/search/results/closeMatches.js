@@ -67,8 +67,11 @@ export function matchSomeWords(index, query, { leastShare, exact }) {
       const points =
         shares[at] *
         sumOf(tiers, ([list, gain]) => (list === postings ? gain : 0));
+      // With nothing better, a "wrinkle-free" shirt is the closest to `wrinkle`.
+      const isLastResort = role =>
+        role === 'negated' && !word.negation && leastShare === 0;
       const byRole = role =>
-        postings === partial
+        postings === partial && !isLastResort(role)
           ? pointsForWord(
               word,
               shares[at],

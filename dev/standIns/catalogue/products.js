@@ -3,6 +3,7 @@ import { parse } from 'csv-parse/sync';
 import { rupees } from '../../../rules/money.js';
 import { seededRandom } from '../../support/random.js';
 import { sunglassesUrl } from '../tryOn/sunglasses.js';
+import { factsOf } from './facts.js';
 import { COLOURS, LIP_SHADES } from './pictures/colours.js';
 import { galleryOf, isPackaged } from './pictures/drawing.js';
 import { DEPARTMENTS, SERIES, VARIANTS } from './shelves.js';
@@ -129,6 +130,7 @@ export function makeItem({ kind, style, brand }, number) {
     const pack = choices.find(choice => choice.inTitle);
     return {
       ...shared,
+      ...factsOf({ kind, brand, title, pack: pack?.value }, number),
       sku: `DEMO-${number}-${index + 1}`,
       title: pack ? `${title}, ${pack.value}` : title,
       options,

@@ -12,12 +12,17 @@ const { ctx } = potli;
 test('the demo has over 2,000 products, from ₹10 to above ₹60,000', async () => {
   const demo = await ctx.db.one`
     select count(distinct group_id) as items, min(price_p) as least_p, max(price_p) as most_p,
-      count(*) filter (where is_grocery and price_p * 100 < mrp_p * 65) as past_grocery_cap
+      count(*) filter (where is_grocery and price_p * 100 < mrp_p * 65) as past_grocery_cap,
+      count(*) filter (where hsn is null or gst_rate_bp is null or declarations = '{}') as undeclared,
+      bool_and(attributes ->> 'Display' is not null) filter (where subcategory = 'Smartphones') as has_specifications
     from products`;
   assert.ok(demo.items >= 2000, `only ${demo.items} products`);
   assert.equal(demo.leastP, rupees(10));
   assert.ok(demo.mostP > rupees(60_000));
-  assert.equal(demo.pastGroceryCap, 0);
+  assert.deepEqual(
+    [demo.pastGroceryCap, demo.undeclared, demo.hasSpecifications],
+    [0, 0, true],
+  );
 });
 
 test('every kind of demo product has a picture at the width asked for', async () => {

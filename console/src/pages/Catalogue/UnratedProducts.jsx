@@ -18,7 +18,7 @@ export function UnratedProducts() {
         ))}
         {total > items.length &&
           ` and ${formatCount(total - items.length)} more`}
-        . To set many, export the catalogue, fill in gst_rate and import it.
+        . To set many at once, choose the list No GST rate.
       </Notice>
     )
   );

@@ -1,3 +1,8 @@
+import { MINUTE_S } from './time.js';
+
+/** How long a payment may stay pending. */
+export const TIME_OUT_S = 5 * MINUTE_S;
+
 const AFTER_FAILING = {
   success: 'paidLate',
   debitedThenFailed: 'reversing',

@@ -1,4 +1,4 @@
-import { TIME_OUT_S } from '../../server/domains/money/payments/followUp.js';
+import { TIME_OUT_S } from '../../rules/paymentStages.js';
 
 async function secondsToTimeOuts({ db, clock }) {
   const rows = await db.many`

@@ -5,6 +5,7 @@ import { i18n } from '../../app/src/i18n';
 import { navigationRef } from '../../app/src/utils/navigation';
 import { standInServices } from '../phone/services/index.js';
 import { remote } from './remote.js';
+import { phoneSettings } from './system/phoneSettings.js';
 import { apiUrl, controlsUrl } from './urls.js';
 
 // React Navigation listens to the back button only on a phone.
@@ -27,5 +28,8 @@ Object.assign(i18n.options, {
 });
 
 window.potli = remote;
-registerApp({ apiUrl, ...standInServices({ apiUrl, controlsUrl }) });
+registerApp({
+  apiUrl,
+  ...standInServices({ apiUrl, controlsUrl }, () => phoneSettings().sim),
+});
 AppRegistry.runApplication(name, { rootTag: document.getElementById('root') });

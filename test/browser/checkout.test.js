@@ -80,7 +80,7 @@ const PURCHASES = {
     walletP: 400_000,
     fromBankP: 0,
   },
-  upi: { choices: [[/^UPI/, 'radio']], atBank: enterPin },
+  upi: { choices: [[/^Potli UPI/, 'radio']], atBank: enterPin },
   card: { choices: [[/^Credit or debit card/, 'radio']], atBank: enterCard },
   emi: {
     choices: [

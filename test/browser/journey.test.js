@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { newPhone, signInByCode } from '../../harness/signIn.js';
 import { formatRupees } from '../../rules/index.js';
-import { enterPin } from '../support/bankPage.js';
+import { enterPin, verifyPhone } from '../support/bankPage.js';
 import { browserForTests } from '../support/browser.js';
 import { potliForTests } from '../support/suite.js';
 
@@ -29,7 +29,9 @@ async function buyTwo(app, words, title) {
   await app.tap('Save address');
   await app.see('8 Beach Road, Chennai 600001');
 
+  await app.tap(/^Potli UPI/, 'radio');
   await app.tap(/^Pay with UPI/);
+  await verifyPhone(app);
   await app.tap('Tamra Bank');
   await enterPin(app);
   await app.see('Thank you for your order');

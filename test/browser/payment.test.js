@@ -127,7 +127,7 @@ test('an app killed on the bank’s page reopens on that payment, once', async (
   await pay();
   await atBank();
   await app.restart();
-  await app.tap('Continue to your bank');
+  await app.tap('Enter your UPI PIN');
   await enterPin(app);
   await app.see('Payment successful');
   await app.settle();

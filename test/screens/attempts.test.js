@@ -121,7 +121,7 @@ test('sending a transfer again closes the one left on the PIN page, which then s
   await phone.open('Payment', { id });
   expectToSee('Payment failed');
   expectToSee('This money has already gone');
-  expect(phone.find('Continue to your bank')).toBeUndefined();
+  expect(phone.find('Enter your UPI PIN')).toBeUndefined();
 });
 
 test('a shop’s code keeps its amount and reference through a kill and a cancellation', async () => {

@@ -17,20 +17,30 @@ import { nativeView, sendFromView, showQrCodes } from './support/nativeViews';
 import { currentRoute, renderScreen } from './support/render';
 import { serve } from './support/server';
 
-const methods = ['wallet', 'upi', 'card', 'emi', 'netbanking', 'cod'];
+const purpose = 'order';
+const phone = { upiApps: ['gpay', 'bhim'], canLink: true };
 const OPTIONS = {
+  methods: { order: ['wallet', 'upi', 'card', 'emi', 'netbanking'] },
+  upiApps: ['phonepe', 'gpay', 'bhim', 'qr'],
+  canLink: true,
+  isBound: true,
+  down: [],
   walletP: 125_000,
   bankLinks: [
     {
       id: 'link',
+      bankId: 'tamra',
       bankName: 'Tamra Bank',
       maskedAccount: '••4821',
       hasPin: true,
     },
   ],
-  cards: [{ id: 'visa', network: 'Visa', last4: '7306' }],
+  cards: [{ id: 'visa', network: 'Visa', last4: '7306', issuer: 'tamra' }],
   banks: [],
-  emiRates: [{ months: 3, yearlyRateBp: 1600 }],
+  emi: [
+    { issuer: 'tamra', minP: 300_000, months: 3, yearlyRateBp: 1600 },
+    { issuer: 'neelam', minP: 500_000, months: 3, yearlyRateBp: 1300 },
+  ],
   last: { method: 'cod', source: {} },
 };
 
@@ -38,7 +48,7 @@ test('the wallet’s part rules out cash, and EMI on what is left', async () => 
   serve({ 'GET /payment-options': OPTIONS });
   const confirmed = jest.fn();
   function Form() {
-    const choice = useMethodChoice({ amountP: 400_000, methods });
+    const choice = useMethodChoice({ amountP: 400_000, purpose });
     return (
       <>
         <PayMethodPicker choice={choice} />
@@ -76,18 +86,78 @@ test.each([
   [5_000_001, {}, { method: 'upi', bankLinkId: 'link' }],
   [
     300_000,
-    { method: 'emi', emiMonths: 3 },
-    { method: 'emi', cardId: 'visa', emiMonths: 3 },
+    { method: 'emi', emiMonths: 3, emiIssuer: 'tamra' },
+    { method: 'emi', cardId: 'visa', emiMonths: 3, emiIssuer: 'tamra' },
   ],
   [
-    100,
-    { method: 'card', cardId: undefined },
-    { method: 'card', saveCard: false },
+    500_000,
+    { method: 'emi', emiMonths: 3, emiIssuer: 'neelam' },
+    { method: 'emi', saveCard: false, emiMonths: 3, emiIssuer: 'neelam' },
   ],
+  [100, { method: 'card', cardId: null }, { method: 'card', saveCard: false }],
 ])('%i paise with %j is paid as %j', (amountP, picked, fields) => {
   expect(
-    paymentFields(workOutChoice(OPTIONS, { amountP, methods }, picked)),
+    paymentFields(workOutChoice(OPTIONS, { purpose, amountP, phone }, picked)),
   ).toEqual(fields);
+});
+
+const lastBy = upiApp => ({ last: { method: 'upi', source: { upiApp } } });
+
+test.each([
+  ['the app last used', lastBy('bhim'), {}, 'bhim'],
+  [
+    'the linked account, once that app is gone',
+    lastBy('phonepe'),
+    {},
+    undefined,
+  ],
+  ['an installed app, with no account linked', { bankLinks: [] }, {}, 'gpay'],
+  [
+    'linking, with no app either',
+    { bankLinks: [] },
+    { upiApps: [] },
+    undefined,
+  ],
+  [
+    'an installed app, while the linked bank is down',
+    { down: [{ method: 'upi', bankId: 'tamra' }] },
+    {},
+    'gpay',
+  ],
+  [
+    'a QR code, with no app and no pad',
+    {},
+    { upiApps: [], canLink: false },
+    'qr',
+  ],
+])('UPI starts on %s', (_, options, ofPhone, upiApp) => {
+  const asked = { purpose, amountP: 100, phone: { ...phone, ...ofPhone } };
+  expect(workOutChoice({ ...OPTIONS, ...options }, asked, {}).upiApp).toBe(
+    upiApp,
+  );
+});
+
+test('a pop-up on the bank’s page opens in the same view, and an empty one does not wipe it', async () => {
+  serve({});
+  await renderScreen(() => <BankPage url="https://bank.test/pay" />);
+  const { props } = nativeView('RNCWebView');
+  expect(props.javaScriptCanOpenWindowsAutomatically).toBe(true);
+  expect([props.setSupportMultipleWindows, props.hasOnOpenWindowEvent]).toEqual(
+    [false, false],
+  );
+  const { shouldStartLoadWithLockIdentifier: decided } =
+    NativeModules.RNCWebViewModule;
+  for (const [url, mayLoad] of [
+    ['about:blank', false],
+    ['https://issuer.test/otp', true],
+  ]) {
+    await sendFromView('RNCWebView', 'onShouldStartLoadWithRequest', {
+      url,
+      isTopFrame: true,
+      lockIdentifier: 7,
+    });
+    expect(decided).toHaveBeenLastCalledWith(mayLoad, 7);
+  }
 });
 
 test('the app words every bank response code as the server does', () => {

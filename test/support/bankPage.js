@@ -18,8 +18,30 @@ export async function enterPin(app, pin = TEST_PIN) {
   }
 }
 
+/** Sends the SMS that verifies the phone, from the SIM with the shopper's number. */
+export const verifyPhone = (app, t = translator('en')) =>
+  app.tap(t('bankAccounts:verify.sendFrom', { slot: 1 }));
+
+export async function payInOtherApp(app, pin = TEST_PIN) {
+  const otherApp = app.page.frameLocator('iframe[name=upiApp]');
+  await otherApp.getByLabel('UPI PIN').fill(pin);
+  await otherApp.getByRole('button', { name: 'Submit' }).click();
+}
+
 export async function setNewPin(app, pin) {
+  await app.fill('Last 6 digits of the card', '482113');
+  await app.fill('Valid until (MM/YY)', '0839');
+  await app.tap('Continue');
   await type(app, 'OTP', '111111');
+  await chooseNewPin(app, pin);
+}
+
+export async function changePin(app, present, pin) {
+  await type(app, 'Present PIN', present);
+  await chooseNewPin(app, pin);
+}
+
+async function chooseNewPin(app, pin) {
   await type(app, 'New PIN', pin);
   await type(app, 'Repeat the PIN', pin);
   await press(app, 'Set PIN');

@@ -1,9 +1,11 @@
+import { useMutation } from '@tanstack/react-query';
 import { forgetAttempt, saveAttempt, useAttemptWork } from '../stores/attempt';
 import { navigationRef } from '../utils/navigation';
 import { newRequestId } from '../utils/requestId';
+import { callAsPhone } from './binding';
 import { api } from './client';
 import { RequestError } from './http';
-import { sendPayment } from './payments';
+import { rememberPayment } from './payments';
 
 /** Gives an attempt's `{payment, order}`, of which the server may have neither. That answer is final. */
 export async function askWhatBecameOf({ clientRequestId, orderId }) {
@@ -38,6 +40,22 @@ async function sendOnce(fields, send) {
     throw error.status ? error : new RequestError(0, { code: 'attemptClosed' });
   }
 }
+
+function sendPayment({ request, clientRequestId }) {
+  const body = { ...request, clientRequestId };
+  return request.bankLinkId
+    ? callAsPhone('post', '/payments', body)
+    : api.post('/payments', body);
+}
+
+/** Has the server try the bank again, for an attempt whose payment exists and `needsResend`. */
+export const useReachBankAgain = () =>
+  useMutation({ mutationFn: sendPayment, onSuccess: rememberPayment });
+
+export const submitCredential = (paymentId, credential) =>
+  callAsPhone('post', `/payments/${paymentId}/submit`, { credential }).then(
+    rememberPayment,
+  );
 
 export const attemptPayment = request =>
   sendOnce({ request }, async attempt => ({

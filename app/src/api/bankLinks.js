@@ -1,11 +1,15 @@
 import { useMutation, useQuery } from '@tanstack/react-query';
+import { upiPad } from '../device/upiPad';
+import { callAsPhone } from './binding';
 import { api } from './client';
 import { refreshPaymentOptions } from './payments';
 import { errorShownInline } from './queryClient';
 import { refreshPayHub } from './wallet';
 
-const refreshLinks = () =>
-  Promise.all([refreshPaymentOptions(), refreshPayHub()]);
+async function refreshLinks(result) {
+  await Promise.all([refreshPaymentOptions(), refreshPayHub()]);
+  return result;
+}
 
 export const useBanks = () =>
   useQuery({
@@ -16,22 +20,29 @@ export const useBanks = () =>
 export const useFindAccounts = () =>
   useMutation({
     mutationFn: async bank =>
-      (await api.get(`/banks/${encodeURIComponent(bank.id)}/accounts`)).items,
+      (
+        await callAsPhone(
+          'get',
+          `/banks/${encodeURIComponent(bank.id)}/accounts`,
+        )
+      ).items,
     ...errorShownInline,
   });
 
+/** Takes `{accountRef, mapNumber?}`. */
 export const useLinkAccount = () =>
   useMutation({
-    mutationFn: ({ accountRef }) => api.post('/bank-links', { accountRef }),
+    mutationFn: wishes => callAsPhone('post', '/bank-links', wishes),
     onSuccess: refreshLinks,
     ...errorShownInline,
   });
 
-export const useMakePrimary = () =>
-  useMutation({
-    mutationFn: id => api.post(`/bank-links/${id}/primary`),
-    onSuccess: refreshLinks,
-  });
+/** Takes `{vpa?, mapNumber?}`. */
+export const changeLink = ({ id }, wishes) =>
+  callAsPhone('patch', `/bank-links/${id}`, wishes).then(refreshLinks);
+
+export const makePrimary = ({ id }) =>
+  callAsPhone('post', `/bank-links/${id}/primary`, {}).then(refreshLinks);
 
 export const useUnlink = () =>
   useMutation({
@@ -39,16 +50,15 @@ export const useUnlink = () =>
     onSuccess: refreshLinks,
   });
 
-/** `visit(url)` shows the bank's PIN pad, and gives its credential unless it was closed. */
-export const useRunAccountAction = visit =>
-  useMutation({
-    async mutationFn({ link, action }) {
-      const path = `/bank-links/${link.id}/actions`;
-      const { id, url } = await api.post(path, { action });
-      const credential = await visit(url);
-      return credential
-        ? api.post(`${path}/${id}`, { action, credential })
-        : null;
-    },
-    onSuccess: refreshLinks,
-  });
+/** Takes the PIN on the pad for `{action, proof?}`. Gives the bank's `{status, code?, balanceP?}`, or null if the pad was closed. */
+export async function runAccountAction({ id }, request) {
+  const path = `/bank-links/${id}/actions`;
+  const prepared = await callAsPhone('post', path, request);
+  const credential = await upiPad().credential(prepared.challenge, {});
+  return credential
+    ? callAsPhone('post', `${path}/${prepared.id}`, {
+        ...request,
+        credential,
+      }).then(refreshLinks)
+    : null;
+}

@@ -17,7 +17,8 @@ async function sendSignedIn(signIn, request) {
   return send(request, signIn.accessToken);
 }
 
-async function call(request) {
+/** Takes axios's `{method, url, data, params, headers}`. */
+export async function call(request) {
   const signIn = currentSignIn();
   if (!signIn) {
     return send(request);

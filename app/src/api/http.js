@@ -63,7 +63,10 @@ export async function send(request, accessToken) {
     const { data } = await http.request({
       ...request,
       baseURL: config.apiUrl,
-      headers: accessToken ? { Authorization: `Bearer ${accessToken}` } : {},
+      headers: {
+        ...request.headers,
+        ...(accessToken && { Authorization: `Bearer ${accessToken}` }),
+      },
     });
     return data;
   } catch (error) {

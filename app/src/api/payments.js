@@ -40,18 +40,25 @@ export const cancelPayment = id =>
 export const useCancelPayment = (id, options) =>
   useMutation({ mutationFn: () => cancelPayment(id), ...options });
 
-export const sendPayment = ({ request, clientRequestId }) =>
-  api.post('/payments', { ...request, clientRequestId });
+/** `to` is `{wallet: true}`, `{bankLinkId}`, `{vpa}` or `{account, ifsc}`. */
+export const redirectRefund = (id, to) =>
+  api.post(`/payments/${id}/refund-destination`, to).then(rememberPayment);
 
-/** Has the server try the bank again, for an attempt whose payment exists and `needsResend`. */
-export const useReachBankAgain = () =>
-  useMutation({ mutationFn: sendPayment, onSuccess: rememberPayment });
+export const paymentOptionsQuery = {
+  queryKey: PAYMENT_OPTIONS,
+  queryFn: () => api.get('/payment-options'),
+};
 
-export const usePaymentOptions = () =>
-  useQuery({
-    queryKey: PAYMENT_OPTIONS,
-    queryFn: () => api.get('/payment-options'),
-  });
+export const usePaymentOptions = () => useQuery(paymentOptionsQuery);
+
+/** False once the server has said that this shop has no way to take payment for the purpose, or not that `method`. */
+export function useIsPayable(purpose, method) {
+  const methods = usePaymentOptions().data?.methods;
+  return (
+    !methods ||
+    Boolean(methods[purpose]?.some(name => name === (method ?? name)))
+  );
+}
 
 export const refreshPaymentOptions = () =>
   queryClient.invalidateQueries({ queryKey: PAYMENT_OPTIONS });

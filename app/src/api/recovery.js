@@ -1,4 +1,5 @@
 import { useMutation } from '@tanstack/react-query';
+import { upiPad } from '../device/upiPad';
 import { signInAt } from './account';
 import { api } from './client';
 import { errorShownInline } from './queryClient';
@@ -32,3 +33,27 @@ export function useAskSupportToReopen(recoveryToken) {
     ...errorShownInline,
   });
 }
+
+/** As `ownBinding`, but once the phone is bound each `read` also gives a new `{id, challenge}` for the pad. */
+export const recoveryBinding = recoveryToken => ({
+  start: device =>
+    api.post('/auth/recovery/pin/binding', { recoveryToken, device }),
+  read: () => api.post('/auth/recovery/pin/request', { recoveryToken }),
+});
+
+export const useSignInByPin = recoveryToken =>
+  useMutation({
+    async mutationFn(prepared) {
+      const { id, challenge } =
+        prepared ?? (await recoveryBinding(recoveryToken).read());
+      const credential = await upiPad().credential(challenge, {});
+      if (credential) {
+        await signInAt('/auth/recovery/pin/verify', {
+          recoveryToken,
+          id,
+          credential,
+        });
+      }
+    },
+    ...errorShownInline,
+  });

@@ -30,14 +30,19 @@ function Mark({ state, icon }) {
   );
 }
 
-function Step({ step: { title, detail, time, state, icon }, next }) {
+function Step({ step: { title, detail, time, state, icon, content }, next }) {
   const { t } = useTranslation('common');
   const isTravelled = ['done', 'current'].includes(next?.state);
   const spoken = [title, t(`steps.${state}`), detail, time]
     .filter(Boolean)
     .join(', ');
   return (
-    <View accessible role="listitem" aria-label={spoken} style={styles.step}>
+    <View
+      accessible={!content}
+      role="listitem"
+      aria-label={spoken}
+      style={styles.step}
+    >
       <View style={styles.track}>
         <Mark state={state} icon={icon} />
         {next && (
@@ -45,28 +50,33 @@ function Step({ step: { title, detail, time, state, icon }, next }) {
         )}
       </View>
       <View style={[styles.words, next && styles.spaced]}>
-        <Text
-          variant={state === 'current' ? 'strong' : 'label'}
-          color={state === 'upcoming' ? 'quiet' : 'navy'}
-        >
-          {title}
-        </Text>
-        {Boolean(detail) && (
-          <Text variant="caption" color="quiet">
-            {detail}
-          </Text>
-        )}
+        <View style={styles.step}>
+          <View style={styles.words}>
+            <Text
+              variant={state === 'current' ? 'strong' : 'label'}
+              color={state === 'upcoming' ? 'quiet' : 'navy'}
+            >
+              {title}
+            </Text>
+            {Boolean(detail) && (
+              <Text variant="caption" color="quiet">
+                {detail}
+              </Text>
+            )}
+          </View>
+          {Boolean(time) && (
+            <Text variant="caption" color="quiet" align="right">
+              {time}
+            </Text>
+          )}
+        </View>
+        {content}
       </View>
-      {Boolean(time) && (
-        <Text variant="caption" color="quiet" align="right">
-          {time}
-        </Text>
-      )}
     </View>
   );
 }
 
-/** Each step is `{title, detail, time, icon, state}`; a state is done, current, upcoming, pending or failed. */
+/** Each step is `{title, detail, time, icon, state, content}`; a state is done, current, upcoming, pending or failed. */
 export function Timeline({ steps }) {
   return (
     <View role="list">

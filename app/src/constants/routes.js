@@ -13,6 +13,8 @@ export const AddressForm = 'AddressForm';
 
 export const BankAccounts = 'BankAccounts';
 export const SavedCards = 'SavedCards';
+export const SetUpiPin = 'SetUpiPin';
+export const VerifyPhone = 'VerifyPhone';
 
 export const Bills = 'Bills';
 export const Billers = 'Billers';
@@ -56,6 +58,7 @@ export const MyQr = 'MyQr';
 
 export const Payment = 'Payment';
 export const Received = 'Received';
+export const RedirectRefund = 'RedirectRefund';
 
 export const Product = 'Product';
 export const Pictures = 'Pictures';
@@ -86,6 +89,7 @@ export const SignInName = 'SignInName';
 export const SignInPasskey = 'SignInPasskey';
 export const Recovery = 'Recovery';
 export const RecoveryByMail = 'RecoveryByMail';
+export const RecoveryByPin = 'RecoveryByPin';
 export const RecoveryBySupport = 'RecoveryBySupport';
 
 export const Support = 'Support';

@@ -13,3 +13,7 @@ export function watchAppState(onChange) {
 
 export const useIsInFront = () =>
   useSyncExternalStore(watchAppState, isInFront);
+
+/** Calls `onLeave` when another app takes the screen. iOS's own prompts and panels do not count. */
+export const watchForLeaving = onLeave =>
+  watchAppState(() => AppState.currentState === 'background' && onLeave());

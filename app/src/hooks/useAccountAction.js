@@ -1,19 +1,35 @@
-import { useRunAccountAction } from '../api/bankLinks';
-import { showToast } from '../utils/alerts';
-import { responseMessage } from '../utils/payments';
-import { usePrompt } from './usePrompt';
+import { useState } from 'react';
+import { runAccountAction } from '../api/bankLinks';
+import { showError, showToast } from '../utils/alerts';
+import { accountActionRefusal } from '../utils/payments';
+import { onVerifiedPhone } from './upiSetup';
 
-/** `run(link, 'balance' | 'setPin')` gives the bank's result, or null. Render `<AccountActionPage page={page} />`. */
+/**
+ * Acts on a linked account from a verified phone, and says why if that fails.
+ *
+ *   run(link, action, proof?)   `balance`, `changePin` or `setPin`, through the pad. Gives the
+ *                               bank's result, or null
+ *   change(request)             calls a function that needs no PIN
+ */
 export function useAccountAction() {
-  const [page, visit] = usePrompt();
-  const { mutateAsync, isPending } = useRunAccountAction(visit);
+  const [isRunning, setRunning] = useState(false);
 
-  async function run(link, action) {
-    const result = await mutateAsync({ link, action }).catch(() => null);
+  async function change(request, leadsTo) {
+    setRunning(true);
+    const result = await onVerifiedPhone(request, leadsTo).catch(showError);
+    setRunning(false);
+    return result;
+  }
+
+  async function run(link, action, proof) {
+    const result = await change(
+      () => runAccountAction(link, { action, proof }),
+      'pin',
+    );
     if (result?.status === 'failed') {
-      showToast(responseMessage(result.code));
+      showToast(accountActionRefusal(result.code));
     }
     return result?.status === 'success' ? result : null;
   }
-  return { run, page, isRunning: isPending };
+  return { run, change, isRunning };
 }

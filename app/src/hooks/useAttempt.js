@@ -6,17 +6,22 @@ import {
   attemptPayOnDelivery,
 } from '../api/attempts';
 import { RequestError } from '../api/http';
-import { fetchPayment } from '../api/payments';
+import { fetchPayment, refreshPaymentOptions } from '../api/payments';
 import { i18n } from '../i18n';
 import { oneAtATime, useAttemptWork } from '../stores/attempt';
 import { showToast, useAlerts } from '../utils/alerts';
 import { resolveLastAttempt, showOrder, showPayment } from './attemptOutcome';
+import { onVerifiedPhone } from './upiSetup';
 
 class ScreenLeft extends Error {}
 
 /** A refusal that names a payment means that the thing is paid for, or being paid for, by that one. */
 async function paymentInTheWay(error, request) {
   if (!error.paymentId) {
+    if (error.isRefusal) {
+      // A bank may have gone down, or a plan been withdrawn, since the choices were shown.
+      refreshPaymentOptions();
+    }
     throw error;
   }
   return {
@@ -48,8 +53,12 @@ function requestsFrom(navigation, { replace } = {}) {
       opensNextAction: isAwaited && Boolean(outcome.attempt.clientRequestId),
     });
   }
+  const payNow = whileOnScreen(pay);
   return {
-    pay: whileOnScreen(pay),
+    pay: request =>
+      request.bankLinkId
+        ? onVerifiedPhone(() => payNow(request), 'pin')
+        : payNow(request),
     placeOrder: whileOnScreen(ordering(attemptOrder)),
     payOnDelivery: whileOnScreen(ordering(attemptPayOnDelivery)),
   };

@@ -1,30 +1,37 @@
+import { useQuery } from '@tanstack/react-query';
 import { useState } from 'react';
 import { usePaymentOptions } from '../api/payments';
+import { installedUpiApps } from '../device/upiApps';
+import { upiPad } from '../device/upiPad';
 import { paymentFields, picksOf, workOutChoice } from '../utils/payChoice';
-import { useAccountAction } from './useAccountAction';
+import { setUpiPin, verifyPhone } from './upiSetup';
 import { usePrompt } from './usePrompt';
 
+const useInstalledUpiApps = () =>
+  useQuery({
+    queryKey: ['upiApps'],
+    queryFn: installedUpiApps,
+    networkMode: 'always',
+  }).data ?? [];
+
 /**
- * The state of a PayMethodPicker. `methods` are those that the purpose accepts. `confirm()` asks
- * for whatever is still missing, such as a linked account, and gives the fields for `pay`, or null.
- * It starts with the choices of the payment `like`, if one is given. `refusals` rules methods out, by name.
+ * The state of a PayMethodPicker. `confirm()` asks for whatever is still missing, such as a
+ * verified phone or an EMI plan, and gives the fields for `pay`, or null. It starts with the
+ * choices of the payment `like`, if one is given. `refusals` rules methods out, by name.
  */
-export function useMethodChoice({
-  amountP = 0,
-  methods,
-  preferred,
-  like,
-  refusals,
-}) {
+export function useMethodChoice({ amountP = 0, like, ...asked }) {
   const options = usePaymentOptions();
+  const phone = {
+    upiApps: useInstalledUpiApps(),
+    canLink: Boolean(upiPad() && options.data?.canLink),
+  };
   const [picked, setPicked] = useState({});
   const [sheet, openSheet] = usePrompt();
-  const accountAction = useAccountAction();
 
   const choiceWith = more =>
     workOutChoice(
       options.data,
-      { amountP, methods, preferred, refusals },
+      { ...asked, amountP, phone },
       { ...(like && picksOf(like)), ...picked, ...more },
     );
   const choice = options.data && choiceWith();
@@ -33,38 +40,50 @@ export function useMethodChoice({
   async function pickIn(sheetName) {
     const more = await openSheet(sheetName);
     pick(more);
-    return more && choiceWith(more);
+    return more;
   }
 
   async function withReadyAccount() {
-    const linked = choice.bankLink ? choice : await pickIn('account');
+    const bankLink = choice.bankLink ?? (await pickIn('link'))?.newLink;
     const isReady =
-      linked &&
-      (linked.bankLink.hasPin ||
-        (await accountAction.run(linked.bankLink, 'setPin')));
-    return isReady && linked;
+      bankLink &&
+      (await verifyPhone('pin')) &&
+      (bankLink.hasPin || (await setUpiPin(bankLink.id)));
+    return isReady && { ...choice, bankLink };
+  }
+
+  async function withPlan() {
+    const more = choice.plan ? {} : await pickIn('plan');
+    return more && choiceWith(more);
+  }
+
+  function completed() {
+    if (choice.method === 'upi' && !choice.upiApp) {
+      return withReadyAccount();
+    }
+    return choice.method === 'emi' ? withPlan() : choice;
   }
 
   async function confirm() {
-    const completions = {
-      upi: withReadyAccount,
-      emi: () => (choice.plan ? choice : pickIn('plan')),
-    };
-    const complete =
-      choice.method in completions
-        ? await completions[choice.method]()
-        : choice;
+    const complete = await completed();
     return complete ? paymentFields(complete) : null;
   }
+
+  /** Choosing a method while the wallet pays it all means paying that way instead. */
+  const pickMethod = (method, more) =>
+    pick({
+      method,
+      ...more,
+      ...(choice.method === 'wallet' && { usesWallet: false }),
+    });
 
   return {
     ...choice,
     isReady: Boolean(choice?.method),
-    takesWallet: methods.includes('wallet'),
     options,
     sheet,
-    accountAction,
     pick,
+    pickMethod,
     pickIn,
     confirm,
   };

@@ -9,6 +9,10 @@ import { showError } from '../utils/alerts';
 export const optional = (parse, empty) => text =>
   text?.trim() ? parse(text) : empty;
 
+/** For a form whose fields change: leaves out what was typed in those no longer on show. */
+export const onlyFieldsOf = (parsers, values) =>
+  Object.fromEntries(Object.keys(parsers).map(name => [name, values[name]]));
+
 const fieldError = error => ({
   type: error.code,
   message: errorMessage(error),

@@ -1,4 +1,3 @@
-import { PURPOSES } from '@potli/rules/paymentPurposes.js';
 import { useState } from 'react';
 import { confirmRepeat } from '../api/repeats';
 import { useAttempt } from './useAttempt';
@@ -9,10 +8,7 @@ import { useMethodChoice } from './useMethodChoice';
  * only the `amountP` on show.
  */
 export function usePartnerCheckout({ purpose, amountP, create, onError }) {
-  const choice = useMethodChoice({
-    amountP,
-    methods: PURPOSES[purpose].methods,
-  });
+  const choice = useMethodChoice({ purpose, amountP });
   const { makeAttempt, isAttempting } = useAttempt();
   const [error, setError] = useState(null);
 

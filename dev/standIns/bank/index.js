@@ -7,6 +7,7 @@ import { startChild } from '../../support/childProcess.js';
 import { clientFor } from '../../support/http.js';
 import { demoSecret } from '../../support/secrets.js';
 import { createBankAdapters } from './adapters/index.js';
+import { carrierRoute } from './carrier.js';
 import { padReturnRoute } from './padReturn.js';
 import { DEMO_DEVICE, mainAccountRef } from './process/directory.js';
 
@@ -45,7 +46,10 @@ export default {
       },
       close: () => child?.stop(),
       clockMoved: () => bank.post('/clock-moved', {}),
-      routes: padReturnRoute,
+      routes(app, ctx) {
+        padReturnRoute(app, ctx);
+        carrierRoute(app, bank);
+      },
       equipShopper: async (ctx, user, { bankLink = true }) => ({
         vpa: bankLink ? await bindAndLink(ctx, user) : null,
         bankUrl: urls.bank,

@@ -4,6 +4,13 @@ import { phoneSettings, savePhoneSettings } from '../system/phoneSettings.js';
 
 const LOCKS = { asks: 'Fingerprint', opens: 'Face', none: 'None' };
 
+const SIMS = {
+  usual: 'As usual',
+  replaced: 'A new card',
+  undelivered: 'SMS gets lost',
+  refused: 'Access refused',
+};
+
 const shopLink = () =>
   `upi://pay?pa=kitab.online@tamra&pn=Kitab%20Online&mc=5399&am=120.00&cu=INR&tr=order${Date.now()}`;
 
@@ -11,6 +18,7 @@ function save({ currentTarget }) {
   const form = new FormData(currentTarget);
   savePhoneSettings({
     lock: form.get('lock'),
+    sim: form.get('sim'),
     upiApps: form.getAll('upiApps'),
   });
 }
@@ -21,9 +29,25 @@ const Choice = ({ label, ...input }) => (
   </label>
 );
 
-/** The phone around the app: its lock, its other UPI apps, and a shop's app that asks Potli to pay. */
+const OneOf = ({ legend, name, choices, chosen }) => (
+  <fieldset>
+    <legend>{legend}</legend>
+    {Object.entries(choices).map(([value, label]) => (
+      <Choice
+        key={value}
+        type="radio"
+        name={name}
+        value={value}
+        label={label}
+        defaultChecked={value === chosen}
+      />
+    ))}
+  </fieldset>
+);
+
+/** The phone around the app: its lock, its SIM, its other UPI apps, and a shop's app that asks Potli to pay. */
 export function ThisPhone({ frame }) {
-  const { lock, upiApps } = phoneSettings();
+  const { lock, sim, upiApps } = phoneSettings();
   const call = useMutation({
     mutationFn: () =>
       frame.current.contentWindow.potli.openLinkForResult(shopLink()),
@@ -32,19 +56,8 @@ export function ThisPhone({ frame }) {
     <section>
       <h2>This phone</h2>
       <form onChange={save}>
-        <fieldset>
-          <legend>Screen lock</legend>
-          {Object.entries(LOCKS).map(([value, label]) => (
-            <Choice
-              key={value}
-              type="radio"
-              name="lock"
-              value={value}
-              label={label}
-              defaultChecked={value === lock}
-            />
-          ))}
-        </fieldset>
+        <OneOf legend="Screen lock" name="lock" choices={LOCKS} chosen={lock} />
+        <OneOf legend="SIM" name="sim" choices={SIMS} chosen={sim} />
         <fieldset>
           <legend>Other UPI apps</legend>
           {Object.entries(UPI_APPS).map(([id, { name }]) => (

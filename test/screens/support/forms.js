@@ -17,7 +17,7 @@ export const OPEN_FORM = {
 
 export const PAY = /^(Pay|Place order) .*₹/;
 
-const RADIOS = { upi: /^\W*UPI/, cod: /Cash on delivery/ };
+const RADIOS = { upi: /Potli UPI/, cod: /Cash on delivery/ };
 
 export async function chooseMethod(phone, method) {
   const wallet = phone.find(/Use wallet balance/, 'switch');

@@ -2,8 +2,10 @@ import { notifyManager, onlineManager } from '@tanstack/react-query';
 import { act, cleanupAsync, configure } from '@testing-library/react-native';
 import { queryClient } from '../../../app/src/api/queryClient';
 import { endSession } from '../../../app/src/api/session';
+import { config } from '../../../app/src/config';
 import { i18n } from '../../../app/src/i18n';
 import { hideToast } from '../../../app/src/utils/alerts';
+import { DEMO_DEVICE } from '../../../dev/standIns/bank/demoPhone';
 
 // The mocks that libraries publish. Our own are the files of ../mocks.
 jest.mock('@gorhom/bottom-sheet', () => require('@gorhom/bottom-sheet/mock'));
@@ -29,6 +31,15 @@ const { queries, mutations } = queryClient.getDefaultOptions();
 queryClient.setDefaultOptions({
   queries: { ...queries, retryDelay: 0, gcTime: Infinity },
   mutations: { ...mutations, gcTime: Infinity },
+});
+
+// A pad on which nobody types: these tests answer at the bank instead.
+beforeEach(() => {
+  config.upiPad = {
+    device: async () => DEMO_DEVICE,
+    bind: jest.fn(async () => true),
+    credential: jest.fn(() => new Promise(() => {})),
+  };
 });
 
 afterEach(async () => {

@@ -10,9 +10,13 @@ import { Screen } from '../Screen';
 
 const isReturn = url => /^[^?#]*\/bank\/return(?:[?#]|$)/.test(url);
 
+// On iOS, a page that opens an empty pop-up to post into would otherwise be replaced by it.
+const isEmptyPopUp = ({ url, isTopFrame }) =>
+  isTopFrame && url === 'about:blank';
+
 /**
- * Where PINs, card numbers and passwords are typed, out of the app's sight. A bank's native PIN pad
- * can take its place. `onFinish` says that the page ended, never that a payment succeeded.
+ * Where card numbers and passwords are typed, out of the app's sight. `onFinish` says that the page
+ * ended, never that a payment succeeded.
  */
 export function BankPage({ url, onFinish, onClose }) {
   const { t } = useTranslation('payment');
@@ -25,7 +29,7 @@ export function BankPage({ url, onFinish, onClose }) {
     if (isReturn(request.url)) {
       onFinish(request.url);
     }
-    return !isReturn(request.url);
+    return !isReturn(request.url) && !isEmptyPopUp(request);
   }
 
   const renderError = () => (
@@ -64,6 +68,10 @@ export function BankPage({ url, onFinish, onClose }) {
         source={{ uri: url }}
         incognito
         startInLoadingState
+        // Pop-ups load in this same view. Android would load them in one that is never shown, and
+        // `onOpenWindow` gives only an address, which loses a form's POST.
+        javaScriptCanOpenWindowsAutomatically
+        setSupportMultipleWindows={false}
         renderError={renderError}
         onContentProcessDidTerminate={reopen}
         onRenderProcessGone={reopen}

@@ -1,83 +1,72 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { accountKind, accountLabel, cardLabel } from '../../utils/payments';
-import { Card, Hint, ListRow, Sheet } from '..';
-import { AccountActionPage } from './AccountActionPage';
+import { Card, ListRow, Sheet } from '..';
 import { BankList } from './BankList';
-import { LinkAccount } from './LinkAccount';
+import { LinkAccountSheet } from './LinkAccount';
+import { PlanSheet } from './PlanSheet';
+
+function SourceRow({ isDown, ...row }) {
+  const { t } = useTranslation('payment');
+  return (
+    <ListRow
+      control="radio"
+      disabled={isDown}
+      reason={t('errors.isDown')}
+      {...row}
+    />
+  );
+}
 
 function AccountSheet({ choice, onPick, ...sheet }) {
   const { t } = useTranslation('payment');
-  const { bankLinks } = choice.options.data;
-  const [isLinking, setLinking] = useState(bankLinks.length === 0);
   return (
-    <Sheet
-      {...sheet}
-      title={isLinking ? t('bankAccounts:link.title') : t('picker.payFrom')}
-    >
-      {isLinking ? (
-        <LinkAccount onLinked={bankLink => onPick({ bankLink })} />
-      ) : (
-        <Card divided>
-          {bankLinks.map(bankLink => (
-            <ListRow
-              key={bankLink.id}
-              icon="bank-outline"
-              title={accountLabel(bankLink)}
-              subtitle={accountKind(bankLink)}
-              control="radio"
-              checked={bankLink.id === choice.bankLink.id}
-              onPress={() => onPick({ bankLink })}
-            />
-          ))}
-          <ListRow
-            icon="plus"
-            title={t('bankAccounts:link.another')}
-            onPress={() => setLinking(true)}
+    <Sheet {...sheet} title={t('picker.payFrom')}>
+      <Card paper divided>
+        {choice.bankLinks.map(link => (
+          <SourceRow
+            key={link.id}
+            icon="bank-outline"
+            title={accountLabel(link)}
+            subtitle={accountKind(link)}
+            isDown={link.isDown}
+            checked={link === choice.bankLink}
+            onPress={() => onPick({ bankLinkId: link.id })}
           />
-        </Card>
-      )}
+        ))}
+        <ListRow
+          icon="plus"
+          title={t('bankAccounts:link.another')}
+          onPress={() => choice.pickIn('link')}
+        />
+      </Card>
     </Sheet>
   );
 }
+
+const LinkSheet = ({ visible, onPick, onClose }) => (
+  <LinkAccountSheet
+    visible={visible}
+    onClose={onClose}
+    onLinked={newLink => onPick({ newLink, bankLinkId: newLink.id })}
+  />
+);
 
 function CardSheet({ choice, onPick, ...sheet }) {
   const { t } = useTranslation('payment');
   return (
     <Sheet {...sheet} title={t('picker.chooseCard')}>
-      <Card divided>
-        {[...choice.options.data.cards, undefined].map(card => (
-          <ListRow
+      <Card paper divided>
+        {[...choice.cards, undefined].map(card => (
+          <SourceRow
             key={card?.id ?? 'new'}
             icon={card ? 'credit-card-outline' : 'plus'}
             title={card ? cardLabel(card) : t('picker.newCard')}
-            control="radio"
-            checked={card?.id === choice.card?.id}
-            onPress={() => onPick({ cardId: card?.id })}
+            isDown={card?.isDown}
+            checked={card === choice.card}
+            onPress={() => onPick({ cardId: card?.id ?? null })}
           />
         ))}
       </Card>
-    </Sheet>
-  );
-}
-
-function PlanSheet({ choice, onPick, ...sheet }) {
-  const { t } = useTranslation('payment');
-  return (
-    <Sheet {...sheet} title={t('picker.choosePlan')}>
-      <Card divided>
-        {choice.plans.map(plan => (
-          <ListRow
-            key={plan.months}
-            title={t('emi.plan', plan)}
-            subtitle={t('emi.cost', { ...plan, rate: plan.yearlyRateBp / 100 })}
-            control="radio"
-            checked={plan.months === choice.plan?.months}
-            onPress={() => onPick({ emiMonths: plan.months })}
-          />
-        ))}
-      </Card>
-      <Hint>{t('emi.terms', { amountP: choice.restP })}</Hint>
     </Sheet>
   );
 }
@@ -86,13 +75,17 @@ function BankSheet({ choice, onPick, ...sheet }) {
   const { t } = useTranslation('payment');
   return (
     <Sheet {...sheet} title={t('picker.chooseBank')}>
-      <BankList onChoose={bank => onPick({ bankId: bank.id })} />
+      <BankList
+        banks={choice.banks}
+        onChoose={bank => onPick({ bankId: bank.id })}
+      />
     </Sheet>
   );
 }
 
 const SHEETS = {
   account: AccountSheet,
+  link: LinkSheet,
   card: CardSheet,
   plan: PlanSheet,
   bank: BankSheet,
@@ -100,19 +93,16 @@ const SHEETS = {
 
 /** Whatever a `useMethodChoice` is asking the user at the moment. */
 export function ChoiceSheets({ choice }) {
-  const { sheet, accountAction } = choice;
+  const { sheet } = choice;
   const Open = SHEETS[sheet?.subject];
   return (
-    <>
-      {Open && (
-        <Open
-          visible
-          choice={choice}
-          onPick={sheet.answer}
-          onClose={() => sheet.answer(null)}
-        />
-      )}
-      <AccountActionPage page={accountAction.page} />
-    </>
+    Open && (
+      <Open
+        visible
+        choice={choice}
+        onPick={sheet.answer}
+        onClose={() => sheet.answer(null)}
+      />
+    )
   );
 }

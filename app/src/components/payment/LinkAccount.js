@@ -1,9 +1,21 @@
+import { useEffect, useEffectEvent, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useMe } from '../../api/account';
-import { useFindAccounts, useLinkAccount } from '../../api/bankLinks';
+import { useBanks, useFindAccounts, useLinkAccount } from '../../api/bankLinks';
+import { usePaymentOptions } from '../../api/payments';
+import { verifyPhone } from '../../hooks/upiSetup';
+import { showError } from '../../utils/alerts';
 import { accountKind, accountLabel } from '../../utils/payments';
 import { formatPhone } from '../../utils/phone';
-import { BandedCard, ErrorNotice, ListRow, Notice, Sheet, Text } from '..';
+import {
+  BandedCard,
+  ErrorNotice,
+  ListRow,
+  Notice,
+  QueryState,
+  Sheet,
+  Text,
+} from '..';
 import { BankList } from './BankList';
 
 const unlinked = accounts => accounts.filter(({ isLinked }) => !isLinked);
@@ -37,13 +49,19 @@ function FoundAccounts({ bank, accounts, disabled, onChoose }) {
 }
 
 /** One tap on a bank links the account there. Only someone with several is asked which. */
-export function LinkAccount({ onLinked }) {
+function LinkAccount({ isFirst, onLinked }) {
   const { t } = useTranslation('bankAccounts');
   const phone = useMe().data?.phone;
   const finding = useFindAccounts();
   const linking = useLinkAccount();
-  const link = account =>
-    linking.mutate(account, { onSuccess: linked => onLinked(linked) });
+  const banks = useBanks();
+  const [mapNumber, setMapNumber] = useState(true);
+  const link = ({ accountRef }) =>
+    linking.mutate(
+      { accountRef, ...(isFirst && { mapNumber }) },
+      { onSuccess: linked => onLinked(linked) },
+    );
+  const isBusy = finding.isPending || linking.isPending;
 
   function linkIfOnlyOne(accounts) {
     if (unlinked(accounts).length === 1) {
@@ -63,6 +81,15 @@ export function LinkAccount({ onLinked }) {
           {t('link.hint', { phone: formatPhone(phone) })}
         </Text>
       )}
+      {isFirst && (
+        <ListRow
+          title={t('mapNumber.title')}
+          subtitle={t('mapNumber.hint')}
+          control="checkbox"
+          checked={mapNumber}
+          onPress={() => isBusy || setMapNumber(!mapNumber)}
+        />
+      )}
       <ErrorNotice error={finding.error ?? linking.error} />
       {finding.data && unlinked(finding.data).length !== 1 && (
         <FoundAccounts
@@ -72,21 +99,44 @@ export function LinkAccount({ onLinked }) {
           onChoose={link}
         />
       )}
-      <BankList
-        busyBank={
-          finding.isPending || linking.isPending ? finding.variables : null
-        }
-        onChoose={find}
-      />
+      <QueryState compact query={banks}>
+        {all => (
+          <BankList
+            banks={all}
+            busyBank={isBusy ? finding.variables : null}
+            onChoose={find}
+          />
+        )}
+      </QueryState>
     </>
   );
 }
 
-export function LinkAccountSheet({ visible, onClose, onLinked = onClose }) {
+function VerifyFirst({ onGiveUp }) {
+  const giveUp = useEffectEvent(onGiveUp);
+  useEffect(() => {
+    verifyPhone('link')
+      .catch(showError)
+      .then(isVerified => isVerified || giveUp());
+  }, []);
+  return null;
+}
+
+function OnVerifiedPhone({ onClose, onLinked }) {
   const { t } = useTranslation('bankAccounts');
-  return (
-    <Sheet visible={visible} title={t('link.title')} onClose={onClose}>
-      <LinkAccount onLinked={onLinked} />
+  const options = usePaymentOptions().data;
+  return options?.isBound ? (
+    <Sheet visible title={t('link.title')} onClose={onClose}>
+      <LinkAccount
+        isFirst={options.bankLinks.length === 0}
+        onLinked={onLinked}
+      />
     </Sheet>
+  ) : (
+    <VerifyFirst onGiveUp={onClose} />
   );
 }
+
+/** On a phone that is not verified, that comes before the sheet. */
+export const LinkAccountSheet = ({ visible, onClose, onLinked = onClose }) =>
+  visible && <OnVerifiedPhone onClose={onClose} onLinked={onLinked} />;

@@ -7,7 +7,7 @@ import { ChoiceSheets } from './ChoiceSheets';
 export function PayFromCard({ choice }) {
   const { t } = useTranslation('payment');
   const { bankLink } = choice;
-  const onPress = () => choice.pickIn('account');
+  const onPress = () => choice.pickIn(bankLink ? 'account' : 'link');
   const row = bankLink
     ? {
         title: accountLabel(bankLink),

@@ -1,11 +1,21 @@
-import { COD_LIMIT_P, EMI_MINIMUM_P } from '@potli/rules/payMethods.js';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { space } from '../../constants/theme';
 import { errorMessage } from '../../i18n';
-import { accountLabel, cardLabel } from '../../utils/payments';
-import { BandedCard, Divided, LinkButton, ListRow, QueryState, Row } from '..';
+import { cardLabel, emiFacts } from '../../utils/payments';
+import {
+  Card,
+  Icon,
+  ListRow,
+  QueryState,
+  SectionTitle,
+  Text,
+  Touchable,
+} from '..';
 import { ChoiceSheets } from './ChoiceSheets';
+import { MethodDetails } from './MethodDetails';
+import { UpiChoices } from './UpiChoices';
 
 const ICONS = {
   upi: 'at',
@@ -15,16 +25,16 @@ const ICONS = {
   emi: 'calendar-month-outline',
 };
 
+const cheapest = plans =>
+  plans.reduce((best, plan) => (plan.monthlyP < best.monthlyP ? plan : best));
+
 const SUBTITLES = {
-  upi: (t, { bankLink }) =>
-    bankLink ? accountLabel(bankLink) : t('picker.linkNext'),
-  card: (t, { card }) => (card ? cardLabel(card) : t('picker.cardNext')),
-  netbanking: (t, { bank }) => bank?.name ?? t('picker.bankNext'),
-  cod: t => t('picker.codLimit', { amountP: COD_LIMIT_P }),
-  emi: (t, { plan }) =>
+  card: (_t, { card }) => card && cardLabel(card),
+  netbanking: (_t, { bank }) => bank?.name,
+  emi: (t, { plan, plans, card, method }) =>
     plan
-      ? t('emi.plan', plan)
-      : t('picker.emiFrom', { amountP: EMI_MINIMUM_P }),
+      ? `${t('emi.plan', emiFacts(plan))} · ${method === 'emi' && card ? cardLabel(card) : plan.issuerName}`
+      : t('picker.emiFrom', emiFacts(cheapest(plans))),
 };
 
 function WalletRow({ choice }) {
@@ -47,53 +57,12 @@ function WalletRow({ choice }) {
   );
 }
 
-/** What can still be chosen about the selected method. */
-function MethodDetails({ choice }) {
-  const { t } = useTranslation('payment');
-  const { method, card, saveCard } = choice;
-  const { bankLinks, cards } = choice.options.data;
-  const isByCard = method === 'card' || method === 'emi';
-  const links = [
-    method === 'upi' &&
-      bankLinks.length > 1 && ['account', t('picker.changeAccount')],
-    method === 'netbanking' && ['bank', t('picker.chooseBank')],
-    method === 'emi' && ['plan', t('picker.choosePlan')],
-    isByCard && cards.length > 0 && ['card', t('picker.changeCard')],
-  ].filter(Boolean);
-  return (
-    <View style={styles.details}>
-      {isByCard && !card && (
-        <ListRow
-          title={t('picker.saveCard')}
-          subtitle={t('picker.saveCardHint')}
-          control="checkbox"
-          checked={saveCard}
-          onPress={() => choice.pick({ saveCard: !saveCard })}
-        />
-      )}
-      <Row gap="xl">
-        {links.map(([sheet, label]) => (
-          <LinkButton
-            key={sheet}
-            label={label}
-            onPress={() => choice.pickIn(sheet)}
-            style={styles.link}
-          />
-        ))}
-      </Row>
-    </View>
-  );
-}
-
 function MethodRow({ name, refusal, choice }) {
   const { t } = useTranslation('payment');
   const isChosen = choice.method === name;
 
   function choose() {
-    choice.pick({
-      method: name,
-      ...(choice.method === 'wallet' && { usesWallet: false }),
-    });
+    choice.pickMethod(name);
     if (name === 'emi' && !choice.plan) {
       choice.pickIn('plan');
     }
@@ -104,7 +73,7 @@ function MethodRow({ name, refusal, choice }) {
       <ListRow
         icon={ICONS[name]}
         title={t(`picker.methods.${name}`)}
-        subtitle={SUBTITLES[name](t, choice)}
+        subtitle={!refusal && SUBTITLES[name]?.(t, choice)}
         control="radio"
         checked={isChosen}
         disabled={Boolean(refusal)}
@@ -116,29 +85,68 @@ function MethodRow({ name, refusal, choice }) {
   );
 }
 
-/** Every way to pay, for a `useMethodChoice`. */
-export function PayMethodPicker({ choice }) {
+/** Starts open unless it holds only EMI, which is the one that few shoppers miss. */
+function Unavailable({ methods, choice }) {
   const { t } = useTranslation('payment');
+  const [wantsOpen, setOpen] = useState();
+  const isOpen = wantsOpen ?? methods.some(({ name }) => name !== 'emi');
+  const label = t('picker.unavailable', { number: methods.length });
+  return (
+    <View style={styles.unavailable}>
+      <Touchable
+        label={label}
+        aria-expanded={isOpen}
+        onPress={() => setOpen(!isOpen)}
+        style={styles.toggle}
+      >
+        <Text color="quiet" style={styles.label}>
+          {label}
+        </Text>
+        <Icon name={isOpen ? 'chevron-up' : 'chevron-down'} color="quiet" />
+      </Touchable>
+      {isOpen &&
+        methods.map(method => (
+          <MethodRow key={method.name} {...method} choice={choice} />
+        ))}
+    </View>
+  );
+}
+
+function Methods({ choice }) {
+  const { t } = useTranslation('payment');
+  const open = choice.offered.filter(({ refusal }) => !refusal);
+  const refused = choice.offered.filter(({ refusal }) => refusal);
+  const others = open.filter(({ name }) => name !== 'upi');
+  const takesUpi = others.length < open.length;
   return (
     <>
-      <BandedCard divided icon="lock-outline" title={t('title')}>
-        <QueryState compact query={choice.options}>
-          {() => (
-            <Divided>
-              {choice.takesWallet && <WalletRow choice={choice} />}
-              {choice.offered.map(method => (
-                <MethodRow key={method.name} {...method} choice={choice} />
-              ))}
-            </Divided>
-          )}
-        </QueryState>
-      </BandedCard>
-      <ChoiceSheets choice={choice} />
+      <SectionTitle title={takesUpi ? t('picker.byUpi') : t('title')} />
+      {takesUpi && <UpiChoices choice={choice} />}
+      {(choice.takesWallet || others.length > 0) && (
+        <Card paper divided>
+          {choice.takesWallet && <WalletRow choice={choice} />}
+          {others.map(method => (
+            <MethodRow key={method.name} {...method} choice={choice} />
+          ))}
+        </Card>
+      )}
+      {refused.length > 0 && <Unavailable methods={refused} choice={choice} />}
     </>
   );
 }
 
+/** Every way to pay, for a `useMethodChoice`. */
+export const PayMethodPicker = ({ choice }) => (
+  <>
+    <QueryState compact query={choice.options}>
+      {() => <Methods choice={choice} />}
+    </QueryState>
+    <ChoiceSheets choice={choice} />
+  </>
+);
+
 const styles = StyleSheet.create({
-  details: { paddingLeft: space.xxl + space.md },
-  link: { flexShrink: 1, marginTop: -space.sm },
+  unavailable: { marginVertical: -space.sm, paddingHorizontal: space.lg },
+  toggle: { flexDirection: 'row', alignItems: 'center' },
+  label: { flex: 1 },
 });

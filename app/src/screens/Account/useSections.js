@@ -1,4 +1,5 @@
 import { useFeatures } from '../../api/features';
+import { useIsPayable } from '../../api/payments';
 import * as Routes from '../../constants/routes.js';
 
 const SECTIONS = [
@@ -20,8 +21,16 @@ const SECTIONS = [
     name: 'payments',
     icon: 'wallet-outline',
     links: [
-      { route: Routes.BankAccounts, icon: 'bank-outline' },
-      { route: Routes.SavedCards, icon: 'credit-card-outline' },
+      {
+        route: Routes.BankAccounts,
+        icon: 'bank-outline',
+        feature: 'bankLinks',
+      },
+      {
+        route: Routes.SavedCards,
+        icon: 'credit-card-outline',
+        feature: 'cards',
+      },
     ],
   },
   {
@@ -48,10 +57,11 @@ const SECTIONS = [
 
 /** The Account tab's links, less those whose feature the server has switched off. */
 export function useSections() {
-  const features = useFeatures();
+  const takesCards = useIsPayable('order', 'card');
+  const features = [...useFeatures(), takesCards && 'cards'];
   const isOn = ({ feature }) => !feature || features.includes(feature);
   return SECTIONS.map(section => ({
     ...section,
     links: section.links.filter(isOn),
-  }));
+  })).filter(({ links }) => links.length > 0);
 }

@@ -1,30 +1,34 @@
 import { formatRupees } from '@potli/rules';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useMakePrimary, useUnlink } from '../../api/bankLinks';
+import { makePrimary, useUnlink } from '../../api/bankLinks';
 import { BandedCard, IconButton, ListRow, Text } from '../../components';
 import { copyText } from '../../device/clipboard';
+import { setUpiPin } from '../../hooks/upiSetup';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { confirm, showToast } from '../../utils/alerts';
 import { accountKind, accountLabel } from '../../utils/payments';
+import { UpiIdSheet } from './UpiIdSheet';
 
 export function AccountCard({ link, action }) {
   const { t } = useTranslation('bankAccounts');
   const [balanceP, setBalanceP] = useState();
-  const makePrimary = useMakePrimary();
+  const [isChoosingId, setChoosingId] = useState(false);
   const unlinking = useUnlink();
-  const disabled =
-    !useIsOnline() ||
-    action.isRunning ||
-    makePrimary.isPending ||
-    unlinking.isPending;
+  const disabled = !useIsOnline() || action.isRunning || unlinking.isPending;
 
   const checkBalance = async () =>
     setBalanceP((await action.run(link, 'balance'))?.balanceP);
 
   async function setPin() {
-    if (await action.run(link, 'setPin')) {
+    if (await setUpiPin(link.id)) {
       showToast(t('pinSet'));
+    }
+  }
+
+  async function changePin() {
+    if (await action.run(link, 'changePin')) {
+      showToast(t('pinChanged'));
     }
   }
 
@@ -51,44 +55,60 @@ export function AccountCard({ link, action }) {
     },
     {
       icon: 'dialpad',
+      title: t('changePin'),
+      onPress: link.hasPin && changePin,
+    },
+    {
+      icon: 'lock-reset',
       title: link.hasPin ? t('resetPin') : t('setPin'),
       subtitle: !link.hasPin && t('needsPin'),
       subtitleColor: 'caution',
       onPress: setPin,
     },
     {
+      icon: 'pencil-outline',
+      title: t('chooseId.title'),
+      onPress: () => setChoosingId(true),
+    },
+    {
       icon: 'star-outline',
       title: t('makePrimary'),
-      onPress: !link.isPrimary && (() => makePrimary.mutate(link.id)),
+      onPress:
+        !link.isPrimary && (() => action.change(() => makePrimary(link))),
     },
     { icon: 'link-variant-off', title: t('unlink.action'), onPress: unlink },
   ];
   return (
-    <BandedCard
-      divided
-      icon="bank-outline"
-      title={accountLabel(link)}
-      note={link.isPrimary && t('primary')}
-    >
-      <ListRow
-        icon="at"
-        title={link.vpa}
-        subtitle={`${t('upiId')} · ${accountKind(link)}`}
-        right={
-          <IconButton
-            icon="content-copy"
-            variant="plain"
-            color="link"
-            label={t('copyId', link)}
-            onPress={() => copyText(link.vpa)}
-          />
-        }
-      />
-      {tasks
-        .filter(({ onPress }) => onPress)
-        .map(task => (
-          <ListRow key={task.icon} disabled={disabled} {...task} />
-        ))}
-    </BandedCard>
+    <>
+      <BandedCard
+        divided
+        icon="bank-outline"
+        title={accountLabel(link)}
+        note={link.isPrimary && t('primary')}
+      >
+        <ListRow
+          icon="at"
+          title={link.vpa}
+          subtitle={`${t('upiId')} · ${accountKind(link)}`}
+          right={
+            <IconButton
+              icon="content-copy"
+              variant="plain"
+              color="link"
+              label={t('copyId', link)}
+              onPress={() => copyText(link.vpa)}
+            />
+          }
+        />
+        {tasks
+          .filter(({ onPress }) => onPress)
+          .map(task => (
+            <ListRow key={task.icon} disabled={disabled} {...task} />
+          ))}
+      </BandedCard>
+      {isChoosingId && (
+        <UpiIdSheet link={link} onClose={() => setChoosingId(false)} />
+      )}
+    </>
   );
 }

@@ -1,14 +1,19 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { changeLink } from '../../api/bankLinks';
 import { usePaymentOptions } from '../../api/payments';
 import {
   Button,
+  Card,
   Hint,
+  ListRow,
+  Notice,
   QueryState,
   Screen,
   SkeletonRows,
 } from '../../components';
-import { AccountActionPage, LinkAccountSheet } from '../../components/payment';
+import { LinkAccountSheet } from '../../components/payment';
+import { verifyPhone } from '../../hooks/upiSetup';
 import { useAccountAction } from '../../hooks/useAccountAction';
 import { showToast } from '../../utils/alerts';
 import { accountLabel } from '../../utils/payments';
@@ -53,11 +58,34 @@ export function BankAccountsScreen({ route }) {
           message: t('empty.message'),
         }}
       >
-        {() =>
-          links.map(link => (
-            <AccountCard key={link.id} link={link} action={action} />
-          ))
-        }
+        {({ isBound, bankLinks: [primary] }) => (
+          <>
+            {!isBound && (
+              <Notice
+                icon="cellphone-lock"
+                title={t('verify.title')}
+                message={t('verify.needed')}
+                action={{ label: t('verify.action'), onPress: verifyPhone }}
+              />
+            )}
+            {links.map(link => (
+              <AccountCard key={link.id} link={link} action={action} />
+            ))}
+            <Card divided>
+              <ListRow
+                title={t('mapNumber.title')}
+                subtitle={t('mapNumber.hint')}
+                control="switch"
+                checked={primary.mapsNumber}
+                onPress={() =>
+                  action.change(() =>
+                    changeLink(primary, { mapNumber: !primary.mapsNumber }),
+                  )
+                }
+              />
+            </Card>
+          </>
+        )}
       </QueryState>
       <Hint icon="lock-outline">{t('pinHint')}</Hint>
       <LinkAccountSheet
@@ -65,7 +93,6 @@ export function BankAccountsScreen({ route }) {
         onClose={() => setLinking(false)}
         onLinked={finishLinking}
       />
-      <AccountActionPage page={action.page} />
     </Screen>
   );
 }

@@ -1,4 +1,3 @@
-import { PAY_METHODS } from '@potli/rules/payMethods.js';
 import { useTranslation } from 'react-i18next';
 import {
   ErrorNotice,
@@ -28,7 +27,7 @@ export function CheckoutScreen({ navigation }) {
   const hasGoods = page?.cart.lines.length > 0;
   const choice = useMethodChoice({
     amountP: hasGoods ? totals.totalP : undefined,
-    methods: PAY_METHODS,
+    purpose: 'order',
     preferred: page?.lastPayMethod,
     refusals: { cod: delivery?.option.cashRefusal },
   });

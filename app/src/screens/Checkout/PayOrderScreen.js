@@ -1,4 +1,3 @@
-import { PAY_METHODS } from '@potli/rules/payMethods.js';
 import { useMutation } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 import { useOrder } from '../../api/orders';
@@ -33,7 +32,7 @@ export function PayOrderScreen({ navigation, route }) {
   const isUnpaid = order?.status === 'awaitingPayment';
   const choice = useMethodChoice({
     amountP: order?.totalP,
-    methods: PAY_METHODS,
+    purpose: 'order',
     preferred: order?.payMethod,
     like: order && latestOf(order.payments),
   });

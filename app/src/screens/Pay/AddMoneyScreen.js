@@ -1,6 +1,5 @@
 import { formatRupees, parseAmount } from '@potli/rules';
 import { rupees } from '@potli/rules/money.js';
-import { PURPOSES } from '@potli/rules/paymentPurposes.js';
 import { amountAsTyped, typedAmountP } from '@potli/rules/typedAmount.js';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -24,7 +23,6 @@ import { useAttempt } from '../../hooks/useAttempt';
 import { useParsedForm } from '../../hooks/useParsedForm';
 import { useMethodChoice } from '../../hooks/useMethodChoice';
 
-const METHODS = PURPOSES.addMoney.methods;
 const USUAL_AMOUNTS_P = [500, 1000, 2000].map(rupees);
 
 export function AddMoneyScreen({ route }) {
@@ -35,7 +33,7 @@ export function AddMoneyScreen({ route }) {
     { amountP: amountAsTyped(route.params?.amountP) },
   );
   const typedP = typedAmountP(form.watch('amountP'));
-  const choice = useMethodChoice({ amountP: typedP, methods: METHODS });
+  const choice = useMethodChoice({ purpose: 'addMoney', amountP: typedP });
   const { makeAttempt, isAttempting } = useAttempt();
 
   const add = form.submit(async ({ amountP }) => {

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { Notice } from '../../components';
 import { formatDate } from '../../utils/dates';
-import { bankPartP, responseMessage } from '../../utils/payments';
+import { bankPartP, responseMessage, upiAppName } from '../../utils/payments';
 
 const RETURNING = { icon: 'undo-variant' };
 const RETURNED = { icon: 'undo-variant', tone: 'positive' };
@@ -30,7 +30,7 @@ function situationOf(payment, { awaitsPayer }) {
 /** Where the money is, and what to do next. */
 export function OutcomeNotice({ payment, flow }) {
   const { t } = useTranslation('payment');
-  const { stage, walletP, reversalDueOn } = payment;
+  const { stage, source, walletP, reversalDueOn } = payment;
   if (stage === 'paid' || flow.isCancelling) {
     return null;
   }
@@ -38,7 +38,9 @@ export function OutcomeNotice({ payment, flow }) {
   const facts = {
     amountP: bankPartP(payment),
     payee: payment.title,
-    source: payment.source.label ?? t('yourAccount'),
+    context: flow.approval,
+    app: upiAppName(source.upiApp),
+    source: (!source.upiApp && source.label) || t('yourAccount'),
     reason: responseMessage(
       payment.responseCode ?? (stage === 'pending' ? '01' : 'other'),
     ),

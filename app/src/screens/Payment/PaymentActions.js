@@ -5,25 +5,23 @@ import {
 } from '@potli/rules/responseCodes.js';
 import { useTranslation } from 'react-i18next';
 import { Button, LinkButton } from '../../components';
-import { AccountActionPage } from '../../components/payment';
-import { useAccountAction } from '../../hooks/useAccountAction';
+import { setUpiPin } from '../../hooks/upiSetup';
 import { useAttempt } from '../../hooks/useAttempt';
 import { showError } from '../../utils/alerts';
-import { bankPartP } from '../../utils/payments';
+import { bankPartP, upiAppName } from '../../utils/payments';
 import { ReceiptActions } from './Receipt';
 
 /** The next step that the bank's response code calls for. */
 function AfterFailure({ payment, flow: { attempt, chooseAgain } }) {
   const { t } = useTranslation('payment');
   const { makeAttempt, isAttempting } = useAttempt();
-  const accountAction = useAccountAction();
   const tryAgain = () =>
     makeAttempt(({ pay }) => pay(attempt.request), { replace: true }).catch(
       showError,
     );
 
   async function resetPin() {
-    if (await accountAction.run({ id: payment.source.bankLinkId }, 'setPin')) {
+    if (await setUpiPin(payment.source.bankLinkId)) {
       await tryAgain();
     }
   }
@@ -40,20 +38,21 @@ function AfterFailure({ payment, flow: { attempt, chooseAgain } }) {
   };
   const steps = {
     otherMethod,
-    resetPin: { label: t('resetPin'), onPress: resetPin },
+    // The PIN of an account in another app can be reset only there.
+    resetPin: payment.source.bankLinkId
+      ? { label: t('resetPin'), onPress: resetPin }
+      : otherMethod,
   };
   const first =
     steps[RESPONSE_CODES[knownResponseCode(payment.responseCode)].next] ??
     retry;
-  const isBusy = isAttempting || accountAction.isRunning;
   return (
     <>
-      <Button needsNetwork loading={isBusy} {...first} />
+      <Button needsNetwork loading={isAttempting} {...first} />
       <LinkButton
-        disabled={isBusy}
+        disabled={isAttempting}
         {...(first === otherMethod ? retry : otherMethod)}
       />
-      <AccountActionPage page={accountAction.page} />
     </>
   );
 }
@@ -64,19 +63,27 @@ export function PaymentActions({ payment, flow, receipt }) {
     return <AfterFailure payment={payment} flow={flow} />;
   }
   if (flow.awaitsPayer || payment.needsResend) {
+    const facts = {
+      context: flow.approval,
+      app: upiAppName(payment.source.upiApp),
+    };
     return (
       <>
         {flow.canOpenBank && (
           <Button
             needsNetwork
-            label={t('continueToBank')}
+            label={t('continueToBank', facts)}
             loading={flow.isReachingBank}
             disabled={flow.isCancelling}
             onPress={flow.openBank}
           />
         )}
         <LinkButton
-          label={t('cancelPayment')}
+          label={
+            flow.attempt && payment.source.upiApp
+              ? t('otherMethod')
+              : t('cancelPayment')
+          }
           disabled={flow.isCancelling}
           onPress={flow.cancel}
         />

@@ -1,7 +1,7 @@
 import { formatRupees } from '@potli/rules';
 import { useTranslation } from 'react-i18next';
 import { BandedCard } from '../../components';
-import { bankPartP, titleOf } from '../../utils/payments';
+import { bankPartP, emiFacts, titleOf } from '../../utils/payments';
 import { Detail, Reference } from './Detail';
 
 export function PaymentDetails({ payment }) {
@@ -32,7 +32,11 @@ export function PaymentDetails({ payment }) {
         />
       )}
       {source.emi && (
-        <Detail label={t('methods.emi')} value={t('emi.plan', source.emi)} />
+        <Detail
+          label={t('methods.emi')}
+          value={t('emi.plan', emiFacts(source.emi))}
+          remark={t('emi.seeStatement')}
+        />
       )}
       {Boolean(gatewayRef) && (
         <Reference

@@ -13,13 +13,15 @@ import {
   SkeletonRows,
 } from '../../components';
 import * as Routes from '../../constants/routes.js';
+import { useIsOnline } from '../../hooks/useIsOnline';
+import { refusedP } from '../../utils/payments';
 import { purposeOf } from '../../utils/purposes';
 import { NextAction } from './NextAction';
 import { OutcomeNotice } from './OutcomeNotice';
 import { PaymentActions } from './PaymentActions';
 import { PaymentDetails } from './PaymentDetails';
 import { Receipt } from './Receipt';
-import { Refunds } from './Refunds';
+import { Refunds, RefusedRefund } from './Refunds';
 import { RelatedLink } from './RelatedLink';
 import { StatusBanner } from './StatusBanner';
 import { usePayerActions } from './usePayerActions';
@@ -33,10 +35,19 @@ function Payment({ query, params }) {
   const flow = usePayerActions(payment, params);
   useStageEffects(payment, params.attempt);
   const receipt = useRef(null);
+  const isOnline = useIsOnline();
 
   function finishAtBank() {
     flow.finishAtBank();
     query.refetch();
+  }
+
+  // It asks first, so that someone who has paid is not shown "not confirmed" on the way to the receipt.
+  async function comeBackUnsure() {
+    if (isOnline) {
+      await query.refetch();
+    }
+    flow.comeBackUnsure();
   }
 
   if (flow.isAtBank) {
@@ -45,6 +56,7 @@ function Payment({ query, params }) {
         payment={payment}
         onFinish={finishAtBank}
         onClose={flow.cancel}
+        onUnsure={comeBackUnsure}
       />
     );
   }
@@ -70,7 +82,11 @@ function Payment({ query, params }) {
       <Receipt ref={receipt}>
         <StatusBanner payment={payment} flow={flow} />
         {Remark && <Remark payment={payment} />}
-        <OutcomeNotice payment={payment} flow={flow} />
+        {refusedP(payment) > 0 ? (
+          <RefusedRefund payment={payment} />
+        ) : (
+          <OutcomeNotice payment={payment} flow={flow} />
+        )}
         {!isPaid && <WhatHappened payment={payment} />}
         {flow.canRetry && payment.purpose === 'order' && (
           <Card paper divided>

@@ -1,6 +1,6 @@
 import { hasRefundOnItsWay } from '@potli/rules/paymentStanding.js';
 import { useTranslation } from 'react-i18next';
-import { bankPartP } from '../../utils/payments';
+import { bankPartP, refusedP } from '../../utils/payments';
 import { ReceiptBanner } from './Receipt';
 
 const WAITING = { tone: 'caution' };
@@ -10,13 +10,14 @@ const LOOKS = {
   // Not a red cross: the money may yet arrive.
   timedOut: { tone: 'caution', icon: 'clock-alert-outline' },
   refunding: { icon: 'undo-variant' },
+  refundWaiting: { tone: 'caution', icon: 'undo-variant' },
   refunded: { icon: 'undo-variant' },
 };
 
 function headlineOf(payment, { isCancelling, awaitsPayer }) {
   const { status, stage, needsResend } = payment;
   if (status === 'refunded' && hasRefundOnItsWay(payment)) {
-    return 'refunding';
+    return refusedP(payment) > 0 ? 'refundWaiting' : 'refunding';
   }
   if (status !== 'pending') {
     return stage === 'timedOut' ? stage : status;

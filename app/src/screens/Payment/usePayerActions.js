@@ -1,16 +1,19 @@
 import { mayBeTriedAgain } from '@potli/rules/paymentStanding.js';
+import { CANCELLED_BY_PAYER } from '@potli/rules/responseCodes.js';
 import { useIsFocused, useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
-import { useCancelPayment, useReachBankAgain } from '../../api/payments';
+import { useReachBankAgain } from '../../api/attempts';
+import { useCancelPayment } from '../../api/payments';
 import { askToNotify } from '../../device/notifications';
+import { upiPad } from '../../device/upiPad';
+import { verifyPhone } from '../../hooks/upiSetup';
 import { useBackButton } from '../../hooks/useBackButton';
 import { i18n } from '../../i18n';
 import { forgetAttempt } from '../../stores/attempt';
-import { showToast } from '../../utils/alerts';
+import { showError, showToast } from '../../utils/alerts';
 import { responseMessage } from '../../utils/payments';
 import { purposeOf } from '../../utils/purposes';
-
-const CANCELLED_BY_PAYER = 'ZA';
+import { approvalOf } from './approval';
 
 /** What the payer can do about a payment. `attempt` is there while it is being made, and not when it is looked up later. */
 export function usePayerActions(payment, { attempt, opensNextAction }) {
@@ -25,8 +28,12 @@ export function usePayerActions(payment, { attempt, opensNextAction }) {
     payment.nextAction && (page !== 'finished' || payment.responseCode),
   );
   const canRetry = Boolean(attempt) && mayBeTriedAgain(payment);
+  const approval = approvalOf(payment);
 
-  function openBank() {
+  async function openBank() {
+    if (approval === 'pad' && !(await verifyPhone('pin').catch(showError))) {
+      return;
+    }
     setPage('open');
     if (payment.needsResend) {
       reachingBank.mutate(attempt);
@@ -80,15 +87,18 @@ export function usePayerActions(payment, { attempt, opensNextAction }) {
   useBackButton(isAtBank ? cancel : leave, useIsFocused());
   return {
     attempt,
+    approval,
     isAtBank,
     canRetry,
     awaitsPayer,
     canOpenBank:
-      awaitsPayer || (payment.needsResend && Boolean(attempt?.clientRequestId)),
+      (awaitsPayer && (approval !== 'pad' || Boolean(upiPad()))) ||
+      (payment.needsResend && Boolean(attempt?.clientRequestId)),
     isReachingBank: reachingBank.isPending,
     isCancelling: cancelling.isPending,
     openBank,
     finishAtBank: () => setPage('finished'),
+    comeBackUnsure: () => setPage('shut'),
     cancel,
     chooseAgain,
     leave,

@@ -27,7 +27,7 @@ function CannotPay({ reason }) {
 function VerifiedPayee({ address, ...form }) {
   const { t } = useTranslation('sendMoney');
   const payee = usePayee(address);
-  const choice = useMethodChoice({ methods: ['upi'] });
+  const choice = useMethodChoice({ purpose: 'transfer' });
   if (payee.data) {
     return <TransferForm payee={payee.data} choice={choice} {...form} />;
   }

@@ -4,6 +4,7 @@ import { NameScreen } from './NameScreen';
 import { PasskeyOfferScreen } from './PasskeyOfferScreen';
 import { PhoneScreen } from './PhoneScreen';
 import { ByMailScreen } from './recovery/ByMailScreen';
+import { ByPinScreen } from './recovery/ByPinScreen';
 import { BySupportScreen } from './recovery/BySupportScreen';
 import { RecoveryScreen } from './recovery/RecoveryScreen';
 
@@ -12,6 +13,7 @@ export const signInRoutes = [
   { name: Routes.SignInCode, component: CodeScreen },
   { name: Routes.Recovery, component: RecoveryScreen },
   { name: Routes.RecoveryByMail, component: ByMailScreen },
+  { name: Routes.RecoveryByPin, component: ByPinScreen },
   { name: Routes.RecoveryBySupport, component: BySupportScreen },
 ];
 

@@ -54,7 +54,7 @@ export function controlRoutes(app, bank) {
   );
   control(
     '/sms',
-    object({ from: string, text: string }),
+    object({ text: string }, { from: string }),
     bank.bindings.receiveSms,
   );
   control(

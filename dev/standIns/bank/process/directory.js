@@ -5,8 +5,7 @@ export const TEST_PIN = '1234';
 export const TEST_CARD = '4111 1111 1111 1111';
 export const DECLINED_CARD = '4000 0000 0000 0002';
 export const TEST_PASSWORD = 'potli';
-/** The phone to which POST /shoppers binds a sign-in. */
-export const DEMO_DEVICE = 'demo-phone';
+export { DEMO_DEVICE } from '../demoPhone.js';
 export const SHOP_VPA = 'potli@tamra';
 
 /** Every mobile number has an account at each bank that lists an opening balance. */

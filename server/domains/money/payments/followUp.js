@@ -1,5 +1,5 @@
 import { isPeakHour, STATUS_CHECKS } from '../../../../rules/npci.js';
-import { STAGES } from '../../../../rules/paymentStages.js';
+import { STAGES, TIME_OUT_S } from '../../../../rules/paymentStages.js';
 import { awaitsBank } from '../../../../rules/paymentStanding.js';
 import { addSeconds, DAY_S, HOUR_S, MINUTE_S } from '../../../../rules/time.js';
 import { askPartner } from './partners.js';
@@ -7,7 +7,6 @@ import { getPayment } from './queries.js';
 import { applyReport } from './settle.js';
 import { ageS } from './stages.js';
 
-export const TIME_OUT_S = 5 * MINUTE_S;
 const CHECKS_AFTER_S = [STATUS_CHECKS.firstAfterS, TIME_OUT_S, 30 * MINUTE_S];
 // A bank can still authorise a payment that had failed.
 const FAILURES_WATCHED_FOR_S = 3 * DAY_S;

@@ -1,7 +1,7 @@
 import { parseUpiQr } from '../../../../rules/index.js';
+import { TIME_OUT_S } from '../../../../rules/paymentStages.js';
 import { addSeconds } from '../../../../rules/time.js';
 import { requireBound } from '../bankLinks/index.js';
-import { TIME_OUT_S } from './followUp.js';
 import { asAddress } from './formPage.js';
 import {
   askPartner,

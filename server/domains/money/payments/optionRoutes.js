@@ -28,6 +28,7 @@ const emiRate = { months: count, yearlyRateBp: count };
 const options = object({
   methods: { type: 'object', additionalProperties: array(string) },
   upiApps: array(string),
+  canLink: boolean,
   canPayOut: boolean,
   walletP: count,
   isBound: boolean,
@@ -52,6 +53,7 @@ const whatTheShopOffers = ctx => ({
     openPurposeNames(ctx).map(name => [name, offeredMethods(ctx, name)]),
   ),
   upiApps: ctx.providers.gateway ? UPI_APP_CHOICES : [],
+  canLink: Boolean(ctx.providers.upi),
   canPayOut: Boolean(ctx.providers.payouts),
 });
 

@@ -4,6 +4,7 @@ import { useMailCode, useStartAfresh } from '../../../api/recovery';
 import { BandedCard, Button, ListRow, Text } from '../../../components';
 import * as Routes from '../../../constants/routes.js';
 import { supportsPasskeys } from '../../../device/passkeys';
+import { upiPad } from '../../../device/upiPad';
 import { confirm, showError } from '../../../utils/alerts';
 import { formatPhone } from '../../../utils/phone';
 import { SignInStep } from '../SignInStep';
@@ -25,6 +26,7 @@ function useProofs(navigation, { phone, recoveryToken, proofs }) {
       onPress: () =>
         mailCode.mutate(undefined, { onSuccess: open(Routes.RecoveryByMail) }),
     },
+    pin: upiPad() && { icon: 'dialpad', onPress: open(Routes.RecoveryByPin) },
     support: { icon: 'headset', onPress: open(Routes.RecoveryBySupport) },
   };
   return Object.entries(rows).filter(

@@ -27,10 +27,11 @@ export function openBindings({ dataDir, clock, accounts, npci }) {
       return { to: SMS_NUMBER, text, expiresAt };
     },
 
-    /** The carrier says which SIM sent the text, and only the first sender counts. */
-    receiveSms({ from, text }) {
+    /** The carrier says which SIM sent the text, by default the customer's own. Only the first sender counts. */
+    receiveSms({ from: sender, text }) {
       const token = known(tokens.get(text), 'token');
       const { customer, device } = token;
+      const from = sender ?? customer.phone;
       if (statusOf(token) === 'pending') {
         token.status = from === customer.phone ? 'bound' : 'wrongNumber';
         if (token.status === 'bound') {

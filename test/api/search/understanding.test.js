@@ -169,3 +169,8 @@ test('suggestions within a category come only from it', async () => {
     'shockproof case',
   ]);
 });
+
+test('an earlier search does not change how a word is read', async () => {
+  await search(shopper, 'forrst honey');
+  assert.deepEqual(await titlesFound(shopper, 'forrst'), ['Forest honey']);
+});

@@ -60,6 +60,7 @@ const PUBLIC = [
 // The kinds of record that are the same for every shopper.
 const SHARED = [
   'banks',
+  'barcodes',
   'deals',
   'p',
   'pincodes',

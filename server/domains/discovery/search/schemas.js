@@ -32,7 +32,7 @@ export const searchQuery = object(
     brand,
     brandLike: name,
     attribute: array(
-      { allOf: [text(401), { type: 'string', pattern: '^[^:]+:.' }] },
+      { ...text(401), allOf: [{ pattern: '^[^:]+:.' }] },
       MAX_CHOSEN,
     ),
     grocery: boolean,

@@ -132,6 +132,7 @@ export function searchIndex(index, request, { prices, staffSynonyms }) {
       ? rankedSlice(index, found, query, start, end)
       : sliceOf(index, found, start, end);
   const needsMore =
+    !areClosest &&
     docs.length > 0 &&
     found.length < FEW_MATCHES &&
     coded.length === 0 &&

@@ -40,7 +40,7 @@ const withOtherNames = (index, meanings) =>
 
 /** `air fryer` for `airfryer`, where titles write it so often enough. */
 const splitsOf = (index, { word, term }) =>
-  index.remember(`splits ${word}`, () => {
+  index.remember(`splits ${word} ${term}`, () => {
     const own = index.postingsOf(term).length;
     return halvesOf(isNumber(term) ? '' : word, own > 0 ? 3 : 1)
       .map(halves => halves.join(' '))

@@ -192,7 +192,7 @@ function candidatesFor(index, typed, isLast) {
 
 /** What a word may have been meant as, each with its `odds` by itself, the likeliest first. */
 export const guessesFor = (index, typed, isLast) =>
-  index.remember(`guesses ${typed.word} ${isLast}`, () =>
+  index.remember(`guesses ${typed.word} ${typed.term} ${isLast}`, () =>
     candidatesFor(index, typed, isLast)
       .flatMap(guess => {
         const counts = guess.meanings.map(

@@ -1,5 +1,5 @@
 import { ROLE, roleOf, ROLES, seek } from '../indexing/postings.js';
-import { typeNamed } from '../text/productTypes.js';
+import { lineageOf, typeNamed } from '../text/productTypes.js';
 import {
   clause,
   NEVER_THE_THING,
@@ -53,6 +53,11 @@ const IS_THE_THING = ROLES.map(role =>
   ].includes(role),
 );
 
+// Clothes are often sold only as part of a set: "kurta with churidar".
+const isClothing = ({ english }) =>
+  typeNamed(english) &&
+  lineageOf(typeNamed(english)).includes(typeNamed('clothing'));
+
 function namesAny({ postings }, docs, isEnough) {
   let place = 0;
   return docs.some(doc => {
@@ -67,7 +72,12 @@ function namesAny({ postings }, docs, isEnough) {
  */
 export const hasTheThing = (query, { docs }) =>
   !query.namesType ||
-  namesAny(query.head, docs, role => IS_THE_THING[role]) ||
+  namesAny(
+    query.head,
+    docs,
+    role =>
+      IS_THE_THING[role] || (role === ROLE.detail && isClothing(query.head)),
+  ) ||
   soughtWords(query).some(
     word =>
       !word.isAfterName && namesAny(word, docs, role => role === ROLE.type),

@@ -73,16 +73,20 @@ function oneEditFrom(word) {
   return edits;
 }
 
-function spellings({ vocabulary }, typed) {
+function termsNear({ vocabulary }, typed) {
   const { length } = typed.word;
-  const allowed = length < 4 ? (length - 2) * 0.7 : length < 7 ? 1.4 : 2.4;
-  const near = new Set([
+  return new Set([
     ...oneEditFrom(typed.word).flatMap(
       word => vocabulary.get(stem(word)) ?? [],
     ),
     ...vocabulary.soundingLike(soundOf(typed.term)),
     ...(length < 7 ? [] : vocabulary.startingWith(typed.term.slice(0, 3))),
   ]);
+}
+
+function spellings(typed, near) {
+  const { length } = typed.word;
+  const allowed = length < 4 ? (length - 2) * 0.7 : length < 7 ? 1.4 : 2.4;
   return [...near]
     .filter(
       ({ text }) =>
@@ -149,14 +153,20 @@ export const listedCompletionsOf = (index, start) =>
 function candidatesFor(index, typed, isLast) {
   const { word, term } = typed;
   const forms = { kind: 'spelling', meanings: relatedForms(term), cost: 1 };
+  const isStocked = index.postingsOf(term).length > 0;
   // A real word is spelt right and is whole, even when the shop has nothing of the kind.
   if (TYPE_WORDS.has(term) || (term.length > 2 && isEnglish(term))) {
-    return [
-      ...transliterations(index, typed),
-      ...(/(ed|ing)$/.test(term) ? [forms] : []),
-    ];
+    return isStocked
+      ? []
+      : [
+          ...transliterations(index, typed),
+          ...(/(ed|ing)$/.test(term) ? [forms] : []),
+        ];
   }
-  const respelt = spellings(index, typed).filter(
+  if (isStocked) {
+    return spellings(typed, index.vocabulary.soundingLike(soundOf(term)));
+  }
+  const respelt = spellings(typed, termsNear(index, typed)).filter(
     ({ meanings }) => !isLast || !meanings[0].startsWith(word),
   );
   const heard = translationsBySound(word);

@@ -31,6 +31,19 @@ export async function sendMoney(
   return started;
 }
 
+/** Someone pays the shopper from another app. Takes the fields of the bank's POST /credit, and gives the receipt's id. */
+export async function receiveMoney(potli, shopper, fields) {
+  await potli.bank.post('/credit', {
+    vpa: shopper.vpa,
+    amountP: 120_000,
+    payerName: 'Farhan Qadri',
+    note: 'Cricket tickets',
+    ...fields,
+  });
+  await potli.advance(0);
+  return (await shopper.get('/transactions?type=received')).items[0].receivedId;
+}
+
 /** Makes a shopper like one who has just signed up. */
 export async function withoutBankLink(shopper) {
   const { bankLink } = await shopper.get('/pay-hub');

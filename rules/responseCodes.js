@@ -21,7 +21,8 @@ export const RESPONSE_CODES = {
   },
   Z7: {
     next: 'otherMethod',
-    message: 'Your bank allows no more payments today. Try tomorrow.',
+    message:
+      'This amount is over what is left of your bank’s daily limit. Pay less, or try tomorrow.',
   },
   Z8: {
     next: 'otherMethod',

@@ -56,6 +56,14 @@ export const parseVpa = text =>
     'Enter a UPI ID such as name@bank.',
   );
 
+export const parseUpiNumber = text =>
+  take(
+    /^(\d{8,10})$/,
+    cleanTyped(text).replace(/[ -]/g, ''),
+    'badUpiNumber',
+    'Enter a UPI number of 8 to 10 digits.',
+  );
+
 export const parseAccountNumber = text =>
   take(
     /^(\d{9,18})$/,

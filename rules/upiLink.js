@@ -1,3 +1,4 @@
+import { decimalFromPaise } from './money.js';
 import { Refusal } from './refusal.js';
 
 const FREE_TEXT_KEYS = ['pn', 'tn'];
@@ -59,5 +60,13 @@ export function readUpiLink(text) {
 }
 
 // The @ stays plain: some banks' apps do not decode %40.
-export const writeUpiLink = ({ vpa, name }) =>
-  `upi://pay?pa=${vpa}&pn=${encodeURIComponent(name)}&cu=INR`;
+export const writeUpiLink = ({ vpa, name, amountP, note }) =>
+  [
+    `upi://pay?pa=${vpa}`,
+    `pn=${encodeURIComponent(name)}`,
+    amountP && `am=${decimalFromPaise(amountP)}`,
+    note && `tn=${encodeURIComponent(note)}`,
+    'cu=INR',
+  ]
+    .filter(Boolean)
+    .join('&');

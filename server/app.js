@@ -26,6 +26,7 @@ import mail from './domains/messaging/mail/module.js';
 import notices from './domains/messaging/notices/module.js';
 import attempts from './domains/money/attempts/module.js';
 import bankLinks from './domains/money/bankLinks/module.js';
+import complaints from './domains/money/complaints/module.js';
 import history from './domains/money/history/module.js';
 import ledger from './domains/money/ledger/module.js';
 import payments from './domains/money/payments/module.js';
@@ -52,6 +53,7 @@ export const DOMAINS = {
     attempts,
     wallet,
     transfers,
+    complaints,
     history,
   },
   catalogue: { catalogue },

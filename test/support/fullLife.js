@@ -77,6 +77,10 @@ async function payAndSaveCard(shopper, { id: refId, totalP: amountP }) {
 async function pay(potli, shopper) {
   const { bankLink } = await shopper.get('/pay-hub');
   const { transfer, payment } = await sendMoney(potli, shopper);
+  const failed = await sendMoney(potli, shopper, {}, { outcome: 'declined' });
+  await shopper.post(`/payments/${failed.payment.id}/complaints`, {
+    reason: 'U005',
+  });
   await sendMoney(potli, await potli.shopper(), { payeeVpa: shopper.vpa });
   await potli.advance(0);
   const [{ receivedId }] = (await shopper.get('/transactions')).items;

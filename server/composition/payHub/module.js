@@ -2,6 +2,7 @@ import {
   bankLinkSchema,
   findPrimaryLink,
   listRecentPayees,
+  listRecentPeople,
   listTransactions,
   payeeSchema,
   transactionSchema,
@@ -21,19 +22,21 @@ const hub = object({
   bankLink: nullable(bankLinkSchema),
   dueBills: array(savedBillerSchema),
   payees: array(payeeSchema),
+  people: array(payeeSchema),
   transactions: array(transactionSchema),
 });
 
 async function readHub(ctx, userId) {
-  const [walletP, bankLink = null, dueBills, payees, transactions] =
+  const [walletP, bankLink = null, dueBills, payees, people, transactions] =
     await Promise.all([
       walletBalance(ctx, userId),
       findPrimaryLink(ctx, userId),
       listDueBills(ctx, userId),
       listRecentPayees(ctx, userId),
+      listRecentPeople(ctx, userId),
       listTransactions(ctx, userId, {}, RECENT_TRANSACTIONS),
     ]);
-  return { walletP, bankLink, dueBills, payees, transactions };
+  return { walletP, bankLink, dueBills, payees, people, transactions };
 }
 
 export default defineModule({
@@ -43,7 +46,7 @@ export default defineModule({
       {
         schema: {
           summary:
-            'The wallet, the primary account, due bills, and recent payees and transactions',
+            'The wallet, the primary account, due bills, and recent payees, people (those who sent money too) and transactions',
           response: { 200: hub },
         },
       },

@@ -1,9 +1,16 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
+import { parse } from 'csv-parse/sync';
 import { advanceTo } from '../../../harness/afterSale.js';
-import { placeOrder } from '../../../harness/orders.js';
+import { placeOrder, startOrder } from '../../../harness/orders.js';
 import { addProducts } from '../../../harness/products.js';
-import { sendMoney, startTransfer } from '../../../harness/transfers.js';
+import {
+  receiveMoney,
+  sendMoney,
+  startTransfer,
+} from '../../../harness/transfers.js';
+import { paiseFromDecimal, sumOf } from '../../../rules/money.js';
+import { daysOfMonth } from '../../../rules/months.js';
 import { addDays, DAY_S, istDay, MINUTE_S } from '../../../rules/time.js';
 import { refundUnderGuarantee } from '../../../server/domains/commerce/index.js';
 import { potliForTests } from '../../support/suite.js';
@@ -208,4 +215,125 @@ test('a bad filter or cursor is refused by name', async () => {
     status: 400,
     field: 'cursor',
   });
+});
+
+const found = async (shopper, q) =>
+  (await shopper.get(`/transactions?${new URLSearchParams({ q })}`)).items;
+
+test('a payment by wallet and UPI gives both parts, and either amount finds it', async () => {
+  const shopper = await potli.shopper({ walletP: 33_325 });
+  const order = await startOrder(shopper, groceries, { payMethod: 'upi' });
+  const { id } = await shopper.pay({
+    purpose: 'order',
+    refId: order.id,
+    amountP: 210_000,
+    walletP: 33_325,
+    method: 'upi',
+  });
+  await potli.bank.post('/answer', { paymentId: id, outcome: 'success' });
+  for (const q of ['333.25 order', '1,766.75', '2100.00', 'wallet upi order']) {
+    const rows = await found(shopper, q);
+    assert.deepEqual(
+      rows.map(row => [row.paymentId, row.walletP]),
+      [[id, 33_325]],
+      q,
+    );
+  }
+});
+
+test('a word that rows show finds them, in either language', async () => {
+  const shopper = await potli.shopper();
+  await buyWithRefund(shopper);
+  await topUp(shopper, 10_000);
+  await sendMoney(potli, shopper, {}, { outcome: 'declined' });
+  await receiveMoney(potli, shopper);
+  const inWallet = ['addMoney', 'cashback', 'refund'];
+  const expected = {
+    refund: ['refund'],
+    रिफंड: ['refund'],
+    wallet: inWallet,
+    वॉलेट: inWallet,
+    ऑर्डर: ['cashback', 'order', 'refund'],
+    'failed rohan': ['transfer'],
+    'received cricket': ['received'],
+    ransf: [],
+  };
+  for (const [q, types] of Object.entries(expected)) {
+    const rows = await found(shopper, q);
+    assert.deepEqual(
+      rows
+        .map(({ kind, purpose }) => (kind === 'payment' ? purpose : kind))
+        .sort(),
+      types,
+      q,
+    );
+  }
+});
+
+async function statementOf({ accessToken }, period) {
+  const reply = await fetch(
+    `${potli.urls.api}/transactions/statement?${new URLSearchParams(period)}`,
+    {
+      headers: { authorization: `Bearer ${accessToken}` },
+    },
+  );
+  return parse(await reply.text(), { columns: true, bom: true });
+}
+
+test('each month totals the money that moved, as its statement does, whose cells stay text', async () => {
+  const shopper = await potli.shopper();
+  await buyWithRefund(shopper);
+  await topUp(shopper, 10_000);
+  await sendMoney(potli, shopper);
+  await sendMoney(potli, shopper, {}, { outcome: 'debitedThenFailed' });
+  await receiveMoney(potli, shopper, {
+    payerName: '=1+1',
+    note: '@SUM(A1), "चाय"',
+  });
+  const { items } = await shopper.get('/transactions/months');
+  assert.deepEqual(
+    items.map(({ inP, outP }) => [inP, outP]),
+    [[146_000, 235_050], ...Array(5).fill([0, 0])],
+  );
+  const rows = await statementOf(shopper, daysOfMonth(items[0].month));
+  const total = column =>
+    sumOf(rows, row => paiseFromDecimal(row[column] || '0'));
+  assert.deepEqual(
+    [rows.length, total('Money in'), total('Money out')],
+    [7, 146_000, 235_050],
+  );
+  assert.deepEqual(
+    [rows[0].Details, rows[0].Note],
+    ["'=1+1", `'@SUM(A1), "चाय"`],
+  );
+  assert.match(rows[0].Reference, /^'\d{12}$/);
+  await assert.rejects(
+    shopper.get('/transactions/statement?from=2025-01-01&to=2026-01-02'),
+    { status: 400, field: 'to' },
+  );
+  assert.deepEqual(
+    await potli.ctx.db.many`select * from month_totals order by 1, 2`,
+    await potli.ctx.db.many`select * from recounted_month_totals order by 1, 2`,
+  );
+});
+
+test('a long history is searched newest first, and totalled and written out by Indian months', async () => {
+  const shopper = await potli.shopper();
+  await potli.ctx.db.run`
+    insert into received_transfers (user_id, id, payer_name, payer_vpa, account, vpa, amount_p, note, created_at)
+    select ${shopper.userId}, gen_random_uuid(), 'Lata Nair', 'lata@ybl', '', '', 100, n,
+      timestamptz '2025-03-01 00:00+05:30' + n * interval '1 minute'
+    from generate_series(-1, 600) as n`;
+  assert.equal((await found(shopper, 'lata'))[0].note, '600');
+  assert.deepEqual(
+    (await shopper.get('/transactions/months')).items.slice(-2),
+    [
+      { month: '2025-03', inP: 60_100, outP: 0 },
+      { month: '2025-02', inP: 100, outP: 0 },
+    ],
+  );
+  assert.equal(
+    (await statementOf(shopper, daysOfMonth('2025-03'))).length,
+    601,
+  );
 });

@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
+import { signInByApi } from '../../../harness/signIn.js';
 import {
   bankAmounts,
   sendMoney,
@@ -9,6 +10,7 @@ import { HOUR_S, MINUTE_S } from '../../../rules/time.js';
 import { potliForTests } from '../../support/suite.js';
 
 const LOOKUPS = 20;
+const STRANGER = { isShop: false, isVerifiedShop: false, isStranger: true };
 const potli = await potliForTests({
   settings: { PAYEE_LOOKUPS_PER_HOUR: String(LOOKUPS) },
 });
@@ -22,11 +24,12 @@ test('a payee is found by UPI ID or number, however it is typed, and need not us
   const resolve = body => shopper.post('/upi/resolve', body);
   assert.deepEqual(
     await resolve({ phone: `\u202a+91 ${friend.phone}\u202c` }),
-    { vpa: friend.vpa, name: 'Lata Nair' },
+    { vpa: friend.vpa, name: 'Lata Nair', ...STRANGER },
   );
   assert.deepEqual(await resolve({ vpa: ' Kabir.Sethi@OkSbi ' }), {
     vpa: 'kabir.sethi@oksbi',
     name: 'Kabir Sethi',
+    ...STRANGER,
   });
   assert.equal((await resolve({ vpa: 'kesar@barodampay' })).name, 'Kesar');
   assert.equal(
@@ -58,8 +61,12 @@ test('one user can look up only so many payees an hour', async () => {
   await assert.rejects(lookUp(collector), { status: 429 });
   await assert.rejects(startTransfer(collector), { status: 429 });
   assert.equal((await lookUp(other)).name, 'Zoya');
+  await collector.delete('/me');
+  const afresh = await signInByApi(potli, collector.phone);
+  assert.notEqual(afresh.user.id, collector.userId);
+  await assert.rejects(lookUp(afresh), { status: 429 });
   await potli.advance(HOUR_S);
-  assert.equal((await lookUp(collector)).name, 'Zoya');
+  assert.equal((await lookUp(afresh)).name, 'Zoya');
 });
 
 test('a transfer goes from bank to bank, once, and leaves both wallets alone', async () => {

@@ -3,6 +3,7 @@ import { startOrder } from '../../../harness/orders.js';
 import { phoneBook } from '../../../harness/phoneBook.js';
 import { newAccount } from '../../../harness/purchases.js';
 import {
+  receiveMoney,
   sendMoney,
   startTransfer,
   withoutBankLink,
@@ -15,17 +16,6 @@ const ROHAN = {
   amountP: 245_000,
   note: 'Coorg trip share',
 };
-
-async function receiveMoney(potli, { vpa }) {
-  const friend = await potli.shopper({ name: 'Farhan Qadri' });
-  const { payment } = await sendMoney(potli, friend, {
-    payeeVpa: vpa,
-    amountP: 120_000,
-    note: 'Cricket tickets',
-  });
-  await potli.advance(0);
-  return payment.id;
-}
 
 async function payer(potli) {
   const shopper = await potli.shopper({ walletP: 75_000, name: 'Meera Nair' });

@@ -5,6 +5,7 @@ export { default as bills } from './bills.json';
 export { default as cart } from './cart.json';
 export { default as checkout } from './checkout.json';
 export { default as common } from './common.json';
+export { default as complaints } from './complaints.json';
 export { default as coupons } from './coupons.json';
 export { default as flights } from './flights.json';
 export { default as grocery } from './grocery.json';

@@ -1,27 +1,25 @@
 import { addDays, startOfIstDay } from '../../../../rules/time.js';
-import { cleanTyped } from '../../../../rules/typedInput.js';
 import { sql } from '../../../platform/database/index.js';
 import { AWAITS_BANK, stageIs } from '../payments/index.js';
+import { SOURCES } from './sources.js';
 
 const ALWAYS = sql`true`;
-const NEVER = sql`false`;
+const KINDS = Object.keys(SOURCES);
 
 const statusIs = wanted => stageIs(({ status }) => status === wanted);
 
 export const STATUS_CONDITIONS = {
   success: {
-    payment: sql`${statusIs('success')} and p.refunded_p < p.amount_p`,
-    refund: sql`t.landed_at is not null`,
+    payment: sql`${statusIs('success')} and refunded_p < amount_p`,
+    refund: sql`has_landed`,
     cashback: ALWAYS,
     received: ALWAYS,
   },
   // A payment that timed out is listed here as well as under `failed`.
-  pending: { payment: AWAITS_BANK, refund: sql`t.landed_at is null` },
+  pending: { payment: AWAITS_BANK, refund: sql`not has_landed` },
   failed: { payment: statusIs('failed') },
-  refunded: {
-    payment: sql`(p.user_id, p.id) in (select user_id, payment_id from refunds)
-      and (${statusIs('refunded')} or p.refunded_p = p.amount_p)`,
-  },
+  // These are found as a word is, by their tag.
+  refunded: { payment: ALWAYS },
 };
 
 /** A transaction's id holds its place in the history, and so serves as the cursor. */
@@ -36,28 +34,26 @@ function olderThan(cursor) {
   return sql`(created_at, key) < (${new Date(Number(ms))}, ${key})`;
 }
 
-const allOf = conditions =>
+export const allOf = conditions =>
   sql.join([ALWAYS, ...conditions.filter(Boolean)], sql` and `);
 
-export const inPeriod = ({ cursor, from, to }) =>
+/** The kinds of row that can pass the filters. */
+export const kindsFor = ({ type, status, direction, vpa }) =>
+  KINDS.filter(
+    kind =>
+      (!type || kind === (KINDS.includes(type) ? type : 'payment')) &&
+      (!status || kind in STATUS_CONDITIONS[status]) &&
+      (!direction || (kind === 'payment') === (direction === 'out')) &&
+      (!vpa || kind === 'payment' || kind === 'received'),
+  );
+
+export const passes = (kind, { type, status, vpa, cursor, from, to }) =>
   allOf([
+    type && !KINDS.includes(type) && sql`purpose = ${type}`,
+    status && STATUS_CONDITIONS[status][kind],
+    vpa && sql`vpa = ${vpa.toLowerCase()}`,
+    vpa && kind === 'payment' && sql`purpose = 'transfer'`,
     cursor && olderThan(cursor),
     from && sql`created_at >= ${startOfIstDay(from)}`,
     to && sql`created_at < ${startOfIstDay(addDays(to, 1))}`,
   ]);
-
-function hasWord(word) {
-  const figures = cleanTyped(word).replace(/^(?:₹|rs\.?)|,/gi, '');
-  const wanted = /^[\d.]*$/.test(figures) ? figures : word;
-  const pattern = `%${wanted.replace(/[\\%_]/g, '\\$&')}%`;
-  const inWords = sql`payment_words(title, bank_request, amount_p) ilike ${pattern}`;
-  return /^\d{12}$/.test(wanted)
-    ? sql`(gateway_ref = ${wanted} or ${inWords})`
-    : inWords;
-}
-
-export const hasWords = ({ q = '' }) =>
-  allOf(q.split(/\s+/).filter(Boolean).map(hasWord));
-
-export const hasStatus = (kind, { status }) =>
-  status ? (STATUS_CONDITIONS[status][kind] ?? NEVER) : ALWAYS;

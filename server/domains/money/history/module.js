@@ -1,22 +1,10 @@
 import { defineModule } from '../../../platform/defineModule.js';
-import { pageOf, pageSchema } from '../../../platform/paging.js';
-import { listTransactions } from './history.js';
-import { historyQuery, transaction } from './schemas.js';
+import { routes } from './routes.js';
 
 export default defineModule({
-  routes(app, ctx) {
-    app.get(
-      '/transactions',
-      {
-        schema: {
-          summary:
-            'Payments, refunds, cashback and money from other users, newest first. `type` is a purpose, “refund”, “cashback” or “received”; `q` finds a name, UPI ID, note, amount or reference',
-          querystring: historyQuery,
-          response: { 200: pageSchema(transaction) },
-        },
-      },
-      async ({ userId, query }) =>
-        pageOf(await listTransactions(ctx, userId, query)),
-    );
-  },
+  tables: ['month_totals'],
+  views: ['recounted_month_totals'],
+  routes,
+  deletion: { erases: ['month_totals'] },
+  wording: new URL('wording/', import.meta.url),
 });

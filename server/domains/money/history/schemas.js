@@ -19,10 +19,16 @@ export const historyQuery = pageQuery({
   cursor: { ...string, pattern: TRANSACTION_ID },
   type: text(40),
   status: enumOf(Object.keys(STATUS_CONDITIONS)),
+  direction: enumOf(['in', 'out']),
+  vpa: text(300),
   from: recentDay,
   to: recentDay,
   q: text(80, 0),
 });
+
+export const period = object({ from: recentDay, to: recentDay });
+
+export const monthTotals = object({ month: string, inP: count, outP: count });
 
 export const transaction = object({
   id: string,
@@ -32,10 +38,14 @@ export const transaction = object({
   purpose: nullable(string),
   title: nullable(string),
   subject: nullable(subjectSchema),
+  vpa: nullable(string),
+  note: nullable(string),
   amountP: count,
+  walletP: count,
   method: string,
   status: string,
   stage: nullable(string),
   isScanned: boolean,
+  complaintStatus: nullable(string),
   createdAt: time,
 });

@@ -33,4 +33,4 @@ export {
   subject as subjectSchema,
 } from './schemas.js';
 export { AWAITS_BANK, stageIs } from './stages.js';
-export { paymentView } from './view.js';
+export { paymentStatus, paymentView } from './view.js';

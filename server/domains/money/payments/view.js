@@ -1,18 +1,14 @@
+import { bankDeadline } from '../../../../rules/complaints.js';
 import { STAGES } from '../../../../rules/paymentStages.js';
 import { awaitsBank, isApproved } from '../../../../rules/paymentStanding.js';
 import {
   knownResponseCode,
   RESPONSE_CODES,
 } from '../../../../rules/responseCodes.js';
-import { addDays, istDay } from '../../../../rules/time.js';
 import { hasPayerApproved } from './partners.js';
 
-const statusOf = ({ stage, amountP, refundedP }) =>
+export const paymentStatus = ({ stage, amountP, refundedP }) =>
   refundedP === amountP ? 'refunded' : STAGES[stage].status;
-
-// RBI gives a bank until the next day for a transfer, and five days for a purchase.
-const reversalDueOn = ({ bankRequest, createdAt }) =>
-  addDays(istDay(createdAt), bankRequest.payee ? 1 : 5);
 
 /** Once the PIN has gone to the bank the payment waits for it, though the bank has said nothing yet. */
 const responseCodeOf = payment =>
@@ -40,7 +36,7 @@ export function paymentView(payment) {
   const responseCode = responseCodeOf(payment);
   return {
     ...payment,
-    status: statusOf(payment),
+    status: paymentStatus(payment),
     payee: payment.bankRequest?.payee,
     gatewayRef: payment.gatewayRef ?? '',
     responseCode,
@@ -48,7 +44,7 @@ export function paymentView(payment) {
       ? RESPONSE_CODES[knownResponseCode(responseCode)].message
       : null,
     reversed: STAGES[stage].money === 'returned',
-    reversalDueOn: stage === 'reversing' ? reversalDueOn(payment) : null,
+    reversalDueOn: stage === 'reversing' ? bankDeadline(payment) : null,
     needsResend: needsResend(payment),
     nextAction: nextActionOf(payment),
   };

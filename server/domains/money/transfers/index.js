@@ -1,2 +1,2 @@
-export { listRecentPayees } from './payees.js';
+export { listRecentPayees, listRecentPeople } from './payees.js';
 export { payee as payeeSchema } from './schemas.js';

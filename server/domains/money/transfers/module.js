@@ -2,7 +2,7 @@ import { DAY_S } from '../../../../rules/time.js';
 import { defineModule } from '../../../platform/defineModule.js';
 import { wholeNumber } from '../../../platform/settings.js';
 import { transfer } from './purpose.js';
-import { tellPayee } from './received.js';
+import { recordCredit } from './received.js';
 import { routes } from './routes.js';
 import { forgetUnpaid } from './transfers.js';
 
@@ -16,9 +16,10 @@ export default defineModule({
   routes,
   purposes: { transfer },
   jobs: {
-    'transfers.tellPayee': tellPayee,
+    'transfers.recordCredit': recordCredit,
     'transfers.forgetUnpaid': forgetUnpaid,
   },
+  on: { upiCredited: recordCredit },
   schedules: { 'transfers.forgetUnpaid': DAY_S },
   deletion: { erases: ['transfers', 'payees', 'received_transfers'] },
   wording: new URL('wording/', import.meta.url),

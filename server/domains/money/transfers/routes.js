@@ -3,9 +3,12 @@ import {
   checkTransferAmount,
   cleanNote,
   MAX_NOTE_LENGTH,
+  ORIGINS,
 } from '../../../../rules/transfers.js';
+import { parseUpiNumber } from '../../../../rules/typedInput.js';
 import { badField, parseField } from '../../../platform/errors.js';
 import {
+  enumOf,
   idParams,
   listOf,
   nullable,
@@ -13,21 +16,29 @@ import {
   paise,
   text,
 } from '../../../platform/schemas.js';
-import { listRecentPayees, resolvePayee } from './payees.js';
+import { isStranger, listRecentPayees, resolvePayee } from './payees.js';
 import { getReceived } from './received.js';
-import { payee, received, transfer } from './schemas.js';
+import { payee, received, resolvedPayee, transfer } from './schemas.js';
 import { createTransfer, readTransfer } from './transfers.js';
 
 // The most text that a QR code can hold.
 const MAX_QR_LENGTH = 4296;
 
+const ADDRESS_PARSERS = {
+  vpa: parseVpa,
+  phone: parseMobile,
+  number: parseUpiNumber,
+};
+
 function readAddress(body) {
-  if (Boolean(body.vpa) === Boolean(body.phone)) {
-    throw badField('vpa', 'badRequest', 'Give either vpa or phone.');
+  const [field, ...others] = Object.keys(ADDRESS_PARSERS).filter(
+    name => body[name],
+  );
+  if (!field || others.length > 0) {
+    throw badField('vpa', 'badRequest', 'Give one of vpa, phone and number.');
   }
-  return body.vpa
-    ? { vpa: parseField(body, 'vpa', parseVpa) }
-    : { phone: parseField(body, 'phone', parseMobile) };
+  const address = parseField(body, field, ADDRESS_PARSERS[field]);
+  return field === 'vpa' ? { vpa: address } : { number: address };
 }
 
 function readTransferRequest(body) {
@@ -47,6 +58,7 @@ function readTransferRequest(body) {
     ),
     note: cleanNote(body.note ?? code?.note) || null,
     qrText: body.qrText ?? null,
+    via: body.via ?? (code ? 'scan' : 'typed'),
   };
 }
 
@@ -55,12 +67,16 @@ export function routes(app, ctx) {
     '/upi/resolve',
     {
       schema: {
-        summary: 'The bank’s name for a UPI ID or a mobile number',
-        body: object({}, { vpa: text(300), phone: text(40) }),
-        response: { 200: payee },
+        summary:
+          'The bank’s name for a UPI ID, a mobile number or a UPI number',
+        body: object({}, { vpa: text(300), phone: text(40), number: text(40) }),
+        response: { 200: resolvedPayee },
       },
     },
-    ({ userId, body }) => resolvePayee(ctx, userId, readAddress(body)),
+    async ({ userId, body }) => {
+      const found = await resolvePayee(ctx, userId, readAddress(body));
+      return { ...found, isStranger: await isStranger(ctx, userId, found) };
+    },
   );
 
   app.get(
@@ -85,6 +101,7 @@ export function routes(app, ctx) {
           {
             note: nullable(text(MAX_NOTE_LENGTH, 0)),
             qrText: nullable(text(MAX_QR_LENGTH)),
+            via: enumOf(ORIGINS),
           },
         ),
         response: { 200: transfer },
@@ -110,7 +127,7 @@ export function routes(app, ctx) {
     '/received-transfers/:id',
     {
       schema: {
-        summary: 'One transfer that another user sent',
+        summary: 'One transfer that reached a linked account',
         params: idParams,
         response: { 200: received },
       },

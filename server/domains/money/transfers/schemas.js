@@ -11,6 +11,13 @@ import { repeatsSchema } from '../attempts/index.js';
 
 export const payee = object({ vpa: string, name: string });
 
+export const resolvedPayee = object({
+  ...payee.properties,
+  isShop: boolean,
+  isVerifiedShop: boolean,
+  isStranger: boolean,
+});
+
 export const transfer = object(
   {
     id: string,

@@ -1,6 +1,7 @@
 import { isPaid } from '../../../../rules/paymentStanding.js';
 import { addSeconds, DAY_S } from '../../../../rules/time.js';
-import { found } from '../../../platform/errors.js';
+import { checkOrigin } from '../../../../rules/transfers.js';
+import { found, parseField } from '../../../platform/errors.js';
 import { newId } from '../../../platform/ids.js';
 import { listPaymentsFor, paymentView } from '../payments/index.js';
 import { isPaidTwice, listAlike, repeatAmong } from './alike.js';
@@ -29,16 +30,17 @@ async function transferView(ctx, transfer, attempts) {
 }
 
 /** Moves no money: the transfer is then paid with the purpose `transfer`. */
-export async function createTransfer(
-  ctx,
-  userId,
-  { payeeVpa, amountP, note, qrText },
-) {
-  const { vpa, name } = await resolvePayee(ctx, userId, { vpa: payeeVpa });
+export async function createTransfer(ctx, userId, request) {
+  const { payeeVpa, amountP, note, qrText, via } = request;
+  const payee = await resolvePayee(ctx, userId, { vpa: payeeVpa });
+  parseField(request, via === 'link' ? 'via' : 'amountP', () =>
+    checkOrigin(request, payee),
+  );
+  const { vpa, name, isShop } = payee;
   const now = ctx.clock.now();
   const transfer = await ctx.db.one`
-    insert into transfers (user_id, id, payee_vpa, payee_name, amount_p, note, qr_text, created_at)
-    values (${userId}, ${newId()}, ${vpa}, ${name}, ${amountP}, ${note}, ${qrText}, ${now})
+    insert into transfers (user_id, id, payee_vpa, payee_name, amount_p, note, qr_text, via, is_to_shop, created_at)
+    values (${userId}, ${newId()}, ${vpa}, ${name}, ${amountP}, ${note}, ${qrText}, ${via}, ${isShop}, ${now})
     returning *`;
   return transferView(ctx, transfer, []);
 }

@@ -3,6 +3,8 @@ import { conflict } from '../../../platform/errors.js';
 import { runHooks } from '../../../platform/modules.js';
 import { AWAITS_BANK } from '../payments/index.js';
 
+const MOST_TOP_UPS_NAMED = 3;
+
 /**
  * All that may yet land in the wallet counts as already there: top-ups still with the bank, money
  * held for a payment, and what it paid for the `cancellablePurchases` that other modules list.
@@ -23,6 +25,11 @@ export async function roomInWallet(ctx, userId) {
     ) as taken_p`;
   return Math.max(ctx.settings.WALLET_LIMIT_P - takenP, 0);
 }
+
+export const listUnfinishedTopUps = ({ db }, userId) => db.many`
+  select id, amount_p, created_at from payments
+  where user_id = ${userId} and purpose = 'addMoney' and ${AWAITS_BANK}
+  order by amount_p desc limit ${MOST_TOP_UPS_NAMED}`;
 
 export const addMoney = {
   async owed(ctx, { userId, amountP }) {

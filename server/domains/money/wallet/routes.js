@@ -5,6 +5,7 @@ import {
   pageSchema,
 } from '../../../platform/paging.js';
 import {
+  array,
   count,
   integer,
   nullable,
@@ -14,7 +15,7 @@ import {
 } from '../../../platform/schemas.js';
 import { walletBalance } from '../ledger/index.js';
 import { subjectSchema } from '../payments/index.js';
-import { roomInWallet } from './addMoney.js';
+import { listUnfinishedTopUps, roomInWallet } from './addMoney.js';
 
 const entry = object({
   id: string,
@@ -27,6 +28,8 @@ const entry = object({
   paymentId: nullable(string),
   createdAt: time,
 });
+
+const topUp = object({ id: string, amountP: count, createdAt: time });
 
 const listEntries = (
   { db },
@@ -44,18 +47,28 @@ export function routes(app, ctx) {
     '/wallet',
     {
       schema: {
-        summary: 'The wallet’s balance, and how much more can be added',
+        summary:
+          'The wallet’s balance, and how much more can be added. `unfinishedTopUps` names the largest of any that take up room',
         response: {
-          200: object({ balanceP: count, roomP: count, limitP: count }),
+          200: object(
+            { balanceP: count, roomP: count, limitP: count },
+            { unfinishedTopUps: array(topUp) },
+          ),
         },
       },
     },
     async ({ userId }) => {
-      const [balanceP, roomP] = await Promise.all([
+      const [balanceP, roomP, topUps] = await Promise.all([
         walletBalance(ctx, userId),
         roomInWallet(ctx, userId),
+        listUnfinishedTopUps(ctx, userId),
       ]);
-      return { balanceP, roomP, limitP: ctx.settings.WALLET_LIMIT_P };
+      return {
+        balanceP,
+        roomP,
+        limitP: ctx.settings.WALLET_LIMIT_P,
+        ...(topUps.length > 0 && { unfinishedTopUps: topUps }),
+      };
     },
   );
 

@@ -21,9 +21,9 @@ export const openLogFile = env =>
   bufferedDestination({ dest: logFileOf(env), mkdir: true });
 
 /** Starts the API on PORT, the controls on PORT+1 and the bank on PORT+2, all on loopback. */
-export async function startDemo({ env, sampleData = true, logDestination }) {
+export async function startDemo({ env, sampleData = true, ...options }) {
   const { port, dataDir } = readPlace(env);
-  const server = await openDemoServer({ env, port, dataDir, logDestination });
+  const server = await openDemoServer({ env, port, dataDir, ...options });
   const { ctx, api, urls, callStandIns } = server;
   const controls = await buildControls(server);
 

@@ -32,8 +32,14 @@ export async function openStandIns({ env, port, dataDir }) {
   return { standIns, clock, urls };
 }
 
-/** The real server on the stand-ins. */
-export async function openDemoServer({ env, port, dataDir, logDestination }) {
+/** The real server on the stand-ins: all of them, or only the `adapters` named. */
+export async function openDemoServer({
+  env,
+  port,
+  dataDir,
+  logDestination,
+  adapters,
+}) {
   const { standIns, clock, urls } = await openStandIns({ env, port, dataDir });
   const ctx = await openContext({
     env: {
@@ -48,7 +54,11 @@ export async function openDemoServer({ env, port, dataDir, logDestination }) {
       ASSUMED_GST_RATE_BP: wholeNumber({ default: undefined }),
     },
     stamp: 'demo',
-    providers: collectNamed(standIns, 'providers'),
+    providers: Object.fromEntries(
+      Object.entries(collectNamed(standIns, 'providers')).filter(
+        ([name]) => adapters?.includes(name) ?? true,
+      ),
+    ),
     clock,
     logDestination,
   });

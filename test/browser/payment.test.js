@@ -209,7 +209,7 @@ test('an account is linked, made primary and unlinked, and a balance is checked'
   await app.tap('Link another account');
   await app.tap('Neelam Bank');
   await app.tap('Make primary');
-  await app.settle();
+  await app.see(/^.?Neelam Bank ••\d+Primary$/u);
   await app.tap('Unlink');
   await app.see(/^Unlink Tamra Bank/);
   await app.tap('Unlink');

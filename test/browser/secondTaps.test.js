@@ -2,6 +2,7 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { cartQuantities, fillCart } from '../../harness/orders.js';
 import { addProducts } from '../../harness/products.js';
+import { bankAmounts } from '../../harness/transfers.js';
 import { enterPin } from '../support/bankPage.js';
 import { browserForTests } from '../support/browser.js';
 import { potliForTests } from '../support/suite.js';
@@ -66,21 +67,44 @@ test('a double tap removes one line, counts twice on a stepper, and does not pay
   assert.deepEqual((await shopper.get('/payments')).items, []);
 });
 
-test('a pending order that is closed empties the cart when the bank answers, and brings a notice', async () => {
-  const { shopper, app } = await openWithCart('Checkout');
+/** Approves a payment whose `answer` the bank gives in 200 seconds, and closes its pending screen. */
+async function payAndClose(app, answer) {
   await potli.bank.post('/behaviour', {
-    afterApproval: { outcome: 'success', delayS: 200 },
+    afterApproval: { ...answer, delayS: 200 },
   });
   await app.tap(/^Pay with UPI/);
   await enterPin(app);
   await app.tap('Close');
   await potli.bank.post('/behaviour', {});
+}
+
+test('a pending order that is closed empties the cart when the bank answers, and brings a notice', async () => {
+  const { shopper, app } = await openWithCart('Checkout');
+  await payAndClose(app, { outcome: 'success' });
   await app.go('Cart');
   await app.see('₹1,800.00');
   await app.settle();
   await potli.advance(200);
   await app.see('Your cart is empty');
   assert.notDeepEqual((await shopper.get('/notices')).items, []);
+});
+
+test('a pending order that is closed and then declined says so, and its order can be paid again', async () => {
+  const { shopper, app } = await openWithCart('Checkout');
+  await payAndClose(app, { outcome: 'declined', code: 'Z9' });
+  const [order] = (await shopper.get('/orders')).items;
+  await app.go('Order', { id: order.id });
+  await app.settle();
+  await app.go('Notices');
+  await potli.advance(200);
+  await app.tap(/Payment did not go through/);
+  await app.see('There is not enough in your bank account.');
+  await app.tap('View the order');
+  await app.tap(/^Pay /);
+  await app.tap(/^Pay with UPI/);
+  await enterPin(app);
+  await app.see('Thank you for your order');
+  assert.deepEqual(await bankAmounts(potli, shopper), [-180_000]);
 });
 
 test('a double tap on Pay does not answer the question that it brings up', async () => {

@@ -48,7 +48,7 @@ export function workOutChoice(
     upiApp,
     ...picked,
   };
-  const takesWallet = methods.includes('wallet');
+  const takesWallet = methods.includes('wallet') && options.walletP > 0;
   const walletP =
     takesWallet && picks.usesWallet ? Math.min(options.walletP, amountP) : 0;
   const parts = { walletP, restP: amountP - walletP };

@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
+import { sendEvent } from '../../../harness/partnerEvents.js';
 import { sendMoney, startTransfer } from '../../../harness/transfers.js';
 import { DAY_S } from '../../../rules/time.js';
 import { potliForTests } from '../../support/suite.js';
@@ -36,6 +37,36 @@ for (const last of ['the first', 'its retry']) {
     for (const end of last === 'the first' ? endings.reverse() : endings) {
       await end();
     }
+    assert.deepEqual(await warnings(shopper, [first, retry]), [1, true, true]);
+  });
+}
+
+const RETRIES = {
+  'Try again': async first => ({ ...first, payment: await first.pay() }),
+  'a new transfer': (_first, shopper) => startTransfer(shopper),
+};
+
+for (const [way, sendAgain] of Object.entries(RETRIES)) {
+  test(`a declined transfer that succeeds after ${way} has: "You paid twice"`, async () => {
+    const shopper = await potli.shopper();
+    const first = await sendMoney(potli, shopper, {}, { outcome: 'declined' });
+    const retry = await sendAgain(first, shopper);
+    await potli.bank.post('/answer', {
+      paymentId: retry.payment.id,
+      outcome: 'success',
+    });
+    assert.deepEqual(await warnings(shopper, [first, retry]), [
+      0,
+      false,
+      false,
+    ]);
+    const { id: paymentId, amountP } = first.payment;
+    await sendEvent(potli, 'upi', {
+      kind: 'payment',
+      paymentId,
+      amountP,
+      outcome: 'success',
+    });
     assert.deepEqual(await warnings(shopper, [first, retry]), [1, true, true]);
   });
 }

@@ -34,6 +34,7 @@ async function withThingsToDo(potli) {
 export default {
   dormant: meetDormantAccount,
   mailedCode: proveBy('email', 'signIn:recovery.mail.title'),
+  byPin: proveBy('pin', 'bankAccounts:verify.title'),
   askSupport: proveBy('support', 'signIn:recovery.ask.message'),
 
   async phones({ potli, open }) {

@@ -91,6 +91,7 @@ export async function openPhone(potli, shopper) {
     dialog,
     find,
     tap,
+    perform,
     open: (name, params) =>
       perform(() =>
         navigationRef.reset({ routes: [{ name: 'Tabs' }, { name, params }] }),

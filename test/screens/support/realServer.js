@@ -45,12 +45,16 @@ const shopperClient = (base, { accessToken }) =>
     return send();
   });
 
-/** The real server on its stand-ins, for one test file. It is ready once the tests start. */
-export function realServer() {
+/** The real server on its stand-ins, for one test file. It is ready once the tests start. `shop` may give `settings`, and name its only `adapters`. */
+export function realServer(shop = {}) {
   const potli = {};
   let child;
   beforeAll(async () => {
-    child = fork(require.resolve('./potliProcess.mjs'), { execArgv: [] });
+    child = fork(
+      require.resolve('./potliProcess.mjs'),
+      [JSON.stringify(shop)],
+      { execArgv: [] },
+    );
     const [{ urls, productId }] = await once(child, 'message');
     const controls = clientFor(urls.controls);
     Object.assign(potli, {

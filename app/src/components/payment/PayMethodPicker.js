@@ -51,7 +51,6 @@ function WalletRow({ choice }) {
       subtitle={walletP ? share : t('picker.walletHas', { balanceP })}
       control="switch"
       checked={walletP > 0}
-      disabled={balanceP === 0}
       onPress={() => choice.pick({ usesWallet: walletP === 0 })}
     />
   );

@@ -1,14 +1,39 @@
 import { formatRupees } from '@potli/rules';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { ActivityIndicator } from 'react-native';
 import { makePrimary, useUnlink } from '../../api/bankLinks';
 import { BandedCard, IconButton, ListRow, Text } from '../../components';
+import { colors } from '../../constants/theme';
 import { copyText } from '../../device/clipboard';
 import { setUpiPin } from '../../hooks/upiSetup';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { confirm, showToast } from '../../utils/alerts';
 import { accountKind, accountLabel } from '../../utils/payments';
 import { UpiIdSheet } from './UpiIdSheet';
+
+/** Spins until its `onPress` has finished, since a bank can take many seconds. */
+function TaskRow({ right, onPress, ...row }) {
+  const [isBusy, setBusy] = useState(false);
+  async function press() {
+    setBusy(true);
+    await onPress();
+    setBusy(false);
+  }
+  return (
+    <ListRow
+      {...row}
+      right={
+        isBusy && row.disabled ? (
+          <ActivityIndicator aria-hidden color={colors.navy} />
+        ) : (
+          right
+        )
+      }
+      onPress={press}
+    />
+  );
+}
 
 export function AccountCard({ link, action }) {
   const { t } = useTranslation('bankAccounts');
@@ -103,7 +128,7 @@ export function AccountCard({ link, action }) {
         {tasks
           .filter(({ onPress }) => onPress)
           .map(task => (
-            <ListRow key={task.icon} disabled={disabled} {...task} />
+            <TaskRow key={task.icon} disabled={disabled} {...task} />
           ))}
       </BandedCard>
       {isChoosingId && (

@@ -16,3 +16,11 @@ export const startOfIstDay = day => new Date(`${day}T00:00:00+05:30`);
 
 export const addDays = (day, days) =>
   istDay(addSeconds(startOfIstDay(day), days * DAY_S));
+
+/** Takes and gives a month as YYYY-MM. */
+export function addMonths(month, months) {
+  const [year, number] = month.split('-').map(Number);
+  return new Date(Date.UTC(year, number - 1 + months))
+    .toISOString()
+    .slice(0, 7);
+}

@@ -3,6 +3,7 @@ import attemptOutcomes from './composition/attemptOutcomes/module.js';
 import legal from './composition/legal/module.js';
 import payHub from './composition/payHub/module.js';
 import pinRecovery from './composition/pinRecovery/module.js';
+import reports from './composition/reports/module.js';
 import staff from './composition/staff/module.js';
 import storefront from './composition/storefront/module.js';
 import catalogue from './domains/catalogue/module.js';
@@ -33,6 +34,7 @@ import payments from './domains/money/payments/module.js';
 import settlements from './domains/money/settlements/module.js';
 import transfers from './domains/money/transfers/module.js';
 import wallet from './domains/money/wallet/module.js';
+import writeOffs from './domains/money/writeOffs/module.js';
 import bills from './domains/services/bills/module.js';
 import flights from './domains/services/flights/module.js';
 import partnerOrders from './domains/services/partnerOrders/module.js';
@@ -49,6 +51,7 @@ export const DOMAINS = {
     ledger,
     bankLinks,
     payments,
+    writeOffs,
     settlements,
     attempts,
     wallet,
@@ -76,6 +79,7 @@ export const DOMAINS = {
     payHub,
     attemptOutcomes,
     staff,
+    reports,
     accountDeletion,
     pinRecovery,
     legal,

@@ -18,8 +18,10 @@ import { Coupons } from './pages/Coupons/Coupons.jsx';
 import { Import } from './pages/Imports/Import.jsx';
 import { ImportReport } from './pages/Imports/ImportReport.jsx';
 import { Log } from './pages/Log/Log.jsx';
+import { MonthEnd } from './pages/MonthEnd/MonthEnd.jsx';
 import { Order } from './pages/Orders/Order.jsx';
 import { Orders } from './pages/Orders/Orders.jsx';
+import { Overview } from './pages/Overview/Overview.jsx';
 import { Payment } from './pages/Payments/Payment.jsx';
 import { Payments } from './pages/Payments/Payments.jsx';
 import { Problems } from './pages/Payments/Problems.jsx';
@@ -57,6 +59,7 @@ const PAGES = {
   agent: FOR_AGENTS,
   admin: {
     ...FOR_AGENTS,
+    '/overview': Overview,
     '/products': Products,
     '/products/import': Import,
     '/products/imports/:id': ImportReport,
@@ -69,9 +72,12 @@ const PAGES = {
     '/coupons/:id': Coupon,
     '/zones': Zones,
     '/settlements': Settlements,
+    '/month-end': MonthEnd,
     '/log': Log,
   },
 };
+
+const HOMES = { packer: '/orders', agent: '/tickets', admin: '/overview' };
 
 function Workspace({ signedInAs }) {
   const staff = useRecord('/me').data ?? signedInAs;
@@ -82,10 +88,7 @@ function Workspace({ signedInAs }) {
         <CrashBoundary>
           <Switch>
             <Route path="/">
-              <Redirect
-                to={staff.role === 'packer' ? '/orders' : '/tickets'}
-                replace
-              />
+              <Redirect to={HOMES[staff.role]} replace />
             </Route>
             {Object.entries(PAGES[staff.role]).map(([path, Content]) => (
               <Route key={path} path={path}>

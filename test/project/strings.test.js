@@ -58,6 +58,8 @@ const appFiles = sourcesIn('app/src').map(file => ({
 const NOT_FOR_SHOPPERS = {
   files: /^server.(composition.staff|domains.catalogue).|partnerRoutes/,
   codes: [
+    'alreadyPutRight',
+    'chargedBack',
     'gstRateMissing',
     'refundTooLarge',
     'tooDeep',

@@ -12,7 +12,8 @@ const REFRESH_MS = 15_000;
 export const queryClient = new QueryClient({
   // A refusal also refreshes the page, since it mostly means that someone else got there first.
   mutationCache: new MutationCache({
-    onSettled: () => queryClient.invalidateQueries(),
+    onSettled: (_data, _error, _variables, _result, { meta }) =>
+      meta?.changesNothing || queryClient.invalidateQueries(),
   }),
   defaultOptions: {
     queries: {
@@ -31,12 +32,17 @@ useSession.subscribe((session, before) => {
   }
 });
 
-export const useRecord = (path, params) =>
+export const useRecord = (path, params, options) =>
   useQuery({
+    ...options,
     queryKey: [path, params],
     queryFn: () => api.get(path, params),
     enabled: useIsSignedIn(),
   });
+
+export const useIsAdmin = () =>
+  useRecord('/me', undefined, { refetchInterval: false }).data?.role ===
+  'admin';
 
 /** Its `data` is the items of every page loaded so far. */
 export const useList = (path, params) =>

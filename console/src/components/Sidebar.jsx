@@ -2,6 +2,7 @@ import {
   mdiAccountOutline,
   mdiAlertOutline,
   mdiBankTransferIn,
+  mdiCalendarCheckOutline,
   mdiCommentTextOutline,
   mdiCurrencyInr,
   mdiFingerprint,
@@ -15,6 +16,7 @@ import {
   mdiTagOutline,
   mdiTicketPercentOutline,
   mdiTruckOutline,
+  mdiViewDashboardOutline,
 } from '@mdi/js';
 import { useMutation } from '@tanstack/react-query';
 import { Link, useLocation } from 'wouter';
@@ -51,6 +53,11 @@ export function Sidebar({ staff }) {
       <div>
         <Brand />
         <nav aria-label="Main">
+          {staff.role === 'admin' && (
+            <Item href="/overview" icon={mdiViewDashboardOutline}>
+              Overview
+            </Item>
+          )}
           {!isPacker && (
             <Item href="/tickets" icon={mdiForumOutline} count={counts.tickets}>
               Tickets
@@ -105,6 +112,9 @@ export function Sidebar({ staff }) {
               </Item>
               <Item href="/settlements" icon={mdiBankTransferIn}>
                 Settlements
+              </Item>
+              <Item href="/month-end" icon={mdiCalendarCheckOutline}>
+                Month’s end
               </Item>
               <Item href="/log" icon={mdiHistory}>
                 Action log

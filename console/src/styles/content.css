@@ -61,6 +61,11 @@ tbody tr:has(.opens):hover {
   inset: 0;
 }
 
+/* Above the link that covers its row. */
+td .button {
+  position: relative;
+}
+
 .two-lines {
   min-width: 96px;
   font-weight: 500;

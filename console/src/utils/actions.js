@@ -57,6 +57,32 @@ const WORDING = {
   'orders.exported': ({ count }) => ['Exported orders', formatCount(count)],
   'order.returnRejected': ({ reason }) => ['Rejected a return', reason],
   'order.refunded': ({ reason }) => ['Refunded under the guarantee', reason],
+  'payment.refundRedirected': ({ to, reason }) => [
+    'Sent a refund elsewhere',
+    `To ${to}`,
+    reason,
+  ],
+  'payment.purchaseFailed': ({ reason }) => ['Failed a stuck purchase', reason],
+  'payment.chargebackAnswered': ({ answer, reason }) => [
+    answer === 'accepted' ? 'Accepted a chargeback' : 'Contested a chargeback',
+    reason,
+  ],
+  'payment.writtenOff': ({ oursP, banksP, reason }) => [
+    'Wrote off a difference',
+    fromTo('Our books', oursP, banksP),
+    reason,
+  ],
+  'wallet.paidOut': ({ amountP, to, reason }) => [
+    'Paid out a wallet',
+    `${formatRupees(amountP)} to ${to}`,
+    reason,
+  ],
+  'wallet.forfeited': ({ amountP, reason }) => [
+    'Wrote off a wallet',
+    formatRupees(amountP),
+    reason,
+  ],
+  'month.exported': ({ name }) => ['Exported a month’s file', name],
   'product.added': () => ['Added a product'],
   'product.edited': ({ fields, status }) =>
     status

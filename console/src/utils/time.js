@@ -12,11 +12,30 @@ const inIndia = options =>
 
 const MOMENT = inIndia({ dateStyle: 'medium', timeStyle: 'short' });
 const DAY = inIndia({ weekday: 'short', day: 'numeric', month: 'short' });
+const SHORT_DAY = inIndia({ day: 'numeric', month: 'short' });
+const DATE = inIndia({
+  weekday: 'short',
+  day: 'numeric',
+  month: 'short',
+  year: 'numeric',
+});
+const WEEKDAY = inIndia({ weekday: 'long' });
+const MONTH = inIndia({ month: 'long', year: 'numeric' });
 const HOUR = inIndia({ timeStyle: 'short' });
 
 export const formatTime = time => MOMENT.format(new Date(time));
 
 export const formatDay = day => DAY.format(startOfIstDay(day));
+
+export const formatShortDay = day => SHORT_DAY.format(startOfIstDay(day));
+
+export const formatMonth = month => MONTH.format(startOfIstDay(`${month}-01`));
+
+export const formatDate = time => DATE.format(new Date(time));
+
+export const formatWeekday = time => WEEKDAY.format(new Date(time));
+
+export const formatHour = time => HOUR.format(new Date(time));
 
 export const formatHours = (from, to) =>
   HOUR.formatRange(new Date(from), new Date(to));

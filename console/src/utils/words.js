@@ -89,6 +89,8 @@ export const PARTNER_ANSWERS = {
   processing: 'None yet. Potli keeps asking',
   success: 'Confirmed',
   failed: 'Refused',
+  givenUp: 'None. Staff failed it',
+  deliveredLate: 'Confirmed after staff had refunded it. Written off',
   cancelling: 'None yet to the cancellation. Potli keeps asking',
   cancelled: 'Cancelled',
 };
@@ -109,7 +111,7 @@ export const REFUND_REASONS = {
   itemsCancelled: 'Cancelled items',
   deliveryFailed: 'Failed delivery',
   returned: 'Return',
-  partnerFailed: 'Refused by the operator, biller or airline',
+  partnerFailed: 'Not delivered by the operator, biller or airline',
   guarantee: 'Purchase guarantee',
   paidLate: 'Paid too late',
   walletClosed: 'Account deleted',

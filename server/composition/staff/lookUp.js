@@ -22,7 +22,7 @@ function conditionsFor(typed, byReference) {
     return [sql`true`];
   }
   return [
-    byReference(reference),
+    ...[byReference(reference, asMobile(typed))].flat(),
     sql`id = ${isId(reference) ? reference : null}`,
     // A detached account has no number, so its own id finds its records.
     isId(reference)

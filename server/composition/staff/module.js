@@ -8,6 +8,7 @@ import { fileRoutes } from './catalogue/fileRoutes.js';
 import { catalogueRoutes } from './catalogue/routes.js';
 import { commands } from './commands.js';
 import { consoleRoutes } from './consoleRoutes.js';
+import { correctionRoutes } from './corrections/routes.js';
 import { countRoutes } from './counts.js';
 import { couponRoutes } from './coupons/routes.js';
 import { logRoutes } from './log/routes.js';
@@ -32,6 +33,7 @@ export default defineModule({
     reviewRoutes(app, ctx);
     orderRoutes(app, ctx);
     paymentRoutes(app, ctx);
+    correctionRoutes(app, ctx);
     catalogueRoutes(app, ctx);
     app.register(async scope => fileRoutes(scope, ctx));
     couponRoutes(app, ctx);

@@ -6,3 +6,4 @@ export * from './payments/index.js';
 export * from './settlements/index.js';
 export * from './transfers/index.js';
 export * from './wallet/index.js';
+export * from './writeOffs/index.js';

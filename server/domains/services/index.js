@@ -1,2 +1,3 @@
 export * from './bills/index.js';
 export * from './partnerOrders/index.js';
+export { ORDER_KINDS } from './orderKinds.js';

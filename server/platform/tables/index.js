@@ -1,4 +1,4 @@
 export { LINE_END } from './csv.js';
 export { badFile } from './limits.js';
 export { openTable } from './openTable.js';
-export { csvLines, guardText, unguardText } from './writing.js';
+export { csvLines, guardText, unguardText, verbatim } from './writing.js';

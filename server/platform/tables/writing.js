@@ -8,8 +8,15 @@ export const guardText = text => (AT_RISK.test(text) ? `'${text}` : text);
 export const unguardText = cell =>
   cell.startsWith("'") && AT_RISK.test(cell) ? cell.slice(1) : cell;
 
+const VERBATIM = Symbol('verbatim');
+
+/** Marks digits of our own that must be written as they are, such as the amount -12.50. */
+export const verbatim = text => ({ [VERBATIM]: text });
+
 const cellOf = value =>
-  typeof value === 'number' ? value : guardText(String(value ?? ''));
+  typeof value === 'number'
+    ? value
+    : (value?.[VERBATIM] ?? guardText(String(value ?? '')));
 
 /** Rows as CSV text in which every text stays text. A number, such as -5, stays a number. */
 export const csvLines = rows =>

@@ -4,6 +4,7 @@ import { test } from 'node:test';
 import { placeOrder } from '../../../harness/orders.js';
 import { addProducts } from '../../../harness/products.js';
 import { everyItem, staffClient } from '../../../harness/staff.js';
+import { sendMoney } from '../../../harness/transfers.js';
 import { DAY_S, HOUR_S, MINUTE_S } from '../../../rules/time.js';
 import { potliForTests } from '../../support/suite.js';
 
@@ -47,6 +48,22 @@ test('a payment is found by mobile number, bank reference or id, with its histor
   );
   assert.equal(detail.shopper.walletBalancePaise, 25_050);
   await assert.rejects(agent.get(`/payments/${randomUUID()}`), { status: 404 });
+});
+
+test('a transfer is found by its receiver’s number, with both UPI IDs', async () => {
+  const [payer, payee] = [await potli.shopper(), await potli.shopper()];
+  const [link] = (await payee.get('/bank-links')).items;
+  const { vpa: payeeVpa } = await payee.patch(`/bank-links/${link.id}`, {
+    vpa: 'meera.nair@potli',
+  });
+  const { payment } = await sendMoney(potli, payer, { payeeVpa });
+  await sendMoney(potli, payer);
+  assert.deepEqual(await find(`+91 ${payee.phone}`), [payment.id]);
+  const detail = await agent.get(`/payments/${payment.id}`);
+  assert.deepEqual(
+    [detail.source.vpa, detail.payeeVpa],
+    [payer.vpa, 'meera.nair@potli'],
+  );
 });
 
 test('a bank reference that also reads as a mobile number is found', async () => {
@@ -106,6 +123,7 @@ test('a refund that the bank does not take is listed, with its failing job, unti
     jobs.items.map(({ name }) => name),
     ['payments.refund'],
   );
+  assert.ok(jobs.items[0].lastError);
 
   await bank.post('/behaviour', {});
   await potli.advance(2 * HOUR_S);

@@ -1,6 +1,8 @@
 import { i18n } from '../../i18n';
 import { formatDateTime } from '../../utils/dates';
 
+const OUR_OWN_REASONS = ['partnerRemoved', 'givenUp', 'deliveredLate'];
+
 /** The `{title, message}` of where an order stands, from the `outcomes` of its feature's `namespace`. */
 export function outcomeWords(namespace, order) {
   const { status, statusAt, refundP, email, failureReason } = order;
@@ -12,9 +14,8 @@ export function outcomeWords(namespace, order) {
   };
   return {
     title: i18n.t(`${namespace}:outcomes.${status}.title`, facts),
-    message:
-      failureReason === 'partnerRemoved'
-        ? i18n.t('partnerOrder:partnerRemoved', facts)
-        : i18n.t(`${namespace}:outcomes.${status}.message`, facts),
+    message: OUR_OWN_REASONS.includes(failureReason)
+      ? i18n.t(`partnerOrder:reasons.${failureReason}`, facts)
+      : i18n.t(`${namespace}:outcomes.${status}.message`, facts),
   };
 }

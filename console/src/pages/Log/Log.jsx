@@ -9,6 +9,7 @@ import { describeAction } from '../../utils/actions.js';
 
 const PATHS = {
   order: '/orders',
+  payment: '/payments',
   ticket: '/tickets',
   product: '/products',
   coupon: '/coupons',

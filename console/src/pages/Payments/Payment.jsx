@@ -9,6 +9,7 @@ import { Page } from '../../components/Page.jsx';
 import { ShopperCard } from '../../components/Shopper.jsx';
 import { Loaded, Notice } from '../../components/States.jsx';
 import { Timeline } from '../../components/Timeline.jsx';
+import { actionEvent } from '../../utils/actions.js';
 import { formatDay } from '../../utils/time.js';
 import {
   joinFacts,
@@ -18,6 +19,12 @@ import {
   WHERE_THE_MONEY_IS,
 } from '../../utils/words.js';
 import { methodOf, PaymentPill, RefundsCard } from './parts.jsx';
+import {
+  AnswerChargeback,
+  FailPurchase,
+  RedirectRefund,
+  WriteOff,
+} from './PuttingRight.jsx';
 
 const factsOf = payment => ({
   For:
@@ -26,22 +33,22 @@ const factsOf = payment => ({
     ) : (
       joinFacts(PURPOSES[payment.purpose].label, payment.title)
     ),
-  'Partner’s answer': PARTNER_ANSWERS[payment.purchase?.status],
+  'Partner’s answer':
+    PARTNER_ANSWERS[payment.purchase?.failureReason] ??
+    PARTNER_ANSWERS[payment.purchase?.status],
   'Partner’s reference': payment.purchase?.partnerRef,
   Amount: formatRupees(payment.amountP),
   'From the wallet': rupeesIfAny(payment.walletP),
   Refunded: rupeesIfAny(payment.refundedP),
-  Method: joinFacts(
-    methodOf(payment),
-    payment.source.label,
-    payment.source.vpa,
-  ),
+  Method: joinFacts(methodOf(payment), payment.source.label),
+  'Payer’s UPI ID': payment.source.vpa,
+  'Receiver’s UPI ID': payment.payeeVpa,
   'Bank’s reference': payment.gatewayRef,
   'Bank’s answer': joinFacts(payment.responseCode, payment.message),
   'Reversal due by': payment.reversalDueOn && formatDay(payment.reversalDueOn),
   Chargeback: joinFacts(
-    ...payment.disputes.map(
-      ({ amountP, status }) => `${formatRupees(amountP)}, ${status}`,
+    ...payment.disputes.map(({ amountP, answer, status }) =>
+      [formatRupees(amountP), answer, status].filter(Boolean).join(', '),
     ),
   ),
   'Payment id': payment.id,
@@ -53,6 +60,26 @@ const eventOf = ({ stage, at }) => ({
   at,
 });
 
+const eventsOf = ({ history, actions }) =>
+  [...history.map(eventOf), ...actions.map(actionEvent)].sort(
+    (one, other) => new Date(one.at) - new Date(other.at),
+  );
+
+const Corrections = ({
+  payment: { refunds, disputes, purchase, difference },
+}) => (
+  <>
+    {refunds.map(refund => (
+      <RedirectRefund key={refund.id} refund={refund} />
+    ))}
+    {disputes.map(dispute => (
+      <AnswerChargeback key={dispute.id} dispute={dispute} />
+    ))}
+    <FailPurchase purchase={purchase} />
+    {difference && <WriteOff difference={difference} />}
+  </>
+);
+
 export function Payment({ id }) {
   const query = useRecord(`/payments/${id}`);
   const payment = query.data;
@@ -63,9 +90,10 @@ export function Payment({ id }) {
       }
       back={{ href: '/payments', label: 'payments' }}
       badge={payment && <PaymentPill payment={payment} />}
+      actions={payment && <Corrections payment={payment} />}
     >
       <Loaded query={query}>
-        {({ difference, history, refunds, shopper }) => (
+        {({ difference, refunds, shopper }) => (
           <div className="split">
             <div className="stack">
               {difference && (
@@ -82,7 +110,7 @@ export function Payment({ id }) {
             </div>
             <div className="stack">
               <Card icon={mdiHistory} title="What happened">
-                <Timeline events={history.map(eventOf)} />
+                <Timeline events={eventsOf(payment)} />
               </Card>
               <ShopperCard shopper={shopper} />
             </div>

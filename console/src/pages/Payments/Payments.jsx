@@ -17,8 +17,14 @@ import { methodOf, PaymentPill } from './parts.jsx';
 export const PAYMENT_COLUMNS = [
   {
     title: 'Payment',
-    cell: ({ id, title, purpose, gatewayRef }) => (
-      <TwoLines below={joinFacts(PURPOSES[purpose].label, gatewayRef)}>
+    cell: ({ id, title, purpose, gatewayRef, source, payeeVpa }) => (
+      <TwoLines
+        below={joinFacts(
+          PURPOSES[purpose].label,
+          gatewayRef,
+          payeeVpa && `${source.vpa} to ${payeeVpa}`,
+        )}
+      >
         <RowLink href={`/payments/${id}`}>{title}</RowLink>
       </TwoLines>
     ),

@@ -1,12 +1,15 @@
 import {
   mdiBankOutline,
   mdiCashRefund,
+  mdiCellphone,
   mdiCheckAll,
   mdiCogOutline,
   mdiGavel,
   mdiTimerSand,
+  mdiWalletOutline,
 } from '@mdi/js';
-import { useRecord } from '../../api/queries.js';
+import { PURPOSES } from '@potli/rules/paymentPurposes.js';
+import { useIsAdmin, useRecord } from '../../api/queries.js';
 import { Card } from '../../components/Card.jsx';
 import { Page } from '../../components/Page.jsx';
 import { shopperColumn } from '../../components/Shopper.jsx';
@@ -19,16 +22,25 @@ import {
   TwoLines,
 } from '../../components/Table.jsx';
 import { formatTime } from '../../utils/time.js';
-import { formatCount } from '../../utils/words.js';
+import { formatCount, joinFacts } from '../../utils/words.js';
 import { RefundPill } from './parts.jsx';
 import { PAYMENT_COLUMNS } from './Payments.jsx';
+import {
+  AnswerChargeback,
+  EmptyWallet,
+  FailPurchase,
+  RedirectRefund,
+  WriteOff,
+} from './PuttingRight.jsx';
+
+const shortId = id => `…${id.slice(-12)}`;
 
 const paymentColumn = {
   title: 'Payment',
   cell: ({ paymentId }) =>
     paymentId && (
       <RowLink href={`/payments/${encodeURIComponent(paymentId)}`}>
-        {paymentId}
+        {shortId(paymentId)}
       </RowLink>
     ),
 };
@@ -36,9 +48,10 @@ const paymentColumn = {
 const KINDS = {
   disputes: {
     icon: mdiGavel,
+    correction: dispute => <AnswerChargeback dispute={dispute} />,
     title: 'Chargebacks to answer',
     advice:
-      'Answer each in the gateway’s dashboard. One that is not answered in time is lost.',
+      'Answer each in the gateway’s dashboard, then record it here. One that is not answered in time is lost.',
     columns: [
       paymentColumn,
       shopperColumn,
@@ -52,8 +65,10 @@ const KINDS = {
   },
   differences: {
     icon: mdiBankOutline,
+    correction: difference => <WriteOff difference={difference} />,
     title: 'Differences with the bank',
-    advice: 'These need a person: take each up with the bank.',
+    advice:
+      'Take each up with the bank. An administrator can write off one that will not be mended.',
     columns: [
       paymentColumn,
       moneyColumn('Our books', 'oursP'),
@@ -70,6 +85,7 @@ const KINDS = {
   },
   refunds: {
     icon: mdiCashRefund,
+    correction: refund => <RedirectRefund refund={refund} />,
     title: 'Refunds not landed',
     advice:
       'Potli follows each until it lands, and asks the shopper where to send one that is refused. Do not refund it a second time.',
@@ -79,6 +95,48 @@ const KINDS = {
       { title: 'State', cell: refund => <RefundPill refund={refund} /> },
       moneyColumn('Amount', 'amountP'),
       timeColumn('Started', 'createdAt'),
+    ],
+  },
+  purchases: {
+    icon: mdiCellphone,
+    correction: purchase => <FailPurchase purchase={purchase} />,
+    title: 'Recharges, bills and flights',
+    advice:
+      'The operator, biller or airline has given no final answer. Potli keeps asking.',
+    columns: [
+      {
+        title: 'Purchase',
+        cell: ({ paymentId, title, purpose, status }) => (
+          <TwoLines
+            below={joinFacts(
+              PURPOSES[purpose].label,
+              status === 'cancelling' && 'Being cancelled',
+            )}
+          >
+            <RowLink href={`/payments/${paymentId}`}>{title}</RowLink>
+          </TwoLines>
+        ),
+      },
+      shopperColumn,
+      moneyColumn('Amount', 'amountP'),
+      timeColumn('Since', 'statusAt'),
+    ],
+  },
+  wallets: {
+    icon: mdiWalletOutline,
+    correction: wallet => <EmptyWallet wallet={wallet} />,
+    title: 'Money in deleted accounts',
+    advice:
+      'A payout came back, or money arrived late. It is still owed to the account’s owner.',
+    columns: [
+      {
+        title: 'Account',
+        cell: ({ id }) => (
+          <RowLink href={`/payments?q=${id}`}>{shortId(id)}</RowLink>
+        ),
+      },
+      moneyColumn('Balance', 'balanceP'),
+      timeColumn('Deleted', 'deletedAt'),
     ],
   },
   jobs: {
@@ -97,7 +155,14 @@ const KINDS = {
   },
 };
 
-function Kind({ icon, title, advice, columns, items, total }) {
+const correctionColumn = correction => ({
+  title: 'Put right',
+  end: true,
+  cell: item => <div className="row end">{correction(item)}</div>,
+});
+
+function Kind({ icon, title, advice, columns, correction, items, total }) {
+  const canCorrect = useIsAdmin() && correction;
   const note =
     total > items.length
       ? `The oldest ${items.length} of ${formatCount(total)}`
@@ -105,7 +170,13 @@ function Kind({ icon, title, advice, columns, items, total }) {
   return (
     <Card icon={icon} title={title} note={note}>
       <p>{advice}</p>
-      <Table label={title} columns={columns} rows={items} />
+      <Table
+        label={title}
+        columns={
+          canCorrect ? [...columns, correctionColumn(correction)] : columns
+        }
+        rows={items}
+      />
     </Card>
   );
 }

@@ -1,13 +1,9 @@
-import { createReadStream, createWriteStream } from 'node:fs';
-import { rm } from 'node:fs/promises';
-import { tmpdir } from 'node:os';
-import { join } from 'node:path';
 import {
   exportCatalogue,
   importCatalogue,
   previewImport,
 } from '../../../domains/catalogue/index.js';
-import { newId } from '../../../platform/ids.js';
+import { spool } from '../../../platform/spool.js';
 import { recordAction } from '../log/actions.js';
 
 export function importFile(ctx, staff, bytes, { dryRun, ...options }) {
@@ -35,27 +31,13 @@ export function importFile(ctx, staff, bytes, { dryRun, ...options }) {
     : importCatalogue(ctx, [bytes], { ...options, beforeSaving });
 }
 
-/** Goes by way of a file, so that a slow download holds no database connection. */
-export async function exportFile(ctx, staff) {
-  const path = join(tmpdir(), `potli-export-${newId()}.csv`);
-  const discard = () =>
-    rm(path, { force: true }).catch(err =>
-      ctx.log.warn({ err }, 'an export was left on disk'),
-    );
-  try {
-    await exportCatalogue(
-      ctx,
-      createWriteStream(path, { flags: 'wx', mode: 0o600 }),
-    );
+export const exportFile = (ctx, staff) =>
+  spool(ctx, async file => {
+    await exportCatalogue(ctx, file);
     await ctx.db.transaction(() =>
       recordAction(ctx, staff, {
         action: 'catalogue.exported',
         subject: 'The catalogue',
       }),
     );
-  } catch (error) {
-    await discard();
-    throw error;
-  }
-  return createReadStream(path).on('close', discard);
-}
+  });

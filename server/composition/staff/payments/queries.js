@@ -4,6 +4,7 @@ import {
 } from '../../../domains/money/index.js';
 import { findPartnerOrder } from '../../../domains/services/index.js';
 import { pageOf } from '../../../platform/paging.js';
+import { actionsOn } from '../log/actions.js';
 import { lookUp } from '../lookUp.js';
 import { getShopper } from '../shoppers.js';
 
@@ -17,10 +18,11 @@ export const findPayments = async (ctx, query) =>
 export async function paymentDetail(ctx, id) {
   const payment = await inspectPayment(ctx, id);
   const { userId, purpose, refId } = payment;
-  const [shopper, partnerOrder] = await Promise.all([
+  const [shopper, actions, partnerOrder] = await Promise.all([
     getShopper(ctx, userId),
+    actionsOn(ctx, id),
     findPartnerOrder(ctx, { purpose }, { userId, id: refId }),
   ]);
   const purchase = partnerOrder?.paymentId === id ? partnerOrder : undefined;
-  return { ...payment, shopper, purchase };
+  return { ...payment, shopper, actions, purchase };
 }

@@ -1,6 +1,7 @@
 import { paymentSchema, refundSchema } from '../../../domains/money/index.js';
 import {
   array,
+  boolean,
   count,
   day,
   listOf,
@@ -9,6 +10,7 @@ import {
   string,
   time,
 } from '../../../platform/schemas.js';
+import { actionSchema } from '../log/actions.js';
 import { shopperSchema } from '../shoppers.js';
 
 const difference = object({
@@ -24,12 +26,28 @@ const dispute = object(
     paymentId: string,
     amountP: count,
     status: string,
+    answer: nullable(string),
     respondBy: nullable(time),
   },
   { shopper: shopperSchema },
 );
 
-const purchase = object({ status: string, partnerRef: nullable(string) });
+const purchase = object(
+  {
+    paymentId: string,
+    purpose: string,
+    title: string,
+    amountP: count,
+    status: string,
+    statusAt: time,
+    isAcknowledged: boolean,
+  },
+  {
+    partnerRef: nullable(string),
+    failureReason: nullable(string),
+    shopper: shopperSchema,
+  },
+);
 
 // The address of the bank's page is the payer's alone.
 const { nextAction, ...shownToStaff } = paymentSchema.properties;
@@ -39,9 +57,11 @@ export const staffPayment = object(
   {
     ...shownToStaff,
     shopper: shopperSchema,
+    payeeVpa: string,
     difference,
     purchase,
     disputes: array(dispute),
+    actions: array(actionSchema),
   },
 );
 
@@ -54,6 +74,8 @@ export const problems = object({
   ),
   disputes: counted(dispute),
   differences: counted(difference),
+  purchases: counted(purchase),
+  wallets: counted(object({ id: string, balanceP: count, deletedAt: time })),
   jobs: counted(
     object({
       id: string,

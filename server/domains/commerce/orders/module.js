@@ -12,7 +12,13 @@ import { listUndeliveredOrders } from './undelivered.js';
 
 export default defineModule({
   tables: ['orders', 'order_lines'],
-  views: ['order_summaries', 'ordered_items', 'unpaid_orders'],
+  views: [
+    'order_summaries',
+    'ordered_items',
+    'unpaid_orders',
+    'placed_orders',
+    'sold_items',
+  ],
   settings: {
     ORDER_HOLD_MINUTES: wholeNumber({ default: 15 }),
     CASH_ORDERS_PER_NUMBER: wholeNumber({ default: 5 }),

@@ -11,6 +11,7 @@ import { conflict } from '../../../platform/errors.js';
  *   refundsPayable      owed back to their bank
  *   cashback            given by Potli
  *   forfeited           given up when the account was deleted
+ *   writtenOff          losses and gains that the shop has accepted
  *   bank, cash, store   brought in by a payment partner, a courier or an app store
  *   settled             passed on by the gateway to the shop's bank account
  *   gatewayFees, gstOnFees, chargebacks   kept back by the gateway

@@ -5,7 +5,7 @@ import { commands } from './commands.js';
 
 export default defineModule({
   tables: ['ledger_accounts', 'ledger_entries'],
-  views: ['wallet_balances', 'cashback_by_payment'],
+  views: ['wallet_balances', 'cashback_by_payment', 'ledger_lines'],
   bookChecks,
   deletion: { keeps: ['ledger_accounts', 'ledger_entries'] },
   on: {

@@ -31,7 +31,7 @@ async function ledgerAgreesWithPayments({ db }) {
     )
     select payment_id, account, sum(amount_p) as off_p from (
       select payment_id, account, amount_p from ledger_entries
-      where payment_id is not null and reason not in ('cashback', 'settlement')
+      where payment_id is not null and reason not in ('cashback', 'settlement', 'writeOff')
       union all select payment_id, account, -amount_p from expected) as both_sides
     group by payment_id, account having sum(amount_p) <> 0`;
   return rows.map(

@@ -14,11 +14,29 @@ const withShopper = rows => sql`
   select theirs.*, json_build_object('name', u.name, 'phone', u.phone) as shopper
   from (${rows}) theirs join user_profiles u on u.id = theirs.user_id`;
 
+const staffView = payment => ({
+  ...paymentView(payment),
+  payeeVpa: payment.bankRequest?.payee?.vpa,
+});
+
+/** Transfers to a UPI ID that begins with a mobile number, or that the number's user has linked. */
+function sentTo(mobile) {
+  const payee = sql`bank_request #>> '{payee,vpa}'`;
+  const handle = sql`split_part(${payee}, '@', 1)`;
+  const theirs = sql`from bank_links where user_id = (select id from user_profiles where phone = ${mobile})`;
+  return sql`purpose = 'transfer'
+    and ${handle} = any(array(select split_part(vpa, '@', 1) ${theirs} union select ${mobile}::text))
+    and (${handle} = ${mobile} or ${payee} in (select vpa ${theirs}))`;
+}
+
 /** `selectPage(table, byReference)` gives the SQL of the rows wanted. */
 export async function searchPayments({ db }, selectPage) {
-  const page = selectPage('payments', ref => sql`gateway_ref = ${ref}`);
+  const page = selectPage('payments', (ref, mobile) => [
+    sql`gateway_ref = ${ref}`,
+    sql`id = any(array(select id from payments where ${sentTo(mobile)}))`,
+  ]);
   const rows = await db.many`${withShopper(page)} order by theirs.id desc`;
-  return rows.map(paymentView);
+  return rows.map(staffView);
 }
 
 /** The payments that a ticket is about, and the shopper's latest. */
@@ -37,7 +55,7 @@ export async function inspectPayment(ctx, id) {
     listDisputesOf(ctx, payment),
     ctx.db.one`select * from bank_differences where payment_id = ${id}`,
   ]);
-  return { ...paymentView(payment), refunds, disputes, difference };
+  return { ...staffView(payment), refunds, disputes, difference };
 }
 
 /** The rows of each kind of problem, and what puts them in order. Each condition matches an index. */
@@ -49,7 +67,7 @@ function problemKinds({ clock }) {
         sql`select * from payments where ${WITH_THE_BANK} and created_at <= ${before}`,
       ),
       order: sql`id`,
-      view: paymentView,
+      view: staffView,
     },
     refunds: {
       rows: withShopper(
@@ -58,7 +76,9 @@ function problemKinds({ clock }) {
       order: sql`id`,
     },
     disputes: {
-      rows: withShopper(sql`select * from disputes where status = 'open'`),
+      rows: withShopper(
+        sql`select * from disputes where status = 'open' and answer is null`,
+      ),
       order: sql`respond_by, id`,
     },
     differences: {

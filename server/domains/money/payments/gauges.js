@@ -16,7 +16,7 @@ export const gauges = {
   ),
   open_disputes: countGauge(
     'Chargebacks that wait for the shop’s answer',
-    sql`select count(*) from disputes where status = 'open'`,
+    sql`select count(*) from disputes where status = 'open' and answer is null`,
   ),
   bank_differences: countGauge(
     'Payments on which the bank and our books disagree',

@@ -22,7 +22,7 @@ export default defineModule({
     'bank_differences',
     'disputes',
   ],
-  views: ['payment_outcomes'],
+  views: ['payment_outcomes', 'gateway_attempts'],
   settings: {
     BANK_PAYMENTS_PER_MINUTE: wholeNumber({ default: 120 }),
     WALLET_OWN_GOODS_ONLY: bool({ default: false }),

@@ -44,14 +44,16 @@ const named = async (ctx, userId, to) => ({
   to,
 });
 
-export async function recipientFrom(ctx, userId, fields) {
+/** The account holder's `name` is the user's own, unless one is given. */
+export async function recipientFrom(ctx, userId, fields, name) {
   if (!ctx.providers.payouts) {
     throw conflict(
       'noPayouts',
       'This shop cannot send money to a bank account.',
     );
   }
-  return named(ctx, userId, await readDestination(ctx, userId, fields));
+  const to = await readDestination(ctx, userId, fields);
+  return name ? { name, to } : named(ctx, userId, to);
 }
 
 const reachableLink = (ctx, userId) =>

@@ -5,6 +5,7 @@ import { reconcile } from './reconcile.js';
 
 export default defineModule({
   tables: ['settlements', 'settlement_lines', 'reconciliations'],
+  views: ['settlement_summaries', 'settled_items'],
   jobs: { 'payments.reconcile': reconcile },
   schedules: { 'payments.reconcile': DAY_S },
   bookChecks,

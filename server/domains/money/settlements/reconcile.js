@@ -6,6 +6,7 @@ import {
   stageIs,
   tryToEnquire,
 } from '../payments/index.js';
+import { takeBackWriteOffs } from '../writeOffs/index.js';
 import { bookSettlements } from './settlements.js';
 
 // Gateways settle after about two working days. Money that takes longer than this is missing.
@@ -77,6 +78,11 @@ async function compare(ctx, candidates, overdueAt) {
       await recordDifference(ctx, difference);
     }
   });
+  const differing = differences.map(({ paymentId }) => paymentId);
+  await takeBackWriteOffs(
+    ctx,
+    sql`select id from (${candidates}) c where id <> all(${differing}::uuid[])`,
+  );
   return differences.length;
 }
 

@@ -39,9 +39,9 @@ export const orderKind = {
     insert into paid_bills (bill_key, order_id)
     values (${keyOf(details)}, ${id}) on conflict do nothing`,
 
-  async send(ctx, { id, amountP, details }) {
+  async send(ctx, { id, status, amountP, details }) {
     // Someone else paid while this payer was at the bank.
-    if ((await paidThrough(ctx, details)) !== id) {
+    if (status === 'processing' && (await paidThrough(ctx, details)) !== id) {
       return ALREADY_PAID;
     }
     const { billerId, consumerNo, billNo } = details;

@@ -1,11 +1,16 @@
 import { addSeconds, MINUTE_S } from '../../../../rules/time.js';
-import { findPartnerOrder, movePartnerOrder } from './records.js';
+import { bookLateDelivery, GIVEN_UP, isStillFollowed } from './givenUp.js';
+import {
+  findPartnerOrder,
+  movePartnerOrder,
+  noteAcknowledged,
+} from './records.js';
 
 const SHORTEST_WAIT_S = 5;
 const LONGEST_WAIT_S = 15 * MINUTE_S;
 // Long enough for a rolling restart, in which only some servers have the adapter.
 const ADAPTER_GRACE_S = 5 * MINUTE_S;
-const NOTICES = { partnerRemoved: 'partnerRemoved' };
+const NOTICES = { partnerRemoved: 'partnerRemoved', [GIVEN_UP]: 'givenUp' };
 
 /** No answer is never a failure: the partner may have acted and its reply been lost. */
 export const askPartner = request =>
@@ -13,7 +18,7 @@ export const askPartner = request =>
     if (error.code !== 'providerUnavailable') {
       throw error;
     }
-    return { outcome: 'pending' };
+    return { outcome: 'unknown' };
   });
 
 /** A job's result. The longer an order has waited, the less often its partner is asked. */
@@ -33,9 +38,9 @@ async function succeed(ctx, kind, order, { ref }) {
     partnerRef: ref,
     notice: kind.notices.success,
   });
-  if (delivered) {
-    await kind.onDelivered?.(ctx, delivered);
-  }
+  await (delivered
+    ? kind.onDelivered?.(ctx, delivered)
+    : bookLateDelivery(ctx, order, ref));
 }
 
 async function fail(ctx, kind, order, { reason }) {
@@ -55,18 +60,32 @@ const ENDINGS = { success: succeed, failed: fail };
 /** Orders a paid order from its partner. Safe to repeat, and to run twice at once. */
 export async function deliver(ctx, kind, key) {
   const order = await findPartnerOrder(ctx, kind, key);
-  if (order?.status !== 'processing') {
+  if (order?.status !== 'processing' && !isStillFollowed(ctx, order)) {
     return null;
   }
   const answer = await askPartner(kind.send(ctx, order));
+  if (answer.outcome === 'pending' && !order.isAcknowledged) {
+    await noteAcknowledged(ctx, order);
+  }
   const end = ENDINGS[answer.outcome];
   if (!end) {
     return askAgainLater(ctx, order);
   }
   await ctx.db.transactionFor(order.userId, () =>
-    end(ctx, kind, order, answer),
+    end(ctx, kind, { ...order, status: 'processing' }, answer),
   );
   return null;
+}
+
+/** Fails and refunds an order for staff, inside the user's transaction. Gives false if it is not waiting. */
+export async function giveUp(ctx, kind, { paymentId, ...key }) {
+  const order = await findPartnerOrder(ctx, kind, key);
+  const isWaiting =
+    order?.status === 'processing' && order.paymentId === paymentId;
+  if (isWaiting) {
+    await fail(ctx, kind, order, { reason: GIVEN_UP });
+  }
+  return isWaiting;
 }
 
 /**

@@ -2,6 +2,7 @@ export {
   askAgainLater,
   askPartner,
   deliver,
+  giveUp,
   withoutPartner,
 } from './delivery.js';
 export { purposeFor } from './purpose.js';
@@ -17,3 +18,4 @@ export {
   partnerOrderSchema,
   partnerOrderView,
 } from './routes.js';
+export { listStuckPartnerOrders } from './stuck.js';

@@ -38,6 +38,9 @@ export const findPartnerOrder = ({ db }, { purpose }, { userId, id }) =>
 export const getPartnerOrder = async (ctx, kind, key) =>
   found(await findPartnerOrder(ctx, kind, key), kind.purpose);
 
+export const noteAcknowledged = ({ db }, { userId, id }) =>
+  db.run`update partner_orders set is_acknowledged = true where user_id = ${userId} and id = ${id}`;
+
 /** Makes an obstacle to deleting an account: an order that its partner may yet refund. */
 export const unanswered =
   ({ purpose }) =>

@@ -1,0 +1,1 @@
+export { FILES } from './monthEnd/files.js';

@@ -1,0 +1,3 @@
+export { answerChargeback } from './chargebacks.js';
+export { takeBackWriteOffs, writeOffDifference } from './differences.js';
+export { postWriteOff } from './posting.js';

@@ -1,0 +1,1 @@
+export { orderKind } from './recharges.js';

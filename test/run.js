@@ -7,6 +7,8 @@ import { SUITES } from './suites.js';
 installWhatIsMissing();
 const { startPostgres } = await import('../harness/postgres.js');
 
+const HUNG_AFTER_MS = 20 * 60_000;
+
 const PROGRAMS = {
   postgresql: findPostgresProgram('initdb'),
   chromium: findChromium(),
@@ -20,10 +22,15 @@ function passes({ suite, args }, postgresUrl) {
   const options = {
     env: { ...process.env, TEST_POSTGRES_URL },
     maxBuffer: Infinity,
+    timeout: HUNG_AFTER_MS,
   };
+  const startedAt = Date.now();
   return new Promise(resolve =>
     execFile(process.execPath, args, options, (error, stdout, stderr) => {
-      console.log(`== ${suite}: ${args.at(-1)}\n${stdout}${stderr}`);
+      const seconds = Math.round((Date.now() - startedAt) / 1000);
+      console.log(
+        `== ${suite}: ${args.at(-1)} (${seconds} s)\n${stdout}${stderr}`,
+      );
       resolve(!error);
     }),
   );
@@ -53,7 +60,9 @@ function outcomeOf(suite, failed) {
   return files.length > 0 ? `FAILED: ${files.join(' ')}` : 'passed';
 }
 
-const usual = Object.keys(SUITES).filter(name => !SUITES[name].onlyWhenNamed);
+const isUsual = ({ onlyWhenNamed, embedded }) =>
+  embedded ? !PROGRAMS.postgresql : !onlyWhenNamed;
+const usual = Object.keys(SUITES).filter(name => isUsual(SUITES[name]));
 const chosen = process.argv.length > 2 ? process.argv.slice(2) : usual;
 if (!chosen.every(name => name in SUITES)) {
   console.error(`The suites are: ${Object.keys(SUITES).join(', ')}.`);

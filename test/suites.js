@@ -13,6 +13,15 @@ const filesIn = (...folders) =>
       ]),
   );
 
+const jestAs = platform => [
+  ROOMY_HEAP,
+  'node_modules/jest/bin/jest.js',
+  '--runInBand',
+  '--config=test/screens/jest.config.js',
+  '--selectProjects',
+  platform,
+];
+
 // Optimising the embedded database's WebAssembly costs more than one file's tests gain by it.
 const withoutWasmOptimiser = args => ['--liftoff-only', ...args];
 
@@ -21,22 +30,13 @@ const withoutWasmOptimiser = args => ['--liftoff-only', ...args];
  * installed, unless it says `embedded`. The long ones come first, so that no core idles at the end.
  */
 export const SUITES = {
-  project: { runs: filesIn('project') },
+  screens: { runs: ['android', 'ios'].map(jestAs) },
   browser: { runs: filesIn('browser'), needs: ['chromium'] },
-  screens: {
-    runs: [
-      [
-        ROOMY_HEAP,
-        'node_modules/jest/bin/jest.js',
-        '--runInBand',
-        '--config',
-        'test/screens/jest.config.js',
-      ],
-    ],
-  },
+  project: { runs: filesIn('project') },
   postgres: { runs: filesIn('postgres', 'api'), needs: ['postgresql'] },
   embedded: { runs: filesIn('api').map(withoutWasmOptimiser), embedded: true },
   rules: { runs: filesIn('rules') },
   looks: { runs: filesIn('looks'), needs: ['chromium'], onlyWhenNamed: true },
+  phones: { runs: filesIn('phones'), onlyWhenNamed: true },
   install: { runs: filesIn('install'), onlyWhenNamed: true },
 };

@@ -19,7 +19,7 @@ import {
   ROOT,
 } from '../../harness/phoneBundle.js';
 import { potliForTests } from '../support/suite.js';
-import { journeyInHermes } from './support/hermesJourney.js';
+import { journeyInHermes } from './hermesJourney.js';
 
 const potli = await potliForTests();
 

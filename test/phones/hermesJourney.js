@@ -1,5 +1,5 @@
-import { openInHermes } from '../../../harness/hermes/index.js';
-import { addProducts } from '../../../harness/products.js';
+import { openInHermes } from '../../harness/hermes/index.js';
+import { addProducts } from '../../harness/products.js';
 
 /** Starts the bundle, gets a product's link while signed out, signs in, and goes on to the Pay tab. */
 export async function journeyInHermes(potli, bundlePath) {

@@ -1,5 +1,4 @@
 import { existsSync } from 'node:fs';
-import fastifyStatic from '@fastify/static';
 import { ApiError } from '../../platform/errors.js';
 import { object } from '../../platform/schemas.js';
 
@@ -37,7 +36,7 @@ const page = schema => ({
 });
 
 export function consoleRoutes(app) {
-  app.register(fastifyStatic, {
+  app.register(import('@fastify/static'), {
     root: BUILT,
     serve: false,
     suppressWarning: true,

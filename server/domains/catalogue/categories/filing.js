@@ -74,6 +74,9 @@ export async function openFiler(ctx) {
 
   return {
     file(product) {
+      if (!product.category && !product.otherCategories) {
+        return product;
+      }
       const filed = { ...product };
       const main = product.category ? placeOf(product) : {};
       if (product.category) {

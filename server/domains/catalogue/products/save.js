@@ -67,10 +67,15 @@ export async function stageProducts(ctx, products, onProgress) {
   const filer = await openFiler(ctx);
   let batch = '';
   let done = 0;
+  let inserting;
+  // The next batch is read while the database takes this one.
   async function flush() {
     const rows = `[${batch.slice(1)}]`;
     batch = '';
-    await db.run`insert into incoming select * from json_populate_recordset(null::incoming, ${rows}::text::json)`;
+    await inserting;
+    inserting = db.run`insert into incoming select * from json_populate_recordset(null::incoming, ${rows}::text::json)`;
+    // It may fail before it is awaited.
+    inserting.catch(() => {});
     onProgress?.({ step: 'reading', done });
   }
   for await (const product of products) {
@@ -80,6 +85,7 @@ export async function stageProducts(ctx, products, onProgress) {
     }
   }
   await flush();
+  await inserting;
   await filer.saveNewCategories();
   await db.run`analyze incoming (line, id, sku, group_id, group_is_guessed)`;
   return done;

@@ -1,6 +1,6 @@
 import { codeOf } from './indexing/analyser.js';
-import { storeMissingDocuments } from './indexing/documents.js';
 import { Follower } from './indexing/follower.js';
+import { storeMissingDocuments } from './indexing/missingDocuments.js';
 import { Prices } from './indexing/offers.js';
 import { createPageReader } from './results/pages.js';
 import { searchIndex } from './search.js';

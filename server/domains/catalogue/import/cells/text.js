@@ -7,6 +7,7 @@ import { refuse } from '../problems.js';
 const UNPRINTED =
   /[^\P{Cc}\s]|[\u00ad\u200b\u200e\u200f\u202a-\u202e\u2060\ufeff]/gu;
 const BEYOND_ASCII = /[^ -~]/;
+const UNTIDY = /[^ -~]| {2}|&amp;/;
 export const UNUSUAL_SPACE = /\s{2,}|[^\S ]/g;
 const ROUNDED_BY_SPREADSHEET = /^\d([.,]\d+)?E\+\d+$/i;
 const NOTHING = /^([-–—]*|n\/?a|n\.a\.|nan|null|none)$/i;
@@ -21,6 +22,9 @@ export const printable = cell =>
 
 /** A cell as one tidy line. The other readers take what this gives. */
 export function tidy(cell) {
+  if (!UNTIDY.test(cell)) {
+    return unguardText(cell.trim());
+  }
   const line = printable(cell).replace(UNUSUAL_SPACE, ' ').trim();
   return unguardText(line).replace(/&(amp;)+/g, '&');
 }

@@ -4,6 +4,7 @@ import {
   FORMER_GST_RATES_BP,
   PRODUCT_LIMITS as LIMITS,
 } from '../../../../../rules/products.js';
+import { remembering } from '../../../../platform/remembering.js';
 import { readPairs } from '../cells/pairs.js';
 import { readGstRate, readHsn } from '../cells/tax.js';
 import { meansNothing, textUpTo } from '../cells/text.js';
@@ -19,26 +20,26 @@ const FORMER_RATE = {
   text: 'Some products have a GST rate of 12% or 28%, which nearly all goods left in September 2025.',
 };
 
+const tidyName = remembering(tidyAttributeName);
 const readName = textUpTo(LIMITS.name);
 const orNull = read => text => (meansNothing(text) ? null : read(text));
 
-function pairsIn(row, options) {
-  return options.flatMap(({ name, nameColumn, column, unit }) => {
-    const value = row.readColumns([column], readName);
-    if (
-      NO_OPTION.test(value) ||
-      (unit && value === '0') ||
-      (name === 'Variant' && ONLY_VARIANT.test(value))
-    ) {
-      return [];
-    }
-    const shownName =
-      name ?? (row.readColumns([nameColumn], readName) || column.name);
-    return [
-      [shownName, unit && /\d$/.test(value) ? `${value} ${unit}` : value],
-    ];
-  });
+function pairIn(row, { name, nameColumn, column, unit }) {
+  const value = row.readColumns([column], readName);
+  if (
+    NO_OPTION.test(value) ||
+    (unit && value === '0') ||
+    (name === 'Variant' && ONLY_VARIANT.test(value))
+  ) {
+    return undefined;
+  }
+  const shownName =
+    name ?? (row.readColumns([nameColumn], readName) || column.name);
+  return [shownName, unit && /\d$/.test(value) ? `${value} ${unit}` : value];
 }
+
+const pairsIn = (row, options) =>
+  options.map(option => pairIn(row, option)).filter(Boolean);
 
 // On a product that has no variants, a pair of name and value columns only describes it.
 const describes = (row, { nameColumn }) =>
@@ -99,10 +100,10 @@ export function attributesOf(row, options = {}) {
   if (pairs.length === 0) {
     return undefined;
   }
-  const taken = Object.keys(options).map(tidyAttributeName);
+  const taken = Object.keys(options).map(tidyName);
   return Object.fromEntries(
     pairs
-      .filter(([name]) => !taken.includes(tidyAttributeName(name)))
+      .filter(([name]) => !taken.includes(tidyName(name)))
       .slice(0, LIMITS.attributes),
   );
 }

@@ -73,12 +73,14 @@ function withTax(row, amounts, gstRateBp, { addTax }) {
 /** The row's prices that count, from the one that is usually lowest. */
 function amountsOf(row, prices) {
   const surchargeP = row.read('surcharge', readSurcharge) || 0;
-  const amounts = prices.flatMap(price => {
-    const paise = row.readColumns([price.column], text =>
-      readAmount(text, price, surchargeP),
-    );
-    return paise ? { ...price, paise } : [];
-  });
+  const amounts = prices
+    .map(price => ({
+      paise: row.readColumns([price.column], text =>
+        readAmount(text, price, surchargeP),
+      ),
+      ...price,
+    }))
+    .filter(({ paise }) => paise);
   const usual = amounts.find(({ kind }) => kind !== 'offer');
   const isCharged = ({ kind, paise }) =>
     kind === 'offer'

@@ -102,22 +102,12 @@ function groupOf(row, item, options = {}) {
     : undefined;
 }
 
-const extrasOf = row => ({
-  description: row.readExtra('description', () =>
+const descriptionOf = row =>
+  row.readExtra('description', () =>
     readDescription(row.written('description'), {
       escapesLineEnds: Boolean(row.kind),
     }),
-  ),
-  keywords: keywordsOf(row),
-  declarations: declarationsOf(row),
-  images: galleryOf(row),
-  barcode: row.readExtra('barcode', readBarcode),
-  rating: row.readExtra('rating', readRating),
-  ratingCount: row.readExtra('ratingCount', readCount),
-  sold: row.readExtra('sold', readCount),
-  primeEligible: row.read('memberDelivery', readFlag),
-  tryOnModelUrl: row.readExtra('tryOnModel', readAddress),
-});
+  );
 
 /** Gives `productIn(row)`, which may refuse the row. One with no title or no price can only update. */
 export function createProductReader(plan, settings) {
@@ -141,24 +131,44 @@ export function createProductReader(plan, settings) {
     checkIsProduct(row, code || title);
     const item = { title, brand: row.read('brand', readBrand) };
     const options = optionsOf(row);
-    const product = { title, status: statusOf(row), ...taxOf(row) };
-    return Object.assign(
-      product,
-      pricesIn(row, product),
-      {
-        line: row.line,
-        sku: code || madeUpSku(row, item, options),
-        brand: item.brand,
-        options,
-        attributes: attributesOf(row, options),
-        stock: stockOf(row, settings),
-        stockExported: row.read('stockExported', readCount),
-        isGrocery:
-          row.read('grocery', readFlag) ?? (settings.grocery || undefined),
-      },
-      groupOf(row, item, options),
-      placesIn(row, item),
-      extrasOf(row),
-    );
+    const status = statusOf(row);
+    const { hsn, gstRateBp } = taxOf(row);
+    const prices = pricesIn(row, { title, status, gstRateBp });
+    const group = groupOf(row, item, options);
+    const places = placesIn(row, item);
+    // Every product has the same keys, since objects of one shape are far quicker to copy and read.
+    return {
+      line: row.line,
+      sku: code || madeUpSku(row, item, options),
+      title,
+      brand: item.brand,
+      status,
+      hsn,
+      gstRateBp,
+      priceP: prices?.priceP,
+      mrpP: prices?.mrpP,
+      upcomingPrices: prices?.upcomingPrices,
+      options,
+      attributes: attributesOf(row, options),
+      stock: stockOf(row, settings),
+      stockExported: row.read('stockExported', readCount),
+      isGrocery:
+        row.read('grocery', readFlag) ?? (settings.grocery || undefined),
+      group: group?.group,
+      groupIsGuessed: group?.groupIsGuessed,
+      category: places?.category,
+      subcategory: places?.subcategory,
+      otherCategories: places?.otherCategories,
+      description: descriptionOf(row),
+      keywords: keywordsOf(row),
+      declarations: declarationsOf(row),
+      images: galleryOf(row),
+      barcode: row.readExtra('barcode', readBarcode),
+      rating: row.readExtra('rating', readRating),
+      ratingCount: row.readExtra('ratingCount', readCount),
+      sold: row.readExtra('sold', readCount),
+      primeEligible: row.read('memberDelivery', readFlag),
+      tryOnModelUrl: row.readExtra('tryOnModel', readAddress),
+    };
   };
 }

@@ -6,7 +6,7 @@ import { lazily } from '../text/wordLists.js';
 import { isNumber, wordsOf } from '../text/words.js';
 import { FACET, isLeafFacet, nameKey } from './facetValues.js';
 import { ROLES } from './postings.js';
-import { AUDIENCES, placesOf, termsByRole } from './roles.js';
+import { AUDIENCES, joined, placesOf, termsByRole } from './roles.js';
 
 const MAX_TITLE_WORDS = 40;
 const MAX_FILTER_VALUE_LENGTH = 60;
@@ -43,12 +43,25 @@ export const codeOf = text =>
 /** Each term under its best role. `5 kg` is also found as `5` and as `kg`. */
 function packTerms(byRole) {
   const seen = new Set();
-  const pack = terms =>
-    terms
-      .flatMap(term => (isNumber(term) ? [term, ...term.split(' ')] : term))
-      .filter(term => !seen.has(term) && seen.add(term))
-      .join('\n');
-  return Object.fromEntries(ROLES.map(role => [role, pack(byRole[role])]));
+  const packed = {};
+  let fresh;
+  function add(term) {
+    if (!seen.has(term)) {
+      seen.add(term);
+      fresh.push(term);
+    }
+  }
+  for (const role of ROLES) {
+    fresh = [];
+    for (const term of byRole[role]) {
+      add(term);
+      if (isNumber(term)) {
+        term.split(' ').forEach(add);
+      }
+    }
+    packed[role] = fresh.join('\n');
+  }
+  return packed;
 }
 
 const packLabels = pairs =>
@@ -56,7 +69,7 @@ const packLabels = pairs =>
     ...new Set(
       pairs
         .filter(([facet, name]) => name || isLeafFacet(facet))
-        .map(pair => pair.map(text => text.replace(/\s/g, ' ')).join('\t')),
+        .map(pair => pair.map(text => text.replace(/[^\S ]/g, ' ')).join('\t')),
     ),
   ].join('\n');
 
@@ -101,7 +114,7 @@ export function analyse(product) {
       ],
       heads.slice(0, 1),
     ),
-    places: packLabels(placesOf(product).flatMap(placeLabels)),
+    places: packLabels(joined(placesOf(product).map(placeLabels))),
     facts: packLabels([
       [FACET.brand, brand],
       ...attributeLabels({ ...attributes, ...options }),
@@ -109,3 +122,30 @@ export function analyse(product) {
     ...packTerms(byRole),
   };
 }
+
+const changedFields = (variant, at, variants) =>
+  at === 0
+    ? variant
+    : Object.fromEntries(
+        Object.entries(variant).filter(
+          ([name, value]) => value !== variants[at - 1][name],
+        ),
+      );
+
+/** The document of a group, in which each variant has only what differs from the one before. */
+export const documentOf = products => ({
+  groupId: products[0].groupId,
+  products,
+  variants: products.map(analyse).map(changedFields),
+});
+
+/** Documents as rows of `search_documents`, in JSON. */
+export const asStoredRows = documents =>
+  JSON.stringify(
+    documents.map(({ groupId, products, variants }) => ({
+      group_id: groupId,
+      index_version: indexVersion(),
+      text_hashes: products.map(product => product.textHash),
+      variants: JSON.stringify(variants),
+    })),
+  );

@@ -27,16 +27,22 @@ export const readOffersAfter = (ctx, id, limit) => ctx.db.many`
   select p.group_id, ${offer(ctx)}
   from ${listingsBy('id', sql`array(select id from product_listings where id > ${id} order by id limit ${limit})`)}`;
 
-/** The text and the offer of each variant on sale, as a list for each group. */
-export async function readGroups(ctx, groupIds) {
+async function variantsOnSale(ctx, groupIds, columns) {
   const groups = new Map();
   const products = await ctx.db.many`
-    select ${TEXT}, ${offer(ctx)} from ${listingsBy('group_id', groupIds)}
+    select ${TEXT}, ${columns} from ${listingsBy('group_id', groupIds)}
     where p.status = 'active' order by p.id`;
   products.forEach(({ groupId }) => groups.set(groupId, []));
   products.forEach(product => groups.get(product.groupId).push(product));
   return [...groups.values()];
 }
+
+/** The text and the offer of each variant on sale, as a list for each group. */
+export const readGroups = (ctx, groupIds) =>
+  variantsOnSale(ctx, groupIds, offer(ctx));
+
+export const readGroupTexts = (ctx, groupIds) =>
+  variantsOnSale(ctx, groupIds, sql`p.id, ${textHash} as text_hash`);
 
 // A snapshot says which transactions had committed. A change is new to it if its transaction
 // began later, or was still running.

@@ -1,7 +1,7 @@
 import { setImmediate as letOthersRun } from 'node:timers/promises';
 import { NIL } from 'uuid';
-import { analyse, indexVersion } from './analyser.js';
-import { readGroups, textHash } from './catalogueReads.js';
+import { asStoredRows, documentOf, indexVersion } from './analyser.js';
+import { readGroups } from './catalogueReads.js';
 
 export const BATCH_ROWS = 500;
 const TURN_MS = 2;
@@ -30,25 +30,11 @@ export async function* pagesOf(key, read) {
   }
 }
 
-const changedFields = (variant, at, variants) =>
-  at === 0
-    ? variant
-    : Object.fromEntries(
-        Object.entries(variant).filter(
-          ([name, value]) => value !== variants[at - 1][name],
-        ),
-      );
-
-async function store({ db, log }, documents) {
-  const rows = documents.map(({ groupId, products, variants }) => ({
-    group_id: groupId,
-    index_version: indexVersion(),
-    text_hashes: products.map(product => product.textHash),
-    variants: JSON.stringify(variants),
-  }));
+/** Takes what `asStoredRows` gives. */
+export async function storeDocuments({ db, log }, rows) {
   await db.run`
     insert into search_documents as old
-    select * from json_populate_recordset(null::search_documents, ${JSON.stringify(rows)}::text::json) order by group_id
+    select * from json_populate_recordset(null::search_documents, ${rows}::text::json) order by group_id
     on conflict (group_id) do update
     set index_version = excluded.index_version, text_hashes = excluded.text_hashes, variants = excluded.variants
     where (old.index_version, old.text_hashes) <> (excluded.index_version, excluded.text_hashes)`.catch(
@@ -62,13 +48,9 @@ export async function analyseGroups(ctx, groupIds) {
   const documents = [];
   if (groupIds.length > 0) {
     await inTurns(await readGroups(ctx, [...new Set(groupIds)]), products =>
-      documents.push({
-        groupId: products[0].groupId,
-        products,
-        variants: products.map(analyse).map(changedFields),
-      }),
+      documents.push(documentOf(products)),
     );
-    await store(ctx, documents);
+    await storeDocuments(ctx, asStoredRows(documents));
   }
   return documents;
 }
@@ -81,24 +63,6 @@ export const storedDocuments = ({ db }) =>
       select group_id, case when index_version = ${indexVersion()} then variants end as variants
       from search_documents where group_id > ${after} order by group_id limit ${BATCH_ROWS}`,
   );
-
-/** For a command, which has no index of its own, to spare the next server that starts the work. */
-export async function storeMissingDocuments(ctx) {
-  const pages = pagesOf(
-    'id',
-    after => ctx.db.many`
-      select id, group_id, status = 'active' and (
-        select index_version = ${indexVersion()} and ${textHash} = any(text_hashes)
-        from search_documents where group_id = p.group_id) is not true as is_missing
-      from product_listings p where id > ${after} order by id limit ${BATCH_ROWS}`,
-  );
-  for await (const products of pages) {
-    await analyseGroups(
-      ctx,
-      products.flatMap(({ groupId, isMissing }) => (isMissing ? groupId : [])),
-    );
-  }
-}
 
 export const deleteOrphanedDocuments = ({ db }) => db.run`
   delete from search_documents d

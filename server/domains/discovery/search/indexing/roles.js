@@ -1,4 +1,4 @@
-import { LRUCache } from 'lru-cache';
+import { remembering } from '../../../../platform/remembering.js';
 import { negatedIn } from '../text/negation.js';
 import { lineageOf, typeNamed } from '../text/productTypes.js';
 import { COLOURS, headOf, readTitle } from '../text/titles.js';
@@ -20,11 +20,6 @@ export const AUDIENCES = new Map(
 );
 
 // Variants and neighbouring products repeat most of their text.
-function remembering(read) {
-  const cache = new LRUCache({ max: 200, memoMethod: text => read(text) });
-  return text => cache.memo(text);
-}
-
 const termsIn = remembering(termsOf);
 
 const isStatedFact = term => COLOURS.has(term) || AUDIENCES.has(term);
@@ -33,7 +28,7 @@ const readDescription = remembering(description => {
   // Exports often lose the breaks between a description's lines: "zip closureMachine wash".
   const text = description
     .slice(0, MAX_DESCRIPTION_LENGTH)
-    .replace(/(?<=[a-z]{2})(?=[A-Z][a-z])/g, '. ');
+    .replace(/[A-Z][a-z](?<=[a-z]{2}..)/g, '. $&');
   return {
     terms: termsOf(text).filter(term => !isStatedFact(term)),
     negated: negatedIn(text),
@@ -49,7 +44,12 @@ const readCategory = remembering(name => {
     : { own: [...terms, ...typeTerms(type)], mixed: [] };
 });
 
-const typeTerms = type => (type ? lineageOf(type).map(({ term }) => term) : []);
+const typeTerms = remembering(type =>
+  type ? lineageOf(type).map(({ term }) => term) : [],
+);
+
+// Several times quicker than `flat`, which shows over a whole catalogue.
+export const joined = lists => [].concat(...lists);
 
 // A "blue & red" saree is mainly blue.
 const SECOND_COLOUR = new RegExp(
@@ -81,9 +81,11 @@ export function termsByRole(product) {
     brand,
     negated,
   );
-  const stated = [...values, product.keywords].flatMap(termsIn);
+  const stated = joined([...values, product.keywords].map(termsIn));
   const inTitle = [...name, ...details, ...purpose];
-  const categories = placesOf(product).flatMap(Object.values).map(readCategory);
+  const categories = joined(placesOf(product).map(Object.values)).map(
+    readCategory,
+  );
   const description = readDescription(product.description);
   const secondColours = termsOf(SECOND_COLOUR.exec(product.title)?.[1]).filter(
     term => COLOURS.has(term),
@@ -120,15 +122,17 @@ export function termsByRole(product) {
       ...stated.filter(isMain),
       ...inTitle.filter(isStatedFact).filter(isMain),
       ...(isOutfit(type, product.title) ? ['set'] : []),
-      ...[...inTitle, ...stated]
-        .filter(isMain)
-        .flatMap(term => AUDIENCES.get(term) ?? []),
+      ...joined(
+        [...inTitle, ...stated]
+          .filter(term => AUDIENCES.has(term) && isMain(term))
+          .map(term => AUDIENCES.get(term)),
+      ),
     ],
-    category: categories.flatMap(({ own }) => own),
+    category: joined(categories.map(({ own }) => own)),
     detail: details.filter(isMain).concat(secondColours),
     partOfBrand: brand,
     purpose: [...purpose, ...secondary],
-    mixedCategory: categories.flatMap(({ mixed }) => mixed),
+    mixedCategory: joined(categories.map(({ mixed }) => mixed)),
     description: description.terms,
   };
 }

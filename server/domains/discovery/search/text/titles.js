@@ -1,5 +1,10 @@
 import { negatedIn } from './negation.js';
-import { lineageOf, typeBySpecification, typeNamed } from './productTypes.js';
+import {
+  lineageOf,
+  TYPE_WORDS,
+  typeBySpecification,
+  typeNamed,
+} from './productTypes.js';
 import { isUnit } from './units.js';
 import { findPhrases, isNumber, readPhrases, termsOf } from './words.js';
 
@@ -27,7 +32,7 @@ const isFlavour = type =>
 
 /** The last type named, unless it only widens or flavours the one before: "cashew nuts", "face wash lemon". A toy phone is a toy. */
 function lastTypeIn(terms) {
-  const named = findPhrases(terms, typeNamed);
+  const named = findPhrases(terms, typeNamed, 1, TYPE_WORDS);
   const uncoloured = named.filter(({ found }) => !COLOURS.has(found.term));
   // In "mustard printed kaftan" mustard is a colour, and in "mustard seeds" the thing itself.
   const mayBeColour = terms.some(term => /men$|...ed$/.test(term));

@@ -1,4 +1,5 @@
 import { cleanTyped } from '../../../../../rules/typedInput.js';
+import { remembering } from '../../../../platform/remembering.js';
 import { stem } from './inflections.js';
 import { joinQuantities } from './units.js';
 import { filesIn, lazily, readLines } from './wordLists.js';
@@ -37,16 +38,23 @@ export const fold = text =>
 
 export const isNumber = term => term.charCodeAt(0) <= 57;
 
-const spelledOut = text =>
-  fold(text)
+const withPlainNumbers = text =>
+  text
     .replace(/(?<=\d),(?=(\d\d,){0,9}\d{3}(?!\d))/g, '')
     .replace(/(?<=\d)(?:"|'')/g, ' inch ')
     .replace(/(?<=\d)'(?!s)/g, ' feet ')
     .replace(/(?<=\w)\+(?![\w+])/g, ' plus ')
     .replace(/['`]/g, '')
     .replace(MIXED_FRACTION, (_, whole, above, below) => +whole + above / below)
-    .replace(BETWEEN_DIMENSIONS, ' ')
-    .replace(/\bt(?:ee)?[- ]+(?=shirt)/g, 't');
+    .replace(BETWEEN_DIMENSIONS, ' ');
+
+function spelledOut(text) {
+  const folded = fold(text);
+  const plain = /[\d+'`]/.test(folded) ? withPlainNumbers(folded) : folded;
+  return plain.replace(/\bt(?:ee)?[- ]+(?=shirt)/g, 't');
+}
+
+const wordFrom = remembering(word => ({ word, term: stem(word) }), 10_000);
 
 /**
  * The words of a title or a query as `{word, term}`: as written, and as indexed. Letters and
@@ -54,9 +62,7 @@ const spelledOut = text =>
  */
 export function wordsOf(text) {
   const written = (text && spelledOut(text).match(WORD)) || [];
-  const words = joinQuantities(
-    written.map(word => ({ word, term: stem(word) })),
-  );
+  const words = joinQuantities(written.map(wordFrom));
   const telling = words.filter(({ term }) => !STOP_WORDS.has(term));
   // On its own, `on` is more likely the start of `onion`.
   return telling.length > 0 ? telling : words;
@@ -73,18 +79,27 @@ export const readPhrases = file => new Set(readLines(file).flatMap(phrasesIn));
 
 export const LONGEST_PHRASE = 4;
 
-/** The longest runs of `terms` for which `lookUp(phrase)` gives something, as `{start, end, found}`. */
-export function findPhrases(terms, lookUp, shortest = 1) {
+/**
+ * The longest runs of `terms` for which `lookUp(phrase)` gives something, as `{start, end, found}`.
+ * A set of all the `words` that such phrases have spares most look-ups.
+ */
+export function findPhrases(terms, lookUp, shortest = 1, words) {
   const runs = [];
   for (let start = 0; start < terms.length; start++) {
     const furthest = Math.min(start + LONGEST_PHRASE, terms.length);
-    for (let end = furthest; end >= start + shortest; end--) {
-      const found = lookUp(terms.slice(start, end).join(' '));
-      if (found) {
-        runs.push({ start, end, found });
-        start = end - 1;
+    let longest;
+    for (let end = start + shortest; end <= furthest; end++) {
+      if (words && !words.has(terms[end - 1])) {
         break;
       }
+      const found = lookUp(terms.slice(start, end).join(' '));
+      if (found) {
+        longest = { start, end, found };
+      }
+    }
+    if (longest) {
+      runs.push(longest);
+      start = longest.end - 1;
     }
   }
   return runs;

@@ -50,7 +50,7 @@ test('Acceptance check 9: pending, then failure, shows a reversal and leaves the
   const { shopper, app, pay } = await openTransfer();
   await pay();
   await enterPin(app);
-  await app.see('Waiting for your bank. Don’t pay again.');
+  await app.see('Debited, and waiting for the payee’s bank. Don’t pay again.');
   assert.equal(await app.text(/^(Try|Pay) again/).count(), 0);
   await potli.advance(2 * MINUTE_S);
   await app.see('Payment failed');

@@ -46,6 +46,30 @@ const DOUBTS = {
     { addTax: true },
     { priceP: 10_500 },
   ],
+  'a price to which another column adds the tax': [
+    'Item,Rate,GST %,Total\nFan,1000,18,1180\nBulb,100,5,105',
+    /leave out tax/,
+    { addTax: true },
+    { priceP: 118_000 },
+  ],
+  'an unknown price below the retail price, which may be the cost': [
+    'Name,Mandi Price,Retail Price\nOnion,18,30',
+    /“Retail Price” could equally be/,
+    { map: 'price=Retail Price' },
+    { priceP: 3000 },
+  ],
+  'a price for more than one': [
+    'Name,Price per dozen\nEggs,84',
+    /its name says otherwise/,
+    { map: 'price=Price per dozen' },
+    { priceP: 8400 },
+  ],
+  'stock in cartons': [
+    'Name,Price,Stock (cartons)\nSoap,240,3',
+    /whole cartons/,
+    { map: 'stock=Stock (cartons)' },
+    { stock: 3 },
+  ],
   'two counts of the stock': [
     'SKU,Title,Price,Shop stock,Godown stock\nM,Mug,99,4,30',
     /was read as the stock.*could equally be/,
@@ -119,4 +143,21 @@ test('a sale’s date is read only where the file tells its day from its month',
   }
   const { skipped } = await saleOf('03/01/2027,04/02/2027');
   assert.match(skipped[0].reason, /could be 2027-01-03 or 2027-03-01/);
+});
+
+test('stock by weight is a doubt, and a change to the stock is never a count', async () => {
+  const loose = await read('Name,Price,Stock\nRice,60,120.5 KGS');
+  assert.equal(loose.products[0].stock, 120);
+  assert.match(loose.doubts[0].text, /in kilograms/);
+  const change = await read('SKU,Stock Adjustment\nA1,-2');
+  assert.deepEqual(change.products, []);
+  assert.match(change.missing.text, /a change to the stock and not a count/);
+});
+
+test('a dated sale with no usual price is noted if it ends at the MRP, and else skipped', async () => {
+  const { notes, skipped } = await read(
+    'Name,Price,Special Price,Special Price To Date,MRP\nLamp,,700,2027-02-20,1000\nFan,,900,2027-02-20,',
+  );
+  assert.deepEqual(notes, [{ line: 2, text: 'Price is empty, so outside its sale it sells at MRP.' }]);
+  assert.match(skipped[0].reason, /no usual price/);
 });

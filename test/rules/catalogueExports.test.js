@@ -93,6 +93,42 @@ GM-1,Tote,in_stock,900.00 INR,700.00 INR,2027-01-01T00:00+0530/2027-01-31T23:59+
 GM-2,Tote,out of stock,900.00 INR,700.00 INR,2026-01-01T00:00+0530/2026-01-31T23:59+0530,TOTE,Blue,1 kg`,
     ['GM-1|Tote|700|900||Red', 'GM-2|Tote|900|900|0|Blue'],
   ],
+  'PrestaShop’s products': [
+    `Product ID;Active (0/1);Name *;Price tax included;Wholesale price;Reference #;Supplier;Quantity;Minimal quantity;Low stock level;Available for order (0 = No, 1 = Yes);Available online only (0 = No, 1 = Yes)
+1;1;Clay Pot;350;200;PS-1;Hidden Traders;160;1;5;1;0`,
+    ['PS-1|Clay Pot|350||160||active'],
+  ],
+  'Wix’s products, priced only by their surcharges': [
+    `handleId,fieldType,name,sku,price,surcharge,visible,inventory,productOptionName1,productOptionDescription1
+cap,Product,Cap,,0,,true,,Size,S;M
+cap,Variant,,WX-S,,250,true,3,,S
+cap,Variant,,WX-M,,300,true,4,,M`,
+    ['WX-S|Cap|250||3|S|active', 'WX-M|Cap|300||4|M|active'],
+  ],
+  'Lightspeed’s products': [
+    `handle,sku,name,variant_option_one_name,variant_option_one_value,supply_price,retail_price,supplier_name,active,inventory_Main,restock_level_Main
+tee,LS-1,Tee,Size,S,200,499,Hidden Traders,1,5,10`,
+    ['LS-1|Tee|499||5|S|active'],
+  ],
+  'ERPNext’s items': [
+    `Item Code,Item Name,Disabled,Maintain Stock,Opening Stock,Valuation Rate,Standard Selling Rate,Stock UOM,MOQ Qty
+ER-1,Stapler,0,1,10,200,499,Nos,50`,
+    ['ER-1|Stapler|499||10||active'],
+  ],
+  'a list of revisions': [
+    'SKU,Name,Old Price,New Price,Old MRP,New MRP,Current Stock,New Stock\nRV-1,Pen,100,120,110,130,4,9',
+    ['RV-1|Pen|120|130|9'],
+  ],
+  'a list whose quantities have their unit beside them': [
+    'SKU,Name,Price,Quantity,Unit,Committed,Available,On hand\nDK-1,Paneer,90,200,gm,2,13,15',
+    ['DK-1|Paneer|90||15|200 gm'],
+  ],
+  'a list with ditto marks': [
+    `Code,वस्तु का नाम,Wt,एमआरपी,बिक्री मूल्य,Bal
+K1,Toor Dal,500 gm,95,88/pkt,10+
+K2,-do-,1 kg,185,170 each,OOS`,
+    ['K1|Toor Dal|88|95|10|500 gm', 'K2|Toor Dal|170|185|0|1 kg'],
+  ],
   'a list typed by hand': [
     `S.No,Item Code,Item Description,Colour,Size,MRP,Disc %,Closing Qty
 1,K-S,Cotton Kurta,Blue,S,1000,10,4
@@ -144,4 +180,15 @@ LAN Cable,30 Nos,90.00,2700.00,10 Nos,90.00,900.00`,
       ['LAN Cable', 9000, 10],
     ],
   );
+});
+
+test('the grand total tells a group at its items’ rate from an item like the next', async () => {
+  const report = 'Particulars,Quantity,Rate,Value\nPens,5,10,50\nBlue Pen,5,10,50';
+  async function titlesWith(total) {
+    const { products, doubts } = await readCatalogue(report + total, { map: 'price=Rate' });
+    return doubts[0]?.text ?? products.map(({ title }) => title).join();
+  }
+  assert.equal(await titlesWith('\nGrand Total,5,,50'), 'Blue Pen');
+  assert.equal(await titlesWith('\nGrand Total,10,,100'), 'Pens,Blue Pen');
+  assert.match(await titlesWith(''), /as a stock group’s are. See line 2/);
 });

@@ -209,3 +209,20 @@ test('sales start and end on time, also after the export has been read back', as
   await potli.advance(2 * DAY_S);
   assert.deepEqual(await prices(), [150_000, 70_000]);
 });
+
+test('the batches or locations of a product are added up, unless their prices differ', async () => {
+  const header = 'Item Code,Item Name,Batch No,Price,Qty';
+  const batches = ['LOT-1,Balm,B1,30,40', 'LOT-1,Balm,B2,30,25'];
+  const { skippedCount } = await load([header, ...batches, batches[1]]);
+  assert.equal(skippedCount, 1);
+  await assertShows('LOT-1', { stock: 65 });
+  await load(['SKU,Location,Available', 'LOT-1,Delhi,0', 'LOT-1,Pune,30']);
+  await assertShows('LOT-1', { stock: 30 });
+  await assert.rejects(load([header, ...batches, 'LOT-1,Balm,B3,32,5']), inDoubt(/different prices.*line 4/));
+});
+
+test('a count made with a scanner finds its products by barcode', async () => {
+  await load(['SKU,Title,Price,Barcode', 'SCAN-1,Comb,30,8901030865278']);
+  await load(['Barcode,Qty', '8901030865278,7']);
+  await assertShows('SCAN-1', { stock: 7 });
+});

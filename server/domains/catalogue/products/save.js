@@ -55,6 +55,7 @@ const asRow = (product, place) =>
     group_id: product.group ? groupIdOf(product.group) : undefined,
     group_is_guessed: product.groupIsGuessed,
     exported_count: product.stockExported,
+    lot: product.lot,
   });
 
 /** Waits for any other save, then fills `incoming` from a list or a stream. Call it in a transaction. */
@@ -63,7 +64,8 @@ export async function stageProducts(ctx, products, onProgress) {
   await lockCatalogue(ctx);
   await db.run`
     create temporary table incoming as
-    select 0 as line, false as group_is_guessed, 0 as exported_count, id, sku, ${columns} from products with no data`;
+    select 0 as line, false as group_is_guessed, 0 as exported_count, '' as lot,
+      id, sku, ${columns} from products with no data`;
   const filer = await openFiler(ctx);
   let batch = '';
   let done = 0;

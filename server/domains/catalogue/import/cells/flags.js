@@ -19,7 +19,7 @@ const NO = 'n, no, f, false, 0, 0.0, -1, off';
 const flagOf = meaningAmong({
   yes: `${YES}, in stock, available, available for order, low stock, limited availability, unlimited,
     backorder, on backorder, preorder`,
-  no: `${NO}, out of stock, sold out, unavailable, not available, no stock, discontinued`,
+  no: `${NO}, out of stock, oos, not stocked, sold out, unavailable, not available, no stock, discontinued`,
 });
 
 export const isFlag = text => Boolean(flagOf(text));

@@ -8,8 +8,10 @@ import { meansNothing } from './text.js';
 const RUPEE_SIGNS =
   /^(m\.?r\.?p\.?:? ?)?(₹|rs\.?|re\.?|inr|रु\.?)? ?|( ?(\/[-–=]|₹|rs\.?|inr|rupees?|only))+$/gi;
 const PAISE_SIGN = / ?(p|paise)$/i;
-const UNITS =
-  / ?(pc|piece|unit|no|number|ea|each|box|boxe|pkt|packet|pack|pac|btl|bottle|set|pair|pr|strip|bag|tin|jar|roll)s?\.?$/i;
+const PIECE = `pc piece unit no number item ea each box boxe pkt packet pack pac btl bottle set pair pr strip
+  bag tin can jar tube sachet pouch pouche vial roll bundle bdl ream sheet copy copie`.replace(/\s+/g, '|');
+const UNITS = new RegExp(` ?(${PIECE})s?\\.?$`, 'i');
+const PER_PIECE = new RegExp(`( ?/ ?| per )(${PIECE})s?\\.?$| each$`, 'i');
 const NEGATIVE = /^(\(-\)|[-−–]) ?\d[\d.,]*$|^\(\d[\d.,]*\)$|^\d[\d.,]*-$/;
 const DECIMAL_COMMA = /^(\d+|\d{1,3}([. ]\d{3})+),\d{1,2}$/;
 const EXPONENT = /^\d(\.\d+)?e[+-]?\d{1,2}$/i;
@@ -54,7 +56,7 @@ const withinPriceLimit = paise =>
 
 export const readRupees = text =>
   withinPriceLimit(
-    hundredthsOf(plainDigits(text).replace(RUPEE_SIGNS, '')) ??
+    hundredthsOf(plainDigits(text).replace(PER_PIECE, '').replace(RUPEE_SIGNS, '')) ??
       refuse('is not an amount in rupees'),
   );
 
@@ -85,7 +87,7 @@ export function readStock(text, { pointMayGroup } = {}) {
   if (isFlag(text) && !/\d/.test(text)) {
     return readFlag(text) ? undefined : 0;
   }
-  const number = plainDigits(text).replace(UNITS, '');
+  const number = plainDigits(text).replace(UNITS, '').replace(/(?<=\d)\+$/, '');
   if (NEGATIVE.test(number) || /^nil$/i.test(number)) {
     return 0;
   }

@@ -35,7 +35,7 @@ export const MEANINGS = {
   },
   sku: {
     names:
-      names(`sku, sku (code|id|no|number), (seller|merchant|your|contribution) sku (id|code)?, code sku,
+      names(`sku, sku (code|id|no|number), (seller|merchant|vendor|your|contribution) sku (id|code)?, code sku,
       custom label sku, stock code, code, (article|part) (number|no|code), internal reference, default code,
       reference, (product|item) (number|no), alias`),
   },
@@ -48,13 +48,15 @@ export const MEANINGS = {
   title: {
     names:
       names(`product title, product name, item name, title, name, display name,
-      name of (the)? (item|product|goods), stock item (name)?, (article|medicine|book) (name|title),
-      description of goods, item details, products?, items?, particulars, नाम, उत्पाद, सामान`),
+      name of (the)? (item|product|goods), stock item (name)?, (vendor)? (article|medicine|book|style|post) (name|title),
+      product service (name)?, (material|article) description,
+      description of goods, item details, products?, items?, particulars, (उत्पाद|सामान|वस्तु|आइटम)? (का)? नाम,
+      उत्पाद, सामान, वस्तु`),
     holds: hasLetters,
   },
   handle: { names: names('(url)? handle (id)?') },
   group: { names: names('group id, variant group (id)?') },
-  parent: { names: names('parent (sku|id|code|product id)?') },
+  parent: { names: names('parent (sku|id|code|product id)?, variant of') },
   children: { names: names('configurable variations') },
   brand: {
     names: names(
@@ -127,14 +129,14 @@ export const MEANINGS = {
   },
   taxIncluded: {
     names:
-      names(`(is|price|sales? price)? (inclusive|incl|including|includes) (of)? (tax|gst),
+      names(`(is|(sales?)? (price)? (rate)?) (inclusive|incl|including|includes) (of)? (tax|gst),
       (is|sales?)? (tax|gst) (inclusive|included|type|mode)`),
     holds: taxInclusionOf,
   },
   status: {
     names:
       names(`(listing|post)? status, (is)? (published|active|enabled|visible), published on online store,
-      product online, allow purchases, available for order, can be sold`),
+      product online, allow purchases, available for (order|sale), can be sold, sellable`),
     holds: statusOf,
     many: true,
   },
@@ -151,6 +153,7 @@ export const MEANINGS = {
     holds: isFlag,
   },
   outOfStock: { names: names('out of stock, sold out'), holds: isFlag },
+  lot: { names: names('(batch|lot) (no|number|code)?, (location|warehouse|godown|branch|outlet) (name|code)?'), many: true },
   stockExported: { names: names('stock exported') },
   saleStarts: { names: names(`${SALE} (starts?|from|begins?) (date|at|on)?`) },
   saleEnds: { names: names(`${SALE} (ends?|to|until|till) (date|at|on)?`) },

@@ -9,7 +9,7 @@ export class Plan {
   fields = {};
   /** `{column, kind}`, from the one that is usually lowest. */
   prices = [];
-  /** `{column, name}`, or `{column, nameColumn}` where each row names its own. */
+  /** `{column, name}`, or `{column, nameColumn}` where each row names its own. A `unit` or `unitColumn` follows a bare number. */
   options = [];
   attributes = [];
   uses = [];

@@ -6,7 +6,7 @@ import { anyWord } from './names.js';
 import { filledFirst, Plan } from './plan.js';
 import { planAttributes, planOptions } from './planOptions.js';
 import { findValuation, planPrices } from './planPrices.js';
-import { planStock } from './planStock.js';
+import { planStock, remarkOnStockChanges } from './planStock.js';
 
 const WORTH_A_WARNING = ['sku', 'title', 'category'];
 const OF_PURCHASING = anyWord('purchase, reorder');
@@ -71,6 +71,14 @@ function takeDescriptionAsTitle(plan) {
   }
 }
 
+// A count made with a scanner names its products in no other way.
+function takeBarcodeAsSku(plan) {
+  const { title, sku, id } = plan.fields;
+  if (!(title ?? sku ?? id)) {
+    plan.setField('sku', plan.dropField('barcode'));
+  }
+}
+
 /** Why the file can add no product, though it may still update some. */
 function whatIsMissing(plan) {
   const missing = (field, example) => ({
@@ -115,7 +123,14 @@ export function planColumns(columns, mapped, options, findings) {
   if (!mapped.description) {
     takeDescriptionAsTitle(plan);
   }
+  takeBarcodeAsSku(plan);
   plan.missing = whatIsMissing(plan);
   plan.isUsable = !plan.missing || canUpdate(plan);
+  const ofStockChanges = remarkOnStockChanges(plan);
+  if (ofStockChanges && plan.isUsable) {
+    findings.warn(ofStockChanges);
+  } else if (ofStockChanges) {
+    plan.missing = ofStockChanges;
+  }
   return plan;
 }

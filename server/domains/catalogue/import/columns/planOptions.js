@@ -5,14 +5,18 @@ import { anyWord, names } from './names.js';
 const MEASURE =
   /\d ?(k?g|gms?|grams?|ml|l|ltrs?|litres?|liters?)\b|pack|combo|dozen/i;
 const PAIR_PART =
-  /^(?:option|attribute|variation)(\d*)(name|values?|description|choices)(\d*)$/;
-const WEIGHT = names('weight (in)? (g|gms|grams)?, volume');
+  /^(?:option|attribute|variation)(\d*|one|two|three)(name|values?|description|choices)(\d*)$/;
+const WEIGHT = names('(weight|wt) (in)? (g|gms|grams)?, volume');
 const UNIT = names('unit, size quantity');
 const VARIANT_NAME = names('(variant|variation) (name|title)?');
 const OF_A_PARCEL = anyWord('length, width, height, breadth, depth, shipping');
 
 export const holdsPackSizes = (column, share = 0.1) =>
   column.isFilled && column.mostly(text => MEASURE.test(text), share);
+
+/** The Unit column that makes a Quantity of 200 into 200 gm. */
+export const measuresColumn = plan =>
+  plan.named(UNIT).find(({ values }) => values.some(unit => MEASURE.test(`1 ${unit}`)));
 
 /** Finds columns such as `Option1 Name` and `Option1 Value`, or `productOptionName1` and so on. */
 function planPairs(plan) {

@@ -1,9 +1,9 @@
 import { quoted, quotedNames } from '../problems.js';
 import { numberIn } from './columns.js';
-import { anyWord, names, saysPaise, saysWithoutTax } from './names.js';
-import { NOT_THE_PRESENT, priceKindOf, PRIVATE } from './priceNames.js';
+import { anyWord, names, saysWithoutTax } from './names.js';
+import { doubtPaise, doubtScale, lacksTax } from './priceUnits.js';
+import { NOT_THE_PRESENT, priceKindOf, PRIVATE, REVISED } from './priceNames.js';
 
-const ENOUGH_TO_JUDGE = 20;
 const WORTH = names('(closing|stock|total)? (balance|stock)? (value|amount)');
 const DISCOUNT =
   /^(sales? )?(discount|disc)( (percent|percentage|amount|value))?$|^percent off$/;
@@ -12,11 +12,13 @@ const NO_PRICE_AT_ALL = anyWord(
 );
 
 const hasPrices = column => Boolean(column?.numbers.some(Boolean));
+const isRevised = column => REVISED.test(column.words);
 const pricePairs = (a, b) => a.pairsWith(b).filter(pair => !pair.includes(0));
 const differ = (a, b) =>
   hasPrices(a) &&
   hasPrices(b) &&
   b.numbers.some((number, row) => number && number !== a.numbers[row]);
+const areRivals = (chosen, other) => differ(chosen, other) && isRevised(chosen) <= isRevised(other);
 const isMostlyAbove = (a, b) =>
   pricePairs(a, b).filter(([x, y]) => x > y).length >
   pricePairs(a, b).length / 2;
@@ -41,6 +43,7 @@ function ofKinds(plan, ...kinds) {
       (a, b) =>
         hasPrices(b) - hasPrices(a) ||
         saysWithoutTax(a.name) - saysWithoutTax(b.name) ||
+        isRevised(b) - isRevised(a) ||
         kindOf(a) - kindOf(b) ||
         a.words.length - b.words.length,
     );
@@ -57,11 +60,11 @@ export function findValuation(plan) {
   plan.valuation = rate && value && quantity && { rate, value, quantity };
 }
 
-function findSellingPrices(plan, hasMrp) {
+function findSellingPrices(plan, hasMrp, list) {
   const [offer, ...otherOffers] = ofKinds(plan, 'offer');
   const [price, ...others] = ofKinds(plan, 'selling', 'plain', 'other');
   const kindOf = column => priceKindOf(column.words);
-  const rivals = others.filter(other => differ(price, other));
+  const rivals = others.filter(other => areRivals(price, other));
   // Beside a Selling Price and nothing higher, a plain Price is the one that is struck out.
   const listed =
     !hasMrp &&
@@ -71,7 +74,11 @@ function findSellingPrices(plan, hasMrp) {
     pricePairs(price, rivals[0]).every(([selling, plain]) => selling <= plain)
       ? rivals.shift()
       : undefined;
-  const offerRivals = otherOffers.filter(other => differ(offer, other));
+  // Beside a Retail Price, one with a name that we do not know may well be a cost.
+  if (differ(price, list) && kindOf(price) === 'other' && !isRevised(price) && /retail/.test(list.words)) {
+    rivals.push(list);
+  }
+  const offerRivals = otherOffers.filter(other => areRivals(offer, other));
   const { saleStarts, saleDates } = plan.fields;
   if (
     differ(price, offer) &&
@@ -134,23 +141,9 @@ function planDiscounts(plan, filled, isListOnly) {
   }
 }
 
-function doubtPaise(plan) {
-  const columns = plan.prices.map(({ column }) => column);
-  const values = columns.flatMap(column => column.values);
-  const share = pattern =>
-    values.filter(text => pattern.test(text)).length / values.length;
-  if (
-    !columns.some(({ name }) => saysPaise(name)) &&
-    values.length >= ENOUGH_TO_JUDGE &&
-    share(/^\d+00$/) >= 0.95 &&
-    share(/^\d{4,}$/) >= 0.8
-  ) {
-    plan.findings.doubt({
-      text: 'The prices were read as rupees, but nearly all end in 00, as prices in paise do.',
-      advice: 'If they are paise, use --paise.',
-    });
-  }
-}
+// An Old Price is shown struck out, unless this is a list of revisions.
+const hasRisenFrom = (list, price) =>
+  list && price && /\bold/.test(list.words) && pricePairs(price, list).some(([now, then]) => now > then);
 
 export function planPrices(plan, mapped, { paise }) {
   const [mrp] = mapped.mrp ?? ofKinds(plan, 'mrp');
@@ -158,12 +151,12 @@ export function planPrices(plan, mapped, { paise }) {
   const [compared] = ofKinds(plan, 'compared');
   const { offer, price, listed } = mapped.price
     ? { price: mapped.price[0] }
-    : findSellingPrices(plan, [mrp, list, compared].some(hasPrices));
+    : findSellingPrices(plan, [mrp, list, compared].some(hasPrices), list);
   const higher =
-    mapped.mrp && (offer || price) ? {} : { list: listed ?? list, compared };
+    mapped.mrp && (offer || price) ? {} : { list: listed ?? (hasRisenFrom(list, price) ? undefined : list), compared };
   plan.prices = Object.entries({ offer, price, ...higher, mrp })
     .filter(([, column]) => column)
-    .map(([kind, column]) => ({ kind, column, isMapped: kind in mapped }));
+    .map(([kind, column]) => ({ kind, column, isMapped: kind in mapped, lacksTax: lacksTax(plan, column) }));
   const filled = plan.prices.filter(({ column }) => hasPrices(column));
   const lowest = filled[0] ?? plan.prices[0];
   for (const entry of plan.prices) {
@@ -183,4 +176,5 @@ export function planPrices(plan, mapped, { paise }) {
   if (!paise) {
     doubtPaise(plan);
   }
+  doubtScale(plan);
 }

@@ -1,14 +1,19 @@
 import { isFlag } from '../cells/flags.js';
 import { readStock } from '../cells/numbers.js';
 import { quoted, quotedNames, unlessRefused } from '../problems.js';
+import { anyWord } from './names.js';
 import { filledFirst } from './plan.js';
-import { holdsPackSizes } from './planOptions.js';
+import { holdsPackSizes, measuresColumn } from './planOptions.js';
+import { REVISED } from './priceNames.js';
 import { stockKindOf } from './stockNames.js';
 
 // A shop's software writes many columns, and its Quantity is always the stock.
 const MOST_COLUMNS_BY_HAND = 12;
 const USUAL_PACK =
   /^(100|125|150|180|200|250|300|350|400|450|500|750|900|1000)$/;
+
+const SET_ASIDE = anyWord('committed, reserved, allocated');
+const IN_BULK = anyWord('cartons, ctns?, cases, dozens?, doz');
 
 const isCount = text => /^[(\-−]*\d/.test(text);
 const countIn = text => unlessRefused(() => readStock(text));
@@ -42,6 +47,11 @@ const disagrees = (chosen, other) =>
       isCount(text) && countIn(text) !== countIn(chosen.cells[row]),
   );
 
+// A new count is meant to differ, and what is on hand includes what orders have set aside.
+const isExplained = (plan, chosen, other) =>
+  REVISED.test(chosen.words) ||
+  (/on ?hand/.test(chosen.words) && /available/.test(other.words) && plan.mentions(SET_ASIDE));
+
 function planCounts(plan) {
   const [toSet] = ofKind(plan, 'new');
   const present = ofKind(plan, 'present');
@@ -53,7 +63,7 @@ function planCounts(plan) {
   plan.setField(plan.fields.stock ? 'newStock' : 'stock', toSet ? [toSet] : []);
 
   const [chosen, ...others] = [toSet, ...present].filter(c => c?.isFilled);
-  const rivals = others.filter(other => disagrees(chosen, other));
+  const rivals = others.filter(other => disagrees(chosen, other) && !isExplained(plan, chosen, other));
   if (rivals.length > 0) {
     plan.findings.doubt({
       text: `${quoted(chosen.name)} was read as the stock, but ${quotedNames(rivals)} could equally be.`,
@@ -65,7 +75,7 @@ function planCounts(plan) {
 const mayBePackSizes = (plan, column) =>
   plan.fields.title &&
   plan.columns.length <= MOST_COLUMNS_BY_HAND &&
-  (plan.isToldApartBy(column) ||
+  ((!plan.fields.lot && plan.isToldApartBy(column)) ||
     (column.mostly(text => USUAL_PACK.test(text)) &&
       column.values.some(text => USUAL_PACK.test(text) && text !== '100')));
 
@@ -81,6 +91,8 @@ function planBareQuantity(plan, column) {
       text: `${quoted(name)} was read as the size of the pack.`,
       advice: asStock,
     });
+  } else if (plan.fields.stock && !plan.valuation && measuresColumn(plan)) {
+    plan.addOption(column, 'Quantity', { unitColumn: plan.use(measuresColumn(plan), 'variant') });
   } else if (plan.fields.stock) {
     plan.findings.warn({
       text: `${quoted(name)} was not read, since another column is the stock.`,
@@ -97,9 +109,29 @@ function planBareQuantity(plan, column) {
   }
 }
 
+function doubtBulk(plan) {
+  const [column] = plan.fields.stock ?? [];
+  if (column && !plan.chosen.includes(column) && IN_BULK.test(column.words)) {
+    plan.findings.doubt({
+      text: `${quoted(column.name)} was read as the number that shoppers can buy, but it counts whole cartons or dozens.`,
+      advice: 'If you sell single pieces, give the stock in pieces.',
+    });
+  }
+}
+
+/** What to say of a column that adds to the stock or takes from it, if that is all that the file has. */
+export function remarkOnStockChanges(plan) {
+  const column = plan.unread.find(({ words }) => stockKindOf(words) === 'change');
+  return column && !plan.fields.stock ? {
+    text: `${quoted(column.name)} was not read, since it is a change to the stock and not a count.`,
+    advice: 'Give the number on the shelf in a column named Stock.',
+  } : undefined;
+}
+
 export function planStock(plan) {
   if (!plan.fields.stock) {
     planCounts(plan);
   }
   ofKind(plan, 'bare').forEach(column => planBareQuantity(plan, column));
+  doubtBulk(plan);
 }

@@ -2,13 +2,16 @@ import { anyWord } from './names.js';
 
 /** What is the merchant's own business, and neither a selling price nor for shoppers to see. */
 export const PRIVATE =
-  anyWord(`cost*, purc*, pur, buy*, wholesale*, dealer*, distributor*, supplier*, vendor*,
-  landing*, landed, trade*, margin, profit, commission, settlement, cp, pp, ptr, pts`);
+  anyWord(`cost*, purc*, pur, buy*, wholesale*, dealer*, distributor*, suppl*, vendor*,
+  procure*, factory, inward, moving, landing*, landed, trade*, margin, profit, commission, settlement, cp, pp, ptr, pts`);
 
 /** Words that show a price or a count to be some other one than today's. */
 export const NOT_THE_PRESENT =
   anyWord(`benchmark*, min, minimum*, minimal, lowest, last, previous, avg, average,
   opening, op, forecast*`);
+
+/** Words for a figure that is to replace the one beside it. */
+export const REVISED = anyWord('new, revised, updated');
 
 const NOT_A_SELLING_PRICE =
   anyWord(`gst, igst, cgst, sgst, tax, vat, cess, duty, conversion, exchange,
@@ -17,9 +20,9 @@ const NOT_A_SELLING_PRICE =
   business, b 2 b, bulk, quantity, qty, tier, progressive, member*, group, case, box, carton, map, max, maximum,
   return*, transfer, valuation, value, total, competitor*, recommended, suggested, percent, off, at price`);
 
-const MRP = /\bmrp\b|^mrp|max(imum)? ?retail/;
+const MRP = /\bmrp\b|^mrp|एमआरपी|max(imum)? ?retail/;
 const COMPARED =
-  /compare ?at|strike|\b(msrp|rrp)\b(?!.* type)|(suggested|recommended) retail/;
+  /compare ?(at|to|price)|strike|\b(msrp|rrp)\b(?!.* type)|(suggested|recommended) retail/;
 
 /** The kinds of selling price, by words in a column's name. */
 const KINDS = Object.entries({
@@ -29,7 +32,7 @@ const KINDS = Object.entries({
   selling:
     /^(sp|selling)$|\b(selling|sell|sales?|s|our|your|listing|final|current|net) ?(price|rate)/,
   plain:
-    /^((product|item|variant|unit|standard) ?)*(price|rate)( per (unit|piece))?$|^(कीमत|मूल्य|दाम)$/,
+    /^((product|item|variant|unit|standard) ?)*(price|rate)( per (unit|piece))?$|^(बिक्री |विक्रय )?(कीमत|मूल्य|दाम|दर|रेट)$/,
   other: /price|\brate\b/,
 });
 

@@ -1,23 +1,25 @@
 import { anyWord } from './names.js';
-import { NOT_THE_PRESENT, PRIVATE } from './priceNames.js';
+import { NOT_THE_PRESENT, PRIVATE, REVISED } from './priceNames.js';
 
 const COUNTS =
-  /stock|inventory|quantity|\bqn?ty\b|^qty|qty$|on ?hand|स्टॉक|मात्रा|^(units|soh|available|availability|(closing )?balance|closing)( not editable)?$|units (available|left)/;
+  /stock|inventory|quantity|\b(qn?ty|stk|qoh)\b|^qty|qty$|on ?hand|स्टॉक|मात्रा|^(units|soh|available|availability|(closing |cl )?bal(ance)?|closing)( not editable)?$|units (available|left)/;
 const BARE = /^((product|item|variant) ?)?(quantity|qn?ty|units|मात्रा)$/;
 const OPENING = /^(opening|op)\b|^opening/;
-const TO_SET = anyWord('new, your, counted, physical');
+const TO_SET = anyWord('your, counted, physical');
+const OF_A_CHANGE = anyWord('adjust*, change, add, added, deduct*, delta, diff*, variance');
 
 const NOT_ON_THE_SHELF =
   anyWord(`max*, low, reorder, alert, threshold, safety, notify, below, bound, limit, exported,
   value, amount, amt, rate, price, mrp, status, policy, track*, manage*, config, account, code, id, group, name,
+  maintain, stockable, restock*, moq, old, uom, shipping, included,
   date, type, method, time, label, text, action, update, decimal, increments, cart, depends, yes,
   pending, reserved, committed, incoming, unavailable, blocked, bad, damaged, expired, transit, return*,
   sold, sale, sales, order*, inward*, outward*, out, issued, received,
   pack*, net, unit, size, per, case, box, carton, component, free`);
 
 /**
- * `present` for a count of today's stock, `new` for one that is to replace it, `opening`, or `bare`
- * for a Quantity that may as well be the size of the pack. Nothing if it is none of these.
+ * `present` for a count of today's stock, `new` for one that is to replace it, `opening`, `change`, or
+ * `bare` for a Quantity that may as well be the size of the pack. Nothing if it is none of these.
  */
 export function stockKindOf(words) {
   if (
@@ -31,8 +33,11 @@ export function stockKindOf(words) {
   if (NOT_THE_PRESENT.test(words) || OPENING.test(words)) {
     return OPENING.test(words) ? 'opening' : undefined;
   }
+  if (OF_A_CHANGE.test(words)) {
+    return 'change';
+  }
   if (BARE.test(words)) {
     return 'bare';
   }
-  return TO_SET.test(words) ? 'new' : 'present';
+  return TO_SET.test(words) || REVISED.test(words) ? 'new' : 'present';
 }

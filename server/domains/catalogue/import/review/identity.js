@@ -29,6 +29,14 @@ export async function matchSkus(ctx, findings) {
     update incoming set sku = known.sku from (${inAnotherCase}) known where known.line = incoming.line`;
 }
 
+/** A row that can only update may name its product by a barcode that no other has. */
+export const matchBarcodes = ({ db }) => db.run`
+  update incoming set sku = known.sku from (
+    select i.line, min(p.sku) as sku from incoming i join products p on p.barcode = i.sku
+    where i.title is null and not exists (select from products where sku = i.sku)
+    group by i.line having count(*) = 1) known
+  where known.line = incoming.line`;
+
 export const dropIncomplete = (ctx, findings) =>
   dropRows(
     ctx,

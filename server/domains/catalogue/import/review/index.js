@@ -1,4 +1,5 @@
-import { dropIncomplete, matchSkus, reviewRenames } from './identity.js';
+import { dropIncomplete, matchBarcodes, matchSkus, reviewRenames } from './identity.js';
+import { addUpLots } from './lots.js';
 import { foreseeOutcome } from './outcome.js';
 import {
   capGroceryDiscounts,
@@ -10,6 +11,8 @@ import { reviewCounts, warnOfMissingStock } from './stock.js';
 
 const STEPS = [
   matchSkus,
+  matchBarcodes,
+  addUpLots,
   foldRepeats,
   dropIncomplete,
   dropMrpsBelowPrice,

@@ -16,15 +16,23 @@ import { refuse } from '../problems.js';
 const NO_OPTION = /^(-?|n\/a|default (title|variant|option value))$/i;
 const ONLY_VARIANT = /^(regular|default)$/i;
 
+const LIST_OF_SIZES = /^\w{1,4}( ?[,;|/] ?\w{1,4}){2,}$/;
+
+const SEVERAL_SIZES = {
+  text: 'Some rows list several sizes in one cell, so shoppers cannot choose one. Give each size a row.',
+};
 const FORMER_RATE = {
   text: 'Some products have a GST rate of 12% or 28%, which nearly all goods left in September 2025.',
 };
 
 const tidyName = remembering(tidyAttributeName);
 const readName = textUpTo(LIMITS.name);
+const readUnit = textUpTo(20);
 const orNull = read => text => (meansNothing(text) ? null : read(text));
 
-function pairIn(row, { name, nameColumn, column, unit }) {
+function pairIn(row, option) {
+  const { name, nameColumn, column, unitColumn } = option;
+  const unit = unitColumn ? row.readColumns([unitColumn], readUnit) : option.unit;
   const value = row.readColumns([column], readName);
   if (
     NO_OPTION.test(value) ||
@@ -62,6 +70,9 @@ export function optionsOf(row) {
   ].filter(([, value]) => value);
   if (pairs.length > LIMITS.options) {
     refuse(`It has more than ${LIMITS.options} options`);
+  }
+  if (pairs.some(([name, value]) => /^size/i.test(name) && LIST_OF_SIZES.test(value))) {
+    row.warn(SEVERAL_SIZES);
   }
   const lastResorts = options.filter(({ isLastResort }) => isLastResort);
   return Object.fromEntries(

@@ -3,7 +3,7 @@ import { MAX_PRICE_P } from '../../products/schemas.js';
 import { readFlag, taxInclusionOf } from '../cells/flags.js';
 import { readPaise, readRupees } from '../cells/numbers.js';
 import { meansNothing } from '../cells/text.js';
-import { saysPaise, saysWithoutTax } from '../columns/names.js';
+import { saysPaise } from '../columns/names.js';
 import { refuse } from '../problems.js';
 import {
   createPeriodReader,
@@ -113,11 +113,21 @@ function rangeOf(row, amounts) {
   return { priceP: low.paise, mrpP: high.paise };
 }
 
-function changesOfSale([offer, usual], periodOf, now) {
-  if (offer.kind !== 'offer' || !(offer.paise < usual?.paise)) {
+function changesOfSale(row, [offer, usual], periodOf, now) {
+  if (offer.kind !== 'offer' || offer.paise >= usual?.paise) {
     return [];
   }
-  const { from = now, until } = periodOf();
+  const { from = now, until } = periodOf(row);
+  if (from <= now && !until) {
+    return [];
+  }
+  if (!usual) {
+    refuse('Its sale has dates, but it has no usual price for the other days');
+  }
+  const unfilled = row.plan.prices.find(({ kind }) => kind !== 'offer');
+  if (unfilled && unfilled.column !== usual.column) {
+    row.note(`${unfilled.column.name} is empty, so outside its sale it sells at ${usual.column.name}`);
+  }
   return [
     { at: now, priceP: usual.paise },
     ...(from >= until ? [] : [{ at: from, priceP: offer.paise }]),
@@ -134,7 +144,6 @@ export function createPriceReader(plan, options) {
   const prices = plan.prices.map(price => ({
     ...price,
     readMoney: moneyReaderFor(price.column, options),
-    lacksTax: saysWithoutTax(price.column.name),
   }));
   if (
     options.addTax &&
@@ -169,7 +178,7 @@ export function createPriceReader(plan, options) {
     const { priceP, mrpP } = rangeOf(row, amounts);
     const changes =
       (saleStarts ?? saleEnds ?? saleDates)
-        ? changesOfSale(amounts, () => periodOf(row), now)
+        ? changesOfSale(row, amounts, periodOf, now)
         : row.read('upcomingPrices', text => readUpcoming(text, now));
     return {
       priceP,

@@ -1,8 +1,7 @@
 import { PRODUCT_LIMITS } from '../../../../../rules/products.js';
-import { MAX_STOCK } from '../../products/schemas.js';
 import { readDescription } from '../cells/descriptions.js';
 import { readFlag, readStatus } from '../cells/flags.js';
-import { readCount, readRating, readStock } from '../cells/numbers.js';
+import { readCount, readRating } from '../cells/numbers.js';
 import {
   meansNothing,
   readAddress,
@@ -10,7 +9,7 @@ import {
   readCode,
   textUpTo,
 } from '../cells/text.js';
-import { quoted, refuse, unlessRefused } from '../problems.js';
+import { refuse, unlessRefused } from '../problems.js';
 import {
   attributesOf,
   declarationsOf,
@@ -23,8 +22,9 @@ import { nameIn, parentNameOf } from './parents.js';
 import { galleryOf } from './pictures.js';
 import { createPlaceReader } from './places.js';
 import { createPriceReader } from './prices.js';
+import { stockOf } from './stock.js';
+import { TOTAL } from './subtotals.js';
 
-const TOTAL = /^(grand |sub ?)?totals? ?:?$/i;
 const RUPEES = /^(inr|rs\.?|₹|rupees?|)$/i;
 
 const readTitle = textUpTo(PRODUCT_LIMITS.title);
@@ -57,30 +57,6 @@ function statusOf(row) {
     row.parent && statusOf(row.parent),
   ];
   return ['withdrawn', 'active'].find(status => said.includes(status));
-}
-
-function stockOf(row, { pointMayGroup }) {
-  if (
-    row.readExtra('inStock', readFlag) === false ||
-    row.readExtra('outOfStock', readFlag)
-  ) {
-    return 0;
-  }
-  function read(text, { name }) {
-    const count = readStock(text, { pointMayGroup });
-    if (/^[\d,]*\.\d*[1-9]\d*( |$)/.test(text)) {
-      row.note(`${name} ${quoted(text)} was rounded down to ${count}`);
-    }
-    return count ?? [];
-  }
-  const [toSet] = row.readEach('newStock', read).flat();
-  const counts = toSet >= 0 ? [toSet] : row.readEach('stock', read).flat();
-  return counts.length > 0
-    ? Math.min(
-        counts.reduce((sum, count) => sum + count),
-        MAX_STOCK,
-      )
-    : undefined;
 }
 
 function madeUpSku(row, item, options) {
@@ -151,6 +127,7 @@ export function createProductReader(plan, settings) {
       options,
       attributes: attributesOf(row, options),
       stock: stockOf(row, settings),
+      lot: row.text('lot'),
       stockExported: row.read('stockExported', readCount),
       isGrocery:
         row.read('grocery', readFlag) ?? (settings.grocery || undefined),

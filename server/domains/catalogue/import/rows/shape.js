@@ -3,6 +3,8 @@ import { tidy } from '../cells/text.js';
 import { countHelpRows, numberIn } from '../columns/columns.js';
 import { Row } from './row.js';
 
+const DITTO = /^(-+ ?do ?-+|ditto|["”〃]|same as above) *$/i;
+
 /** Gives what is wrong with a row's shape, if anything: its cells would land in the wrong columns. */
 function createShapeCheck({ header, delimiter, sample }, plan) {
   // Some programs end every row but the header with a separator.
@@ -39,6 +41,7 @@ function createShapeCheck({ header, delimiter, sample }, plan) {
 
 export async function* wellFormedRows(table, plan) {
   const problemOf = createShapeCheck(table, plan);
+  let above = [];
   let helpRows = countHelpRows(table);
   for await (const record of table.rows) {
     const problem =
@@ -46,7 +49,8 @@ export async function* wellFormedRows(table, plan) {
     if (problem) {
       plan.findings.skip(record.line, problem);
     } else {
-      yield new Row(record, plan);
+      above = record.cells.map((cell, at) => DITTO.test(cell) ? (above[at] ?? '') : cell);
+      yield new Row({ line: record.line, cells: above }, plan);
     }
   }
 }

@@ -158,6 +158,8 @@ test('a dated sale with no usual price is noted if it ends at the MRP, and else 
   const { notes, skipped } = await read(
     'Name,Price,Special Price,Special Price To Date,MRP\nLamp,,700,2027-02-20,1000\nFan,,900,2027-02-20,',
   );
-  assert.deepEqual(notes, [{ line: 2, text: 'Price is empty, so outside its sale it sells at MRP.' }]);
+  assert.deepEqual(notes, [
+    { line: 2, text: 'Price is empty, so outside its sale it sells at MRP.' },
+  ]);
   assert.match(skipped[0].reason, /no usual price/);
 });

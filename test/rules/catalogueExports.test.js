@@ -183,9 +183,12 @@ LAN Cable,30 Nos,90.00,2700.00,10 Nos,90.00,900.00`,
 });
 
 test('the grand total tells a group at its items’ rate from an item like the next', async () => {
-  const report = 'Particulars,Quantity,Rate,Value\nPens,5,10,50\nBlue Pen,5,10,50';
+  const report =
+    'Particulars,Quantity,Rate,Value\nPens,5,10,50\nBlue Pen,5,10,50';
   async function titlesWith(total) {
-    const { products, doubts } = await readCatalogue(report + total, { map: 'price=Rate' });
+    const { products, doubts } = await readCatalogue(report + total, {
+      map: 'price=Rate',
+    });
     return doubts[0]?.text ?? products.map(({ title }) => title).join();
   }
   assert.equal(await titlesWith('\nGrand Total,5,,50'), 'Blue Pen');

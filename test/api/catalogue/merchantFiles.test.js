@@ -218,7 +218,10 @@ test('the batches or locations of a product are added up, unless their prices di
   await assertShows('LOT-1', { stock: 65 });
   await load(['SKU,Location,Available', 'LOT-1,Delhi,0', 'LOT-1,Pune,30']);
   await assertShows('LOT-1', { stock: 30 });
-  await assert.rejects(load([header, ...batches, 'LOT-1,Balm,B3,32,5']), inDoubt(/different prices.*line 4/));
+  await assert.rejects(
+    load([header, ...batches, 'LOT-1,Balm,B3,32,5']),
+    inDoubt(/different prices.*line 4/),
+  );
 });
 
 test('a count made with a scanner finds its products by barcode', async () => {

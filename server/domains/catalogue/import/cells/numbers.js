@@ -8,8 +8,12 @@ import { meansNothing } from './text.js';
 const RUPEE_SIGNS =
   /^(m\.?r\.?p\.?:? ?)?(₹|rs\.?|re\.?|inr|रु\.?)? ?|( ?(\/[-–=]|₹|rs\.?|inr|rupees?|only))+$/gi;
 const PAISE_SIGN = / ?(p|paise)$/i;
-const PIECE = `pc piece unit no number item ea each box boxe pkt packet pack pac btl bottle set pair pr strip
-  bag tin can jar tube sachet pouch pouche vial roll bundle bdl ream sheet copy copie`.replace(/\s+/g, '|');
+const PIECE =
+  `pc piece unit no number item ea each box boxe pkt packet pack pac btl bottle set pair pr strip
+  bag tin can jar tube sachet pouch pouche vial roll bundle bdl ream sheet copy copie`.replace(
+    /\s+/g,
+    '|',
+  );
 const UNITS = new RegExp(` ?(${PIECE})s?\\.?$`, 'i');
 const PER_PIECE = new RegExp(`( ?/ ?| per )(${PIECE})s?\\.?$| each$`, 'i');
 const NEGATIVE = /^(\(-\)|[-−–]) ?\d[\d.,]*$|^\(\d[\d.,]*\)$|^\d[\d.,]*-$/;
@@ -56,8 +60,9 @@ const withinPriceLimit = paise =>
 
 export const readRupees = text =>
   withinPriceLimit(
-    hundredthsOf(plainDigits(text).replace(PER_PIECE, '').replace(RUPEE_SIGNS, '')) ??
-      refuse('is not an amount in rupees'),
+    hundredthsOf(
+      plainDigits(text).replace(PER_PIECE, '').replace(RUPEE_SIGNS, ''),
+    ) ?? refuse('is not an amount in rupees'),
   );
 
 export const readPaise = text =>
@@ -87,7 +92,9 @@ export function readStock(text, { pointMayGroup } = {}) {
   if (isFlag(text) && !/\d/.test(text)) {
     return readFlag(text) ? undefined : 0;
   }
-  const number = plainDigits(text).replace(UNITS, '').replace(/(?<=\d)\+$/, '');
+  const number = plainDigits(text)
+    .replace(UNITS, '')
+    .replace(/(?<=\d)\+$/, '');
   if (NEGATIVE.test(number) || /^nil$/i.test(number)) {
     return 0;
   }

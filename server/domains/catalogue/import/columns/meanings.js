@@ -153,7 +153,12 @@ export const MEANINGS = {
     holds: isFlag,
   },
   outOfStock: { names: names('out of stock, sold out'), holds: isFlag },
-  lot: { names: names('(batch|lot) (no|number|code)?, (location|warehouse|godown|branch|outlet) (name|code)?'), many: true },
+  lot: {
+    names: names(
+      '(batch|lot) (no|number|code)?, (location|warehouse|godown|branch|outlet) (name|code)?',
+    ),
+    many: true,
+  },
   stockExported: { names: names('stock exported') },
   saleStarts: { names: names(`${SALE} (starts?|from|begins?) (date|at|on)?`) },
   saleEnds: { names: names(`${SALE} (ends?|to|until|till) (date|at|on)?`) },

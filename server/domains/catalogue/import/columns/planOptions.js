@@ -16,7 +16,9 @@ export const holdsPackSizes = (column, share = 0.1) =>
 
 /** The Unit column that makes a Quantity of 200 into 200 gm. */
 export const measuresColumn = plan =>
-  plan.named(UNIT).find(({ values }) => values.some(unit => MEASURE.test(`1 ${unit}`)));
+  plan
+    .named(UNIT)
+    .find(({ values }) => values.some(unit => MEASURE.test(`1 ${unit}`)));
 
 /** Finds columns such as `Option1 Name` and `Option1 Value`, or `productOptionName1` and so on. */
 function planPairs(plan) {

@@ -2,7 +2,12 @@ import { quoted, quotedNames } from '../problems.js';
 import { numberIn } from './columns.js';
 import { anyWord, names, saysWithoutTax } from './names.js';
 import { doubtPaise, doubtScale, lacksTax } from './priceUnits.js';
-import { NOT_THE_PRESENT, priceKindOf, PRIVATE, REVISED } from './priceNames.js';
+import {
+  NOT_THE_PRESENT,
+  priceKindOf,
+  PRIVATE,
+  REVISED,
+} from './priceNames.js';
 
 const WORTH = names('(closing|stock|total)? (balance|stock)? (value|amount)');
 const DISCOUNT =
@@ -18,7 +23,8 @@ const differ = (a, b) =>
   hasPrices(a) &&
   hasPrices(b) &&
   b.numbers.some((number, row) => number && number !== a.numbers[row]);
-const areRivals = (chosen, other) => differ(chosen, other) && isRevised(chosen) <= isRevised(other);
+const areRivals = (chosen, other) =>
+  differ(chosen, other) && isRevised(chosen) <= isRevised(other);
 const isMostlyAbove = (a, b) =>
   pricePairs(a, b).filter(([x, y]) => x > y).length >
   pricePairs(a, b).length / 2;
@@ -75,7 +81,12 @@ function findSellingPrices(plan, hasMrp, list) {
       ? rivals.shift()
       : undefined;
   // Beside a Retail Price, one with a name that we do not know may well be a cost.
-  if (differ(price, list) && kindOf(price) === 'other' && !isRevised(price) && /retail/.test(list.words)) {
+  if (
+    differ(price, list) &&
+    kindOf(price) === 'other' &&
+    !isRevised(price) &&
+    /retail/.test(list.words)
+  ) {
     rivals.push(list);
   }
   const offerRivals = otherOffers.filter(other => areRivals(offer, other));
@@ -143,7 +154,10 @@ function planDiscounts(plan, filled, isListOnly) {
 
 // An Old Price is shown struck out, unless this is a list of revisions.
 const hasRisenFrom = (list, price) =>
-  list && price && /\bold/.test(list.words) && pricePairs(price, list).some(([now, then]) => now > then);
+  list &&
+  price &&
+  /\bold/.test(list.words) &&
+  pricePairs(price, list).some(([now, then]) => now > then);
 
 export function planPrices(plan, mapped, { paise }) {
   const [mrp] = mapped.mrp ?? ofKinds(plan, 'mrp');
@@ -153,10 +167,20 @@ export function planPrices(plan, mapped, { paise }) {
     ? { price: mapped.price[0] }
     : findSellingPrices(plan, [mrp, list, compared].some(hasPrices), list);
   const higher =
-    mapped.mrp && (offer || price) ? {} : { list: listed ?? (hasRisenFrom(list, price) ? undefined : list), compared };
+    mapped.mrp && (offer || price)
+      ? {}
+      : {
+          list: listed ?? (hasRisenFrom(list, price) ? undefined : list),
+          compared,
+        };
   plan.prices = Object.entries({ offer, price, ...higher, mrp })
     .filter(([, column]) => column)
-    .map(([kind, column]) => ({ kind, column, isMapped: kind in mapped, lacksTax: lacksTax(plan, column) }));
+    .map(([kind, column]) => ({
+      kind,
+      column,
+      isMapped: kind in mapped,
+      lacksTax: lacksTax(plan, column),
+    }));
   const filled = plan.prices.filter(({ column }) => hasPrices(column));
   const lowest = filled[0] ?? plan.prices[0];
   for (const entry of plan.prices) {

@@ -50,7 +50,9 @@ const disagrees = (chosen, other) =>
 // A new count is meant to differ, and what is on hand includes what orders have set aside.
 const isExplained = (plan, chosen, other) =>
   REVISED.test(chosen.words) ||
-  (/on ?hand/.test(chosen.words) && /available/.test(other.words) && plan.mentions(SET_ASIDE));
+  (/on ?hand/.test(chosen.words) &&
+    /available/.test(other.words) &&
+    plan.mentions(SET_ASIDE));
 
 function planCounts(plan) {
   const [toSet] = ofKind(plan, 'new');
@@ -63,7 +65,9 @@ function planCounts(plan) {
   plan.setField(plan.fields.stock ? 'newStock' : 'stock', toSet ? [toSet] : []);
 
   const [chosen, ...others] = [toSet, ...present].filter(c => c?.isFilled);
-  const rivals = others.filter(other => disagrees(chosen, other) && !isExplained(plan, chosen, other));
+  const rivals = others.filter(
+    other => disagrees(chosen, other) && !isExplained(plan, chosen, other),
+  );
   if (rivals.length > 0) {
     plan.findings.doubt({
       text: `${quoted(chosen.name)} was read as the stock, but ${quotedNames(rivals)} could equally be.`,
@@ -92,7 +96,9 @@ function planBareQuantity(plan, column) {
       advice: asStock,
     });
   } else if (plan.fields.stock && !plan.valuation && measuresColumn(plan)) {
-    plan.addOption(column, 'Quantity', { unitColumn: plan.use(measuresColumn(plan), 'variant') });
+    plan.addOption(column, 'Quantity', {
+      unitColumn: plan.use(measuresColumn(plan), 'variant'),
+    });
   } else if (plan.fields.stock) {
     plan.findings.warn({
       text: `${quoted(name)} was not read, since another column is the stock.`,
@@ -121,11 +127,15 @@ function doubtBulk(plan) {
 
 /** What to say of a column that adds to the stock or takes from it, if that is all that the file has. */
 export function remarkOnStockChanges(plan) {
-  const column = plan.unread.find(({ words }) => stockKindOf(words) === 'change');
-  return column && !plan.fields.stock ? {
-    text: `${quoted(column.name)} was not read, since it is a change to the stock and not a count.`,
-    advice: 'Give the number on the shelf in a column named Stock.',
-  } : undefined;
+  const column = plan.unread.find(
+    ({ words }) => stockKindOf(words) === 'change',
+  );
+  return column && !plan.fields.stock
+    ? {
+        text: `${quoted(column.name)} was not read, since it is a change to the stock and not a count.`,
+        advice: 'Give the number on the shelf in a column named Stock.',
+      }
+    : undefined;
 }
 
 export function planStock(plan) {

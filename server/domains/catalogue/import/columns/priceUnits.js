@@ -7,7 +7,9 @@ import { priceKindOf, PRIVATE } from './priceNames.js';
 // Whether a price column's figures are rupees for one piece, with tax.
 
 const ENOUGH_TO_JUDGE = 20;
-const SCALED = anyWord('thousands?, lakhs?, lacs?, crores?, 000, dozen, doz, per 100*');
+const SCALED = anyWord(
+  'thousands?, lakhs?, lacs?, crores?, 000, dozen, doz, per 100*',
+);
 
 export function doubtPaise(plan) {
   const columns = plan.prices.map(({ column }) => column);
@@ -28,7 +30,9 @@ export function doubtPaise(plan) {
 }
 
 export function doubtScale(plan) {
-  const scaled = plan.prices.find(({ column, isMapped }) => !isMapped && SCALED.test(column.words));
+  const scaled = plan.prices.find(
+    ({ column, isMapped }) => !isMapped && SCALED.test(column.words),
+  );
   if (scaled) {
     plan.findings.doubt({
       text: `${quoted(scaled.column.name)} was read as the rupees that a shopper pays for one, though its name says otherwise.`,
@@ -41,12 +45,18 @@ export function doubtScale(plan) {
 export function lacksTax(plan, column) {
   const rates = plan.fields.gstRate?.[0].cells ?? [];
   const taxed = rates.flatMap((text, row) => {
-    const tax = (column.numbers[row] * unlessRefused(() => readGstRate(text))) / 10_000;
+    const tax =
+      (column.numbers[row] * unlessRefused(() => readGstRate(text))) / 10_000;
     return tax > 1 ? { row, total: column.numbers[row] + tax } : [];
   });
   const isTotal = other =>
     !PRIVATE.test(other.words) &&
     !priceKindOf(other.words) &&
-    taxed.every(({ row, total }) => Math.abs(numberIn(other.cells[row]) - total) < 1);
-  return saysWithoutTax(column.name) || (taxed.length > 1 && plan.unread.some(isTotal));
+    taxed.every(
+      ({ row, total }) => Math.abs(numberIn(other.cells[row]) - total) < 1,
+    );
+  return (
+    saysWithoutTax(column.name) ||
+    (taxed.length > 1 && plan.unread.some(isTotal))
+  );
 }

@@ -6,7 +6,9 @@ const COUNTS =
 const BARE = /^((product|item|variant) ?)?(quantity|qn?ty|units|मात्रा)$/;
 const OPENING = /^(opening|op)\b|^opening/;
 const TO_SET = anyWord('your, counted, physical');
-const OF_A_CHANGE = anyWord('adjust*, change, add, added, deduct*, delta, diff*, variance');
+const OF_A_CHANGE = anyWord(
+  'adjust*, change, add, added, deduct*, delta, diff*, variance',
+);
 
 const NOT_ON_THE_SHELF =
   anyWord(`max*, low, reorder, alert, threshold, safety, notify, below, bound, limit, exported,

@@ -1,4 +1,9 @@
-import { dropIncomplete, matchBarcodes, matchSkus, reviewRenames } from './identity.js';
+import {
+  dropIncomplete,
+  matchBarcodes,
+  matchSkus,
+  reviewRenames,
+} from './identity.js';
 import { addUpLots } from './lots.js';
 import { foreseeOutcome } from './outcome.js';
 import {

@@ -24,7 +24,9 @@ const laterLots = sql`
 /** Makes one row of those that count the same product in several lots. */
 export async function addUpLots(ctx, findings) {
   const count = await forEachRow(ctx, laterLots, ({ line, isPricedApart }) =>
-    isPricedApart ? findings.doubt(PRICED_APART, line) : findings.warn(ADDED_UP, line),
+    isPricedApart
+      ? findings.doubt(PRICED_APART, line)
+      : findings.warn(ADDED_UP, line),
   );
   if (count > 0) {
     await ctx.db.run`

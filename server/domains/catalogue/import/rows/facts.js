@@ -32,7 +32,9 @@ const orNull = read => text => (meansNothing(text) ? null : read(text));
 
 function pairIn(row, option) {
   const { name, nameColumn, column, unitColumn } = option;
-  const unit = unitColumn ? row.readColumns([unitColumn], readUnit) : option.unit;
+  const unit = unitColumn
+    ? row.readColumns([unitColumn], readUnit)
+    : option.unit;
   const value = row.readColumns([column], readName);
   if (
     NO_OPTION.test(value) ||
@@ -71,7 +73,11 @@ export function optionsOf(row) {
   if (pairs.length > LIMITS.options) {
     refuse(`It has more than ${LIMITS.options} options`);
   }
-  if (pairs.some(([name, value]) => /^size/i.test(name) && LIST_OF_SIZES.test(value))) {
+  if (
+    pairs.some(
+      ([name, value]) => /^size/i.test(name) && LIST_OF_SIZES.test(value),
+    )
+  ) {
     row.warn(SEVERAL_SIZES);
   }
   const lastResorts = options.filter(({ isLastResort }) => isLastResort);

@@ -126,7 +126,9 @@ function changesOfSale(row, [offer, usual], periodOf, now) {
   }
   const unfilled = row.plan.prices.find(({ kind }) => kind !== 'offer');
   if (unfilled && unfilled.column !== usual.column) {
-    row.note(`${unfilled.column.name} is empty, so outside its sale it sells at ${usual.column.name}`);
+    row.note(
+      `${unfilled.column.name} is empty, so outside its sale it sells at ${usual.column.name}`,
+    );
   }
   return [
     { at: now, priceP: usual.paise },

@@ -49,7 +49,9 @@ export async function* wellFormedRows(table, plan) {
     if (problem) {
       plan.findings.skip(record.line, problem);
     } else {
-      above = record.cells.map((cell, at) => DITTO.test(cell) ? (above[at] ?? '') : cell);
+      above = record.cells.map((cell, at) =>
+        DITTO.test(cell) ? (above[at] ?? '') : cell,
+      );
       yield new Row({ line: record.line, cells: above }, plan);
     }
   }

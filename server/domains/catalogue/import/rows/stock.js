@@ -3,7 +3,8 @@ import { readFlag } from '../cells/flags.js';
 import { readStock } from '../cells/numbers.js';
 import { quoted } from '../problems.js';
 
-const IN_A_MEASURE = /(?<=\d) ?(kg|ltr|litre|mtr|metre|doz|dzn|dozen|ctn|carton|case)s?\.?$/i;
+const IN_A_MEASURE =
+  /(?<=\d) ?(kg|ltr|litre|mtr|metre|doz|dzn|dozen|ctn|carton|case)s?\.?$/i;
 
 const MEASURED_STOCK = {
   text: 'Some stock is in kilograms, litres, metres, dozens or cartons, and each of those was read as one that shoppers can buy at the row’s price.',
@@ -36,4 +37,3 @@ export function stockOf(row, { pointMayGroup }) {
       )
     : undefined;
 }
-

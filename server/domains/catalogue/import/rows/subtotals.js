@@ -5,7 +5,8 @@ export const TOTAL = /^(grand |sub ?)?totals? ?:?$/i;
 
 const MAY_BE_A_GROUP = {
   text: 'A row was read as a product, but its figures are the sum of those below it, as a stock group’s are.',
-  advice: 'If it is a group, delete its row, or export the report with its Grand Total.',
+  advice:
+    'If it is a group, delete its row, or export the report with its Grand Total.',
 };
 
 function figuresOf(row) {
@@ -30,7 +31,10 @@ function kindOf(rows, start) {
     value -= rows[at].value;
     hasOtherRates ||= rows[at].value !== 0 && rows[at].rate !== first.rate;
   }
-  const isSum = first.value > NEARLY && Math.abs(value) < NEARLY && (first.quantity === 0 || Math.abs(quantity) < NEARLY);
+  const isSum =
+    first.value > NEARLY &&
+    Math.abs(value) < NEARLY &&
+    (first.quantity === 0 || Math.abs(quantity) < NEARLY);
   if (isSum && hasOtherRates) {
     return 'group';
   }
@@ -40,7 +44,10 @@ function kindOf(rows, start) {
 /** What the unsure rows are, if the grand total tells. `earlier` is the value of the items before these rows. */
 function settledBy(total, rows, kinds, earlier) {
   const addUp = (...counted) => {
-    const sum = rows.reduce((value, row, at) => value + (counted.includes(kinds[at]) ? row.value : 0), earlier);
+    const sum = rows.reduce(
+      (value, row, at) => value + (counted.includes(kinds[at]) ? row.value : 0),
+      earlier,
+    );
     return Math.abs(sum - total.value) < NEARLY;
   };
   if (addUp('item', 'unsure')) {

@@ -1,15 +1,14 @@
 import { once } from 'node:events';
-import { availableParallelism } from 'node:os';
 import { Worker } from 'node:worker_threads';
-import { indexVersion } from './analyser.js';
+import { asStoredRows, documentOf, indexVersion } from './analyser.js';
 import { readGroupTexts, textHash } from './catalogueReads.js';
-import { BATCH_ROWS, pagesOf, storeDocuments } from './documents.js';
+import { inTurns, pagesOf, storeDocuments } from './documents.js';
 
-// Each thread has a heap of its own, and an import must stay under 300 MB.
-const THREADS = Math.min(availableParallelism(), 2);
+const PAGE_ROWS = 200;
+// A thread has a heap of its own, and an import must stay under 300 MB. So there is one, and it is small.
 const THREAD_LIMITS = {
   maxYoungGenerationSizeMb: 6,
-  maxOldGenerationSizeMb: 512,
+  maxOldGenerationSizeMb: 192,
 };
 
 async function* groupsWithoutDocuments({ db }) {
@@ -19,7 +18,7 @@ async function* groupsWithoutDocuments({ db }) {
       select id, group_id, status = 'active' and (
         select index_version = ${indexVersion()} and ${textHash} = any(text_hashes)
         from search_documents where group_id = p.group_id) is not true as is_missing
-      from product_listings p where id > ${after} order by id limit ${BATCH_ROWS}`,
+      from product_listings p where id > ${after} order by id limit ${PAGE_ROWS}`,
   );
   for await (const products of pages) {
     const missing = products.filter(({ isMissing }) => isMissing);
@@ -29,28 +28,40 @@ async function* groupsWithoutDocuments({ db }) {
   }
 }
 
-async function analyseOnOneThread(ctx, pages) {
-  let thread;
-  try {
-    for await (const groupIds of pages) {
-      const groups = await readGroupTexts(ctx, groupIds);
-      thread ??= new Worker(new URL('analysingThread.js', import.meta.url), {
-        execArgv: [],
-        resourceLimits: THREAD_LIMITS,
-      });
-      thread.postMessage(groups);
-      const [rows] = await once(thread, 'message');
-      await storeDocuments(ctx, rows);
-    }
-  } finally {
-    await thread?.terminate();
-  }
+async function analyseHere(groups) {
+  const documents = [];
+  await inTurns(groups, products => documents.push(documentOf(products)));
+  return asStoredRows(documents);
 }
 
 /** For a command, which has no index of its own, to spare the next server that starts the work. */
 export async function storeMissingDocuments(ctx) {
   const pages = groupsWithoutDocuments(ctx);
-  await Promise.all(
-    Array.from({ length: THREADS }, () => analyseOnOneThread(ctx, pages)),
+  let thread;
+  async function analyseOnThread(groups) {
+    thread ??= new Worker(new URL('analysingThread.js', import.meta.url), {
+      execArgv: [],
+      resourceLimits: THREAD_LIMITS,
+    });
+    thread.postMessage(groups);
+    const [rows] = await once(thread, 'message');
+    return rows;
+  }
+  async function takePages(analyse) {
+    for await (const groupIds of pages) {
+      await storeDocuments(
+        ctx,
+        await analyse(await readGroupTexts(ctx, groupIds)),
+      );
+    }
+  }
+  // This thread takes two pages at once, to analyse one while the database has the other.
+  const outcomes = await Promise.allSettled(
+    [analyseHere, analyseOnThread, analyseHere].map(takePages),
   );
+  await thread?.terminate();
+  const failed = outcomes.find(({ status }) => status === 'rejected');
+  if (failed) {
+    throw failed.reason;
+  }
 }

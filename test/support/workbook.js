@@ -1,5 +1,6 @@
+import { constants, deflateRawSync } from 'node:zlib';
 import escapeXml from 'escape-html';
-import { strToU8, zipSync } from 'fflate';
+import { strToU8, unzipSync, Zip, ZipPassThrough, zipSync } from 'fflate';
 
 /** The style of a cell such as `{xml: '<c s="1"><v>0.18</v></c>'}` is its place in this list. */
 const FORMAT_IDS = [0, 9, 14, 4];
@@ -31,4 +32,25 @@ export function workbookOf(sheets) {
     strToU8(xml),
   ]);
   return Buffer.from(zipSync(Object.fromEntries(files)));
+}
+
+/** A workbook of a few megabytes whose sheet is 2 GB of rows. It has no checksum, which would take seconds to work out. */
+export function workbookOfGigabytes() {
+  const [filename, times] = ['xl/worksheets/0.xml', 2000];
+  const rows = rowXml([1, 2]).repeat(25_000);
+  // After a full flush, a compressed block can simply be repeated.
+  const block = deflateRawSync(rows, { finishFlush: constants.Z_FULL_FLUSH });
+  const chunks = [];
+  const zip = new Zip((_error, chunk) => chunks.push(chunk));
+  const parts = unzipSync(workbookOf({ Items: [] }), { filter: ({ name }) => name !== filename });
+  for (const [path, bytes] of Object.entries(parts)) {
+    const part = new ZipPassThrough(path);
+    zip.add(part);
+    part.push(bytes, true);
+  }
+  const sheet = { filename, compression: 8, size: rows.length * times, crc: 0 };
+  zip.add(sheet);
+  sheet.ondata(null, Buffer.concat([...Array(times).fill(block), deflateRawSync('')]), true);
+  zip.end();
+  return Buffer.concat(chunks);
 }

@@ -42,7 +42,9 @@ export function workbookOfGigabytes() {
   const block = deflateRawSync(rows, { finishFlush: constants.Z_FULL_FLUSH });
   const chunks = [];
   const zip = new Zip((_error, chunk) => chunks.push(chunk));
-  const parts = unzipSync(workbookOf({ Items: [] }), { filter: ({ name }) => name !== filename });
+  const parts = unzipSync(workbookOf({ Items: [] }), {
+    filter: ({ name }) => name !== filename,
+  });
   for (const [path, bytes] of Object.entries(parts)) {
     const part = new ZipPassThrough(path);
     zip.add(part);
@@ -50,7 +52,11 @@ export function workbookOfGigabytes() {
   }
   const sheet = { filename, compression: 8, size: rows.length * times, crc: 0 };
   zip.add(sheet);
-  sheet.ondata(null, Buffer.concat([...Array(times).fill(block), deflateRawSync('')]), true);
+  sheet.ondata(
+    null,
+    Buffer.concat([...Array(times).fill(block), deflateRawSync('')]),
+    true,
+  );
   zip.end();
   return Buffer.concat(chunks);
 }

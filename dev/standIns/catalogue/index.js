@@ -1,12 +1,14 @@
 import { MINUTE_S } from '../../../rules/time.js';
 import { saveProducts } from '../../../server/domains/catalogue/index.js';
 import { topUpDeals } from './deals.js';
-import { pictureRoutes } from './pictures/routes.js';
+import { nameCategoriesInHindi } from './hindiNames.js';
+import { emojiInUse, pictureRoutes } from './pictures/routes.js';
 import { demoProducts } from './products.js';
 
 const TOP_UP_MS = 10 * MINUTE_S * 1000;
 
 export default {
+  build: emojiInUse,
   open() {
     let topUp;
     let timer;
@@ -19,6 +21,7 @@ export default {
         const products = demoProducts();
         if (!(await ctx.db.one`select id from products limit 1`)) {
           await saveProducts(ctx, products);
+          await nameCategoriesInHindi(ctx);
         }
         topUp = () => topUpDeals(ctx, products);
         await topUp();

@@ -25,6 +25,13 @@ test('the demo has over 2,000 products, from ₹10 to above ₹60,000', async ()
   );
 });
 
+test('every demo category has a Hindi name', async () =>
+  assert.deepEqual(
+    await ctx.db
+      .many`select category, subcategory from category_listings where hindi_name is null`,
+    [],
+  ));
+
 test('every kind of demo product has a picture at the width asked for', async () => {
   const kinds = await ctx.db.many`
     select min(images[1]) as image from products group by split_part(images[1], '/', 3)`;

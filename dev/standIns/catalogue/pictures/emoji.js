@@ -1,9 +1,13 @@
 import { execFile } from 'node:child_process';
+import { existsSync, readFileSync } from 'node:fs';
 import { fileURLToPath } from 'node:url';
 import { promisify } from 'node:util';
 import sharp from 'sharp';
 
-const PRINTER = fileURLToPath(new URL('printEmoji.js', import.meta.url));
+const pathOf = file => fileURLToPath(new URL(file, import.meta.url));
+
+const EXTRACTOR = pathOf('extractEmoji.js');
+const EXTRACT = pathOf('../../../../dist/emoji.json');
 const SIZE = 32;
 const POSES = {
   'running-shoe': 'translate(1 1.6) scale(.9) rotate(-37 16 16)',
@@ -12,14 +16,20 @@ const POSES = {
 // The set's shadows multiply alpha by 127, which makes edges jagged at small sizes.
 const smoothed = body => body.replaceAll(' 127 0"', ' 1 0"');
 
-/** Gives each name's SVG. The whole set is 100 MB of JSON, so a short-lived process reads it. */
+const extracted = () =>
+  existsSync(EXTRACT) ? JSON.parse(readFileSync(EXTRACT)).bodies : {};
+
+/**
+ * Gives each name's SVG. The whole set is 100 MB of JSON, so a short-lived process extracts those in
+ * use, and an installed package has only that extract.
+ */
 export async function readEmoji(names) {
-  const { stdout } = await promisify(execFile)(
-    process.execPath,
-    [PRINTER, ...names],
-    { maxBuffer: Infinity },
-  );
-  return JSON.parse(stdout);
+  const bodies = extracted();
+  if (names.every(name => bodies[name])) {
+    return bodies;
+  }
+  await promisify(execFile)(process.execPath, [EXTRACTOR, EXTRACT, ...names]);
+  return extracted();
 }
 
 async function solidPixels(body) {

@@ -10,12 +10,12 @@ const PICTURES = [...new Set(KINDS.map(kind => kind.picture))];
 
 let bodies;
 
-async function emojiNamed(name) {
-  bodies ??= readEmoji(
+export const emojiInUse = () =>
+  (bodies ??= readEmoji(
     PICTURES.flatMap(picture => partsOf(picture).emoji ?? []),
-  );
-  return poseEmoji(name, (await bodies)[name]);
-}
+  ));
+
+const emojiNamed = async name => poseEmoji(name, (await emojiInUse())[name]);
 
 async function render({ picture, colour, view }, width) {
   const { pack, emoji: name } = partsOf(picture);

@@ -44,6 +44,23 @@
   text-decoration: none;
 }
 
+/* An admin's whole menu then fits a laptop's screen. */
+@media (pointer: fine) and (max-height: 1040px) {
+  .sidebar > div {
+    gap: 12px;
+    padding-block: 16px 8px;
+  }
+
+  .sidebar nav {
+    gap: 0;
+  }
+
+  .sidebar nav a,
+  .sidebar .button {
+    min-height: 36px;
+  }
+}
+
 .sidebar nav a:hover {
   background: var(--tint);
 }

@@ -63,6 +63,11 @@ li .button {
   font-size: var(--text-small);
 }
 
+.button:disabled {
+  opacity: 0.4;
+  pointer-events: none;
+}
+
 .button[aria-disabled] {
   cursor: progress;
 }

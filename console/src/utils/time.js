@@ -31,7 +31,8 @@ export const formatShortDay = day => SHORT_DAY.format(startOfIstDay(day));
 
 export const formatMonth = month => MONTH.format(startOfIstDay(`${month}-01`));
 
-export const formatDate = time => DATE.format(new Date(time));
+export const formatDate = time =>
+  DATE.format(new Date(time)).replace(/,(?= \d{4})/, '');
 
 export const formatWeekday = time => WEEKDAY.format(new Date(time));
 

@@ -21,7 +21,7 @@ import { ticketRoutes } from './tickets/routes.js';
 import { zoneRoutes } from './zones/routes.js';
 
 export default defineModule({
-  tables: ['staff', 'staff_sessions', 'staff_actions'],
+  tables: ['staff', 'staff_sessions', 'staff_passkeys', 'staff_actions'],
   settings: { STAFF_SIGN_IN_HOURS: wholeNumber({ default: 12 }) },
   guards,
   routes(app, ctx) {

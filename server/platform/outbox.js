@@ -22,3 +22,6 @@ export const sendMail = (
   ctx,
   { id = newId(), to, subject, text, attachments },
 ) => ctx.jobs.enqueue('mail.send', { id, to, subject, text, attachments });
+
+/** The same from inside a job, which saves queueing a second. `mail.id` must not change when the job is retried. */
+export const sendMailNow = (ctx, mail) => ctx.jobs.performNow('mail.send', mail);

@@ -3,6 +3,7 @@ import { sql } from 'kysely';
 import { createQueries } from './queries.js';
 
 export { sql };
+export { together } from './transaction.js';
 
 /** A jsonb parameter. Without it, the driver would send an array as a SQL array. */
 export const json = value => sql`${JSON.stringify(value)}::text::jsonb`;

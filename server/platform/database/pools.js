@@ -27,17 +27,27 @@ const sessionSettings = limitMs =>
     .map(([name, value]) => `set ${name} = ${value}`)
     .join('; ');
 
-const statementNames = new Map();
+const prepared = new Map();
 
 // A named statement is parsed and planned once for each connection.
-function statementName(text) {
-  if (
-    !statementNames.has(text) &&
-    statementNames.size < MAX_PREPARED_STATEMENTS
-  ) {
-    statementNames.set(text, `s${statementNames.size}`);
+function statementFor(text) {
+  let statement = prepared.get(text);
+  if (!statement) {
+    statement = { text, rowMode: 'array' };
+    if (prepared.size < MAX_PREPARED_STATEMENTS) {
+      statement.name = `s${prepared.size}`;
+      prepared.set(text, statement);
+    }
   }
-  return statementNames.get(text);
+  return statement;
+}
+
+// A write costs more than all else about a short query, so those of one turn share it.
+function gatherWrites({ connection: { stream } }) {
+  if (!stream.writableCorked) {
+    stream.cork();
+    process.nextTick(() => stream.uncork());
+  }
 }
 
 /** pg's own `end` waits for a goodbye, which a silent server never sends. */
@@ -60,17 +70,12 @@ function lend(client, onLost) {
     throw error;
   }
   return {
-    query: (text, values) =>
-      isScript(text, values)
+    query(text, values) {
+      gatherWrites(client);
+      return isScript(text, values)
         ? client.query(text).then(() => ({ rows: [] }), fail)
-        : client
-            .query({
-              name: statementName(text),
-              text,
-              values,
-              rowMode: 'array',
-            })
-            .then(readResult, fail),
+        : client.query(statementFor(text), values).then(readResult, fail);
+    },
     release: () => client.release(isLost),
   };
 }

@@ -1,9 +1,11 @@
 import { AsyncLocalStorage } from 'node:async_hooks';
 import { Kysely, PostgresDialect, sql } from 'kysely';
+import { beginTransaction } from './transaction.js';
 
 // Stands in for a rolled-back transaction's connection, so that no straggler commits by itself.
 const ABANDONED = {
   query: () => Promise.reject(new Error('The transaction was rolled back')),
+  watch: statement => statement,
 };
 
 const lockUser = userId =>
@@ -40,23 +42,18 @@ export function createQueries(pool) {
 
   async function begin(work, userId) {
     const lane = currentLane();
+    const opening = userId ? beginFor(userId) : 'begin';
     const connection = await pool.connect(lane);
-    const open = { connection, afterwards: [], lockedUsers: new Set([userId]) };
+    const begun = beginTransaction(connection, opening);
+    const open = { connection: begun, afterwards: [], lockedUsers: new Set([userId]) };
     let result;
     try {
-      await connection.query(userId ? beginFor(userId) : 'begin', []);
       result = await storage.run({ lane, open }, work);
       open.connection = null;
-      const { command } = await connection.query('commit', []);
-      if (command === 'ROLLBACK') {
-        throw new Error(
-          'A query failed unnoticed, so the transaction was rolled back',
-        );
-      }
+      await begun.commit();
     } catch (error) {
       open.connection = ABANDONED;
-      await connection.query('rollback', []).catch(() => {});
-      throw error;
+      throw (await begun.rollBack()) ?? error;
     } finally {
       connection.release();
     }
@@ -92,6 +89,12 @@ export function createQueries(pool) {
     run,
     transaction,
     transactionFor,
+    /**
+     * For a statement whose only news could be its own failure. A transaction goes on at once, so that
+     * the next statement travels with it, and is rolled back with its error if it fails.
+     */
+    withoutWaiting: async statement =>
+      current() ? current().connection.watch(statement) : statement,
     /** Gives `work` the connections and time limit of a lane. A transaction stays in the one where it began. */
     inLane: (lane, work) => storage.run({ lane, open: current() }, work),
     inTransaction: () => Boolean(current()),

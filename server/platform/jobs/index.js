@@ -10,6 +10,8 @@ const POLL_MS = 1000;
 const GATHER_MS = 20;
 const RENEW_AFTER_S = queue.LEASE_S / 3;
 
+const countNamed = (jobs, name) => jobs.filter(job => job.name === name).length;
+
 /**
  * A job is a row that commits with the change that needs it, and falls due by the server's
  * clock. It runs at least once, so a handler must be safe to repeat. One that throws is retried
@@ -25,12 +27,17 @@ export function createJobs(ctx) {
   const allNames = Object.keys(handlers);
   const running = new Map();
   const wanted = new Set();
+  // By name, whether the last claim took all that it had room for. A backlog needs no gathering.
+  const hasBacklog = new Map();
   let ended = [];
   let renewedAt = clock.now();
   let lastRound = Promise.resolve();
   let poll = null;
 
   const warn = err => log.warn({ err }, 'jobs are waiting for the database');
+
+  const roomFor = name =>
+    MAX_AT_ONCE - countNamed([...running.values()], name);
 
   async function perform(job) {
     const { name, payload, failures } = job;
@@ -53,7 +60,11 @@ export function createJobs(ctx) {
     const finishing = perform(job).then(ending => {
       running.delete(job.id);
       ended.push(ending);
-      wake([job.name]);
+      if (poll && hasBacklog.get(job.name) && roomFor(job.name) === MAX_AT_ONCE) {
+        workRound([job.name]);
+      } else {
+        wake([job.name]);
+      }
     });
     running.set(job.id, { name: job.name, finishing });
   }
@@ -86,15 +97,15 @@ export function createJobs(ctx) {
   }
 
   async function claim(names) {
-    const rooms = new Map(names.map(name => [name, MAX_AT_ONCE]));
-    for (const { name } of running.values()) {
-      rooms.set(name, rooms.get(name) - 1);
-    }
+    const rooms = names.map(roomFor);
     const claimed = await queue.claimJobs(ctx, {
       names,
-      rooms: names.map(name => rooms.get(name)),
+      rooms,
       heldIds: [...running.keys(), ...ended.map(({ job }) => job.id)],
     });
+    names.forEach((name, place) =>
+      hasBacklog.set(name, countNamed(claimed, name) === rooms[place]),
+    );
     claimed.sort((a, b) => a.id - b.id).forEach(begin);
     return claimed.length;
   }
@@ -132,10 +143,16 @@ export function createJobs(ctx) {
   return {
     async enqueue(name, payload, { at } = {}) {
       ctx.requireName('job', name);
-      await queue.insertJob(ctx, name, payload, at ?? clock.now());
+      await db.withoutWaiting(queue.insertJob(ctx, name, payload, at ?? clock.now()));
       if (!at) {
         db.afterCommit(() => wake([name]));
       }
+    },
+
+    /** Does a job's work as part of the job that is running, which is retried if it fails. */
+    performNow(name, payload) {
+      ctx.requireName('job', name);
+      return handlers[name](ctx, payload);
     },
 
     async start() {

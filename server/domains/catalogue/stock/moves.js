@@ -2,6 +2,12 @@ import { sql } from '../../../platform/database/index.js';
 import { conflict } from '../../../platform/errors.js';
 import { idList, qtyList } from '../lists.js';
 
+function explainShortage(error) {
+  throw error.constraint === 'stock_is_short'
+    ? conflict('soldOut', 'Some items have just sold out.', { productIds: error.detail.split(',') })
+    : error;
+}
+
 /**
  * Adds each line's quantity, times the given signs, to the counters. It is one statement, which
  * locks the rows in id order and changes all of them or none. Only a move that leaves less to buy
@@ -9,9 +15,9 @@ import { idList, qtyList } from '../lists.js';
  */
 const stockMove =
   ({ held = 0, sold = 0 }) =>
-  async ({ db }, lines) => {
+  ({ db }, lines) => {
     const ids = idList(lines.map(line => line.productId));
-    const short = await db.many`
+    const move = db.run`
       with wanted as (
         select id, sum(qty) * ${sql.lit(held)} as holds, sum(qty) * ${sql.lit(sold)} as sells
         from unnest(${ids}, ${qtyList(lines)}) as line (id, qty) group by id
@@ -27,12 +33,8 @@ const stockMove =
         from locked where product_id = id and not exists (select from short)
         returning id, (stock > 0) <> (stock > holds + sells) or (sales # (sales + sells)) > sales as is_news
       ), logged as (insert into product_changes (product_id) select id from moved where is_news)
-      select id from short order by id`;
-    if (short.length > 0) {
-      throw conflict('soldOut', 'Some items have just sold out.', {
-        productIds: short.map(({ id }) => id),
-      });
-    }
+      select refuse_short_stock(array_agg(id order by id)) from short having count(*) > 0`;
+    return db.withoutWaiting(move.catch(explainShortage));
   };
 
 export const holdStock = stockMove({ held: 1 });

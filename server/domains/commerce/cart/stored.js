@@ -59,12 +59,12 @@ export function takeFromCart({ db }, { userId, lines, couponCode = null }) {
   const taken = json(
     Object.fromEntries(lines.map(line => [line.productId, line.qty])),
   );
-  return db.run`
+  return db.withoutWaiting(db.run`
     update carts set version = version + 1, coupon_code = nullif(coupon_code, ${couponCode}), lines = (
       select coalesce(jsonb_agg(line || jsonb_build_object('qty', kept) order by place), '[]')
       from jsonb_array_elements(lines) with ordinality as stored (line, place),
         lateral (select (line ->> 'qty')::integer
           - coalesce((${taken} ->> (line ->> 'productId'))::integer, 0) as kept) as counted
       where kept > 0)
-    where user_id = ${userId}`;
+    where user_id = ${userId}`);
 }

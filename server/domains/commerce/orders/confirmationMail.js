@@ -2,22 +2,31 @@ import { formatAddress } from '../../../../rules/address.js';
 import { formatRupees } from '../../../../rules/index.js';
 import { startOfIstDay } from '../../../../rules/time.js';
 import { fullTitle } from '../../../../rules/titles.js';
-import { sendMail } from '../../../platform/outbox.js';
-import { getUser } from '../../identity/index.js';
-import { getOrder } from './queries.js';
+import { sendMailNow } from '../../../platform/outbox.js';
+import { orderColumns } from './queries.js';
 
-function arrival({ deliveryDay, slotStart, slotEnd }, language) {
-  const dates = new Intl.DateTimeFormat(`${language}-IN`, {
-    timeZone: 'Asia/Kolkata',
-    weekday: 'long',
-    day: 'numeric',
-    month: 'long',
-    ...(slotStart && { hour: 'numeric' }),
-  });
-  return slotStart
-    ? dates.formatRange(slotStart, slotEnd)
-    : dates.format(startOfIstDay(deliveryDay));
+const dateFormats = new Map();
+
+// Making a format costs more than the rest of a mail.
+function dateFormat(language, hour) {
+  const key = `${language} ${hour}`;
+  if (!dateFormats.has(key)) {
+    const format = new Intl.DateTimeFormat(`${language}-IN`, {
+      timeZone: 'Asia/Kolkata',
+      weekday: 'long',
+      day: 'numeric',
+      month: 'long',
+      hour,
+    });
+    dateFormats.set(key, format);
+  }
+  return dateFormats.get(key);
 }
+
+const arrival = ({ deliveryDay, slotStart, slotEnd }, language) =>
+  slotStart
+    ? dateFormat(language, 'numeric').formatRange(slotStart, slotEnd)
+    : dateFormat(language).format(startOfIstDay(deliveryDay));
 
 const amount = (label, paise) => `${label}: ${formatRupees(paise)}`;
 
@@ -52,15 +61,17 @@ function confirmationText(t, order, { name, language }) {
 
 /** A job, so that wording the mail can never undo the payment that placed the order. */
 export async function mailConfirmation(ctx, { userId, orderId }) {
-  const user = await getUser(ctx, userId);
-  if (user.email) {
-    const order = await getOrder(ctx, userId, orderId);
-    const t = ctx.wordingIn(user.language);
-    await sendMail(ctx, {
+  const order = await ctx.db.one`
+    select ${orderColumns}, json_build_object('name', u.name, 'email', u.email, 'language', u.language) as shopper
+    from orders o join user_profiles u on u.id = o.user_id where o.user_id = ${userId} and o.id = ${orderId}`;
+  const { shopper } = order;
+  if (shopper.email) {
+    const t = ctx.wordingIn(shopper.language);
+    await sendMailNow(ctx, {
       id: orderId,
-      to: user.email,
+      to: shopper.email,
       subject: t('orderMail.subject', { number: order.number }),
-      text: confirmationText(t, order, user),
+      text: confirmationText(t, order, shopper),
     });
   }
 }

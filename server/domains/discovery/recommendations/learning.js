@@ -12,9 +12,9 @@ const WEIGHTS = { placed: 1, cancelled: -1 };
 
 export async function queueOrder({ db }, { id, userId, status, placedAt }) {
   if (placedAt && status in WEIGHTS) {
-    await db.run`
+    await db.withoutWaiting(db.run`
       insert into orders_to_learn (user_id, order_id, weight)
-      values (${userId}, ${id}, ${WEIGHTS[status]})`;
+      values (${userId}, ${id}, ${WEIGHTS[status]})`);
   }
 }
 

@@ -1,6 +1,6 @@
 import { email, url } from 'envalid';
 import { defineModule } from '../../../platform/defineModule.js';
-import { deliverMail } from './smtp.js';
+import { closeConnections, deliverMail } from './smtp.js';
 
 export default defineModule({
   settings: {
@@ -11,5 +11,6 @@ export default defineModule({
       desc: 'the address that mail is sent from',
     }),
   },
+  start: ctx => () => closeConnections(ctx),
   jobs: { 'mail.send': deliverMail },
 });

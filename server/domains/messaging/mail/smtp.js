@@ -12,6 +12,31 @@ const isAddressRefused = ({ command, responseCode, response }) =>
   responseCode >= 500 &&
   NO_SUCH_MAILBOX.test(response);
 
+const transports = new WeakMap();
+
+/** Connections are opened as they are needed, and closed when they have been idle for `WAIT_MS`. */
+function transportFor(settings) {
+  if (!transports.has(settings)) {
+    const url = settings.SMTP_URL;
+    const transport = createTransport({
+      url,
+      pool: true,
+      maxConnections: 16,
+      requireTLS: new URL(url).searchParams.get('ignoreTLS') !== 'true',
+      connectionTimeout: WAIT_MS,
+      greetingTimeout: WAIT_MS,
+      socketTimeout: WAIT_MS,
+    });
+    transports.set(settings, transport);
+  }
+  return transports.get(settings);
+}
+
+export function closeConnections({ settings }) {
+  transports.get(settings)?.close();
+  transports.delete(settings);
+}
+
 /** The job behind `sendMail`. A repeat has the same Message-ID, by which mailboxes drop it. */
 export async function deliverMail(
   { settings, log },
@@ -22,15 +47,8 @@ export async function deliverMail(
     log.warn('a mail was not sent, because SMTP_URL is not set');
     return;
   }
-  const transport = createTransport({
-    url: SMTP_URL,
-    requireTLS: new URL(SMTP_URL).searchParams.get('ignoreTLS') !== 'true',
-    connectionTimeout: WAIT_MS,
-    greetingTimeout: WAIT_MS,
-    socketTimeout: WAIT_MS,
-  });
   try {
-    await transport.sendMail({
+    await transportFor(settings).sendMail({
       from: { name: 'Potli', address: MAIL_FROM },
       to: { address: to },
       messageId: `<${id}@${MAIL_FROM.split('@')[1]}>`,

@@ -1,5 +1,11 @@
 import { conflict } from '../../../platform/errors.js';
 
+function explainOverdraft(error) {
+  throw error.constraint === 'wallet_not_negative'
+    ? conflict('walletTooLow', 'Your wallet does not have enough for this.')
+    : error;
+}
+
 /**
  * Moves money between one user's accounts. `legs` maps account to paise, credits positive, and
  * sums to zero. `key` names the journal entry, which the database lets happen once. Every user has
@@ -43,9 +49,5 @@ export function postJournalEntry(
       ${key}, ${reason}, ${paymentId}, ${clock.now()}
     from (table changed union all table opened) as posted`;
 
-  return db.transactionFor(userId, post).catch(error => {
-    throw error.constraint === 'wallet_not_negative'
-      ? conflict('walletTooLow', 'Your wallet does not have enough for this.')
-      : error;
-  });
+  return db.transactionFor(userId, () => db.withoutWaiting(post().catch(explainOverdraft)));
 }

@@ -4,8 +4,19 @@ import {
   isDown,
 } from '../../../../rules/payMethods.js';
 import { UPI_APPS } from '../../../../rules/upiApps.js';
+import { together } from '../../../platform/database/index.js';
 import { badField, conflict, found } from '../../../platform/errors.js';
 import { findPrimaryLink, getLink, requireBound } from '../bankLinks/index.js';
+
+async function payingLink(ctx, userId, bankLinkId) {
+  const link = await (bankLinkId
+    ? getLink(ctx, userId, bankLinkId)
+    : findPrimaryLink(ctx, userId));
+  if (!link || !ctx.providers.upi) {
+    throw conflict('noBankLink', 'Link a bank account to pay by UPI.');
+  }
+  return link;
+}
 
 async function upiSource(
   ctx,
@@ -17,18 +28,13 @@ async function upiSource(
       forBank: { upiApp, platform },
     };
   }
-  const link = await (bankLinkId
-    ? getLink(ctx, userId, bankLinkId)
-    : findPrimaryLink(ctx, userId));
-  if (!link || !ctx.providers.upi) {
-    throw conflict('noBankLink', 'Link a bank account to pay by UPI.');
-  }
+  const [link, callBank] = await together(payingLink(ctx, userId, bankLinkId), requireBound(ctx, caller));
   const { id, accountRef, bankId, bankName, maskedAccount, vpa } = link;
   return {
     shown: { label: `${bankName} ${maskedAccount}`, vpa, bankLinkId: id },
     forBank: { accountRef },
     bankId,
-    callBank: await requireBound(ctx, caller),
+    callBank,
   };
 }
 

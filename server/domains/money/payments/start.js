@@ -1,3 +1,4 @@
+import { together } from '../../../platform/database/index.js';
 import { badField, conflict } from '../../../platform/errors.js';
 import { consumeRateLimit } from '../../../platform/rateLimits.js';
 import { fingerprint } from '../../../platform/signing.js';
@@ -64,9 +65,11 @@ async function prepareForPartner(ctx, request, { payee, via }, options) {
     max: ctx.settings.BANK_PAYMENTS_PER_MINUTE,
     windowS: 60,
   };
-  await consumeRateLimit(ctx, limit, userId);
-  const { shown, forBank, callBank } = await findSource(ctx, request, options);
-  const { phone, email } = await customerOf(ctx, userId);
+  const [, { shown, forBank, callBank }, { phone, email }] = await together(
+    consumeRateLimit(ctx, limit, userId),
+    findSource(ctx, request, options),
+    customerOf(ctx, userId),
+  );
   return {
     stage: 'pending',
     source: shown,
@@ -75,8 +78,7 @@ async function prepareForPartner(ctx, request, { payee, via }, options) {
   };
 }
 
-async function recordAttempt(ctx, request, purpose, options) {
-  const owed = await purpose.owed(ctx, request);
+async function recordAttempt(ctx, request, owed, options) {
   if (owed.amountP !== request.amountP) {
     throw conflict('amountChanged', 'The amount to pay has changed.', {
       amountP: owed.amountP,
@@ -124,10 +126,13 @@ export async function startPayment(ctx, caller, body) {
   const { payment, callBank } = await ctx.db.transactionFor(
     userId,
     async () => {
-      const repeat = await findRepeat(ctx, request);
+      // Asked together. A repeat finds nothing owed any more, and that refusal is passed over.
+      const [finding, owing] = [findRepeat(ctx, request), purpose.owed(ctx, request)];
+      await Promise.allSettled([finding, owing]);
+      const repeat = await finding;
       return repeat
         ? { payment: repeat }
-        : recordAttempt(ctx, request, purpose, options);
+        : recordAttempt(ctx, request, await owing, options);
     },
   );
   return needsResend(payment)

@@ -24,4 +24,5 @@ export const sendMail = (
 ) => ctx.jobs.enqueue('mail.send', { id, to, subject, text, attachments });
 
 /** The same from inside a job, which saves queueing a second. `mail.id` must not change when the job is retried. */
-export const sendMailNow = (ctx, mail) => ctx.jobs.performNow('mail.send', mail);
+export const sendMailNow = (ctx, mail) =>
+  ctx.jobs.performNow('mail.send', mail);

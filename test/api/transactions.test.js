@@ -10,7 +10,8 @@ beforeEach(() => db.run`delete from numbers`);
 
 const insert = n => db.run`insert into numbers values (${n})`;
 const send = n => db.withoutWaiting(insert(n));
-const stored = async () => (await db.many`select n from numbers order by n`).map(({ n }) => n);
+const stored = async () =>
+  (await db.many`select n from numbers order by n`).map(({ n }) => n);
 
 test('a statement that nobody waited for is seen by the next, and commits', async () => {
   const seen = await db.transaction(async () => {
@@ -41,7 +42,9 @@ for (const [next, step] of Object.entries({
 }
 
 test('a write that is under way when its transaction fails does not commit', async () => {
-  const failing = db.transaction(() => Promise.all([insert(1), Promise.reject(new Error('Refused'))]));
+  const failing = db.transaction(() =>
+    Promise.all([insert(1), Promise.reject(new Error('Refused'))]),
+  );
   await assert.rejects(failing, /Refused/);
   assert.deepEqual(await stored(), []);
 });
@@ -57,10 +60,14 @@ test('no write is sent after a begin that failed', async () => {
   }
   const transaction = beginTransaction({ query }, 'begin');
   await Promise.allSettled(
-    ['select 1', 'with gone as (delete from numbers) select', 'select 2'].map(text => transaction.query(text, [])),
+    ['select 1', 'with gone as (delete from numbers) select', 'select 2'].map(
+      text => transaction.query(text, []),
+    ),
   );
   assert.deepEqual(sent, ['begin', 'select 1']);
 });
 
 test('of queries that travel together, the first one given fails first', () =>
-  assert.rejects(together(insert(-1), Promise.reject(new Error('Sooner'))), { constraint: 'is_positive' }));
+  assert.rejects(together(insert(-1), Promise.reject(new Error('Sooner'))), {
+    constraint: 'is_positive',
+  }));

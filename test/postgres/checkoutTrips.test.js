@@ -32,7 +32,15 @@ test('saving a cart takes two round trips to the database, ordering it three, an
     await count('cart', () => fillCart(shopper, products));
     const request = await orderRequest(shopper);
     const order = await count('order', () => shopper.post('/orders', request));
-    await count('payment', () => shopper.post('/payments', {purpose: 'order', refId: order.id, amountP: order.totalP, method: 'wallet', clientRequestId: randomUUID()}));
+    await count('payment', () =>
+      shopper.post('/payments', {
+        purpose: 'order',
+        refId: order.id,
+        amountP: order.totalP,
+        method: 'wallet',
+        clientRequestId: randomUUID(),
+      }),
+    );
   }
   assert.deepEqual(fewest, { cart: 2, order: 3, payment: 4 });
 });

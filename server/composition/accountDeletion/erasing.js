@@ -1,4 +1,4 @@
-import { sql } from '../../platform/database/index.js';
+import { sql, together } from '../../platform/database/index.js';
 import { collectHooks } from '../../platform/modules.js';
 
 /**
@@ -17,13 +17,12 @@ export async function findObstacles(ctx, userId) {
   const obstacles = collectHooks(partsOf(ctx), 'obstacles').flatMap(
     Object.entries,
   );
-  const names = [];
-  for (const [name, isInTheWay] of obstacles) {
-    if (await isInTheWay(ctx, userId)) {
-      names.push(name);
-    }
-  }
-  return names;
+  const isInTheWay = await together(
+    ...obstacles.map(([, find]) => find(ctx, userId)),
+  );
+  return obstacles
+    .map(([name]) => name)
+    .filter((_, place) => isInTheWay[place]);
 }
 
 export const eraseUser = (ctx, { userId }) =>

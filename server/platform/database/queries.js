@@ -45,7 +45,11 @@ export function createQueries(pool) {
     const opening = userId ? beginFor(userId) : 'begin';
     const connection = await pool.connect(lane);
     const begun = beginTransaction(connection, opening);
-    const open = { connection: begun, afterwards: [], lockedUsers: new Set([userId]) };
+    const open = {
+      connection: begun,
+      afterwards: [],
+      lockedUsers: new Set([userId]),
+    };
     let result;
     try {
       result = await storage.run({ lane, open }, work);

@@ -15,7 +15,12 @@ export function beginTransaction(connection, opening) {
   let hasWritten = false;
 
   function watch(statement) {
-    failures.push(statement.then(() => null, error => error));
+    failures.push(
+      statement.then(
+        () => null,
+        error => error,
+      ),
+    );
   }
 
   const begun = connection.query(opening, []);
@@ -36,7 +41,9 @@ export function beginTransaction(connection, opening) {
     async commit() {
       const { command } = await query('commit', []);
       if (command === 'ROLLBACK') {
-        throw new Error('A query failed unnoticed, so the transaction was rolled back');
+        throw new Error(
+          'A query failed unnoticed, so the transaction was rolled back',
+        );
       }
     },
 

@@ -36,8 +36,7 @@ export function createJobs(ctx) {
 
   const warn = err => log.warn({ err }, 'jobs are waiting for the database');
 
-  const roomFor = name =>
-    MAX_AT_ONCE - countNamed([...running.values()], name);
+  const roomFor = name => MAX_AT_ONCE - countNamed([...running.values()], name);
 
   async function perform(job) {
     const { name, payload, failures } = job;
@@ -60,7 +59,11 @@ export function createJobs(ctx) {
     const finishing = perform(job).then(ending => {
       running.delete(job.id);
       ended.push(ending);
-      if (poll && hasBacklog.get(job.name) && roomFor(job.name) === MAX_AT_ONCE) {
+      if (
+        poll &&
+        hasBacklog.get(job.name) &&
+        roomFor(job.name) === MAX_AT_ONCE
+      ) {
         workRound([job.name]);
       } else {
         wake([job.name]);
@@ -143,7 +146,9 @@ export function createJobs(ctx) {
   return {
     async enqueue(name, payload, { at } = {}) {
       ctx.requireName('job', name);
-      await db.withoutWaiting(queue.insertJob(ctx, name, payload, at ?? clock.now()));
+      await db.withoutWaiting(
+        queue.insertJob(ctx, name, payload, at ?? clock.now()),
+      );
       if (!at) {
         db.afterCommit(() => wake([name]));
       }

@@ -105,7 +105,7 @@ test('the locks of a process that freezes inside a checkout lapse', async t => {
   const request = await orderRequest(unlucky, { payMethod: 'cod' });
   const stuck = unlucky.at(frozen.url).send('POST', '/orders', request);
   await eventually(() =>
-    assert.rejects(administer('select from products for update nowait'), {
+    assert.rejects(administer('select from stock_counters for update nowait'), {
       code: '55P03',
     }),
   );

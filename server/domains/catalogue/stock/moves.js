@@ -4,7 +4,9 @@ import { idList, qtyList } from '../lists.js';
 
 function explainShortage(error) {
   throw error.constraint === 'stock_is_short'
-    ? conflict('soldOut', 'Some items have just sold out.', { productIds: error.detail.split(',') })
+    ? conflict('soldOut', 'Some items have just sold out.', {
+        productIds: error.detail.split(','),
+      })
     : error;
 }
 

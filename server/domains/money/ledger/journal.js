@@ -49,5 +49,7 @@ export function postJournalEntry(
       ${key}, ${reason}, ${paymentId}, ${clock.now()}
     from (table changed union all table opened) as posted`;
 
-  return db.transactionFor(userId, () => db.withoutWaiting(post().catch(explainOverdraft)));
+  return db.transactionFor(userId, () =>
+    db.withoutWaiting(post().catch(explainOverdraft)),
+  );
 }

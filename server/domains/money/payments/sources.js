@@ -28,7 +28,10 @@ async function upiSource(
       forBank: { upiApp, platform },
     };
   }
-  const [link, callBank] = await together(payingLink(ctx, userId, bankLinkId), requireBound(ctx, caller));
+  const [link, callBank] = await together(
+    payingLink(ctx, userId, bankLinkId),
+    requireBound(ctx, caller),
+  );
   const { id, accountRef, bankId, bankName, maskedAccount, vpa } = link;
   return {
     shown: { label: `${bankName} ${maskedAccount}`, vpa, bankLinkId: id },

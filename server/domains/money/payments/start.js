@@ -127,7 +127,10 @@ export async function startPayment(ctx, caller, body) {
     userId,
     async () => {
       // Asked together. A repeat finds nothing owed any more, and that refusal is passed over.
-      const [finding, owing] = [findRepeat(ctx, request), purpose.owed(ctx, request)];
+      const [finding, owing] = [
+        findRepeat(ctx, request),
+        purpose.owed(ctx, request),
+      ];
       await Promise.allSettled([finding, owing]);
       const repeat = await finding;
       return repeat

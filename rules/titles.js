@@ -31,14 +31,15 @@ export const bareTitle = ({ title, options }) =>
     )
     .join(', ');
 
+/** The title less the brand that it starts with, for where the brand is written before it. */
+export const withoutBrand = (title, brand) =>
+  title.toLowerCase().startsWith(`${brand} `.toLowerCase())
+    ? title.slice(brand.length + 1)
+    : title;
+
 /** A card shows the brand and a grocery's pack on lines of their own, so a long title gives them up. */
 export function cardTitle(product) {
   const title = product.isGrocery ? bareTitle(product) : product.title;
-  const brand = `${product.brand} `.toLowerCase();
-  const rest = title.slice(brand.length);
-  return title.length > SHORT_TITLE &&
-    title.toLowerCase().startsWith(brand) &&
-    /^[A-Z\d]/.test(rest)
-    ? rest
-    : title;
+  const rest = withoutBrand(title, product.brand);
+  return title.length > SHORT_TITLE && /^[A-Z\d]/.test(rest) ? rest : title;
 }

@@ -15,8 +15,10 @@ import invoices from './domains/commerce/invoices/module.js';
 import orders from './domains/commerce/orders/module.js';
 import ratings from './domains/commerce/ratings/module.js';
 import seller from './domains/commerce/seller/module.js';
+import banners from './domains/discovery/banners/module.js';
 import recommendations from './domains/discovery/recommendations/module.js';
 import search from './domains/discovery/search/module.js';
+import wishlist from './domains/discovery/wishlist/module.js';
 import accounts from './domains/identity/accounts/module.js';
 import addresses from './domains/identity/addresses/module.js';
 import passkeys from './domains/identity/passkeys/module.js';
@@ -70,7 +72,7 @@ export const DOMAINS = {
     fulfilment,
     ratings,
   },
-  discovery: { search, recommendations },
+  discovery: { search, recommendations, wishlist, banners },
   services: { partnerOrders, recharge, bills, flights },
   media: { video, membership },
   support: { support },

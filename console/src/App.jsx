@@ -8,6 +8,7 @@ import { Page } from './components/Page.jsx';
 import { Sidebar } from './components/Sidebar.jsx';
 import { Empty } from './components/States.jsx';
 import { Toast } from './components/Toast.jsx';
+import { Banners } from './pages/Banners/Banners.jsx';
 import { Deals } from './pages/Catalogue/Deals.jsx';
 import { NewProduct } from './pages/Catalogue/NewProduct.jsx';
 import { Product } from './pages/Catalogue/Product.jsx';
@@ -67,6 +68,7 @@ const PAGES = {
     '/products/:id': Product,
     '/categories': Categories,
     '/searches': Searches,
+    '/banners': Banners,
     '/deals': Deals,
     '/coupons': Coupons,
     '/coupons/:id': Coupon,

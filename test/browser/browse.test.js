@@ -1,15 +1,19 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
+import { addCoupon } from '../../harness/coupons.js';
 import { eventually } from '../../harness/eventually.js';
 import { makeMember } from '../../harness/orders.js';
 import { addDeal, addProducts } from '../../harness/products.js';
+import { openConsole, staffClient } from '../../harness/staff.js';
 import { DAY_S, HOUR_S, MINUTE_S } from '../../rules/time.js';
 import { receive } from '../support/browse.js';
 import { browserForTests } from '../support/browser.js';
+import { fakeCamera } from '../support/fakeCamera.js';
 import { potliForTests } from '../support/suite.js';
 
 const potli = await potliForTests({ settings: { SERVED_PINCODES: '56,11' } });
-const browser = await browserForTests(potli);
+const camera = fakeCamera(potli.env.DATA_DIR);
+const browser = await browserForTests(potli, { args: camera.args });
 
 const shoe = {
   title: 'Stride running shoes',
@@ -50,6 +54,13 @@ const [blue7, blue8, , , kurta, headphones, , bigRice] = await addProducts(
     },
     { ...grocery, title: 'Toned milk', subcategory: 'Dairy' },
     { ...shoe, title: 'Tempo walking shoes', group: 'tempo' },
+    {
+      title: 'Ghadi dial',
+      category: 'Gadgets',
+      subcategory: 'Watches',
+      barcode: '8901234567890',
+    },
+    { title: 'Pocket torch', category: 'Gadgets', subcategory: 'Gadgets' },
   ],
 );
 
@@ -100,10 +111,14 @@ test('each variant has its own price and stock, and the chosen quantity reaches 
   const soldOut = app.page.getByRole('radio', { name: '9, Sold out' });
   assert.ok(await soldOut.isDisabled());
 
-  await app.tap('8, ₹1,599.00', 'radio');
+  const sizes = app.page.getByRole('radiogroup', { name: 'Size' });
+  assert.equal(await sizes.getByRole('radio', { checked: true }).count(), 0);
+  await app.tap('8, ₹1,599.00 · 2 left', 'radio');
   await app.see('Only 2 left');
   await app.see('36% off');
-  await app.see('₹1,499.00 · in 7');
+  await app.page
+    .getByRole('radio', { name: 'Red, ₹1,499.00 · in 7' })
+    .waitFor();
   const more = app.page.getByRole('button', { name: /more.*Stride/i });
   await more.click();
   assert.ok(await more.isDisabled());
@@ -113,12 +128,12 @@ test('each variant has its own price and stock, and the chosen quantity reaches 
   await assertCart(shopper, [[blue8.id, 2]]);
 });
 
-test('a product opens on what its card knew, and asks for all the rest at once', async () => {
+test('a tap anywhere on a card opens its product on what it knew, and asks for all the rest at once', async () => {
   const { app } = await visit('Search', { q: 'stride' });
   await app.see(shoe.title);
   const held = [];
   await app.page.route(/\/(products\/|delivery\?)/, route => held.push(route));
-  await app.text(shoe.title).click();
+  await app.text('₹1,499.00').first().click();
   await app.page.getByRole('heading', { name: shoe.title }).waitFor();
   await app.see('Add to cart');
   // The product, its delivery, its ratings, what is related, and the report of the view.
@@ -139,7 +154,7 @@ test('a shared link opens the same variant on a friend’s phone', async () => {
     shopper: await potli.shopper(),
     link,
   });
-  await friend.see('Only 2 left');
+  await friend.see('36% off');
 });
 
 test('a product’s pictures turn and enlarge, and its delivery follows the pincode', async () => {
@@ -168,14 +183,65 @@ test('a product’s pictures turn and enlarge, and its delivery follows the pinc
   await app.see('We don’t deliver here yet');
 });
 
-test('a card never guesses a size', async () => {
-  const { app, shopper } = await visit('Picks', {
-    front: 'home',
-    kind: 'topSellers',
+test('a size is asked for, never guessed, and Buy now takes the page’s coupon along', async () => {
+  await addCoupon(potli, {
+    code: 'RUN100',
+    kind: 'amount',
+    amountP: 10_000,
+    isListed: true,
   });
-  await app.tap('Choose an option of Stride running shoes');
-  await app.tap('Add Stride running shoes, 8, Blue to cart');
+  const { app, shopper } = await visit('Product', { id: blue7.id });
+  await app.tap('Apply RUN100');
+  await app.see('RUN100 applied');
+  await app.tap('Add to cart');
+  await app.page
+    .getByRole('dialog')
+    .getByRole('radio', { name: /^8,/ })
+    .click();
   await assertCart(shopper, [[blue8.id, 1]]);
+  await app.tap('Buy now');
+  await app.see('Total ₹1,499.00');
+});
+
+test('a banner that staff add leads from Home to goods, whose hearts fill the wishlist', async () => {
+  const staff = await staffClient(potli, 'admin');
+  const desk = await openConsole(potli, browser, { staff, path: '/banners' });
+  await desk.press('Add a banner');
+  await desk.fill('Headline', 'Dress for Pongal');
+  await desk.fill('Search words', 'kurta');
+  await desk.press('Save banner');
+  await desk.see('Banner saved');
+
+  const { app, shopper } = await visit('Shop');
+  await app.tap(/Dress for Pongal/);
+  await app.see('1 result');
+  const heart = 'Save Cotton kurta to your wishlist';
+  await app.tap(heart, 'checkbox');
+  await app.tap('Back');
+  await app.tap('Wishlist');
+  await app.see('Cotton kurta');
+  await app.tap(heart, 'checkbox');
+  await app.see('Nothing saved yet');
+  assert.deepEqual((await shopper.get('/wishlist')).items, []);
+});
+
+test('Scan on Home opens the product whose barcode it reads', async () => {
+  camera.showBarcode('8901234567890');
+  const { app } = await visit('Shop');
+  await app.page.context().grantPermissions(['camera']);
+  await app.tap('Scan a barcode or a UPI code');
+  await app.page.getByRole('heading', { name: 'Ghadi dial' }).waitFor();
+});
+
+test('All categories finds a subcategory, and one named like its parent opens as itself', async () => {
+  const { app } = await visit('Categories');
+  await app.fill('Find a category', 'watches');
+  await app.tap('Watches');
+  await app.see('Ghadi dial');
+  await app.go('Category', { name: 'Gadgets' });
+  await app.tap('Gadgets');
+  await app.see('1 product');
+  await app.see('Pocket torch');
 });
 
 test('groceries are added from their cards, and the basket bar follows the cashback tiers', async () => {
@@ -190,7 +256,7 @@ test('groceries are added from their cards, and the basket bar follows the cashb
   await app.tap(/more.*Basmati rice, 5 kg/i);
   await app.tap(/more.*Basmati rice, 5 kg/i);
   await app.tap('Done');
-  await app.see('3 items · ₹2,100.00');
+  await app.see('₹2,100.00 · 3 items');
   await app.see('₹210.00 cashback · add ₹900.00 for 15%');
   await assertCart(shopper, [[bigRice.id, 3]]);
 
@@ -198,8 +264,10 @@ test('groceries are added from their cards, and the basket bar follows the cashb
   const { name, params } = await app.route();
   assert.deepEqual(
     [name, params],
-    ['Search', { category: 'Dairy', grocery: true }],
+    ['Search', { category: 'Grocery', subcategory: 'Dairy', grocery: true }],
   );
+  await app.go('Search', { q: 'rice 5 kg', grocery: true });
+  await app.see('5 kg · ₹140.00/kg');
 });
 
 test('a buyer rates what was delivered, once', async () => {
@@ -238,6 +306,7 @@ test('deals count down by the server’s clock, and members get in first', async
   await app.tap('See all: Flash deals');
   await app.tap(/Air headphones/);
   await app.see('Flash deal: ₹1,999.00');
+  await app.see('Prior 30-day low ₹4,499.00');
   assert.equal(await app.text('56% off').count(), 0);
 
   const early = await visit('Product', { id: headphones.id }, member);

@@ -15,7 +15,7 @@ async function buyTwo(app, words, title) {
   await app.tap(SEARCH_BOX);
   await app.fill(SEARCH_BOX, words);
   await app.page.keyboard.press('Enter');
-  await app.see(/^Showing \d+ results/);
+  await app.see(/^Showing results for/);
   await app.text(title).first().click();
   await app.tap(/^One more of/);
   await app.tap('Add to cart');

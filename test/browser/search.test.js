@@ -23,6 +23,18 @@ await addProducts(potli, [
   })),
   { title: 'Basmati rice', isGrocery: true, category: 'Grocery' },
   { title: 'Rice cooker' },
+  { title: 'Shakti phone', category: 'Mobiles' },
+  ...[
+    ['Oxford', 'Blue', 'M'],
+    ['Oxford', 'Green', 'L'],
+    ['Linen', 'Blue', 'L'],
+    ['Denim', 'Red', 'L'],
+  ].map(([cloth, Colour, Size]) => ({
+    title: `${cloth} shirt`,
+    group: cloth,
+    options: { Colour, Size },
+    category: 'Clothing',
+  })),
   ...Array.from({ length: 50 }, (_, at) => ({
     title: `Notebook no. ${at + 1}`,
     category: 'Stationery',
@@ -54,7 +66,7 @@ test('a suggestion leads to results, and is remembered after a restart', async (
   const app = await openSearch();
   await app.fill(BOX, 'runn');
   await app.tap('running shoes');
-  await app.see('Showing 3 results for running shoes');
+  await app.see('3 results');
   await app.restart();
   await app.go('Search');
   await app.tap('Remove running shoes from recent searches');
@@ -63,8 +75,8 @@ test('a suggestion leads to results, and is remembered after a restart', async (
 
 test('a correction offers the original, and no results offers a way on', async () => {
   const app = await openSearch({ q: 'basmti' });
-  await app.see('Showing 1 result for basmati');
-  await app.tap('Search instead for basmti');
+  await app.see('Showing results for basmati');
+  await app.tap(/Search instead for basmti/);
   await app.see('No results for “basmti”');
   await app.tap('Footwear');
   await app.see('3 products');
@@ -75,7 +87,7 @@ test('a correction offers the original, and no results offers a way on', async (
 
 test('results can be sorted, and filtered by several brands and a price', async () => {
   const app = await openSearch({ category: 'Footwear' });
-  await app.tap('Sort');
+  await app.tap('Sort: Best match');
   await app.tap('Price: high to low', 'radio');
   await seeShoes(app, ['Track', 'Road', 'Trail']);
   await app.tap('Brand');
@@ -87,26 +99,52 @@ test('results can be sorted, and filtered by several brands and a price', async 
   await app.tap('₹500.00 to ₹1,000.00, 1 product', 'radio');
   await app.tap('Show 1 result');
   await seeShoes(app, ['Trail']);
-  await app.tap('Remove filter ₹500.00 to ₹1,000.00');
-  await seeShoes(app, ['Road', 'Trail']);
-  await app.tap('Price');
-  await app.fill('Lowest price', '1499');
+  await app.tap('Filters (3)');
+  await app.tap('Clear all');
+  await app.tap('Price', 'tab');
+  await app.fill('Highest price', '9,9');
+  await app.see('Enter a price such as 999.');
+  await app.fill('Highest price', '999.00');
+  await app.see('Up to ₹999.00');
   await app.tap('Show 1 result');
-  await seeShoes(app, ['Road']);
+  await seeShoes(app, ['Trail']);
 });
 
 test('words typed for a category are looked for only there', async () => {
   const app = await openSearch({ category: 'Home', startsTyping: true });
   await submit(app, 'rice', 'Search in Home');
-  await app.see('Showing 1 result for rice');
+  await app.see('1 result');
   await app.see('Rice cooker');
+});
+
+test('colour and size narrow the results together, by the counts shown', async () => {
+  const app = await openSearch({ category: 'Clothing' });
+  await app.tap('Colour');
+  await app.tap('Blue, 2 products', 'checkbox');
+  await app.tap('Size', 'tab');
+  await app.tap('L, 1 product', 'checkbox');
+  await app.tap('Show 1 result');
+  await app.see('Linen shirt');
+  await app.gone('Oxford shirt');
+});
+
+test('what the shop lacks is said to be so, and suggestions in a category are its own with matching recents', async () => {
+  const app = await openSearch();
+  await submit(app, 'wetsuit shirt');
+  await app.see('We don’t have “wetsuit shirt”');
+  await app.see('3 related items');
+  await app.go('Search', { category: 'Mobiles', startsTyping: true });
+  await app.fill('Search in Mobiles', 'sh');
+  await app.see('shakti');
+  await app.see('wetsuit shirt');
+  assert.equal(await app.text('shoes').count(), 0);
 });
 
 test('the grocery search finds only groceries', async () => {
   const app = await openSearch({ grocery: true });
   await submit(app, 'chawal', 'Search groceries');
-  await app.see('Showing 1 result for chawal');
   await app.see('Basmati rice');
+  await app.gone('Rice cooker');
 });
 
 test('a slow earlier reply never replaces a newer one', async () => {
@@ -122,10 +160,10 @@ test('a slow earlier reply never replaces a newer one', async () => {
   await app.see('running shoes');
   await held[0].continue();
   await app.page.keyboard.press('Enter');
-  await app.see('Showing 3 results for shoes');
+  await app.see('3 results');
   await held[1].continue();
   await app.settle();
-  await app.see('Showing 3 results for shoes');
+  await app.see('3 results');
   assert.equal(await app.text(/\brice\b/i).count(), 0);
 });
 
@@ -160,8 +198,8 @@ test('the list loads as it scrolls, and keeps its place under a product and unde
   );
   await app.see('No ratings yet');
   await app.tap('Back');
-  await app.fill('Search in Stationery', 'runn');
-  await app.see('running shoes');
+  await app.fill('Search in Stationery', 'note');
+  await app.see('Search for “note”');
   await app.tap('Back');
   await app.see('50 products');
   await eventually(async () =>

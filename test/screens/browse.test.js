@@ -4,12 +4,16 @@ import {
   screen,
   userEvent,
 } from '@testing-library/react-native';
-import { PixelRatio } from 'react-native';
+import { PixelRatio, ScrollView } from 'react-native';
 import { setServerClock } from '../../app/src/api/serverClock';
 import { ProductPicture } from '../../app/src/components/ProductPicture';
+import { CartLoader } from '../../app/src/screens/Cart/CartLoader';
 import { ProductScreen } from '../../app/src/screens/Product/ProductScreen';
 import { RateScreen } from '../../app/src/screens/Product/RateScreen';
+import { SearchScreen } from '../../app/src/screens/Search/SearchScreen';
+import { DealsScreen } from '../../app/src/screens/Shop/DealsScreen';
 import { HomeScreen } from '../../app/src/screens/Shop/HomeScreen';
+import { Watchers } from '../../app/src/screens/Shop/Watchers';
 import { dealStage } from '../../app/src/utils/deals';
 import { optionAxes } from '../../app/src/utils/variants';
 import { currentRoute, renderInApp, renderScreen } from './support/render';
@@ -19,6 +23,8 @@ const at = clock => `2027-01-08T${clock}Z`;
 
 const DEAL = {
   priceP: 199_900,
+  regularPriceP: 449_900,
+  lowestPriceP: 399_900,
   membersFrom: at('11:30:00'),
   startsAt: at('12:00:00'),
   endsAt: at('14:00:00'),
@@ -27,13 +33,13 @@ const DEAL = {
   limitPerShopper: 2,
 };
 
-const PRODUCT = {
+const CARD = {
   id: 'p1',
+  groupId: 'g1',
   title: 'Air headphones',
   brand: '',
   category: '',
   subcategory: '',
-  description: '',
   options: {},
   images: [],
   priceP: 449_900,
@@ -42,8 +48,40 @@ const PRODUCT = {
   ratingCount: 0,
   stock: 50,
   deal: null,
-  variants: [],
 };
+
+const PRODUCT = { ...CARD, description: '', variants: [] };
+const ON_DEAL = { ...CARD, mrpP: 500_000, priceP: DEAL.priceP, deal: DEAL };
+
+const HOME = {
+  now: at('13:00:00'),
+  address: null,
+  categories: [],
+  deals: [],
+  rows: [{ kind: 'trending', items: [ON_DEAL] }],
+};
+
+const resultsOf = items => ({
+  items,
+  total: items.length,
+  nextPage: null,
+  guesses: [],
+  missingWords: [],
+  priceInWords: {},
+  facets: {
+    categories: [],
+    subcategories: [],
+    brands: [],
+    attributes: [],
+    prices: [],
+    ratings: [],
+    discounts: [],
+  },
+});
+
+const pricesOf = ({ priceP, mrpP, isGrocery }) => ({ priceP, mrpP, isGrocery });
+
+const endDeal = () => act(async () => setServerClock({ now: DEAL.endsAt }));
 
 const serveShop = routes =>
   serve({
@@ -96,13 +134,94 @@ test('the price is asked for again the moment a deal opens', async () => {
   expect(screen.getByText('20 left · up to 2 each')).toBeOnTheScreen();
 });
 
-test('a sold-out product cannot be added', async () => {
+test('a sold-out product cannot be added, and promises no delivery', async () => {
   serveShop({ 'GET /products/p1': { ...PRODUCT, stock: 0 } });
   await renderScreen(ProductScreen, { params: { id: 'p1' } });
   expect(
     await screen.findByRole('button', { name: 'Sold out' }),
   ).toBeDisabled();
   expect(screen.queryByText('Add to cart')).toBeNull();
+  await screen.findByText('Buyers’ ratings');
+  expect(screen.queryByText(/deliver/i)).toBeNull();
+});
+
+test.each([
+  ['results', SearchScreen, 'GET /products?q=air&page=1', resultsOf([ON_DEAL])],
+  ['Home', HomeScreen, 'GET /home', HOME],
+])(
+  'when a deal ends, %s shows the usual price without waiting for the server',
+  async (_name, Screen, route, reply) => {
+    const replies = [reply, new Promise(() => {})];
+    serveShop({ [route]: () => replies.shift() });
+    setServerClock(HOME);
+    await renderScreen(Screen, { params: { q: 'air' } });
+    await screen.findByText('₹1,999.00');
+    await endDeal();
+    expect(screen.getByText('₹4,499.00')).toBeOnTheScreen();
+    expect(screen.queryByText('₹1,999.00')).toBeNull();
+  },
+);
+
+test('when a deal ends, the basket bar shows the usual price', async () => {
+  let product = { ...ON_DEAL, isGrocery: true };
+  serveShop({
+    'GET /cart': () => ({
+      lines: [{ productId: 'p1', qty: 1, product, ...pricesOf(product) }],
+      version: 1,
+    }),
+    'GET /products?q=tea&grocery=true&page=1': resultsOf([
+      { ...CARD, id: 'p2' },
+    ]),
+  });
+  setServerClock(HOME);
+  const Shop = props => (
+    <>
+      <CartLoader />
+      <Watchers />
+      <SearchScreen {...props} />
+    </>
+  );
+  await renderScreen(Shop, { params: { q: 'tea', grocery: true } });
+  await screen.findByText(/₹1,999.00\s·\s1\sitem/);
+  product = { ...CARD, isGrocery: true };
+  await endDeal();
+  expect(await screen.findByText(/₹4,499.00\s·\s1\sitem/)).toBeOnTheScreen();
+});
+
+test('tomorrow’s deal names its day', async () => {
+  serveShop({
+    'GET /deals': { now: '2027-01-07T15:00:00Z', items: [ON_DEAL] },
+  });
+  await renderScreen(DealsScreen);
+  expect(await screen.findByText('From Fri, 8 Jan, 5:30 pm')).toBeOnTheScreen();
+});
+
+test('Home has the phone keep the shopper’s place as rows appear', async () => {
+  serveShop({ 'GET /home': HOME });
+  await renderScreen(HomeScreen);
+  await screen.findByText('Trending this week');
+  const [page] = screen.UNSAFE_getAllByType(ScrollView);
+  expect(page.props.maintainVisibleContentPosition).toMatchObject({
+    minIndexForVisible: 0,
+  });
+});
+
+test('a size that is tapped while the network fails keeps the page, and a heart that fails goes back', async () => {
+  const small = { ...CARD, options: { Size: 'S' } };
+  const large = { ...CARD, id: 'p2', options: { Size: 'L' }, stock: 9 };
+  const failure = refuse(429, 'tooManyRequests', { retryAfterS: 60 });
+  serveShop({
+    'GET /products/p1': { ...PRODUCT, ...small, variants: [small, large] },
+    'GET /products/p2': failure,
+    'PUT /products/p2/wish': refuse(409, 'wishlistFull'),
+  });
+  await renderScreen(ProductScreen, { params: { id: 'p1' } });
+  await press('L', 'radio');
+  await press(/wishlist/, 'checkbox');
+  await screen.findByText(/Your wishlist is full/);
+  expect(screen.getByRole('checkbox')).not.toBeChecked();
+  expect(screen.getByRole('radio', { name: 'L' })).toBeChecked();
+  expect(screen.queryByText('That didn’t load')).toBeNull();
 });
 
 test('a rating that fails to send keeps what was typed', async () => {

@@ -31,8 +31,15 @@ const pageOfPens = (page, nextPage) => ({
   ),
   total: 2 * PAGE_SIZE,
   nextPage,
+  guesses: [],
+  missingWords: [],
   priceInWords: {},
   facets: {
+    attributes: [],
+    prices: [],
+    ratings: [],
+    discounts: [],
+    brandCount: 2,
     categories: [],
     subcategories: [],
     brands: [{ name: 'Likho', count: 2 * PAGE_SIZE }],
@@ -45,6 +52,9 @@ async function searchForPens() {
   const requests = serve({
     'GET /products?q=pen&page=1': pageOfPens(1, 2),
     'GET /products?q=pen&page=2': pageOfPens(2, null),
+    'GET /products?q=pen&brandLike=kal': {
+      facets: { brands: [{ name: 'Kalam', count: 1 }] },
+    },
   });
   await renderScreen(SearchScreen, { params: { q: 'pen' } });
   await screen.findByText('Pen 1');
@@ -61,11 +71,15 @@ test('of 1,000 results only those near the screen are drawn, each once', async (
   expect(drawn).toEqual([...new Set(drawn)]);
 });
 
-test('a filter opens on the counts that came with the results', async () => {
+test('a filter opens on the counts that came with the results, and a brand beyond them is looked up', async () => {
   const requests = await searchForPens();
   fireEvent.press(screen.getByRole('button', { name: 'Brand' }));
   expect(
     screen.getByRole('checkbox', { name: 'Likho, 1,000 products' }),
   ).toBeOnTheScreen();
   expect(requests).toHaveLength(1);
+  fireEvent.changeText(screen.getByLabelText('Find one'), 'kal');
+  expect(
+    await screen.findByRole('checkbox', { name: 'Kalam, 1 product' }),
+  ).toBeOnTheScreen();
 });

@@ -28,6 +28,7 @@ async function shop(potli, shopper) {
     pincode: '560001',
   });
   await shopper.post(`/products/${productId}/views`);
+  await shopper.put(`/products/${productId}/wish`, {});
 
   const order = await placeOrder(shopper, products, { walletP: rupees(100) });
   await advanceTo(potli, order, 'delivered');

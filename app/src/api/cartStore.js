@@ -3,7 +3,6 @@ import {
   cartTotals,
   linesIn,
   MAX_CART_LINES,
-  unitsIn,
 } from '@potli/rules/cart.js';
 import { replaceEqualDeep, useQuery } from '@tanstack/react-query';
 import { useLayoutEffect, useMemo } from 'react';
@@ -149,11 +148,8 @@ export function useCartQuery() {
 export const useCartQty = productId =>
   useCartStore(({ lines }) => lineOf(lines, productId)?.qty ?? 0);
 
-/** How many of an item are in the cart, in all its sizes and colours. */
-export const useVariantsQty = groupId =>
-  useCartStore(({ lines }) =>
-    unitsIn(lines.filter(line => line.product.groupId === groupId)),
-  );
+export const useHasGroceries = () =>
+  useCartStore(({ lines }) => linesIn(lines, 'grocery').length > 0);
 
 export const useIsCartEmpty = () =>
   useCartStore(({ lines }) => lines.length === 0);

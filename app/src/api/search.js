@@ -7,22 +7,26 @@ import { api } from './client';
 import { http } from './http';
 import { queryClient } from './queryClient';
 
+export const SEARCH = ['search'];
+
 const RESULTS_FRESH_MS = 15_000;
 const SUGGESTIONS_FRESH_MS = 60_000;
 
 // Each search has its own key, so a slow reply to an earlier one can only land out of sight.
 
 // The server takes several brands as `brand=a&brand=b`.
-const getProducts = (params, signal) =>
+const getListing = (url, params, signal) =>
   api.get(
     http.getUri({
-      url: '/products',
+      url,
       params,
       paramsSerializer: { indexes: null },
     }),
     undefined,
     { signal },
   );
+
+const getProducts = (params, signal) => getListing('/products', params, signal);
 
 // A sale between two pages can move a product from one onto the next.
 const withoutRepeats = items => [
@@ -34,10 +38,10 @@ const asOneList = ({ pages }) => ({
   items: withoutRepeats(pages.flatMap(page => page.items)),
 });
 
-const resultsKey = search => ['search', 'results', search];
-const countsKey = search => ['search', 'counts', search];
+const resultsKey = search => [...SEARCH, 'results', search];
+const countsKey = search => [...SEARCH, 'counts', search];
 
-// Results and counts are the same reply, so a filter sheet opens and applies without waiting.
+// Results and counts are the same reply, so the filters open and apply without waiting.
 const startingFrom = (queryKey, convert) => ({
   initialData() {
     const data = queryClient.getQueryData(queryKey);
@@ -75,12 +79,33 @@ export const useSearchCounts = search =>
     ...startingFrom(resultsKey(search), ({ pages }) => pages[0]),
   });
 
-export const useSuggestions = (q, grocery) =>
-  useQuery({
-    queryKey: ['search', 'suggestions', q, grocery],
-    queryFn: ({ signal }) =>
-      api.get('/suggestions', { q, grocery }, { signal }),
+/** The brands of a search that match what was typed, or undefined while nothing is typed or known. */
+export function useBrandsLike(search, brandLike) {
+  const { data } = useQuery({
+    queryKey: [...SEARCH, 'brands', search, brandLike],
+    queryFn: ({ signal }) => getProducts({ ...search, brandLike }, signal),
+    enabled: brandLike !== '',
     placeholderData: keepPreviousData,
-    staleTime: SUGGESTIONS_FRESH_MS,
-    retry: false,
   });
+  return brandLike ? data?.facets.brands : undefined;
+}
+
+const suggestionsQuery = (q, within) => ({
+  queryKey: ['suggestions', q, within],
+  queryFn: ({ signal }) => getListing('/suggestions', { q, ...within }, signal),
+  staleTime: SUGGESTIONS_FRESH_MS,
+  retry: false,
+});
+
+export const prefetchSuggestions = (q, within) =>
+  q && queryClient.prefetchQuery(suggestionsQuery(q, within));
+
+/** `within` may hold `grocery`, `category`, `subcategory` and `brand`. */
+export const useSuggestions = (q, within) =>
+  useQuery({
+    ...suggestionsQuery(q, within),
+    placeholderData: keepPreviousData,
+  });
+
+export const fetchByBarcode = code =>
+  api.get(`/barcodes/${encodeURIComponent(code)}`);

@@ -1,3 +1,4 @@
+import { DAY_S } from '@potli/rules/time.js';
 import { useEffect, useReducer } from 'react';
 import { createSavedStore } from '../stores/savedStore';
 
@@ -18,4 +19,23 @@ export function useServerNow() {
     return () => clearInterval(timer);
   }, []);
   return Date.now() + aheadMs;
+}
+
+export const serverNow = () => Date.now() + useClock.getState().aheadMs;
+
+/** The server's time and the `next` of `times` to come, or Infinity. It draws again only as one passes. */
+export function useNextMoment(times) {
+  const aheadMs = useClock(clock => (times.length > 0 ? clock.aheadMs : 0));
+  const [wakings, wake] = useReducer(count => count + 1, 0);
+  const now = Date.now() + aheadMs;
+  const next = Math.min(...times.map(Date.parse).filter(time => time > now));
+  useEffect(() => {
+    if (next === Infinity) {
+      return undefined;
+    }
+    // A timer of over 24 days overflows, and fires at once.
+    const timer = setTimeout(wake, Math.min(next - serverNow(), DAY_S * 1000));
+    return () => clearTimeout(timer);
+  }, [next, aheadMs, wakings]);
+  return { now, next };
 }

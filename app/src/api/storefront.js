@@ -1,9 +1,13 @@
 import { useQuery } from '@tanstack/react-query';
+import { useTranslation } from 'react-i18next';
 import { api } from './client';
 import { keptOffline, queryClient } from './queryClient';
 import { setServerClock } from './serverClock';
 
 export const STOREFRONT = ['storefront'];
+
+// Long enough that a page does not ask again for what its card's touch fetched.
+const TAP_MS = 1000;
 
 const page = (path, params) => ({
   queryKey: [...STOREFRONT, path, params],
@@ -34,24 +38,32 @@ export const useWholeRow = (front, kind) =>
 export const useCategory = (name, grocery) =>
   useQuery(page('/categories', { name, grocery }));
 
-export const useCategories = grocery =>
-  useQuery({
-    ...page('/categories', { grocery }),
-    select: ({ categories }) => categories,
+/** Its `data` is `{categories, subcategories}`. */
+export const useCategories = (grocery, options) =>
+  useQuery({ ...page('/categories', { grocery }), ...options });
+
+/** Gives the function that puts a category's name into the shopper's language. */
+export function useCategoryName(grocery) {
+  const isHindi = useTranslation().i18n.language === 'hi';
+  const { data } = useCategories(grocery, {
+    enabled: isHindi,
+    refetchOnMount: false,
   });
+  const tiles =
+    isHindi && data ? [...data.categories, ...data.subcategories] : [];
+  return name => tiles.find(tile => tile.name === name)?.hindiName ?? name;
+}
 
 export const useDeals = () =>
   useQuery({ ...timedPage('/deals'), select: itemsOf });
 
-/** Until the reply comes, it gives what the last one said of this variant, or else the `card` that was tapped. */
-export const useProduct = (id, card) =>
-  useQuery({
-    ...page(`/products/${id}`),
-    placeholderData(last) {
-      const variant = last?.variants.find(each => each.id === id);
-      return variant ? { ...last, ...variant } : card;
-    },
-  });
+const productQuery = id => ({ ...page(`/products/${id}`), staleTime: TAP_MS });
+
+/** For when a finger comes down on a card, so that the reply is on its way before the page opens. */
+export const prefetchProduct = id =>
+  queryClient.prefetchQuery(productQuery(id));
+
+export const useProduct = id => useQuery(productQuery(id));
 
 /** A view that goes unreported costs the shopper nothing, so they are not told. */
 export const reportView = id =>

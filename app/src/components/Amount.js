@@ -1,7 +1,7 @@
 import { formatRupees } from '@potli/rules';
 import { Text } from './Text';
 
-const PAISE_VARIANTS = { heading: 'caption', title: 'label' };
+const PAISE_VARIANTS = { heading: 'caption', title: 'label', hero: 'heading' };
 
 /** A prominent amount, with its paise set smaller. */
 export function Amount({ amountP, variant = 'heading', color, ...text }) {

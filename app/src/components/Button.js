@@ -24,6 +24,7 @@ export function Button({
   icon,
   variant = 'primary',
   compact,
+  narrow,
   loading = false,
   disabled,
   reason,
@@ -51,6 +52,7 @@ export function Button({
         style={[
           styles.button,
           compact && styles.compact,
+          narrow && styles.narrow,
           { backgroundColor: colors[ground], borderColor: colors[outline] },
         ]}
       >
@@ -97,6 +99,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: space.md,
     borderRadius: radii.field,
   },
+  narrow: { paddingHorizontal: space.sm },
   content: { justifyContent: 'center' },
   hidden: { opacity: 0 },
   labelAlone: { flexShrink: 1, textAlign: 'center' },

@@ -14,6 +14,7 @@ export function Chip({
   icon,
   endIcon,
   ground = 'well',
+  outlined,
   selected,
   role = selected === undefined ? 'button' : 'radio',
   disabled,
@@ -35,6 +36,7 @@ export function Chip({
         style={[
           styles.chip,
           { backgroundColor: colors[ground] },
+          outlined && styles.outlined,
           disabled && styles.disabled,
           selected && styles.selected,
         ]}
@@ -76,6 +78,12 @@ const styles = StyleSheet.create({
     borderRadius: radii.field,
     borderWidth: 1,
     borderColor: colors.hairline,
+  },
+  outlined: {
+    paddingHorizontal: space.sm,
+    paddingVertical: space.xs,
+    borderColor: colors.link,
+    backgroundColor: colors.paper,
   },
   disabled: {
     backgroundColor: colors.clear,

@@ -7,36 +7,38 @@ import { IconButton } from './IconButton';
 import { Row } from './Row';
 import { Text } from './Text';
 
+/** The room to leave above the highest content, for the status bar. */
+export const useTopSpace = () => Math.max(useSafeAreaInsets().top, space.sm);
+
 function HeaderGround({ radius, children }) {
-  const { top } = useSafeAreaInsets();
   const shape = {
-    paddingTop: Math.max(top, space.sm),
+    paddingTop: useTopSpace(),
     borderBottomLeftRadius: radius,
     borderBottomRightRadius: radius,
   };
   return <View style={[styles.ground, shape]}>{children}</View>;
 }
 
-export function BackButton({ onPress }) {
+export function BackButton({ variant = 'paper', onPress }) {
   const { t } = useTranslation('common');
   const navigation = useNavigation();
   return (
     <IconButton
       icon="chevron-left"
-      variant="paper"
+      variant={variant}
       label={t('back')}
       onPress={onPress ?? navigation.goBack}
     />
   );
 }
 
-/** `children` take the title's place. `back={false}` leaves out the back button. */
-export function Header({ title, right, back = true, onBack, children }) {
+/** `children` take the title's place, and `left` the back button's. `back={false}` leaves that out. */
+export function Header({ title, left, right, back = true, onBack, children }) {
   return (
     <HeaderGround radius={radii.card}>
       <Row gap="xs" style={styles.bar}>
         <View style={styles.side}>
-          {back && <BackButton onPress={onBack} />}
+          {left ?? (back && <BackButton onPress={onBack} />)}
         </View>
         <View style={styles.middle}>
           {children ?? (

@@ -10,7 +10,7 @@ const MAX_BADGE = 99;
 const LOOKS = {
   glass: { ground: 'glass', ink: 'white', outline: 'hairline' },
   paper: { ground: 'paper', ink: 'navy' },
-  canvas: { ground: 'canvas', ink: 'navy' },
+  outlined: { ground: 'paper', ink: 'navy', outline: 'hairline' },
   navy: { ground: 'navy', ink: 'brass' },
   brass: { ground: 'brass', ink: 'navy' },
   plain: { ground: 'clear', ink: 'navy' },

@@ -6,7 +6,13 @@ import { Footer, useBottomSpace } from './Footer';
 import { Header } from './Header';
 import { OfflineBanner } from './OfflineBanner';
 
-/** With `scroll={false}` the children fill the screen with no padding, as a list needs. */
+// At the very top there is no place to keep, and what arrives there should be seen.
+const KEPT_PLACE = { minIndexForVisible: 0, autoscrollToTopThreshold: 1 };
+
+/**
+ * With `scroll={false}` the children fill the screen with no padding, as a list needs. With
+ * `keepsPlace`, children that appear above those in view do not push them down.
+ */
 export function Screen({
   title,
   right,
@@ -16,6 +22,7 @@ export function Screen({
   footer,
   scroll = true,
   scrollRef,
+  keepsPlace,
   onRefresh,
   savedAt,
   offlineBanner = true,
@@ -32,6 +39,7 @@ export function Screen({
       {scroll ? (
         <ScrollView
           ref={scrollRef}
+          maintainVisibleContentPosition={keepsPlace ? KEPT_PLACE : undefined}
           keyboardShouldPersistTaps="handled"
           refreshControl={refreshControl}
           contentContainerStyle={[

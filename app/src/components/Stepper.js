@@ -7,14 +7,14 @@ import { Icon } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
-function Step({ icon, disabled, ...props }) {
+function Step({ icon, color, disabled, ...props }) {
   return (
     <Touchable
       disabled={disabled}
       style={[styles.step, disabled && styles.disabled]}
       {...props}
     >
-      <Icon name={icon} size={20} />
+      <Icon name={icon} size={20} color={color} />
     </Touchable>
   );
 }
@@ -25,10 +25,12 @@ export function Stepper({
   min = 0,
   max = MAX_LINE_QTY,
   label,
+  filled,
   onChange,
   style,
 }) {
   const { t } = useTranslation('cart');
+  const signColor = filled ? 'brass' : 'navy';
   const removes = value === 1 && min === 0;
   const stepBy = change => () => {
     haptics.tap();
@@ -36,8 +38,9 @@ export function Stepper({
   };
   return (
     <View style={[styles.stepper, style]}>
-      <View style={styles.ground} />
+      <View style={[styles.ground, filled && styles.filled]} />
       <Step
+        color={signColor}
         icon={removes ? 'trash-can-outline' : 'minus'}
         label={
           removes
@@ -50,6 +53,7 @@ export function Stepper({
       />
       <Text
         variant="strong"
+        color={filled ? 'white' : 'navy'}
         align="center"
         aria-live="polite"
         style={styles.count}
@@ -57,6 +61,7 @@ export function Stepper({
         {value}
       </Text>
       <Step
+        color={signColor}
         icon="plus"
         label={t('stepper.more', { label })}
         repeatable
@@ -85,6 +90,7 @@ const styles = StyleSheet.create({
     borderColor: colors.hairline,
     backgroundColor: colors.paper,
   },
+  filled: { borderColor: colors.navy, backgroundColor: colors.navy },
   step: { alignItems: 'center', justifyContent: 'center' },
   disabled: { opacity: 0.3 },
   count: { minWidth: 18 },

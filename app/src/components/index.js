@@ -14,7 +14,7 @@ export { EmptyState } from './EmptyState';
 export { Field, FieldError } from './Field';
 export { Footer, useBottomSpace } from './Footer';
 export { FormField } from './FormField';
-export { BackButton, Header, TabHeader } from './Header';
+export { BackButton, Header, TabHeader, useTopSpace } from './Header';
 export { Hint } from './Hint';
 export { Icon } from './Icon';
 export { IconButton } from './IconButton';

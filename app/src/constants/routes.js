@@ -82,6 +82,7 @@ export const Categories = 'Categories';
 export const Category = 'Category';
 export const Deals = 'Deals';
 export const Picks = 'Picks';
+export const Wishlist = 'Wishlist';
 
 export const SignIn = 'SignIn';
 export const SignInCode = 'SignInCode';

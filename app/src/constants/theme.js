@@ -25,6 +25,8 @@ export const colors = {
   cautionGround: '#FEF3C7',
 
   hairline: 'rgba(212, 176, 106, 0.4)',
+  edge: 'rgba(26, 26, 46, 0.2)',
+  paleBrass: '#E7D2A6',
   glow: 'rgba(212, 176, 106, 0.12)',
   glass: 'rgba(255, 255, 255, 0.1)',
   scrim: 'rgba(20, 20, 20, 0.64)',

@@ -1,4 +1,5 @@
-import { DAY_S, HOUR_S, MINUTE_S } from '@potli/rules/time.js';
+import { DAY_S, HOUR_S, istDay, MINUTE_S } from '@potli/rules/time.js';
+import { formatDate, formatTime } from './dates';
 
 const hasPassed = (time, now) => new Date(time) <= now;
 
@@ -41,3 +42,9 @@ export function timeParts(totalS) {
   const largest = ['days', 'hours'].find(part => parts[part] > 0) ?? 'minutes';
   return { ...parts, largest };
 }
+
+/** When a deal opens or ends, with its day unless that is today. */
+export const dealTime = (time, now) =>
+  istDay(new Date(time)) === istDay(new Date(now))
+    ? formatTime(time)
+    : `${formatDate(time)}, ${formatTime(time)}`;

@@ -1,5 +1,8 @@
 import { fullTitle } from '@potli/rules/titles.js';
 
+/** A stock this low is worth telling. */
+export const FEW_LEFT = 5;
+
 /** "Blue · M", or '' for a product without options. */
 export const describeOptions = options => Object.values(options).join(' · ');
 

@@ -3,6 +3,7 @@ import {
   mdiAlertOutline,
   mdiBankTransferIn,
   mdiCalendarCheckOutline,
+  mdiBullhornOutline,
   mdiCommentTextOutline,
   mdiCurrencyInr,
   mdiFingerprint,
@@ -100,6 +101,9 @@ export function Sidebar({ staff }) {
               </Item>
               <Item href="/searches" icon={mdiMagnify}>
                 Searches
+              </Item>
+              <Item href="/banners" icon={mdiBullhornOutline}>
+                Banners
               </Item>
               <Item href="/deals" icon={mdiLightningBoltOutline}>
                 Deals

@@ -1,5 +1,6 @@
 import { MINUTE_S } from '../../../rules/time.js';
 import { saveProducts } from '../../../server/domains/catalogue/index.js';
+import { addDemoBanners } from './banners.js';
 import { topUpDeals } from './deals.js';
 import { nameCategoriesInHindi } from './hindiNames.js';
 import { emojiInUse, pictureRoutes } from './pictures/routes.js';
@@ -22,6 +23,7 @@ export default {
         if (!(await ctx.db.one`select id from products limit 1`)) {
           await saveProducts(ctx, products);
           await nameCategoriesInHindi(ctx);
+          await addDemoBanners(ctx, products);
         }
         topUp = () => topUpDeals(ctx, products);
         await topUp();

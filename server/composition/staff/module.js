@@ -4,6 +4,7 @@ import { wholeNumber } from '../../platform/settings.js';
 import { guards } from './accounts/guards.js';
 import { accountRoutes } from './accounts/routes.js';
 import { forgetExpiredSessions } from './accounts/sessions.js';
+import { bannerRoutes } from './banners/routes.js';
 import { fileRoutes } from './catalogue/fileRoutes.js';
 import { catalogueRoutes } from './catalogue/routes.js';
 import { commands } from './commands.js';
@@ -36,6 +37,7 @@ export default defineModule({
     correctionRoutes(app, ctx);
     catalogueRoutes(app, ctx);
     app.register(async scope => fileRoutes(scope, ctx));
+    bannerRoutes(app, ctx);
     couponRoutes(app, ctx);
     searchRoutes(app, ctx);
     zoneRoutes(app, ctx);

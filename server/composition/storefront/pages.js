@@ -3,6 +3,7 @@ import {
   boughtWith,
   historyOf,
   picksFor,
+  runningBanners,
   worthBuyingAgain,
 } from '../../domains/discovery/index.js';
 import { listAddresses } from '../../domains/identity/index.js';
@@ -98,12 +99,13 @@ export function createPages(ctx, recommender) {
       await recommender.refresh();
       const { openStore, rowsOf, grocery } = fronts[name];
       const store = await openStore();
-      const [rows, deals, [address = null]] = await Promise.all([
+      const [rows, deals, banners, [address = null]] = await Promise.all([
         rowsOf(userId, store).then(all => fillRows(ctx, { userId, rows: all })),
         listDeals(ctx.replica, { userId, grocery, limit: CAROUSEL_DEALS }),
+        runningBanners(ctx.replica, name),
         listAddresses(ctx, userId),
       ]);
-      return { ...firstTiles(store), address, deals, rows };
+      return { ...firstTiles(store), address, banners, deals, rows };
     },
 
     async wholeRow(userId, name, kind) {

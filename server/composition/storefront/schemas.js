@@ -1,4 +1,5 @@
 import { productFields, productSchema } from '../../domains/catalogue/index.js';
+import { bannerSchema } from '../../domains/discovery/index.js';
 import { addressSchema } from '../../domains/identity/index.js';
 import {
   array,
@@ -50,6 +51,7 @@ export const frontPage = object({
   now: time,
   address: nullable(addressSchema),
   categories,
+  banners: array(bannerSchema),
   categoryCount: count,
   deals: array(productSchema),
   rows,

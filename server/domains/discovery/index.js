@@ -1,2 +1,3 @@
+export * from './banners/index.js';
 export * from './recommendations/index.js';
 export * from './search/index.js';

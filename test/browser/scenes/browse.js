@@ -47,6 +47,27 @@ export default {
 
   phone: stage => openProduct(stage, 'smartphone'),
 
+  async specifications(stage) {
+    const app = await openProduct(stage, 'smartphone');
+    await app.settle();
+    await app.page
+      .getByRole('heading', { name: stage.t('product:specifications') })
+      .evaluate(element => element.scrollIntoView({ block: 'center' }));
+  },
+
+  async whichSize(stage) {
+    const app = await openProduct(stage, 'shirt');
+    await app.tap(stage.t('product:cart.add'));
+  },
+
+  async wishlist({ potli, open }) {
+    const shopper = await potli.shopper();
+    for (const q of ['backpack', 'saree', 'headphones']) {
+      await shopper.put(`/products/${(await find(shopper, q)).id}/wish`, {});
+    }
+    await open({ shopper, route: 'Wishlist' });
+  },
+
   async productOnDeal({ potli, open }) {
     const shopper = await potli.shopper();
     const { items } = await shopper.get('/deals');
@@ -108,11 +129,7 @@ export default {
     const shopper = await potli.shopper();
     const { items } = await shopper.get('/grocery/rows/topSellers');
     const { title, options } = items.find(item => item.variantCount > 1);
-    const app = await open({
-      shopper,
-      route: 'Picks',
-      params: { front: 'grocery', kind: 'topSellers' },
-    });
+    const app = await open({ shopper, route: 'Grocery' });
     await app.tap(
       t('product:cart.otherPacks', {
         title: title.split(', ')[0],

@@ -3,12 +3,13 @@ const searching =
   ({ open }) =>
     open({ route: 'Search', params });
 
-const withSheet =
-  label =>
+const tapping =
+  nameOf =>
   async ({ open, t }) => {
     const app = await open({ route: 'Search', params: { q: 'cotton' } });
     await app.settle();
-    await app.tap(t(label));
+    await app.tap(nameOf(t));
+    return app;
   };
 
 export default {
@@ -31,13 +32,20 @@ export default {
 
   corrected: searching({ q: 'runing shoes', category: 'Footwear' }),
   category: searching({ category: 'Gadgets' }),
-  grocery: searching({ q: 'atta 5kg', grocery: true }),
+  grocery: searching({ q: 'dal', grocery: true }),
   closest: searching({ q: 'waterproof leather laptop under 30000' }),
   few: searching({ q: 'trail running shoes phurti' }),
   nothing: searching({ q: 'xylophone' }),
-  sort: withSheet('search:sortChip.relevance'),
-  categories: withSheet('search:filter.category'),
-  brands: withSheet('search:filter.brand'),
-  prices: withSheet('search:filter.price'),
-  moreFilters: withSheet('search:filter.more'),
+  clothes: searching({ q: 'shirts' }),
+  sort: tapping(
+    t => `${t('search:sortChip')}: ${t('search:sorted.relevance')}`,
+  ),
+  brands: tapping(t => t('search:filter.brand')),
+  prices: tapping(t => t('search:filter.price')),
+
+  async colours(stage) {
+    const app = await tapping(t => t('product:options.colour'))(stage);
+    await app.tap(/^Blue,/, 'checkbox');
+    await app.tap(/^Green,/, 'checkbox');
+  },
 };

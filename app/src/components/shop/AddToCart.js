@@ -3,79 +3,67 @@ import { fullTitle } from '@potli/rules/titles.js';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { setCartQty, useCartQty } from '../../api/cartStore';
-import { colors, radii, sizes, space } from '../../constants/theme';
+import { colors, radii, space } from '../../constants/theme';
 import { haptics } from '../../device/haptics';
-import { Disc } from '../Disc';
-import { Icon } from '../Icon';
 import { Stepper } from '../Stepper';
 import { Text } from '../Text';
 import { Touchable } from '../Touchable';
 
-/** `count` is how many are in the cart already. */
-export function PlusButton({ label, count, disabled, onPress }) {
-  return (
-    <Touchable
-      label={label}
-      disabled={disabled}
-      onPress={onPress}
-      style={styles.target}
-    >
-      <View style={[styles.square, disabled && styles.disabled]}>
-        <Icon name="plus" color={disabled ? 'quiet' : 'brass'} />
-      </View>
-      {count > 0 && (
-        <Disc aria-hidden size={20} color="brass" style={styles.count}>
-          <Text variant="caption" weight="bold" allowFontScaling={false}>
-            {count}
-          </Text>
-        </Disc>
-      )}
-    </Touchable>
-  );
-}
+/** As wide as the stepper that takes its place. */
+export const ADD_WIDTH = 106;
 
-/** A plus that becomes a stepper once the product is in the cart. */
-export function AddToCart({ product, stepperStyle }) {
+/** An Add button that becomes a stepper once the product is in the cart. */
+export function AddToCart({ product, style }) {
   const { t } = useTranslation('product');
   const qty = useCartQty(product.id);
   const title = fullTitle(product);
+  const isSoldOut = product.stock === 0;
   if (qty > 0) {
     return (
       <Stepper
+        filled
         label={title}
         value={qty}
         min={0}
         max={maxQtyOf(product)}
         onChange={next => setCartQty(product, next)}
-        style={stepperStyle}
+        style={style}
       />
     );
   }
   return (
-    <PlusButton
-      label={t('cart.addNamed', { title })}
-      disabled={product.stock === 0}
+    <Touchable
+      label={isSoldOut ? t('soldOut') : t('cart.addNamed', { title })}
+      disabled={isSoldOut}
       onPress={() => {
         haptics.tap();
         setCartQty(product, 1);
       }}
-    />
+      style={[styles.target, style]}
+    >
+      <View style={[styles.box, isSoldOut && styles.disabled]}>
+        <Text
+          variant={isSoldOut ? 'caption' : 'strong'}
+          color={isSoldOut ? 'quiet' : 'navy'}
+        >
+          {isSoldOut ? t('soldOut') : t('cart.addShort')}
+        </Text>
+      </View>
+    </Touchable>
   );
 }
 
 const styles = StyleSheet.create({
-  target: {
-    height: sizes.touch,
-    marginHorizontal: -space.xs,
-    padding: space.xs,
-  },
-  square: {
-    flex: 1,
+  target: { margin: -space.xs, padding: space.xs },
+  box: {
+    minWidth: ADD_WIDTH,
+    minHeight: 40,
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: radii.field,
-    backgroundColor: colors.navy,
+    borderWidth: 1,
+    borderColor: colors.navy,
+    backgroundColor: colors.paper,
   },
-  count: { position: 'absolute', top: 0, right: 0 },
-  disabled: { backgroundColor: colors.hairline },
+  disabled: { borderColor: colors.quiet, borderStyle: 'dashed' },
 });

@@ -2,14 +2,20 @@ import { nextCashbackTier } from '@potli/rules/cashback.js';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { useCart } from '../../api/cartStore';
+import { useCart, useHasGroceries } from '../../api/cartStore';
 import * as Routes from '../../constants/routes.js';
 import { colors, radii, sizes, space } from '../../constants/theme';
+import { unbroken } from '../../utils/unbroken';
+import { Amount } from '../Amount';
 import { Icon } from '../Icon';
+import { ProductPicture } from '../ProductPicture';
 import { Text } from '../Text';
 import { Touchable } from '../Touchable';
 
-function tierWords(t, cashbackP, next) {
+const PICTURES = 2;
+
+function tierWords(t, { cashbackP, groceryP }) {
+  const next = nextCashbackTier(groceryP);
   if (!next) {
     return t('basket.topTier', { cashbackP });
   }
@@ -18,65 +24,69 @@ function tierWords(t, cashbackP, next) {
     : t('basket.firstTier', next);
 }
 
-/** The bar fills as the basket nears its next cashback tier. */
-function BasketBar({ basket: { itemCount, groceryP, cashbackP } }) {
+function BasketBar() {
   const { t } = useTranslation('grocery');
   const navigation = useNavigation();
-  const next = nextCashbackTier(groceryP);
-  const total = t('basket.total', { count: itemCount, totalP: groceryP });
-  const tier = tierWords(t, cashbackP, next);
-  const missing = next ? next.missingP / (groceryP + next.missingP) : 0;
+  const basket = useCart('grocery');
+  const { lines, itemCount, groceryP, savingsP } = basket;
   return (
-    <Touchable
-      label={`${t('basket.view')}: ${total}. ${tier}`}
-      onPress={() => navigation.navigate(Routes.Cart)}
-      style={styles.bar}
-    >
-      <View style={styles.track}>
-        <View style={[styles.missing, { width: `${missing * 100}%` }]} />
-      </View>
-      <Icon name="basket-outline" color="white" />
-      <View style={styles.words}>
-        <Text variant="strong" color="white">
-          {total}
+    <>
+      <Text
+        variant="caption"
+        weight="medium"
+        color="positive"
+        align="center"
+        style={styles.tier}
+      >
+        {tierWords(t, basket)}
+      </Text>
+      <Touchable
+        onPress={() => navigation.navigate(Routes.Cart)}
+        style={styles.bar}
+      >
+        {lines.slice(-PICTURES).map(({ product }, at) => (
+          <ProductPicture
+            key={product.id}
+            image={product.images[0]}
+            size={38}
+            style={[styles.picture, at > 0 && styles.overlapping]}
+          />
+        ))}
+        <View style={styles.words}>
+          <Text variant="caption" color="white">
+            <Amount amountP={groceryP} color="white" />{' '}
+            {unbroken(t('basket.items', { count: itemCount }))}
+          </Text>
+          {savingsP > 0 && (
+            <Text variant="caption" color="dim">
+              {t('basket.saved', { savingsP })}
+            </Text>
+          )}
+        </View>
+        <Text variant="strong" color="brass">
+          {t('basket.view')}
         </Text>
-        <Text variant="caption" color="white">
-          {tier}
-        </Text>
-      </View>
-      <Icon name="chevron-right" color="white" />
-    </Touchable>
+        <Icon name="chevron-right" size={18} color="brass" />
+      </Touchable>
+    </>
   );
 }
 
 /** The footer of a screen that `showsGroceries`, once the basket holds any. */
-export function useBasketBar(showsGroceries) {
-  const basket = useCart('grocery');
-  return (
-    showsGroceries && basket.itemCount > 0 && <BasketBar basket={basket} />
-  );
-}
+export const useBasketBar = showsGroceries =>
+  useHasGroceries() && showsGroceries && <BasketBar />;
 
 const styles = StyleSheet.create({
+  tier: { marginVertical: -space.xs },
   bar: {
     minHeight: sizes.button,
     flexDirection: 'row',
     alignItems: 'center',
-    gap: space.sm,
-    paddingLeft: space.md,
-    paddingRight: space.sm,
+    padding: space.sm,
     borderRadius: radii.card,
-    overflow: 'hidden',
-    backgroundColor: colors.positive,
+    backgroundColor: colors.navy,
   },
-  track: {
-    position: 'absolute',
-    top: 0,
-    right: 0,
-    bottom: 0,
-    left: 0,
-    alignItems: 'flex-end',
-  },
-  missing: { flex: 1, opacity: 0.25, backgroundColor: colors.black },
-  words: { flex: 1, paddingVertical: space.sm },
+  picture: { borderWidth: 1, borderColor: colors.navy },
+  overlapping: { marginLeft: -space.lg },
+  words: { flex: 1, paddingLeft: space.sm },
 });

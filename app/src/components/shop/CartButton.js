@@ -4,13 +4,14 @@ import { useCart } from '../../api/cartStore';
 import * as Routes from '../../constants/routes.js';
 import { IconButton } from '../IconButton';
 
-export function CartButton() {
+export function CartButton({ variant }) {
   const { t } = useTranslation('cart');
   const navigation = useNavigation();
   const { itemCount } = useCart();
   return (
     <IconButton
       icon="cart-outline"
+      variant={variant}
       label={t('open', { count: itemCount })}
       badge={itemCount}
       onPress={() => navigation.navigate(Routes.Cart)}

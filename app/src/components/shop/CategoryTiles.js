@@ -1,7 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import * as Routes from '../../constants/routes.js';
-import { MAX_TEXT_SCALE, space } from '../../constants/theme';
+import { colors, MAX_TEXT_SCALE, space } from '../../constants/theme';
+import { inOwnLanguage, placeOf } from '../../utils/categories';
 import { ProductPicture } from '../ProductPicture';
 import { Text } from '../Text';
 import { Touchable } from '../Touchable';
@@ -24,8 +26,7 @@ export function PictureTile({
       <ProductPicture
         image={picture}
         size={size}
-        ground="well"
-        radius="card"
+        radius="round"
         placeholderIcon={icon}
         style={styles.picture}
       />
@@ -46,13 +47,22 @@ export function PictureTile({
 /** Opens the category's own page, or its products when it has no subcategories. */
 export function CategoryTile({ category, ...look }) {
   const navigation = useNavigation();
-  const { name, picture, isGrocery, hasSubcategories } = category;
+  // A change of language draws the name again.
+  useTranslation();
+  const { name, hindiName, picture, isGrocery, hasSubcategories } = category;
   const grocery = isGrocery || undefined;
   const open = () =>
     hasSubcategories
       ? navigation.push(Routes.Category, { name, grocery })
-      : navigation.push(Routes.Search, { category: name, grocery });
-  return <PictureTile name={name} picture={picture} onPress={open} {...look} />;
+      : navigation.push(Routes.Search, { ...placeOf(category), grocery });
+  return (
+    <PictureTile
+      name={inOwnLanguage(name, hindiName)}
+      picture={picture}
+      onPress={open}
+      {...look}
+    />
+  );
 }
 
 /** The sizes that put four tiles across the screen, or three if a word would break. */
@@ -83,7 +93,7 @@ export function CategoryGrid({ categories }) {
 
 const styles = StyleSheet.create({
   tile: { alignItems: 'center', gap: space.xs },
-  picture: { padding: space.xs },
+  picture: { padding: space.sm, borderWidth: 1, borderColor: colors.hairline },
   grid: {
     flexDirection: 'row',
     flexWrap: 'wrap',

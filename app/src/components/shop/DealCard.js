@@ -4,6 +4,7 @@ import { fullTitle } from '@potli/rules/titles.js';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { space } from '../../constants/theme';
+import { useFreshPrices } from '../../hooks/useCurrentProduct';
 import { useOpenProduct } from '../../hooks/useOpenProduct';
 import { DarkCard } from '../DarkCard';
 import { ProductPicture } from '../ProductPicture';
@@ -11,14 +12,16 @@ import { Row } from '../Row';
 import { Text } from '../Text';
 import { Touchable } from '../Touchable';
 import { DealStrip } from './DealStatus';
+import { LowestPrice } from './Price';
 
 const PICTURE_SIZE = 100;
 const LONG_PRICE_FROM_P = rupees(10_000);
 
 export function DealCard({ product, width }) {
   const { t } = useTranslation('product');
-  const open = useOpenProduct(product, PICTURE_SIZE);
+  const open = useOpenProduct(product, { pictureSize: PICTURE_SIZE });
   const { mrpP, deal } = product;
+  useFreshPrices([deal]);
   return (
     <DarkCard style={[styles.card, { width }]}>
       <Touchable onPress={open} style={styles.body}>
@@ -46,6 +49,7 @@ export function DealCard({ product, width }) {
               {t('percentOff', { percent: discountPercent(mrpP, deal.priceP) })}
             </Text>
           </Row>
+          <LowestPrice deal={deal} color="dim" />
         </View>
         <ProductPicture
           image={product.images[0]}

@@ -1,39 +1,43 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions } from 'react-native';
+import { StyleSheet } from 'react-native';
 import * as Routes from '../../constants/routes.js';
-import { space } from '../../constants/theme';
+import { radii, space } from '../../constants/theme';
 import { Carousel } from '../Carousel';
 import { Shelf } from '../Shelf';
-import { DealCard } from './DealCard';
-import { DealCountdown } from './DealStatus';
+import { DealCountdown, DealStrip } from './DealStatus';
+import { ProductCard } from './ProductCard';
+import { useCardWidth } from './ProductList';
 
-const NEXT_CARD_PEEK = 32;
-
-/** The countdown beside the title is that of the card in view. */
+/** The countdown above and the strip below are those of the first card in view. */
 export function DealCarousel({ products }) {
   const { t } = useTranslation('shop');
   const navigation = useNavigation();
   const [inView, setInView] = useState(0);
-  const peek = products.length > 1 ? NEXT_CARD_PEEK : 0;
-  const width = useWindowDimensions().width - 2 * space.gutter - peek;
+  const width = useCardWidth();
   const step = width + space.md;
+  const first = products[inView] ?? products[0];
   return (
     <Shelf
       title={t('deals')}
-      badge={<DealCountdown deal={(products[inView] ?? products[0]).deal} />}
+      badge={<DealCountdown deal={first.deal} />}
       onSeeAll={() => navigation.navigate(Routes.Deals)}
     >
       <Carousel
         data={products}
-        renderItem={({ item }) => <DealCard product={item} width={width} />}
+        renderItem={({ item }) => (
+          <ProductCard asDeal product={item} width={width} />
+        )}
         snapToInterval={step}
         decelerationRate="fast"
         onScroll={({ nativeEvent }) =>
           setInView(Math.round(nativeEvent.contentOffset.x / step))
         }
       />
+      <DealStrip product={first} style={styles.strip} />
     </Shelf>
   );
 }
+
+const styles = StyleSheet.create({ strip: { borderRadius: radii.field } });

@@ -1,9 +1,7 @@
-import { useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useMe } from '../../api/account';
 import { useServerNow } from '../../api/serverClock';
-import { refreshStorefront } from '../../api/storefront';
 import { colors, sizes, space } from '../../constants/theme';
 import { useJoinAction } from '../../hooks/useJoinAction';
 import { dealCountdown, dealStage, timeParts } from '../../utils/deals';
@@ -39,27 +37,15 @@ export function DealCountdown({ deal }) {
   );
 }
 
-/** Only the server says what a shopper pays, so prices are asked for again when a deal moves on. */
-function useFreshPricesAt(stage) {
-  const shownStage = useRef(stage);
-  useEffect(() => {
-    if (shownStage.current !== stage) {
-      shownStage.current = stage;
-      refreshStorefront();
-    }
-  }, [stage]);
-}
-
 /** The brass strip that says who may buy at the deal's price now. */
-export function DealStrip({ product }) {
+export function DealStrip({ product, style }) {
   const { t } = useTranslation('product');
   const join = useJoinAction();
   const stage = dealStage(product, useMe().data?.isMember, useServerNow());
-  useFreshPricesAt(stage);
   const isAboutMembers = BEFORE_OPENING.includes(stage);
   const { left, limitPerShopper } = product.deal;
   return (
-    <Row style={styles.strip}>
+    <Row style={[styles.strip, style]}>
       <Icon name={isAboutMembers ? 'crown' : 'flash'} size={18} />
       <Text variant="caption" weight="medium" style={styles.words}>
         {t(`deal.stages.${stage}`, {

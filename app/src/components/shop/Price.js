@@ -1,49 +1,47 @@
 import { discountPercent, formatRupees } from '@potli/rules';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { space } from '../../constants/theme';
-import { StatusPill } from '../StatusPill';
+import { i18n } from '../../i18n';
+import { Amount } from '../Amount';
 import { Text } from '../Text';
 
-/** The price, and the MRP struck out when that is higher: beneath it, or beside it with `inline`. */
-export function Price({ priceP, mrpP, variant = 'strong', inline, style }) {
-  const { t } = useTranslation('product');
-  return (
-    <View style={[inline && styles.inline, style]}>
-      <Text variant={variant}>{formatRupees(priceP)}</Text>
-      {mrpP > priceP && (
-        <Text
-          struck
-          variant="caption"
-          color="quiet"
-          aria-label={`${t('mrp')} ${formatRupees(mrpP)}`}
-        >
-          {formatRupees(mrpP)}
-        </Text>
-      )}
-    </View>
-  );
+/** "20% off", or '' at the full price. */
+export function discountWords({ priceP, mrpP }) {
+  const percent = discountPercent(mrpP, priceP);
+  return percent > 0 ? i18n.t('product:percentOff', { percent }) : '';
 }
 
-export function DiscountPill({ priceP, mrpP, style }) {
-  const { t } = useTranslation('product');
-  const percent = discountPercent(mrpP, priceP);
-  return (
-    percent > 0 && (
-      <StatusPill
-        tone="positive"
-        label={t('percentOff', { percent })}
-        style={style}
-      />
-    )
-  );
-}
+export const Mrp = ({ mrpP, variant = 'caption', color = 'quiet' }) => (
+  <Text
+    struck
+    variant={variant}
+    color={color}
+    aria-label={`${i18n.t('product:mrp')} ${formatRupees(mrpP)}`}
+  >
+    {formatRupees(mrpP)}
+  </Text>
+);
+
+/** The law wants this beside every price cut that is announced. */
+export const LowestPrice = ({ deal, color = 'quiet' }) => (
+  <Text variant="caption" color={color}>
+    {i18n.t('product:deal.lowest', { priceP: deal.lowestPriceP })}
+  </Text>
+);
+
+/** The price, and beside it the MRP struck out when that is higher. */
+export const Price = ({ priceP, mrpP }) => (
+  <View style={styles.price}>
+    <Amount amountP={priceP} />
+    {mrpP > priceP && <Mrp mrpP={mrpP} />}
+  </View>
+);
 
 const styles = StyleSheet.create({
-  inline: {
+  price: {
     flexDirection: 'row',
     flexWrap: 'wrap',
-    alignItems: 'center',
+    alignItems: 'baseline',
     columnGap: space.sm,
   },
 });

@@ -1,181 +1,110 @@
-import { rupees } from '@potli/rules/money.js';
-import { bareTitle, cardTitle } from '@potli/rules/titles.js';
-import { memo, useState } from 'react';
+import { cardTitle } from '@potli/rules/titles.js';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import {
-  useCartQty,
-  useVariantsQty,
-  useWithOwnHolds,
-} from '../../api/cartStore';
-import { colors, radii, sizes, space } from '../../constants/theme';
+import { serverNow } from '../../api/serverClock';
+import { prefetchProduct } from '../../api/storefront';
+import { colors, space } from '../../constants/theme';
+import { useCurrentProduct } from '../../hooks/useCurrentProduct';
 import { useOpenProduct } from '../../hooks/useOpenProduct';
-import { describeOptions } from '../../utils/variants';
-import { Icon } from '../Icon';
+import { dealTime } from '../../utils/deals';
 import { ProductPicture } from '../ProductPicture';
-import { Row } from '../Row';
 import { StatusPill } from '../StatusPill';
 import { Text } from '../Text';
 import { Touchable } from '../Touchable';
-import { AddToCart, PlusButton } from './AddToCart';
-import { DiscountPill, Price } from './Price';
-import { VariantSheet } from './VariantSheet';
+import { AddPack } from './AddPack';
+import { PackLine } from './PackLine';
+import { discountWords, LowestPrice, Price } from './Price';
+import { RatingPill } from './RatingPill';
+import { WishButton } from './WishButton';
 
-const LONG_PRICE_FROM_P = rupees(10_000);
+const TALL = 4 / 3;
 
-function Summary({ product, pictureSize }) {
+/** `asDeal` shows the price of a deal that has yet to open, and says when it does. */
+function Card({ product: listed, width, isTall, asDeal }) {
   const { t } = useTranslation('product');
-  const open = useOpenProduct(product, pictureSize);
-  const { brand, rating, priceP, mrpP, stock } = product;
-  const stars = rating.toFixed(1);
+  const product = useCurrentProduct(listed);
+  const open = useOpenProduct(product, { pictureSize: width });
+  const { brand, mrpP, stock, deal, isGrocery } = product;
+  const isUpcoming = asDeal && deal?.isOpen === false;
+  const { priceP } = isUpcoming ? deal : product;
+  const discount = stock > 0 ? discountWords({ priceP, mrpP }) : '';
   return (
-    <Touchable onPress={open} style={styles.summary}>
-      <ProductPicture
-        wide
-        image={product.images[0]}
-        size={pictureSize}
-        radius="card"
-        style={[styles.picture, stock === 0 && styles.faded]}
-      />
-      <View style={styles.words}>
-        <Row gap="xs">
-          {brand !== '' && (
-            <Text
-              variant="caption"
-              color="quiet"
-              numberOfLines={1}
-              style={styles.fill}
-            >
+    <View style={{ width }}>
+      <Touchable
+        onPressIn={() => prefetchProduct(product.id)}
+        onPress={open}
+        style={styles.body}
+      >
+        <View>
+          <ProductPicture
+            image={product.images[0]}
+            size={width}
+            radius="product"
+            style={[
+              styles.picture,
+              isTall ? { height: Math.round(width * TALL) } : styles.square,
+              stock === 0 && styles.faded,
+            ]}
+          />
+          {!asDeal && <RatingPill product={product} />}
+          {stock === 0 && (
+            <StatusPill
+              tone="negative"
+              label={t('soldOut')}
+              style={styles.pill}
+            />
+          )}
+          {asDeal && discount !== '' && (
+            <StatusPill tone="positive" label={discount} style={styles.pill} />
+          )}
+        </View>
+        <View style={styles.words}>
+          <View style={styles.top}>
+            <Text variant="strong" numberOfLines={1} style={styles.brand}>
               {brand}
             </Text>
-          )}
-          {rating > 0 && (
-            <>
-              <Icon name="star" size={14} color="link" />
-              <Text
-                variant="caption"
-                weight="medium"
-                aria-label={t('ratings.outOfFive', { rating: stars })}
-              >
-                {stars}
+            {!asDeal && discount !== '' && (
+              <Text variant="caption" weight="medium" color="positive">
+                {discount}
               </Text>
-            </>
+            )}
+          </View>
+          <Text
+            variant={brand ? 'caption' : 'label'}
+            color={brand ? 'quiet' : 'navy'}
+            numberOfLines={2}
+          >
+            {cardTitle(product)}
+          </Text>
+          {isGrocery && <PackLine product={{ ...product, priceP }} />}
+          <Price priceP={priceP} mrpP={mrpP} />
+          {deal && (asDeal || deal.applies) && <LowestPrice deal={deal} />}
+          {isUpcoming && (
+            <Text variant="caption" weight="medium" color="caution">
+              {t('shop:startsAt', {
+                time: dealTime(deal.startsAt, serverNow()),
+              })}
+            </Text>
           )}
-        </Row>
-        <Text variant="label" numberOfLines={brand ? 2 : 3}>
-          {cardTitle(product)}
-        </Text>
-      </View>
-      {stock > 0 ? (
-        <DiscountPill priceP={priceP} mrpP={mrpP} style={styles.pill} />
-      ) : (
-        <StatusPill tone="negative" label={t('soldOut')} style={styles.pill} />
-      )}
-    </Touchable>
-  );
-}
-
-function Pack({ title, pack, onPress }) {
-  const { t } = useTranslation('product');
-  const words = (
-    <Text
-      variant="caption"
-      weight={onPress && 'bold'}
-      color={onPress ? 'link' : 'quiet'}
-      numberOfLines={1}
-      style={styles.shrinks}
-    >
-      {pack}
-    </Text>
-  );
-  return onPress ? (
-    <Touchable
-      label={t('cart.otherPacks', { pack, title })}
-      onPress={onPress}
-      style={styles.pack}
-    >
-      {words}
-      <Icon name="chevron-down" size={16} color="link" />
-    </Touchable>
-  ) : (
-    words
-  );
-}
-
-/** A grocery card adds the pack that it shows. Any other asks which size or colour first. */
-function Tile({ product: listed, width, pictureSize = 124, style }) {
-  const { t } = useTranslation('product');
-  const product = useWithOwnHolds(listed);
-  const { title, priceP, mrpP, isGrocery, variantCount } = product;
-  const [isChoosing, setChoosing] = useState(false);
-  const choose = () => setChoosing(true);
-  const pack = describeOptions(product.options);
-  const hasVariants = variantCount ? variantCount > 1 : pack !== '';
-  const mustChoose = hasVariants && !isGrocery;
-  const hasStepper = useCartQty(product.id) > 0 && !mustChoose;
-  const inCart = useVariantsQty(product.groupId);
-  return (
-    <View style={[styles.card, { width }, style]}>
-      <Summary product={product} pictureSize={pictureSize} />
-      <Row spread gap="xs" style={styles.inset}>
-        {isGrocery && pack !== '' && (
-          <Pack
-            title={bareTitle(product)}
-            pack={pack}
-            onPress={hasVariants ? choose : undefined}
-          />
-        )}
-        {hasStepper && <Price priceP={priceP} />}
-      </Row>
-      <Row spread wrap gap="xs" style={!hasStepper && styles.inset}>
-        {!hasStepper && (
-          <Price
-            priceP={priceP}
-            mrpP={mrpP}
-            variant={priceP < LONG_PRICE_FROM_P ? 'heading' : 'strong'}
-          />
-        )}
-        {mustChoose ? (
-          <PlusButton
-            label={t('cart.chooseOptionOf', { title })}
-            disabled={product.stock === 0}
-            count={inCart}
-            onPress={choose}
-          />
-        ) : (
-          <AddToCart product={product} stepperStyle={styles.stepper} />
-        )}
-      </Row>
-      {isChoosing && (
-        <VariantSheet product={product} onClose={() => setChoosing(false)} />
-      )}
+        </View>
+      </Touchable>
+      <WishButton product={product} style={styles.heart} />
+      {isGrocery && !asDeal && <AddPack product={product} />}
     </View>
   );
 }
 
-export const ProductCard = memo(Tile);
+export const ProductCard = memo(Card);
 
 const styles = StyleSheet.create({
-  card: {
-    padding: space.sm,
-    borderRadius: radii.product,
-    backgroundColor: colors.panel,
-  },
-  summary: { flexGrow: 1 },
-  picture: { paddingTop: space.lg, paddingBottom: space.xs },
+  body: { flexGrow: 1 },
+  picture: { borderWidth: 1, borderColor: colors.hairline },
+  square: { padding: space.lg },
   faded: { opacity: 0.5 },
-  pill: { position: 'absolute', top: 6, left: 6 },
+  pill: { position: 'absolute', top: space.md, left: space.sm },
+  heart: { top: 0, right: 0 },
   words: { paddingTop: space.sm, paddingHorizontal: space.xs },
-  inset: { paddingHorizontal: space.xs },
-  fill: { flex: 1 },
-  stepper: { flex: 1, marginVertical: 0 },
-  shrinks: { flexShrink: 1 },
-  // Its target reaches up over the title, so that it takes one line and stays clear of the plus.
-  pack: {
-    flexShrink: 1,
-    flexDirection: 'row',
-    alignItems: 'center',
-    marginTop: -sizes.touch / 2,
-    paddingTop: sizes.touch / 2,
-  },
+  top: { flexDirection: 'row', alignItems: 'center', gap: space.xs },
+  brand: { flex: 1 },
 });

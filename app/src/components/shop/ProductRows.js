@@ -1,20 +1,23 @@
 import { useDeferredValue } from 'react';
 import { useTranslation } from 'react-i18next';
+import { inOwnLanguage } from '../../utils/categories';
 import { Carousel } from '../Carousel';
 import { Shelf } from '../Shelf';
 import { ProductCard } from './ProductCard';
-import { ProductGrid } from './ProductGrid';
+import { ProductGrid } from './ProductList';
 
-const renderCard = ({ item }) => (
-  <ProductCard product={item} width={156} pictureSize={104} />
-);
+const renderCard = ({ item }) => <ProductCard product={item} width={156} />;
 
 /** One of the server's rows: `{kind, about, items}`. */
-function ProductRow({ row: { kind, about, items }, asGrid, onSeeAll }) {
+function ProductRow({
+  row: { kind, about, hindiName, items },
+  asGrid,
+  onSeeAll,
+}) {
   const { t } = useTranslation('product');
   return (
     <Shelf
-      title={t(`rows.${kind}`, { about })}
+      title={t(`rows.${kind}`, { about: inOwnLanguage(about, hindiName) })}
       subtitle={kind === 'becauseYouViewed' && about}
       onSeeAll={onSeeAll}
     >

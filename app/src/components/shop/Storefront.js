@@ -3,30 +3,38 @@ import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import * as Routes from '../../constants/routes.js';
 import { useRefetchOnFocus } from '../../hooks/useRefetchOnFocus';
+import { placeOf } from '../../utils/categories';
 import { QueryState } from '../QueryState';
 import { Row } from '../Row';
 import { Screen } from '../Screen';
 import { Skeleton } from '../Skeleton';
+import { Banners } from './Banners';
 import { DealCarousel } from './DealCarousel';
-import { ProductGridSkeleton } from './ProductGrid';
+import { ProductGridSkeleton } from './ProductList';
 import { ProductRows } from './ProductRows';
 
 export const StorefrontSkeleton = () => (
   <>
+    <Skeleton height={168} radius="product" />
     <Row spread>
       {Array.from({ length: 5 }, (_, index) => (
-        <Skeleton key={index} width={60} height={60} radius="card" />
+        <Skeleton key={index} width={60} height={60} radius="round" />
       ))}
     </Row>
-    <Skeleton width={140} height={24} />
-    <Skeleton height={156} radius="product" />
     <Skeleton width={140} height={24} />
     <ProductGridSkeleton rows={1} />
   </>
 );
 
 /** What Home and Grocery share. `query` is `useFront(front)`, and `children(page)` go above the deals, but below the `leadingRow`. */
-export function Storefront({ front, query, leadingRow, children, ...screen }) {
+export function Storefront({
+  front,
+  query,
+  leadingRow,
+  belowDeals,
+  children,
+  ...screen
+}) {
   const { t } = useTranslation('shop');
   const navigation = useNavigation();
   const scroll = useRef(null);
@@ -34,14 +42,18 @@ export function Storefront({ front, query, leadingRow, children, ...screen }) {
   useRefetchOnFocus(query);
 
   const grocery = front === 'grocery' || undefined;
-  const seeAll = ({ kind, about }) =>
+  const seeAll = ({ kind, about, parent }) =>
     kind === 'category'
-      ? navigation.navigate(Routes.Search, { category: about, grocery })
+      ? navigation.navigate(Routes.Search, {
+          ...placeOf({ name: about, parent }),
+          grocery,
+        })
       : navigation.navigate(Routes.Picks, { front, kind });
 
   return (
     <Screen
       scrollRef={scroll}
+      keepsPlace={query.data !== undefined}
       onRefresh={query.refetch}
       savedAt={query.dataUpdatedAt}
       {...screen}
@@ -59,12 +71,14 @@ export function Storefront({ front, query, leadingRow, children, ...screen }) {
       >
         {page => (
           <>
+            {page.banners?.length > 0 && <Banners banners={page.banners} />}
             <ProductRows
               rows={page.rows.filter(row => row.kind === leadingRow)}
               onSeeAll={seeAll}
             />
             {children(page)}
             {page.deals.length > 0 && <DealCarousel products={page.deals} />}
+            {belowDeals}
             <ProductRows
               rows={page.rows.filter(row => row.kind !== leadingRow)}
               // With no categories, one row would leave the page half empty.

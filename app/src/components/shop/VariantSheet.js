@@ -10,13 +10,11 @@ import { ProductPicture } from '../ProductPicture';
 import { QueryState } from '../QueryState';
 import { Row } from '../Row';
 import { Sheet } from '../Sheet';
-import { StatusPill } from '../StatusPill';
 import { Text } from '../Text';
 import { AddToCart } from './AddToCart';
 import { Price } from './Price';
 
 function VariantRow({ variant }) {
-  const { t } = useTranslation('product');
   return (
     <Row gap="md" style={styles.row}>
       <ProductPicture image={variant.images[0]} size={48} />
@@ -24,18 +22,14 @@ function VariantRow({ variant }) {
         <Text variant="label">
           {describeOptions(variant.options) || variant.title}
         </Text>
-        <Price inline priceP={variant.priceP} mrpP={variant.mrpP} />
+        <Price priceP={variant.priceP} mrpP={variant.mrpP} />
       </View>
-      {variant.stock > 0 ? (
-        <AddToCart product={variant} />
-      ) : (
-        <StatusPill tone="negative" label={t('soldOut')} />
-      )}
+      <AddToCart product={variant} />
     </Row>
   );
 }
 
-/** Every size or pack of a product, each with its price, to add without leaving the list. */
+/** Every pack of a grocery, each with its price, to add without leaving the list. */
 export function VariantSheet({ product, onClose }) {
   const { t } = useTranslation('product');
   const query = useProduct(product.id);
@@ -43,13 +37,13 @@ export function VariantSheet({ product, onClose }) {
     <Sheet
       visible
       onClose={onClose}
-      title={product.isGrocery ? t('cart.choosePack') : t('cart.chooseOption')}
+      title={t('cart.choosePack')}
       subtitle={bareTitle(product)}
       footer={<Button label={t('common:done')} onPress={onClose} />}
     >
       <QueryState query={query} compact>
         {({ variants }) => (
-          <Card divided>
+          <Card paper divided>
             {variants.map(variant => (
               <VariantRow key={variant.id} variant={variant} />
             ))}

@@ -12,12 +12,12 @@ export { DealCountdown, DealStrip } from './DealStatus';
 export { LinePicture, LineRow } from './LineRow';
 export { MemberPerkNote } from './MemberPerkNote';
 export { OrderSums, Saving, TotalRow } from './OrderSums';
-export { DiscountPill, Price } from './Price';
-export {
-  ProductGrid,
-  ProductGridSkeleton,
-  useProductGrid,
-} from './ProductGrid';
+export { unitPriceWords } from './PackLine';
+export { discountWords, LowestPrice, Mrp } from './Price';
+export { ProductGrid, ProductList } from './ProductList';
 export { ProductRows } from './ProductRows';
+export { RatingPill } from './RatingPill';
 export { EACH_STAR, RatingCount, Stars } from './Stars';
 export { Storefront, StorefrontSkeleton } from './Storefront';
+export { Swatch } from './Swatch';
+export { WishButton } from './WishButton';

@@ -53,7 +53,10 @@ function dealNote({ dealId, product: { deal } }, t) {
 function Line({ line }) {
   const { t } = useTranslation('cart');
   const { product, qty, priceP, mrpP } = line;
-  const open = useOpenProduct(product, PICTURE_SIZE);
+  const open = useOpenProduct(product, {
+    pictureSize: PICTURE_SIZE,
+    isChosen: true,
+  });
   const percent = discountPercent(mrpP, priceP);
   const details = [
     ...variantWords(product),

@@ -23,8 +23,8 @@ const totalsWith = (cart, { feeP, totalP, gstP, coupon }) => ({
 export function useOrderDraft() {
   const { group, buyNow, addressId, seen } = useRoute().params ?? {};
   const [buyer, setBuyer] = useState(null);
-  // Undefined until the shopper chooses here, and null once they have removed one.
-  const [chosenCoupon, setChosenCoupon] = useState();
+  // Undefined until the shopper chooses one, and null once they have removed one.
+  const [chosenCoupon, setChosenCoupon] = useState(buyNow?.coupon);
   const alone = buyNow && { ...buyNow, coupon: chosenCoupon ?? undefined };
   const asked = { group, ...alone, addressId, buyerGstin: buyer?.buyerGstin };
   const query = useCheckout(asked, chosenCoupon);

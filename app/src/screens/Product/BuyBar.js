@@ -1,80 +1,79 @@
 import { maxQtyOf } from '@potli/rules/cart.js';
-import { fullTitle } from '@potli/rules/titles.js';
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { setCartQty, useCartQty } from '../../api/cartStore';
-import { Button, Row } from '../../components';
-import { AddToCart } from '../../components/shop';
-import { Stepper } from '../../components/Stepper';
+import { setCartQty, useCart } from '../../api/cartStore';
+import { Button, Row, Sheet } from '../../components';
 import * as Routes from '../../constants/routes.js';
-import { space } from '../../constants/theme';
 import { haptics } from '../../device/haptics';
 import { useBuyNow } from '../../hooks/useBuyNow';
+import { OptionPicker } from './OptionPicker';
 
-/** Once the product is in the cart the stepper is the cart's own, so nothing is added twice. */
-export function BuyBar({ product }) {
+/** While no size is chosen, either button asks for one and then carries on. */
+export function BuyBar({ choice, wanted, onAdded }) {
   const { t } = useTranslation('product');
   const navigation = useNavigation();
-  const [wanted, setWanted] = useState(1);
   const buyNow = useBuyNow();
-  const inCart = useCartQty(product.id);
-  const max = maxQtyOf(product);
-  const qty = Math.min(inCart || wanted, max);
+  const { lines } = useCart();
+  const [waiting, setWaiting] = useState(null);
+  const { product, unchosenSize } = choice;
 
-  function add() {
-    haptics.success();
-    setCartQty(product, qty);
-    setWanted(1);
+  const inCart = ({ id }) => lines.find(line => line.productId === id)?.qty;
+  const qtyOf = variant =>
+    Math.min(inCart(variant) ?? wanted, maxQtyOf(variant));
+  const actions = {
+    add(variant) {
+      haptics.success();
+      setCartQty(variant, qtyOf(variant));
+      onAdded();
+    },
+    buy: variant => buyNow(variant, qtyOf(variant)),
+  };
+  const start = name => () =>
+    unchosenSize ? setWaiting(name) : actions[name](product);
+
+  function carryOn(variant, optionName) {
+    choice.choose(variant, optionName);
+    setWaiting(null);
+    actions[waiting](variant);
   }
 
-  if (max === 0 && inCart === 0) {
+  const candidates = (unchosenSize && product.variants) || [];
+  if ([product, ...candidates].every(each => maxQtyOf(each) === 0)) {
     return <Button disabled label={t('soldOut')} />;
   }
   const cartAction =
-    inCart > 0
+    inCart(product) && !unchosenSize
       ? {
           icon: 'cart-check',
           label: t('cart.goTo'),
           onPress: () => navigation.navigate(Routes.Cart),
         }
-      : { icon: 'cart-plus', label: t('cart.add'), onPress: add };
+      : { icon: 'cart-plus', label: t('cart.add'), onPress: start('add') };
   return (
-    <>
-      <Row gap="md">
-        {inCart > 0 ? (
-          <AddToCart product={product} stepperStyle={styles.stepper} />
-        ) : (
-          <Stepper
-            label={fullTitle(product)}
-            value={qty}
-            min={1}
-            max={max}
-            onChange={setWanted}
-            style={styles.stepper}
-          />
-        )}
-        <Button
-          compact
-          variant="secondary"
-          {...cartAction}
-          style={styles.button}
-        />
-      </Row>
-      {max > 0 && (
-        <Button
-          compact
-          needsNetwork
-          label={t('cart.buyNow')}
-          onPress={() => buyNow(product, qty)}
-        />
-      )}
-    </>
+    <Row gap="md" style={styles.bar}>
+      <Button narrow variant="secondary" {...cartAction} style={styles.half} />
+      <Button
+        narrow
+        needsNetwork
+        label={t('cart.buyNow')}
+        onPress={start('buy')}
+        style={styles.half}
+      />
+      <Sheet
+        visible={waiting !== null}
+        title={t('whichSize')}
+        subtitle={product.title}
+        onClose={() => setWaiting(null)}
+      >
+        <OptionPicker {...choice} only={unchosenSize} choose={carryOn} />
+      </Sheet>
+    </Row>
   );
 }
 
 const styles = StyleSheet.create({
-  stepper: { alignSelf: 'stretch', paddingHorizontal: space.xs },
-  button: { flex: 1 },
+  bar: { alignItems: 'flex-start' },
+  half: { flex: 1 },
 });

@@ -7,14 +7,27 @@ import {
   useWindowDimensions,
   View,
 } from 'react-native';
-import { Touchable } from '../../components';
+import { Touchable, useTopSpace } from '../../components';
 import { ProductPicture } from '../../components/ProductPicture';
+import { RatingPill, WishButton } from '../../components/shop';
 import * as Routes from '../../constants/routes.js';
 import { colors, radii, space } from '../../constants/theme';
-import { ShareButton } from './ShareButton';
 
-export const GALLERY_HEIGHT = 240;
-const PLACEHOLDER_HEIGHT = 140;
+const PLACEHOLDER_HEIGHT = 200;
+const SHARE_OF_SCREEN = 0.46;
+
+/** The pictures' size, and the room at the `top` for the status bar. */
+export function useGalleryShape({ images }) {
+  const { width, height } = useWindowDimensions();
+  return {
+    top: useTopSpace(),
+    width,
+    height:
+      images.length > 0
+        ? Math.round(height * SHARE_OF_SCREEN)
+        : PLACEHOLDER_HEIGHT,
+  };
+}
 
 /** Tapping the dots turns the page, for those who cannot swipe. */
 function Dots({ total, shown, onPress }) {
@@ -42,7 +55,7 @@ export function Gallery({ product, previewSize }) {
   const pager = useRef(null);
   const [shown, setShown] = useState(0);
   const [isSharp, setSharp] = useState(!previewSize);
-  const width = useWindowDimensions().width - 2 * space.gutter;
+  const { top, width, height } = useGalleryShape(product);
   const { images } = product;
   const showNext = () =>
     pager.current.scrollTo({ x: ((shown + 1) % images.length) * width });
@@ -53,13 +66,13 @@ export function Gallery({ product, previewSize }) {
       index,
     });
   return (
-    <View style={styles.gallery}>
+    <View style={[styles.gallery, { paddingTop: top }]}>
       {images.length === 0 && <ProductPicture wide size={PLACEHOLDER_HEIGHT} />}
       {images.length > 0 && !isSharp && (
         <ProductPicture
           image={images[0]}
           size={previewSize}
-          style={[styles.page, styles.preview]}
+          style={[styles.page, styles.preview, { top, width, height }]}
         />
       )}
       <ScrollView
@@ -77,34 +90,40 @@ export function Gallery({ product, previewSize }) {
             key={index}
             label={t('gallery.enlarge', { number: index + 1 })}
             onPress={() => enlarge(index)}
+            style={{ width, height }}
           >
-            <ProductPicture
-              image={image}
-              size={GALLERY_HEIGHT}
-              ground="clear"
-              onLoad={() => index === 0 && setSharp(true)}
-              style={[styles.page, { width }]}
-            />
+            {index <= shown + 1 && (
+              <ProductPicture
+                image={image}
+                size={width}
+                ground="clear"
+                onLoad={() => index === 0 && setSharp(true)}
+                style={[styles.page, { height }]}
+              />
+            )}
           </Touchable>
         ))}
       </ScrollView>
       {images.length > 1 && (
         <Dots total={images.length} shown={shown} onPress={showNext} />
       )}
-      <ShareButton product={product} style={styles.share} />
+      <RatingPill product={product} style={styles.rating} />
+      <WishButton product={product} style={styles.heart} />
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   gallery: {
-    borderRadius: radii.product,
+    borderBottomLeftRadius: radii.sheet,
+    borderBottomRightRadius: radii.sheet,
     overflow: 'hidden',
     backgroundColor: colors.paper,
   },
   page: { paddingBottom: space.md },
-  preview: { position: 'absolute', width: '100%', height: GALLERY_HEIGHT },
-  share: { position: 'absolute', top: space.sm, right: space.sm },
+  preview: { position: 'absolute' },
+  rating: { left: space.gutter, bottom: space.md },
+  heart: { right: space.md, bottom: space.sm },
   dots: {
     position: 'absolute',
     bottom: 0,

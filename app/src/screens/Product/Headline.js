@@ -1,89 +1,47 @@
-import { formatRupees } from '@potli/rules';
-import { useNavigation } from '@react-navigation/native';
+import { withoutBrand } from '@potli/rules/titles.js';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { Icon, LinkButton, Row, Text } from '../../components';
-import { DiscountPill, RatingCount } from '../../components/shop';
-import * as Routes from '../../constants/routes.js';
-import { space } from '../../constants/theme';
+import { Amount, Row, StatusPill, Text } from '../../components';
+import {
+  discountWords,
+  LowestPrice,
+  Mrp,
+  unitPriceWords,
+} from '../../components/shop';
 
-const FEW = 5;
-
-function Stock({ stock }) {
+export function Headline({ product, unchosenSize }) {
   const { t } = useTranslation('product');
-  const scarce =
-    stock > 0
-      ? ['caution', t('fewLeft', { stock })]
-      : ['negative', t('soldOut')];
-  const [color, words] = stock > FEW ? ['positive', t('inStock')] : scarce;
-  return (
-    <Text variant="caption" weight="medium" color={color}>
-      {words}
-    </Text>
-  );
-}
-
-export function Headline({ product }) {
-  const { t } = useTranslation('product');
-  const navigation = useNavigation();
-  const { brand, title, priceP, mrpP } = product;
-  const rating = product.rating.toFixed(1);
+  const { brand, title, priceP, mrpP, deal } = product;
+  const discount = discountWords(product);
+  const isOneSizesPrice =
+    unchosenSize && product.variants?.some(each => each.priceP !== priceP);
+  const notes = [
+    isOneSizesPrice &&
+      t('priceOfSize', { size: product.options[unchosenSize] }),
+    unitPriceWords(product),
+    t('taxesIncluded'),
+  ];
   return (
     <View>
-      <Row spread style={styles.top}>
-        {brand !== '' && (
-          <LinkButton
-            inline
-            label={brand}
-            spokenLabel={t('moreFrom', { brand })}
-            onPress={() => navigation.push(Routes.Search, { brand })}
-            style={styles.brand}
-          />
-        )}
-        {product.rating > 0 && (
-          <Row gap="xs">
-            <Icon name="star" size={16} color="link" />
-            <Text
-              variant="strong"
-              aria-label={t('ratings.outOfFive', { rating })}
-            >
-              {rating}
-            </Text>
-            <RatingCount count={product.ratingCount} />
-          </Row>
-        )}
-      </Row>
       <Text role="heading" variant="heading" weight="medium">
-        {title}
+        {brand !== '' && <Text variant="heading">{brand} </Text>}
+        {withoutBrand(title, brand)}
       </Text>
       <Row wrap style={styles.prices}>
-        <Text variant="hero">{formatRupees(priceP)}</Text>
+        <Amount variant="hero" amountP={priceP} />
         {mrpP > priceP && (
-          <Row wrap style={styles.saving}>
-            <Text color="quiet">
-              {t('mrp')}{' '}
-              <Text struck color="quiet">
-                {formatRupees(mrpP)}
-              </Text>
-            </Text>
-            <DiscountPill priceP={priceP} mrpP={mrpP} />
-          </Row>
+          <Text color="quiet">
+            {t('mrp')} <Mrp mrpP={mrpP} variant="body" />
+          </Text>
         )}
+        {discount !== '' && <StatusPill tone="positive" label={discount} />}
       </Row>
-      <Row spread>
-        <Text variant="caption" color="quiet">
-          {t('taxesIncluded')}
-        </Text>
-        <Stock stock={product.stock} />
-      </Row>
+      <Text variant="caption" color="quiet">
+        {notes.filter(Boolean).join(' · ')}
+      </Text>
+      {deal && <LowestPrice deal={deal} />}
     </View>
   );
 }
 
-const styles = StyleSheet.create({
-  // Above the title, which the brand's target overlaps.
-  top: { zIndex: 1 },
-  brand: { flexShrink: 1, justifyContent: 'flex-start' },
-  saving: { flexShrink: 1, paddingVertical: space.xs },
-  prices: { rowGap: 0 },
-});
+const styles = StyleSheet.create({ prices: { rowGap: 0 } });

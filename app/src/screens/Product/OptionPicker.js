@@ -1,61 +1,61 @@
-import { formatRupees } from '@potli/rules';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { Chip, Row, Skeleton, Text } from '../../components';
+import { QueryState, Row, Skeleton, Text } from '../../components';
 import { sizes, space } from '../../constants/theme';
-import { changesFrom, optionAxes } from '../../utils/variants';
+import {
+  attributeName,
+  isColour,
+  sizeOptionOf,
+  swatchOf,
+} from '../../utils/attributes';
+import { optionAxes } from '../../utils/variants';
+import { OptionChoice } from './OptionChoice';
 
-/** A size that is left only in another colour says so, since choosing it changes the colour too. */
-function Choice({ product, choice, showsPrice, onChoose }) {
-  const { t } = useTranslation('product');
-  const { value, isChosen, variant } = choice;
-  const isSoldOut = variant.stock === 0;
-  const others = changesFrom(product, variant).filter(other => other !== value);
-  const details = [
-    showsPrice && formatRupees(variant.priceP),
-    !isSoldOut &&
-      others.length > 0 &&
-      t('comesIn', { others: others.join(', ') }),
-  ];
-  return (
-    <Chip
-      label={value}
-      detail={details.filter(Boolean).join(' · ')}
-      spokenLabel={isSoldOut ? `${value}, ${t('soldOut')}` : undefined}
-      selected={isChosen}
-      disabled={isSoldOut}
-      onPress={() => onChoose(variant.id)}
-      style={styles.chip}
-    />
-  );
+const distinct = values => new Set(values).size;
+
+function lookOf({ name, choices }, product) {
+  const swatches = choices.flatMap(({ value }) => swatchOf(value) ?? []);
+  return {
+    // Two shades of blue would look the same, so then all go by their names.
+    isSwatch: isColour(name) && distinct(swatches) === choices.length,
+    showsPrice: distinct(choices.map(({ variant }) => variant.priceP)) > 1,
+    showsStock: name === sizeOptionOf(product),
+  };
 }
 
-const USUAL_OPTIONS = ['size', 'colour', 'pack', 'storage'];
-
-/** A merchant may give an option any name, and only the usual ones are translated. */
-function nameInWords(name, t) {
-  const usual = USUAL_OPTIONS.find(each => each === name?.toLowerCase());
-  return usual ? t(`options.${usual}`) : (name ?? t('option'));
-}
-
-function Axis({ axis: { name, choices }, ...picker }) {
+function Axis({ axis, product, unchosenSize, choose }) {
   const { t } = useTranslation('product');
-  const title = nameInWords(name, t);
-  const chosen = choices.find(choice => choice.isChosen);
-  const prices = new Set(choices.map(({ variant }) => variant.priceP));
+  const { name, choices } = axis;
+  const title = name ? attributeName(name) : t('option');
+  const isOpen =
+    Boolean(unchosenSize) && (name ?? unchosenSize) === unchosenSize;
+  const chosen = isOpen ? undefined : choices.find(each => each.isChosen);
+  const look = lookOf(axis, product);
   return (
-    <View style={styles.axis}>
-      <Text color="quiet">
-        {title} <Text variant="strong">{chosen?.value}</Text>
-      </Text>
-      {choices.some(choice => choice !== chosen) && (
-        <Row wrap role="radiogroup" aria-label={title} style={styles.choices}>
+    <View style={look.isSwatch ? styles.beside : styles.above}>
+      {isOpen ? (
+        <Text variant="strong">{t('chooseSize')}</Text>
+      ) : (
+        <Text color="quiet">
+          {title} <Text variant="strong">{chosen?.value}</Text>
+        </Text>
+      )}
+      {choices.some(each => each !== chosen) && (
+        <Row
+          wrap
+          role="radiogroup"
+          aria-label={title}
+          style={look.isSwatch ? styles.swatches : styles.chips}
+        >
           {choices.map(choice => (
-            <Choice
+            <OptionChoice
               key={choice.value}
+              product={product}
               choice={choice}
-              showsPrice={prices.size > 1}
-              {...picker}
+              selected={choice === chosen}
+              unchosenSize={unchosenSize}
+              look={look}
+              onChoose={variant => choose(variant, name)}
             />
           ))}
         </Row>
@@ -64,28 +64,38 @@ function Axis({ axis: { name, choices }, ...picker }) {
   );
 }
 
-/** A product that is known only from its card has no `variants` yet. */
-export function OptionPicker({ product, onChoose }) {
-  const { variants = [product], variantCount } = product;
-  return (
-    <>
-      {optionAxes(product, variants).map(axis => (
-        <Axis
-          key={axis.name}
-          axis={axis}
-          product={product}
-          onChoose={onChoose}
+/** Takes what `useProductChoice` gives. With `only`, it shows just the option of that name. */
+export function OptionPicker({ query, only, ...choice }) {
+  const { product } = choice;
+  // A product that is known only from its card has no variants yet.
+  if (!product.variants) {
+    return (
+      (product.variantCount !== 1 || query.isError) && (
+        <QueryState
+          compact
+          query={query}
+          skeleton={
+            <Skeleton width="70%" height={sizes.touch} radius="field" />
+          }
         />
-      ))}
-      {variantCount > variants.length && (
-        <Skeleton width="70%" height={sizes.touch - space.xs} radius="field" />
-      )}
-    </>
-  );
+      )
+    );
+  }
+  return optionAxes(product, product.variants)
+    .filter(({ name }) => !only || (name ?? only) === only)
+    .sort((a, b) => isColour(b.name) - isColour(a.name))
+    .map(axis => <Axis key={axis.name} axis={axis} {...choice} />);
 }
 
 const styles = StyleSheet.create({
-  axis: { gap: space.sm },
-  choices: { alignItems: 'stretch' },
-  chip: { minWidth: 52, maxWidth: '100%', paddingVertical: 0 },
+  above: { gap: space.sm },
+  beside: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    columnGap: space.md,
+  },
+  swatches: { maxWidth: '100%', gap: 0 },
+  chips: { alignItems: 'stretch' },
 });

@@ -1,82 +1,96 @@
-import { useEffect, useState } from 'react';
+import { useDeferredValue, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useWithOwnHolds } from '../../api/cartStore';
+import { useCouponOffers } from '../../api/cart';
 import { useRatings } from '../../api/ratings';
-import {
-  reportView,
-  useDeliveryEstimate,
-  useProduct,
-  useRelated,
-} from '../../api/storefront';
+import { useDeliveryEstimate, useRelated } from '../../api/storefront';
 import { QueryState, Screen, Skeleton } from '../../components';
 import { CartButton, ProductRows } from '../../components/shop';
-import { useRefetchOnFocus } from '../../hooks/useRefetchOnFocus';
 import { useAskedPincode } from '../../stores/askedPincode';
 import { BuyBar } from './BuyBar';
-import { DeliveryCard } from './DeliveryCard';
-import { Description } from './Description';
-import { Gallery, GALLERY_HEIGHT } from './Gallery';
+import { Delivery } from './Delivery';
+import { Facts } from './Facts';
+import { Gallery } from './Gallery';
 import { Headline } from './Headline';
+import { Offers } from './Offers';
 import { OptionPicker } from './OptionPicker';
 import { ProductDeal } from './ProductDeal';
+import { ProductFrame } from './ProductFrame';
+import { Quantity } from './Quantity';
 import { Ratings } from './Ratings';
 import { TryOnButton } from './TryOnButton';
+import { useProductChoice } from './useProductChoice';
 
 const skeleton = (
   <>
-    <Skeleton height={GALLERY_HEIGHT} radius="product" />
-    <Skeleton width="30%" />
+    <Skeleton height={300} radius="product" />
     <Skeleton width="80%" height={20} />
     <Skeleton width="50%" height={32} />
-    <Skeleton height={180} radius="card" />
+    <Skeleton height={120} radius="card" />
   </>
 );
 
-function ProductPage({ id, card }) {
+function ProductPage({ opened }) {
   const { t } = useTranslation('product');
-  const [variantId, setVariantId] = useState(id);
-  const query = useProduct(variantId, card?.product);
-  const delivery = useDeliveryEstimate(variantId, useAskedPincode());
+  const { id, card } = opened;
+  const choice = useProductChoice(opened);
+  const { query, product, unchosenSize } = choice;
+  const [wanted, setWanted] = useState(1);
+  const delivery = useDeliveryEstimate(choice.variantId, useAskedPincode());
+  const coupons = useCouponOffers();
   const ratings = useRatings(id);
   const related = useRelated(id);
-  const product = useWithOwnHolds(query.data);
-  useRefetchOnFocus(query);
-  useEffect(() => {
-    reportView(variantId);
-  }, [variantId]);
+  // What the card knew is painted first, without waiting for all that lies beneath it.
+  const isWhole = useDeferredValue(true, false);
 
+  if (!product) {
+    return (
+      <Screen title={t('title')} right={<CartButton />}>
+        <QueryState query={query} skeleton={skeleton} />
+      </Screen>
+    );
+  }
   return (
-    <Screen
-      title={product?.subcategory || product?.category || t('title')}
-      right={<CartButton />}
-      footer={product && <BuyBar key={product.id} product={product} />}
+    <ProductFrame
+      product={product}
+      gallery={
+        <Gallery
+          key={product.images[0]}
+          product={product}
+          previewSize={product.id === id && card?.pictureSize}
+        />
+      }
+      footer={
+        <BuyBar choice={choice} wanted={wanted} onAdded={() => setWanted(1)} />
+      }
       onRefresh={query.refetch}
     >
-      <QueryState query={query} skeleton={skeleton}>
-        {() => (
-          <>
-            <Gallery
-              key={product.images[0]}
-              product={product}
-              previewSize={product.id === id && card?.pictureSize}
-            />
-            <Headline product={product} />
-            {product.deal && <ProductDeal product={product} />}
-            <OptionPicker product={product} onChoose={setVariantId} />
-            <TryOnButton product={product} />
-            <DeliveryCard product={product} query={delivery} />
-            {Boolean(product.description) && (
-              <Description text={product.description} />
-            )}
-            <Ratings productId={id} product={product} query={ratings} />
-            <ProductRows rows={related.data?.rows ?? []} />
-          </>
-        )}
-      </QueryState>
-    </Screen>
+      <Headline product={product} unchosenSize={unchosenSize} />
+      {product.deal && <ProductDeal product={product} />}
+      {isWhole && (
+        <>
+          <OptionPicker {...choice} />
+          <Quantity
+            product={product}
+            isSettled={!unchosenSize}
+            wanted={wanted}
+            onChange={setWanted}
+          />
+          <TryOnButton product={product} />
+          {product.stock > 0 && (
+            <>
+              <Delivery product={product} query={delivery} />
+              <Offers product={product} coupons={coupons.data ?? []} />
+            </>
+          )}
+          <Facts product={product} unchosenSize={unchosenSize} />
+          <Ratings productId={id} product={product} query={ratings} />
+          <ProductRows rows={related.data?.rows ?? []} />
+        </>
+      )}
+    </ProductFrame>
   );
 }
 
 export const ProductScreen = ({ route: { params } }) => (
-  <ProductPage key={params.id} {...params} />
+  <ProductPage key={params.id} opened={params} />
 );

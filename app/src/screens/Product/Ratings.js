@@ -3,12 +3,13 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import {
-  BandedCard,
+  Card,
   Divided,
   LinkButton,
   ListRow,
   QueryState,
   Row,
+  SectionTitle,
   Text,
 } from '../../components';
 import { RatingCount, Stars } from '../../components/shop';
@@ -79,12 +80,15 @@ function Reviews({ productId, query }) {
 export function Ratings({ productId, product, query }) {
   const { t } = useTranslation('product');
   return (
-    <BandedCard divided icon="star-outline" title={t('ratings.title')}>
-      <Average product={product} />
-      <QueryState query={query} compact>
-        {() => <Reviews productId={productId} query={query} />}
-      </QueryState>
-    </BandedCard>
+    <>
+      <SectionTitle title={t('ratings.title')} />
+      <Card paper divided>
+        <Average product={product} />
+        <QueryState query={query} compact>
+          {() => <Reviews productId={productId} query={query} />}
+        </QueryState>
+      </Card>
+    </>
   );
 }
 

@@ -5,7 +5,7 @@ import { serverUrl } from '../../api/client';
 import { IconButton } from '../../components';
 import { share } from '../../device/share';
 
-export function ShareButton({ product, style }) {
+export function ShareButton({ product }) {
   const { t } = useTranslation('product');
   const message = t('shareMessage', {
     title: fullTitle(product),
@@ -15,10 +15,9 @@ export function ShareButton({ product, style }) {
   return (
     <IconButton
       icon="share-variant-outline"
-      variant="canvas"
+      variant="outlined"
       label={t('share')}
       onPress={() => share({ message })}
-      style={style}
     />
   );
 }

@@ -1,4 +1,8 @@
-import { useIsFocused, useNavigation } from '@react-navigation/native';
+import {
+  useIsFocused,
+  useNavigation,
+  useRoute,
+} from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -6,6 +10,7 @@ import { IconButton, Notice, Row, Text } from '../../components';
 import * as Routes from '../../constants/routes.js';
 import { colors, radii, space } from '../../constants/theme';
 import { CodeCamera } from '../../device/camera';
+import { useOpenBarcode } from '../../hooks/useOpenBarcode';
 import { useScan } from './useScan';
 
 const FRAME_SIZE = 280;
@@ -41,12 +46,17 @@ function LiveView({ camera, scan, onError }) {
   const { t } = useTranslation('scan');
   const navigation = useNavigation();
   const [isTorchOn, setTorchOn] = useState(false);
+  // Someone who came to pay at a counter has goods in view too, and their barcodes must not interrupt.
+  const findsProducts = useRoute().params?.findsProducts;
+  const openBarcode = useOpenBarcode();
   return (
     <View style={styles.view}>
       <CodeCamera
         camera={camera}
         isTorchOn={isTorchOn}
-        onRead={(text, kind) => kind === 'qr' && scan.read(text)}
+        onRead={(text, kind) =>
+          kind === 'qr' ? scan.read(text) : findsProducts && openBarcode(text)
+        }
         onError={onError}
       />
       <Frame />
@@ -60,7 +70,7 @@ function LiveView({ camera, scan, onError }) {
       ) : (
         <View>
           <Text variant="heading" color="white" align="center">
-            {t('point')}
+            {findsProducts ? t('shop:scan.point') : t('point')}
           </Text>
           <Text color="white" align="center">
             {t('sendMoney:nameFirst')}

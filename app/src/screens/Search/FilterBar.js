@@ -1,49 +1,15 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { Chip } from '../../components';
 import { space } from '../../constants/theme';
-import { CLEARED, countChosen, describePrices } from './filters';
-import { FilterSheet } from './FilterSheet';
-import { SortSheet } from './SortSheet';
+import { chosenIn } from './filterSections';
 
-export function FilterBar({ search, results, onChange }) {
+const QUICK_FILTERS = 7;
+
+/** `within` is the `{name, onLeave}` of the category or brand that the words are looked for in. */
+export function FilterBar({ sections, within, onFilter, onSort }) {
   const { t } = useTranslation('search');
-  const [sheet, setSheet] = useState(null);
-  const { sort = 'relevance', category, brand = [] } = search;
-  const { categories, subcategories, brands } = results?.facets ?? {};
-  const prices = describePrices(t, search);
-  const moreChosen = countChosen(search, CLEARED.more);
-  const close = () => setSheet(null);
-
-  function choose(changes) {
-    close();
-    onChange(changes);
-  }
-
-  const opens = (name, chosen) => (
-    <Chip
-      role="button"
-      label={chosen || t(`filter.${name}`)}
-      endIcon="chevron-down"
-      selected={Boolean(chosen)}
-      onPress={() => setSheet(name)}
-    />
-  );
-  const removes = (name, label) => (
-    <Chip
-      role="button"
-      selected
-      label={label}
-      spokenLabel={t('removeFilter', { name: label })}
-      endIcon="close"
-      onPress={() => onChange(CLEARED[name])}
-    />
-  );
-  const canNarrow = results
-    ? categories.length > 1 || subcategories.length > 1
-    : !category;
-
+  const chosen = chosenIn(sections).length;
   return (
     <View>
       <ScrollView
@@ -52,31 +18,36 @@ export function FilterBar({ search, results, onChange }) {
         contentContainerStyle={styles.chips}
       >
         <Chip
-          icon="swap-vertical"
-          label={t(`sortChip.${sort}`)}
-          onPress={() => setSheet('sort')}
+          role="button"
+          icon="tune-variant"
+          label={chosen ? t('filters.counted', { chosen }) : t('filters.title')}
+          selected={chosen > 0}
+          onPress={() => onFilter()}
         />
-        {Boolean(category) && removes('category', category)}
-        {canNarrow && opens('category')}
-        {brands?.length !== 0 &&
-          opens(
-            'brand',
-            brand.length > 1 ? t('brands', { count: brand.length }) : brand[0],
-          )}
-        {prices ? removes('price', prices) : opens('price')}
-        {opens('more', moreChosen > 0 && `${t('filter.more')} · ${moreChosen}`)}
+        {onSort && (
+          <Chip label={t('sortChip')} endIcon="chevron-down" onPress={onSort} />
+        )}
+        {within && (
+          <Chip
+            role="button"
+            selected
+            label={within.name}
+            spokenLabel={t('removeFilter', { name: within.name })}
+            endIcon="close"
+            onPress={within.onLeave}
+          />
+        )}
+        {sections.slice(0, QUICK_FILTERS).map(section => (
+          <Chip
+            key={section.key}
+            role="button"
+            label={section.title}
+            endIcon="chevron-down"
+            selected={section.chosen.length > 0}
+            onPress={() => onFilter(section.key)}
+          />
+        ))}
       </ScrollView>
-      {sheet === 'sort' && (
-        <SortSheet sort={sort} onChoose={choose} onClose={close} />
-      )}
-      {sheet && sheet !== 'sort' && (
-        <FilterSheet
-          name={sheet}
-          search={search}
-          onChoose={choose}
-          onClose={close}
-        />
-      )}
     </View>
   );
 }
@@ -85,6 +56,6 @@ const styles = StyleSheet.create({
   chips: {
     gap: space.sm,
     paddingHorizontal: space.gutter,
-    paddingVertical: space.xs,
+    paddingTop: space.sm,
   },
 });

@@ -2,15 +2,24 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
 import { Chip, EmptyState, Row, Text } from '../../components';
 import { space } from '../../constants/theme';
-import { ALL_CLEARED, countChosen, searchOf } from './filters';
+import { ALL_CLEARED, isFiltered, searchOf } from './filters';
 
 function wayOut(t, search, onChange) {
-  if (countChosen(search, ALL_CLEARED) > 0) {
+  if (isFiltered(search)) {
     return {
       message: t('none.filtered'),
       action: {
         label: t('none.clearFilters'),
         onPress: () => onChange(ALL_CLEARED),
+      },
+    };
+  }
+  if (search.grocery && !search.exact) {
+    return {
+      message: t('none.inGrocery'),
+      action: {
+        label: t('none.everywhere'),
+        onPress: () => onChange({ grocery: undefined }),
       },
     };
   }

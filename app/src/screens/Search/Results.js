@@ -1,77 +1,105 @@
-import { memo } from 'react';
+import { memo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSearchResults } from '../../api/search';
-import { PagedList, SectionTitle } from '../../components';
-import {
-  ProductGrid,
-  ProductGridSkeleton,
-  useProductGrid,
-} from '../../components/shop';
+import { useCategoryName } from '../../api/storefront';
+import { Footer, SectionTitle } from '../../components';
+import { ProductGrid, ProductList, useBasketBar } from '../../components/shop';
 import { space } from '../../constants/theme';
+import { layoutFor } from '../../utils/layouts';
 import { FilterBar } from './FilterBar';
+import { chosenIn, filterSections } from './filterSections';
 import { NoResults } from './NoResults';
+import { Reading } from './Reading';
+import { NO_SCOPE, scopeName } from './scope';
+import { SortSheet } from './SortSheet';
 import { Summary } from './Summary';
 
-function CloseMatches({ items }) {
+function Found({ query, layout }) {
   const { t } = useTranslation('search');
-  return (
-    <View style={styles.close}>
-      <SectionTitle title={t('closeMatches')} />
-      <ProductGrid products={items} />
-    </View>
-  );
-}
-
-function ProductList({ query }) {
   const { items, closestFrom } = query.data ?? {};
   const endsWithClose = closestFrom > 0;
   return (
-    <PagedList
+    <ProductList
       query={{
         ...query,
         data: endsWithClose ? items.slice(0, closestFrom) : items,
       }}
-      skeleton={<ProductGridSkeleton />}
-      contentContainerStyle={styles.list}
-      {...useProductGrid()}
+      layout={layout}
+      contentContainerStyle={layout === 'rows' ? styles.rows : styles.cards}
       {...(endsWithClose && {
-        ListFooterComponent: <CloseMatches items={items.slice(closestFrom)} />,
+        ListFooterComponent: (
+          <View style={styles.close}>
+            <SectionTitle title={t('closeMatches')} />
+            <ProductGrid products={items.slice(closestFrom)} layout={layout} />
+          </View>
+        ),
       })}
     />
   );
 }
 
-/** While `hidden` it stays laid out, so that the list is where it was when the keyboard is left. */
-export const Results = memo(({ search, onChange, hidden }) => {
+export const Results = memo(({ search, scope, onChange, onFilter }) => {
+  const { t } = useTranslation('search');
+  const [isSorting, setSorting] = useState(false);
   const query = useSearchResults(search);
-  const shared = {
-    search,
-    results: query.data,
-    onChange: changes => onChange({ ...search, ...changes }),
-  };
+  const results = query.data;
+  const layout = search.grocery ? 'rows' : layoutFor(results?.items ?? []);
+  const basketBar = useBasketBar(layout === 'rows');
+  const categoryName = useCategoryName(search.grocery);
+
+  const change = changes => onChange({ ...search, ...changes });
+  const sort = () => setSorting(true);
+  const shared = { search, results, onChange: change };
+  const sections = results
+    ? filterSections(t, { facets: results.facets, search, scope, categoryName })
+    : [];
+  const chosen = chosenIn(sections);
+  const name = search.q && scopeName(scope, categoryName);
+  const isEmpty = results?.total === 0;
   return (
-    <View
-      aria-hidden={hidden}
-      inert={hidden}
-      style={[styles.fill, hidden && styles.hidden]}
-    >
-      {query.data?.total === 0 ? (
+    <>
+      {(!isEmpty || chosen.length > 0) && (
+        <FilterBar
+          sections={sections}
+          within={name ? { name, onLeave: () => change(NO_SCOPE) } : undefined}
+          onFilter={onFilter}
+          onSort={layout === 'rows' && sort}
+        />
+      )}
+      {isEmpty ? (
         <NoResults {...shared} />
       ) : (
         <>
-          <Summary {...shared} isLoading={query.isLoading} />
-          <FilterBar {...shared} />
-          <ProductList key={JSON.stringify(search)} query={query} />
+          {results && <Reading {...shared} />}
+          {layout !== 'rows' && (
+            <Summary
+              search={search}
+              query={query}
+              chosen={chosen}
+              onSort={sort}
+            />
+          )}
+          <Found key={JSON.stringify(search)} query={query} layout={layout} />
         </>
       )}
-    </View>
+      {basketBar && <Footer>{basketBar}</Footer>}
+      {isSorting && (
+        <SortSheet
+          sort={search.sort}
+          onChoose={changes => {
+            setSorting(false);
+            change(changes);
+          }}
+          onClose={() => setSorting(false)}
+        />
+      )}
+    </>
   );
 });
 
 const styles = StyleSheet.create({
-  fill: { flex: 1 },
-  hidden: { position: 'absolute', inset: 0, opacity: 0, pointerEvents: 'none' },
-  list: { paddingTop: space.xs },
-  close: { gap: space.md, paddingTop: space.sm },
+  cards: { paddingTop: 0 },
+  rows: { paddingTop: space.sm },
+  close: { gap: space.md, paddingTop: space.md },
 });

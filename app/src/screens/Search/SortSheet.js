@@ -1,9 +1,16 @@
 import { useTranslation } from 'react-i18next';
 import { Card, ListRow, Sheet } from '../../components';
 
-const SORTS = ['relevance', 'priceAsc', 'priceDesc', 'rating'];
+const SORTS = [
+  'relevance',
+  'priceAsc',
+  'priceDesc',
+  'discount',
+  'newest',
+  'rating',
+];
 
-export function SortSheet({ sort, onChoose, onClose }) {
+export function SortSheet({ sort = 'relevance', onChoose, onClose }) {
   const { t } = useTranslation('search');
   return (
     <Sheet visible title={t('sortBy')} onClose={onClose}>

@@ -1,12 +1,15 @@
+import { findByName } from '@potli/rules/nameSearch.js';
+import { memo, useDeferredValue } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
 import { useSuggestions } from '../../api/search';
 import { Card } from '../../components';
 import { space } from '../../constants/theme';
-import { rememberSearch } from '../../stores/recentSearches';
-import { searchOf } from './filters';
+import { useRecentSearches } from '../../stores/recentSearches';
 import { Start } from './Start';
 import { SuggestionRow } from './SuggestionRow';
+
+const MOST_RECENTS = 3;
 
 const ICONS = {
   query: 'magnify',
@@ -14,37 +17,39 @@ const ICONS = {
   category: 'shape-outline',
 };
 
-function Completions({ typed, grocery, onSearch, onBrowse, onFill }) {
+const isQuery = (item, text) =>
+  item.kind === 'query' && item.text.toLowerCase() === text.toLowerCase();
+
+function Completions({ typed, within, onSearch, onFill }) {
   const { t } = useTranslation('search');
-  const items = useSuggestions(typed, grocery).data?.items ?? [];
-
-  function choose({ text, kind }) {
-    if (kind === 'query') {
-      onSearch(text);
-    } else {
-      rememberSearch(text);
-      onBrowse(searchOf({ text, kind }));
-    }
-  }
-
+  const recents = findByName(useRecentSearches(), typed, q => q).slice(
+    0,
+    MOST_RECENTS,
+  );
+  const offered = useSuggestions(typed, within).data?.items ?? [];
+  const items = [
+    ...recents.map(text => ({ text, kind: 'query', icon: 'history' })),
+    ...offered.filter(item => !recents.some(text => isQuery(item, text))),
+  ];
   return (
     <Card paper divided>
-      {items.map(item => (
+      {items.map(({ text, kind, icon = ICONS[kind] }, place) => (
+        // By place, so that each key typed rewrites the rows instead of building new ones.
         <SuggestionRow
-          key={item.text}
-          icon={ICONS[item.kind]}
-          text={item.text}
+          key={place}
+          icon={icon}
+          text={text}
           typed={typed}
-          note={item.kind === 'query' ? undefined : t(`filter.${item.kind}`)}
-          onPress={() => choose(item)}
+          note={kind === 'query' ? undefined : t(`filter.${kind}`)}
+          onPress={() => onSearch(text, kind)}
           button={{
             icon: 'arrow-top-left',
-            label: t('fill', { q: item.text }),
-            onPress: () => onFill(`${item.text} `),
+            label: t('fill', { q: text }),
+            onPress: () => onFill(`${text} `),
           }}
         />
       ))}
-      {!items.some(({ text }) => text === typed.toLowerCase()) && (
+      {!items.some(item => isQuery(item, typed)) && (
         <SuggestionRow
           icon="magnify"
           text={t('searchFor', { q: typed })}
@@ -55,13 +60,22 @@ function Completions({ typed, grocery, onSearch, onBrowse, onFill }) {
   );
 }
 
-export const Suggestions = props => (
+const Offers = memo(props => (
   <ScrollView
     keyboardShouldPersistTaps="handled"
     contentContainerStyle={styles.content}
   >
-    {props.typed ? <Completions {...props} /> : <Start {...props} />}
+    {props.typed ? (
+      <Completions {...props} />
+    ) : (
+      <Start grocery={props.within.grocery} onSearch={props.onSearch} />
+    )}
   </ScrollView>
+));
+
+/** The list follows a moment behind the field, so a key's request leaves before any row is drawn. */
+export const Suggestions = ({ typed, ...props }) => (
+  <Offers typed={useDeferredValue(typed)} {...props} />
 );
 
 const styles = StyleSheet.create({

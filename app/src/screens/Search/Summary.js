@@ -1,87 +1,52 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
-import { Text, Touchable } from '../../components';
+import { StyleSheet } from 'react-native';
+import { LinkButton, Row, Text } from '../../components';
 import { space } from '../../constants/theme';
 import { formatCount } from '../../utils/counts';
-import { describePrices } from './filters';
+import { countOf } from './filters';
 
-const GAP = '\u0000';
-
-/** A sentence whose `{{q}}` is an element. What the shopper typed is never read as markup. */
-function Sentence({ words, q, ...text }) {
-  const [before, after] = words.split(GAP);
-  return (
-    <Text numberOfLines={2} {...text}>
-      {before}
-      {after !== undefined && q}
-      {after}
-    </Text>
-  );
-}
-
-function headline(t, search, { total, totalIsEstimate, closestFrom }) {
-  const values = {
-    q: GAP,
-    count: total,
-    total: formatCount(total, totalIsEstimate),
-  };
-  if (closestFrom === 0) {
-    return t('summary.closest', values);
+function countWords(t, search, results) {
+  const count = countOf(results);
+  const values = { count, total: formatCount(count) };
+  if (results.closestFrom === 0) {
+    return t('summary.related', values);
   }
   return search.q
-    ? t('summary.results', {
-        ...values,
-        ...(closestFrom && { count: closestFrom, total: closestFrom }),
-      })
+    ? t('summary.results', values)
     : t('summary.products', values);
 }
 
-export function Summary({ search, results, isLoading, onChange }) {
+/** How many were found and with which filters, beside the order that they are in. */
+export function Summary({ search, query, chosen, onSort }) {
   const { t } = useTranslation('search');
-  if (!results) {
-    return (
-      <View style={styles.summary}>
-        {isLoading && <Text color="quiet">{t('summary.searching')}</Text>}
-      </View>
-    );
-  }
-  const prices = describePrices(t, results.priceInWords);
+  const order = t(`sorted.${search.sort ?? 'relevance'}`);
   return (
-    <View aria-live="polite" style={styles.summary}>
-      <Sentence
-        words={headline(t, search, results)}
-        q={<Text variant="strong">{results.correctedTo ?? search.q}</Text>}
+    <Row style={styles.summary}>
+      <Text
+        aria-live="polite"
+        color="quiet"
+        numberOfLines={1}
+        style={styles.words}
+      >
+        {query.isLoading && t('summary.searching')}
+        {query.data && (
+          <Text variant="strong">{countWords(t, search, query.data)}</Text>
+        )}
+        {chosen.length > 0 && ` · ${chosen.join(', ')}`}
+      </Text>
+      <LinkButton
+        icon="swap-vertical"
+        label={order}
+        spokenLabel={`${t('sortChip')}: ${order}`}
+        onPress={onSort}
+        style={styles.sort}
       />
-      {prices && (
-        <Text variant="caption" color="quiet">
-          {t('summary.prices', { prices })}
-        </Text>
-      )}
-      {results.correctedTo && (
-        <Touchable
-          label={t('summary.instead', { q: search.q })}
-          onPress={() => onChange({ exact: true })}
-          style={styles.instead}
-        >
-          <Sentence
-            variant="caption"
-            color="quiet"
-            numberOfLines={1}
-            words={t('summary.instead', { q: GAP })}
-            q={
-              <Text variant="caption" weight="bold" color="link">
-                {search.q}
-              </Text>
-            }
-          />
-        </Touchable>
-      )}
-    </View>
+    </Row>
   );
 }
 
 const styles = StyleSheet.create({
-  summary: { paddingTop: space.md, paddingHorizontal: space.gutter },
-  // The target reaches up over the headline, where it covers no other control.
-  instead: { justifyContent: 'flex-end', marginTop: -(space.xxl + space.xs) },
+  summary: { paddingHorizontal: space.gutter },
+  words: { flex: 1 },
+  sort: { gap: 0 },
 });

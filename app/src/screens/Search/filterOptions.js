@@ -1,74 +1,57 @@
-import { CLEARED, describePrices } from './filters';
+// An option is `{label, count, control, checked, changes}`, where `changes` is what a tap on it does.
 
-// For each filter sheet, its groups of options. An option's `changes` are what a tap on it does.
+const isSame = (a, b) => a.toLowerCase() === b.toLowerCase();
 
-const categories = (_t, facets, draft) =>
-  [facets.categories, facets.subcategories]
-    .filter(level => level.length > 1)
-    .map(level =>
-      level.map(({ name, count }) => ({
-        title: name,
-        count,
-        control: 'radio',
-        checked: draft.category === name,
-        changes: { category: name },
-      })),
-    );
+/** The server leaves out a value that finds nothing, but one that is chosen must stay, to be taken off. */
+const withChosen = (counted, chosen) => [
+  ...chosen
+    .filter(name => !counted.some(value => isSame(value.name, name)))
+    .map(name => ({ name, count: 0 })),
+  ...counted,
+];
 
-function brands(_t, facets, { brand: chosen = [] }) {
-  const option = ({ name, count }) => {
-    const others = chosen.filter(
-      other => other.toLowerCase() !== name.toLowerCase(),
-    );
-    const checked = others.length < chosen.length;
-    const next = checked ? others : [...chosen, name];
+/** Options that add to the list in `search[field]`, where each value is written after `prefix`. */
+export function anyOf(search, field, counted, prefix = '') {
+  const all = search[field] ?? [];
+  const chosen = all
+    .filter(each => each.startsWith(prefix))
+    .map(each => each.slice(prefix.length));
+  return withChosen(counted, chosen).map(({ name, count }) => {
+    const others = all.filter(each => !isSame(each, prefix + name));
+    const checked = others.length < all.length;
+    const next = checked ? others : [...all, prefix + name];
     return {
-      title: name,
+      label: name,
       count,
       control: 'checkbox',
       checked,
-      changes: next.length > 0 ? { brand: next } : CLEARED.brand,
+      changes: { [field]: next.length > 0 ? next : undefined },
     };
-  };
-  return [facets.brands.map(option)];
+  });
 }
 
-const prices = (t, facets, draft) => [
-  facets.prices.map(({ count, ...band }) => ({
-    title: describePrices(t, band),
-    count,
+/** An option that sets these fields of the search. A second tap clears them. */
+export function setting(search, fields, option) {
+  const names = Object.keys(fields);
+  const checked = names.every(
+    name => (search[name] || null) === (fields[name] || null),
+  );
+  const cleared = Object.fromEntries(names.map(name => [name, undefined]));
+  return {
     control: 'radio',
-    checked:
-      draft.minPriceP === band.minPriceP && draft.maxPriceP === band.maxPriceP,
-    changes: band,
-  })),
-];
+    checked,
+    changes: checked ? cleared : fields,
+    ...option,
+  };
+}
 
-const more = (t, facets, draft) => [
-  facets.ratings.map(({ minRating, count }) => ({
-    title: t('search:rated', { stars: minRating }),
-    icon: 'star',
-    count,
-    control: 'radio',
-    checked: draft.minRating === minRating,
-    changes: { minRating },
-  })),
-  [
-    ['inStock', 'package-variant-closed'],
-    ['primeEligible', 'crown'],
-  ].map(([name, icon]) => ({
-    title: t(`search:only.${name}`),
-    icon,
-    count: facets[name],
-    control: 'switch',
-    checked: draft[name],
-    changes: { [name]: draft[name] ? undefined : true },
-  })),
-];
-
-export const FILTER_OPTIONS = {
-  category: categories,
-  brand: brands,
-  price: prices,
-  more,
-};
+/** Options of which `search[field]` holds one. */
+export const oneOf = (search, field, counted, labelOf) =>
+  withChosen(counted, search[field] ? [search[field]] : []).map(
+    ({ name, count }) =>
+      setting(
+        search,
+        { [field]: isSame(search[field] ?? '', name) ? search[field] : name },
+        { label: labelOf(name), count },
+      ),
+  );

@@ -1,22 +1,28 @@
-/** For each filter sheet, the changes that clear it. */
-export const CLEARED = {
-  category: { category: undefined },
-  brand: { brand: undefined },
-  price: { minPriceP: undefined, maxPriceP: undefined },
-  more: { minRating: undefined, inStock: undefined, primeEligible: undefined },
+export const ALL_CLEARED = {
+  category: undefined,
+  subcategory: undefined,
+  brand: undefined,
+  attribute: undefined,
+  minPriceP: undefined,
+  maxPriceP: undefined,
+  minDiscount: undefined,
+  minRating: undefined,
+  inStock: undefined,
+  primeEligible: undefined,
 };
 
-export const ALL_CLEARED = Object.assign({}, ...Object.values(CLEARED));
+export const isFiltered = search =>
+  Object.keys(ALL_CLEARED).some(name => search[name]);
 
-export const countChosen = (search, filters) =>
-  Object.keys(filters).filter(name => search[name]).length;
+/** How many results there are, not counting the close matches that follow a few exact ones. */
+export const countOf = ({ closestFrom, total }) => closestFrom || total;
 
 /** The search that one of the server's suggestions stands for. */
 export const searchOf = ({ text, kind }) =>
   ({
     query: { q: text },
     brand: { q: '', brand: [text] },
-    category: { q: '', category: text },
+    category: { q: '', category: text, subcategory: undefined },
   })[kind];
 
 export function describePrices(t, { minPriceP, maxPriceP }) {

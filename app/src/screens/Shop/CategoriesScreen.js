@@ -1,3 +1,4 @@
+import { findByName } from '@potli/rules/nameSearch.js';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -10,11 +11,15 @@ export function CategoriesScreen({ route }) {
   const { t } = useTranslation('shop');
   const [typed, setTyped] = useState('');
   const query = useCategories(route.params?.grocery);
-  const { across, look } = useTileGrid(query.data ?? []);
-  const wanted = typed.trim().toLowerCase();
-  const found = query.data?.filter(({ name }) =>
-    name.toLowerCase().includes(wanted),
-  );
+  const { categories = [], subcategories = [] } = query.data ?? {};
+  const found = typed.trim()
+    ? findByName(
+        [...categories, ...subcategories],
+        typed,
+        ({ name, hindiName }) => `${name} ${hindiName ?? ''}`,
+      )
+    : categories;
+  const { across, look } = useTileGrid(found);
   return (
     <Screen title={t('allCategories')} right={<CartButton />} scroll={false}>
       <SearchField
@@ -25,9 +30,9 @@ export function CategoriesScreen({ route }) {
       />
       <PagedList
         key={across}
-        query={{ ...query, data: found }}
+        query={{ ...query, data: query.data && found }}
         numColumns={across}
-        keyExtractor={category => category.name}
+        keyExtractor={({ parent, name }) => `${parent} ${name}`}
         renderItem={({ item }) => <CategoryTile category={item} {...look} />}
         empty={{
           icon: 'view-grid-outline',

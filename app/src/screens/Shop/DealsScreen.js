@@ -1,4 +1,3 @@
-import { addSeconds, DAY_S } from '@potli/rules/time.js';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useServerNow } from '../../api/serverClock';
@@ -12,7 +11,7 @@ import {
 import { CartButton, DealCard, DealCountdown } from '../../components/shop';
 import { space } from '../../constants/theme';
 import { useRefetchOnFocus } from '../../hooks/useRefetchOnFocus';
-import { formatShortDate, formatTime } from '../../utils/dates';
+import { dealTime } from '../../utils/deals';
 
 const hoursOf = product => `${product?.deal.startsAt} ${product?.deal.endsAt}`;
 
@@ -20,16 +19,12 @@ function Heading({ deal }) {
   const { t } = useTranslation('shop');
   const now = useServerNow();
   const hasStarted = new Date(deal.startsAt) <= now;
-  const when = time =>
-    new Date(time) < addSeconds(now, DAY_S)
-      ? formatTime(time)
-      : formatShortDate(time);
   return (
     <SectionTitle
       title={
         hasStarted
-          ? t('until', { time: when(deal.endsAt) })
-          : t('startsAt', { time: when(deal.startsAt) })
+          ? t('until', { time: dealTime(deal.endsAt, now) })
+          : t('startsAt', { time: dealTime(deal.startsAt, now) })
       }
     >
       <DealCountdown deal={deal} />

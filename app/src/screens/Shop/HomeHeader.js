@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import {
   Icon,
   IconButton,
@@ -13,6 +13,7 @@ import {
 } from '../../components';
 import { CartButton } from '../../components/shop';
 import * as Routes from '../../constants/routes.js';
+import { colors, radii, space } from '../../constants/theme';
 
 function DeliverTo({ address }) {
   const { t } = useTranslation('shop');
@@ -62,23 +63,46 @@ export function HomeHeader({ address }) {
       right={
         <>
           <IconButton
-            icon="package-variant-closed"
-            label={t('orders')}
-            onPress={() => navigation.navigate(Routes.Orders)}
+            icon="heart-outline"
+            label={t('wishlist.title')}
+            onPress={() => navigation.navigate(Routes.Wishlist)}
           />
           <CartButton />
         </>
       }
     >
-      <SearchButton
-        label={t('search')}
-        onPress={() => navigation.navigate(Routes.Search)}
-      />
+      <Row>
+        <View style={styles.search}>
+          <SearchButton
+            label={t('search')}
+            onPress={() => navigation.navigate(Routes.Search)}
+          />
+        </View>
+        <Touchable
+          label={t('scan.spoken')}
+          onPress={() =>
+            navigation.navigate(Routes.Scan, { findsProducts: true })
+          }
+          style={styles.scan}
+        >
+          <Icon name="qrcode-scan" size={20} />
+          <Text variant="strong">{t('scan.button')}</Text>
+        </Touchable>
+      </Row>
     </TabHeader>
   );
 }
 
 const styles = StyleSheet.create({
   deliverTo: { flex: 1, justifyContent: 'center' },
+  search: { flex: 1 },
+  scan: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.sm,
+    paddingHorizontal: space.md,
+    borderRadius: radii.card,
+    backgroundColor: colors.brass,
+  },
   place: { flexShrink: 1 },
 });

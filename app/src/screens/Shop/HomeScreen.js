@@ -2,9 +2,11 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions } from 'react-native';
 import { useFront } from '../../api/storefront';
+import { Card, ListRow } from '../../components';
 import { Carousel } from '../../components/Carousel';
 import { CategoryTile, PictureTile, Storefront } from '../../components/shop';
 import * as Routes from '../../constants/routes.js';
+import { inOwnLanguage } from '../../utils/categories';
 import { HomeHeader } from './HomeHeader';
 
 const SHORT_NAME = 8;
@@ -15,16 +17,19 @@ const WIDE_TILES_IN_VIEW = 3.8;
 function CategoryStrip({ categories }) {
   const { t } = useTranslation('common');
   const navigation = useNavigation();
-  const hasLongNames = categories.some(({ name }) => name.length > SHORT_NAME);
+  const hasLongNames = categories.some(
+    ({ name, hindiName }) => inOwnLanguage(name, hindiName).length > SHORT_NAME,
+  );
   const { width } = useWindowDimensions();
-  const look = hasLongNames
-    ? { size: 72, width: width / WIDE_TILES_IN_VIEW }
-    : { size: 60, width: 60 };
+  const look = {
+    size: 64,
+    width: hasLongNames ? width / WIDE_TILES_IN_VIEW : 64,
+  };
   return (
     <Carousel
       data={categories}
       gap={hasLongNames ? 'xs' : 'sm'}
-      initialNumToRender={categories.length}
+      initialNumToRender={6}
       keyExtractor={category => category.name}
       renderItem={({ item }) => <CategoryTile category={item} {...look} />}
       ListFooterComponent={
@@ -39,13 +44,23 @@ function CategoryStrip({ categories }) {
   );
 }
 
-export function HomeScreen() {
+export function HomeScreen({ navigation }) {
+  const { t } = useTranslation('shop');
   const query = useFront('home');
   return (
     <Storefront
       front="home"
       query={query}
       header={<HomeHeader address={query.data?.address} />}
+      belowDeals={
+        <Card paper divided>
+          <ListRow
+            icon="package-variant-closed"
+            title={t('orders')}
+            onPress={() => navigation.navigate(Routes.Orders)}
+          />
+        </Card>
+      }
     >
       {({ categories }) =>
         categories.length > 0 && <CategoryStrip categories={categories} />

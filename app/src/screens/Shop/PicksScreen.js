@@ -1,19 +1,13 @@
 import { useTranslation } from 'react-i18next';
 import { useWholeRow } from '../../api/storefront';
-import { PagedList, Screen } from '../../components';
-import {
-  CartButton,
-  ProductGridSkeleton,
-  useBasketBar,
-  useProductGrid,
-} from '../../components/shop';
+import { Screen } from '../../components';
+import { CartButton, ProductList, useBasketBar } from '../../components/shop';
 
 /** The whole of one row of Home or Grocery. */
 export function PicksScreen({ navigation, route }) {
   const { t } = useTranslation('shop');
   const { front, kind } = route.params;
   const query = useWholeRow(front, kind);
-  const grid = useProductGrid();
   const basketBar = useBasketBar(front === 'grocery');
   return (
     <Screen
@@ -22,16 +16,14 @@ export function PicksScreen({ navigation, route }) {
       scroll={false}
       footer={basketBar}
     >
-      <PagedList
+      <ProductList
         query={query}
-        skeleton={<ProductGridSkeleton />}
         empty={{
           icon: 'storefront-outline',
           title: t('empty.title'),
           message: t('empty.message'),
           action: { label: t('keepShopping'), onPress: navigation.goBack },
         }}
-        {...grid}
       />
     </Screen>
   );

@@ -4,6 +4,7 @@ import { CategoryScreen } from './CategoryScreen';
 import { DealsScreen } from './DealsScreen';
 import { HomeScreen } from './HomeScreen';
 import { PicksScreen } from './PicksScreen';
+import { WishlistScreen } from './WishlistScreen';
 
 export const screens = {
   [Routes.Shop]: HomeScreen,
@@ -11,4 +12,7 @@ export const screens = {
   [Routes.Category]: CategoryScreen,
   [Routes.Deals]: DealsScreen,
   [Routes.Picks]: PicksScreen,
+  [Routes.Wishlist]: WishlistScreen,
 };
+
+export { Watchers as Host } from './Watchers';

@@ -1,0 +1,8 @@
+export {
+  getBanner,
+  listBanners,
+  removeBanner,
+  runningBanners,
+  saveBanner,
+} from './banners.js';
+export { bannerRequest, bannerSchema } from './schemas.js';

@@ -19,6 +19,7 @@ function WithPad({ children }) {
       {children}
       {pad && (
         <Modal
+          aria-label="UPI PIN pad"
           statusBarTranslucent
           navigationBarTranslucent
           onRequestClose={close}

@@ -102,7 +102,7 @@ function Payment({ query, params }) {
       </Receipt>
       <View>
         {!flow.canRetry && <RelatedLink payment={payment} />}
-        {isPaid && <LinkButton {...help} />}
+        {(isPaid || flow.canRetry) && <LinkButton {...help} />}
       </View>
     </Screen>
   );

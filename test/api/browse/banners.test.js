@@ -36,13 +36,20 @@ test('a banner shows on its own page between its two times, with its first produ
   assert.deepEqual(await shown(), []);
 });
 
-test('a banner that leads nowhere or ends before it starts is refused', async () => {
+test('a banner that leads nowhere or has impossible times is refused', async () => {
   for (const banner of [
     { q: 'tractor' },
     { brand: 'Nobody' },
     { q: 'saree', front: 'grocery' },
   ]) {
     await assert.rejects(save(banner), { code: 'leadsNowhere' });
+  }
+  for (const startsAt of [
+    '2040-12-31T23:59:60Z',
+    '9999-12-31T23:59:59-23:59',
+    '0000-01-01T00:00:00Z',
+  ]) {
+    await assert.rejects(save({ startsAt }), { code: 'badRequest' });
   }
   await assert.rejects(save({ endsAt: new Date(0) }), { code: 'badRequest' });
 });

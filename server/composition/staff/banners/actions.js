@@ -34,17 +34,28 @@ async function firstProductBehind(ctx, banner) {
   return JSON.parse(items[0]);
 }
 
+// The date-time format admits leap seconds and years that neither a Date nor the database holds.
+function timeIn(banner, field) {
+  const time = banner[field] && new Date(banner[field]);
+  if (time && !(time >= 0 && time.getUTCFullYear() <= 9999)) {
+    throw badField(field, 'badRequest', 'Enter a real date and time.');
+  }
+  return time;
+}
+
 /** A banner with no picture takes that of the first product that it leads to. */
 export async function setBanner(ctx, staff, wanted) {
   const before = await getBanner(ctx, wanted.id);
-  const startsAt = wanted.startsAt ?? before?.startsAt ?? ctx.clock.now();
-  if (wanted.endsAt && new Date(wanted.endsAt) <= new Date(startsAt)) {
+  const startsAt =
+    timeIn(wanted, 'startsAt') ?? before?.startsAt ?? ctx.clock.now();
+  const endsAt = timeIn(wanted, 'endsAt');
+  if (endsAt && endsAt <= startsAt) {
     throw badField('endsAt', 'badRequest', 'It must end after it starts.');
   }
   const { images } = await firstProductBehind(ctx, wanted);
   const picture = before?.picture ?? images[0] ?? null;
   return logged(ctx, staff, 'banner.saved', () =>
-    saveBanner(ctx, { ...wanted, startsAt, picture }),
+    saveBanner(ctx, { ...wanted, startsAt, endsAt, picture }),
   );
 }
 

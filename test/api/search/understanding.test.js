@@ -34,7 +34,7 @@ await addProducts(potli, [
     {},
     `First Steps in C | First Steps in C++ | First Steps in C# | Forest honey | Plain woollen winter cap
     | Sugar-free biscuits | Sugar coated biscuits | Hooded sweatshirt | Plain sweatshirt | Unisex sneakers | Wrinkle-free trousers
-    | Fish curry masala | Whisky glass | Two-seater sofa | Matte lipstick | Hair accessories | Onion
+    | Fish curry masala | Crystal whisky glass | Two-seater sofa | Matte lipstick | Hair accessories | Onion
     | Blue & red saree | Red & blue saree | പയര്\u200d`,
   ),
   {
@@ -79,6 +79,14 @@ test(
     'toor dal': 'Toor dal',
     jeans: 'Pepe Jeans men slim jeans',
     'pepe jeans shirt': 'Pepe Jeans men printed shirt',
+  }),
+);
+
+test(
+  'several words of a title find that product, though they name another thing',
+  finds({
+    'crystal whisky': 'Crystal whisky glass',
+    'jeans printed': 'Pepe Jeans men printed shirt',
   }),
 );
 

@@ -1,5 +1,5 @@
 import { LRUCache } from 'lru-cache';
-import { searchEngineOf } from '../search/index.js';
+import { inTurns, searchEngineOf } from '../search/index.js';
 import { firstTrendingDay, listTrending, SALES_COUNTED } from './sales.js';
 import { listShelves } from './shelves.js';
 import { findSimilar } from './similar.js';
@@ -36,8 +36,12 @@ export function createRecommender(ctx) {
   }
 
   const store = grocery =>
-    remember(`store ${grocery}`, () =>
-      arrangeStore(ctx, listShelves(index, { grocery }), grocery),
+    remember(`store ${grocery}`, async () =>
+      arrangeStore(
+        ctx,
+        await inTurns(listShelves(index, { grocery })),
+        grocery,
+      ),
     );
 
   return {

@@ -1,6 +1,7 @@
 import { highestOf } from '../search/index.js';
 
 const BEST_ITEMS = 40;
+const DOCS_IN_A_STEP = 4096;
 const REPEAT_PENALTY = 0.3;
 
 /** Sales lead, and a rating is drawn towards 3.5 until many have given it. Only what is sold out has none. */
@@ -43,11 +44,14 @@ function describeShelf(index, place, docs) {
   };
 }
 
-/** Every leaf category of one store, with its best items. */
-export function listShelves(index, { grocery }) {
+/** Every leaf category of one store, with its best items. Run it with `inTurns`. */
+export function* listShelves(index, { grocery }) {
   const { group, values, valuesStart, facetValues } = index;
   const docsByValue = facetValues.byId.map(value => (value.isLeaf ? [] : null));
   for (let doc = 0, lastGroup = -1; doc < index.size; doc++) {
+    if (doc % DOCS_IN_A_STEP === 0) {
+      yield;
+    }
     if (
       index.isListed[doc] &&
       group[doc] !== lastGroup &&
@@ -59,9 +63,13 @@ export function listShelves(index, { grocery }) {
       }
     }
   }
-  return docsByValue.flatMap((docs, id) =>
-    docs?.length > 0 ? describeShelf(index, facetValues.byId[id], docs) : [],
-  );
+  const shelves = [];
+  for (const [id, docs] of docsByValue.entries()) {
+    if (docs?.length > 0) {
+      yield shelves.push(describeShelf(index, facetValues.byId[id], docs));
+    }
+  }
+  return shelves;
 }
 
 /** The best sellers of some shelves, mixed so that one shelf does not fill the list. */

@@ -7,6 +7,7 @@ import { searchIndex } from './search.js';
 import { createSearchCounter } from './staff/searchCounts.js';
 import { followSynonyms } from './staff/synonyms.js';
 import { suggest } from './suggestions.js';
+import { inTurns } from './turns.js';
 
 const engines = new WeakMap();
 
@@ -24,11 +25,10 @@ export async function startEngine(ctx) {
   async function attempt(request, userId, shopper) {
     const { index } = follower;
     const prices = new Prices(index, ctx.clock.now(), shopper);
-    const { docs, reply } = searchIndex(index, request, {
-      prices,
-      staffSynonyms: synonyms.byPhrase,
-    });
     const { revision } = index;
+    const { docs, reply } = await inTurns(
+      searchIndex(index, request, { prices, staffSynonyms: synonyms.byPhrase }),
+    );
     const page = await readPage(index, docs, userId);
     const wasMispriced =
       page.shopper.spentDeals.length > 0 ||

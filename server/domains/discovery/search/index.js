@@ -8,6 +8,7 @@ export {
   listSearches,
 } from './staff/searchCounts.js';
 export { listSynonyms, removeSynonym, saveSynonym } from './staff/synonyms.js';
+export { inTurns } from './turns.js';
 
 /** Gives `find(q)`: the first page of Products on sale for those words, priced for no shopper. */
 export const createProductFinder = ctx => async q => {

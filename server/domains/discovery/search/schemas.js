@@ -12,8 +12,8 @@ import {
   text,
 } from '../../../platform/schemas.js';
 import { productFields } from '../../catalogue/index.js';
-import { MIN_RATINGS } from './results/counting.js';
-import { SORT_KEYS } from './results/ordering.js';
+import { MIN_RATINGS } from './indexing/steps.js';
+import { SORT_KEYS } from './results/scan.js';
 
 const MAX_PAGE = 100_000;
 const MAX_CHOSEN = 40;

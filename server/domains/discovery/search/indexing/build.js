@@ -1,8 +1,8 @@
+import { eachInTurns } from '../turns.js';
 import { readOffersAfter } from './catalogueReads.js';
 import {
   analyseGroups,
   BATCH_ROWS,
-  inTurns,
   pagesOf,
   storedDocuments,
 } from './documents.js';
@@ -26,7 +26,7 @@ export async function applyOffers(ctx, index, offers) {
       reworded.push(offer.groupId);
     }
   }
-  await inTurns(
+  await eachInTurns(
     await analyseGroups(ctx, reworded),
     ({ groupId, products, variants }) => {
       const first = index.size;
@@ -41,7 +41,7 @@ export async function buildIndex(ctx, signal) {
   const index = new SearchIndex();
   for await (const documents of storedDocuments(ctx)) {
     signal.throwIfAborted();
-    await inTurns(documents, ({ groupId, variants }) =>
+    await eachInTurns(documents, ({ groupId, variants }) =>
       index.addGroup(groupId, JSON.parse(variants) ?? []),
     );
   }

@@ -1,22 +1,10 @@
 import { setImmediate as letOthersRun } from 'node:timers/promises';
 import { NIL } from 'uuid';
+import { eachInTurns } from '../turns.js';
 import { asStoredRows, documentOf, indexVersion } from './analyser.js';
 import { readGroups } from './catalogueReads.js';
 
 export const BATCH_ROWS = 500;
-const TURN_MS = 2;
-
-/** Calls `work` for each item, and lets requests be served between them. */
-export async function inTurns(items, work) {
-  let turnEnds = performance.now() + TURN_MS;
-  for (const item of items) {
-    work(item);
-    if (performance.now() > turnEnds) {
-      await letOthersRun();
-      turnEnds = performance.now() + TURN_MS;
-    }
-  }
-}
 
 /** Pages through `read(afterKey)`, asking for each page while the one before it is used. */
 export async function* pagesOf(key, read) {
@@ -47,7 +35,7 @@ export async function storeDocuments({ db, log }, rows) {
 export async function analyseGroups(ctx, groupIds) {
   const documents = [];
   if (groupIds.length > 0) {
-    await inTurns(await readGroups(ctx, [...new Set(groupIds)]), products =>
+    await eachInTurns(await readGroups(ctx, [...new Set(groupIds)]), products =>
       documents.push(documentOf(products)),
     );
     await storeDocuments(ctx, asStoredRows(documents));

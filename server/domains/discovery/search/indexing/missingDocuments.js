@@ -1,8 +1,9 @@
 import { once } from 'node:events';
 import { Worker } from 'node:worker_threads';
+import { eachInTurns } from '../turns.js';
 import { asStoredRows, documentOf, indexVersion } from './analyser.js';
 import { readGroupTexts, textHash } from './catalogueReads.js';
-import { inTurns, pagesOf, storeDocuments } from './documents.js';
+import { pagesOf, storeDocuments } from './documents.js';
 
 const PAGE_ROWS = 200;
 // A thread has a heap of its own, and an import must stay under 300 MB. So there is one, and it is small.
@@ -30,7 +31,7 @@ async function* groupsWithoutDocuments({ db }) {
 
 async function analyseHere(groups) {
   const documents = [];
-  await inTurns(groups, products => documents.push(documentOf(products)));
+  await eachInTurns(groups, products => documents.push(documentOf(products)));
   return asStoredRows(documents);
 }
 

@@ -1,7 +1,8 @@
 import { lowestGroceryPriceP } from '../../../../../rules/pricing.js';
+import { stepsReached } from './steps.js';
 
 /** A product's points for any query. See ranking.js for those that the query adds. */
-export const STATIC_RANK = {
+const STATIC_RANK = {
   inStock: 1000,
   eachStar: 100,
   eachDoublingOfRatings: 50,
@@ -32,6 +33,7 @@ export function setOffer(index, doc, offer) {
     STATIC_RANK.eachStar * trustedStars(offer) +
     STATIC_RANK.eachDoublingOfRatings * Math.log2(offer.ratingCount + 1) +
     STATIC_RANK.eachDoublingOfSales * salesDoublings;
+  index.steps[doc] = stepsReached(index, doc, offer.priceP);
   index.hasDeal[doc] = Number(offer.deals !== null);
   if (offer.deals) {
     index.deals.set(doc, offer.deals);

@@ -48,21 +48,24 @@ export class IntegerList {
   }
 }
 
-/** The documents that have a term, in order. Removed ones are dropped when the list is next read. */
+/**
+ * The documents that have a term, in order. Removed ones are dropped when the list is next read, into
+ * a new array, since a search that is paused may still be reading the old one.
+ */
 export class PostingList extends IntegerList {
   removalsSeen = 0;
 
   read({ isListed, removals }) {
-    if (this.removalsSeen !== removals) {
-      const { items, length } = this;
-      this.removalsSeen = removals;
-      this.length = 0;
-      for (let at = 0; at < length; at++) {
-        items[this.length] = items[at];
-        this.length += isListed[docOf(items[at])];
-      }
+    const postings = this.items.subarray(0, this.length);
+    const isKept = entry => isListed[docOf(entry)] === 1;
+    const isCurrent = this.removalsSeen === removals || postings.every(isKept);
+    this.removalsSeen = removals;
+    if (isCurrent) {
+      return postings;
     }
-    return this.items.subarray(0, this.length);
+    this.items = postings.filter(isKept);
+    this.length = this.items.length;
+    return this.items;
   }
 }
 

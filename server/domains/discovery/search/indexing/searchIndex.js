@@ -15,6 +15,8 @@ import {
 import { KeyColumn, UuidColumn } from './uuidColumn.js';
 import { Vocabulary } from './vocabulary.js';
 
+const MEMORY_BYTES = 48 * 2 ** 20;
+
 const COLUMNS = {
   isListed: Uint8Array,
   // The first document of its group of variants, which all stand together.
@@ -43,8 +45,7 @@ const COLUMNS = {
   salesDoublings: Uint8Array,
   createdAt: Float64Array,
   staticRank: Float32Array,
-  // Written by each search, for its own matches.
-  sortKey: Float64Array,
+  steps: Int32Array,
 };
 
 /**
@@ -64,7 +65,11 @@ export class SearchIndex {
   titleTerms = new IntegerList();
   values = new IntegerList();
   deals = new Map();
-  #memory = new LRUCache({ max: 20_000 });
+  #memory = new LRUCache({
+    maxSize: MEMORY_BYTES,
+    sizeCalculation: known =>
+      1000 + ((known.postings ?? known).byteLength ?? 0),
+  });
 
   constructor() {
     Object.entries(COLUMNS).forEach(([name, Column]) =>
@@ -150,6 +155,7 @@ export class SearchIndex {
     if (doc >= 0 && this.isListed[doc]) {
       this.isListed[doc] = 0;
       this.removals++;
+      this.hasDeal[doc] = 0;
       this.deals.delete(doc);
       this.valuesOf(doc).forEach(value => value.products--);
       this.#textChanged();
@@ -165,7 +171,11 @@ export class SearchIndex {
 
   /** Keeps what `work()` finds out about the catalogue's words, until they change. */
   remember(key, work) {
-    return this.#memory.get(key) ?? this.#memory.set(key, work()).get(key);
+    let known = this.#memory.get(key);
+    if (known === undefined) {
+      this.#memory.set(key, (known = work()));
+    }
+    return known;
   }
 
   titleOf(doc) {
@@ -208,7 +218,11 @@ export class SearchIndex {
   /** The postings of a term, or of several that stand side by side in a title. */
   postingsOf(phrase) {
     const own = this.vocabulary.get(phrase)?.read(this) ?? NO_POSTINGS;
-    return /^\D.* /.test(phrase) ? union([own, this.#sideBySide(phrase)]) : own;
+    return /^\D.* /.test(phrase)
+      ? this.remember(`phrase ${phrase}`, () =>
+          union([own, this.#sideBySide(phrase)]),
+        )
+      : own;
   }
 
   #sideBySide(phrase) {

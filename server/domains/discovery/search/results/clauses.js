@@ -15,16 +15,19 @@ export const clause = (postings, pointsFor, absent) => ({
   absent,
 });
 
-/** Scores the candidates clause by clause, and keeps those that none turns down, as `{docs, scores}`. */
-export function score(candidates, clauses) {
-  let count = candidates.length;
-  const { buffer, byteOffset } = Buffer.allocUnsafe(8 * count);
-  const docs = new Int32Array(buffer, byteOffset, count);
-  const scores = new Float32Array(buffer, byteOffset + 4 * count, count).fill(
-    0,
-  );
+const BLOCK_SIZE = 2048;
+
+// Whoever is given a block has finished with it before the next is made, by any search.
+const blockDocs = new Int32Array(BLOCK_SIZE);
+const blockScores = new Float32Array(BLOCK_SIZE);
+
+/** Scores some candidates clause by clause, and keeps those that none turns down. */
+function scoreBlock(candidates, start, size, clauses) {
+  const [docs, scores] = [blockDocs, blockScores];
+  let count = Math.min(size, candidates.length - start);
   for (let at = 0; at < count; at++) {
-    docs[at] = docOf(candidates[at]);
+    docs[at] = docOf(candidates[start + at]);
+    scores[at] = 0;
   }
   for (const { postings, points, absent } of clauses) {
     let [kept, place] = [0, 0];
@@ -42,7 +45,32 @@ export function score(candidates, clauses) {
     }
     count = kept;
   }
-  return { docs: docs.subarray(0, count), scores: scores.subarray(0, count) };
+  return { docs, scores, count };
+}
+
+/** The matches in order, a block at a time: the first `count` of `docs`, with their `scores`. */
+export function* blocksOf(candidates, clauses) {
+  for (let start = 0; start < candidates.length; start += BLOCK_SIZE) {
+    yield scoreBlock(candidates, start, BLOCK_SIZE, clauses);
+  }
+}
+
+const PROBE_SIZE = 64;
+
+export function hasMatch(candidates, clauses) {
+  for (let start = 0; start < candidates.length; start += PROBE_SIZE) {
+    if (scoreBlock(candidates, start, PROBE_SIZE, clauses).count > 0) {
+      return true;
+    }
+  }
+  return false;
+}
+
+export function asBlocks(hits) {
+  hits.sort((a, b) => a.doc - b.doc);
+  const docs = new Int32Array(hits.map(({ doc }) => doc));
+  const scores = new Float32Array(hits.map(({ key }) => key));
+  return [{ docs, scores, count: hits.length }];
 }
 
 const trustIn = ({ parts, guess }) => (parts ? 1.3 : guess ? 0.7 : 1);

@@ -4,15 +4,19 @@ import { guessesFor } from '../query/guesses.js';
 import { halvesOf, relatedForms } from '../text/inflections.js';
 import { isNumber } from '../text/words.js';
 import {
+  asBlocks,
+  blocksOf,
   clause,
   NEVER_THE_THING,
   pointsForWord,
-  score,
   sharesOf,
   sideClauses,
   soughtWords,
 } from './clauses.js';
+import { BestHits } from './ordering.js';
 import { HEAD_SHARE, POINTS } from './weights.js';
+
+const MAX_CLOSEST = 200;
 
 /** A word's other `forms` with the commoner words that it may be a slip for, and its `parts`: its halves, or a quantity's number. */
 function looseFormsOf(index, word) {
@@ -96,10 +100,27 @@ export function matchSomeWords(index, query, { leastShare, exact }) {
     ({ word }) => word === query.head && word.compound && words.length === 2,
   );
   const telling = heads.length > 0 ? heads : rarest;
-  return score(
+  return blocksOf(
     union(
       telling.map(({ loose, partial }) => (loose.length > 0 ? loose : partial)),
     ),
     [...clauses, ...sideClauses(index, query, HEAD_SHARE.inCloseMatch)],
   );
+}
+
+/** What takes the place of the matches when there are none. Of equals, the shorter title is kept. */
+export function* closestMatches(index, query, exact) {
+  const { titleStart } = index;
+  const best = new BestHits(index, MAX_CLOSEST);
+  for (const { docs, scores, count } of matchSomeWords(index, query, {
+    exact,
+    leastShare: 0,
+  })) {
+    for (let at = 0; at < count; at++) {
+      const doc = docs[at];
+      best.offer(doc, scores[at] - (titleStart[doc + 1] - titleStart[doc]));
+    }
+    yield;
+  }
+  return asBlocks(best.take());
 }

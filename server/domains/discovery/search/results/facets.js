@@ -2,7 +2,7 @@ import quickselect from 'quickselect';
 import { sumOf } from '../../../../../rules/money.js';
 import { compareOptionValues } from '../../../../../rules/variants.js';
 import { FACET, nameKey } from '../indexing/facetValues.js';
-import { BAND_TOPS_P, MIN_DISCOUNTS, MIN_RATINGS } from './counting.js';
+import { STEPS } from '../indexing/steps.js';
 import { categoryNamed, subcategoryFacetFor } from './filters.js';
 
 const MAX_NAMES = 1000;
@@ -55,21 +55,20 @@ function suitedAttributes(byFacet, counts, { filters, total }) {
     .slice(0, MAX_ATTRIBUTES);
 }
 
-const steps = (choices, counts) =>
-  choices
-    .map((choice, at) => ({ ...choice, count: counts[at] }))
-    .filter(({ count }) => count > 0);
+function countedSteps(counts, facet) {
+  const counted = [];
+  STEPS.forEach((step, place) => {
+    if (step.facet === facet && counts[place] > 0) {
+      counted.push({ count: counts[place], ...step.choice });
+    }
+  });
+  return counted;
+}
 
-const BANDS = [...BAND_TOPS_P, null].map((maxPriceP, at) => ({
-  minPriceP: at === 0 ? 0 : BAND_TOPS_P[at - 1] + 1,
-  maxPriceP,
-}));
-const RATINGS = MIN_RATINGS.map(minRating => ({ minRating }));
-const DISCOUNTS = MIN_DISCOUNTS.map(minDiscount => ({ minDiscount }));
-
-/** The reply's `facets`, from the tallies. */
-export function facetsOf(index, tallies, { request, filters, total }) {
-  const counts = tallies.values;
+/** The reply's `facets`, from the tally. */
+export function facetsOf(index, { tally, total }, request, filters) {
+  const counts = tally.values;
+  const steps = facet => countedSteps(tally.steps, facet);
   const byFacet = valuesByFacet(index, counts);
   const listed = (values, limit = MAX_NAMES) =>
     largest(values, counts, limit).map(({ id, name }) => ({
@@ -108,10 +107,10 @@ export function facetsOf(index, tallies, { request, filters, total }) {
         };
       },
     ),
-    prices: steps(BANDS, tallies.prices),
-    ratings: steps(RATINGS, tallies.ratings).reverse(),
-    discounts: steps(DISCOUNTS, tallies.discounts),
-    inStock: tallies.inStock,
-    primeEligible: tallies.primeEligible,
+    prices: steps('price'),
+    ratings: steps('rating'),
+    discounts: steps('discount'),
+    inStock: steps('inStock')[0]?.count ?? 0,
+    primeEligible: steps('primeEligible')[0]?.count ?? 0,
   };
 }

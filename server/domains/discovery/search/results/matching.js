@@ -1,21 +1,22 @@
-import { ROLE, roleOf, ROLES, seek } from '../indexing/postings.js';
+import { NO_POSTINGS } from '../indexing/postings.js';
 import { lineageOf, typeNamed } from '../text/productTypes.js';
 import {
+  asBlocks,
+  blocksOf,
   clause,
+  hasMatch,
   NEVER_THE_THING,
   NO_MATCH,
   pointsForWord,
-  score,
   sharesOf,
   sideClauses,
   soughtWords,
 } from './clauses.js';
+import { closestMatches, hasOnlyLooseForms } from './closeMatches.js';
+import { categoryNamed } from './filters.js';
+import { POINTS } from './weights.js';
 
-/** Step 2: the products that have every word that any product has. */
-export function matchEveryWord(index, query) {
-  const words = soughtWords(query)
-    .filter(({ postings }) => postings.length > 0)
-    .sort((a, b) => a.postings.length - b.postings.length);
+function clausesForEveryWord(index, query, words, notTheThing) {
   const shares = sharesOf(
     index,
     words,
@@ -24,7 +25,7 @@ export function matchEveryWord(index, query) {
   const clauses = words.map((word, at) => {
     const isThing = word === query.head && query.namesType;
     const isRefused = role =>
-      (isThing && NEVER_THE_THING.includes(role)) ||
+      (isThing && notTheThing.includes(role)) ||
       (role === 'mixedCategory' && (word.isListed || typeNamed(word.term)));
     return clause(
       word.postings,
@@ -35,50 +36,82 @@ export function matchEveryWord(index, query) {
       NO_MATCH,
     );
   });
-  return score(words[0]?.postings ?? [], [
-    ...clauses,
-    ...sideClauses(index, query),
-  ]);
+  return [...clauses, ...sideClauses(index, query)];
 }
 
-const IS_THE_THING = ROLES.map(role =>
-  [
-    'type',
-    'widerType',
-    'headNoun',
-    'possibleType',
-    'brand',
-    'attribute',
-    'category',
-  ].includes(role),
-);
+const ONLY_MENTIONED = ['name', 'detail', 'purpose'];
+const NOT_IN_TITLE = ['category', 'mixedCategory', 'description'];
 
-// Clothes are often sold only as part of a set: "kurta with churidar".
-const isClothing = ({ english }) =>
-  typeNamed(english) &&
-  lineageOf(typeNamed(english)).includes(typeNamed('clothing'));
+const refusing = (roles, { postings }) =>
+  clause(postings, role => (roles.includes(role) ? NO_MATCH : 0), NO_MATCH);
 
-function namesAny({ postings }, docs, isEnough) {
-  let place = 0;
-  return docs.some(doc => {
-    place = seek(postings, place, doc);
-    return isEnough(roleOf(postings[place]));
-  });
+/** `cashew nuts` says no more than `cashew`. */
+function saysMoreThanType({ words, head }) {
+  const type = typeNamed(head.english);
+  const kinds = type ? lineageOf(type) : [];
+  return words.some(
+    word =>
+      word !== head && word.english && !kinds.includes(typeNamed(word.english)),
+  );
+}
+
+function withCoded(blocks, coded) {
+  const keys = new Map();
+  for (const { docs, scores, count } of blocks) {
+    docs.subarray(0, count).forEach((doc, at) => keys.set(doc, scores[at]));
+  }
+  coded.forEach(doc => keys.set(doc, POINTS.hasCode));
+  return asBlocks(Array.from(keys, ([doc, key]) => ({ doc, key })));
 }
 
 /**
- * False when the query names a type of product and the matches only mention it, as a "whisky glass"
- * does. `kurta dupatta` is answered by a kurta that comes with one.
+ * Step 2: the `blocks` of products that have every word that any product has, or else of those that
+ * `areClosest`. No filter has a say in it, so a filter's count is what choosing it gives.
  */
-export const hasTheThing = (query, { docs }) =>
-  !query.namesType ||
-  namesAny(
-    query.head,
-    docs,
-    role =>
-      IS_THE_THING[role] || (role === ROLE.detail && isClothing(query.head)),
-  ) ||
-  soughtWords(query).some(
-    word =>
-      !word.isAfterName && namesAny(word, docs, role => role === ROLE.type),
-  );
+export function* findMatches(index, { category, exact }, query, coded) {
+  const sought = soughtWords(query);
+  if (sought.length === 0 && !query.isOnlySigns && coded.length === 0) {
+    const scope = category
+      ? categoryNamed(index, category)?.postings
+      : index.everything;
+    return {
+      blocks: blocksOf(scope?.read(index) ?? NO_POSTINGS, []),
+      areClosest: false,
+    };
+  }
+  const words = sought
+    .filter(({ postings }) => postings.length > 0)
+    .sort((a, b) => a.postings.length - b.postings.length);
+  const lacksWord = words.length < sought.length;
+  const candidates = words[0]?.postings ?? NO_POSTINGS;
+  const clauses = clausesForEveryWord(index, query, words, NEVER_THE_THING);
+  const blocks = blocksOf(candidates, clauses);
+  if (coded.length > 0) {
+    return {
+      blocks: withCoded(lacksWord ? [] : blocks, coded),
+      areClosest: false,
+    };
+  }
+  // A "whisky glass" only mentions `whisky`, so a shop with nothing else lacks it.
+  const beingIt = query.namesType ? [refusing(ONLY_MENTIONED, query.head)] : [];
+  if (!lacksWord && hasMatch(candidates, [...clauses, ...beingIt])) {
+    return { blocks, areClosest: false };
+  }
+  // But whoever types more of its title, as in `crystal whisky`, is looking for that product.
+  if (!lacksWord && query.namesType && saysMoreThanType(query)) {
+    const inTitle = [
+      ...clausesForEveryWord(index, query, words, []),
+      ...words.map(word => refusing(NOT_IN_TITLE, word)),
+    ];
+    if (hasMatch(candidates, inTitle)) {
+      return { blocks: blocksOf(candidates, inTitle), areClosest: false };
+    }
+  }
+  const willDo =
+    hasMatch(candidates, clauses) &&
+    !sought.some(word => hasOnlyLooseForms(index, word));
+  return {
+    blocks: willDo ? blocks : yield* closestMatches(index, query, exact),
+    areClosest: true,
+  };
+}

@@ -2,11 +2,11 @@
 import { docOf, ROLE, roleOf, withRoom } from '../indexing/postings.js';
 import { withEachUnit } from '../text/units.js';
 import { isNumber } from '../text/words.js';
-import { firstOf, sliceOf } from './ordering.js';
+import { sliceOf } from './ordering.js';
 import { POINTS } from './weights.js';
 
 /** A whole number of pages, so that none is part ranked and part not. */
-const SHORTLIST = 100;
+export const SHORTLIST = 100;
 
 // So that a category of one product is no proof.
 const DOUBT_IN_PRODUCTS = 2;
@@ -24,22 +24,23 @@ function sizeOf(set) {
  * catalogue: the milk under Dairy rather than the one under Face care.
  */
 function fullnessByCategory(index, expansions) {
-  const counts = new Map();
-  for (const entry of expansions.flatMap(phrase =>
-    Array.from(index.postingsOf(phrase)),
-  )) {
-    const leaf = index.leafCategory[docOf(entry)];
-    if (
-      roleOf(entry) <= ROLE.possibleType &&
-      index.facetValues.byId[leaf].terms.length > 0
-    ) {
-      counts.set(leaf, (counts.get(leaf) ?? 0) + 1);
-    }
+  const { byId } = index.facetValues;
+  const counts = new Int32Array(byId.length);
+  const leaves = [];
+  for (const phrase of expansions) {
+    index.postingsOf(phrase).forEach(entry => {
+      const leaf = index.leafCategory[docOf(entry)];
+      if (roleOf(entry) <= ROLE.possibleType && counts[leaf]++ === 0) {
+        leaves.push(byId[leaf]);
+      }
+    });
   }
-  const shares = [...counts].map(([leaf, count]) => [
-    leaf,
-    count / (index.facetValues.byId[leaf].products + DOUBT_IN_PRODUCTS),
-  ]);
+  const shares = leaves
+    .filter(({ terms }) => terms.length > 0)
+    .map(({ id, products }) => [
+      id,
+      counts[id] / (products + DOUBT_IN_PRODUCTS),
+    ]);
   const enough = Math.min(
     shares.reduce((most, [, share]) => Math.max(most, share), 0.1),
     0.5,
@@ -122,18 +123,17 @@ function categoryPoints(index, leaf, { words, head }) {
   );
 }
 
-function lowerRepeatedTitles({ titleHash, sortKey, ids }, docs) {
+function lowerRepeatedTitles({ titleHash, ids }, hits) {
   const bestByTitle = new Map();
-  for (const doc of docs) {
-    const rival = bestByTitle.get(titleHash[doc]);
+  for (const hit of hits) {
+    const rival = bestByTitle.get(titleHash[hit.doc]);
     const wins =
-      rival === undefined ||
-      (sortKey[rival] - sortKey[doc] || ids.compare(doc, rival)) < 0;
+      !rival || (rival.key - hit.key || ids.compare(hit.doc, rival.doc)) < 0;
     if (wins) {
-      bestByTitle.set(titleHash[doc], doc);
+      bestByTitle.set(titleHash[hit.doc], hit);
     }
-    if (rival !== undefined) {
-      sortKey[wins ? rival : doc] += POINTS.repeatedTitle;
+    if (rival) {
+      (wins ? rival : hit).key += POINTS.repeatedTitle;
     }
   }
 }
@@ -141,27 +141,23 @@ function lowerRepeatedTitles({ titleHash, sortKey, ids }, docs) {
 function rerank(index, shortlist, query) {
   const marked = markTerms(index, query.words);
   const pointsByCategory = new Map();
-  for (let at = 0; at < shortlist.length; at++) {
-    const doc = shortlist[at];
-    const leaf = index.leafCategory[doc];
+  for (const hit of shortlist) {
+    const leaf = index.leafCategory[hit.doc];
     const forCategory =
       pointsByCategory.get(leaf) ??
       pointsByCategory.set(leaf, categoryPoints(index, leaf, query)).get(leaf);
-    index.sortKey[doc] +=
-      titlePoints(index, doc, query.words.length) + forCategory;
+    hit.key += titlePoints(index, hit.doc, query.words.length) + forCategory;
   }
   marked.forEach(id => (wordsByTerm[id] = 0));
 }
 
-/** Step 3: a page by relevance. The best matches get a closer look, and the rest follow as they are. */
-export function rankedSlice(index, docs, query, start, end) {
-  if (start >= SHORTLIST) {
-    return sliceOf(index, docs, start, end);
+/** Step 3: a page by relevance. The shortlist gets a closer look, and later pages follow as they are. */
+export function rankedSlice(index, hits, query, start, end) {
+  if (start < SHORTLIST) {
+    if (query.words.length > 0) {
+      rerank(index, hits, query);
+    }
+    lowerRepeatedTitles(index, hits);
   }
-  const shortlist = firstOf(index, docs, SHORTLIST);
-  if (query.words.length > 0) {
-    rerank(index, shortlist, query);
-  }
-  lowerRepeatedTitles(index, shortlist);
-  return sliceOf(index, shortlist, start, end);
+  return sliceOf(index, hits, start, end);
 }

@@ -39,7 +39,7 @@ async function buyTwo(app, words, title) {
 
 async function sendMoney(app, vpa, amount) {
   await app.tap('Pay', 'tab');
-  await app.tap('Send');
+  await app.tap('To UPI ID');
   await app.fill(/UPI ID/, vpa);
   await app.tap('Continue');
   await app.fill('Amount', amount);

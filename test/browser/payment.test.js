@@ -232,6 +232,7 @@ test('the history is searched and filtered, and opens a receipt that leads to su
   );
   const app = await browser.openApp({ shopper, route: 'Transactions' });
   await app.see('Kabir');
+  await app.tap('Search and filter');
   await app.fill('Name, note, amount or UPI ref', 'coorg');
   await app.gone('Kabir');
   await app.tap('Status');

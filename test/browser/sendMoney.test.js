@@ -51,7 +51,7 @@ test('₹250.50 goes to a UPI ID, the PIN goes only to the bank, and the receipt
       /\bpin\b/i.test(request.postData()) &&
       withPin.push(new URL(request.url()).origin),
   );
-  await app.tap('Send');
+  await app.tap('To contact');
   await app.fill(ANYONE, ' Rohan.Kulkarni@Tamra');
   await app.tap(/^Pay rohan.kulkarni@tamra/);
   await app.see('Name verified by bank');
@@ -61,7 +61,9 @@ test('₹250.50 goes to a UPI ID, the PIN goes only to the bank, and the receipt
   await app.fill('Amount', '250.50');
   await app.fill('Note', 'Coorg trip');
   await app.see('Two hundred fifty rupees and fifty paise');
-  await app.page.getByRole('button', { name: 'Pay Rohan ₹250.50' }).dblclick();
+  await app.page
+    .getByRole('button', { name: 'Pay Rohan Kulkarni ₹250.50' })
+    .dblclick();
   await enterPin(app);
   await app.see('Payment successful');
   const { items } = await shopper.get('/payments');
@@ -81,10 +83,10 @@ test('₹250.50 goes to a UPI ID, the PIN goes only to the bank, and the receipt
 test('a recent payee is paid in three taps, the warning of a repeat included', async () => {
   const shopper = await potli.shopper();
   await sendMoney(potli, shopper);
-  const { app } = await open({ shopper, route: 'Pay' });
-  await app.tap('Rohan Kulkarni');
+  const { app } = await open({ shopper, route: 'ToUpiId' });
+  await app.tap('Rohan');
   await app.fill('Amount', '250.50');
-  await app.tap('Pay Rohan ₹250.50');
+  await app.tap('Pay Rohan Kulkarni ₹250.50');
   await app.see('You sent Rohan Kulkarni the same amount');
   assert.equal((await shopper.get('/payments')).items.length, 1);
   await app.tap('Send again');
@@ -199,7 +201,7 @@ test('Acceptance check 8: a scanned code without an amount leaves the amount emp
   await app.see('Gulmohar Tea');
   assert.equal(await app.text('Reserve Bank').count(), 0);
   assert.equal(await amountField(app).inputValue(), '');
-  await app.tap('Pay Gulmohar');
+  await app.tap('Pay Gulmohar Tea');
   await app.see('Enter an amount');
   assert.deepEqual((await shopper.get('/payments')).items, []);
   await app.fill('Amount', '60');
@@ -235,7 +237,9 @@ test('without the camera, Scan says why and takes a UPI ID', async () => {
 });
 
 test('a link from another app opens the confirmation, and never pays by itself', async () => {
-  const { shopper, app } = await open({ link: `${STALL}&am=19.99` });
+  const { shopper, app } = await open({
+    link: 'upi://pay?pa=books.online@tamra&am=19.99',
+  });
   await app.see('This link asks you to send money');
   await app.see('Nineteen rupees and ninety-nine paise');
   await app.openLink('upi://mandate?pa=zoya@ybl');
@@ -245,15 +249,24 @@ test('a link from another app opens the confirmation, and never pays by itself',
   assert.deepEqual((await shopper.get('/payments')).items, []);
 });
 
-test('the shared picture of my QR code scans as my UPI ID, with a plain @', async () => {
+test('the shared picture of my QR code scans as my UPI ID, with a plain @ and the amount that I ask for', async () => {
   const { shopper, app } = await open({
     shopper: await potli.shopper({ name: 'मीरा & Co' }),
     route: 'MyQr',
   });
   await app.see('मीरा & Co');
+  await app.tap('Ask for an amount');
+  await app.fill('Amount', '1,250.50');
+  await app.fill('Note', 'Tea & rent');
+  await app.tap('Make the code');
+  await app.gone('Make the code');
   await app.tap('Share my QR code');
   const { data, info } = await sharedPicture(app);
   const text = jsQR(data, info.width, info.height).data;
   assert.ok(text.includes(`pa=${shopper.vpa}&`));
-  assert.equal(parseUpiQr(text).payeeName, 'मीरा & Co');
+  const { payeeName, amountP, note } = parseUpiQr(text);
+  assert.deepEqual(
+    [payeeName, amountP, note],
+    ['मीरा & Co', 125_050, 'Tea & rent'],
+  );
 });

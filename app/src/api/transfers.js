@@ -1,13 +1,14 @@
 import { useQuery } from '@tanstack/react-query';
+import { useId } from 'react';
 import { api } from './client';
 import { keptRecord } from './queryClient';
 
 export const TRANSFERS = ['transfers'];
 
-/** `address` is `{vpa}` or `{phone}`. The bank is asked afresh for each payment, since numbers get recycled. */
+/** `address` is `{vpa}`, `{phone}` or `{number}`. The bank is asked afresh for each payment, since numbers get recycled. */
 export const usePayee = address =>
   useQuery({
-    queryKey: ['payee', address],
+    queryKey: ['payee', address, useId()],
     queryFn: () => api.post('/upi/resolve', address),
     staleTime: 'static',
     gcTime: 0,

@@ -1,14 +1,14 @@
-import { keepPreviousData, useQuery } from '@tanstack/react-query';
+import { useQuery } from '@tanstack/react-query';
 import { api } from './client';
 import { usePagedQuery } from './paging';
 import { POLL_MS } from './payments';
 import { keptOffline, queryClient } from './queryClient';
 
-/** The hub, the balance, the statement and the history. */
+/** The hub, the balance, the statement, the history and complaints. */
 export const WALLET = ['wallet'];
 const HUB = [...WALLET, 'hub'];
 
-const hasPending = transactions =>
+export const hasPending = transactions =>
   transactions?.some(({ stage }) => stage === 'pending');
 
 export const usePayHub = ({ polls = false } = {}) =>
@@ -36,16 +36,4 @@ export const useWalletStatement = () =>
   usePagedQuery({
     queryKey: [...WALLET, 'statement'],
     path: '/wallet/statement',
-  });
-
-export const useTransactions = filters =>
-  usePagedQuery({
-    queryKey: [...WALLET, 'transactions', filters],
-    path: '/transactions',
-    params: filters,
-    placeholderData: keepPreviousData,
-    refetchInterval: ({ state }) =>
-      hasPending(state.data?.pages[0].items) ? POLL_MS : false,
-    // The whole history is the way to the receipts that were kept.
-    ...(!Object.values(filters).some(Boolean) && keptOffline),
   });

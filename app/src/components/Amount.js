@@ -1,14 +1,14 @@
 import { formatRupees } from '@potli/rules';
 import { Text } from './Text';
 
-const PAISE_VARIANTS = { heading: 'caption', title: 'label', hero: 'heading' };
+const PAISE_VARIANTS = { strong: 'caption', heading: 'caption', title: 'label', hero: 'heading' };
 
 /** A prominent amount, with its paise set smaller. */
-export function Amount({ amountP, variant = 'heading', color, ...text }) {
+export function Amount({ amountP, sign = '', variant = 'heading', color, ...text }) {
   const [whole, paise] = formatRupees(amountP).split('.');
   return (
     <Text variant={variant} color={color} {...text}>
-      {whole}
+      {sign + whole}
       <Text variant={PAISE_VARIANTS[variant]} weight="medium" color={color}>
         .{paise}
       </Text>

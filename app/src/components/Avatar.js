@@ -10,11 +10,11 @@ function initialsOf(name) {
     .toUpperCase();
 }
 
-export function Avatar({ name, size = 56, light }) {
+export function Avatar({ name, size = 56, ground = 'navy' }) {
   const initials = initialsOf(name ?? '');
-  const ink = light ? 'navy' : 'brass';
+  const ink = ground === 'navy' ? 'brass' : 'navy';
   return (
-    <Disc aria-hidden size={size} color={light ? 'paper' : 'navy'}>
+    <Disc aria-hidden size={size} color={ground}>
       {initials ? (
         <Text
           variant={size < 48 ? 'strong' : 'heading'}

@@ -60,9 +60,15 @@ export function Header({ title, left, right, back = true, onBack, children }) {
 }
 
 /** The deep header of a tab: `title` or `left`, the buttons at the `right`, and `children` beneath. */
-export function TabHeader({ title, left, right, children }) {
+export function TabHeader({
+  title,
+  left,
+  right,
+  radius = radii.tabHeader,
+  children,
+}) {
   return (
-    <HeaderGround radius={radii.tabHeader}>
+    <HeaderGround radius={radius}>
       <Row style={[styles.bar, styles.tabBar]}>
         <View style={styles.middle}>
           {left ?? (

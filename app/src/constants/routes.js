@@ -28,6 +28,8 @@ export const Checkout = 'Checkout';
 export const PayOrder = 'PayOrder';
 export const OrderPlaced = 'OrderPlaced';
 
+export const Complaint = 'Complaint';
+
 export const FlightSearch = 'FlightSearch';
 export const Airports = 'Airports';
 export const FlightResults = 'FlightResults';
@@ -75,6 +77,10 @@ export const Scan = 'Scan';
 export const Search = 'Search';
 
 export const SendMoney = 'SendMoney';
+export const ToUpiId = 'ToUpiId';
+export const ToAccount = 'ToAccount';
+export const ToSelf = 'ToSelf';
+export const Person = 'Person';
 export const Amount = 'Amount';
 
 export const Shop = 'Shop';

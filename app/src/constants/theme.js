@@ -33,6 +33,16 @@ export const colors = {
   clear: 'transparent',
 };
 
+/** For pictures only, never for text or status. */
+export const drawingColors = {
+  violet: '#4A3674',
+  sky: '#3F8DF2',
+  sun: '#FFC247',
+  coral: '#F4665C',
+  mint: '#4FD1A5',
+  mist: '#C9C2DC',
+};
+
 /** The names in `colors` of each tone's text and ground. */
 export const tones = {
   positive: { ink: 'positive', ground: 'positiveGround' },

@@ -3,6 +3,7 @@ import { useState } from 'react';
 import { usePaymentOptions } from '../api/payments';
 import { installedUpiApps } from '../device/upiApps';
 import { upiPad } from '../device/upiPad';
+import { unlockWallet } from '../stores/lock';
 import { paymentFields, picksOf, workOutChoice } from '../utils/payChoice';
 import { setUpiPin, verifyPhone } from './upiSetup';
 import { usePrompt } from './usePrompt';
@@ -66,7 +67,8 @@ export function useMethodChoice({ amountP = 0, like, ...asked }) {
 
   async function confirm() {
     const complete = await completed();
-    return complete ? paymentFields(complete) : null;
+    const mayPay = complete && (!complete.walletP || (await unlockWallet()));
+    return mayPay ? paymentFields(complete) : null;
   }
 
   /** Choosing a method while the wallet pays it all means paying that way instead. */

@@ -29,8 +29,3 @@ export function CrashBoundary({ navigation, children }) {
     </ErrorBoundary>
   );
 }
-
-/** A navigator's `screenLayout`, so that one broken screen leaves the others working. */
-export const withCrashBoundary = ({ navigation, children }) => (
-  <CrashBoundary navigation={navigation}>{children}</CrashBoundary>
-);

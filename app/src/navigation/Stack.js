@@ -4,7 +4,7 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useState } from 'react';
 import { colors } from '../constants/theme';
 import { navigationRef } from '../utils/navigation';
-import { withCrashBoundary } from './CrashBoundary';
+import { screenLayout } from './screenLayout';
 
 const { Navigator, Screen } = createNativeStackNavigator();
 
@@ -25,7 +25,7 @@ export function Stack({ routes, children }) {
     >
       <BottomSheetModalProvider>
         <Navigator
-          screenLayout={withCrashBoundary}
+          screenLayout={screenLayout}
           screenOptions={{ headerShown: false, orientation: 'portrait' }}
         >
           {routes.map(route => (

@@ -1,6 +1,6 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { TabBar } from '../components/TabBar';
-import { withCrashBoundary } from './CrashBoundary';
+import { screenLayout } from './screenLayout';
 import { tabRoutes } from './routes';
 
 const { Navigator, Screen } = createBottomTabNavigator();
@@ -10,7 +10,7 @@ const renderTabBar = props => <TabBar {...props} />;
 export function Tabs() {
   return (
     <Navigator
-      screenLayout={withCrashBoundary}
+      screenLayout={screenLayout}
       tabBar={renderTabBar}
       screenOptions={{ headerShown: false }}
     >

@@ -4,6 +4,7 @@ import * as BankAccounts from '../screens/BankAccounts';
 import * as Bills from '../screens/Bills';
 import * as Cart from '../screens/Cart';
 import * as Checkout from '../screens/Checkout';
+import * as Complaints from '../screens/Complaints';
 import * as Flights from '../screens/Flights';
 import * as Grocery from '../screens/Grocery';
 import * as Legal from '../screens/Legal';
@@ -32,6 +33,7 @@ export const features = [
   Bills,
   Cart,
   Checkout,
+  Complaints,
   Flights,
   Grocery,
   Legal,

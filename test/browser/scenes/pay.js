@@ -71,7 +71,9 @@ const ofNewUser =
     });
 
 const tapPay = (app, t) =>
-  app.tap(new RegExp(t('sendMoney:payName', { name: 'Rohan' })));
+  app.tap(
+    new RegExp(t('sendMoney:payName', { name: 'Rohan Vasant Kulkarni' })),
+  );
 
 const transferEnding =
   (headline, behaviour) =>

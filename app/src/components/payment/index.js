@@ -4,6 +4,13 @@ export { MonthList } from './MonthList';
 export { PayButton } from './PayButton';
 export { PayFromCard } from './PayFromCard';
 export { PayMethodPicker } from './PayMethodPicker';
+export { PeopleStrip } from './PeopleStrip';
 export { PhoneVerification } from './PhoneVerification';
-export { RecentPayees } from './RecentPayees';
-export { SignedAmount, TransactionRow } from './TransactionRow';
+export {
+  SignedAmount,
+  standingOf,
+  TransactionPicture,
+  TransactionRow,
+  useOpenReceipt,
+} from './TransactionRow';
+export { UnlessOverdue } from './UnlessOverdue';

@@ -11,6 +11,7 @@ import {
   Screen,
 } from '../../components';
 import { useRefetchOnFocus } from '../../hooks/useRefetchOnFocus';
+import { unlockPay } from '../../stores/lock';
 import { confirm, showToast } from '../../utils/alerts';
 import { Obstacles } from './Obstacles';
 
@@ -73,6 +74,7 @@ function DeleteButton({ isBlocked, giveUpP }) {
     };
     if (
       (await confirm(question)) &&
+      (await unlockPay()) &&
       (await mutateAsync({ giveUpP }).catch(() => false))
     ) {
       showToast(t('errors.accountDeleted'));

@@ -8,7 +8,7 @@ export function ProfileCard({ user, onEdit }) {
   return (
     <DarkCard outlined>
       <Row gap="md">
-        <Avatar light name={user.name} />
+        <Avatar ground="paper" name={user.name} />
         <View style={styles.words}>
           {user.isMember && (
             <Text variant="caps" color="brass">

@@ -13,7 +13,7 @@ export function BillersScreen({ navigation, route }) {
   const query = useBillers(category);
   const rowOf = biller => (
     <ListRow
-      left={<Avatar light name={biller.name} size={40} />}
+      left={<Avatar ground="paper" name={biller.name} size={40} />}
       title={biller.name}
       subtitle={biller.area}
       onPress={() => navigation.navigate(Routes.PayBill, { biller })}

@@ -22,6 +22,7 @@ import {
 import { useAttempt } from '../../hooks/useAttempt';
 import { useParsedForm } from '../../hooks/useParsedForm';
 import { useMethodChoice } from '../../hooks/useMethodChoice';
+import { UnfinishedTopUps } from './UnfinishedTopUps';
 
 const USUAL_AMOUNTS_P = [500, 1000, 2000].map(rupees);
 
@@ -64,7 +65,7 @@ export function AddMoneyScreen({ route }) {
       }
     >
       <QueryState query={wallet}>
-        {({ balanceP, roomP, limitP }) => (
+        {({ balanceP, roomP, limitP, unfinishedTopUps }) => (
           <>
             <Card divided>
               <ListRow
@@ -73,6 +74,7 @@ export function AddMoneyScreen({ route }) {
                 right={<Text variant="strong">{formatRupees(balanceP)}</Text>}
               />
             </Card>
+            {unfinishedTopUps && <UnfinishedTopUps topUps={unfinishedTopUps} />}
             <AmountField
               form={form}
               hint={

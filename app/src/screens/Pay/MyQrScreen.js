@@ -1,3 +1,4 @@
+import { GALLERY_LIMIT_P } from '@potli/rules/transfers.js';
 import { writeUpiLink } from '@potli/rules/upiLink.js';
 import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -5,13 +6,16 @@ import { StyleSheet } from 'react-native';
 import { useMe } from '../../api/account';
 import { usePayHub } from '../../api/wallet';
 import {
+  Amount,
   Avatar,
   Button,
   Card,
   Hint,
   LinkButton,
   ListRow,
+  Notice,
   QueryState,
+  Row,
   Screen,
   Skeleton,
   Text,
@@ -23,18 +27,21 @@ import { space } from '../../constants/theme';
 import { copyText } from '../../device/clipboard';
 import { sharePicture } from '../../device/sharePicture';
 import { accountLabel } from '../../utils/payments';
+import { AskSheet } from './AskSheet';
 
-function QrCard({ vpa, ref }) {
+function QrCard({ vpa, asked, ref }) {
   const { t } = useTranslation('pay');
   const name = useMe().data?.name ?? '';
   return (
     <Card paper ref={ref} collapsable={false} style={styles.card}>
-      <Avatar name={name} />
+      {!asked && <Avatar name={name} />}
       <Text variant="heading" align="center">
         {name}
       </Text>
+      {asked && <Amount variant="hero" amountP={asked.amountP} />}
+      {Boolean(asked?.note) && <Text align="center">{asked.note}</Text>}
       <QrCode
-        text={writeUpiLink({ vpa, name })}
+        text={writeUpiLink({ vpa, name, ...asked })}
         size={272}
         label={t('myQr.picture', { vpa })}
       />
@@ -50,17 +57,27 @@ function QrCard({ vpa, ref }) {
   );
 }
 
-export function MyQrScreen({ navigation }) {
+export function MyQrScreen({ navigation, route }) {
   const { t } = useTranslation('pay');
   const hub = usePayHub();
   const card = useRef(null);
   const [isLinking, setLinking] = useState(false);
+  const [isAsking, setAsking] = useState(Boolean(route.params?.startsAsking));
+  const [asked, setAsked] = useState(null);
   const link = hub.data?.bankLink;
   const share = () =>
     sharePicture(card, {
       filename: 'potli-qr',
-      message: t('myQr.message', link),
+      message: asked
+        ? t('myQr.askMessage', { ...link, ...asked })
+        : t('myQr.message', link),
     });
+
+  function ask(wanted) {
+    setAsked(wanted);
+    setAsking(false);
+  }
+
   return (
     <Screen
       title={t('myQr.title')}
@@ -92,7 +109,26 @@ export function MyQrScreen({ navigation }) {
       >
         {() => (
           <>
-            <QrCard ref={card} vpa={link.vpa} />
+            <QrCard ref={card} vpa={link.vpa} asked={asked} />
+            <Row gap="xxl" style={styles.actions}>
+              <LinkButton
+                icon="currency-inr"
+                label={asked ? t('common:change') : t('myQr.ask')}
+                onPress={() => setAsking(true)}
+              />
+              {asked && (
+                <LinkButton
+                  label={t('myQr.noAmount')}
+                  onPress={() => ask(null)}
+                />
+              )}
+            </Row>
+            {asked?.amountP > GALLERY_LIMIT_P && (
+              <Notice
+                tone="neutral"
+                message={t('myQr.aboveGallery', { amountP: GALLERY_LIMIT_P })}
+              />
+            )}
             <Card divided>
               <ListRow
                 icon="bank-outline"
@@ -102,7 +138,13 @@ export function MyQrScreen({ navigation }) {
                 onPress={() => navigation.navigate(Routes.BankAccounts)}
               />
             </Card>
-            <Hint>{t('transactions:otherApps')}</Hint>
+            {isAsking && (
+              <AskSheet
+                asked={asked}
+                onAsk={ask}
+                onClose={() => setAsking(false)}
+              />
+            )}
           </>
         )}
       </QueryState>
@@ -113,4 +155,5 @@ export function MyQrScreen({ navigation }) {
 
 const styles = StyleSheet.create({
   card: { alignItems: 'center', paddingVertical: space.xxl },
+  actions: { justifyContent: 'center', marginVertical: -space.sm },
 });

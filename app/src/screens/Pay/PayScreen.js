@@ -1,62 +1,57 @@
-import { useIsFocused } from '@react-navigation/native';
+import { useIsFocused, useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
+import { useFeature } from '../../api/features';
 import { usePayHub } from '../../api/wallet';
 import {
-  BandedCard,
+  Card,
   Divided,
-  IconButton,
   QueryState,
   Screen,
-  TabHeader,
+  SectionTitle,
 } from '../../components';
-import { RecentPayees, TransactionRow } from '../../components/payment';
+import { PeopleStrip, TransactionRow } from '../../components/payment';
 import * as Routes from '../../constants/routes.js';
 import { useRefetchOnFocus } from '../../hooks/useRefetchOnFocus';
-import { DueBills } from './DueBills';
+import { HubHeader } from './HubHeader';
+import { NoLockAdvice } from './PhoneLock';
 import { ServiceTiles } from './ServiceTiles';
-import { WalletCard } from './WalletCard';
+import { WalletRow } from './WalletRow';
+import { WaysToPay } from './WaysToPay';
 
-export function PayScreen({ navigation }) {
+function People({ people }) {
   const { t } = useTranslation('pay');
-  const hub = usePayHub({ polls: useIsFocused() });
-  useRefetchOnFocus(hub);
-
-  const header = (
-    <TabHeader
-      title={t('common:tabs.Pay')}
-      right={
-        <>
-          <IconButton
-            icon="qrcode"
-            label={t('myQr.title')}
-            onPress={() => navigation.navigate(Routes.MyQr)}
-          />
-          <IconButton
-            icon="headset"
-            label={t('support')}
-            onPress={() => navigation.navigate(Routes.Support)}
-          />
-        </>
-      }
-    >
-      <WalletCard hub={hub} />
-    </TabHeader>
-  );
+  const navigation = useNavigation();
   return (
-    <Screen header={header} onRefresh={hub.refetch} savedAt={hub.dataUpdatedAt}>
-      <ServiceTiles />
-      <DueBills bills={hub.data?.dueBills} />
-      <RecentPayees payees={hub.data?.payees} />
-      <BandedCard
-        divided
-        icon="history"
+    <>
+      <SectionTitle
+        title={t('people')}
+        action={{
+          label: t('transactions:title'),
+          onPress: () => navigation.navigate(Routes.Transactions),
+        }}
+      />
+      <PeopleStrip
+        people={people}
+        onPress={person => navigation.navigate(Routes.Person, person)}
+      />
+    </>
+  );
+}
+
+function Recent({ hub }) {
+  const { t } = useTranslation('pay');
+  const navigation = useNavigation();
+  return (
+    <>
+      <SectionTitle
         title={t('recent')}
         action={{
           label: t('common:seeAll'),
           spokenLabel: t('seeAll'),
           onPress: () => navigation.navigate(Routes.Transactions),
         }}
-      >
+      />
+      <Card paper divided>
         <QueryState
           compact
           query={hub}
@@ -78,7 +73,28 @@ export function PayScreen({ navigation }) {
             </Divided>
           )}
         </QueryState>
-      </BandedCard>
+      </Card>
+    </>
+  );
+}
+
+export function PayScreen() {
+  const hub = usePayHub({ polls: useIsFocused() });
+  useRefetchOnFocus(hub);
+  const hasUpi = useFeature('transfers');
+  const { bankLink, people = [], dueBills } = hub.data ?? {};
+  return (
+    <Screen
+      header={<HubHeader hasUpi={hasUpi} link={bankLink} />}
+      onRefresh={hub.refetch}
+      offlineBanner={false}
+    >
+      <WaysToPay hasUpi={hasUpi} link={bankLink} savedAt={hub.dataUpdatedAt} />
+      <NoLockAdvice />
+      {hasUpi && people.length > 0 && <People people={people} />}
+      <ServiceTiles dueBills={dueBills} />
+      <WalletRow hub={hub} />
+      <Recent hub={hub} />
     </Screen>
   );
 }

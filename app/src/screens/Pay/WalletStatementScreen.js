@@ -1,6 +1,7 @@
 import { formatRupees } from '@potli/rules';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
+import { useIsPayable } from '../../api/payments';
 import { useWalletStatement } from '../../api/wallet';
 import { Button, DarkCard, ListRow, Screen, Text } from '../../components';
 import { MonthList, SignedAmount } from '../../components/payment';
@@ -39,18 +40,21 @@ function Entry({ entry }) {
 export function WalletStatementScreen({ navigation }) {
   const { t } = useTranslation('pay');
   const statement = useWalletStatement();
+  const takesTopUps = useIsPayable('addMoney');
   const latest = statement.data?.[0];
   return (
     <Screen
       title={t('statement.title')}
       scroll={false}
       footer={
-        <Button
-          needsNetwork
-          icon="plus"
-          label={t('addMoney.title')}
-          onPress={() => navigation.navigate(Routes.AddMoney)}
-        />
+        takesTopUps && (
+          <Button
+            needsNetwork
+            icon="plus"
+            label={t('addMoney.title')}
+            onPress={() => navigation.navigate(Routes.AddMoney)}
+          />
+        )
       }
     >
       <MonthList

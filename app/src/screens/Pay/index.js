@@ -4,6 +4,7 @@ import { MyQrScreen } from './MyQrScreen';
 import { PayScreen } from './PayScreen';
 import { WalletStatementScreen } from './WalletStatementScreen';
 
+export { LockKeeper as Host } from './PhoneLock';
 export { purposes } from './purpose';
 
 export const screens = {

@@ -1,4 +1,5 @@
 import { formatRupees } from '@potli/rules';
+import { vpaLabel } from '@potli/rules/transfers.js';
 import { useTranslation } from 'react-i18next';
 import { BandedCard } from '../../components';
 import { bankPartP, emiFacts, titleOf } from '../../utils/payments';
@@ -18,7 +19,7 @@ export function PaymentDetails({ payment }) {
       <Detail
         label={isTransfer ? t('details.to') : t('details.for')}
         value={titleOf(payment)}
-        remark={payee?.vpa}
+        remark={payee && vpaLabel(payee.vpa)}
       />
       <Detail
         label={t('details.from')}

@@ -12,10 +12,12 @@ import {
   Screen,
   SkeletonRows,
 } from '../../components';
+import { UnlessOverdue } from '../../components/payment';
 import * as Routes from '../../constants/routes.js';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { refusedP } from '../../utils/payments';
 import { purposeOf } from '../../utils/purposes';
+import { ComplaintWay } from './ComplaintWay';
 import { NextAction } from './NextAction';
 import { OutcomeNotice } from './OutcomeNotice';
 import { PaymentActions } from './PaymentActions';
@@ -85,7 +87,7 @@ function Payment({ query, params }) {
         {refusedP(payment) > 0 ? (
           <RefusedRefund payment={payment} />
         ) : (
-          <OutcomeNotice payment={payment} flow={flow} />
+          <UnlessOverdue payment={payment}><OutcomeNotice payment={payment} flow={flow} /></UnlessOverdue>
         )}
         {!isPaid && <WhatHappened payment={payment} />}
         {flow.canRetry && payment.purpose === 'order' && (
@@ -102,6 +104,7 @@ function Payment({ query, params }) {
       </Receipt>
       <View>
         {!flow.canRetry && <RelatedLink payment={payment} />}
+        <ComplaintWay payment={payment} />
         {(isPaid || flow.canRetry) && <LinkButton {...help} />}
       </View>
     </Screen>

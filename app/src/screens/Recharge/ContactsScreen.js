@@ -30,7 +30,7 @@ export function ContactsScreen({ navigation }) {
 
   const rowOf = ({ name, phone }) => (
     <ListRow
-      left={<Avatar light name={name} size={40} />}
+      left={<Avatar ground="paper" name={name} size={40} />}
       title={name || formatPhone(phone)}
       subtitle={name && formatPhone(phone)}
       numberOfLines={1}

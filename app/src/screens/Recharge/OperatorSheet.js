@@ -23,7 +23,13 @@ export function OperatorSheet({ visible, service, chosen, onChoose, onClose }) {
         {operatorsOf(service).map(operator => (
           <ListRow
             key={operator}
-            left={<Avatar light name={OPERATORS[operator].name} size={40} />}
+            left={
+              <Avatar
+                ground="paper"
+                name={OPERATORS[operator].name}
+                size={40}
+              />
+            }
             title={OPERATORS[operator].name}
             control="radio"
             checked={operator === chosen}

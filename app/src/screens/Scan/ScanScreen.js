@@ -8,13 +8,13 @@ import {
   FormField,
   IconButton,
   Screen,
-  Text,
   useBottomSpace,
 } from '../../components';
 import * as Routes from '../../constants/routes.js';
 import { colors, radii, space } from '../../constants/theme';
 import { useBackCamera } from '../../device/camera';
 import { useParsedForm } from '../../hooks/useParsedForm';
+import { GalleryButton } from './GalleryButton';
 import { Viewfinder } from './Viewfinder';
 
 function TypeInstead() {
@@ -27,7 +27,7 @@ function TypeInstead() {
   );
   return (
     <View style={[styles.panel, { paddingBottom }]}>
-      <Text variant="label">{t('wontScan')}</Text>
+      <GalleryButton />
       <FormField
         form={form}
         name="vpa"

@@ -1,32 +1,46 @@
 import { findPeople } from '@potli/rules/contacts.js';
+import { vpaLabel } from '@potli/rules/transfers.js';
 import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 import { usePayHub } from '../../api/wallet';
-import { Avatar, BandedCard, ListRow } from '../../components';
+import { Avatar, BandedCard, ListRow, SectionTitle } from '../../components';
 import { BandedList } from '../../components/BandedList';
-import { RecentPayees } from '../../components/payment';
+import { PeopleStrip } from '../../components/payment';
 import * as Routes from '../../constants/routes.js';
+import { space } from '../../constants/theme';
 import { formatPhone, maskPhone } from '../../utils/phone';
 
 const Person = memo(({ name, vpa, phone }) => {
   const navigation = useNavigation();
   return (
     <ListRow
-      left={<Avatar light name={name} size={40} />}
+      left={<Avatar ground="paper" name={name} size={40} />}
       title={name || formatPhone(phone)}
-      subtitle={vpa ?? (name && maskPhone(phone))}
+      subtitle={vpa ? vpaLabel(vpa) : name && maskPhone(phone)}
       numberOfLines={1}
       onPress={() => navigation.navigate(Routes.Amount, { vpa, phone })}
     />
   );
 });
 
-function Recent({ searched }) {
+export function RecentPayees({ searched }) {
+  const navigation = useNavigation();
   const { t } = useTranslation('sendMoney');
   const payees = usePayHub().data?.payees ?? [];
   if (!searched.trim()) {
-    return <RecentPayees payees={payees} />;
+    return (
+      payees.length > 0 && (
+        <View style={styles.recent}>
+          <SectionTitle title={t('recent')} />
+          <PeopleStrip
+            people={payees}
+            onPress={({ vpa }) => navigation.navigate(Routes.Amount, { vpa })}
+          />
+        </View>
+      )
+    );
   }
   const found = findPeople(
     payees,
@@ -55,7 +69,7 @@ export const People = memo(({ contacts, searched, isAddress }) => {
   };
   return (
     <BandedList
-      above={<Recent searched={searched} />}
+      above={<RecentPayees searched={searched} />}
       band={
         showsContacts && {
           icon: 'account-multiple-outline',
@@ -70,3 +84,5 @@ export const People = memo(({ contacts, searched, isAddress }) => {
     />
   );
 });
+
+const styles = StyleSheet.create({ recent: { gap: space.sm } });

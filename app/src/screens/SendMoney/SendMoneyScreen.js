@@ -89,7 +89,8 @@ export function SendMoneyScreen({ navigation }) {
             <ListRow
               icon="send-outline"
               title={t('payName', {
-                name: address.vpa ?? formatPhone(address.phone),
+                name:
+                  address.vpa ?? address.number ?? formatPhone(address.phone),
               })}
               subtitle={t('nameFirst')}
               onPress={proceed}

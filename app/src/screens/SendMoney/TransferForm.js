@@ -1,10 +1,14 @@
 import { parseAmount } from '@potli/rules';
 import {
+  checkOrigin,
   checkTransferAmount,
   cleanNote,
+  GALLERY_LIMIT_P,
+  hasGalleryLimit,
   lockedAmountP,
   MAX_NOTE_LENGTH,
   TRANSFER_LIMIT_P,
+  vpaLabel,
 } from '@potli/rules/transfers.js';
 import { amountAsTyped, typedAmountP } from '@potli/rules/typedAmount.js';
 import { useTranslation } from 'react-i18next';
@@ -34,7 +38,7 @@ function PayeeCard({ payee: { name, vpa } }) {
         <View style={styles.names}>
           <Text variant="heading">{name}</Text>
           <Text variant="caption" color="quiet">
-            {vpa}
+            {vpaLabel(vpa)}
           </Text>
           <Row gap="xs">
             <Icon name="check-decagram" size={16} color="positive" />
@@ -48,44 +52,53 @@ function PayeeCard({ payee: { name, vpa } }) {
   );
 }
 
-function amountHint(t, code) {
+function amountHint(t, code, limitP) {
   if (lockedAmountP(code)) {
     return t('errors.amountLocked');
   }
   return code?.minAmountP
     ? t('errors.belowCodeMinimum', code)
-    : t('limit', { amountP: TRANSFER_LIMIT_P });
+    : t('limit', { amountP: limitP });
 }
 
 export function TransferForm({ payee, choice, code, given }) {
   const { t } = useTranslation('sendMoney');
   const { amountP, note } = { ...code, ...given };
+  const { via, qrText } = given;
+  const limitP = hasGalleryLimit(via, payee)
+    ? GALLERY_LIMIT_P
+    : TRANSFER_LIMIT_P;
+
+  function parseAllowedAmount(text) {
+    const typedP = parseAmount(text);
+    checkOrigin({ via, amountP: typedP }, payee);
+    return checkTransferAmount(typedP, code);
+  }
+
   const form = useParsedForm(
     {
-      amountP: text => checkTransferAmount(parseAmount(text), code),
+      amountP: parseAllowedAmount,
       note: cleanNote,
     },
     { amountP: amountAsTyped(amountP), note: cleanNote(note) },
   );
-  const { send, isSending } = useSendTransfer(choice);
+  const { send, isSending } = useSendTransfer(payee, choice);
 
   const footer = (
     <>
       <PayButton
         choice={choice}
-        label={t('payName', { name: payee.name.split(' ')[0] })}
+        label={t('payName', { name: payee.name })}
         amountP={typedAmountP(form.watch('amountP'))}
         loading={isSending}
-        onPress={form.submit(values =>
-          send({ ...values, payeeVpa: payee.vpa, qrText: given.qrText }),
-        )}
+        onPress={form.submit(values => send({ ...values, qrText, via }))}
       />
       <Hint icon="lock-outline">{t('pinNext')}</Hint>
     </>
   );
   return (
     <Screen title={t('title')} footer={footer}>
-      {given.isFromLink && (
+      {via === 'link' && (
         <Notice
           icon="link-variant"
           title={t('fromLink.title')}
@@ -96,7 +109,7 @@ export function TransferForm({ payee, choice, code, given }) {
       <AmountField
         form={form}
         locked={Boolean(lockedAmountP(code))}
-        hint={amountHint(t, code)}
+        hint={amountHint(t, code, limitP)}
       />
       <FormField
         form={form}

@@ -7,6 +7,7 @@ import { useTranslation } from 'react-i18next';
 import { Button, LinkButton } from '../../components';
 import { setUpiPin } from '../../hooks/upiSetup';
 import { useAttempt } from '../../hooks/useAttempt';
+import { unlockWallet } from '../../stores/lock';
 import { showError } from '../../utils/alerts';
 import { bankPartP, upiAppName } from '../../utils/payments';
 import { ReceiptActions } from './Receipt';
@@ -15,7 +16,8 @@ import { ReceiptActions } from './Receipt';
 function AfterFailure({ payment, flow: { attempt, chooseAgain } }) {
   const { t } = useTranslation('payment');
   const { makeAttempt, isAttempting } = useAttempt();
-  const tryAgain = () =>
+  const tryAgain = async () =>
+    (!payment.walletP || (await unlockWallet())) &&
     makeAttempt(({ pay }) => pay(attempt.request), { replace: true }).catch(
       showError,
     );

@@ -87,7 +87,9 @@ function Payment({ query, params }) {
         {refusedP(payment) > 0 ? (
           <RefusedRefund payment={payment} />
         ) : (
-          <UnlessOverdue payment={payment}><OutcomeNotice payment={payment} flow={flow} /></UnlessOverdue>
+          <UnlessOverdue payment={payment}>
+            <OutcomeNotice payment={payment} flow={flow} />
+          </UnlessOverdue>
         )}
         {!isPaid && <WhatHappened payment={payment} />}
         {flow.canRetry && payment.purpose === 'order' && (

@@ -64,6 +64,12 @@ const DOUBTS = {
     { map: 'price=Price per dozen' },
     { priceP: 8400 },
   ],
+  'a column for each size': [
+    'Style Name,MRP,S,M,L,Total Qty\nPolo,799,2,3,1,6',
+    /“S”, “M”, “L” look like sizes/,
+    { map: 'ignore=S+M+L' },
+    { stock: 6 },
+  ],
   'stock in cartons': [
     'Name,Price,Stock (cartons)\nSoap,240,3',
     /whole cartons/,

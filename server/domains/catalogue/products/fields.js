@@ -6,6 +6,7 @@ import {
   PRODUCT_LIMITS as LIMITS,
   PRODUCT_STATUSES,
 } from '../../../../rules/products.js';
+import { remembering } from '../../../platform/remembering.js';
 import {
   array,
   boolean,
@@ -19,6 +20,10 @@ import { namedValues, placeSchema, price, shortText } from './schemas.js';
 // A figure that is still the one that we exported is no new count.
 const COUNT = 'nullif(i.last_count, i.exported_count)';
 const SHIPPED = 'stock.sold - stock.unshipped';
+
+// A file repeats the same few sizes and colours on every row.
+const tidyJson = remembering(json => tidyAttributes(JSON.parse(json)));
+const tidyNamedValues = values => tidyJson(JSON.stringify(values));
 
 const emptyIsNull = column => ({
   added: `nullif(i.${column}, '')`,
@@ -60,13 +65,13 @@ const DECLARED = {
   options: {
     initial: {},
     schema: namedValues(LIMITS.options),
-    tidy: tidyAttributes,
+    tidy: tidyNamedValues,
   },
   // A file that has a column for one of these leaves the others alone, and a null removes one.
   attributes: {
     initial: {},
     schema: namedValues(LIMITS.attributes),
-    tidy: tidyAttributes,
+    tidy: tidyNamedValues,
     added: "jsonb_strip_nulls(coalesce(i.attributes, '{}'))",
     merged: "jsonb_strip_nulls(p.attributes || coalesce(i.attributes, '{}'))",
   },

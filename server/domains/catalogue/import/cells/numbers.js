@@ -1,5 +1,6 @@
 import { formatRupees, paiseFromDecimal } from '../../../../../rules/money.js';
 import { cleanTyped } from '../../../../../rules/typedInput.js';
+import { remembering } from '../../../../platform/remembering.js';
 import { MAX_PRICE_P, MAX_STOCK } from '../../products/schemas.js';
 import { refuse } from '../problems.js';
 import { isFlag, readFlag } from './flags.js';
@@ -58,12 +59,13 @@ const withinPriceLimit = paise =>
     ? refuse(`is more than ${formatRupees(MAX_PRICE_P)}`)
     : paise;
 
-export const readRupees = text =>
+export const readRupees = remembering(text =>
   withinPriceLimit(
     hundredthsOf(
       plainDigits(text).replace(PER_PIECE, '').replace(RUPEE_SIGNS, ''),
     ) ?? refuse('is not an amount in rupees'),
-  );
+  ),
+);
 
 export const readPaise = text =>
   withinPriceLimit(

@@ -1,4 +1,5 @@
 import { isFlag } from '../cells/flags.js';
+import { quotedNames } from '../problems.js';
 import { ATTRIBUTE_NAMES, OPTION_NAMES } from './meanings.js';
 import { anyWord, names } from './names.js';
 
@@ -6,6 +7,7 @@ const MEASURE =
   /\d ?(k?g|gms?|grams?|ml|l|ltrs?|litres?|liters?)\b|pack|combo|dozen/i;
 const PAIR_PART =
   /^(?:option|attribute|variation)(\d*|one|two|three)(name|values?|description|choices)(\d*)$/;
+const A_SIZE = /^(\d?x*[sl]|m|(uk ?|size ?)?\d\d?)$/i;
 const WEIGHT = names('(weight|wt) (in)? (g|gms|grams)?, volume');
 const UNIT = names('unit, size quantity');
 const VARIANT_NAME = names('(variant|variation) (name|title)?');
@@ -52,7 +54,20 @@ function planWeight(plan, column) {
   }
 }
 
+function doubtSizeColumns(plan) {
+  const sizes = plan.unread.filter(
+    column => A_SIZE.test(column.name) && column.isFilled,
+  );
+  if (sizes.length > 2) {
+    plan.findings.doubt({
+      text: `${quotedNames(sizes)} look like sizes, and were not read, so shoppers could not choose one.`,
+      advice: 'Give each size a row, with a Size and a Stock column.',
+    });
+  }
+}
+
 export function planOptions(plan) {
+  doubtSizeColumns(plan);
   planPairs(plan);
   // A file that names each row's options says by that what the variants differ in.
   const namesItsOwn = plan.options.some(({ nameColumn }) => nameColumn);

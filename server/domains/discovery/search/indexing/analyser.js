@@ -87,9 +87,11 @@ const placeLabels = ({ category, subcategory }) => [
 
 /** All that the index needs of a product's text. Each list is a string with an item on each line. */
 export function analyse(product) {
-  const byRole = termsByRole(product);
   const { title, brand, options, attributes } = product;
-  const fullTitle = nameKey(title).includes(nameKey(brand))
+  const facts = Object.assign({}, attributes, options);
+  const byRole = termsByRole(product, Object.values(facts));
+  const titleKey = nameKey(title);
+  const fullTitle = titleKey.includes(nameKey(brand))
     ? title
     : `${brand} ${title}`;
   const heads = [...byRole.type, ...byRole.possibleType, ...byRole.headNoun];
@@ -99,7 +101,7 @@ export function analyse(product) {
     isGrocery: product.isGrocery,
     sku: codeOf(product.sku),
     barcode: product.barcode ? codeOf(product.barcode) : 0,
-    titleHash: crc32(nameKey(title)),
+    titleHash: crc32(titleKey),
     title: wordsOf(fullTitle)
       .slice(0, MAX_TITLE_WORDS)
       .map(({ word, term, parts }) => (parts ? term : word))
@@ -115,10 +117,7 @@ export function analyse(product) {
       heads.slice(0, 1),
     ),
     places: packLabels(joined(placesOf(product).map(placeLabels))),
-    facts: packLabels([
-      [FACET.brand, brand],
-      ...attributeLabels({ ...attributes, ...options }),
-    ]),
+    facts: packLabels([[FACET.brand, brand], ...attributeLabels(facts)]),
     ...packTerms(byRole),
   };
 }

@@ -69,10 +69,9 @@ export const placesOf = ({ category, subcategory, otherCategories }) => [
   ...otherCategories,
 ];
 
-/** What each of a product's terms is to it. postings.js lists the roles. */
-export function termsByRole(product) {
+/** What each of a product's terms is to it, given the `values` of its attributes and options. postings.js lists the roles. */
+export function termsByRole(product, values) {
   const brand = termsIn(product.brand);
-  const values = Object.values({ ...product.attributes, ...product.options });
   const negated = negatedIn(
     [product.title, product.brand, ...values].join(' | '),
   );

@@ -70,6 +70,12 @@ const DOUBTS = {
     { map: 'ignore=S+M+L' },
     { stock: 6 },
   ],
+  'a status that is known only in part': [
+    'Name,Price,Status\nMug,99,Running\nCup,49,Running\nJug,79,Inactive',
+    /“Running” is no known status.*“Inactive” would be on sale/,
+    { map: 'status=Status' },
+    { title: 'Jug', status: 'withdrawn' },
+  ],
   'stock in cartons': [
     'Name,Price,Stock (cartons)\nSoap,240,3',
     /whole cartons/,

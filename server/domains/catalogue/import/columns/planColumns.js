@@ -1,5 +1,5 @@
 import { PRODUCT_LIMITS } from '../../../../../rules/products.js';
-import { isFlag } from '../cells/flags.js';
+import { isFlag, statusOf } from '../cells/flags.js';
 import { quoted, quotedNames } from '../problems.js';
 import { hasLetters, MEANINGS } from './meanings.js';
 import { anyWord } from './names.js';
@@ -55,6 +55,21 @@ function planField(plan, field, { names, holds, many, mustBeFilled }) {
       text: `${quoted(best.name)} was read as the ${field}, but ${quotedNames(filled)} could be too.`,
       advice: `Choose with --map "${field}=${filled[0].name}".`,
     });
+  }
+}
+
+function doubtUnreadStatus(plan) {
+  for (const { name, values } of plan.named(MEANINGS.status.names)) {
+    const off = values.find(
+      text => hasLetters(text) && statusOf(text) === 'withdrawn',
+    );
+    const unknown = values.find(text => !statusOf(text));
+    if (off && unknown) {
+      plan.findings.doubt({
+        text: `${quoted(name)} was not read, since ${quoted(unknown)} is no known status. So rows that say ${quoted(off)} would be on sale.`,
+        advice: 'Write Active or Inactive in each row.',
+      });
+    }
   }
 }
 
@@ -115,6 +130,7 @@ export function planColumns(columns, mapped, options, findings) {
       planField(plan, field, meaning);
     }
   }
+  doubtUnreadStatus(plan);
   findValuation(plan);
   planOptions(plan);
   planAttributes(plan);

@@ -2,7 +2,7 @@ import { SWATCHES } from '../constants/swatches';
 import { i18n } from '../i18n';
 
 const TRANSLATED =
-  `battery colour display fabric fit flavour gender material memory
+  `battery cameras care colour display fabric fit flavour gender material memory
   pack pattern processor size sleeve storage warranty weight`.split(/\s+/);
 
 /** A merchant may give an option or attribute any name, and only the usual ones are translated. */

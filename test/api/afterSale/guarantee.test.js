@@ -115,3 +115,20 @@ test('the hub tells of new tracking, and of a refund that has not landed', async
     assert.deepEqual(heard, { orderId });
   }
 });
+
+test('every unit of an order that earned cashback can be named, which ends the order', async () => {
+  const sale = await saleAt('delivered', BASKET);
+  const lines = [sale.units(0, 2), sale.units(1, 1)].flatMap(units => units.lines);
+  const { status, refundedP } = await sale.refundUnits({ lines });
+  assert.deepEqual([status, refundedP], ['refunded', rupees(2100 - 210)]);
+});
+
+test('named units that come to the order less its cashback leave the rest returnable and uncredited', async () => {
+  const sale = await saleAt('delivered', [
+    { priceP: rupees(1890), isGrocery: true },
+    { priceP: rupees(210), isGrocery: true },
+  ]);
+  const { status, invoices } = await sale.refundUnits(sale.units(0, 1));
+  assert.deepEqual([status, invoices[1].amountP], ['delivered', rupees(1890)]);
+  assert.equal((await sale.returnUnits()).refundedP, rupees(1890));
+});

@@ -22,6 +22,9 @@ const STATUS_AFTER_FULL_REFUND = {
 
 const grantedIn = ({ refundP, cashbackP }) => refundP + cashbackP;
 
+/** Named units also take back their own cashback, so only the money that moves is held to the limit. */
+const leftToPayBack = order => order.refundableP - order.cashbackOwedP;
+
 function isRepeat(order, { clientRequestId, amountP, lines = [] }) {
   const earlier = order.guaranteeRefunds.find(
     entry => entry.clientRequestId === clientRequestId,
@@ -74,7 +77,7 @@ function refundAsked(order, request) {
   const refund = request.lines
     ? refundForUnits(order, request)
     : guaranteeRefund(order, request.amountP);
-  if (refundableP === 0 || grantedIn(refund) > refundableP) {
+  if (refundableP === 0 || refund.refundP > leftToPayBack(order)) {
     throw conflict(
       'refundTooLarge',
       `Only ${formatRupees(refundableP)} is left to refund.`,
@@ -119,7 +122,7 @@ export const refundUnderGuarantee = (ctx, request) =>
       cashbackP,
     });
     await runHooks(ctx, 'guaranteeRefunded', { userId, orderId, refundP });
-    await (grantedIn(refund) === order.refundableP
+    await (refundP === leftToPayBack(order)
       ? endFullyRefunded(ctx, order)
       : issueCreditNotes(ctx, order, lines));
   });

@@ -59,7 +59,6 @@ const NOT_FOR_SHOPPERS = {
   files: /^server.(composition.staff|domains.catalogue).|partnerRoutes/,
   codes: [
     'alreadyPutRight',
-    'chargedBack',
     'gstRateMissing',
     'refundTooLarge',
     'tooDeep',

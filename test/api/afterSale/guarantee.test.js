@@ -118,7 +118,9 @@ test('the hub tells of new tracking, and of a refund that has not landed', async
 
 test('every unit of an order that earned cashback can be named, which ends the order', async () => {
   const sale = await saleAt('delivered', BASKET);
-  const lines = [sale.units(0, 2), sale.units(1, 1)].flatMap(units => units.lines);
+  const lines = [sale.units(0, 2), sale.units(1, 1)].flatMap(
+    units => units.lines,
+  );
   const { status, refundedP } = await sale.refundUnits({ lines });
   assert.deepEqual([status, refundedP], ['refunded', rupees(2100 - 210)]);
 });

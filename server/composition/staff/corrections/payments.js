@@ -38,6 +38,7 @@ export async function redirectRefund(ctx, request) {
     : await readRecipient(ctx, userId, request.body);
   // The gateway may have paid it since it was last asked.
   await askPartner(money.sendRefund(ctx, { userId, refundId }));
+  await money.checkForReversal(ctx, payment);
   return correct(
     ctx,
     request,

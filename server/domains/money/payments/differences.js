@@ -1,3 +1,5 @@
+import { outsidePart } from './stages.js';
+
 /** What has been written off counts as ours, so only a new difference is listed. */
 export const recordDifference = (
   { db, clock },
@@ -21,4 +23,16 @@ export async function listDifference(ctx, { userId, id }, banksFrom) {
     oursP,
     banksP: banksFrom(oursP),
   });
+}
+
+/** For a payment that its partner has sent back. It is listed until refunds account for all of it. */
+export async function listReversal(ctx, payment) {
+  const { userId, id } = payment;
+  const { refundedP } = await ctx.db.one`
+    select coalesce(sum(amount_p - wallet_p), 0) as refunded_p from refunds
+    where user_id = ${userId} and payment_id = ${id} and by_reversal`;
+  const unexplainedP = outsidePart(payment) - refundedP;
+  await (unexplainedP > 0
+    ? listDifference(ctx, payment, oursP => oursP - unexplainedP)
+    : ctx.db.run`delete from bank_differences where payment_id = ${id}`);
 }

@@ -26,7 +26,7 @@ export {
 } from './recipients.js';
 export { recordPayment } from './record.js';
 export { sendRefund } from './refundDelivery.js';
-export { takeOverRefund } from './refundTakeOver.js';
+export { checkForReversal, takeOverRefund } from './refundTakeOver.js';
 export { refundPayment } from './refunds.js';
 export {
   payment as paymentSchema,

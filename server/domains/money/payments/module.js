@@ -10,7 +10,7 @@ import { partnerRoutes } from './partnerRoutes.js';
 import { partner } from './partners.js';
 import { followPayout } from './payouts.js';
 import { checkPurposes } from './purposes.js';
-import { sendRefund } from './refundDelivery.js';
+import { landChargedBackRefunds, sendRefund } from './refundDelivery.js';
 import { paymentRoutes } from './routes.js';
 
 export default defineModule({
@@ -52,5 +52,6 @@ export default defineModule({
     'upiCredited',
     'complaintChanged',
   ],
+  on: { disputeChanged: landChargedBackRefunds },
   wording: new URL('wording/', import.meta.url),
 });

@@ -72,3 +72,7 @@ export const findRefund = ({ db }, userId, id) =>
 
 export const listRefundsOf = ({ db }, { userId, id }) =>
   db.many`select * from refunds where user_id = ${userId} and payment_id = ${id} order by id`;
+
+/** Those that wait for the shopper to say where they should go. */
+export const listRefusedRefunds = async (ctx, payment) =>
+  (await listRefundsOf(ctx, payment)).filter(({ refusedAt }) => refusedAt);

@@ -1,16 +1,13 @@
 import { addSeconds, DAY_S, HOUR_S } from '../../../../rules/time.js';
-import { conflict } from '../../../platform/errors.js';
 import { listDifference } from './differences.js';
 import { chargedBackP, isDisputed } from './disputes.js';
 import { askPartner, keyOf, partner } from './partners.js';
-import { payOutRefund } from './payouts.js';
-import { findRefund, getPayment, listRefundsOf } from './queries.js';
-import { recipientFrom } from './recipients.js';
+import { findRefund, getPayment, listRefusedRefunds } from './queries.js';
 import {
   holdForShopper,
   landByChargeback,
+  landByReversal,
   landInBank,
-  landInWallet,
 } from './refundEndings.js';
 import { applyReport } from './settle.js';
 import { ageS, outsidePart } from './stages.js';
@@ -20,11 +17,14 @@ const isWithGateway = refund =>
 
 /**
  * A gateway also refuses to refund money that has gone back by a reversal or a chargeback. Gives
- * what its refusal comes to: `refused`, `chargedBack`, or `pending` while that is in doubt.
+ * what its refusal comes to: `refused`, `reversed`, `chargedBack`, or `pending` while in doubt.
  */
 async function readRefusal(ctx, payment, refund) {
   const report = await askPartner(ctx, payment);
-  await applyReport(ctx, payment, report);
+  const { stage } = await applyReport(ctx, payment, report);
+  if (report.outcome === 'reversed' && stage === 'paid') {
+    return 'reversed';
+  }
   if ((await chargedBackP(ctx, refund)) >= outsidePart(refund)) {
     return 'chargedBack';
   }
@@ -37,6 +37,7 @@ async function readRefusal(ctx, payment, refund) {
 const ENDINGS = {
   landed: landInBank,
   refused: holdForShopper,
+  reversed: landByReversal,
   chargedBack: landByChargeback,
 };
 
@@ -81,24 +82,11 @@ export async function sendRefund(ctx, { userId, refundId }) {
   return { againAt: addSeconds(ctx.clock.now(), waitS) };
 }
 
-/** Sends a payment's refused refunds where the shopper now says: `{wallet: true}`, or a payout's destination. */
-export const redirectRefunds = (ctx, userId, paymentId, to) =>
-  ctx.db.transactionFor(userId, async () => {
-    const refunds = await listRefundsOf(
-      ctx,
-      await getPayment(ctx, userId, paymentId),
-    );
-    const refused = refunds.filter(({ refusedAt }) => refusedAt);
-    if (refused.length === 0) {
-      throw conflict(
-        'noRefundWaiting',
-        'No refund of this payment is waiting for you.',
-      );
+/** A refund that was waiting for the shopper has landed once a lost chargeback covers it. */
+export async function landChargedBackRefunds(ctx, { userId, paymentId: id }) {
+  for (const refund of await listRefusedRefunds(ctx, { userId, id })) {
+    if ((await chargedBackP(ctx, refund)) >= outsidePart(refund)) {
+      await landByChargeback(ctx, refund);
     }
-    const recipient = to.wallet ? null : await recipientFrom(ctx, userId, to);
-    for (const refund of refused) {
-      await (recipient
-        ? payOutRefund(ctx, refund, recipient)
-        : landInWallet(ctx, refund));
-    }
-  });
+  }
+}

@@ -1,6 +1,7 @@
 import { json } from '../../../platform/database/index.js';
 import { runHooks } from '../../../platform/modules.js';
 import { postJournalEntry } from '../ledger/index.js';
+import { listReversal } from './differences.js';
 import { tellPayer } from './notices.js';
 import { purposeOf } from './purposes.js';
 import { getPayment } from './queries.js';
@@ -28,11 +29,15 @@ const restage = ({ db, clock }, { userId, paymentId }, from, stage) => db.run`
   update payments set stage = ${stage}, history = history || ${json([{ stage, at: clock.now() }])}
   where user_id = ${userId} and id = ${paymentId} and stage = ${from}`;
 
-async function land(ctx, refund, { account, notice, ref = null }) {
+async function land(
+  ctx,
+  refund,
+  { account, notice, ref = null, byReversal = false },
+) {
   const walletP = account === 'wallet' ? refund.amountP : refund.walletP;
   await ctx.db.run`
     update refunds set landed_at = ${ctx.clock.now()}, refused_at = null, wallet_p = ${walletP},
-      bank_ref = ${ref}, by_chargeback = ${account === 'chargebacks'}
+      bank_ref = ${ref}, by_chargeback = ${account === 'chargebacks'}, by_reversal = ${byReversal}
     where user_id = ${refund.userId} and id = ${refund.id}`;
   await move(ctx, refund, 'landed', 'refundsPayable', account);
   await restage(ctx, refund, 'paidLate', 'refundedLate');
@@ -49,6 +54,15 @@ export const landInBank = (ctx, refund, ref) =>
 
 export const landByChargeback = (ctx, refund) =>
   land(ctx, refund, { account: 'chargebacks', notice: 'refundedToBank' });
+
+export async function landByReversal(ctx, refund) {
+  await land(ctx, refund, {
+    account: 'bank',
+    notice: 'refundedToBank',
+    byReversal: true,
+  });
+  await listReversal(ctx, await paymentOf(ctx, refund));
+}
 
 export const landInWallet = (ctx, refund) =>
   land(ctx, refund, { account: 'wallet', notice: 'refundedToWallet' });

@@ -1,7 +1,9 @@
 import { conflict } from '../../../platform/errors.js';
 import { chargedBackP, listDisputesOf } from './disputes.js';
+import { tryToEnquire } from './followUp.js';
 import { payOutRefund } from './payouts.js';
-import { findRefund } from './queries.js';
+import { findRefund, getPayment, listRefusedRefunds } from './queries.js';
+import { recipientFrom } from './recipients.js';
 import { landInWallet } from './refundEndings.js';
 
 const mayBeChargedBack = async (ctx, payment, refund) =>
@@ -29,4 +31,33 @@ export async function takeOverRefund(ctx, payment, { refundId, recipient }) {
   await (recipient
     ? payOutRefund(ctx, refund, recipient)
     : landInWallet(ctx, refund));
+}
+
+/** The gateway may have reversed a payment since it refused the refund, and its event been lost. */
+export async function checkForReversal(ctx, payment) {
+  if (
+    payment.provider === 'gateway' &&
+    (await listRefusedRefunds(ctx, payment)).length > 0
+  ) {
+    await tryToEnquire(ctx, payment);
+  }
+}
+
+/** Sends a payment's refused refunds where the shopper now says: `{wallet: true}`, or a payout's destination. */
+export async function redirectRefunds(ctx, userId, paymentId, to) {
+  const payment = await getPayment(ctx, userId, paymentId);
+  await checkForReversal(ctx, payment);
+  await ctx.db.transactionFor(userId, async () => {
+    const refused = await listRefusedRefunds(ctx, payment);
+    if (refused.length === 0) {
+      throw conflict(
+        'noRefundWaiting',
+        'No refund of this payment is waiting for you.',
+      );
+    }
+    const recipient = to.wallet ? null : await recipientFrom(ctx, userId, to);
+    for (const { id: refundId } of refused) {
+      await takeOverRefund(ctx, payment, { refundId, recipient });
+    }
+  });
 }

@@ -25,7 +25,7 @@ import { cancelPayment } from './cancel.js';
 import { submitCredential } from './opening.js';
 import { getPayment, listRefundsOf } from './queries.js';
 import { destinationFields } from './recipients.js';
-import { redirectRefunds } from './refundDelivery.js';
+import { redirectRefunds } from './refundTakeOver.js';
 import { payment } from './schemas.js';
 import { startPayment } from './start.js';
 import { paymentView } from './view.js';

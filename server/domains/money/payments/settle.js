@@ -1,10 +1,11 @@
 import { awaitsBank } from '../../../../rules/paymentStanding.js';
 import { json } from '../../../platform/database/index.js';
 import { postJournalEntry } from '../ledger/index.js';
-import { listDifference } from './differences.js';
+import { listDifference, listReversal } from './differences.js';
 import { noticeFor, tellPayer } from './notices.js';
 import { purposeOf } from './purposes.js';
-import { getPayment } from './queries.js';
+import { getPayment, listRefusedRefunds } from './queries.js';
+import { landByReversal } from './refundEndings.js';
 import { refundLateMoney, withdrawLateRefund } from './refunds.js';
 import { legsBetween, nextStage, outsidePart } from './stages.js';
 
@@ -99,7 +100,10 @@ async function applyReversal(ctx, before, stage, report) {
     return moveOn(ctx, before, stage, report);
   }
   if (before.stage !== 'reversed') {
-    await listDifference(ctx, before, oursP => oursP - outsidePart(before));
+    await listReversal(ctx, before);
+    for (const refund of await listRefusedRefunds(ctx, before)) {
+      await landByReversal(ctx, refund);
+    }
   }
   return before;
 }

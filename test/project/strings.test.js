@@ -56,7 +56,8 @@ const appFiles = sourcesIn('app/src').map(file => ({
 
 // Staff, operators and the bank read the server's own English.
 const NOT_FOR_SHOPPERS = {
-  files: /^server.(composition.staff|domains.catalogue).|partnerRoutes/,
+  files:
+    /^server.(domains.catalogue|platform.tables).|\bstaff[\\/]|partnerRoutes/,
   codes: [
     'alreadyPutRight',
     'gstRateMissing',

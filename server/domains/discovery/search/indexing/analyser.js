@@ -6,6 +6,7 @@ import { lazily } from '../text/wordLists.js';
 import { isNumber, wordsOf } from '../text/words.js';
 import { FACET, isLeafFacet, nameKey } from './facetValues.js';
 import { ROLES } from './postings.js';
+import { asRow, SEPARATOR } from './rows.js';
 import { AUDIENCES, joined, placesOf, termsByRole } from './roles.js';
 
 const MAX_TITLE_WORDS = 40;
@@ -23,6 +24,7 @@ export const indexVersion = lazily(() => {
     'facetValues.js',
     'postings.js',
     'roles.js',
+    'rows.js',
     ...sources.sort(),
   ];
   return hash(
@@ -59,7 +61,7 @@ function packTerms(byRole) {
         term.split(' ').forEach(add);
       }
     }
-    packed[role] = fresh.join('\n');
+    packed[role] = fresh.join(SEPARATOR);
   }
   return packed;
 }
@@ -69,9 +71,11 @@ const packLabels = pairs =>
     ...new Set(
       pairs
         .filter(([facet, name]) => name || isLeafFacet(facet))
-        .map(pair => pair.map(text => text.replace(/[^\S ]/g, ' ')).join('\t')),
+        .map(pair =>
+          pair.map(text => text.replace(/[^\S ]|\p{Cc}/gu, ' ')).join('\t'),
+        ),
     ),
-  ].join('\n');
+  ].join(SEPARATOR);
 
 const attributeLabels = values =>
   Object.entries(values)
@@ -85,7 +89,7 @@ const placeLabels = ({ category, subcategory }) => [
   [FACET.subcategory, subcategory],
 ];
 
-/** All that the index needs of a product's text. Each list is a string with an item on each line. */
+/** All that the index needs of a product's text. Each list is one string. */
 export function analyse(product) {
   const { title, brand, options, attributes } = product;
   const facts = Object.assign({}, attributes, options);
@@ -105,7 +109,7 @@ export function analyse(product) {
     title: wordsOf(fullTitle)
       .slice(0, MAX_TITLE_WORDS)
       .map(({ word, term, parts }) => (parts ? term : word))
-      .join('\n'),
+      .join(SEPARATOR),
     kind: heads[0] ?? '',
     niches: nichesOf(
       [
@@ -122,20 +126,10 @@ export function analyse(product) {
   };
 }
 
-const changedFields = (variant, at, variants) =>
-  at === 0
-    ? variant
-    : Object.fromEntries(
-        Object.entries(variant).filter(
-          ([name, value]) => value !== variants[at - 1][name],
-        ),
-      );
-
-/** The document of a group, in which each variant has only what differs from the one before. */
 export const documentOf = products => ({
   groupId: products[0].groupId,
   products,
-  variants: products.map(analyse).map(changedFields),
+  variants: products.map(analyse).map(asRow),
 });
 
 /** Documents as rows of `search_documents`, in JSON. */

@@ -1,13 +1,11 @@
 import { eachInTurns } from '../turns.js';
-import { readOffersAfter } from './catalogueReads.js';
-import {
-  analyseGroups,
-  BATCH_ROWS,
-  pagesOf,
-  storedDocuments,
-} from './documents.js';
+import { idRanges, readOffersIn } from './catalogueReads.js';
+import { analyseGroups, BATCH_ROWS, storedDocuments } from './documents.js';
 import { setOffer } from './offers.js';
 import { SearchIndex } from './searchIndex.js';
+
+// The database takes longer over a range than this process does.
+const READERS = 3;
 
 /** Brings the index in line with these products. Only those whose text is new are analysed. */
 export async function applyOffers(ctx, index, offers) {
@@ -45,12 +43,16 @@ export async function buildIndex(ctx, signal) {
       index.addGroup(groupId, JSON.parse(variants) ?? []),
     );
   }
-  for await (const offers of pagesOf('id', after =>
-    readOffersAfter(ctx, after, BATCH_ROWS),
-  )) {
-    signal.throwIfAborted();
-    await applyOffers(ctx, index, offers);
+  const ranges = idRanges(ctx, BATCH_ROWS);
+  async function checkRanges() {
+    for await (const range of ranges) {
+      signal.throwIfAborted();
+      await applyOffers(ctx, index, await readOffersIn(ctx, range));
+    }
   }
+  const readers = Array.from({ length: READERS }, checkRanges);
+  await Promise.allSettled(readers);
+  await Promise.all(readers);
   for (let doc = 0; doc < index.size; doc++) {
     if (index.priceP[doc] === 0) {
       index.remove(doc);

@@ -1,3 +1,4 @@
+import { MAX, NIL } from 'uuid';
 import { sql } from '../../../../platform/database/index.js';
 
 /** All that the analyser reads. */
@@ -7,9 +8,9 @@ const TEXT = sql`p.group_id, p.sku, p.barcode, p.title, p.brand, p.category, p.s
 export const textHash = sql`hash_record(row(${TEXT}))`;
 
 const offer = ({ clock }) => sql`
-  p.id, ${textHash} as text_hash, p.status = 'active' as is_on_sale, p.price_p, p.mrp_p,
-  p.stock > 0 as is_in_stock, p.prime_eligible, p.images <> '{}' as has_picture, p.rating,
-  p.rating_count, p.sold, date_part('epoch', p.created_at) as created_at,
+  p.id, ${textHash} as "textHash", p.status = 'active' as "isOnSale", p.price_p as "priceP", p.mrp_p as "mrpP",
+  p.stock > 0 as "isInStock", p.prime_eligible as "primeEligible", p.images <> '{}' as "hasPicture", p.rating,
+  p.rating_count as "ratingCount", p.sold, date_part('epoch', p.created_at) as "createdAt",
   (select json_agg(json_build_object('id', id, 'priceP', price_p,
       'membersFrom', date_part('epoch', members_from), 'startsAt', date_part('epoch', starts_at),
       'endsAt', date_part('epoch', ends_at)) order by ends_at)
@@ -20,12 +21,34 @@ const listingsBy = (column, ids) => sql`
   unnest(${ids}::uuid[]) as wanted (id),
   lateral (select * from product_listings where ${sql.id(column)} = wanted.id offset 0) p`;
 
-export const readOffers = (ctx, ids) =>
-  ctx.db.many`select p.group_id, ${offer(ctx)} from ${listingsBy('id', ids)}`;
+// As one JSON text, which is read several times faster than so many rows.
+async function offersFrom(ctx, listings) {
+  const { offers } = await ctx.db.one`
+    select json_agg(offer) as offers from (select p.group_id as "groupId", ${offer(ctx)} from ${listings}) offer`;
+  return offers ?? [];
+}
 
-export const readOffersAfter = (ctx, id, limit) => ctx.db.many`
-  select p.group_id, ${offer(ctx)}
-  from ${listingsBy('id', sql`array(select id from product_listings where id > ${id} order by id limit ${limit})`)}`;
+export const readOffers = (ctx, ids) => offersFrom(ctx, listingsBy('id', ids));
+
+export const readOffersIn = (ctx, { after, upTo }) =>
+  offersFrom(
+    ctx,
+    listingsBy(
+      'id',
+      sql`array(select id from product_listings where id > ${after} and id <= ${upTo} order by id)`,
+    ),
+  );
+
+/** Ranges of ids that cover the catalogue, with `size` products in each. */
+export async function* idRanges({ db }, size) {
+  for (let after = NIL; after !== MAX;) {
+    const [last] = await db.many`
+      select id from product_listings where id > ${after} order by id offset ${size - 1} limit 1`;
+    const upTo = last?.id ?? MAX;
+    yield { after, upTo };
+    after = upTo;
+  }
+}
 
 async function variantsOnSale(ctx, groupIds, columns) {
   const groups = new Map();

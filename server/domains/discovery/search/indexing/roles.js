@@ -90,9 +90,8 @@ export function termsByRole(product, values) {
     term => COLOURS.has(term),
   );
   // A T-shirt "for men & boys" is mainly for men.
-  const isForAdults = /^(wo)?men$/.test(
-    inTitle.find(term => AUDIENCES.has(term)),
-  );
+  const audience = inTitle.find(term => AUDIENCES.has(term));
+  const isForAdults = /^(wo)?men$/.test(audience);
   const secondary = [
     ...secondColours,
     ...inTitle.filter(
@@ -127,7 +126,10 @@ export function termsByRole(product, values) {
           .map(term => AUDIENCES.get(term)),
       ),
     ],
-    category: joined(categories.map(({ own }) => own)),
+    // A "women's wallet" is not for men, wherever it is filed.
+    category: joined(categories.map(({ own }) => own)).filter(
+      term => !audience || !AUDIENCES.has(term),
+    ),
     detail: details.filter(isMain).concat(secondColours),
     partOfBrand: brand,
     purpose: [...purpose, ...secondary],

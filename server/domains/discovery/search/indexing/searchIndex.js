@@ -12,6 +12,7 @@ import {
   union,
   withRoom,
 } from './postings.js';
+import { FIRST_ROLE, itemsOf } from './rows.js';
 import { KeyColumn, UuidColumn } from './uuidColumn.js';
 import { Vocabulary } from './vocabulary.js';
 
@@ -80,7 +81,7 @@ export class SearchIndex {
     );
   }
 
-  /** Each variant has what `analyse` gave for it, less the fields that are the same as the one before. */
+  /** Each variant is a row: see rows.js. */
   addGroup(groupId, variants) {
     const group = this.size;
     if (group + variants.length >= this.isListed.length) {
@@ -90,65 +91,65 @@ export class SearchIndex {
       );
     }
     const { vocabulary, facetValues } = this;
-    const read = (list, add) => (list === '' ? [] : list?.split('\n').map(add));
     const addTerm = text => vocabulary.add(text);
+    const addTitleWord = word => vocabulary.addTitleWord(word);
     const addValue = label => facetValues.add(label);
-    let last;
-    for (const variant of variants) {
-      last = {
-        id: variant.id,
-        groupId,
-        group,
-        textHash: variant.textHash ?? last.textHash,
-        titleHash: variant.titleHash ?? last.titleHash,
-        sku: variant.sku ?? last.sku,
-        barcode: variant.barcode ?? last.barcode,
-        isGrocery: variant.isGrocery ?? last.isGrocery,
-        niches: variant.niches ?? last.niches,
-        kind: read(variant.kind, addTerm) ?? last.kind,
-        title:
-          read(variant.title, word => vocabulary.addTitleWord(word)) ??
-          last.title,
-        places: read(variant.places, addValue) ?? last.places,
-        facts: read(variant.facts, addValue) ?? last.facts,
-        terms: ROLES.map(
-          (name, role) => read(variant[name], addTerm) ?? last.terms[role],
-        ),
-      };
-      this.#add(last);
+    const terms = [];
+    let kind, title, places, facts;
+    for (const row of variants) {
+      const [
+        id,
+        textHash,
+        titleHash,
+        sku,
+        barcode,
+        isGrocery,
+        niches,
+        newKind,
+        newTitle,
+        newPlaces,
+        newFacts,
+      ] = row;
+      const doc = this.size++;
+      this.remove(this.ids.replace(doc, id));
+      this.groupIds.set(doc, groupId);
+      this.isListed[doc] = 1;
+      this.group[doc] = group;
+      this.textHash[doc] = textHash ?? this.textHash[doc - 1];
+      this.titleHash[doc] = titleHash ?? this.titleHash[doc - 1];
+      this.sku[doc] = sku ?? this.sku[doc - 1];
+      this.barcode[doc] = barcode ?? this.barcode[doc - 1];
+      this.isGrocery[doc] = Number(isGrocery ?? this.isGrocery[doc - 1]);
+      this.niches[doc] = niches ?? this.niches[doc - 1];
+
+      kind = itemsOf(newKind, addTerm) ?? kind;
+      title = itemsOf(newTitle, addTitleWord) ?? title;
+      places = itemsOf(newPlaces, addValue) ?? places;
+      facts = itemsOf(newFacts, addValue) ?? facts;
+      this.kind[doc] = kind.length > 0 ? kind[0].id : -1;
+      this.leafCategory[doc] = places[0].id;
+      for (let role = 0; role < ROLES.length; role++) {
+        terms[role] = itemsOf(row[FIRST_ROLE + role], addTerm) ?? terms[role];
+        for (const term of terms[role]) {
+          term.push(posting(doc, role));
+        }
+      }
+      this.everything.push(posting(doc, ROLE.category));
+      title.forEach(term => this.titleTerms.push(term.id));
+      this.#addValues(doc, places);
+      this.#addValues(doc, facts);
+      this.titleStart[doc + 1] = this.titleTerms.length;
+      this.valuesStart[doc + 1] = this.values.length;
     }
+    this.#textChanged();
   }
 
-  #add(variant) {
-    this.remove(this.ids.find(variant.id));
-    const doc = this.size++;
-    this.ids.set(doc, variant.id);
-    this.groupIds.set(doc, variant.groupId);
-    this.isListed[doc] = 1;
-    this.group[doc] = variant.group;
-    this.textHash[doc] = variant.textHash;
-    this.titleHash[doc] = variant.titleHash;
-    this.sku[doc] = variant.sku;
-    this.barcode[doc] = variant.barcode;
-    this.isGrocery[doc] = Number(variant.isGrocery);
-    this.niches[doc] = variant.niches;
-    this.kind[doc] = variant.kind[0]?.id ?? -1;
-    this.leafCategory[doc] = variant.places[0].id;
-    for (let role = 0; role < ROLES.length; role++) {
-      for (const term of variant.terms[role]) {
-        term.push(posting(doc, role));
-      }
-    }
-    this.everything.push(posting(doc, ROLE.category));
-    variant.title.forEach(term => this.titleTerms.push(term.id));
-    for (const value of variant.places.concat(variant.facts)) {
+  #addValues(doc, values) {
+    for (const value of values) {
       value.products++;
       value.postings?.push(posting(doc, ROLE.category));
       this.values.push(value.id);
     }
-    this.titleStart[doc + 1] = this.titleTerms.length;
-    this.valuesStart[doc + 1] = this.values.length;
-    this.#textChanged();
   }
 
   remove(doc) {

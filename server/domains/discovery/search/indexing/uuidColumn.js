@@ -1,45 +1,49 @@
+/* eslint-disable no-bitwise -- A UUID is kept as four 32-bit words. */
 import { withRoom } from './postings.js';
 
-const BYTES = 16;
+const WORDS = 4;
+const DASH = 45;
 
 // By character code. Buffer's own parser takes several times as long for so few bytes.
 const HEX = Uint8Array.from({ length: 128 }, (_, code) =>
   parseInt(String.fromCharCode(code), 16),
 );
 
-/** A UUID for each document, as bytes. A million strings would take five times the memory. */
+/** A UUID for each document. A million strings would take five times the memory. */
 export class UuidColumn {
-  bytes = Buffer.alloc(0);
+  words = new Uint32Array(0);
 
   set(doc, uuid) {
-    if ((doc + 1) * BYTES > this.bytes.length) {
-      this.bytes = Buffer.from(
-        withRoom(new Uint8Array(this.bytes.buffer), (doc + 1) * BYTES).buffer,
-      );
+    this.words = withRoom(this.words, (doc + 1) * WORDS);
+    for (let place = doc * WORDS, at = 0; at < uuid.length; place++) {
+      let word = 0;
+      for (let digit = 0; digit < 8; digit++) {
+        at += Number(uuid.charCodeAt(at) === DASH);
+        word = (word << 4) | HEX[uuid.charCodeAt(at++)];
+      }
+      this.words[place] = word;
     }
-    for (let byte = doc * BYTES, at = 0; at < uuid.length; byte++, at += 2) {
-      at += Number(uuid[at] === '-');
-      this.bytes[byte] =
-        HEX[uuid.charCodeAt(at)] * 16 + HEX[uuid.charCodeAt(at + 1)];
-    }
-  }
-
-  /** Without its dashes, which PostgreSQL does not need. */
-  hexAt(doc) {
-    return this.bytes.toString('hex', doc * BYTES, (doc + 1) * BYTES);
   }
 
   at(doc) {
-    return this.hexAt(doc).replace(/(.{8})(.{4})(.{4})(.{4})/, '$1-$2-$3-$4-');
+    const bytes = Buffer.allocUnsafe(4 * WORDS);
+    for (let at = 0; at < WORDS; at++) {
+      bytes.writeUInt32BE(this.words[doc * WORDS + at], 4 * at);
+    }
+    return bytes
+      .toString('hex')
+      .replace(/(.{8})(.{4})(.{4})(.{4})/, '$1-$2-$3-$4-');
   }
 
-  compare(doc, otherDoc, otherBytes = this.bytes) {
-    let difference = 0;
-    for (let at = 0; at < BYTES && difference === 0; at++) {
-      difference =
-        this.bytes[doc * BYTES + at] - otherBytes[otherDoc * BYTES + at];
+  compare(doc, otherDoc, otherWords = this.words) {
+    for (let at = 0; at < WORDS; at++) {
+      const one = this.words[doc * WORDS + at];
+      const other = otherWords[otherDoc * WORDS + at];
+      if (one !== other) {
+        return one < other ? -1 : 1;
+      }
     }
-    return difference;
+    return 0;
   }
 }
 
@@ -48,34 +52,39 @@ export class KeyColumn extends UuidColumn {
   #slots = new Int32Array(1024).fill(-1);
   #sought = new UuidColumn();
 
-  // A UUID ends in random bytes, so they serve as its hash.
-  #slotFor(bytes, place) {
+  // A UUID ends in random bits, so they serve as its hash.
+  #slotFor(words, place) {
     const slots = this.#slots;
-    let slot = bytes.readUInt32BE((place + 1) * BYTES - 4) % slots.length;
-    while (slots[slot] >= 0 && this.compare(slots[slot], place, bytes) !== 0) {
-      slot = (slot + 1) % slots.length;
+    const mask = slots.length - 1;
+    let slot = words[(place + 1) * WORDS - 1] & mask;
+    while (slots[slot] >= 0 && this.compare(slots[slot], place, words) !== 0) {
+      slot = (slot + 1) & mask;
     }
     return slot;
   }
 
   #enter(doc) {
-    this.#slots[this.#slotFor(this.bytes, doc)] = doc;
+    const slot = this.#slotFor(this.words, doc);
+    const earlier = this.#slots[slot];
+    this.#slots[slot] = doc;
+    return earlier;
   }
 
-  set(doc, uuid) {
-    super.set(doc, uuid);
+  /** Gives the document that had this UUID before, or -1. */
+  replace(doc, uuid) {
+    this.set(doc, uuid);
     if (doc * 2 > this.#slots.length) {
       this.#slots = new Int32Array(this.#slots.length * 2).fill(-1);
       for (let earlier = 0; earlier < doc; earlier++) {
         this.#enter(earlier);
       }
     }
-    this.#enter(doc);
+    return this.#enter(doc);
   }
 
   /** Gives -1 for a UUID that was never set. */
   find(uuid) {
     this.#sought.set(0, uuid);
-    return this.#slots[this.#slotFor(this.#sought.bytes, 0)];
+    return this.#slots[this.#slotFor(this.#sought.words, 0)];
   }
 }

@@ -265,6 +265,9 @@ export function likeliestBeside(index, guesses, neighbours) {
         0,
       ),
     }))
-    .filter(({ support, cost }) => support > 0 || cost < 1)
+    .filter(
+      ({ support, cost, kind }) =>
+        support > 0 || (cost < 1 && kind !== 'completion'),
+    )
     .sort((a, b) => b.odds + b.support - a.odds - a.support)[0];
 }

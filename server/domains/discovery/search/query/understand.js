@@ -2,10 +2,12 @@ import { negatedIn, NEGATORS } from '../text/negation.js';
 import { nichesOf } from '../text/niches.js';
 import { takePriceLimits } from '../text/prices.js';
 import { typeNamed } from '../text/productTypes.js';
+import { translationsOf } from '../text/synonyms.js';
 import { COLOURS, headOf, partsOf } from '../text/titles.js';
 import {
   findPhrases,
   isNumber,
+  phraseOf,
   readPhrases,
   termsOf,
   wordsOf,
@@ -20,10 +22,16 @@ const STOP_PHRASES = readPhrases('stop-phrases.txt');
 const RARE_PRODUCTS = 12;
 const FAR_COMMONER = 10;
 
+// The `no` of `ghau no lot` negates nothing.
+const withoutGujaratiOf = text =>
+  text.replace(/\S+ no \S+/g, phrase =>
+    translationsOf(phraseOf(phrase)).length > 0 ? '' : phrase,
+  );
+
 /** A word's `negation` is `stated` if a product must say that it is free of it, and `implied` if silence will do. */
 function readWords(text) {
   const words = wordsOf(text).slice(0, MAX_WORDS);
-  const negated = negatedIn(text).filter(term =>
+  const negated = negatedIn(withoutGujaratiOf(text)).filter(term =>
     words.some(word => word.term === term),
   );
   const namesMore = words.some(

@@ -18,6 +18,11 @@ const COLUMNS = Object.keys(productFields).map(field => [
   field.replace(/[A-Z]/g, '_$&').toLowerCase(),
 ]);
 
+// PostgreSQL hashes JSON only as text.
+const HASH = sql.raw(
+  `hash_record_extended(row(${COLUMNS.map(([, column]) => `product.${column}${column === 'deal' ? '::text' : ''}`)}), 0)`,
+);
+
 /** A Product as JSON, without its closing brace. */
 const openJsonOf = row =>
   JSON.stringify(
@@ -35,11 +40,11 @@ function readDifferences(ctx, snapshot, pages) {
     select ${hasChangedAfter(snapshot)} as is_behind, json_agg(json_build_array(
       (select is_member_at(member_until, ${now}) from user_profiles where id = page.user_id),
       array(select deal_id from spent_deals where user_id = page.user_id and ends_at > ${now}),
-      (select json_agg(json_build_array(card.place, hashtextextended(product::text, 0)::text, product))
+      (select json_agg(json_build_array(card.place, ${HASH}::text, product))
         from unnest(ids, hashes) with ordinality as card (id, hash, place), lateral (
           select ${productColumns} from product_listings p ${joinDeal(ctx, sql`page.user_id`)}
           where p.id = card.id offset 0) product
-        where hashtextextended(product::text, 0) <> card.hash)) order by page.place) as answers
+        where ${HASH} <> card.hash)) order by page.place) as answers
     from (
       select place, nullif(split_part(asked, ';', 1), '')::uuid as user_id,
         split_part(asked, ';', 2)::uuid[] as ids, split_part(asked, ';', 3)::bigint[] as hashes
@@ -59,7 +64,7 @@ export function createPageReader(ctx, follower) {
     if (kept[doc % CARDS_KEPT]?.doc !== doc) {
       kept[doc % CARDS_KEPT] = {
         doc,
-        id: index.ids.hexAt(doc),
+        id: index.ids.at(doc),
         hash: '0',
         json: '',
       };

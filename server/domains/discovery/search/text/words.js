@@ -12,8 +12,10 @@ const BETWEEN_DIMENSIONS =
 
 const STOP_WORDS = new Set(
   `an and at by for from in of on or the to with
-   aur chahiye ka ke ki ko liye wala wale wali
-   और का की के को चाहिए में लिए वाला वाली वाले साठी জন্য માટે కోసం`.split(/\s+/),
+   aur chahiye ka ke ki ko liye na ni nu wala wale wali
+   और का की के को चाहिए में लिए वाला वाली वाले साठी জন্য માટે ના ની નું కోసం`.split(
+    /\s+/,
+  ),
 );
 
 const ACCENTS_AND_NUKTAS = /[\u0300-\u036f]|\u093c|\u09bc|\u0abc|\u0cbc/g;

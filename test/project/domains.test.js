@@ -7,8 +7,6 @@ import { sourcesIn, textsOf, textsPassedTo } from './support/sources.js';
 
 const ORDER = Object.keys(DOMAINS);
 
-const NOT_YET_MOVED = [];
-
 const relations = new Map(
   allModules.flatMap(({ domain, tables = [], views = [] }) => [
     ...tables.map(name => [name, { domain, isPublished: false }]),
@@ -59,13 +57,11 @@ test('another domain’s table is refused, as is a view from below', () => {
 });
 
 test('SQL names only its own domain’s tables, and views published above it', () => {
-  const trespasses = sourcesIn('server')
-    .filter(({ path }) => !NOT_YET_MOVED.some(start => path.startsWith(start)))
-    .flatMap(({ path, nodes }) =>
-      namesIn(nodes)
-        .filter(name => !mayName(domainOf(path), name))
-        .map(name => `${path}: ${name}`),
-    );
+  const trespasses = sourcesIn('server').flatMap(({ path, nodes }) =>
+    namesIn(nodes)
+      .filter(name => !mayName(domainOf(path), name))
+      .map(name => `${path}: ${name}`),
+  );
   assert.deepEqual([...new Set(trespasses)], []);
 });
 

@@ -1,5 +1,4 @@
 import { describeUser, getUser } from '../../domains/identity/index.js';
-import { sql } from '../../platform/database/index.js';
 import {
   boolean,
   count,
@@ -19,9 +18,6 @@ export const shopperSchema = object(
     walletBalancePaise: count,
   },
 );
-
-/** A `shopper` column, for a query that joins `user_profiles u`. */
-export const SHOPPER = sql`json_build_object('name', u.name, 'phone', u.phone) as shopper`;
 
 export const getShopper = async (ctx, userId) =>
   describeUser(ctx, await getUser(ctx, userId));

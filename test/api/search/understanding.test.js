@@ -43,6 +43,11 @@ await addProducts(potli, [
     description: 'Reversible.Goes with any pillow.',
   },
   {
+    title: "Women's wallet",
+    category: "Men's bags",
+  },
+  { title: 'Chakki atta' },
+  {
     title: 'Straight kurta',
     attributes: { Gender: 'Women' },
     options: { Colour: 'Green' },
@@ -97,6 +102,7 @@ test(
     officewear: 'Straight kurta',
     'women shoes': 'Unisex sneakers',
     'reversible quilt': 'Printed quilt',
+    'men wallet': [],
     pillow: [],
   }),
 );
@@ -107,6 +113,7 @@ test(
     'sugar free biscuits': 'Sugar-free biscuits',
     'biscuits without sugar': 'Sugar-free biscuits',
     'sugar biscuits': 'Sugar coated biscuits',
+    'ghau no lot': 'Chakki atta',
     'sweatshirt without hood': 'Plain sweatshirt',
   }),
 );

@@ -74,7 +74,12 @@ function withoutStopPhrases(index, words) {
 
 function withGuess(index, word, at, words) {
   const products = word.postings.length;
-  if (products > RARE_PRODUCTS || word.isListed || isNumber(word.term)) {
+  if (
+    products > RARE_PRODUCTS ||
+    word.isListed ||
+    isNumber(word.term) ||
+    (products > 0 && index.facetValues.brandPhrases.has(word.term))
+  ) {
     return word;
   }
   const guesses = guessesFor(index, word, at === words.length - 1).filter(

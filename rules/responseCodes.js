@@ -42,7 +42,7 @@ export const RESPONSE_CODES = {
   },
   ZA: {
     next: 'retry',
-    message: 'The payment was cancelled. Nothing was debited.',
+    message: 'The payment was cancelled. Any debit for it will come back.',
   },
   other: { next: 'retry', message: 'Your bank declined the payment.' },
 };

@@ -96,7 +96,7 @@ test('leaving the bank’s page, by its button or Android’s, cancels and retur
     await leave();
     await app.see('Five hundred rupees');
   }
-  await app.see('Nothing was debited');
+  await app.see('The payment was cancelled');
   assert.deepEqual(
     (await payments()).map(({ responseCode }) => responseCode),
     ['ZA', 'ZA'],

@@ -1,5 +1,5 @@
 import { formatRupees } from '@potli/rules';
-import { routeName } from '@potli/rules/flights.js';
+import { paymentTitle } from '@potli/rules/paymentTitles.js';
 import { knownResponseCode } from '@potli/rules/responseCodes.js';
 import { UPI_APPS } from '@potli/rules/upiApps.js';
 import { i18n } from '../i18n';
@@ -47,16 +47,12 @@ export const refusedP = ({ refunds = [] }) =>
     .filter(({ refusedAt }) => refusedAt)
     .reduce((sumP, refund) => sumP + bankPartP(refund), 0);
 
-const SUBJECTS = {
-  addMoney: () => i18n.t('payment:titles.addMoney'),
-  membership: () => i18n.t('payment:titles.membership'),
-  order: ({ number }) => number && i18n.t('payment:titles.order', { number }),
-  flight: route => route.from && routeName(route, i18n.language),
-};
-
-/** What was paid for, in the user's language. Where that is a name, it is the server's title. */
-export const titleOf = ({ purpose, subject, title }) =>
-  SUBJECTS[purpose]?.(subject ?? {}) ?? title;
+/** What was paid for, in the user's language. */
+export const titleOf = payment =>
+  paymentTitle(payment, {
+    language: i18n.language,
+    t: (purpose, values) => i18n.t(`payment:titles.${purpose}`, values),
+  });
 
 export function formatWhen(time, { withTime = true } = {}) {
   const day = formatDay(time, formatShortDate);

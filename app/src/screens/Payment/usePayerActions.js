@@ -8,7 +8,6 @@ import { askToNotify } from '../../device/notifications';
 import { upiPad } from '../../device/upiPad';
 import { verifyPhone } from '../../hooks/upiSetup';
 import { useBackButton } from '../../hooks/useBackButton';
-import { i18n } from '../../i18n';
 import { forgetAttempt } from '../../stores/attempt';
 import { showError, showToast } from '../../utils/alerts';
 import { responseMessage } from '../../utils/payments';
@@ -70,14 +69,9 @@ export function usePayerActions(payment, { attempt, opensNextAction }) {
   function cancel() {
     setPage('shut');
     cancelling.mutate(undefined, {
-      onSuccess({ stage, responseCode }) {
+      onSuccess({ responseCode }) {
         if (attempt && responseCode === CANCELLED_BY_PAYER) {
-          // A partner that cannot cancel does not promise that nothing was debited.
-          showToast(
-            stage === 'abandoned'
-              ? i18n.t('payment:outcomes.abandoned.message')
-              : responseMessage(responseCode),
-          );
+          showToast(responseMessage(responseCode));
           chooseAgain();
         }
       },

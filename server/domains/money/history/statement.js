@@ -2,6 +2,7 @@ import { decimalFromPaise } from '../../../../rules/money.js';
 import { PURPOSES } from '../../../../rules/paymentPurposes.js';
 import { addSeconds, IST_OFFSET_S } from '../../../../rules/time.js';
 import { csvLines } from '../../../platform/tables/index.js';
+import { titleIn } from '../payments/index.js';
 import { listTransactions } from './history.js';
 import { hasLabel } from './search.js';
 
@@ -64,7 +65,9 @@ export async function* writeStatement(ctx, user, period) {
       ROWS_AT_ONCE,
     );
     yield csvLines(
-      rows.map(row => Object.values(COLUMNS).map(cell => cell(row, t))),
+      rows
+        .map(row => ({ ...row, title: titleIn(ctx, user.language, row) }))
+        .map(row => Object.values(COLUMNS).map(cell => cell(row, t))),
     );
     cursor = rows[ROWS_AT_ONCE - 1]?.id;
   } while (cursor);

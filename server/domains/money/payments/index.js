@@ -34,4 +34,5 @@ export {
   subject as subjectSchema,
 } from './schemas.js';
 export { AWAITS_BANK, stageIs } from './stages.js';
+export { findNoticeTitle, titleIn } from './titles.js';
 export { paymentStatus, paymentView } from './view.js';

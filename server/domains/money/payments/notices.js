@@ -2,6 +2,7 @@ import { isApproved } from '../../../../rules/paymentStanding.js';
 import { CANCELLED_BY_PAYER } from '../../../../rules/responseCodes.js';
 import { sendNotice } from '../../../platform/outbox.js';
 import { ageS } from './stages.js';
+import { noticeTitle } from './titles.js';
 
 // An answer this prompt finds the payer still watching the screen.
 const PROMPT_ANSWER_S = 5;
@@ -36,10 +37,10 @@ export function noticeFor(ctx, { stage, responseCode }, before) {
   return isNews ? AFTER_A_WAIT[stage] : undefined;
 }
 
-export const tellPayer = (ctx, code, { userId, id, title }, amountP) =>
+export const tellPayer = (ctx, code, payment, amountP) =>
   sendNotice(ctx, {
-    userId,
+    userId: payment.userId,
     code,
-    params: { amountP, title },
-    about: { paymentId: id },
+    params: { amountP, title: noticeTitle(ctx, payment) },
+    about: { paymentId: payment.id },
   });

@@ -1,6 +1,6 @@
 import { addSeconds, DAY_S } from '../../../../rules/time.js';
 import { sendNotice } from '../../../platform/outbox.js';
-import { postWriteOff } from '../../money/index.js';
+import { findNoticeTitle, postWriteOff } from '../../money/index.js';
 
 /** The `failureReason` of an order that staff failed without its partner's answer. */
 export const GIVEN_UP = 'givenUp';
@@ -20,12 +20,12 @@ export async function bookLateDelivery(ctx, { userId, id }, partnerRef = null) {
     where user_id = ${userId} and id = ${id} and failure_reason = ${GIVEN_UP}
     returning *`;
   if (order) {
-    const { paymentId, title, amountP } = order;
+    const { paymentId, amountP } = order;
     await postWriteOff(ctx, order, 'sales', amountP);
     await sendNotice(ctx, {
       userId,
       code: 'deliveredLate',
-      params: { title, partnerRef },
+      params: { title: await findNoticeTitle(ctx, order), partnerRef },
       about: { paymentId },
     });
   }

@@ -3,7 +3,7 @@ import { json } from '../../../platform/database/index.js';
 import { found } from '../../../platform/errors.js';
 import { newId } from '../../../platform/ids.js';
 import { sendNotice } from '../../../platform/outbox.js';
-import { refundPayment } from '../../money/index.js';
+import { findNoticeTitle, refundPayment } from '../../money/index.js';
 
 const PRICE_HOLDS_S = 30 * MINUTE_S;
 
@@ -64,7 +64,7 @@ export function movePartnerOrder(
     notice,
   },
 ) {
-  const { userId, id, paymentId, title, amountP } = order;
+  const { userId, id, paymentId, amountP } = order;
   const refundP = refund?.amountP ?? 0;
   const now = ctx.clock.now();
   return ctx.db.transactionFor(userId, async () => {
@@ -77,6 +77,7 @@ export function movePartnerOrder(
       return null;
     }
     if (notice) {
+      const title = await findNoticeTitle(ctx, order);
       const params = { title, amountP, refundP, partnerRef };
       await sendNotice(ctx, {
         userId,

@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { sell } from '../../../harness/afterSale.js';
+import { DAY_S } from '../../../rules/time.js';
 import { sql } from '../../../server/platform/database/index.js';
 import { liveFully, OPENING_WALLET } from '../../support/fullLife.js';
 import { potliForTests } from '../../support/suite.js';
@@ -55,4 +56,11 @@ test('it holds no note of staff’s', async () => {
   await guarantee(100);
   const [refund] = (await copyFor(shopper)).guarantee_refunds;
   assert.deepEqual([refund.refund_p, refund.reason], [100, undefined]);
+});
+
+test('it holds nothing of what the gateway settles with the shop, or charges it', async () => {
+  const { shopper } = await sell(potli, [{ priceP: 60_000 }]);
+  await potli.advance(6 * DAY_S);
+  const { utr } = await db.one`select utr from settlement_lines where user_id = ${shopper.userId}`;
+  assert.doesNotMatch(JSON.stringify(await copyFor(shopper)), new RegExp(`${utr}|gatewayFees|gstOnFees|"settled"`));
 });

@@ -38,11 +38,12 @@ async function shapeOf(ctx, table) {
 export async function* recordsIn(ctx, table, userId) {
   const { shown, key } = await shapeOf(ctx, table);
   const name = sql.table(table);
+ const isWithheld = collectNamed(partsOf(ctx), 'withholdsRows')[table] ?? sql`false`;
   for (let isUnread = sql`true`; ;) {
     const rows = await ctx.db.many`
       select (select row_to_json(shown)::text from (select ${shown}) shown) as record,
         (select to_jsonb(place) from (select ${key}) place) as place
-      from ${name} where user_id = ${userId} and ${isUnread} order by ${key} limit ${ROWS_AT_ONCE}`;
+      from ${name} where user_id = ${userId} and not (${isWithheld}) and ${isUnread} order by ${key} limit ${ROWS_AT_ONCE}`;
     yield* rows.map(({ record }) => record);
     if (rows.length < ROWS_AT_ONCE) {
       return;

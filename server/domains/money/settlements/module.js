@@ -1,4 +1,5 @@
 import { DAY_S } from '../../../../rules/time.js';
+import { sql } from '../../../platform/database/index.js';
 import { defineModule } from '../../../platform/defineModule.js';
 import { bookChecks } from './bookChecks.js';
 import { reconcile } from './reconcile.js';
@@ -9,5 +10,5 @@ export default defineModule({
   jobs: { 'payments.reconcile': reconcile },
   schedules: { 'payments.reconcile': DAY_S },
   bookChecks,
-  deletion: { keeps: ['settlement_lines'] },
+  deletion: { keeps: ['settlement_lines'], withholdsRows: { settlement_lines: sql`true` } },
 });

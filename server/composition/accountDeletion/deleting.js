@@ -128,8 +128,15 @@ async function continueDeletion(ctx, sent) {
   }
 }
 
-export const continueAfterRefund = (ctx, refund) =>
-  refund.reason === WALLET_CLOSED && continueDeletion(ctx, refund);
+export async function continueAfterRefund(ctx, refund) {
+  const { userId } = refund;
+  if (await isDeleted(ctx, userId)) {
+    // The report of money that came after the deletion has named, and may have saved, the card that paid.
+    await ctx.jobs.enqueue('accountDeletion.eraseAgain', { userId });
+  } else if (refund.reason === WALLET_CLOSED) {
+    await continueDeletion(ctx, refund);
+  }
+}
 
 export async function continueAfterPayout(ctx, payout) {
   if (payout.outcome === 'landed') {

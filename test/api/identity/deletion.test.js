@@ -27,6 +27,7 @@ import {
   collectHooks,
   collectNamed,
 } from '../../../server/platform/modules.js';
+import { payByCard } from '../../support/cardPage.js';
 import { potliForTests } from '../../support/suite.js';
 
 const potli = await potliForTests();
@@ -258,6 +259,19 @@ test('money being paid out cannot be spent, and a new order stops the deletion',
   await letTheBankAnswer();
   assert.deepEqual(await noticeCodes(shopper), ['deletionStopped']);
   assert.deepEqual(await bankAmounts(potli, shopper), [WALLET_P]);
+});
+
+test('a card that pays after the deletion is neither saved nor named', async () => {
+  const shopper = await potli.shopper();
+  const { id, nextAction } = await shopper.pay({ purpose: 'addMoney', method: 'card', amountP: 5000 });
+  await shopper.post(`/payments/${id}/cancel`);
+  assert.equal(await remove(shopper), 'deleted');
+  await potli.advance(3 * MINUTE_S);
+  await payByCard(nextAction.url, { save: 'on' });
+  await potli.advance(0);
+  assert.deepEqual(await bankAmounts(potli, shopper), [-5000, 5000]);
+  assert.ok(!(await tablesHolding(shopper.userId)).includes('saved_cards'));
+  assert.deepEqual(await potli.ctx.db.one`select source from payments where id = ${id}`, { source: {} });
 });
 
 test('what the bank pays after the deletion goes back to its owner', async () => {

@@ -13,6 +13,9 @@ export async function unbind({ providers }, request) {
   await providers.upi.unbind(request);
 }
 
+/** The links' UPI IDs lapsed with the old number, and a payout to one could reach whoever has it now. */
+export const forgetLinks = ({ db }, userId) => db.run`delete from bank_links where user_id = ${userId}`;
+
 async function scrub(ctx, userId) {
   for (const { accountRef } of await listLinks(ctx, userId)) {
     await ctx.jobs.enqueue('bankLinks.withdraw', {

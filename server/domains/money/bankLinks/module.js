@@ -2,7 +2,7 @@ import { defineModule } from '../../../platform/defineModule.js';
 import { wholeNumber } from '../../../platform/settings.js';
 import { actionRoutes } from './actionRoutes.js';
 import { bindingRoutes } from './bindingRoutes.js';
-import { deletion, unbind, unbindLater, withdrawUpiId } from './deletion.js';
+import { deletion, forgetLinks, unbind, unbindLater, withdrawUpiId } from './deletion.js';
 import { linkRoutes } from './routes.js';
 
 export default defineModule({
@@ -15,6 +15,6 @@ export default defineModule({
     actionRoutes(app, ctx);
   },
   jobs: { 'bankLinks.withdraw': withdrawUpiId, 'bankLinks.unbind': unbind },
-  on: { accountDetached: unbindLater },
+  on: { accountDetached: unbindLater, numberChanged: forgetLinks },
   deletion,
 });

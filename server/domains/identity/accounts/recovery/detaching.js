@@ -35,7 +35,8 @@ export async function startAfresh(ctx, request) {
  */
 export const restoreAccount = (ctx, userId, { phone, detachOther }) =>
   ctx.db.transactionFor(userId, async () => {
-    if (!(await getUser(ctx, userId)).detachedAt) {
+    const { detachedAt, formerPhone } = await getUser(ctx, userId);
+ if (!detachedAt) {
       throw conflict('notDetached', 'This account is not detached.');
     }
     const other = await findUserByPhone(ctx, phone);
@@ -50,5 +51,8 @@ export const restoreAccount = (ctx, userId, { phone, detachOther }) =>
     await ctx.db.run`
       update users set phone = ${phone}, former_phone = null, detached_at = null, last_active_at = ${ctx.clock.now()}
       where id = ${userId}`;
-    return other;
+    if (phone !== formerPhone) {
+ await runHooks(ctx, 'numberChanged', userId);
+ }
+ return other;
   });

@@ -61,6 +61,10 @@ test('it holds no note of staff’s', async () => {
 test('it holds nothing of what the gateway settles with the shop, or charges it', async () => {
   const { shopper } = await sell(potli, [{ priceP: 60_000 }]);
   await potli.advance(6 * DAY_S);
-  const { utr } = await db.one`select utr from settlement_lines where user_id = ${shopper.userId}`;
-  assert.doesNotMatch(JSON.stringify(await copyFor(shopper)), new RegExp(`${utr}|gatewayFees|gstOnFees|"settled"`));
+  const { utr } =
+    await db.one`select utr from settlement_lines where user_id = ${shopper.userId}`;
+  assert.doesNotMatch(
+    JSON.stringify(await copyFor(shopper)),
+    new RegExp(`${utr}|gatewayFees|gstOnFees|"settled"`),
+  );
 });

@@ -263,7 +263,11 @@ test('money being paid out cannot be spent, and a new order stops the deletion',
 
 test('a card that pays after the deletion is neither saved nor named', async () => {
   const shopper = await potli.shopper();
-  const { id, nextAction } = await shopper.pay({ purpose: 'addMoney', method: 'card', amountP: 5000 });
+  const { id, nextAction } = await shopper.pay({
+    purpose: 'addMoney',
+    method: 'card',
+    amountP: 5000,
+  });
   await shopper.post(`/payments/${id}/cancel`);
   assert.equal(await remove(shopper), 'deleted');
   await potli.advance(3 * MINUTE_S);
@@ -271,7 +275,10 @@ test('a card that pays after the deletion is neither saved nor named', async () 
   await potli.advance(0);
   assert.deepEqual(await bankAmounts(potli, shopper), [-5000, 5000]);
   assert.ok(!(await tablesHolding(shopper.userId)).includes('saved_cards'));
-  assert.deepEqual(await potli.ctx.db.one`select source from payments where id = ${id}`, { source: {} });
+  assert.deepEqual(
+    await potli.ctx.db.one`select source from payments where id = ${id}`,
+    { source: {} },
+  );
 });
 
 test('what the bank pays after the deletion goes back to its owner', async () => {

@@ -187,6 +187,8 @@ test('a fresh start is empty, and support restores the old account whole on its 
   assert.equal(await restored.walletP(), OWNER.walletP);
   assert.deepEqual(await pagesOf(restored), before);
   // The old number's UPI ID is now the stranger's to take, so no payout may go to it.
-  await assert.rejects(restored.delete('/me'), { obstacles: ['nowhereToPayOut'] });
+  await assert.rejects(restored.delete('/me'), {
+    obstacles: ['nowhereToPayOut'],
+  });
   assert.equal((await stranger.get('/me')).phone, owner.phone);
 });

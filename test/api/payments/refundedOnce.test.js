@@ -62,6 +62,29 @@ test('a refused refund can be sent elsewhere once the shop has won the chargebac
   assert.equal(await shopper.walletP(), PRICE_P);
 });
 
+test('a chargeback for part of a payment stands in for that much of its refund, and the gateway pays the rest', async () => {
+  const sale = await sell(potli, [{ priceP: PRICE_P }]);
+  const { paymentId } = await sale.shopper.get(`/orders/${sale.orderId}`);
+  await bank.post('/dispute', {
+    paymentId,
+    status: 'lost',
+    amountP: rupees(300),
+  });
+  await sale.cancel();
+  await potli.advance(0);
+  const { refunds, refundedP } = await sale.shopper.get(
+    `/payments/${paymentId}`,
+  );
+  assert.deepEqual(
+    [refundedP, refunds.every(({ landedAt }) => landedAt)],
+    [PRICE_P, true],
+  );
+  assert.deepEqual(
+    await bankMovements(potli, sale.shopper),
+    [-1000, 300, 700].map(rupees),
+  );
+});
+
 for (const who of ['shopper', 'admin']) {
   test(`the ${who} cannot redirect a refused refund whose payment was reversed with no event`, async () => {
     const { id, redirectedBy, assertBackOnce } = await refusedRefund();

@@ -67,7 +67,10 @@ export function controlRoutes(app, bank) {
   );
   control(
     '/dispute',
-    object({ paymentId: string }, { status: enumOf(['open', 'won', 'lost']) }),
+    object(
+      { paymentId: string },
+      { status: enumOf(['open', 'won', 'lost']), amountP: paise },
+    ),
     bank.disputes.set,
   );
   control('/reverse', object({ id: string }), async ({ id }) => {

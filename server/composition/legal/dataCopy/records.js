@@ -38,7 +38,8 @@ async function shapeOf(ctx, table) {
 export async function* recordsIn(ctx, table, userId) {
   const { shown, key } = await shapeOf(ctx, table);
   const name = sql.table(table);
- const isWithheld = collectNamed(partsOf(ctx), 'withholdsRows')[table] ?? sql`false`;
+  const isWithheld =
+    collectNamed(partsOf(ctx), 'withholdsRows')[table] ?? sql`false`;
   for (let isUnread = sql`true`; ;) {
     const rows = await ctx.db.many`
       select (select row_to_json(shown)::text from (select ${shown}) shown) as record,

@@ -14,7 +14,8 @@ export async function unbind({ providers }, request) {
 }
 
 /** The links' UPI IDs lapsed with the old number, and a payout to one could reach whoever has it now. */
-export const forgetLinks = ({ db }, userId) => db.run`delete from bank_links where user_id = ${userId}`;
+export const forgetLinks = ({ db }, userId) =>
+  db.run`delete from bank_links where user_id = ${userId}`;
 
 async function scrub(ctx, userId) {
   for (const { accountRef } of await listLinks(ctx, userId)) {

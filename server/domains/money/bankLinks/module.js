@@ -2,7 +2,13 @@ import { defineModule } from '../../../platform/defineModule.js';
 import { wholeNumber } from '../../../platform/settings.js';
 import { actionRoutes } from './actionRoutes.js';
 import { bindingRoutes } from './bindingRoutes.js';
-import { deletion, forgetLinks, unbind, unbindLater, withdrawUpiId } from './deletion.js';
+import {
+  deletion,
+  forgetLinks,
+  unbind,
+  unbindLater,
+  withdrawUpiId,
+} from './deletion.js';
 import { linkRoutes } from './routes.js';
 
 export default defineModule({

@@ -9,11 +9,12 @@ export default defineModule({
   views: ['wallet_balances', 'cashback_by_payment', 'ledger_lines'],
   bookChecks,
   deletion: {
-keeps: ['ledger_accounts', 'ledger_entries'],
-withholdsRows: {
-ledger_accounts: sql`account in ('settled', 'gatewayFees', 'gstOnFees', 'writtenOff')`,
-ledger_entries: sql`reason in ('settlement', 'writeOff')`,
-} },
+    keeps: ['ledger_accounts', 'ledger_entries'],
+    withholdsRows: {
+      ledger_accounts: sql`account in ('settled', 'gatewayFees', 'gstOnFees', 'writtenOff')`,
+      ledger_entries: sql`reason in ('settlement', 'writeOff')`,
+    },
+  },
   on: {
     userFields: async (ctx, userId) => ({
       walletBalancePaise: await walletBalance(ctx, userId),

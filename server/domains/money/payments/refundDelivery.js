@@ -9,6 +9,7 @@ import {
   landByReversal,
   landInBank,
 } from './refundEndings.js';
+import { splitRefund } from './refunds.js';
 import { applyReport } from './settle.js';
 import { ageS, outsidePart } from './stages.js';
 
@@ -25,7 +26,7 @@ async function readRefusal(ctx, payment, refund) {
   if (report.outcome === 'reversed' && stage === 'paid') {
     return 'reversed';
   }
-  if ((await chargedBackP(ctx, refund)) >= outsidePart(refund)) {
+  if ((await chargedBackP(ctx, refund)) > 0) {
     return 'chargedBack';
   }
   const isOwed =
@@ -34,11 +35,26 @@ async function readRefusal(ctx, payment, refund) {
   return isOwed ? 'refused' : 'pending';
 }
 
+/** Lands as much of a refund as lost chargebacks have returned, and asks the gateway for any rest. */
+async function setAgainstChargeback(ctx, refund) {
+  const { userId, id: refundId } = refund;
+  const coveredP = await chargedBackP(ctx, refund);
+  if (coveredP === 0) {
+    // Another refund has just used it up.
+    return ctx.jobs.enqueue('payments.refund', { userId, refundId });
+  }
+  const restP = outsidePart(refund) - coveredP;
+  return landByChargeback(
+    ctx,
+    restP > 0 ? await splitRefund(ctx, refund, restP) : refund,
+  );
+}
+
 const ENDINGS = {
   landed: landInBank,
   refused: holdForShopper,
   reversed: landByReversal,
-  chargedBack: landByChargeback,
+  chargedBack: setAgainstChargeback,
 };
 
 /** Books the gateway's final answer about a refund that it was sent. */
@@ -82,11 +98,11 @@ export async function sendRefund(ctx, { userId, refundId }) {
   return { againAt: addSeconds(ctx.clock.now(), waitS) };
 }
 
-/** A refund that was waiting for the shopper has landed once a lost chargeback covers it. */
+/** A refund that was waiting for the shopper has landed as far as a lost chargeback covers it. */
 export async function landChargedBackRefunds(ctx, { userId, paymentId: id }) {
   for (const refund of await listRefusedRefunds(ctx, { userId, id })) {
-    if ((await chargedBackP(ctx, refund)) >= outsidePart(refund)) {
-      await landByChargeback(ctx, refund);
+    if ((await chargedBackP(ctx, refund)) > 0) {
+      await setAgainstChargeback(ctx, refund);
     }
   }
 }

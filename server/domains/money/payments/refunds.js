@@ -57,6 +57,21 @@ export async function withdrawLateRefund(ctx, payment) {
   return Boolean(refund);
 }
 
+/** Cuts a refund that has not landed by `restP`, which becomes a refund of its own. Gives what is left. */
+export async function splitRefund(ctx, refund, restP) {
+  const { userId, id, paymentId, reason } = refund;
+  const payment = { userId, id: paymentId };
+  await addRefunded(ctx, payment, -restP);
+  await openRefund(ctx, payment, {
+    key: `rest:${id}`,
+    reason,
+    amountP: restP,
+    walletP: 0,
+  });
+  return ctx.db.one`
+    update refunds set amount_p = amount_p - ${restP} where user_id = ${userId} and id = ${id} returning *`;
+}
+
 async function findEarlier({ db }, { userId, paymentId, key, amountP }) {
   const earlier = await db.one`
     select * from refunds where user_id = ${userId} and payment_id = ${paymentId} and key = ${key}`;

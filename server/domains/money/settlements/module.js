@@ -10,5 +10,8 @@ export default defineModule({
   jobs: { 'payments.reconcile': reconcile },
   schedules: { 'payments.reconcile': DAY_S },
   bookChecks,
-  deletion: { keeps: ['settlement_lines'], withholdsRows: { settlement_lines: sql`true` } },
+  deletion: {
+    keeps: ['settlement_lines'],
+    withholdsRows: { settlement_lines: sql`true` },
+  },
 });

@@ -23,7 +23,7 @@ export function openDisputes(bank) {
     return dispute;
   }
 
-  function raise(paymentId) {
+  function raise(paymentId, amountP = Infinity) {
     const order = books.get(paymentId);
     if (!isOrder(order) || order.state !== 'success') {
       throw refuse(409, 'Only a paid order can be disputed.');
@@ -31,7 +31,7 @@ export function openDisputes(bank) {
     const respondBy = addSeconds(clock.now(), TIME_TO_RESPOND_S);
     return disputes.save({
       paymentId,
-      amountP: books.netDebitP(order),
+      amountP: Math.min(amountP, books.netDebitP(order)),
       status: 'open',
       respondBy,
       dueAt: respondBy,
@@ -40,7 +40,7 @@ export function openDisputes(bank) {
 
   function judge(dispute, status) {
     const order = books.get(dispute.paymentId);
-    const amountP = books.netDebitP(order);
+    const amountP = Math.min(dispute.amountP, books.netDebitP(order));
     if (status === 'lost' && amountP > 0) {
       books.save(order, [
         { accountRef: order.accountRef, amountP, kind: 'chargeback' },
@@ -54,8 +54,8 @@ export function openDisputes(bank) {
       Promise.all(
         disputes.due().map(dispute => announce(judge(dispute, 'lost'))),
       ),
-    set({ paymentId, status = 'open' }) {
-      const dispute = disputes.get(paymentId) ?? raise(paymentId);
+    set({ paymentId, status = 'open', amountP }) {
+      const dispute = disputes.get(paymentId) ?? raise(paymentId, amountP);
       const isVerdict = dispute.status === 'open' && status !== 'open';
       return announce(isVerdict ? judge(dispute, status) : dispute);
     },

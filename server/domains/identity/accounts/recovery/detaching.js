@@ -36,7 +36,7 @@ export async function startAfresh(ctx, request) {
 export const restoreAccount = (ctx, userId, { phone, detachOther }) =>
   ctx.db.transactionFor(userId, async () => {
     const { detachedAt, formerPhone } = await getUser(ctx, userId);
- if (!detachedAt) {
+    if (!detachedAt) {
       throw conflict('notDetached', 'This account is not detached.');
     }
     const other = await findUserByPhone(ctx, phone);
@@ -52,7 +52,7 @@ export const restoreAccount = (ctx, userId, { phone, detachOther }) =>
       update users set phone = ${phone}, former_phone = null, detached_at = null, last_active_at = ${ctx.clock.now()}
       where id = ${userId}`;
     if (phone !== formerPhone) {
- await runHooks(ctx, 'numberChanged', userId);
- }
- return other;
+      await runHooks(ctx, 'numberChanged', userId);
+    }
+    return other;
   });

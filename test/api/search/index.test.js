@@ -90,13 +90,13 @@ test('a withdrawn product is not found, suggested, scanned, shown on Home or rec
 test('a change of many prices is followed in the background, and pages show them meanwhile', async () => {
   await addProducts(
     potli,
-    Array.from({ length: 1100 }, () => ({ title: 'Coaster' })),
+    Array.from({ length: 2100 }, () => ({ title: 'Coaster' })),
   );
   await potli.ctx.db
     .run`update products set price_p = 700 where title = 'Coaster'`;
   assert.equal((await search(shopper, 'coaster')).items[0].priceP, 700);
   await eventually(async () =>
-    assert.equal((await search(shopper, { maxPriceP: 700 })).total, 1100),
+    assert.equal((await search(shopper, { maxPriceP: 700 })).total, 2100),
   );
 });
 

@@ -35,7 +35,7 @@ function describeShelf(index, place, docs) {
     size: docs.length,
     best: front
       .map(doc => ({
-        groupId: index.groupIds.at(doc),
+        groupId: index.groupIdOf(doc),
         merit: meritOf(index, doc),
       }))
       .filter(({ merit }) => merit > 0),

@@ -62,6 +62,6 @@ export function findSimilar(index, productId) {
     (leafCategory[doc] === leafCategory[item]) +
     nearnessInPrice(doc) / 2;
   return highestOf(index, [...candidates], SIMILAR_ITEMS, likeness).map(
-    doc => ({ groupId: index.groupIds.at(doc) }),
+    doc => ({ groupId: index.groupIdOf(doc) }),
   );
 }

@@ -3,6 +3,7 @@ import { understand } from './query/understand.js';
 import { broaderSearches } from './results/broader.js';
 import { soughtWords } from './results/clauses.js';
 import { matchSomeWords } from './results/closeMatches.js';
+import { Tally } from './results/counting.js';
 import { facetsOf } from './results/facets.js';
 import { filtersOf } from './results/filters.js';
 import { findMatches } from './results/matching.js';
@@ -30,7 +31,12 @@ function* closeMatchesAfter(index, shown, search, { exact }) {
     exact,
     leastShare: LEAST_SHARE_OF_CLOSE_MATCH,
   });
-  const { hits } = yield* scan(index, blocks, search, 4 * FEW_MATCHES);
+  const { hits } = yield* scan(
+    index,
+    blocks,
+    { ...search, tally: null },
+    4 * FEW_MATCHES,
+  );
   const groups = shown.map(doc => index.group[doc]);
   const others = hits.filter(({ doc }) => !groups.includes(index.group[doc]));
   return rankedSlice(index, others, query, 0, FEW_MATCHES - shown.length);
@@ -57,10 +63,11 @@ export function* searchIndex(index, request, { prices, staffSynonyms }) {
     coded,
   );
   const filters = filtersOf(index, request, query, prices);
-  const search = { query, filters, prices, sort };
+  const tally = new Tally(index);
+  const search = { query, filters, prices, sort, tally };
   const [start, end] = [(page - 1) * PAGE_SIZE, page * PAGE_SIZE];
   const found = yield* scan(index, blocks, search, Math.max(end, SHORTLIST));
-  const facets = facetsOf(index, found, request, filters);
+  const facets = facetsOf(index, search, request, found.total);
   const docs =
     sort === 'relevance'
       ? rankedSlice(index, found.hits, query, start, end)

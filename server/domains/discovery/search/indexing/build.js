@@ -1,5 +1,5 @@
 import { eachInTurns } from '../turns.js';
-import { idRanges, readOffersIn } from './catalogueReads.js';
+import { countProducts, idRanges, readOffersIn } from './catalogueReads.js';
 import { analyseGroups, BATCH_ROWS, storedDocuments } from './documents.js';
 import { setOffer } from './offers.js';
 import { SearchIndex } from './searchIndex.js';
@@ -36,7 +36,7 @@ export async function applyOffers(ctx, index, offers) {
 
 /** Loads the stored documents, then checks them against every product. */
 export async function buildIndex(ctx, signal) {
-  const index = new SearchIndex();
+  const index = new SearchIndex(await countProducts(ctx));
   for await (const documents of storedDocuments(ctx)) {
     signal.throwIfAborted();
     await eachInTurns(documents, ({ groupId, variants }) =>

@@ -39,6 +39,9 @@ export const readOffersIn = (ctx, { after, upTo }) =>
     ),
   );
 
+export const countProducts = async ({ db }) =>
+  (await db.one`select count(*) from product_listings`).count;
+
 /** Ranges of ids that cover the catalogue, with `size` products in each. */
 export async function* idRanges({ db }, size) {
   for (let after = NIL; after !== MAX;) {

@@ -24,6 +24,8 @@ export class FacetValues {
   brandPhrases = new Set();
   #byKey = new Map();
   #byLabel = new Map();
+  // Values share one string for their facet, which then compares without being read.
+  #facets = new Map();
 
   get(facet, name) {
     return this.#byKey.get(`${nameKey(facet)}\t${nameKey(name)}`);
@@ -50,7 +52,7 @@ export class FacetValues {
       : null;
     const value = {
       id: this.byId.length,
-      facet,
+      facet: this.#facets.get(facet) ?? facet,
       name,
       products: 0,
       attribute,
@@ -58,6 +60,7 @@ export class FacetValues {
       terms: attribute ? null : termsOf(name || facet.slice(WITHIN.length)),
       postings: isScope ? new PostingList() : null,
     };
+    this.#facets.set(facet, value.facet);
     this.byId.push(value);
     this.#byKey.set(`${nameKey(facet)}\t${nameKey(name)}`, value);
     if (facet === FACET.brand) {

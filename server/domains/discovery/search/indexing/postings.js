@@ -37,8 +37,11 @@ export function withRoom(items, length) {
 }
 
 export class IntegerList {
-  items = NO_POSTINGS;
   length = 0;
+
+  constructor(room = NO_POSTINGS) {
+    this.items = room;
+  }
 
   push(item) {
     if (this.length === this.items.length) {

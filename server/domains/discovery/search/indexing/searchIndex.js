@@ -16,7 +16,9 @@ import { FIRST_ROLE, itemsOf } from './rows.js';
 import { KeyColumn, UuidColumn } from './uuidColumn.js';
 import { Vocabulary } from './vocabulary.js';
 
-const MEMORY_BYTES = 48 * 2 ** 20;
+const SPARE_ROOM = 1000;
+const USUAL_LIST_LENGTH = 12;
+const MEMORY_BYTES = 32 * 2 ** 20;
 
 const COLUMNS = {
   isListed: Uint8Array,
@@ -58,24 +60,28 @@ export class SearchIndex {
   removals = 0;
   /** Rises with every change. */
   revision = 0;
-  ids = new KeyColumn();
-  groupIds = new UuidColumn();
   vocabulary = new Vocabulary();
   facetValues = new FacetValues();
   everything = new PostingList();
-  titleTerms = new IntegerList();
-  values = new IntegerList();
   deals = new Map();
+  #groupIds;
   #memory = new LRUCache({
     maxSize: MEMORY_BYTES,
     sizeCalculation: known =>
       1000 + ((known.postings ?? known).byteLength ?? 0),
   });
 
-  constructor() {
+  /** Room for the `expected` products is made at once, since growing into it would leave as much again unused. */
+  constructor(expected = 0) {
+    const room = expected + SPARE_ROOM;
+    this.ids = new KeyColumn(room);
+    this.#groupIds = new UuidColumn(room);
+    this.titleTerms = new IntegerList(new Int32Array(USUAL_LIST_LENGTH * room));
+    this.values = new IntegerList(new Int32Array(USUAL_LIST_LENGTH * room));
+    // Assigning so many by name would make V8 keep them in a slow dictionary.
     Object.entries(COLUMNS).forEach(([name, Column]) =>
       Object.defineProperty(this, name, {
-        value: new Column(1),
+        value: new Column(room),
         writable: true,
       }),
     );
@@ -90,6 +96,7 @@ export class SearchIndex {
           (this[name] = withRoom(this[name], group + variants.length + 1)),
       );
     }
+    this.#groupIds.set(group, groupId);
     const { vocabulary, facetValues } = this;
     const addTerm = text => vocabulary.add(text);
     const addTitleWord = word => vocabulary.addTitleWord(word);
@@ -112,7 +119,6 @@ export class SearchIndex {
       ] = row;
       const doc = this.size++;
       this.remove(this.ids.replace(doc, id));
-      this.groupIds.set(doc, groupId);
       this.isListed[doc] = 1;
       this.group[doc] = group;
       this.textHash[doc] = textHash ?? this.textHash[doc - 1];
@@ -177,6 +183,10 @@ export class SearchIndex {
       this.#memory.set(key, (known = work()));
     }
     return known;
+  }
+
+  groupIdOf(doc) {
+    return this.#groupIds.at(this.group[doc]);
   }
 
   titleOf(doc) {

@@ -1,8 +1,9 @@
 /* eslint-disable no-bitwise -- A UUID is kept as four 32-bit words. */
+import { NIL } from 'uuid';
 import { withRoom } from './postings.js';
 
 const WORDS = 4;
-const DASH = 45;
+const DIGIT_PLACES = Uint8Array.from(NIL.matchAll(/0/g), ({ index }) => index);
 
 // By character code. Buffer's own parser takes several times as long for so few bytes.
 const HEX = Uint8Array.from({ length: 128 }, (_, code) =>
@@ -11,17 +12,18 @@ const HEX = Uint8Array.from({ length: 128 }, (_, code) =>
 
 /** A UUID for each document. A million strings would take five times the memory. */
 export class UuidColumn {
-  words = new Uint32Array(0);
+  constructor(room) {
+    this.words = new Uint32Array(room * WORDS);
+  }
 
   set(doc, uuid) {
     this.words = withRoom(this.words, (doc + 1) * WORDS);
-    for (let place = doc * WORDS, at = 0; at < uuid.length; place++) {
+    for (let at = 0; at < WORDS; at++) {
       let word = 0;
-      for (let digit = 0; digit < 8; digit++) {
-        at += Number(uuid.charCodeAt(at) === DASH);
-        word = (word << 4) | HEX[uuid.charCodeAt(at++)];
+      for (let digit = 8 * at; digit < 8 * at + 8; digit++) {
+        word = (word << 4) | HEX[uuid.charCodeAt(DIGIT_PLACES[digit])];
       }
-      this.words[place] = word;
+      this.words[doc * WORDS + at] = word;
     }
   }
 
@@ -49,8 +51,13 @@ export class UuidColumn {
 
 /** A column that also finds the latest document with a UUID, in a hash table with linear probing. */
 export class KeyColumn extends UuidColumn {
-  #slots = new Int32Array(1024).fill(-1);
-  #sought = new UuidColumn();
+  #slots;
+  #sought = new UuidColumn(1);
+
+  constructor(room) {
+    super(room);
+    this.#slots = new Int32Array(2 ** Math.ceil(Math.log2(2 * room))).fill(-1);
+  }
 
   // A UUID ends in random bits, so they serve as its hash.
   #slotFor(words, place) {

@@ -11,6 +11,8 @@ STEPS.forEach(({ facet }, place) =>
 export class Tally {
   /** By place in STEPS. */
   steps = STEPS.map(() => 0);
+  /** The catalogue's values that have a count. */
+  met = [];
   #group = -1;
   #groupSteps = 0;
 
@@ -39,7 +41,9 @@ export class Tally {
         (isInStock || !byId[id].attribute)
       ) {
         lastGroups[id] = group;
-        values[id]++;
+        if (values[id]++ === 0) {
+          this.met.push(byId[id]);
+        }
       }
     }
 

@@ -12,11 +12,10 @@ const MAX_ATTRIBUTE_VALUES = 100;
 // An attribute that fewer of the results have does not suit them, as Storage does not suit shirts.
 const LEAST_COVERAGE = 0.1;
 
-function valuesByFacet({ facetValues }, counts) {
+function valuesByFacet(values) {
   const byFacet = new Map();
-  for (let id = 0; id < counts.length; id++) {
-    const value = counts[id] > 0 && facetValues.byId[id];
-    if (value && !byFacet.get(value.facet)?.push(value)) {
+  for (const value of values) {
+    if (!byFacet.get(value.facet)?.push(value)) {
       byFacet.set(value.facet, [value]);
     }
   }
@@ -66,10 +65,10 @@ function countedSteps(counts, facet) {
 }
 
 /** The reply's `facets`, from the tally. */
-export function facetsOf(index, { tally, total }, request, filters) {
+export function facetsOf(index, { tally, filters }, request, total) {
   const counts = tally.values;
   const steps = facet => countedSteps(tally.steps, facet);
-  const byFacet = valuesByFacet(index, counts);
+  const byFacet = valuesByFacet(tally.met);
   const listed = (values, limit = MAX_NAMES) =>
     largest(values, counts, limit).map(({ id, name }) => ({
       name,

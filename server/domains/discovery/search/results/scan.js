@@ -1,5 +1,4 @@
 import { isUnaskedAccessory, isUnaskedNiche } from '../text/niches.js';
-import { Tally } from './counting.js';
 import { PASSES, verdictOn } from './filters.js';
 import { BestHits } from './ordering.js';
 import { POINTS } from './weights.js';
@@ -29,8 +28,8 @@ const quickPoints = (index, doc, niches) =>
   (isUnaskedNiche(index.niches[doc], niches) ? POINTS.unaskedNiche : 0);
 
 function scanBlock(index, { docs, scores, count }, search, found) {
-  const { query, filters, prices, sort } = search;
-  const { tally, best, leader } = found;
+  const { query, filters, prices, sort, tally } = search;
+  const { best, leader } = found;
   const keyOf = SORT_KEYS[sort];
   const hasWords = query.words.length > 0;
   for (let at = 0; at < count; at++) {
@@ -40,7 +39,7 @@ function scanBlock(index, { docs, scores, count }, search, found) {
       continue;
     }
     const priceP = prices.of(doc);
-    tally.add(doc, verdict, priceP);
+    tally?.add(doc, verdict, priceP);
     if (verdict !== PASSES) {
       continue;
     }
@@ -68,19 +67,19 @@ function scanBlock(index, { docs, scores, count }, search, found) {
 }
 
 /**
- * One pass over the matches, which pauses after each block. Gives the `total` of groups that pass the
- * filters, the `tally` for the facets, and as `hits` the best variant of the first `wanted` groups.
+ * One pass over the matches, which fills the search's `tally` and pauses after each block. Gives the
+ * `total` of groups that pass the filters, and as `hits` the best variant of the first `wanted` groups.
  */
 export function* scan(index, blocks, search, wanted) {
   // The best variant so far of the group that is being read.
   const leader = { group: -1, doc: -1, key: -Infinity, relevance: -Infinity };
   const best = new BestHits(index, wanted);
-  const found = { total: 0, tally: new Tally(index), best, leader };
+  const found = { total: 0, best, leader };
   for (const block of blocks) {
     yield scanBlock(index, block, search, found);
   }
   if (found.total > 0) {
     best.offer(leader.doc, leader.key);
   }
-  return { total: found.total, tally: found.tally, hits: best.take() };
+  return { total: found.total, hits: best.take() };
 }

@@ -9,8 +9,25 @@ import { potliForTests } from '../support/suite.js';
 
 const THEATRES = 3;
 
-/** A server and a browser of its own, for its share of the features. */
-async function openTheatre(_, place) {
+/** Deals the features out, longest first, so that the theatres end together. */
+async function programmes() {
+  const features = await Promise.all(
+    featuresWithScenes().map(async feature =>
+      (await scenesOf(feature)).map(([name, scene]) => [
+        `${feature}: ${name}`,
+        scene,
+      ]),
+    ),
+  );
+  const dealt = Array.from({ length: THEATRES }, () => []);
+  for (const scenes of features.sort((a, b) => b.length - a.length)) {
+    dealt.sort((a, b) => a.length - b.length)[0].push(...scenes);
+  }
+  return dealt;
+}
+
+/** A server and a browser of its own, for its share of the scenes. */
+async function openTheatre(scenes) {
   const potli = await potliForTests({ sampleData: true });
   const browser = await launchBrowser(potli, { args: FAKE_CAMERA });
   after(browser.close);
@@ -18,15 +35,11 @@ async function openTheatre(_, place) {
     browser,
     // The tightest of the looks. `npm run screenshots` makes the same checks in all of them.
     stage: createStage({ potli, browser, language: 'hi', width: 360 }),
-    features: featuresWithScenes().filter(
-      (_feature, each) => each % THEATRES === place,
-    ),
+    scenes,
   };
 }
 
-const theatres = await Promise.all(
-  Array.from({ length: THEATRES }, openTheatre),
-);
+const theatres = await Promise.all((await programmes()).map(openTheatre));
 
 const testInEach = (title, check) =>
   test(title, { concurrency: true }, suite =>
@@ -35,14 +48,12 @@ const testInEach = (title, check) =>
 
 testInEach(
   'every scene is accessible, fits the screen and is all in words',
-  async (suite, { browser, stage, features }) => {
-    for (const feature of features) {
-      for (const [name, scene] of await scenesOf(feature)) {
-        await suite.test(`${feature}: ${name}`, async () => {
-          const flaws = await flawsOf(await stage.play(scene), stage.language);
-          assert.deepEqual([...flaws, ...browser.takeProblems()], []);
-        });
-      }
+  async (suite, { browser, stage, scenes }) => {
+    for (const [name, scene] of scenes) {
+      await suite.test(name, async () => {
+        const flaws = await flawsOf(await stage.play(scene), stage.language);
+        assert.deepEqual([...flaws, ...browser.takeProblems()], []);
+      });
     }
   },
 );

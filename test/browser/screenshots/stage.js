@@ -92,6 +92,10 @@ export function createStage({ potli, browser, language, ...look }) {
     /** For each screen that a scene has ended on, a `{shopper, params}` that opens it. */
     visits,
 
+    /** New tokens, since later scenes move the clock past the end of a visit's own. */
+    renew: ({ refreshToken }) =>
+      potli.api.post('/auth/refresh', { refreshToken }),
+
     /** Gives the app that the scene opened last, at rest. */
     async play(scene) {
       await scene({ potli, open, language, t });

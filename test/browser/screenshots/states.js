@@ -10,6 +10,8 @@ const NEEDS_NO_DATA = [
   'Account',
   'Profile',
   'SendMoney',
+  'ToUpiId',
+  'ToAccount',
   'Scan',
   'RechargeContacts',
   'FlightSearch',
@@ -46,7 +48,7 @@ export async function* statesOf(stage, screen) {
   const held = [];
   let answer = route => held.push(route);
   await page.route(isScreenData, route => answer(route));
-  await app.enterAs(shopper, screen, params);
+  await app.enterAs(await stage.renew(shopper), screen, params);
   await page.locator('[aria-busy=true]:visible').first().waitFor();
   yield ['loading', app];
 

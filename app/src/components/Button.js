@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { colors, radii, sizes, space } from '../constants/theme';
 import { useIsOnline } from '../hooks/useIsOnline';
+import { Amount } from './Amount';
 import { Hint } from './Hint';
 import { Icon } from './Icon';
 import { Row } from './Row';
@@ -42,6 +43,7 @@ export function Button({
     outline = ground,
   } = LOOKS[isDisabled ? 'disabled' : variant];
   const textVariant = compact ? 'strong' : 'heading';
+  const hasAmount = amountP !== undefined;
   return (
     <View style={[styles.block, style]}>
       <Touchable
@@ -65,7 +67,10 @@ export function Button({
           >
             {label}
           </Text>
-          {Boolean(detail) && (
+          {hasAmount && (
+            <Amount amountP={amountP} variant={textVariant} color={ink} />
+          )}
+          {!hasAmount && Boolean(detail) && (
             <Text variant={textVariant} color={ink}>
               {detail}
             </Text>

@@ -6,6 +6,7 @@ import { StyleSheet, View } from 'react-native';
 import { space } from '../../constants/theme';
 import { useFreshPrices } from '../../hooks/useCurrentProduct';
 import { useOpenProduct } from '../../hooks/useOpenProduct';
+import { Amount } from '../Amount';
 import { DarkCard } from '../DarkCard';
 import { ProductPicture } from '../ProductPicture';
 import { Row } from '../Row';
@@ -29,14 +30,13 @@ export function DealCard({ product, width }) {
           <Text variant="label" color="white" numberOfLines={2}>
             {fullTitle(product)}
           </Text>
-          <Text
+          <Amount
+            amountP={deal.priceP}
             variant={deal.priceP < LONG_PRICE_FROM_P ? 'hero' : 'title'}
             color="white"
             numberOfLines={1}
             adjustsFontSizeToFit
-          >
-            {formatRupees(deal.priceP)}
-          </Text>
+          />
           <Row wrap style={styles.saving}>
             <Text
               struck

@@ -3,7 +3,7 @@ import { grossOf } from '@potli/rules/orderPricing.js';
 import { variantWords } from '@potli/rules/titles.js';
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
-import { Text, Touchable } from '../../components';
+import { Amount, Text, Touchable } from '../../components';
 import { ProductPicture } from '../../components/ProductPicture';
 import * as Routes from '../../constants/routes.js';
 import { colors, radii, space } from '../../constants/theme';
@@ -47,13 +47,13 @@ export function ItemRow({ line, note, cancelledAs }) {
           </View>
         )}
       </View>
-      <Text
-        variant={cancelledAs ? 'body' : 'strong'}
-        color={ink}
-        struck={Boolean(cancelledAs)}
-      >
-        {formatRupees(grossOf(line))}
-      </Text>
+      {cancelledAs ? (
+        <Text struck color={ink}>
+          {formatRupees(grossOf(line))}
+        </Text>
+      ) : (
+        <Amount variant="strong" amountP={grossOf(line)} />
+      )}
     </Touchable>
   );
 }

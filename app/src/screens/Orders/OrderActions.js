@@ -4,7 +4,7 @@ import { whyNoReturn } from '@potli/rules/returns.js';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { useCancelOrder } from '../../api/orders';
-import { Button, Hint } from '../../components';
+import { Button, Hint, LinkButton } from '../../components';
 import * as Routes from '../../constants/routes.js';
 import { confirm } from '../../utils/alerts';
 import { bankDoubtOf, lastReturnDay } from './progress';
@@ -71,9 +71,8 @@ export function OrderActions({ order }) {
           {t('returns.closed', { date: lastReturnDay(order) })}
         </Hint>
       )}
-      <Button
-        variant="secondary"
-        icon="message-text-outline"
+      <LinkButton
+        icon="headset"
         label={t('getHelp')}
         onPress={() =>
           navigation.navigate(Routes.NewTicket, { orderId: order.id })

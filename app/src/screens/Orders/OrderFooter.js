@@ -34,7 +34,7 @@ export function ReturnOrBuyAgain({ order }) {
     <Row gap="md">
       {order.canReturn && (
         <Button
-          compact
+          narrow
           variant="secondary"
           label={t('return.title')}
           style={styles.half}
@@ -44,7 +44,7 @@ export function ReturnOrBuyAgain({ order }) {
         />
       )}
       <Button
-        compact
+        narrow
         label={t('buyAgain')}
         loading={isPending}
         style={styles.half}

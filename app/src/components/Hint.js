@@ -8,7 +8,12 @@ export function Hint({ icon, color = 'quiet', children }) {
   return (
     <Row gap="xs" style={styles.hint}>
       {icon && <Icon name={icon} size={16} color={color} />}
-      <Text variant="caption" color={color} align="center" style={styles.text}>
+      <Text
+        variant="caption"
+        color={color}
+        align={icon ? 'left' : 'center'}
+        style={styles.text}
+      >
         {children}
       </Text>
     </Row>

@@ -62,9 +62,18 @@ export default {
       { method: 'card' },
       { method: 'upi', bankId: 'tamra' },
     ]);
-    const app = await open({ route: 'AddMoney', params: { amountP: 50_000 } });
-    await app.text(t('payment:errors.isDown')).scrollIntoViewIfNeeded();
-    await setDown(potli, []);
+    try {
+      const app = await open({
+        route: 'AddMoney',
+        params: { amountP: 50_000 },
+      });
+      await app
+        .text(t('payment:errors.isDown'))
+        .last()
+        .scrollIntoViewIfNeeded();
+    } finally {
+      await setDown(potli, []);
+    }
   },
   async emiByBank(scene) {
     await (await checkout(scene, { priceP: 1_249_900 })).tap(/^EMI/, 'radio');

@@ -8,6 +8,7 @@ import {
   FormField,
   Hint,
   ListRow,
+  QueryState,
   Screen,
   Text,
 } from '../../components';
@@ -27,9 +28,8 @@ const PROOFS = {
 export function SetUpiPinScreen({ route }) {
   const { t } = useTranslation('bankAccounts');
   const { linkId } = route.params;
-  const link = usePaymentOptions().data?.bankLinks.find(
-    ({ id }) => id === linkId,
-  );
+  const options = usePaymentOptions();
+  const link = options.data?.bankLinks.find(({ id }) => id === linkId);
   const [kind, setKind] = useState('card');
   const form = useParsedForm(PROOFS[kind]);
   const action = useAccountAction();
@@ -51,43 +51,51 @@ export function SetUpiPinScreen({ route }) {
     <Screen
       title={t('setPin')}
       footer={
-        <Button
-          needsNetwork
-          label={t('continue')}
-          loading={action.isRunning}
-          onPress={setPin}
-        />
+        options.data && (
+          <Button
+            needsNetwork
+            label={t('continue')}
+            loading={action.isRunning}
+            onPress={setPin}
+          />
+        )
       }
     >
-      {link && (
-        <Card paper divided>
-          <ListRow
-            icon="bank-outline"
-            title={accountLabel(link)}
-            subtitle={accountKind(link)}
-          />
-        </Card>
-      )}
-      <Text color="quiet">{t('proof.why')}</Text>
-      <Segments
-        choices={Object.keys(PROOFS)}
-        chosen={kind}
-        labelOf={name => t(`proof.kinds.${name}`)}
-        onChoose={setKind}
-      />
-      {Object.keys(PROOFS[kind]).map(name => (
-        <FormField
-          key={name}
-          form={form}
-          name={name}
-          label={t(`proof.fields.${name}`)}
-          mask={name === 'cardExpiry' ? EXPIRY_MASK : SIX_DIGITS_MASK}
-          inputMode="numeric"
-          autoComplete="off"
-          onSubmitEditing={setPin}
-        />
-      ))}
-      <Hint icon="lock-outline">{t('proof.notKept')}</Hint>
+      <QueryState query={options}>
+        {() => (
+          <>
+            {link && (
+              <Card paper divided>
+                <ListRow
+                  icon="bank-outline"
+                  title={accountLabel(link)}
+                  subtitle={accountKind(link)}
+                />
+              </Card>
+            )}
+            <Text color="quiet">{t('proof.why')}</Text>
+            <Segments
+              choices={Object.keys(PROOFS)}
+              chosen={kind}
+              labelOf={name => t(`proof.kinds.${name}`)}
+              onChoose={setKind}
+            />
+            {Object.keys(PROOFS[kind]).map(name => (
+              <FormField
+                key={name}
+                form={form}
+                name={name}
+                label={t(`proof.fields.${name}`)}
+                mask={name === 'cardExpiry' ? EXPIRY_MASK : SIX_DIGITS_MASK}
+                inputMode="numeric"
+                autoComplete="off"
+                onSubmitEditing={setPin}
+              />
+            ))}
+            <Hint icon="lock-outline">{t('proof.notKept')}</Hint>
+          </>
+        )}
+      </QueryState>
     </Screen>
   );
 }

@@ -59,6 +59,7 @@ export function ServiceTiles({ dueBills = [] }) {
             <SavedBillerRow
               key={saved.id}
               saved={saved}
+              iconTile={false}
               right={payNow}
               disabled={!isOnline}
             />

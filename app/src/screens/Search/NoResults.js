@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
+import { useCategoryName } from '../../api/storefront';
 import { Chip, EmptyState, Row, Text } from '../../components';
 import { space } from '../../constants/theme';
 import { ALL_CLEARED, isFiltered, searchOf } from './filters';
@@ -34,6 +35,7 @@ function wayOut(t, search, onChange) {
 
 export function NoResults({ search, results: { broader }, onChange }) {
   const { t } = useTranslation('search');
+  const categoryName = useCategoryName(search.grocery);
   return (
     <ScrollView contentContainerStyle={styles.content}>
       <EmptyState
@@ -50,7 +52,9 @@ export function NoResults({ search, results: { broader }, onChange }) {
           {broader.map(idea => (
             <Chip
               key={idea.text}
-              label={idea.text}
+              label={
+                idea.kind === 'category' ? categoryName(idea.text) : idea.text
+              }
               style={styles.chip}
               onPress={() =>
                 onChange({

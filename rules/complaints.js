@@ -7,7 +7,8 @@ export const OMBUDSMAN_AFTER_DAYS = 30;
 
 const hasFailed = ({ stage }) =>
   ['declined', 'reversing', 'reversed'].includes(stage);
-const mayHaveArrived = payment => isPaid(payment) || awaitsBank(payment);
+const mayHaveArrived = payment =>
+  isPaid(payment) || awaitsBank(payment) || payment.stage === 'paidLate';
 
 /** NPCI's reason codes, with the payments that each fits. */
 export const COMPLAINT_REASONS = {

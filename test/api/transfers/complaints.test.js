@@ -85,6 +85,30 @@ test('a complaint is raised once, followed within NPCI’s limits, and stays clo
   assert.deepEqual(breaches, []);
 });
 
+test('late money whose refund is stuck can be complained of, and the bank’s event closes the complaint', async () => {
+  const shopper = await potli.shopper();
+  const { id: paymentId } = await shopper.pay({
+    purpose: 'addMoney',
+    method: 'upi',
+    amountP: 500,
+  });
+  await shopper.post(`/payments/${paymentId}/cancel`);
+  await potli.bank.post('/behaviour', { refusedRefunds: 1 });
+  await potli.bank.post('/answer', { paymentId, outcome: 'success' });
+  const path = `/payments/${paymentId}/complaints`;
+  const { id: complaintId, status } = await shopper.post(path, {
+    reason: 'U021',
+  });
+  assert.equal(status, 'open');
+  await sendEvent(potli, 'upi', {
+    kind: 'complaint',
+    complaintId,
+    paymentId,
+    status: 'closed',
+  });
+  assert.equal((await shopper.get(path)).items[0].status, 'closed');
+});
+
 test('a complaint that the bank did not answer is kept, and sent again', async () => {
   const { read, complain } = await paid({}, FAILED);
   await potli.bank.post('/behaviour', { lostRequests: 1 });

@@ -1,3 +1,4 @@
+import { isFromLinkedAccount } from '../../../../rules/complaints.js';
 import { validate as isId } from 'uuid';
 import { runHooks } from '../../../platform/modules.js';
 import { recordDispute } from './disputes.js';
@@ -48,7 +49,7 @@ export const EVENT_HANDLERS = {
       applyEvent(ctx, payment, fromUpiBank(payment, report)),
     ),
     credit: (ctx, event) => runHooks(ctx, 'upiCredited', event),
-    complaint: aboutPayment(isUpiBanks, (ctx, { userId }, event) =>
+    complaint: aboutPayment(isFromLinkedAccount, (ctx, { userId }, event) =>
       runHooks(ctx, 'complaintChanged', { ...event, userId }),
     ),
   },

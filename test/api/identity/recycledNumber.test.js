@@ -172,15 +172,16 @@ test('a fresh start is empty, and support restores the old account whole on its 
   );
   const phone = newPhone();
   const stopgap = await signInByApi(potli, phone);
-  const restore = more =>
-    agent.post(`/shoppers/${owner.userId}/restore`, {
+  const restore = (more, staff = agent) =>
+    staff.post(`/shoppers/${owner.userId}/restore`, {
       phone,
       reason: 'Knew it',
       ...more,
     });
   await assert.rejects(restore(), { code: 'numberInUse' });
-  await restore({ detachOther: true });
-  await assert.rejects(restore({ detachOther: true }), { code: 'notDetached' });
+  await assert.rejects(restore({ detachOther: true }), { code: 'adminOnly' });
+  await restore({ detachOther: true }, await staffClient(potli, 'admin'));
+  await assert.rejects(restore(), { code: 'notDetached' });
   await assert.rejects(stopgap.get('/me'), { code: 'signedOut' });
 
   const restored = await signInByApi(potli, phone);

@@ -68,7 +68,7 @@ const Restore = ({ id }) => (
       type="checkbox"
       name="detachOther"
       label="Detach any account that has that number"
-      hint="It is signed out and kept whole. Accounts are never merged."
+      hint="For administrators only. It is signed out and kept whole. Accounts are never merged."
     />
     <ProofField />
   </Action>

@@ -9,7 +9,7 @@ import {
   recordActivity,
   restoreAccount,
 } from '../../../domains/identity/index.js';
-import { conflict, parseField } from '../../../platform/errors.js';
+import { ApiError, conflict, parseField } from '../../../platform/errors.js';
 import { actionsOn, recordAction } from '../log/actions.js';
 
 async function standingOf(ctx, user) {
@@ -64,6 +64,14 @@ export const reopen = (ctx, staff, userId, request) =>
 export const restore = (ctx, staff, userId, request) =>
   actOnAccount(ctx, userId, async () => {
     const reason = parseField(request, 'reason', parseMessage);
+    // A detached account can be restored on any number, so this could hand over anyone's wallet.
+    if (request.detachOther && staff.role !== 'admin') {
+      throw new ApiError(
+        403,
+        'adminOnly',
+        'Only an administrator can detach an account that is in use.',
+      );
+    }
     const other = await restoreAccount(ctx, userId, {
       phone: parseField(request, 'phone', parseMobile),
       detachOther: request.detachOther,

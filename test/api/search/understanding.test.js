@@ -34,7 +34,7 @@ await addProducts(potli, [
     {},
     `First Steps in C | First Steps in C++ | First Steps in C# | Forest honey | Plain woollen winter cap
     | Sugar-free biscuits | Sugar coated biscuits | Hooded sweatshirt | Plain sweatshirt | Unisex sneakers | Wrinkle-free trousers
-    | Fish curry masala | Crystal whisky glass | Two-seater sofa | Matte lipstick | Hair accessories | Onion
+    | Fish curry masala | Crystal whisky glass set | Two-seater sofa | Matte lipstick | Hair accessories | Onion
     | Blue & red saree | Red & blue saree | പയര്\u200d`,
   ),
   {
@@ -90,7 +90,7 @@ test(
 test(
   'several words of a title find that product, though they name another thing',
   finds({
-    'crystal whisky': 'Crystal whisky glass',
+    'crystal whisky': 'Crystal whisky glass set',
     'jeans printed': 'Pepe Jeans men printed shirt',
   }),
 );
@@ -148,7 +148,7 @@ test(
 );
 
 test('what the shop lacks is not offered as a match, and a real word is not corrected', async () => {
-  for (const q of ['ac', 'mat', 'मछली', 'heater', 'whisky']) {
+  for (const q of ['ac', 'mat', 'मछली', 'heater', 'whisky', 'whisky set']) {
     const { total, closestFrom, guesses } = await search(shopper, q);
     assert.deepEqual([closestFrom ?? total, guesses], [0, []], q);
   }

@@ -67,6 +67,7 @@ export function* searchIndex(index, request, { prices, staffSynonyms }) {
   const search = { query, filters, prices, sort, tally };
   const [start, end] = [(page - 1) * PAGE_SIZE, page * PAGE_SIZE];
   const found = yield* scan(index, blocks, search, Math.max(end, SHORTLIST));
+  yield;
   const facets = facetsOf(index, search, request, found.total);
   const docs =
     sort === 'relevance'

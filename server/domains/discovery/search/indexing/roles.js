@@ -57,6 +57,10 @@ const SECOND_COLOUR = new RegExp(
   'i',
 );
 
+/** A spring onion may do for an onion, since both are vegetables. */
+const areSiblings = (type, other) =>
+  type?.parents.some(parent => other?.parents.includes(parent));
+
 const isClothing = type => typeTerms(type).includes('clothing');
 
 /** A "kurta with palazzos" is a set, though it does not say so. */
@@ -109,7 +113,9 @@ export function termsByRole(product, values) {
     widerType: typeTerms(type),
     // The salt of "bath salt" names a type that this product is not.
     headNoun: head && !(type && typeNamed(head)) ? [head] : [],
-    possibleType: typeTerms(possible),
+    possibleType: areSiblings(type, typeNamed(head))
+      ? [head]
+      : typeTerms(possible),
     negated: [
       ...negated,
       ...description.negated.filter(term => !inTitle.includes(term)),

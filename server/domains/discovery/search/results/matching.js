@@ -1,5 +1,6 @@
 import { NO_POSTINGS } from '../indexing/postings.js';
 import { lineageOf, typeNamed } from '../text/productTypes.js';
+import { QUALIFIERS } from '../text/titles.js';
 import {
   asBlocks,
   blocksOf,
@@ -45,13 +46,16 @@ const NOT_IN_TITLE = ['category', 'mixedCategory', 'description'];
 const refusing = (roles, { postings }) =>
   clause(postings, role => (roles.includes(role) ? NO_MATCH : 0), NO_MATCH);
 
-/** `cashew nuts` says no more than `cashew`. */
+/** `cashew nuts` says no more than `cashew`, nor `drill kit` than `drill`. */
 function saysMoreThanType({ words, head }) {
   const type = typeNamed(head.english);
   const kinds = type ? lineageOf(type) : [];
   return words.some(
-    word =>
-      word !== head && word.english && !kinds.includes(typeNamed(word.english)),
+    (word, at) =>
+      word !== head &&
+      word.english &&
+      !kinds.includes(typeNamed(word.english)) &&
+      !(at > words.indexOf(head) && QUALIFIERS.has(word.term)),
   );
 }
 

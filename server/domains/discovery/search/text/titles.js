@@ -9,7 +9,10 @@ import { isUnit } from './units.js';
 import { findPhrases, isNumber, readPhrases, termsOf } from './words.js';
 
 export const COLOURS = readPhrases('colours.txt');
-const QUALIFIERS = new Set([...readPhrases('qualifiers.txt'), ...COLOURS]);
+export const QUALIFIERS = new Set([
+  ...readPhrases('qualifiers.txt'),
+  ...COLOURS,
+]);
 const FLAVOURS = ['fruit', 'vegetable', 'spice', 'dry fruit'].map(typeNamed);
 
 // Neither `12,000` nor the bracket in `80 cm (32 inches) TV` ends a name.

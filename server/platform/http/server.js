@@ -1,10 +1,12 @@
 import { randomUUID } from 'node:crypto';
+import fastJson from 'fast-json-stringify';
 import Fastify, { LogController } from 'fastify';
 import {
   replyNotFound,
   replyOnSocket,
   replyWithError,
 } from './errorReplies.js';
+import { compiledOnFirstUse } from './firstUse.js';
 import { arrivalLimits, MAX_BODY_BYTES, nestingError } from './limits.js';
 import { createValidatorCompiler } from './validation.js';
 
@@ -48,6 +50,9 @@ export function createHttpServer(
     ...options,
   });
   app.setValidatorCompiler(createValidatorCompiler());
+  app.setSerializerCompiler(({ schema }) =>
+    compiledOnFirstUse(() => fastJson(schema)),
+  );
   app.setErrorHandler(replyWithError);
   app.setNotFoundHandler(replyNotFound);
 

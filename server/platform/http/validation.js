@@ -2,6 +2,7 @@ import Ajv from 'ajv';
 import addFormats from 'ajv-formats';
 import { formatRupees } from '../../../rules/index.js';
 import { badField, notFound } from '../errors.js';
+import { compiledOnFirstUse } from './firstUse.js';
 
 const createAjv = coerceTypes =>
   addFormats(
@@ -12,8 +13,13 @@ const createAjv = coerceTypes =>
 export function createValidatorCompiler() {
   const exact = createAjv(false);
   const converting = createAjv('array');
-  return ({ schema, httpPart }) =>
-    (httpPart === 'body' ? exact : converting).compile(schema);
+  return ({ schema, httpPart }) => {
+    const ajv = httpPart === 'body' ? exact : converting;
+    return compiledOnFirstUse(() => {
+      const validate = ajv.compile(schema);
+      return data => validate(data) || { error: validate.errors };
+    });
+  };
 }
 
 const TYPES = {

@@ -3,7 +3,8 @@ import { connect, createServer } from 'node:net';
 
 /**
  * Stands between Potli and the database at `url`, as a firewall does. After `silence()` the open
- * connections carry nothing and are never closed, while new ones work.
+ * connections carry nothing and are never closed, while new ones work. It gives a function that
+ * closes them after all, as TCP's keep-alive would in the end.
  */
 export async function silenceableProxy(url) {
   const target = new URL(url);
@@ -25,7 +26,11 @@ export async function silenceableProxy(url) {
   await once(server.listen(0, '127.0.0.1'), 'listening');
   return {
     url: Object.assign(new URL(url), { port: server.address().port }).href,
-    silence: () => [...pairs].flat().forEach(socket => socket.unpipe()),
+    silence() {
+      const silenced = [...pairs].flat();
+      silenced.forEach(socket => socket.unpipe());
+      return () => silenced.forEach(socket => socket.destroy());
+    },
     close() {
       [...pairs].flat().forEach(socket => socket.destroy());
       server.close();

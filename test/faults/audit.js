@@ -3,6 +3,7 @@ import { sumOf } from '../../rules/money.js';
 import { checkBooks } from '../../server/domains/money/index.js';
 import { OPENING_WALLET_P } from './market.js';
 import { auditPartners } from './partnerAudit.js';
+import { auditShop } from './shopAudit.js';
 
 /** What left a shopper's bank account and wallet, by the bank's books, is what they got for it. */
 async function auditMoney({ bank, ctx }, { userId, phone }) {
@@ -78,6 +79,7 @@ export async function audit(potli, market) {
   const findings = [
     await auditOrders(potli, market),
     await auditPayments(potli, market),
+    await auditShop(potli, market),
     await auditPartners(potli),
     await checkBooks(potli.ctx),
   ];

@@ -1,12 +1,14 @@
 import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { approveWithPin } from '../../harness/upi.js';
+import { sumOf } from '../../rules/money.js';
 
 const FAIR_REFUSALS = [
   'soldOut',
   'tooManyCashOrders',
   'notEnoughStock',
   'cartEmpty',
+  'couponUsedUp',
   'totalChanged',
   'walletTooLow',
   'walletLimit',
@@ -77,21 +79,38 @@ async function payAndRetry(market, shopper, request, whim) {
     : first;
 }
 
+async function cancelOneUnit(market, shopper, { id, lines }, by) {
+  const request = {
+    lines: [{ productId: lines[0].productId, qty: 1 }],
+    clientRequestId: randomUUID(),
+  };
+  await (by === 'staff'
+    ? market.staff.post(`/staff/orders/${id}/cancel-lines`, {
+        ...request,
+        reason: 'Short',
+        restock: true,
+      })
+    : shopper.post(`/orders/${id}/cancel`, request));
+  market.partCancelled.add(id);
+}
+
 async function buy(market, shopper, whim) {
   const { method, walletP } = whim;
   const chosen = new Set(
     whim.picks.map(pick => market.products[pick % market.products.length]),
   );
   const lines = [...chosen].map(({ id }) => ({ productId: id, qty: whim.qty }));
-  const { totalP } = await shopper.put('/cart', { lines });
+  const { totalP } = await shopper.put('/cart', {
+ lines, coupon: market.coupons[whim.coupon]?.code ?? null });
   const { addressId } = shopper;
-  const { id } = await shopper.post('/orders', {
+  const order = await shopper.post('/orders', {
     addressId,
     deliveryType: 'standard',
     payMethod: method,
     totalP,
     clientRequestId: randomUUID(),
   });
+  const { id } = order;
   market.orders.set(id, 'made');
 
   const request = {
@@ -107,6 +126,9 @@ async function buy(market, shopper, whim) {
     (await payAndRetry(market, shopper, request, whim)).status === 'success'
   ) {
     market.orders.set(id, 'placed');
+    if (whim.unitCancelledBy && sumOf(order.lines, ({ qty }) => qty) > 1) {
+      await cancelOneUnit(market, shopper, order, whim.unitCancelledBy);
+    }
     for (const status of whim.ships ? ['packed', 'shipped'] : []) {
       await market.staff.post(`/staff/orders/${id}/advance`, { status });
       market.orders.set(id, status);
@@ -167,6 +189,8 @@ export const WHIMS = {
     [11, 10, 7],
   ],
   qty: [1, 1, 2],
+  coupon: [undefined, undefined, 'scarce', 'plentiful'],
+  unitCancelledBy: [undefined, undefined, 'shopper', 'staff'],
   doubleTap: [false, false, true],
   retries: [false, true],
   ships: [false, true],

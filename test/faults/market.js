@@ -1,23 +1,39 @@
+import { addCoupon } from '../../harness/coupons.js';
 import { addProducts } from '../../harness/products.js';
 import { staffClient } from '../../harness/staff.js';
 import { rupees } from '../../rules/money.js';
 import { persistentShopper } from './persistentShopper.js';
+import { MAX_RISE_P } from './repricing.js';
 
 export const OPENING_WALLET_P = rupees(1_000);
 const PRODUCTS = 12;
 
-/** Products, a third of them scarce, and a record of all that shoppers were told. */
+/** Products and coupons, some of them scarce, and a record of all that shoppers were told. */
 export async function openMarket(potli, { payments, pickUrl }) {
-  const products = await addProducts(
-    potli,
-    Array.from({ length: PRODUCTS }, (_, index) => ({
-      priceP: 1_001 + 733 * index,
-      stock: index % 3 === 0 ? Math.ceil(payments / 40) : payments * 3,
-    })),
-  );
+  const few = Math.ceil(payments / 40);
+  const wanted = Array.from({ length: PRODUCTS }, (_, index) => {
+    const priceP = 1_001 + 733 * index;
+    return {
+      sku: `STORM-${index}`,
+      priceP,
+      mrpP: priceP + MAX_RISE_P,
+      gstRateBp: index % 2 ? 500 : 1800,
+      stock: index % 3 === 0 ? few : payments * 3,
+    };
+  });
+  const products = (await addProducts(potli, wanted)).map(({ id }, index) => ({
+    id,
+    ...wanted[index],
+  }));
   const market = {
     bank: potli.bank,
+    pickUrl,
     products,
+    coupons: {
+      scarce: await addCoupon(potli, { amountP: 333, maxUses: few }),
+      plentiful: await addCoupon(potli, { percent: 7, maxUses: payments * 3 }),
+    },
+    adminToken: (await staffClient(potli, 'admin')).token,
     staff: persistentShopper(
       { accessToken: (await staffClient(potli)).token },
       pickUrl,
@@ -27,6 +43,10 @@ export async function openMarket(potli, { payments, pickUrl }) {
     paymentIds: new Set(),
     /** Order id → `made`, `placed`, `shipped` or `cancelled`. */
     orders: new Map(),
+    partCancelled: new Set(),
+    imports: 0,
+    riseP: 0,
+    sawHalfAnImport: false,
     async giveLateAnswers() {
       for (const answer of market.lateAnswers.splice(0)) {
         await answer();

@@ -2,18 +2,19 @@ import { setTimeout as wait } from 'node:timers/promises';
 import { FAULTS } from '../../dev/standIns/bank/process/behaviour.js';
 import { sendJson } from '../../dev/support/http.js';
 import { seededRandom } from '../../dev/support/random.js';
-import { eventually } from '../../harness/eventually.js';
-import { reservePorts } from '../../harness/ports.js';
 import { startPostgres } from '../../harness/postgres.js';
 import { startPotli } from '../../harness/potli.js';
 import { audit } from './audit.js';
 import { runErrand, WHIMS } from './errands.js';
+import { startFleet } from './fleet.js';
 import { openMarket } from './market.js';
+import { keepKilling, noMishaps } from './mishaps.js';
+import { keepRepricing } from './repricing.js';
 import { letSettle } from './settling.js';
+import { shopTotals } from './shopAudit.js';
 
 const SHOPPERS_AT_ONCE = 48;
 const PAYMENTS_PER_SHOPPER = 100;
-const KILLS_PER_DATABASE_RESTART = 10;
 const CLOCK_SPEED = 60;
 const LONGER_THAN_THE_SERVER_WAITS_MS = 11_000;
 
@@ -43,51 +44,15 @@ async function hurryTheClock(potli, market, urls, isDone) {
   }
 }
 
-/** Spreads the kills evenly over the payments. */
-async function keepKilling({
-  postgres,
-  servers,
-  startServer,
-  progress,
-  kills,
-  random,
-  totals,
-  isDone,
-}) {
-  while (totals.kills < kills && !isDone()) {
-    while (progress() < (totals.kills + 1) / (kills + 1)) {
-      await wait(20);
-    }
-    const victim = random.integer(0, servers.length - 1);
-    await servers[victim].stop('SIGKILL');
-    if (totals.kills % KILLS_PER_DATABASE_RESTART === 0) {
-      await postgres.stop('immediate');
-      await postgres.start();
-      totals.databaseRestarts++;
-    }
-    servers[victim] = await eventually(() => startServer(victim));
-    totals.kills++;
-  }
-}
-
 async function storm(
-  postgres,
-  potli,
-  { payments, kills, seed, plantFault, onProgress },
+  { postgres, potli, fleet },
+  { payments, kills, seed, onProgress },
 ) {
-  // Only the two processes that get killed do any work, until the settling at the end.
-  await potli.ctx.jobs.stop();
-  const ports = [await reservePorts(), await reservePorts()];
-  const plugin = plantFault && new URL('plantedFault.js', import.meta.url);
-  const startServer = index =>
-    potli.addServer({ ownPort: ports[index], plugin });
-  const servers = await Promise.all([0, 1].map(startServer));
-  const urls = servers.map(({ url }) => url);
-
+  const { urls } = fleet;
   const routing = seededRandom(`${seed}:routing`);
   const market = await openMarket(potli, {
     payments,
-    pickUrl: () => routing.pick(urls),
+    pickUrl: () => routing.pick(fleet.awakeUrls()),
   });
   const groupSize = Math.ceil(
     payments / PAYMENTS_PER_SHOPPER / SHOPPERS_AT_ONCE,
@@ -106,10 +71,11 @@ async function storm(
     seed,
   });
 
-  const totals = { kills: 0, databaseRestarts: 0 };
+  const totals = noMishaps();
   const summary = () => ({
     payments: market.paymentIds.size,
     orders: market.orders.size,
+    imports: market.imports,
     ...totals,
   });
   let failure;
@@ -122,10 +88,10 @@ async function storm(
       keepShopping(market, shoppers, seededRandom(`${seed}:${index}`), isDone),
     ),
     hurryTheClock(potli, market, urls, isDone),
+    keepRepricing(potli, market, isDone),
     keepKilling({
       postgres,
-      servers,
-      startServer,
+      fleet,
       progress,
       kills,
       totals,
@@ -142,10 +108,10 @@ async function storm(
   }
   await letSettle(potli, market);
   const { calls: npciCalls } = await potli.bank.get('/npci');
-  return { ...summary(), npciCalls, findings: await audit(potli, market) };
+  return { ...summary(), ...(await shopTotals(potli)), npciCalls, findings: await audit(potli, market) };
 }
 
-/** Shoppers use two server processes while those are killed, the database crashes and the bank misbehaves. */
+/** Shoppers use two server processes while those are killed, frozen and cut off, the database crashes and the bank misbehaves. */
 export async function runStorm(options) {
   const postgres = await startPostgres();
   try {
@@ -153,7 +119,19 @@ export async function runStorm(options) {
       postgresUrl: postgres.url,
       settings: { STAFF_SIGN_IN_HOURS: '100000', LOG_LEVEL: 'silent' },
     });
-    return await storm(postgres, potli, options).finally(potli.close);
+    let fleet;
+    try {
+      // Only the two processes that get killed do any work, until the settling at the end.
+      await potli.ctx.jobs.stop();
+      fleet = await startFleet(
+        potli,
+        options.plantFault && new URL('plantedFault.js', import.meta.url),
+      );
+      return await storm({ postgres, potli, fleet }, options);
+    } finally {
+      await fleet?.close();
+      await potli.close();
+    }
   } finally {
     await postgres.close();
   }

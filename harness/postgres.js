@@ -76,16 +76,39 @@ export async function startReplica(primary, settings) {
   return startPostgres(settings, folder);
 }
 
+/** Runs one statement on a connection of its own, which may write even to a read-only database. */
+export async function administer(url, statement) {
+  const client = new pg.Client(url);
+  await client.connect();
+  try {
+    await client.query('set default_transaction_read_only = off');
+    return await client.query(statement);
+  } finally {
+    await client.end();
+  }
+}
+
+/** As after a failover to a standby, connections end and new ones cannot write. Gives the way back. */
+export async function turnReadOnly(url) {
+  const set = state =>
+    administer(
+      url,
+      `alter database ${new URL(url).pathname.slice(1)} set default_transaction_read_only = ${state}`,
+    );
+  await set('on');
+  await administer(
+    url,
+    `select pg_terminate_backend(pid, 5000) from pg_stat_activity
+    where datname = current_database() and pid <> pg_backend_pid()`,
+  );
+  return () => set('off');
+}
+
 export async function createDatabase(serverUrl) {
   const name = `potli_${randomUUID().replaceAll('-', '')}`;
-  async function administer(statement) {
-    const client = new pg.Client(serverUrl);
-    await client.connect();
-    await client.query(statement).finally(() => client.end());
-  }
-  await administer(`create database ${name}`);
+  await administer(serverUrl, `create database ${name}`);
   return {
     url: Object.assign(new URL(serverUrl), { pathname: name }).href,
-    drop: () => administer(`drop database ${name} with (force)`),
+    drop: () => administer(serverUrl, `drop database ${name} with (force)`),
   };
 }

@@ -6,13 +6,13 @@ import { isScript, readResult } from './rows.js';
 
 const MAX_PREPARED_STATEMENTS = 2000;
 
-// A frozen process loses its locks before those who wait for them run out of time.
+// A frozen process loses its locks, in whichever lane, before a shopper who waits for them runs out of time.
 const IDLE_PART_OF_LIMIT = 0.8;
 // PostgreSQL ends a slow query itself, so one that stays silent for longer has lost its connection.
 const SILENT_PART_OF_LIMIT = 1.3;
 
 // Sent as statements, since PgBouncer refuses them as start-up parameters.
-const sessionSettings = limitMs =>
+const sessionSettings = ({ limitMs, idleMs }) =>
   Object.entries({
     // Compiling a query costs far more than running any of ours.
     jit: 'off',
@@ -20,9 +20,7 @@ const sessionSettings = limitMs =>
     tcp_keepalives_interval: 5,
     tcp_keepalives_count: 3,
     statement_timeout: limitMs,
-    idle_in_transaction_session_timeout: Math.round(
-      limitMs * IDLE_PART_OF_LIMIT,
-    ),
+    idle_in_transaction_session_timeout: Math.round(idleMs),
   })
     .map(([name, value]) => `set ${name} = ${value}`)
     .join('; ');
@@ -93,6 +91,7 @@ export function openPools(config, settings, warn) {
     const limitMs = Number.isFinite(lane.patience)
       ? lane.patience * settings.QUERY_TIMEOUT_SECONDS * 1000
       : 0;
+    const idleMs = (limitMs / lane.patience) * IDLE_PART_OF_LIMIT;
     const pool = new pg.Pool({
       ...config,
       Client: SeverableClient,
@@ -102,7 +101,7 @@ export function openPools(config, settings, warn) {
       onConnect(client) {
         // A connection that drops while lent out would otherwise end the process.
         client.on('error', warn);
-        return client.query(sessionSettings(limitMs));
+        return client.query(sessionSettings({ limitMs, idleMs }));
       },
     });
     pool.on('error', () => {});

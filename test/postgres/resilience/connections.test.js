@@ -1,10 +1,5 @@
 import assert from 'node:assert/strict';
-import { spawn } from 'node:child_process';
-import { chmodSync, mkdtempSync, rmSync, writeFileSync } from 'node:fs';
-import { tmpdir } from 'node:os';
-import { join } from 'node:path';
 import { test } from 'node:test';
-import pg from 'pg';
 import { eventually } from '../../../harness/eventually.js';
 import {
   fillCart,
@@ -12,10 +7,9 @@ import {
   placeOrder,
   stockOf,
 } from '../../../harness/orders.js';
-import { reservePorts } from '../../../harness/ports.js';
-import { databaseOwner } from '../../../harness/postgres.js';
+import { pgbouncer, startPgBouncer } from '../../../harness/pgbouncer.js';
+import { administer, turnReadOnly } from '../../../harness/postgres.js';
 import { addProducts } from '../../../harness/products.js';
-import { findProgram } from '../../../harness/programs.js';
 import { silenceableProxy } from '../../../harness/silenceableProxy.js';
 import { potliForTests } from '../../support/suite.js';
 
@@ -25,17 +19,6 @@ const directUrl = env.DATABASE_URL;
 const [kettle] = await addProducts(potli, [
   { title: 'Kettle', priceP: 92_900, stock: 10 },
 ]);
-
-async function administer(statement, url = directUrl) {
-  const client = new pg.Client(url);
-  await client.connect();
-  try {
-    await client.query('set default_transaction_read_only = off');
-    return await client.query(statement);
-  } finally {
-    await client.end();
-  }
-}
 
 const reconnectTo = DATABASE_URL =>
   potli.restart(() => Object.assign(env, { DATABASE_URL }));
@@ -50,14 +33,7 @@ test('a request’s query is ended at its time limit', async () => {
 
 test('a database that turns read-only gives 503, also at /health, until it recovers', async () => {
   const shopper = await potli.shopper();
-  const setReadOnly = state =>
-    administer(
-      `alter database ${new URL(directUrl).pathname.slice(1)} set default_transaction_read_only = ${state}`,
-    );
-  await setReadOnly('on');
-  await administer(`
-    select pg_terminate_backend(pid, 5000) from pg_stat_activity
-    where datname = current_database() and pid <> pg_backend_pid()`);
+  const recover = await turnReadOnly(directUrl);
   await eventually(() => shopper.get('/cart'));
   await assert.rejects(fillCart(shopper, [kettle]), {
     status: 503,
@@ -66,7 +42,7 @@ test('a database that turns read-only gives 503, also at /health, until it recov
   await eventually(() => shopper.get('/cart'));
   await assert.rejects(api.get('/health'), { status: 503 });
 
-  await setReadOnly('off');
+  await recover();
   await eventually(() => api.get('/health'));
   assert.equal(
     (await eventually(() => fillCart(shopper, [kettle]))).subtotalP,
@@ -98,14 +74,14 @@ test('connections that go silent are all dropped when the first is found', async
 test('the locks of a process that freezes inside a checkout lapse', async t => {
   const [unlucky, other] = [await potli.shopper(), await potli.shopper()];
   const frozen = await potli.addServer({
-    plugin: new URL('freezeInCheckout.js', import.meta.url).href,
+    plugin: new URL('../../../harness/freezeInCheckout.js', import.meta.url).href,
   });
   t.after(() => frozen.stop('SIGKILL'));
   await fillCart(unlucky, [kettle]);
   const request = await orderRequest(unlucky, { payMethod: 'cod' });
   const stuck = unlucky.at(frozen.url).send('POST', '/orders', request);
   await eventually(() =>
-    assert.rejects(administer('select from stock_counters for update nowait'), {
+    assert.rejects(administer(directUrl, 'select from stock_counters for update nowait'), {
       code: '55P03',
     }),
   );
@@ -116,41 +92,32 @@ test('the locks of a process that freezes inside a checkout lapse', async t => {
   assert.equal(await stockOf(other, kettle), 9);
 });
 
-const pgbouncer = findProgram('pgbouncer', ['/usr/sbin']);
+test('a job or a staff request that stalls loses its locks before a payment gives up on them', async () => {
+  const { db } = potli.ctx;
+  async function outwait(lane, key) {
+    const lock = () => db.run`select pg_advisory_xact_lock(${key}::bigint)`;
+    let resume;
+    const stalled = db.inLane(lane, () =>
+      db.transaction(async () => {
+        await lock();
+        await new Promise(resolve => (resume = resolve));
+      }),
+    );
+    await eventually(() => assert.ok(resume));
+    await db.inLane('paying', lock).finally(resume);
+    await assert.rejects(stalled);
+  }
+  await Promise.all(['jobs', 'staff'].map((lane, n) => outwait(lane, 9000 + n)));
+});
 
 test(
   'it sells from behind PgBouncer in session mode',
   { skip: !pgbouncer && !process.env.CI && 'needs pgbouncer' },
   async t => {
-    const folder = mkdtempSync(join(tmpdir(), 'potli-pgbouncer-'));
-    chmodSync(folder, 0o755);
-    const [url, port] = [new URL(directUrl), await reservePorts()];
-    const configuration = [
-      '[databases]',
-      `* = host=${url.hostname} port=${url.port} user=${url.username}`,
-      '[pgbouncer]',
-      'listen_addr = 127.0.0.1',
-      `listen_port = ${port}`,
-      'unix_socket_dir =',
-      'auth_type = any',
-      'pool_mode = session',
-      'default_pool_size = 40',
-    ];
-    writeFileSync(join(folder, 'pgbouncer.ini'), configuration.join('\n'));
-    const pooler = spawn(pgbouncer, ['pgbouncer.ini'], {
-      cwd: folder,
-      stdio: 'ignore',
-      ...databaseOwner(),
-    });
-    t.after(async () => {
-      await reconnectTo(directUrl);
-      pooler.kill();
-      rmSync(folder, { recursive: true });
-    });
-    const pooledUrl = Object.assign(url, { port }).href;
-    await eventually(() => administer('select', pooledUrl));
+    const pooler = await startPgBouncer(directUrl);
+    t.after(() => reconnectTo(directUrl).finally(pooler.close));
 
-    await reconnectTo(pooledUrl);
+    await reconnectTo(pooler.url);
     assert.equal(
       (await placeOrder(await potli.shopper(), [kettle])).status,
       'placed',

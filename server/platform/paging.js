@@ -3,7 +3,7 @@ import { id, listOf, nullable, object, string } from './schemas.js';
 
 // Lists go newest first and continue from an id, so a late page costs the same as the first.
 
-const PAGE_SIZE = 20;
+export const PAGE_SIZE = 20;
 
 /** One more than a page, to learn whether another follows. */
 export const PAGE_ROWS = PAGE_SIZE + 1;
@@ -15,7 +15,7 @@ export const pageSchema = item =>
 
 export const startAfter = query => query.cursor ?? LAST_ID;
 
-export const pageOf = rows => ({
-  items: rows.slice(0, PAGE_SIZE),
-  nextCursor: rows.length > PAGE_SIZE ? rows[PAGE_SIZE - 1].id : null,
+export const pageOf = (rows, size = PAGE_SIZE) => ({
+  items: rows.slice(0, size),
+  nextCursor: rows.length > size ? rows[size - 1].id : null,
 });

@@ -5,7 +5,8 @@ import { sendNotice } from '../../platform/outbox.js';
 import { requestIdReused } from './open.js';
 import { previewOf, WHOLE } from './view.js';
 
-const MAX_MESSAGES = 200;
+// Staff have room to answer after the shopper's last message.
+const MAX_MESSAGES = { user: 200, support: 210 };
 
 // Whatever the status was: a shopper who writes on a closed ticket opens it again.
 const STATUS_AFTER_MESSAGE = { user: 'open', support: 'answered' };
@@ -52,20 +53,16 @@ async function addMessage(ctx, request, sender, whenNew) {
     if (isRepeat(ticket, message)) {
       return ticket;
     }
-    await whenNew(ticket, text);
+    if (ticket.messages.length >= MAX_MESSAGES[sender.from]) {
+      throw conflict('ticketFull', 'This conversation is full. Start a new one.');
+    }
+    await whenNew?.(ticket, text);
     return append(ctx, ticket, message);
   });
 }
 
 export const writeToSupport = (ctx, request) =>
-  addMessage(ctx, request, { from: 'user' }, ticket => {
-    if (ticket.messages.length >= MAX_MESSAGES) {
-      throw conflict(
-        'ticketFull',
-        'This conversation is full. Start a new one.',
-      );
-    }
-  });
+  addMessage(ctx, request, { from: 'user' });
 
 /** Takes `{ticketId, text, agent?, clientRequestId?}`. The shopper sees `agent`, a name. */
 export const replyToTicket = (ctx, request) =>

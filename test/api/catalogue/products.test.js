@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { test } from 'node:test';
+import { addMostVariants } from '../../../harness/fullLists.js';
 import sharp from 'sharp';
 import { addDeal, addProducts } from '../../../harness/products.js';
 import { addSeconds, DAY_S, HOUR_S, MINUTE_S } from '../../../rules/time.js';
@@ -233,13 +234,7 @@ test('a deal shows the lowest price of the 30 days before it, earlier deals incl
 });
 
 test('the page of an item with 2,048 variants lists 100, among them all that are one tap away', async () => {
-  const variants = await addProducts(
-    potli,
-    Array.from({ length: 2048 }, (_, n) => ({
-      group: 'thread',
-      options: { Shade: `No ${n % 32}`, Size: String(Math.floor(n / 32)) },
-    })),
-  );
+  const variants = await addMostVariants(potli);
   const product = await page(variants[1500]);
   const sharing = name =>
     product.variants.filter(

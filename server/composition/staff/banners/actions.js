@@ -1,12 +1,13 @@
-import { bannerSearch } from '../../../../rules/banners.js';
+import { BANNER_LIMITS, bannerSearch } from '../../../../rules/banners.js';
 import { storePicture } from '../../../domains/catalogue/index.js';
 import {
   getBanner,
+  listBanners,
   removeBanner,
   saveBanner,
   searchEngineOf,
 } from '../../../domains/discovery/index.js';
-import { badField, found } from '../../../platform/errors.js';
+import { badField, conflict, found } from '../../../platform/errors.js';
 import { recordAction } from '../log/actions.js';
 
 const logged = (ctx, staff, action, change) =>
@@ -46,6 +47,12 @@ function timeIn(banner, field) {
 /** A banner with no picture takes that of the first product that it leads to. */
 export async function setBanner(ctx, staff, wanted) {
   const before = await getBanner(ctx, wanted.id);
+  if (!before && (await listBanners(ctx)).length >= BANNER_LIMITS.kept) {
+    throw conflict(
+      'tooManyBanners',
+      `There can be ${BANNER_LIMITS.kept} banners. Remove one first.`,
+    );
+  }
   const startsAt =
     timeIn(wanted, 'startsAt') ?? before?.startsAt ?? ctx.clock.now();
   const endsAt = timeIn(wanted, 'endsAt');

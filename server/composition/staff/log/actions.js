@@ -61,5 +61,11 @@ export async function listActions({ db }, query) {
   );
 }
 
-export const actionsOn = ({ db }, subjectId) =>
-  db.many`${NAMED_ACTIONS} where a.subject_id = ${subjectId} order by a.id`;
+const SHOWN_WITH_A_RECORD = 100;
+
+/** The latest actions on one record, oldest first. */
+export async function actionsOn({ db }, subjectId) {
+  const latest = await db.many`
+    ${NAMED_ACTIONS} where a.subject_id = ${subjectId} order by a.id desc limit ${SHOWN_WITH_A_RECORD}`;
+  return latest.reverse();
+}

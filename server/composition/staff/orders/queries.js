@@ -1,10 +1,11 @@
 import {
+  orderPage,
   ordersByIds,
   parcelSchema,
   queuedOrderIds,
 } from '../../../domains/commerce/index.js';
 import { sql } from '../../../platform/database/index.js';
-import { PAGE_ROWS, pageOf } from '../../../platform/paging.js';
+import { PAGE_ROWS } from '../../../platform/paging.js';
 import { isPacker } from '../access.js';
 import { actionsOn } from '../log/actions.js';
 import { lookUp } from '../lookUp.js';
@@ -14,7 +15,7 @@ async function pageOfOrders(ctx, ids) {
   const orders = await ordersByIds(ctx, ids);
   const shoppers = await ctx.db.many`
     select id, name, phone from user_profiles where id = any(${orders.map(order => order.userId)}::uuid[])`;
-  return pageOf(
+  return orderPage(
     orders.map(order => ({
       ...order,
       shopper: shoppers.find(({ id }) => id === order.userId),

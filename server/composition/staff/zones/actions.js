@@ -14,6 +14,8 @@ import {
 import { newId } from '../../../platform/ids.js';
 import { recordAction } from '../log/actions.js';
 
+const MAX_ZONES = 100;
+
 const zoneWithId = (zones, id) =>
   found(
     zones.find(zone => zone.id === id),
@@ -61,7 +63,12 @@ async function save(ctx, staff, zones, typed) {
 }
 
 export const addZone = (ctx, { staff, body }) =>
-  changeZones(ctx, zones => save(ctx, staff, zones, { ...body, id: newId() }));
+  changeZones(ctx, zones => {
+    if (zones.length >= MAX_ZONES) {
+      throw conflict('tooManyZones', `There can be ${MAX_ZONES} zones. Remove one first.`);
+    }
+    return save(ctx, staff, zones, { ...body, id: newId() });
+  });
 
 export const editZone = (ctx, { staff, params, body }) =>
   changeZones(ctx, zones =>

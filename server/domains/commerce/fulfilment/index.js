@@ -18,3 +18,4 @@ export {
   requestReturn,
 } from './returns.js';
 export { orderDetailSchema, parcelSchema, unitsSchema } from './schemas.js';
+export { orderPage } from './orderPage.js';

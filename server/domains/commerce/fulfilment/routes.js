@@ -1,5 +1,4 @@
 import {
-  pageOf,
   pageQuery,
   pageSchema,
   startAfter,
@@ -7,6 +6,7 @@ import {
 import { idParams } from '../../../platform/schemas.js';
 import { cancelOrder } from './cancelling.js';
 import { listOrders, orderDetail } from './detail.js';
+import { orderPage } from './orderPage.js';
 import { requestReturn } from './returns.js';
 import { cancelRequest, ownOrder, returnRequest } from './schemas.js';
 
@@ -25,7 +25,7 @@ export function routes(app, ctx) {
       },
     },
     async ({ userId, query }) =>
-      pageOf(await listOrders(ctx, userId, startAfter(query))),
+      orderPage(await listOrders(ctx, userId, startAfter(query))),
   );
 
   app.get(

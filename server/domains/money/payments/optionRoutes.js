@@ -23,6 +23,8 @@ import { offeredMethods } from './methods.js';
 import { openPurposeNames } from './purposes.js';
 import { payment } from './schemas.js';
 
+const CARDS_SHOWN = 20;
+
 const emiRate = { months: count, yearlyRateBp: count };
 
 const options = object({
@@ -65,7 +67,7 @@ async function paymentOptions(ctx, caller) {
       walletBalance(ctx, userId),
       isBound(ctx, caller),
       providers.upi ? listLinks(ctx, userId) : [],
-      db.many`select * from saved_cards where user_id = ${userId} order by id desc`,
+      db.many`select * from saved_cards where user_id = ${userId} order by id desc limit ${CARDS_SHOWN}`,
       db.one`select method, source from payments where user_id = ${userId} and stage = 'paid' order by id desc limit 1`,
       gatewayOptionsIfAny(ctx),
     ]);

@@ -101,7 +101,9 @@ async function buy(market, shopper, whim) {
   );
   const lines = [...chosen].map(({ id }) => ({ productId: id, qty: whim.qty }));
   const { totalP } = await shopper.put('/cart', {
- lines, coupon: market.coupons[whim.coupon]?.code ?? null });
+    lines,
+    coupon: market.coupons[whim.coupon]?.code ?? null,
+  });
   const { addressId } = shopper;
   const order = await shopper.post('/orders', {
     addressId,

@@ -108,7 +108,12 @@ async function storm(
   }
   await letSettle(potli, market);
   const { calls: npciCalls } = await potli.bank.get('/npci');
-  return { ...summary(), ...(await shopTotals(potli)), npciCalls, findings: await audit(potli, market) };
+  return {
+    ...summary(),
+    ...(await shopTotals(potli)),
+    npciCalls,
+    findings: await audit(potli, market),
+  };
 }
 
 /** Shoppers use two server processes while those are killed, frozen and cut off, the database crashes and the bank misbehaves. */

@@ -54,7 +54,10 @@ async function addMessage(ctx, request, sender, whenNew) {
       return ticket;
     }
     if (ticket.messages.length >= MAX_MESSAGES[sender.from]) {
-      throw conflict('ticketFull', 'This conversation is full. Start a new one.');
+      throw conflict(
+        'ticketFull',
+        'This conversation is full. Start a new one.',
+      );
     }
     await whenNew?.(ticket, text);
     return append(ctx, ticket, message);

@@ -74,16 +74,20 @@ test('connections that go silent are all dropped when the first is found', async
 test('the locks of a process that freezes inside a checkout lapse', async t => {
   const [unlucky, other] = [await potli.shopper(), await potli.shopper()];
   const frozen = await potli.addServer({
-    plugin: new URL('../../../harness/freezeInCheckout.js', import.meta.url).href,
+    plugin: new URL('../../../harness/freezeInCheckout.js', import.meta.url)
+      .href,
   });
   t.after(() => frozen.stop('SIGKILL'));
   await fillCart(unlucky, [kettle]);
   const request = await orderRequest(unlucky, { payMethod: 'cod' });
   const stuck = unlucky.at(frozen.url).send('POST', '/orders', request);
   await eventually(() =>
-    assert.rejects(administer(directUrl, 'select from stock_counters for update nowait'), {
-      code: '55P03',
-    }),
+    assert.rejects(
+      administer(directUrl, 'select from stock_counters for update nowait'),
+      {
+        code: '55P03',
+      },
+    ),
   );
 
   await placeOrder(other, [kettle], { payMethod: 'cod' });
@@ -107,7 +111,9 @@ test('a job or a staff request that stalls loses its locks before a payment give
     await db.inLane('paying', lock).finally(resume);
     await assert.rejects(stalled);
   }
-  await Promise.all(['jobs', 'staff'].map((lane, n) => outwait(lane, 9000 + n)));
+  await Promise.all(
+    ['jobs', 'staff'].map((lane, n) => outwait(lane, 9000 + n)),
+  );
 });
 
 test(

@@ -2,7 +2,11 @@ import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { advanceTo } from '../../../harness/afterSale.js';
 import { addCoupon } from '../../../harness/coupons.js';
-import { addFullTickets, addMostVariants, longest } from '../../../harness/fullLists.js';
+import {
+  addFullTickets,
+  addMostVariants,
+  longest,
+} from '../../../harness/fullLists.js';
 import { fillCart, placeOrder } from '../../../harness/orders.js';
 import { addPasskey } from '../../../harness/passkeys.js';
 import { addDeal, addProducts } from '../../../harness/products.js';
@@ -37,9 +41,15 @@ const wordiest = n => ({
   brand: longest(PRODUCT_LIMITS.name, `${n} `),
   description: longest(PRODUCT_LIMITS.description),
   attributes: Object.fromEntries(
-    many(PRODUCT_LIMITS.attributes, at => [`Fact ${at}`, longest(PRODUCT_LIMITS.name)]),
+    many(PRODUCT_LIMITS.attributes, at => [
+      `Fact ${at}`,
+      longest(PRODUCT_LIMITS.name),
+    ]),
   ),
-  images: many(PRODUCT_LIMITS.pictures, () => `https://pictures.example/${randomUUID()}.jpg`),
+  images: many(
+    PRODUCT_LIMITS.pictures,
+    () => `https://pictures.example/${randomUUID()}.jpg`,
+  ),
   priceP: 1000,
 });
 
@@ -52,17 +62,31 @@ async function fillShop(potli, admin) {
     await addCoupon(potli, { amountP: 100, isListed: true });
   }
   await fill(n =>
-    admin.post('/zones', { ...DEFAULT_ZONE, name: 'Hills', pincodes: [String(170_000 + n)] }),
+    admin.post('/zones', {
+      ...DEFAULT_ZONE,
+      name: 'Hills',
+      pincodes: [String(170_000 + n)],
+    }),
   );
   await fill(() =>
-    admin.post(`/banners/${randomUUID()}`, { front: 'home', title: longest(BANNER_LIMITS.title), q: 'bottle' }),
+    admin.post(`/banners/${randomUUID()}`, {
+      front: 'home',
+      title: longest(BANNER_LIMITS.title),
+      q: 'bottle',
+    }),
   );
   return { products, varied };
 }
 
 async function fillAccount(potli, shopper, products) {
   const line1 = longest(MAX_ADDRESS_LENGTHS.line1);
-  await fill(n => shopper.post('/addresses', { line1, line2: longest(MAX_ADDRESS_LENGTHS.line2, `${n} `), pincode: '560001' }));
+  await fill(n =>
+    shopper.post('/addresses', {
+      line1,
+      line2: longest(MAX_ADDRESS_LENGTHS.line2, `${n} `),
+      pincode: '560001',
+    }),
+  );
   await fill(n => shopper.put(`/products/${products[n].id}/wish`, {}));
   await fill(() => addPasskey(shopper, potli.urls.api));
   await fill(() => shopper.post('/saved-billers', newAccount()));
@@ -83,8 +107,17 @@ export async function fillLists(potli, { shopper, admin }) {
 
   const [ticket] = await addFullTickets(potli, shopper, PAGE_ROWS);
   await fill(() =>
-    admin.post(`/tickets/${ticket.id}/reply`, { text: longest(MAX_MESSAGE_LENGTH), clientRequestId: randomUUID() }),
+    admin.post(`/tickets/${ticket.id}/reply`, {
+      text: longest(MAX_MESSAGE_LENGTH),
+      clientRequestId: randomUUID(),
+    }),
   );
   await potli.advance(0);
-  return { products: varied.id, p: varied.id, orders: order.id, tickets: ticket.id, shoppers: shopper.userId };
+  return {
+    products: varied.id,
+    p: varied.id,
+    orders: order.id,
+    tickets: ticket.id,
+    shoppers: shopper.userId,
+  };
 }

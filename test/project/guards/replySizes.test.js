@@ -31,7 +31,9 @@ const LARGER_KB = {
 // Files of any size, which are sent a piece at a time.
 const STREAMED = ['GET /me/data-copy', 'GET /staff/catalogue/export'];
 
-const potli = await potliForTests({ settings: { BILL_LOOKUPS_PER_HOUR: '1000' } });
+const potli = await potliForTests({
+  settings: { BILL_LOOKUPS_PER_HOUR: '1000' },
+});
 
 const shopper = await potli.shopper(OPENING_WALLET);
 const admin = await staffClient(potli, 'admin');
@@ -42,7 +44,9 @@ const ids = {
 };
 
 test('with the lists full, no reply that can be asked for is larger than its bound', async () => {
-  const reads = (await listOperations(potli)).filter(({ method, name }) => method === 'GET' && !STREAMED.includes(name));
+  const reads = (await listOperations(potli)).filter(
+    ({ method, name }) => method === 'GET' && !STREAMED.includes(name),
+  );
 
   const faults = [];
   for (const operation of reads) {
@@ -51,7 +55,12 @@ test('with the lists full, no reply that can be asked for is larger than its bou
     const sizesKb = [];
     for (const made of [calls, []]) {
       const [request] = samplesFor(operation, made, ids);
-      const { status, body } = await sendAs(token, potli.urls.api, operation, request);
+      const { status, body } = await sendAs(
+        token,
+        potli.urls.api,
+        operation,
+        request,
+      );
       assert.ok(status < 500, `${name}: ${status}`);
       sizesKb.push(Buffer.byteLength(JSON.stringify(body)) / 1024);
     }
@@ -68,6 +77,7 @@ test('pages that end early for their size leave no order out', async () => {
   const listed = await everyItem(shopper, '/orders');
   assert.deepEqual(
     listed.map(({ id }) => ({ id })),
-    await potli.ctx.db.many`select id from orders where user_id = ${shopper.userId} order by id desc`,
+    await potli.ctx.db
+      .many`select id from orders where user_id = ${shopper.userId} order by id desc`,
   );
 });

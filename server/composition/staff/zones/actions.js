@@ -65,7 +65,10 @@ async function save(ctx, staff, zones, typed) {
 export const addZone = (ctx, { staff, body }) =>
   changeZones(ctx, zones => {
     if (zones.length >= MAX_ZONES) {
-      throw conflict('tooManyZones', `There can be ${MAX_ZONES} zones. Remove one first.`);
+      throw conflict(
+        'tooManyZones',
+        `There can be ${MAX_ZONES} zones. Remove one first.`,
+      );
     }
     return save(ctx, staff, zones, { ...body, id: newId() });
   });

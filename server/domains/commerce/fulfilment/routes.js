@@ -1,8 +1,4 @@
-import {
-  pageQuery,
-  pageSchema,
-  startAfter,
-} from '../../../platform/paging.js';
+import { pageQuery, pageSchema, startAfter } from '../../../platform/paging.js';
 import { idParams } from '../../../platform/schemas.js';
 import { cancelOrder } from './cancelling.js';
 import { listOrders, orderDetail } from './detail.js';

@@ -1,5 +1,6 @@
 import { stringsOf } from '../../../harness/strings.js';
 import { accessProblems } from '../../support/accessibility.js';
+import { untilAtRest } from './atRest.js';
 import { misfitText } from './misfitText.js';
 
 export const LARGE_TEXT = 4 / 3;
@@ -29,6 +30,15 @@ async function layoutProblems(page, language) {
     .map(({ fault, text }) => `${fault}: ${text}`);
 }
 
+// A sheet takes a few frames to grow with its text, and is out of place meanwhile.
+async function lastingLayoutProblems(app, language) {
+  if ((await layoutProblems(app.page, language)).length === 0) {
+    return [];
+  }
+  await untilAtRest(app);
+  return layoutProblems(app.page, language);
+}
+
 /** All that is wrong with the screen as it stands, and with its text a third larger. */
 export async function flawsOf(app, language) {
   const { page } = app;
@@ -40,7 +50,7 @@ export async function flawsOf(app, language) {
     ...(await layoutProblems(page, language)),
   ];
   await app.setTextScale(LARGE_TEXT);
-  const whenLarge = await layoutProblems(page, language);
+  const whenLarge = await lastingLayoutProblems(app, language);
   await app.setTextScale(1);
   return [
     ...new Set([...flaws, ...whenLarge.map(flaw => `in large text, ${flaw}`)]),

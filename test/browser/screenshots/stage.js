@@ -1,37 +1,15 @@
-import { setTimeout as sleep } from 'node:timers/promises';
 import { translator } from '../../../harness/strings.js';
+import { untilAtRest } from './atRest.js';
 
 export const FAKE_CAMERA = ['--use-fake-device-for-media-stream'];
 
 const PHONE_INSETS = { top: 44, bottom: 24 };
-// A scene may be of a screen that is still waiting.
-const LONGEST_LOAD_MS = 5000;
 
 async function addNotchAndHomeBar(page) {
   const devTools = await page.context().newCDPSession(page);
   await devTools.send('Emulation.setSafeAreaInsetsOverride', {
     insets: PHONE_INSETS,
   });
-}
-
-/** Runs in the page. Waits out a sheet or a dialog that is opening. */
-async function untilStill() {
-  const { document, MutationObserver, requestAnimationFrame } = globalThis;
-  const STILL_FRAMES = 5;
-  const willEnd = ({ effect, playState }) =>
-    playState === 'running' && effect.getTiming().iterations < Infinity;
-  let frames = 0;
-  const changes = new MutationObserver(() => (frames = 0));
-  changes.observe(document, {
-    subtree: true,
-    childList: true,
-    attributes: true,
-  });
-  while (frames < STILL_FRAMES) {
-    await new Promise(requestAnimationFrame);
-    frames = document.getAnimations().some(willEnd) ? 0 : frames + 1;
-  }
-  changes.disconnect();
 }
 
 /**
@@ -100,13 +78,7 @@ export function createStage({ potli, browser, language, ...look }) {
     async play(scene) {
       await scene({ potli, open, language, t });
       const { app, shopper, opened } = current;
-      await Promise.race([
-        app
-          .settle()
-          .then(() => app.page.evaluate(untilStill))
-          .then(app.settle),
-        sleep(LONGEST_LOAD_MS, null, { ref: false }),
-      ]);
+      await untilAtRest(app);
       const { name, params } = (await app.route()) ?? opened;
       // The params that a scene gave are safer to use again than those that its taps led to.
       if (name === opened.name) {

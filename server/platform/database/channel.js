@@ -29,6 +29,7 @@ export async function openChannel(
   async function connect() {
     const attempt = new SeverableClient({
       ...config,
+      application_name: 'potli messages',
       pipeline: true,
       query_timeout: patienceMs,
     });

@@ -60,6 +60,7 @@ test('a rating counts once, for every variant, however often it is sent', async 
     stars: 2,
     text: '<b>छोटी</b> है',
     options: { Size: 'M' },
+    isHidden: false,
   });
 });
 

@@ -39,7 +39,7 @@ test('a process that was deaf for a while has its hub’s clients connect anew, 
     hub.next('reconnected'),
     potli.ctx.db.run`
       select pg_terminate_backend(pid) from pg_stat_activity
-      where datname = current_database() and query like 'listen %'`,
+      where datname = current_database() and application_name = 'potli messages'`,
   ]);
   const [change] = await Promise.all([
     hub.next('orderStatus'),

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import * as Routes from '../../constants/routes.js';
 import { copyText } from '../../device/clipboard';
 import {
@@ -19,14 +19,14 @@ import { PartnerOrderBanner } from './status';
 function Reference({ label, value }) {
   const { t } = useTranslation('partnerOrder');
   return (
-    <Card paper divided>
+    <Card paper>
       <Row>
-        <Text color="quiet" style={styles.fill}>
-          {label}
-        </Text>
-        <Text variant="heading" style={styles.reference}>
-          {value}
-        </Text>
+        <View style={styles.fill}>
+          <Text variant="caption" color="quiet">
+            {label}
+          </Text>
+          <Text variant="heading">{value}</Text>
+        </View>
         <IconButton
           icon="content-copy"
           variant="plain"
@@ -101,5 +101,4 @@ export function PartnerOrderScreen({
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
-  reference: { maxWidth: '55%' },
 });

@@ -22,6 +22,9 @@ const jestAs = platform => [
   platform,
 ];
 
+const isJourney = args =>
+  /\/(journey|search|sendMoney|upiApps)\.test\.js$/.test(args.at(-1));
+
 // Optimising the embedded database's WebAssembly costs more than one file's tests gain by it.
 const withoutWasmOptimiser = args => ['--liftoff-only', ...args];
 
@@ -31,11 +34,16 @@ const withoutWasmOptimiser = args => ['--liftoff-only', ...args];
  */
 export const SUITES = {
   screens: { runs: ['android', 'ios'].map(jestAs) },
-  browser: { runs: filesIn('browser'), needs: ['chromium'] },
+  journeys: { runs: filesIn('browser').filter(isJourney), needs: ['chromium'] },
   project: { runs: filesIn('project') },
   postgres: { runs: filesIn('postgres', 'api'), needs: ['postgresql'] },
   embedded: { runs: filesIn('api').map(withoutWasmOptimiser), embedded: true },
   rules: { runs: filesIn('rules') },
+  browser: {
+    runs: filesIn('browser').filter(args => !isJourney(args)),
+    needs: ['chromium'],
+    onlyWhenNamed: true,
+  },
   looks: { runs: filesIn('looks'), needs: ['chromium'], onlyWhenNamed: true },
   phones: { runs: filesIn('phones'), onlyWhenNamed: true },
   install: { runs: filesIn('install'), onlyWhenNamed: true },

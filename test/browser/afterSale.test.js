@@ -73,7 +73,11 @@ test('with the hub out of reach, the push alone tells of a change, and a tap ope
   await untilRegistered(sale.shopper);
   await Promise.all([app.tap(/Your order is packed/), sale.advance('packed')]);
   await seeStep(app, /Packed, current step/);
+  await eventually(async () =>
+    assert.ok((await sale.shopper.get('/notices')).items[0].isRead),
+  );
 
+  await sale.advance('shipped');
   await app.go('Account');
   await app.tap(/^Notifications .* \d new$/);
   await app.see('is packed and ready to leave');

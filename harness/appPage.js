@@ -8,17 +8,24 @@ function signedInState(origin, { accessToken, refreshToken }) {
     name: 'keychain:potli.signIn',
     value: JSON.stringify({ password }),
   };
-  // With empty storage, the app would take the tokens for those of an earlier install.
-  const records = [{ key: 'installed', value: 'true' }];
-  const storage = {
-    name: 'potli',
-    version: 1,
-    stores: [{ name: 'entries', autoIncrement: false, indexes: [], records }],
-  };
-  return {
-    cookies: [],
-    origins: [{ origin, localStorage: [entry], indexedDB: [storage] }],
-  };
+  const localStorage = [entry, { name: 'needsInstalling', value: 'true' }];
+  return { cookies: [], origins: [{ origin, localStorage }] };
+}
+
+/**
+ * Runs in the page, before the app, which with empty storage would take the tokens for those of an
+ * earlier install. Playwright's own `indexedDB` state is not always committed by then.
+ */
+function markInstalled() {
+  const { indexedDB, location } = globalThis;
+  if (
+    location.pathname === '/app/' &&
+    globalThis.localStorage.needsInstalling
+  ) {
+    globalThis.localStorage.removeItem('needsInstalling');
+    indexedDB.open('potli', 1).onupgradeneeded = ({ target }) =>
+      target.result.createObjectStore('entries').put('true', 'installed');
+  }
 }
 
 /** Runs in the page. */
@@ -169,6 +176,7 @@ export async function openApp(
     },
     { lock: 'opens', ...phone },
   );
+  await page.addInitScript(markInstalled);
   await beforeLoad?.(page);
   await page.goto(
     `${potli.urls.api}/app/${link ? `?${new URLSearchParams({ link })}` : ''}`,

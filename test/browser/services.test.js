@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { phoneBook } from '../../harness/phoneBook.js';
-import { buy, whilePartner } from '../../harness/purchases.js';
+import { buy, whilePartner } from '../../harness/partnerOrders.js';
 import { openConsole } from '../../harness/staff.js';
 import { bankAmounts } from '../../harness/transfers.js';
 import { formatRupees, rupees } from '../../rules/money.js';
@@ -204,5 +204,5 @@ test('a refused recharge is explained from its receipt, and to staff', async () 
   });
   await desk.see(/^Recharge · /);
   await desk.see(/^Refused$/);
-  await desk.see('Refused by the operator, biller or airline');
+  await desk.see('Not delivered by the operator, biller or airline');
 });

@@ -9,7 +9,7 @@ import {
   rupeeShort,
 } from '../../harness/moneyProblems.js';
 import { addProducts } from '../../harness/products.js';
-import { prepare } from '../../harness/purchases.js';
+import { prepare } from '../../harness/partnerOrders.js';
 import { openConsole, staffClient } from '../../harness/staff.js';
 import { rupees } from '../../rules/money.js';
 import { MINUTE_S } from '../../rules/time.js';

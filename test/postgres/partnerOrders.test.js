@@ -1,7 +1,11 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { eventually } from '../../harness/eventually.js';
-import { partnerOrders, prepare, PURCHASES } from '../../harness/purchases.js';
+import {
+  partnerOrders,
+  prepare,
+  PURCHASES,
+} from '../../harness/partnerOrders.js';
 import { rupees } from '../../rules/money.js';
 import { potliForTests } from '../support/suite.js';
 

@@ -3,7 +3,7 @@ import { advanceTo } from '../../harness/afterSale.js';
 import { fillCart, placeOrder, startOrder } from '../../harness/orders.js';
 import { addPasskey } from '../../harness/passkeys.js';
 import { addDeal, addProducts } from '../../harness/products.js';
-import { buy, newAccount } from '../../harness/purchases.js';
+import { buy, newAccount } from '../../harness/partnerOrders.js';
 import { signInByApi } from '../../harness/signIn.js';
 import { sendMoney } from '../../harness/transfers.js';
 import { buyPlan, FILM, titleNamed, watchTo } from '../../harness/video.js';

@@ -2,7 +2,11 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { readPlace } from '../../../dev/demo.js';
 import { openStandIns } from '../../../dev/server.js';
-import { buy, PURCHASES, whilePartner } from '../../../harness/purchases.js';
+import {
+  buy,
+  PURCHASES,
+  whilePartner,
+} from '../../../harness/partnerOrders.js';
 import { rupees } from '../../../rules/money.js';
 import { addSeconds, MINUTE_S } from '../../../rules/time.js';
 import { openContext } from '../../../server/context.js';

@@ -6,7 +6,7 @@ import {
   prepare,
   PURCHASES,
   whilePartner,
-} from '../../../harness/purchases.js';
+} from '../../../harness/partnerOrders.js';
 import { bankAmounts } from '../../../harness/transfers.js';
 import { rupees } from '../../../rules/money.js';
 import { DAY_S, HOUR_S } from '../../../rules/time.js';

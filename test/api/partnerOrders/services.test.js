@@ -9,7 +9,7 @@ import {
   prepare,
   TRAVELLERS,
   whilePartner,
-} from '../../../harness/purchases.js';
+} from '../../../harness/partnerOrders.js';
 import { rupees } from '../../../rules/money.js';
 import { addDays, DAY_S, istDay } from '../../../rules/time.js';
 import { potliForTests } from '../../support/suite.js';

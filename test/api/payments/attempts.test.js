@@ -3,7 +3,7 @@ import { randomUUID } from 'node:crypto';
 import { test } from 'node:test';
 import { fillCart, orderRequest, startOrder } from '../../../harness/orders.js';
 import { addProducts } from '../../../harness/products.js';
-import { prepare, whilePartner } from '../../../harness/purchases.js';
+import { prepare, whilePartner } from '../../../harness/partnerOrders.js';
 import { rupees } from '../../../rules/money.js';
 import { potliForTests } from '../../support/suite.js';
 

@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { payFor, startOrder } from '../../../harness/orders.js';
 import { addProducts } from '../../../harness/products.js';
-import { prepare, PURCHASES } from '../../../harness/purchases.js';
+import { prepare, PURCHASES } from '../../../harness/partnerOrders.js';
 import { startTransfer } from '../../../harness/transfers.js';
 import { sumOf } from '../../../rules/money.js';
 import { STAGES } from '../../../rules/paymentStages.js';

@@ -3,7 +3,7 @@ import { afterEach, test } from 'node:test';
 import { advanceTo } from '../../../harness/afterSale.js';
 import { bankMovements, placeOrder } from '../../../harness/orders.js';
 import { addProducts } from '../../../harness/products.js';
-import { buy, prepare } from '../../../harness/purchases.js';
+import { buy, prepare } from '../../../harness/partnerOrders.js';
 import { staffClient } from '../../../harness/staff.js';
 import { rupees } from '../../../rules/money.js';
 import { DAY_S, HOUR_S } from '../../../rules/time.js';

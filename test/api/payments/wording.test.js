@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { placeOrder } from '../../../harness/orders.js';
 import { addProducts } from '../../../harness/products.js';
-import { buy } from '../../../harness/purchases.js';
+import { buy } from '../../../harness/partnerOrders.js';
 import { rupees } from '../../../rules/money.js';
 import { potliForTests } from '../../support/suite.js';
 

@@ -3,7 +3,7 @@ import { test } from 'node:test';
 import fc from 'fast-check';
 import { sell } from '../../../harness/afterSale.js';
 import { monthRows, skipTo } from '../../../harness/monthEnd.js';
-import { buy } from '../../../harness/purchases.js';
+import { buy } from '../../../harness/partnerOrders.js';
 import { staffClient } from '../../../harness/staff.js';
 import { rupees, sumOf } from '../../../rules/money.js';
 import { DAY_S } from '../../../rules/time.js';

@@ -15,7 +15,7 @@ import {
   prepare,
   PURCHASES,
   whilePartner,
-} from '../../../harness/purchases.js';
+} from '../../../harness/partnerOrders.js';
 import { staffClient } from '../../../harness/staff.js';
 import { rupees } from '../../../rules/money.js';
 import { DAY_S, HOUR_S, MINUTE_S } from '../../../rules/time.js';

@@ -1,7 +1,7 @@
 import { sell } from '../../../harness/afterSale.js';
 import { startOrder } from '../../../harness/orders.js';
 import { phoneBook } from '../../../harness/phoneBook.js';
-import { newAccount } from '../../../harness/purchases.js';
+import { newAccount } from '../../../harness/partnerOrders.js';
 import {
   receiveMoney,
   sendMoney,

@@ -5,7 +5,7 @@ import {
   newAccount,
   PURCHASES,
   whilePartner,
-} from '../../../harness/purchases.js';
+} from '../../../harness/partnerOrders.js';
 import { rupees } from '../../../rules/money.js';
 
 const payer = potli =>

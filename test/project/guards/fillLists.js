@@ -10,7 +10,7 @@ import {
 import { fillCart, placeOrder } from '../../../harness/orders.js';
 import { addPasskey } from '../../../harness/passkeys.js';
 import { addDeal, addProducts } from '../../../harness/products.js';
-import { newAccount } from '../../../harness/purchases.js';
+import { newAccount } from '../../../harness/partnerOrders.js';
 import { MAX_ADDRESS_LENGTHS } from '../../../rules/address.js';
 import { BANNER_LIMITS } from '../../../rules/banners.js';
 import { MAX_CART_LINES } from '../../../rules/cart.js';

@@ -8,7 +8,7 @@ import { test } from 'node:test';
 import { fileURLToPath } from 'node:url';
 import { bankMovements } from '../../../harness/orders.js';
 import { CLI, runCommand } from '../../../harness/potli.js';
-import { newAccount } from '../../../harness/purchases.js';
+import { newAccount } from '../../../harness/partnerOrders.js';
 import { newPhone } from '../../../harness/signIn.js';
 import { buyPlan } from '../../../harness/video.js';
 import { providerNames } from '../../../server/providers/adapters.js';

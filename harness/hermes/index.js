@@ -65,7 +65,8 @@ export async function openInHermes(bundlePath, apiUrl) {
     },
     async see(text) {
       const giveUpAt = Date.now() + WAIT_MS;
-      while (!texts.some(shown => shown.includes(text))) {
+      // An amount with small paise is several runs of text.
+      while (!texts.join('').includes(text)) {
         assert.ok(
           Date.now() < giveUpAt,
           `No "${text}" in: ${texts.join(' | ')}`,

@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { addCoupon } from '../../harness/coupons.js';
 import { addProducts } from '../../harness/products.js';
 import { staffClient } from '../../harness/staff.js';
@@ -14,7 +15,7 @@ export async function openMarket(potli, { payments, pickUrl }) {
   const wanted = Array.from({ length: PRODUCTS }, (_, index) => {
     const priceP = 1_001 + 733 * index;
     return {
-      sku: `STORM-${index}`,
+      sku: randomUUID(),
       priceP,
       mrpP: priceP + MAX_RISE_P,
       gstRateBp: index % 2 ? 500 : 1800,

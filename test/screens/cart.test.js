@@ -61,6 +61,13 @@ async function openCart() {
 const press = name =>
   act(async () => fireEvent.press(screen.getByRole('button', { name })));
 
+// An amount's paise are a Text inside its Text.
+const wordsOf = children =>
+  [children]
+    .flat()
+    .map(child => (child?.props ? wordsOf(child.props.children) : child))
+    .join('');
+
 const expectTotal = total =>
   expect(
     screen.getByRole('button', { name: `Go to checkout ${total}` }),
@@ -79,7 +86,8 @@ test('fast taps show at once, stop at ten, and are saved in two writes', async (
 
 test('changing one line draws only that line and the totals again', async () => {
   const { answer } = await openCart();
-  const drawn = () => Text.mock.calls.map(([{ children }]) => children);
+  const drawn = () =>
+    Text.mock.calls.map(([{ children }]) => wordsOf(children));
   const untouched = ['Mug', 'Rice', 'Grocery · 1 item', 'Earn cashback'];
   expect(drawn()).toEqual(expect.arrayContaining(untouched));
 

@@ -89,7 +89,7 @@ test('settlements, less fees, GST, a refund and a chargeback, match the shop’s
     ),
     {
       sales: 2 * PRICE_P,
-      chargebacks: -PRICE_P,
+      writtenOff: -PRICE_P,
       gatewayFees: -rupees(4 * 200),
       gstOnFees: -rupees(4 * 36),
       settled: -rupees(10_000 - 4 * 236),

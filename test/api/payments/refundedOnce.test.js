@@ -2,11 +2,11 @@ import assert from 'node:assert/strict';
 import { afterEach, test } from 'node:test';
 import { sell } from '../../../harness/afterSale.js';
 import { refundNotLanded, whileBank } from '../../../harness/moneyProblems.js';
-import { bankMovements } from '../../../harness/orders.js';
+import { bankMovements, placeOrder } from '../../../harness/orders.js';
 import { addProducts } from '../../../harness/products.js';
 import { staffClient } from '../../../harness/staff.js';
 import { rupees } from '../../../rules/money.js';
-import { DAY_S } from '../../../rules/time.js';
+import { DAY_S, HOUR_S } from '../../../rules/time.js';
 import { checkBooks } from '../../../server/domains/money/index.js';
 import { potliForTests } from '../../support/suite.js';
 
@@ -85,7 +85,73 @@ test('a chargeback for part of a payment stands in for that much of its refund, 
   );
 });
 
+for (const { topUpP, disputedP, takenP, lostP } of [
+  {
+    topUpP: rupees(1500),
+    disputedP: rupees(200),
+    takenP: rupees(200),
+    lostP: 0,
+  },
+  {
+    topUpP: rupees(1500),
+    disputedP: rupees(1500),
+    takenP: rupees(500),
+    lostP: PRICE_P,
+  },
+  { topUpP: PRICE_P, disputedP: PRICE_P, takenP: 0, lostP: PRICE_P },
+]) {
+  test(`a lost chargeback of ${disputedP} paise on a top-up takes ${takenP} from the wallet, and the shop loses ${lostP}`, async () => {
+    const shopper = await potli.shopper();
+    const { id: paymentId } = await shopper.pay({
+      purpose: 'addMoney',
+      method: 'card',
+      amountP: topUpP,
+    });
+    await bank.post('/answer', { paymentId, outcome: 'success' });
+    await placeOrder(shopper, [product], { payMethod: 'wallet' });
+    await bank.post('/dispute', { paymentId, amountP: disputedP });
+    assert.equal(await shopper.walletP(), topUpP - PRICE_P);
+    await bank.post('/dispute', { paymentId, status: 'lost' });
+    await bank.post('/dispute', { paymentId, status: 'lost' });
+    await potli.advance(0);
+
+    const { writtenOffP } = await ctx.db.one`
+      select coalesce(-sum(balance_p), 0) as written_off_p from ledger_accounts
+      where user_id = ${shopper.userId} and account = 'writtenOff'`;
+    assert.deepEqual(
+      [
+        await shopper.walletP(),
+        await bankMovements(potli, shopper),
+        writtenOffP,
+      ],
+      [topUpP - PRICE_P - takenP, [-topUpP, disputedP], lostP],
+    );
+    const history = await shopper.get('/transactions?type=refund');
+    const notices = await shopper.get('/notices');
+    assert.deepEqual(
+      [
+        history.items.map(({ amountP, status }) => [amountP, status]),
+        notices.items.filter(({ code }) => code === 'topUpChargedBack').length,
+      ],
+      takenP > 0 ? [[[takenP, 'success']], 1] : [[], 0],
+    );
+  });
+}
+
 for (const who of ['shopper', 'admin']) {
+  test(`the ${who} cannot redirect a refused refund while its payment is being reversed, or the gateway is silent`, async () => {
+    const { id, redirectedBy, assertBackOnce } = await refusedRefund();
+    await whileBank(potli, { lostRequests: 1 }, () =>
+      assert.rejects(redirectedBy[who](), { code: 'providerUnavailable' }),
+    );
+    await whileBank(potli, { slowReversals: 1 }, async () => {
+      await bank.post('/reverse', { id });
+      await assert.rejects(redirectedBy[who](), { code: 'reversalUnderWay' });
+    });
+    await potli.advance(HOUR_S);
+    await assertBackOnce();
+  });
+
   test(`the ${who} cannot redirect a refused refund whose payment was reversed with no event`, async () => {
     const { id, redirectedBy, assertBackOnce } = await refusedRefund();
     await whileBank(potli, { lostCallbacks: 1 }, () =>

@@ -8,7 +8,7 @@ import {
   rupeeShort,
   whileBank,
 } from '../../../harness/moneyProblems.js';
-import { bankMovements } from '../../../harness/orders.js';
+import { bankMovements, placeOrder } from '../../../harness/orders.js';
 import { addProducts } from '../../../harness/products.js';
 import {
   partnerOrders,
@@ -86,19 +86,37 @@ test('a refused refund is sent to a UPI ID, with a reason', async () => {
   ]);
 });
 
-test('a slow refund goes to the wallet, and when the gateway pays it too, the difference is written off for good', async () => {
+test('a slow refund can be sent elsewhere only when the gateway has given it up', async () => {
   const visit = await newVisit();
   const { shopper } = visit;
   const slowly = { refusedRefunds: 1 };
   const { id, refundId } = await refundNotLanded(visit, slowly);
-  await whileBank(potli, slowly, () =>
-    putRight(`/payments/${id}/redirect-refund`, { refundId, wallet: true }),
+  const path = `/payments/${id}/redirect-refund`;
+  const fields = { refundId, wallet: true };
+  for (const behaviour of [slowly, { lostRequests: 1 }]) {
+    await whileBank(potli, behaviour, () =>
+      assert.rejects(
+        staff.post(path, { ...fields, reason, clientRequestId: 'one' }),
+        { code: 'refundWithGateway' },
+      ),
+    );
+  }
+  await whileBank(potli, { failedRefunds: 1 }, () => putRight(path, fields));
+  await potli.advance(2 * HOUR_S);
+  assert.deepEqual(
+    [await shopper.walletP(), await bankMovements(potli, shopper)],
+    [PRICE_P, [-PRICE_P]],
   );
-  assert.equal(await shopper.walletP(), PRICE_P);
+});
 
+test('a refund made in the gateway’s own dashboard is a difference, which is written off for good', async () => {
+  const { shopper } = await newVisit();
+  const { paymentId: id } = await placeOrder(shopper, [product], {
+    payMethod: 'card',
+  });
   await ctx.providers.gateway.refund({
     paymentId: id,
-    refundId,
+    refundId: randomUUID(),
     amountP: PRICE_P,
   });
   await potli.advance(6 * DAY_S);

@@ -21,8 +21,8 @@ export const RedirectRefund = ({ refund }) =>
     >
       {!refund.refusedAt && (
         <Notice>
-          The gateway has not refused this refund. Have them cancel it first, or
-          the shopper may be paid twice.
+          The gateway may still pay this refund, so have them cancel it first.
+          Potli asks them again, and sends nothing unless they have.
         </Notice>
       )}
       <Destination offersWallet />

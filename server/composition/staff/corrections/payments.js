@@ -36,7 +36,7 @@ export async function redirectRefund(ctx, request) {
   const { recipient, to } = wallet
     ? { to: 'the wallet' }
     : await readRecipient(ctx, userId, request.body);
-  // The gateway may have paid it since it was last asked.
+  // The gateway may have paid or refused it since it was last asked.
   await askPartner(money.sendRefund(ctx, { userId, refundId }));
   await money.checkForReversal(ctx, payment);
   return correct(

@@ -27,7 +27,7 @@ const netPaise = integer(-MAX_AMOUNT_P, MAX_AMOUNT_P);
 const CORRECTIONS = {
   '/staff/payments/:id/redirect-refund': {
     summary:
-      'Send a refund that has not landed to the wallet, a UPI ID or an account',
+      'Send a refund that the gateway has refused to the wallet, a UPI ID or an account',
     required: { refundId: id },
     optional: { wallet: boolean, name, ...typedDestination },
     make: redirectRefund,

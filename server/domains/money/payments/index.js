@@ -25,7 +25,7 @@ export {
   recipientFrom,
 } from './recipients.js';
 export { recordPayment } from './record.js';
-export { sendRefund } from './refundDelivery.js';
+export { refundByChargeback, sendRefund } from './refundDelivery.js';
 export { checkForReversal, takeOverRefund } from './refundTakeOver.js';
 export { refundPayment } from './refunds.js';
 export {

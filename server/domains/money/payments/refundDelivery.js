@@ -9,7 +9,7 @@ import {
   landByReversal,
   landInBank,
 } from './refundEndings.js';
-import { splitRefund } from './refunds.js';
+import { refundPayment, splitRefund } from './refunds.js';
 import { applyReport } from './settle.js';
 import { ageS, outsidePart } from './stages.js';
 
@@ -104,5 +104,24 @@ export async function landChargedBackRefunds(ctx, { userId, paymentId: id }) {
     if ((await chargedBackP(ctx, refund)) > 0) {
       await setAgainstChargeback(ctx, refund);
     }
+  }
+}
+
+/** Books what lost chargebacks have returned, up to `mostP`, as a refund that has landed. */
+export async function refundByChargeback(ctx, payment, { key, mostP }) {
+  const about = { userId: payment.userId, paymentId: payment.id };
+  const amountP = Math.min(
+    mostP,
+    payment.amountP - payment.refundedP,
+    await chargedBackP(ctx, about),
+  );
+  if (amountP > 0) {
+    const refund = await refundPayment(ctx, {
+      ...about,
+      amountP,
+      key,
+      reason: 'chargedBack',
+    });
+    await landByChargeback(ctx, refund, { notice: 'topUpChargedBack' });
   }
 }

@@ -52,8 +52,11 @@ export const landInBank = (ctx, refund, ref) =>
     ref,
   });
 
-export const landByChargeback = (ctx, refund) =>
-  land(ctx, refund, { account: 'chargebacks', notice: 'refundedToBank' });
+export const landByChargeback = (
+  ctx,
+  refund,
+  { notice = 'refundedToBank' } = {},
+) => land(ctx, refund, { account: 'chargebacks', notice });
 
 export async function landByReversal(ctx, refund) {
   await land(ctx, refund, {

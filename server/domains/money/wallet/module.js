@@ -2,6 +2,7 @@ import { rupees } from '../../../../rules/money.js';
 import { defineModule } from '../../../platform/defineModule.js';
 import { wholeNumber } from '../../../platform/settings.js';
 import { addMoney } from './addMoney.js';
+import { takeBackTopUp } from './chargebacks.js';
 import { routes } from './routes.js';
 
 export default defineModule({
@@ -9,4 +10,5 @@ export default defineModule({
   routes,
   purposes: { addMoney },
   hooks: ['cancellablePurchases'],
+  on: { disputeChanged: takeBackTopUp },
 });

@@ -3,13 +3,13 @@ import { conflict } from '../../../platform/errors.js';
 import { postWriteOff } from './posting.js';
 
 /**
- * For each payment with an accepted chargeback, the loss that the ledger lacks. There is no loss in
- * one that the shop won after all, nor in the part that stood in for a refund.
+ * For each payment with a lost or accepted chargeback, the loss that the ledger lacks. There is no
+ * loss in one that the shop won after all, nor in the part that stood in for a refund.
  */
 export const UNBOOKED_LOSSES = sql`
-  select payment_id, greatest(accepted_p - refunded_p, 0) - booked_p as unbooked_p from (
-    select user_id, payment_id, sum(amount_p * (status <> 'won')::integer) as accepted_p
-    from disputes where answer = 'accepted' group by user_id, payment_id) d
+  select payment_id, greatest(lost_p - refunded_p, 0) - booked_p as unbooked_p from (
+    select user_id, payment_id, sum(amount_p * (status <> 'won')::integer) as lost_p
+    from disputes where answer = 'accepted' or status = 'lost' group by user_id, payment_id) d
   cross join lateral (
     select coalesce(sum(amount_p - wallet_p), 0) as refunded_p from refunds
     where (user_id, payment_id) = (d.user_id, d.payment_id) and by_chargeback) refunded
@@ -18,7 +18,7 @@ export const UNBOOKED_LOSSES = sql`
     where (user_id, account, payment_id, reason) = (d.user_id, 'chargebacks', d.payment_id, 'writeOff')) booked`;
 
 /** Runs inside the user's transaction, and is safe to repeat. */
-export async function bookAcceptedChargebacks(ctx, about) {
+export async function bookChargebackLosses(ctx, about) {
   const loss = await ctx.db.one`
     select unbooked_p from (${UNBOOKED_LOSSES}) losses where payment_id = ${about.paymentId}`;
   if (loss?.unbookedP) {
@@ -38,5 +38,5 @@ export async function answerChargeback(ctx, payment, { disputeId, answer }) {
       'This chargeback has already been answered or decided.',
     );
   }
-  await bookAcceptedChargebacks(ctx, dispute);
+  await bookChargebackLosses(ctx, dispute);
 }

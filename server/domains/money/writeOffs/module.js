@@ -1,12 +1,12 @@
 import { defineModule } from '../../../platform/defineModule.js';
 import { bookChecks } from './bookChecks.js';
-import { bookAcceptedChargebacks } from './chargebacks.js';
+import { bookChargebackLosses } from './chargebacks.js';
 
 export default defineModule({
   tables: ['written_off_differences'],
   bookChecks,
   on: {
-    disputeChanged: bookAcceptedChargebacks,
-    refundLanded: bookAcceptedChargebacks,
+    disputeChanged: bookChargebackLosses,
+    refundLanded: bookChargebackLosses,
   },
 });

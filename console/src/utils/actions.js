@@ -56,7 +56,11 @@ const WORDING = {
   ],
   'orders.exported': ({ count }) => ['Exported orders', formatCount(count)],
   'order.returnRejected': ({ reason }) => ['Rejected a return', reason],
-  'order.refunded': ({ reason }) => ['Refunded under the guarantee', reason],
+  'order.refunded': details => [
+    'Refunded under the guarantee',
+    details.reason,
+    fateOfGoods(details),
+  ],
   'payment.refundRedirected': ({ to, reason }) => [
     'Sent a refund elsewhere',
     `To ${to}`,

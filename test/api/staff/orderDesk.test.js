@@ -139,6 +139,7 @@ const WAYS_BACK = {
   'receive-return': 'returnRequested',
   'fail-delivery': 'shipped',
   'cancel-lines': 'placed',
+  refund: 'placed',
 };
 
 for (const [name, status] of Object.entries(WAYS_BACK)) {
@@ -146,7 +147,9 @@ for (const [name, status] of Object.entries(WAYS_BACK)) {
     async function restocked(choiceFor) {
       const sale = await saleAt(status);
       await sale.act(name, {
-        lines: sale.lines,
+        ...(name === 'refund'
+          ? { amountP: sale.order.totalP }
+          : { lines: sale.lines }),
         clientRequestId: 'one',
         ...choiceFor(sale),
       });
@@ -180,7 +183,7 @@ test('a packer sees no payments and cannot refund', async () => {
     JSON.stringify(pages),
     /"(payments|paymentId|refunds|paidP|refundP|walletBalancePaise|problems)"/,
   );
-  for (const name of ['refund', ...Object.keys(WAYS_BACK)]) {
+  for (const name of Object.keys(WAYS_BACK)) {
     await assert.rejects(packer.post(`${path}/${name}`), { status: 403 });
   }
   await assert.rejects(packer.get('/payments'), { status: 403 });

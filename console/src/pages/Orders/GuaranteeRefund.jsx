@@ -9,6 +9,10 @@ import { Field } from '../../components/Form.jsx';
 import { Notice } from '../../components/States.jsx';
 import { ReasonField } from './parts.jsx';
 import { RefundItems } from './RefundItems.jsx';
+import { goodsChoice, goodsParser } from './units.jsx';
+
+const cancels = (order, amountP) =>
+  order.canCancel && amountP === order.refundableP;
 
 const amountUpTo = limitP => text => {
   const amountP = parseAmount(text);
@@ -28,7 +32,7 @@ function useOutcome(order) {
     const amountP = amountUpTo(order.refundableP)(typed);
     return {
       ...guaranteeRefund(order, amountP),
-      isAll: amountP === order.refundableP,
+      isCancelled: cancels(order, amountP),
     };
   } catch {
     return null;
@@ -40,8 +44,8 @@ function ConfirmLabel({ order }) {
   return outcome ? `Refund ${formatRupees(outcome.refundP)}` : 'Refund';
 }
 
-function Consequences({ order }) {
-  const { cashbackP, isAll } = useOutcome(order) ?? {};
+function Consequences({ order, goods }) {
+  const { cashbackP, isCancelled } = useOutcome(order) ?? {};
   return (
     <>
       {cashbackP > 0 && (
@@ -50,8 +54,11 @@ function Consequences({ order }) {
           comes off the refund.
         </Notice>
       )}
-      {isAll && order.canCancel && (
-        <Notice>Refunding all of it also cancels the order.</Notice>
+      {isCancelled && (
+        <>
+          <Notice>Refunding all of it also cancels the order.</Notice>
+          {goods.fields}
+        </>
       )}
     </>
   );
@@ -59,6 +66,7 @@ function Consequences({ order }) {
 
 export function GuaranteeRefund({ order }) {
   const { id, number, refundableP } = order;
+  const goods = goodsChoice(order.lines);
   return (
     refundableP > 0 && (
       <div className="row">
@@ -67,10 +75,18 @@ export function GuaranteeRefund({ order }) {
           icon={mdiShieldCheckOutline}
           title={`Refund on ${number}`}
           confirm={<ConfirmLabel order={order} />}
-          parsers={{ amountP: amountUpTo(refundableP), reason: parseMessage }}
-          send={(typed, clientRequestId) =>
+          parsers={{
+            amountP: amountUpTo(refundableP),
+            reason: parseMessage,
+            ...goods.parsers,
+            goods: (choice, { amountP }) =>
+              cancels(order, amountP) && goodsParser(choice),
+          }}
+          send={(values, clientRequestId) =>
             api.post(`/orders/${id}/refund`, {
-              ...typed,
+              amountP: values.amountP,
+              reason: values.reason,
+              ...(values.goods && goods.choiceIn(values)),
               refundableP,
               clientRequestId,
             })
@@ -88,7 +104,7 @@ export function GuaranteeRefund({ order }) {
             hint={`Up to ${formatRupees(refundableP)}`}
           />
           <ReasonField isForStaff />
-          <Consequences order={order} />
+          <Consequences order={order} goods={goods} />
         </Action>
         <RefundItems order={order} />
       </div>

@@ -91,7 +91,16 @@ const CHANGES = {
     summary: 'Refund some units, or an amount, under the purchase guarantee',
     body: object(
       { reason, clientRequestId },
-      { lines: unitsSchema, amountP: paise, refundableP: paise },
+      {
+        lines: unitsSchema,
+        amountP: paise,
+        refundableP: paise,
+        restock: {
+          ...boolean,
+          description: 'If this cancels the order, put its goods on sale again',
+        },
+        writeOff: goods.writeOff,
+      },
     ),
     action: 'order.refunded',
     change: refund,

@@ -9,7 +9,7 @@ import { giveBackHolds, setOrderStatus } from '../orders/index.js';
 import { changeOrder } from './detail.js';
 import { payBack } from './money.js';
 import { reasonOf } from './schemas.js';
-import { areAmong, areSameUnits } from './units.js';
+import { areAmong, areSameUnits, sellableOf } from './units.js';
 
 // With a return open, the order ends when staff decide on that.
 const STATUS_AFTER_FULL_REFUND = {
@@ -89,17 +89,22 @@ function refundAsked(order, request) {
   return refund;
 }
 
-async function endFullyRefunded(ctx, order) {
+async function endFullyRefunded(ctx, order, goods) {
   const status = STATUS_AFTER_FULL_REFUND[order.status];
   if (status) {
     await setOrderStatus(ctx, order, status);
   }
-  await (status === 'cancelled' ? giveBackHolds : issueCreditNotes)(ctx, order);
+  await (status === 'cancelled'
+    ? giveBackHolds(ctx, order, {
+        restockLines: sellableOf(order.lines, goods),
+      })
+    : issueCreditNotes(ctx, order));
 }
 
 /**
  * Takes `{orderId, reason, clientRequestId}` with `lines`, which are refunded at what was paid for
- * them and cannot then be returned, or with an `amountP` that comes off later refunds.
+ * them and cannot then be returned, or with an `amountP` that comes off later refunds. If that
+ * cancels the order, `restock` and `writeOff` say what becomes of its goods.
  */
 export const refundUnderGuarantee = (ctx, request) =>
   changeOrder(ctx, request, async order => {
@@ -123,6 +128,6 @@ export const refundUnderGuarantee = (ctx, request) =>
     });
     await runHooks(ctx, 'guaranteeRefunded', { userId, orderId, refundP });
     await (refundP === leftToPayBack(order)
-      ? endFullyRefunded(ctx, order)
+      ? endFullyRefunded(ctx, order, request)
       : issueCreditNotes(ctx, order, lines));
   });

@@ -60,7 +60,7 @@ const NOT_FOR_SHOPPERS = {
     /^server.(domains.catalogue|platform.tables).|\bstaff[\\/]|partnerRoutes/,
   codes: [
     'alreadyPutRight',
-  'refundWithGateway',
+    'refundWithGateway',
     'gstRateMissing',
     'refundTooLarge',
     'tooDeep',

@@ -70,6 +70,7 @@ export const DEAL_STATES = {
   soldOut: ['Sold out', 'negative'],
   notCheaper: ['Off: not below the usual price', 'negative'],
   withdrawn: ['Off: product withdrawn', 'negative'],
+  unrated: ['Off: product has no GST rate', 'negative'],
 };
 
 export const WHERE_THE_MONEY_IS = {
@@ -115,6 +116,7 @@ export const REFUND_REASONS = {
   guarantee: 'Purchase guarantee',
   paidLate: 'Paid too late',
   walletClosed: 'Account deleted',
+  chargedBack: 'Lost chargeback',
 };
 
 export const ROLES = {

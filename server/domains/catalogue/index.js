@@ -27,6 +27,7 @@ export {
   productsWithVariants,
 } from './products/finding.js';
 export { productForStaff } from './products/forStaff.js';
+export { setNeedsGstRate } from './products/listingRules.js';
 export { pictureRoute } from './products/pictureRoute.js';
 export {
   addPicture,

@@ -12,6 +12,7 @@ export default defineModule({
     'stock_counters',
     'price_history',
     'product_changes',
+    'listing_rules',
     'pictures',
     'categories',
     'category_aliases',
@@ -22,6 +23,7 @@ export default defineModule({
   ],
   views: [
     'product_listings',
+    'products_lacking_gst_rate',
     'category_listings',
     'deal_listings',
     'catalogue_changes',

@@ -2,6 +2,7 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { sell } from '../../../harness/afterSale.js';
 import { giveEmail } from '../../../harness/email.js';
+import { eventually } from '../../../harness/eventually.js';
 import { staffClient } from '../../../harness/staff.js';
 import { rupees } from '../../../rules/money.js';
 import { HOUR_S, istDay, startOfIstDay } from '../../../rules/time.js';
@@ -9,6 +10,7 @@ import { commonSettings } from '../../../server/context.js';
 import { updateProduct } from '../../../server/domains/catalogue/index.js';
 import { advanceOrder } from '../../../server/domains/commerce/index.js';
 import { takeNumber } from '../../../server/domains/commerce/invoices/numbering.js';
+import { holdBackUnratedProducts } from '../../../server/domains/commerce/seller/unrated.js';
 import { checkBooks } from '../../../server/domains/money/index.js';
 import { productionSettings } from '../../../server/serve.js';
 import { pageCountOf } from '../../support/pdf.js';
@@ -134,9 +136,25 @@ test('a seller with no GSTIN gives a plain bill, and its note stays untaxed afte
   );
 });
 
-test('a real shop names a product with no rate, and neither sells nor ships it until it has one', async t => {
-  const sale = await sell(potli, [{ sku: '0-UNRATED', priceP: rupees(590) }]);
+test('a real shop names a product with no rate, and does not show, sell or ship it until it has one', async t => {
+  const sale = await sell(potli, [
+    { sku: '0-UNRATED', title: 'Brass samovar', priceP: rupees(590) },
+  ]);
+  const [{ productId }] = sale.lines;
+  const assertFound = total =>
+    eventually(async () =>
+      assert.equal(
+        (await sale.shopper.get('/products?q=samovar')).total,
+        total,
+      ),
+    );
+  await assertFound(1);
   withoutSetting(t, 'ASSUMED_GST_RATE_BP');
+  t.after(() => holdBackUnratedProducts(ctx));
+  await holdBackUnratedProducts(ctx);
+  await assertFound(0);
+  const { status, stock } = await sale.shopper.get(`/products/${productId}`);
+  assert.deepEqual([status, stock], ['unrated', 0]);
   const { items } = await admin.get('/unrated-products');
   assert.ok(items.some(({ sku }) => sku === '0-UNRATED'));
   await assert.rejects(sell(potli, KETTLES), { code: 'notOnSale' });
@@ -144,7 +162,8 @@ test('a real shop names a product with no rate, and neither sells nor ships it u
     code: 'gstRateMissing',
     skus: ['0-UNRATED'],
   });
-  await updateProduct(ctx, sale.lines[0].productId, { gstRateBp: 500 });
+  await updateProduct(ctx, productId, { gstRateBp: 500 });
+  await assertFound(1);
   await sale.advance('shipped');
   assert.equal((await sale.invoices())[0].lines[0].rate, 5);
 });

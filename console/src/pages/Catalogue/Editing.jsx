@@ -46,7 +46,7 @@ export function EditAction({ product, fixed, children, ...action }) {
 }
 
 export const Withdrawing = ({ product }) =>
-  product.status === 'active' ? (
+  product.status !== 'withdrawn' ? (
     <EditAction
       product={product}
       fixed={{ status: 'withdrawn' }}

@@ -5,7 +5,7 @@ import { Page } from '../../components/Page.jsx';
 import { Loaded } from '../../components/States.jsx';
 import { moneyColumn, Table } from '../../components/Table.jsx';
 import { describeVariant, formatCount } from '../../utils/words.js';
-import { productColumn, stockColumn, WithdrawnPill } from './columns.jsx';
+import { OFF_SALE_PILLS, productColumn, stockColumn } from './columns.jsx';
 import { DEAL_COLUMNS } from './Deals.jsx';
 import { DetailsCard } from './DetailsCard.jsx';
 import { Withdrawing } from './Editing.jsx';
@@ -65,7 +65,7 @@ export function Product({ id }) {
   return (
     <Page
       title={data?.title ?? 'Product'}
-      badge={data?.status === 'withdrawn' && <WithdrawnPill />}
+      badge={OFF_SALE_PILLS[data?.status]}
       back={{ href: '/products', label: 'the catalogue' }}
       actions={data && <Withdrawing product={data} />}
     >

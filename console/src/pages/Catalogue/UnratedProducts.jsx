@@ -18,7 +18,7 @@ export function UnratedProducts() {
         ))}
         {total > items.length &&
           ` and ${formatCount(total - items.length)} more`}
-        . To set many at once, choose the list No GST rate.
+        . To set many at once, choose the catalogue’s list No GST rate.
       </Notice>
     )
   );

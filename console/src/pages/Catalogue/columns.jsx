@@ -2,9 +2,11 @@ import { Pictured } from '../../components/Picture.jsx';
 import { RowLink } from '../../components/Table.jsx';
 import { describeVariant, formatCount } from '../../utils/words.js';
 
-export const WithdrawnPill = () => (
-  <span className="pill neutral">Withdrawn</span>
-);
+/** Why a product is not on sale, by its status. */
+export const OFF_SALE_PILLS = {
+  withdrawn: <span className="pill neutral">Withdrawn</span>,
+  unrated: <span className="pill caution">No GST rate</span>,
+};
 
 export const productColumn = {
   title: 'Product',
@@ -19,8 +21,8 @@ export const stockColumn = {
   title: 'On hand',
   end: true,
   cell({ onHand, status }) {
-    if (status === 'withdrawn') {
-      return <WithdrawnPill />;
+    if (OFF_SALE_PILLS[status]) {
+      return OFF_SALE_PILLS[status];
     }
     return onHand > 0 ? (
       formatCount(onHand)

@@ -5,6 +5,7 @@ import { SearchBox } from '../../components/Filters.jsx';
 import { Page } from '../../components/Page.jsx';
 import { Loaded } from '../../components/States.jsx';
 import { formatDate, formatHour } from '../../utils/time.js';
+import { UnratedProducts } from '../Catalogue/UnratedProducts.jsx';
 import { Headlines } from './Headlines.jsx';
 import { TopProducts, UnansweredSearches, WorkWaiting } from './Lists.jsx';
 import { SalesByMethod, SuccessByMethod } from './Methods.jsx';
@@ -53,6 +54,7 @@ export function Overview() {
       }
       actions={<SearchBox path="/orders" label="Order or mobile number" />}
     >
+      <UnratedProducts />
       <Loaded query={query}>
         {overview => (
           <div className="overview">

@@ -32,6 +32,7 @@ export const staffDeal = object({
     'soldOut',
     'notCheaper',
     'withdrawn',
+    'unrated',
   ]),
   priceP: count,
   setPriceP: count,

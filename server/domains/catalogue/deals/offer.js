@@ -9,7 +9,7 @@ export const offeredPrice = sql`greatest(d.price_p,
 
 /** Why shoppers are not shown the deal at all, or null if they are. */
 export const whyNotOffered = sql`case
-  when p.status = 'withdrawn' then 'withdrawn' when ${offeredPrice} >= p.price_p then 'notCheaper' end`;
+  when p.status <> 'active' then p.status when ${offeredPrice} >= p.price_p then 'notCheaper' end`;
 
 export const phaseAt = at =>
   sql`deal_phase(d.members_from, d.starts_at, d.ends_at, ${at})`;

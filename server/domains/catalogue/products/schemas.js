@@ -70,7 +70,7 @@ export const productFields = {
   rating: { type: 'number' },
   ratingCount: count,
   stock: count,
-  status: enumOf(PRODUCT_STATUSES),
+  status: enumOf([...PRODUCT_STATUSES, 'unrated']),
   isGrocery: boolean,
   primeEligible: boolean,
   tryOnModelUrl: nullable(string),

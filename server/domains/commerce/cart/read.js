@@ -10,15 +10,11 @@ import { found } from '../../../platform/errors.js';
 import { canPayOrdersBy } from '../../money/index.js';
 import { couponFor } from '../coupons/index.js';
 import { deliveryOffer } from '../delivery/index.js';
-import { lacksGstRate } from '../seller/index.js';
 import { storedCart } from './stored.js';
 
-export const isOnSale = (ctx, product) =>
-  product.status !== 'withdrawn' && !lacksGstRate(ctx, product);
-
 /** The product as it stands for a shopper, to whom what their unpaid `orders` hold is still on offer. */
-function withOwnHolds(ctx, product, orders) {
-  if (!isOnSale(ctx, product)) {
+function withOwnHolds(product, orders) {
+  if (product.status !== 'active') {
     return { ...product, stock: 0 };
   }
   const holds = orders
@@ -46,7 +42,7 @@ function withOwnHolds(ctx, product, orders) {
 }
 
 export const productIn = (ctx, cart, productId, orders = cart.unpaidOrders) =>
-  withOwnHolds(ctx, cart.products.get(productId), orders);
+  withOwnHolds(cart.products.get(productId), orders);
 
 /** Prices the `lines` and `couponCode` of a stored cart as they stand now. Lines of unknown products are left out. */
 export async function priceCart(ctx, cart) {

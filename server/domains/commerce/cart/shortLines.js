@@ -1,6 +1,5 @@
 import { isShort, maxQtyOf } from '../../../../rules/cart.js';
 import { conflict } from '../../../platform/errors.js';
-import { requireGstRates } from '../seller/index.js';
 
 const detailsOf = lines => {
   const [{ product }] = lines;
@@ -20,11 +19,12 @@ function refuse(lines, code, describe) {
 }
 
 /** Refuses lines that the stock cannot fill, naming each. */
-export function refuseShortLines(ctx, lines) {
+export function refuseShortLines(lines) {
   const short = lines.filter(isShort);
-  requireGstRates(
-    ctx,
-    short.map(line => line.product),
+  refuse(
+    short.filter(line => line.product.status === 'unrated'),
+    'notOnSale',
+    ({ title }) => `${title} is not on sale yet.`,
   );
   refuse(
     short.filter(line => line.product.stock === 0),

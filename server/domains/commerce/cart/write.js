@@ -60,7 +60,7 @@ export async function replaceCart(ctx, userId, request) {
   });
   refuseUnknown(lines, cart.lines);
   const grown = cart.lines.filter(line => line.qty > qtyBefore(line));
-  refuseShortLines(ctx, grown);
+  refuseShortLines(grown);
   refuseOverDealLimit(grown);
   if (newCode) {
     refuseBarred(cart.coupon);

@@ -39,7 +39,7 @@ function checkGoods(ctx, cart) {
   if (cart.lines.length === 0) {
     throw conflict('cartEmpty', 'There is nothing in your cart to order.');
   }
-  refuseShortLines(ctx, cart.lines);
+  refuseShortLines(cart.lines);
 }
 
 function checkWaitingOrders(ctx, cart) {

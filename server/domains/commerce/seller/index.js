@@ -1,3 +1,3 @@
-export { gstRateOf, lacksGstRate, requireGstRates } from './rates.js';
+export { gstRateOf, lacksGstRate } from './rates.js';
 export { sellerOf } from './settings.js';
 export { listUnratedProducts } from './unrated.js';

@@ -1,11 +1,11 @@
 import { defineModule } from '../../../platform/defineModule.js';
 import { requireWholeSeller, settings } from './settings.js';
-import { warnOfUnratedProducts } from './unrated.js';
+import { holdBackUnratedProducts } from './unrated.js';
 
 export default defineModule({
   settings,
   async start(ctx) {
     requireWholeSeller(ctx);
-    await warnOfUnratedProducts(ctx);
+    await holdBackUnratedProducts(ctx);
   },
 });

@@ -17,7 +17,7 @@ const PROGRAMS = {
 const missingFor = suite =>
   (SUITES[suite].needs ?? []).filter(program => !PROGRAMS[program]).join(' ');
 
-function passes({ suite, args }, postgresUrl) {
+function resultOf({ suite, args }, postgresUrl) {
   const TEST_POSTGRES_URL = (!SUITES[suite].embedded && postgresUrl) || '';
   const options = {
     env: { ...process.env, TEST_POSTGRES_URL },
@@ -28,10 +28,10 @@ function passes({ suite, args }, postgresUrl) {
   return new Promise(resolve =>
     execFile(process.execPath, args, options, (error, stdout, stderr) => {
       const seconds = Math.round((Date.now() - startedAt) / 1000);
-      console.log(
-        `== ${suite}: ${args.at(-1)} (${seconds} s)\n${stdout}${stderr}`,
-      );
-      resolve(!error);
+      resolve({
+        hasPassed: !error,
+        report: `== ${suite}: ${args.at(-1)} (${seconds} s)\n${stdout}${stderr}`,
+      });
     }),
   );
 }
@@ -41,8 +41,10 @@ async function failuresAmong(runs, postgresUrl) {
   const failed = [];
   async function takeTurns() {
     for (const run of waiting) {
-      if (!(await passes(run, postgresUrl))) {
-        failed.push(run);
+      const { hasPassed, report } = await resultOf(run, postgresUrl);
+      console.log(report);
+      if (!hasPassed) {
+        failed.push({ ...run, report });
       }
     }
   }
@@ -81,6 +83,8 @@ const failed = await failuresAmong(runs, givenUrl || postgres?.url).finally(
   () => postgres?.close(),
 );
 
+// Once more, since a long log is read from its end.
+failed.forEach(({ report }) => console.log(report));
 for (const suite of chosen) {
   console.log(`${suite.padEnd(9)} ${outcomeOf(suite, failed)}`);
 }

@@ -24,6 +24,7 @@ const [sunglasses, kettle] = await addProducts(potli, [
 async function hasTryOnButton(app, { id, title }) {
   await app.go('Product', { id });
   await app.see(title);
+  await app.settle();
   return app.page.getByRole('button', { name: 'Try on' }).isVisible();
 }
 

@@ -56,8 +56,10 @@ test('money from another app, reported twice, shows once, in a thread that runs 
   assert.equal(await app.text('You received').count(), 1);
   await assertAccessible(app);
   await app.go('Notices');
-  await app.see('Farhan Qadri sent ₹1,200.00');
-  assert.equal(await app.text('Money received').count(), 1);
+  // The time tells the list's row from the system's banner, which may still be showing.
+  const listed = /Farhan Qadri sent ₹1,200\.00[^]*\d:\d\d/;
+  await app.see(listed);
+  assert.equal(await app.text(listed).count(), 1);
 });
 
 test('an account and IFSC, a UPI number and one’s own other account are paid from the hub', async () => {

@@ -39,6 +39,7 @@ export async function openDemoServer({
   dataDir,
   logDestination,
   adapters,
+  roles,
 }) {
   const { standIns, clock, urls } = await openStandIns({ env, port, dataDir });
   const ctx = await openContext({
@@ -71,7 +72,7 @@ export async function openDemoServer({
     return results;
   }
 
-  await ctx.startModules();
+  await ctx.startModules(roles);
   const api = await buildApi(ctx, { listsStaffRoutes: true });
   for (const { routes } of standIns.filter(standIn => standIn.routes)) {
     api.register(async scope => {

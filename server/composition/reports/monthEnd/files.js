@@ -1,7 +1,6 @@
 import { pipeline } from 'node:stream/promises';
-import { sql } from '../../../platform/database/index.js';
 import { spool } from '../../../platform/spool.js';
-import { csvLines } from '../../../platform/tables/index.js';
+import { csvOfQuery } from '../../../platform/tables/index.js';
 import { recordAction } from '../../staff/index.js';
 import { inSnapshot } from '../snapshot.js';
 import { BOOK_FILES } from './books.js';
@@ -10,26 +9,21 @@ import { gstinsIn } from './supplies.js';
 
 export const FILES = { ...GSTR1_FILES, ...BOOK_FILES };
 
-// Few enough that turning them into text keeps no request waiting.
-const ROWS_AT_ONCE = 250;
 // Excel needs it to read UTF-8. The GST tool would take it for part of the first header.
 const BYTE_ORDER_MARK = '\uFEFF';
 
-async function* linesOf({ db }, name, filing) {
+async function* linesOf(ctx, name, filing) {
   const { rows, columns } = FILES[name];
   const cells = Object.values(columns);
-  // A prepared `fetch` must always give the same columns, so each file has its own cursor.
-  const cursor = sql.id(name);
-  await db.run`declare ${cursor} no scroll cursor for ${rows(filing)}`;
-  yield (
-    (name in BOOK_FILES ? BYTE_ORDER_MARK : '') +
-    csvLines([Object.keys(columns)])
-  );
-  let batch;
-  do {
-    batch = await db.many`fetch ${sql.lit(ROWS_AT_ONCE)} from ${cursor}`;
-    yield csvLines(batch.map(row => cells.map(cellOf => cellOf(row))));
-  } while (batch.length === ROWS_AT_ONCE);
+  if (name in BOOK_FILES) {
+    yield BYTE_ORDER_MARK;
+  }
+  yield* csvOfQuery(ctx, {
+    name,
+    query: rows(filing),
+    headings: Object.keys(columns),
+    cellsOf: row => cells.map(cellOf => cellOf(row)),
+  });
 }
 
 /** Gives a stream of one of the month's files. `signal` stops the work. */

@@ -2,8 +2,7 @@ import { pipeline } from 'node:stream/promises';
 import { decimalFromPaise } from '../../../../rules/money.js';
 import { DECLARATIONS } from '../../../../rules/products.js';
 import { sql } from '../../../platform/database/index.js';
-import { csvLines } from '../../../platform/tables/index.js';
-import { inBatches } from '../batches.js';
+import { csvOfQuery } from '../../../platform/tables/index.js';
 import { columnOf } from '../products/fields.js';
 import { stockCounts } from '../stock/shelf.js';
 import { placesCell } from './cells/categories.js';
@@ -63,10 +62,8 @@ async function* csvText(ctx) {
     `option${place + 1}_name`,
     `option${place + 1}_value`,
   ]);
-  yield csvLines([[...Object.keys(CELLS), ...optionNames]]);
-
   const cellMakers = Object.values(CELLS);
-  function asRow(product) {
+  function cellsOf(product) {
     const options = Object.entries(product.options);
     return [
       ...cellMakers.map(cellOf => cellOf(product)),
@@ -77,9 +74,12 @@ async function* csvText(ctx) {
     select p.*, greatest(sold + sold_elsewhere, 0) as sold,
       greatest(stock_base + adjusted - sold + unshipped, 0) as on_shelf
     from products p join (${await stockCounts(ctx)}) counts on product_id = id order by id`;
-  for await (const products of inBatches(ctx, everyProduct)) {
-    yield csvLines(products.map(asRow));
-  }
+  yield* csvOfQuery(ctx, {
+    name: 'catalogue',
+    query: everyProduct,
+    headings: [...Object.keys(CELLS), ...optionNames],
+    cellsOf,
+  });
 }
 
 /** Writes the whole catalogue, as it stood at one moment, in a form that the import reads back. */

@@ -10,6 +10,8 @@ const REMEMBER_MS = 60_000;
 
 // Ranking the shelves reads every product, so a large shop does not do it again for each sale.
 const restMsFor = index => Math.floor(index.size / 10_000) * 300;
+// From this size, a shopper is shown the last ranking while the next is made.
+const TOO_LARGE_TO_WAIT = 50_000;
 
 /**
  * The lists that are the same for every shopper, remembered until the catalogue changes. They hold
@@ -35,14 +37,15 @@ export function createRecommender(ctx) {
     return answer;
   }
 
-  const store = grocery =>
-    remember(`store ${grocery}`, async () =>
-      arrangeStore(
-        ctx,
-        await inTurns(listShelves(index, { grocery })),
-        grocery,
-      ),
-    );
+  const lastStores = new Map();
+  async function store(grocery) {
+    const next = remember(`store ${grocery}`, async () => {
+      const shelves = await inTurns(listShelves(index, { grocery }));
+      lastStores.set(grocery, await arrangeStore(ctx, shelves, grocery));
+      return lastStores.get(grocery);
+    });
+    return (index.size >= TOO_LARGE_TO_WAIT && lastStores.get(grocery)) || next;
+  }
 
   return {
     async refresh() {

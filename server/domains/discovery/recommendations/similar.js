@@ -1,5 +1,7 @@
-import { docOf, highestOf } from '../search/index.js';
+import { docOf, highestOf, seek } from '../search/index.js';
 
+// Of a longer list, only this many around the item are read, so a large shop takes no longer.
+const MOST_READ = 3000;
 const CANDIDATES = 80;
 const SIMILAR_ITEMS = 40;
 
@@ -8,10 +10,21 @@ function sharedShare(words, otherWords) {
   return shared && shared / (words.size + otherWords.size - shared);
 }
 
+function around(item, entries) {
+  const start = Math.max(
+    Math.min(
+      seek(entries, 0, item) - MOST_READ / 2,
+      entries.length - MOST_READ,
+    ),
+    0,
+  );
+  return entries.subarray(start, start + MOST_READ);
+}
+
 /** One variant in stock from each of the other groups in the list. */
 function othersIn(index, item, postings, isAlike) {
   const docs = [];
-  for (const entry of postings?.read(index) ?? []) {
+  for (const entry of postings ? around(item, postings.read(index)) : []) {
     const doc = docOf(entry);
     const group = index.group[doc];
     if (

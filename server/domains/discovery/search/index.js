@@ -1,7 +1,7 @@
 import { engineOf } from './engine.js';
 
 export { engineOf as searchEngineOf };
-export { docOf } from './indexing/postings.js';
+export { docOf, seek } from './indexing/postings.js';
 export { highestOf } from './results/ordering.js';
 export {
   DAYS_KEPT as SEARCH_DAYS_KEPT,

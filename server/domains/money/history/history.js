@@ -5,6 +5,7 @@ import { allOf, kindsFor, passes, transactionId } from './filters.js';
 import { IS_REFUNDED, readSearch, searchConditions } from './search.js';
 import { SOURCES } from './sources.js';
 
+const LATEST_ROWS = 60;
 const MANY_MATCHES = sql.lit(120);
 
 // Shown the limit, the planner expects a user's whole history to fit in it, and so sorts all of it.
@@ -12,14 +13,26 @@ const newest = (rows, limit) =>
   sql`(${rows} order by created_at desc, key desc limit (select ${sql.lit(limit)}))`;
 
 /**
- * The index of words gives a rare word's few rows, in no order. Once it has given many, the word is
- * common, and reading back from the newest row soon fills the page.
+ * A common word fills the page from the latest rows. Otherwise the index of words gives a rare
+ * word's few rows, in no order. Once it has given many, reading on back from the newest is quicker.
  */
-const searched = (indexed, inOrder, limit) => sql`(
-  with matches as materialized (${indexed} limit ${MANY_MATCHES})
-  ${newest(sql`select * from matches where (select count(*) from matches) < ${MANY_MATCHES}`, limit)}
-  union all
-  select * from ${newest(inOrder, limit)} as latest where (select count(*) from matches) = ${MANY_MATCHES})`;
+function searched({ own, indexed, isMatch, limit }) {
+  const amongLatest = count =>
+    newest(
+      sql`select * from ${newest(own, count)} as latest where ${isMatch}`,
+      limit,
+    );
+  const isFull = sql`(select count(*) from recent) = ${sql.lit(limit)}`;
+  const areMany = sql`(select count(*) from matches) = ${MANY_MATCHES}`;
+  return sql`(
+    with recent as materialized ${amongLatest(LATEST_ROWS)},
+      matches as materialized (${indexed} and ${isMatch} and not ${isFull} limit ${MANY_MATCHES})
+    select * from recent where ${isFull}
+    union all
+    ${newest(sql`select * from matches where not ${areMany}`, limit)}
+    union all
+    select * from ${amongLatest(Number.MAX_SAFE_INTEGER)} as whole where ${areMany})`;
+}
 
 function pageOfKind(kind, { userId, filters, search, limit }) {
   const hasWords = [
@@ -31,12 +44,8 @@ function pageOfKind(kind, { userId, filters, search, limit }) {
   if (hasWords.length === 0) {
     return newest(own, limit);
   }
-  const isMatch = allOf(hasWords);
-  return searched(
-    sql`${rows} and owner_of_words = ${userId} and ${isMatch}`,
-    sql`select * from ${newest(own, Number.MAX_SAFE_INTEGER)} as whole where ${isMatch}`,
-    limit,
-  );
+  const indexed = sql`${rows} and owner_of_words = ${userId}`;
+  return searched({ own, indexed, isMatch: allOf(hasWords), limit });
 }
 
 function statusOf(row) {

@@ -3,8 +3,7 @@ import { connect, createServer } from 'node:net';
 
 /**
  * Stands between Potli and the database at `url`, as a firewall does. After `silence()` the open
- * connections carry nothing and are never closed, while new ones work. It gives a function that
- * closes them after all, as TCP's keep-alive would in the end.
+ * connections carry nothing and are never closed, while new ones work.
  */
 export async function silenceableProxy(url) {
   const target = new URL(url);
@@ -21,15 +20,12 @@ export async function silenceableProxy(url) {
     for (const socket of pair) {
       socket.on('error', () => pair.forEach(each => each.destroy()));
     }
-    near.on('close', () => pairs.delete(pair));
   });
   await once(server.listen(0, '127.0.0.1'), 'listening');
   return {
     url: Object.assign(new URL(url), { port: server.address().port }).href,
     silence() {
-      const silenced = [...pairs].flat();
-      silenced.forEach(socket => socket.unpipe());
-      return () => silenced.forEach(socket => socket.destroy());
+      [...pairs].flat().forEach(socket => socket.unpipe());
     },
     close() {
       [...pairs].flat().forEach(socket => socket.destroy());

@@ -3,11 +3,14 @@ import pg from 'pg';
 import { connectionsOf, LANES } from '../lanes.js';
 import { isConnectionLost } from './outage.js';
 import { isScript, readResult } from './rows.js';
+import { isBackendAtWork, watchConnection } from './watchdog.js';
 
 const MAX_PREPARED_STATEMENTS = 2000;
 
-// A frozen process loses its locks, in whichever lane, before a shopper who waits for them runs out of time.
+// A frozen process loses its locks before a shopper who waits for them runs out of time.
 const IDLE_PART_OF_LIMIT = 0.8;
+// No shopper waits for an import, and much is lost with one, so it may stall for longer.
+const BULK_IDLE_LIMITS = 3;
 // PostgreSQL ends a slow query itself, so one that stays silent for longer has lost its connection.
 const SILENT_PART_OF_LIMIT = 1.3;
 
@@ -54,6 +57,7 @@ export class SeverableClient extends pg.Client {
     const socket = new Socket();
     super({ ...config, stream: () => socket });
     this.sever = () => socket.destroy();
+    this.bytesRead = () => socket.bytesRead;
   }
 }
 
@@ -70,16 +74,23 @@ function lend(client, onLost) {
   return {
     query(text, values) {
       gatherWrites(client);
-      return isScript(text, values)
+      const answer = isScript(text, values)
         ? client.query(text).then(() => ({ rows: [] }), fail)
         : client.query(statementFor(text), values).then(readResult, fail);
+      client.watchdog?.track(answer);
+      return answer;
     },
-    release: () => client.release(isLost),
+    release() {
+      client.watchdog?.rest();
+      client.release(isLost);
+    },
   };
 }
 
 /** A pool for each lane. `connect(lane)` lends `{query, release}`. */
 export function openPools(config, settings, warn) {
+  const usualLimitMs = settings.QUERY_TIMEOUT_SECONDS * 1000;
+  const promptly = { query_timeout: usualLimitMs * SILENT_PART_OF_LIMIT };
   const idle = new Set();
 
   // What befell one connection, such as a failover, has likely befallen the others.
@@ -88,20 +99,31 @@ export function openPools(config, settings, warn) {
   }
 
   function open(lane) {
-    const limitMs = Number.isFinite(lane.patience)
-      ? lane.patience * settings.QUERY_TIMEOUT_SECONDS * 1000
-      : 0;
-    const idleMs = (limitMs / lane.patience) * IDLE_PART_OF_LIMIT;
+    const isBulk = lane === LANES.bulk;
+    const limitMs = isBulk ? 0 : lane.patience * usualLimitMs;
+    const idleMs = usualLimitMs * (isBulk ? BULK_IDLE_LIMITS : IDLE_PART_OF_LIMIT);
     const pool = new pg.Pool({
       ...config,
       Client: SeverableClient,
       pipeline: true,
       max: connectionsOf(lane, settings.DATABASE_POOL_SIZE),
       query_timeout: limitMs * SILENT_PART_OF_LIMIT,
-      onConnect(client) {
+      async onConnect(client) {
         // A connection that drops while lent out would otherwise end the process.
         client.on('error', warn);
-        return client.query(sessionSettings({ limitMs, idleMs }));
+        const answers = await client.query({
+          text: `${sessionSettings({ limitMs, idleMs })}; select pg_backend_pid() as pid`,
+          ...promptly,
+        });
+        if (lane.patience > 1) {
+          const [{ pid }] = answers.at(-1).rows;
+          client.watchdog = watchConnection(client, {
+            quietMs: usualLimitMs,
+            keepsAlive: isBulk,
+            isAtWork: () =>
+              isBackendAtWork(new SeverableClient({ ...config, ...promptly }), pid),
+          });
+        }
       },
     });
     pool.on('error', () => {});

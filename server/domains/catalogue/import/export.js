@@ -86,8 +86,10 @@ async function* csvText(ctx) {
 export const exportCatalogue = (ctx, destination) =>
   ctx.db.inLane('bulk', () =>
     ctx.db.transaction(async () => {
-      await ctx.db
-        .run`set transaction isolation level repeatable read, read only`;
+      // Writing to a full pipe stops the whole process, which PostgreSQL would take for a freeze.
+      await ctx.db.run`
+        set transaction isolation level repeatable read, read only;
+        set local idle_in_transaction_session_timeout = 0`;
       await pipeline(csvText(ctx), destination);
     }),
   );

@@ -9,6 +9,7 @@ import { rupees } from '../../../rules/money.js';
 import { DAY_S, HOUR_S } from '../../../rules/time.js';
 import { isDeleted } from '../../../server/domains/identity/index.js';
 import { walletBalance } from '../../../server/domains/money/index.js';
+import { bookSettlements } from '../../../server/domains/money/settlements/settlements.js';
 import { potliForTests } from '../../support/suite.js';
 
 const potli = await potliForTests({
@@ -94,6 +95,22 @@ test('settlements, less fees, GST, a refund and a chargeback, match the shop’s
       gstOnFees: -rupees(4 * 36),
       settled: -rupees(10_000 - 4 * 236),
     },
+  );
+});
+
+test('a day’s settlement is booked in full and once, although every other reply is lost', async () => {
+  const line = id => ({ id, kind: 'other', utr: 'LONGDAY', grossP: 100, feeP: 0, taxP: 0 });
+  let calls = 0;
+  async function listSettled({ cursor = 0 }) {
+    assert.ok(calls++ % 2, 'the reply is lost');
+    return { items: [line(`long-${cursor}`)], cursor: cursor < 4 ? cursor + 1 : undefined };
+  }
+  const flaky = { ...ctx, providers: { gateway: { listSettled } } };
+  await bookSettlements(flaky, '2020-01-01');
+  await bookSettlements(flaky, '2020-01-01');
+  assert.deepEqual(
+    await ctx.db.many`select net_p from settlements where utr = 'LONGDAY'`,
+    [{ netP: 500 }],
   );
 });
 

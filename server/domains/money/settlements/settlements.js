@@ -5,6 +5,7 @@ import { postJournalEntry } from '../ledger/index.js';
 
 /** The ledger account that each kind of line clears. */
 const ACCOUNTS = { payment: 'bank', refund: 'bank', chargeback: 'chargebacks' };
+const TRIES_PER_PAGE = 3;
 
 async function bookLine(ctx, day, line) {
   const { id, kind, userId, paymentId, grossP, feeP, taxP, utr } = line;
@@ -28,7 +29,15 @@ async function bookLine(ctx, day, line) {
   }
 }
 
-async function bookPage(ctx, day, lines) {
+// A day that was cut short is read again from its first page.
+async function notYetBooked({ db }, lines) {
+  const booked =
+    await db.many`select id from settlement_lines where id = any(${lines.map(({ id }) => id)}::text[])`;
+  const bookedIds = new Set(booked.map(({ id }) => id));
+  return lines.filter(({ id }) => !bookedIds.has(id));
+}
+
+async function bookLines(ctx, day, lines) {
   const { db } = ctx;
   const ids = lines.map(line => line.paymentId).filter(isId);
   const payments =
@@ -60,13 +69,19 @@ const sumUp = ({ db }, day, utr) => db.run`
     (payments_p, refunds_p, chargebacks_p, fees_p, tax_p, other_p, net_p) = (excluded.payments_p,
       excluded.refunds_p, excluded.chargebacks_p, excluded.fees_p, excluded.tax_p, excluded.other_p, excluded.net_p)`;
 
+// A busy day has hundreds of pages, and would seldom be read to its end if one lost reply stopped it.
+const readPage = (ctx, request, triesLeft = TRIES_PER_PAGE) =>
+  ctx.providers.gateway
+    .listSettled(request)
+    .catch(error => triesLeft > 1 ? readPage(ctx, request, triesLeft - 1) : Promise.reject(error));
+
 /** Reads what the gateway paid the shop on one day, and books each line once. */
 export async function bookSettlements(ctx, day) {
   const utrs = new Set();
   let cursor;
   do {
-    const page = await ctx.providers.gateway.listSettled({ day, cursor });
-    await bookPage(ctx, day, page.items);
+    const page = await readPage(ctx, { day, cursor });
+    await bookLines(ctx, day, await notYetBooked(ctx, page.items));
     page.items.forEach(({ utr }) => utrs.add(utr));
     cursor = page.cursor;
   } while (cursor);

@@ -15,7 +15,8 @@ const countNamed = (jobs, name) => jobs.filter(job => job.name === name).length;
 /**
  * A job is a row that commits with the change that needs it, and falls due by the server's
  * clock. It runs at least once, so a handler must be safe to repeat. One that throws is retried
- * until it passes; one that returns `{againAt}` runs again then.
+ * until it passes; one that returns `{againAt}` runs again then. One that will run again may
+ * return the `payload` for that run.
  */
 export function createJobs(ctx) {
   const { db, clock, log } = ctx;
@@ -45,7 +46,7 @@ export function createJobs(ctx) {
       const againAt = intervalsS[name]
         ? addSeconds(clock.now(), intervalsS[name])
         : result?.againAt;
-      return { job, againAt };
+      return { job: { ...job, payload: result?.payload ?? payload }, againAt };
     } catch (err) {
       log.warn(
         { err, job: name, failures },

@@ -31,8 +31,8 @@ export const renewLeases = (ctx, ids) =>
 export const deleteJobs = ({ db }, ids) =>
   db.run`delete from jobs where id = any(${ids}::bigint[])`;
 
-export const repeatJob = ({ db }, { id }, againAt) =>
-  db.run`update jobs set run_at = ${againAt}, failures = 0, last_error = null where id = ${id}`;
+export const repeatJob = ({ db }, { id, payload }, againAt) => db.run`
+  update jobs set run_at = ${againAt}, payload = ${json(payload)}, failures = 0, last_error = null where id = ${id}`;
 
 export function retryJob({ db, clock }, { id, failures }, error) {
   const retryAt = addSeconds(clock.now(), retryDelayS(failures));

@@ -81,12 +81,16 @@ test('a late success that was not retried, and a transfer repeated after it, are
   assert.deepEqual(await warnings(shopper, [first, second]), [0, false, false]);
 });
 
-test('a transfer that nobody tried to pay is forgotten after a month', async () => {
-  const shopper = await potli.shopper();
-  const { transfer: paid } = await sendMoney(potli, shopper);
-  const { payeeVpa, amountP } = paid;
-  const unpaid = await shopper.post('/transfers', { payeeVpa, amountP });
-  await potli.advance(31 * DAY_S);
-  await assert.rejects(shopper.get(`/transfers/${unpaid.id}`), { status: 404 });
-  assert.equal((await shopper.get(`/transfers/${paid.id}`)).status, 'success');
+test('a transfer that nobody tried to pay is forgotten after a month, however long the server was off', async () => {
+  for (const days of [31, 100]) {
+    const shopper = await potli.shopper();
+    const { transfer: paid } = await sendMoney(potli, shopper);
+    const { payeeVpa, amountP } = paid;
+    await shopper.post('/transfers', { payeeVpa, amountP });
+    await potli.advance(days * DAY_S);
+    assert.deepEqual(
+      await potli.ctx.db.many`select id from transfers where user_id = ${shopper.userId}`,
+      [{ id: paid.id }],
+    );
+  }
 });

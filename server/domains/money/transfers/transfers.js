@@ -53,11 +53,12 @@ export async function readTransfer(ctx, userId, id) {
   return transferView(ctx, transfer, attempts);
 }
 
-/** Looks at a few weeks only, so that the day's work does not grow with the transfers that were paid. */
-export async function forgetUnpaid({ db, clock }) {
-  const ago = days => addSeconds(clock.now(), -days * DAY_S);
+/** Starts where its last run ended, so that the day's work does not grow with the transfers that were paid. */
+export async function forgetUnpaid({ db, clock }, { from = '-infinity' }) {
+  const until = addSeconds(clock.now(), -UNPAID_KEPT_DAYS * DAY_S);
   await db.run`
     delete from transfers t
-    where created_at between ${ago(2 * UNPAID_KEPT_DAYS)} and ${ago(UNPAID_KEPT_DAYS)}
+    where created_at between ${from}::text::timestamptz and ${until}
       and not exists (select from payments p where (p.user_id, p.ref_id) = (t.user_id, t.id))`;
+  return { payload: { from: until } };
 }

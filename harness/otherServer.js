@@ -1,12 +1,18 @@
-import { readPlace } from '../dev/demo.js';
+import { openLogFile, readPlace } from '../dev/demo.js';
 import { openDemoServer } from '../dev/server.js';
 import { runAsChild } from '../dev/support/childProcess.js';
 
-await runAsChild(async ({ env, ownPort, plugin }) => {
-  const { ctx, api } = await openDemoServer({ env, ...readPlace(env) });
-  api.post('/clock-moved', async () => {
+await runAsChild(async ({ env, ownPort, plugin, logsToFile }) => {
+  const { ctx, api } = await openDemoServer({
+    env,
+    ...readPlace(env),
+    logDestination: logsToFile ? openLogFile(env) : undefined,
+  });
+  api.post('/clock-moved', async ({ body }) => {
     ctx.clock.reload();
-    await ctx.jobs.runDue();
+    if (body?.runsJobs ?? true) {
+      await ctx.jobs.runDue();
+    }
     return {};
   });
   if (plugin) {

@@ -100,11 +100,11 @@ export async function startPotli({
     },
 
     /** Another server process on the same PostgreSQL and bank. Reach it with `shopper.at(url)`. */
-    async addServer({ ownPort, plugin, settings: own } = {}) {
+    async addServer({ ownPort, settings: own, ...wishes } = {}) {
       ownPort ??= await reservePorts();
       const child = await startChild(
         new URL('otherServer.js', import.meta.url),
-        { env: { ...env, ...own }, ownPort, plugin },
+        { env: { ...env, ...own }, ownPort, ...wishes },
       );
       const server = {
         pid: child.pid,

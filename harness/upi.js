@@ -1,3 +1,4 @@
+import { request } from 'undici';
 import {
   DEMO_DEVICE,
   TEST_PIN,
@@ -19,12 +20,13 @@ export async function bindPhone(
 
 /** Fills in the stand-in's pad, and gives the credential. */
 export async function typeOnPad(challenge, typed = { pin: TEST_PIN }) {
-  const { headers } = await fetch(challenge, {
+  const { headers, body } = await request(challenge, {
     method: 'POST',
-    body: new URLSearchParams(typed),
-    redirect: 'manual',
+    headers: { 'content-type': 'application/x-www-form-urlencoded' },
+    body: String(new URLSearchParams(typed)),
   });
-  return new URL(headers.get('location')).searchParams.get('credential');
+  await body.dump();
+  return new URL(headers.location).searchParams.get('credential');
 }
 
 /** Approves a payment from a linked account as the app does, and gives the payment. */

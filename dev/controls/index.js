@@ -58,6 +58,7 @@ export async function buildControls(server) {
             walletP: integer(0, MAX_AMOUNT_P * 1000),
             member: boolean,
             bankLink: boolean,
+            push: boolean,
             name: text(80),
           },
         ),

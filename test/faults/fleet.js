@@ -1,24 +1,55 @@
 import { setTimeout as wait } from 'node:timers/promises';
+import { clientFor } from '../../dev/support/http.js';
 import { eventually } from '../../harness/eventually.js';
 import { reservePorts } from '../../harness/ports.js';
 import { silenceableProxy } from '../../harness/silenceableProxy.js';
+import { PATIENCE_MS } from './persistentShopper.js';
 
-// Longer than a lock takes to lapse, and a silent connection to be dropped.
-const STALL_MS = 15_000;
 const UNTIL_BUSY_MS = 2000;
+// About half the default, since each new connection plans every query afresh after a kill.
+const POOL_SIZE = 16;
 
 /** Two server processes, and the things that can be done to the one at `index`. */
-export async function startFleet(potli, plugin) {
+export async function startFleet(
+  potli,
+  findings,
+  { plugin, queryTimeoutS = 10 },
+) {
+  // Longer than a checkout's lock takes to lapse, and a silent connection to be dropped.
+  const stallMs = queryTimeoutS * 1500;
   const ports = [await reservePorts(), await reservePorts()];
   const servers = [];
   const proxies = [];
   let frozenUrl;
 
-  async function start(index, settings) {
-    servers[index] = await eventually(() =>
-      potli.addServer({ ownPort: ports[index], plugin, settings }),
+  async function start(index) {
+    const settings = {
+      DATABASE_URL: proxies[index]?.url ?? potli.env.DATABASE_URL,
+      DATABASE_POOL_SIZE: String(POOL_SIZE),
+      QUERY_TIMEOUT_SECONDS: String(queryTimeoutS),
+      LOG_LEVEL: 'error',
+    };
+    servers[index] = await eventually(
+      () =>
+        potli.addServer({
+          ownPort: ports[index],
+          plugin,
+          settings,
+          logsToFile: true,
+        }),
+      PATIENCE_MS,
     );
   }
+
+  async function kill(index) {
+    const [code, signal] = await servers[index].stop('SIGKILL');
+    if (signal !== 'SIGKILL') {
+      findings.add(`A server process ended by itself, with ${signal ?? code}.`);
+    }
+    proxies[index]?.close();
+    proxies[index] = null;
+  }
+
   await Promise.all(ports.map((_, index) => start(index)));
   const urls = servers.map(({ url }) => url);
 
@@ -27,30 +58,26 @@ export async function startFleet(potli, plugin) {
     /** As a load balancer would, this leaves out a process that answers nothing. */
     awakeUrls: () => urls.filter(url => url !== frozenUrl),
     start,
-    async kill(index) {
-      await servers[index].stop('SIGKILL');
-      proxies[index]?.close();
-      proxies[index] = null;
-    },
+    kill,
     async freezeAWhile(index) {
       const { pid, url } = servers[index];
       frozenUrl = url;
       process.kill(pid, 'SIGSTOP');
-      await wait(STALL_MS);
+      await wait(stallMs);
       process.kill(pid, 'SIGCONT');
       frozenUrl = null;
     },
+    /** The connections stay silent for as long as the process lives, so it has to recover by itself. */
     async startAndSilence(index) {
       proxies[index] = await silenceableProxy(potli.env.DATABASE_URL);
-      await start(index, { DATABASE_URL: proxies[index].url });
+      await start(index);
       await wait(UNTIL_BUSY_MS);
-      const hangUp = proxies[index].silence();
-      await wait(STALL_MS);
-      hangUp();
+      proxies[index].silence();
+      await wait(stallMs);
+      await findings.attempt('Recovering from silence', () =>
+        eventually(() => clientFor(urls[index]).get('/health'), PATIENCE_MS),
+      );
     },
-    async close() {
-      await Promise.all(servers.map(server => server.stop('SIGKILL')));
-      proxies.forEach(proxy => proxy?.close());
-    },
+    close: () => Promise.all(servers.map((_, index) => kill(index))),
   };
 }

@@ -8,6 +8,8 @@ import { MAX_RISE_P } from './repricing.js';
 
 export const OPENING_WALLET_P = rupees(1_000);
 const PRODUCTS = 12;
+// A push moves no money, and sending one for every notice would slow the run.
+const SHOPPERS_PER_PUSH_DEVICE = 16;
 
 /** Products and coupons, some of them scarce, and a record of all that shoppers were told. */
 export async function openMarket(potli, { payments, pickUrl }) {
@@ -26,6 +28,7 @@ export async function openMarket(potli, { payments, pickUrl }) {
     id,
     ...wanted[index],
   }));
+  let signedUp = 0;
   const market = {
     bank: potli.bank,
     pickUrl,
@@ -56,6 +59,7 @@ export async function openMarket(potli, { payments, pickUrl }) {
     async newShopper() {
       const account = await potli.controls.post('/shoppers', {
         walletP: OPENING_WALLET_P,
+        push: signedUp++ % SHOPPERS_PER_PUSH_DEVICE === 0,
       });
       const shopper = persistentShopper(account, pickUrl);
       market.shoppers.push(shopper);

@@ -3,7 +3,7 @@ import { setTimeout as wait } from 'node:timers/promises';
 import { eventually } from '../../harness/eventually.js';
 import { PATIENCE_MS } from './persistentShopper.js';
 
-const BETWEEN_IMPORTS_MS = 3000;
+const PAYMENTS_PER_IMPORT = 70;
 export const MAX_RISE_P = 50;
 
 /** The different amounts by which prices have risen. An import moves all of them alike. */
@@ -36,19 +36,28 @@ async function upload(market, body) {
   return reply;
 }
 
+async function importNextPrices({ potli, market }) {
+  const riseP = (market.riseP + 1) % MAX_RISE_P;
+  const { status, text } = await eventually(async () => {
+    if ((await priceRises(potli, market)).length > 1) {
+      market.sawHalfAnImport = true;
+    }
+    return upload(market, priceList(market, riseP));
+  }, PATIENCE_MS);
+  assert.equal(status, 200, text);
+  market.riseP = riseP;
+  market.imports++;
+}
+
 /** An admin imports one price list after another, into the processes that get killed. */
-export async function keepRepricing(potli, market, isDone) {
+export async function keepRepricing(run) {
+  const { market, findings, isDone } = run;
+  let dueAtPayments = 0;
   while (!isDone()) {
-    const riseP = (market.riseP + 1) % MAX_RISE_P;
-    const { status, text } = await eventually(async () => {
-      if ((await priceRises(potli, market)).length > 1) {
-        market.sawHalfAnImport = true;
-      }
-      return upload(market, priceList(market, riseP));
-    }, PATIENCE_MS);
-    assert.equal(status, 200, text);
-    market.riseP = riseP;
-    market.imports++;
-    await wait(BETWEEN_IMPORTS_MS);
+    if (market.paymentIds.size >= dueAtPayments) {
+      await findings.attempt('An import', () => importNextPrices(run));
+      dueAtPayments = market.paymentIds.size + PAYMENTS_PER_IMPORT;
+    }
+    await wait(100);
   }
 }

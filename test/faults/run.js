@@ -1,5 +1,6 @@
 import { program } from 'commander';
-import { runStorm } from './storm.js';
+import { Agent, setGlobalDispatcher } from 'undici';
+import { chaosRun } from './chaosRun.js';
 
 program
   .name('npm run faults --')
@@ -17,13 +18,26 @@ program
   )
   .parse();
 
-const { findings, ...totals } = await runStorm({
+// One request settles days of a long run's payments, which takes longer than undici would wait.
+setGlobalDispatcher(new Agent({ headersTimeout: 0 }));
+
+const say = text => console.log(new Date().toISOString(), text);
+
+const { findings, evidence, ...totals } = await chaosRun({
   ...program.opts(),
-  onProgress: console.log,
+  keepsEvidence: !program.opts().plantFault,
+  onProgress: summary => say(JSON.stringify(summary)),
+  onFinding: sentence => say(`Finding: ${sentence}`),
 });
 console.log(totals);
-console.log(
-  findings.join('\n') ||
-    'Every paisa, order and unit of stock is accounted for.',
+say(
+  findings.length > 0
+    ? `There were ${findings.length} findings.`
+    : 'Every paisa, order and unit of stock is accounted for.',
 );
+if (evidence) {
+  say(
+    `The database, the bank's books and the servers' log are kept in ${evidence}.`,
+  );
+}
 process.exitCode = findings.length > 0 ? 1 : 0;

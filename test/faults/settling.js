@@ -8,8 +8,9 @@ const ORDERS_PER_CHARGEBACK = 20;
 async function redirectRefunds({ ctx }, market) {
   const refused = await ctx.db
     .many`select distinct user_id, payment_id from refunds where refused_at is not null`;
+  const shoppers = new Map(market.shoppers.map(each => [each.userId, each]));
   for (const [place, { userId, paymentId }] of refused.entries()) {
-    const shopper = market.shoppers.find(each => each.userId === userId);
+    const shopper = shoppers.get(userId);
     await shopper.post(
       `/payments/${paymentId}/refund-destination`,
       place % 3 ? { vpa: shopper.vpa } : { wallet: true },

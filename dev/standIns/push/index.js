@@ -13,7 +13,10 @@ async function phoneOf({ db }, tokens) {
   return owner?.phone;
 }
 
-async function giveDevice(ctx, { id: userId, sessionId: id }) {
+async function giveDevice(ctx, { id: userId, sessionId: id }, { push = true }) {
+  if (!push) {
+    return;
+  }
   await registerDevice(
     ctx,
     { id, userId },

@@ -101,7 +101,8 @@ export function openPools(config, settings, warn) {
   function open(lane) {
     const isBulk = lane === LANES.bulk;
     const limitMs = isBulk ? 0 : lane.patience * usualLimitMs;
-    const idleMs = usualLimitMs * (isBulk ? BULK_IDLE_LIMITS : IDLE_PART_OF_LIMIT);
+    const idleMs =
+      usualLimitMs * (isBulk ? BULK_IDLE_LIMITS : IDLE_PART_OF_LIMIT);
     const pool = new pg.Pool({
       ...config,
       Client: SeverableClient,
@@ -121,7 +122,10 @@ export function openPools(config, settings, warn) {
             quietMs: usualLimitMs,
             keepsAlive: isBulk,
             isAtWork: () =>
-              isBackendAtWork(new SeverableClient({ ...config, ...promptly }), pid),
+              isBackendAtWork(
+                new SeverableClient({ ...config, ...promptly }),
+                pid,
+              ),
           });
         }
       },

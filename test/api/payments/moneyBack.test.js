@@ -99,11 +99,21 @@ test('settlements, less fees, GST, a refund and a chargeback, match the shop’s
 });
 
 test('a day’s settlement is booked in full and once, although every other reply is lost', async () => {
-  const line = id => ({ id, kind: 'other', utr: 'LONGDAY', grossP: 100, feeP: 0, taxP: 0 });
+  const line = id => ({
+    id,
+    kind: 'other',
+    utr: 'LONGDAY',
+    grossP: 100,
+    feeP: 0,
+    taxP: 0,
+  });
   let calls = 0;
   async function listSettled({ cursor = 0 }) {
     assert.ok(calls++ % 2, 'the reply is lost');
-    return { items: [line(`long-${cursor}`)], cursor: cursor < 4 ? cursor + 1 : undefined };
+    return {
+      items: [line(`long-${cursor}`)],
+      cursor: cursor < 4 ? cursor + 1 : undefined,
+    };
   }
   const flaky = { ...ctx, providers: { gateway: { listSettled } } };
   await bookSettlements(flaky, '2020-01-01');

@@ -3,7 +3,7 @@ import { test } from 'node:test';
 import fc from 'fast-check';
 import { FAULTS } from '../../../dev/standIns/bank/process/behaviour.js';
 import { audit } from '../../faults/audit.js';
-import { runErrand, WHIMS } from '../../faults/errands.js';
+import { runScenario, SCENARIO_CHOICES } from '../../faults/scenarios.js';
 import { openMarket } from '../../faults/market.js';
 import { letSettle } from '../../faults/settling.js';
 import { potliForTests } from '../../support/suite.js';
@@ -18,7 +18,7 @@ const recordOf = entries =>
   );
 
 const step = recordOf([
-  ...Object.entries(WHIMS),
+  ...Object.entries(SCENARIO_CHOICES),
   ['thenWaitS', [0, 0, 0, 100, 301, 1000]],
 ]);
 const bankFaults = recordOf(FAULTS.map(fault => [fault, [0, 0.3]]));
@@ -36,9 +36,9 @@ test('after any sequence of payments, repeats and bank faults, our books and the
         const shopper = await market.newShopper();
         await potli.bank.post('/behaviour', { ...faults, slowMs: 20 });
         try {
-          for (const whim of steps) {
-            await runErrand(market, shopper, whim);
-            await potli.advance(whim.thenWaitS);
+          for (const scenario of steps) {
+            await runScenario(market, shopper, scenario);
+            await potli.advance(scenario.thenWaitS);
           }
         } finally {
           await letSettle(potli, market);

@@ -89,7 +89,8 @@ test('a transfer that nobody tried to pay is forgotten after a month, however lo
     await shopper.post('/transfers', { payeeVpa, amountP });
     await potli.advance(days * DAY_S);
     assert.deepEqual(
-      await potli.ctx.db.many`select id from transfers where user_id = ${shopper.userId}`,
+      await potli.ctx.db
+        .many`select id from transfers where user_id = ${shopper.userId}`,
       [{ id: paid.id }],
     );
   }

@@ -1,21 +1,23 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { runStorm } from '../../faults/storm.js';
+import { chaosRun } from '../../faults/chaosRun.js';
 
-test('no paisa, order or unit is lost to kills, a database crash and a bad bank', async () => {
-  const { findings, kills, databaseRestarts } = await runStorm({
-    payments: 600,
-    kills: 4,
-    seed: 1,
-  });
+test('no paisa, order or unit is lost to kills, a freeze, a silence, a database crash and a bad bank', async () => {
+  const { findings, kills, databaseRestarts, freezes, silences } =
+    await chaosRun({
+      payments: 600,
+      kills: 4,
+      seed: 1,
+      queryTimeoutS: 3,
+    });
   assert.deepEqual(
-    { findings, kills, databaseRestarts },
-    { findings: [], kills: 4, databaseRestarts: 1 },
+    { findings, kills, databaseRestarts, freezes, silences },
+    { findings: [], kills: 4, databaseRestarts: 1, freezes: 1, silences: 1 },
   );
 });
 
 test('the audit catches a planted fault of one paisa', async () => {
-  const { findings } = await runStorm({
+  const { findings } = await chaosRun({
     payments: 200,
     kills: 0,
     seed: 1,

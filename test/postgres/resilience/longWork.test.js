@@ -39,7 +39,10 @@ describe('work that may take minutes', { concurrency: true }, () => {
   test('a query that is only slow is left to finish', async t => {
     const { db } = await openThroughProxy(t);
     const seconds = 2 * QUERY_TIMEOUT_SECONDS;
-    assert.equal(await inBulk(db, () => db.run`select pg_sleep(${seconds})`), 1);
+    assert.equal(
+      await inBulk(db, () => db.run`select pg_sleep(${seconds})`),
+      1,
+    );
   });
 
   test('an import that waits for its file keeps its transaction', async t => {

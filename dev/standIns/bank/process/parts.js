@@ -17,20 +17,28 @@ export const newRef = () => String(randomInt(1e11, 1e12));
 /** A journal that can list the records whose `dueAt` has come. */
 export function openAgenda({ dataDir, clock }, name, keyField) {
   const journal = openJournal(dataDir, name);
-  const timed = new Set(
-    journal.values().flatMap(record => (record.dueAt ? record[keyField] : [])),
-  );
+  const dueMs = new Map();
+  function note(record) {
+    if (record.dueAt) {
+      dueMs.set(record[keyField], new Date(record.dueAt).getTime());
+    } else {
+      dueMs.delete(record[keyField]);
+    }
+  }
+  journal.values().forEach(note);
   return {
     get: journal.get,
     values: journal.values,
     save(record) {
-      timed[record.dueAt ? 'add' : 'delete'](record[keyField]);
+      note(record);
       return journal.set(record[keyField], record);
     },
-    due: () =>
-      [...timed]
-        .map(journal.get)
-        .filter(({ dueAt }) => new Date(dueAt) <= clock.now()),
+    due() {
+      const nowMs = clock.now().getTime();
+      return [...dueMs.keys()]
+        .filter(key => dueMs.get(key) <= nowMs)
+        .map(journal.get);
+    },
   };
 }
 

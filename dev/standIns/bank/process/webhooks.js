@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { request } from 'undici';
 import { addSeconds, DAY_S, MINUTE_S } from '../../../../rules/time.js';
 import { shorten } from '../adapters/shortIds.js';
 import { signatureHeader } from '../adapters/signatures.js';
@@ -41,17 +42,18 @@ export function createWebhooks({ behaviour, secret, clock }) {
       `/webhooks/${service}`,
       behaviour.random.pick(behaviour.now.callbackUrls),
     );
-    const response = await fetch(address, {
+    const response = await request(address, {
       method: 'POST',
       headers: {
         'content-type': 'application/json',
         ...signatureHeader(secret, body),
       },
       body,
-      signal: AbortSignal.timeout(GIVE_UP_MS),
+      headersTimeout: GIVE_UP_MS,
+      bodyTimeout: GIVE_UP_MS,
     });
-    await response.text();
-    return response.ok;
+    await response.body.dump();
+    return response.statusCode < 300;
   }
 
   async function deliver(delivery) {

@@ -73,7 +73,11 @@ const sumUp = ({ db }, day, utr) => db.run`
 const readPage = (ctx, request, triesLeft = TRIES_PER_PAGE) =>
   ctx.providers.gateway
     .listSettled(request)
-    .catch(error => triesLeft > 1 ? readPage(ctx, request, triesLeft - 1) : Promise.reject(error));
+    .catch(error =>
+      triesLeft > 1
+        ? readPage(ctx, request, triesLeft - 1)
+        : Promise.reject(error),
+    );
 
 /** Reads what the gateway paid the shop on one day, and books each line once. */
 export async function bookSettlements(ctx, day) {

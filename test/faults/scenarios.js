@@ -72,9 +72,9 @@ async function pay(market, shopper, request, { ending, doubleTap }) {
 }
 
 /** An impatient payer tries again under a new id as soon as the first try has not succeeded. */
-async function payAndRetry(market, shopper, request, whim) {
-  const first = await pay(market, shopper, request, whim);
-  return first.status !== 'success' && whim.retries
+async function payAndRetry(market, shopper, request, scenario) {
+  const first = await pay(market, shopper, request, scenario);
+  return first.status !== 'success' && scenario.retries
     ? pay(market, shopper, request, { ending: 'approves' })
     : first;
 }
@@ -94,15 +94,18 @@ async function cancelOneUnit(market, shopper, { id, lines }, by) {
   market.partCancelled.add(id);
 }
 
-async function buy(market, shopper, whim) {
-  const { method, walletP } = whim;
+async function buy(market, shopper, scenario) {
+  const { method, walletP } = scenario;
   const chosen = new Set(
-    whim.picks.map(pick => market.products[pick % market.products.length]),
+    scenario.picks.map(pick => market.products[pick % market.products.length]),
   );
-  const lines = [...chosen].map(({ id }) => ({ productId: id, qty: whim.qty }));
+  const lines = [...chosen].map(({ id }) => ({
+    productId: id,
+    qty: scenario.qty,
+  }));
   const { totalP } = await shopper.put('/cart', {
     lines,
-    coupon: market.coupons[whim.coupon]?.code ?? null,
+    coupon: market.coupons[scenario.coupon]?.code ?? null,
   });
   const { addressId } = shopper;
   const order = await shopper.post('/orders', {
@@ -121,22 +124,22 @@ async function buy(market, shopper, whim) {
     amountP: totalP,
     method,
     walletP: method === 'wallet' ? 0 : walletP,
-    upiApp: method === 'upi' ? whim.upiApp : undefined,
+    upiApp: method === 'upi' ? scenario.upiApp : undefined,
   };
   if (
     method === 'cod' ||
-    (await payAndRetry(market, shopper, request, whim)).status === 'success'
+    (await payAndRetry(market, shopper, request, scenario)).status === 'success'
   ) {
     market.orders.set(id, 'placed');
-    if (whim.unitCancelledBy && sumOf(order.lines, ({ qty }) => qty) > 1) {
-      await cancelOneUnit(market, shopper, order, whim.unitCancelledBy);
+    if (scenario.unitCancelledBy && sumOf(order.lines, ({ qty }) => qty) > 1) {
+      await cancelOneUnit(market, shopper, order, scenario.unitCancelledBy);
     }
-    for (const status of whim.ships ? ['packed', 'shipped'] : []) {
+    for (const status of scenario.ships ? ['packed', 'shipped'] : []) {
       await market.staff.post(`/staff/orders/${id}/advance`, { status });
       market.orders.set(id, status);
     }
-    if (whim.regrets) {
-      await (whim.ships
+    if (scenario.regrets) {
+      await (scenario.ships
         ? market.staff.post(`/staff/orders/${id}/fail-delivery`, {
             reason: 'Refused',
             restock: true,
@@ -147,8 +150,8 @@ async function buy(market, shopper, whim) {
   }
 }
 
-async function sendMoney(market, shopper, whim) {
-  const { amountP } = whim;
+async function sendMoney(market, shopper, scenario) {
+  const { amountP } = scenario;
   const { id } = await shopper.post('/transfers', {
     payeeVpa: 'rohan.k@tamra',
     amountP,
@@ -157,23 +160,23 @@ async function sendMoney(market, shopper, whim) {
     market,
     shopper,
     { purpose: 'transfer', refId: id, amountP, method: 'upi' },
-    whim,
+    scenario,
   );
 }
 
-const topUp = (market, shopper, whim) =>
+const topUp = (market, shopper, scenario) =>
   pay(
     market,
     shopper,
-    { purpose: 'addMoney', amountP: whim.amountP, method: 'card' },
-    whim,
+    { purpose: 'addMoney', amountP: scenario.amountP, method: 'card' },
+    scenario,
   );
 
-const ERRANDS = { buy, sendMoney, topUp };
+const KINDS = { buy, sendMoney, topUp };
 
-/** The choices that make up an errand. A value listed twice is twice as likely. */
-export const WHIMS = {
-  errand: ['buy', 'buy', 'sendMoney', 'topUp'],
+/** The choices that make up a scenario. A value listed twice is twice as likely. */
+export const SCENARIO_CHOICES = {
+  kind: ['buy', 'buy', 'sendMoney', 'topUp'],
   ending: [...Object.keys(ENDINGS), ...Array(8).fill('approves')],
   method: ['wallet', 'upi', 'upi', 'card', 'netbanking', 'cod'],
   upiApp: [undefined, undefined, 'phonepe', 'qr'],
@@ -199,8 +202,8 @@ export const WHIMS = {
   regrets: [false, false, true],
 };
 
-export async function runErrand(market, shopper, whim) {
-  await ERRANDS[whim.errand](market, shopper, whim).catch(error => {
+export async function runScenario(market, shopper, scenario) {
+  await KINDS[scenario.kind](market, shopper, scenario).catch(error => {
     if (!FAIR_REFUSALS.includes(error.code)) {
       throw error;
     }

@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { beforeEach, test } from 'node:test';
-import { together } from '../../server/platform/database/index.js';
+import { sql, together } from '../../server/platform/database/index.js';
 import { beginTransaction } from '../../server/platform/database/transaction.js';
 import { potliForTests } from '../support/suite.js';
 
@@ -53,18 +53,31 @@ test('outside a transaction, it is waited for', () =>
   assert.rejects(send(-1), { constraint: 'is_positive' }));
 
 test('no write is sent after a begin that failed', async () => {
-  const sent = [];
-  async function query(text) {
-    sent.push(text);
-    assert.notEqual(text, 'begin');
-  }
-  const transaction = beginTransaction({ query }, 'begin');
-  await Promise.allSettled(
-    ['select 1', 'with gone as (delete from numbers) select', 'select 2'].map(
-      text => transaction.query(text, []),
-    ),
-  );
-  assert.deepEqual(sent, ['begin', 'select 1']);
+  const trips = [];
+  const transaction = beginTransaction({
+    async send(statements) {
+      trips.push(statements.map(({ text }) => text));
+      throw new Error('Refused');
+    },
+  });
+  await assert.rejects(transaction.query(sql`select 1`));
+  await assert.rejects(transaction.query(sql`delete from numbers`));
+  assert.deepEqual(trips, [['begin', 'select 1']]);
+});
+
+test('a failure that was caught still fails the transaction', async () => {
+  const failing = db.transaction(async () => {
+    await insert(1);
+    await insert(-1).catch(() => {});
+  });
+  await assert.rejects(failing, { constraint: 'is_positive' });
+  assert.deepEqual(await stored(), []);
+});
+
+test('a name or a value that is written into a statement stays text', async () => {
+  const text = `a'b"c\\d; --`;
+  const row = await db.one`select ${sql.lit(text)} as ${sql.id(text)} where ${true}`;
+  assert.deepEqual(row, { [text]: text });
 });
 
 test('of queries that travel together, the first one given fails first', () =>

@@ -31,7 +31,7 @@ export const eraseUser = (ctx, { userId }) =>
       await scrub(ctx, userId);
     }
     for (const name of collectHooks(partsOf(ctx), 'erases')) {
-      const table = sql.table(name);
+      const table = sql.id(name);
       await ctx.db.run`delete from ${table} where user_id = ${userId}`;
     }
   });

@@ -36,7 +36,7 @@ export function lookUp(table, byReference, query) {
   // One branch a condition, so that each reads its own index in order and stops at a page.
   const branches = conditionsFor(query.q, byReference).map(
     condition => sql`(
-      select * from ${sql.table(table)}
+      select * from ${sql.id(table)}
       where ${condition} and id < ${startAfter(query)}
       order by id desc limit ${PAGE_ROWS})`,
   );

@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
-import { SeverableClient } from './pools.js';
+import { openConnection } from './connection.js';
+import { sql } from './sql.js';
 
 const CHANNEL = 'potli';
 const RECONNECT_MS = 1000;
@@ -10,44 +11,52 @@ const GATHER_MS = 5;
  * every `patienceMs`, since a connection that only listens would never notice going silent.
  */
 export async function openChannel(
-  config,
-  { patienceMs, deliver, onListening, onSilent, warn },
+  url,
+  { patienceMs, deliver, onListening, onLost, warn },
 ) {
   const self = randomUUID();
-  let client;
+  let connection;
+  let connecting;
   let retry;
   let stopped = false;
   let outgoing = [];
 
-  function hear({ payload }) {
+  function hear(_channel, payload) {
     const { from, topic, message } = JSON.parse(payload);
     if (from !== self) {
       deliver(topic, message);
     }
   }
 
+  const sendIfOpen = statement =>
+    connection?.isOpen && connection.send([statement]).catch(warn);
+
+  function connectSoon() {
+    clearTimeout(retry);
+    if (!stopped) {
+      retry = setTimeout(() => (connecting = connect()), RECONNECT_MS);
+    }
+  }
+
   async function connect() {
-    const attempt = new SeverableClient({
-      ...config,
-      application_name: 'potli messages',
-      pipeline: true,
-      query_timeout: patienceMs,
-    });
-    client = attempt;
-    const pulse = setInterval(
-      () => attempt.query('select').catch(onSilent),
-      patienceMs,
-    ).unref();
-    attempt.on('notification', hear);
-    attempt.on('error', () => {});
-    attempt.once('end', () => {
-      clearInterval(pulse);
-      retry = stopped ? null : setTimeout(connect, RECONNECT_MS);
-    });
-    await attempt
-      .connect()
-      .then(() => attempt.query(`listen ${CHANNEL}`))
-      .then(onListening, attempt.sever);
+    try {
+      connection = await openConnection({
+        url,
+        name: 'potli messages',
+        silentAfterMs: patienceMs,
+        onNotify: hear,
+        onLost(error) {
+          onLost(error);
+          connectSoon();
+        },
+      });
+      await connection.send([sql`listen ${sql.id(CHANNEL)}`]);
+    } catch {
+      connection?.sever();
+      connectSoon();
+      return;
+    }
+    onListening();
   }
 
   function flush() {
@@ -55,13 +64,14 @@ export async function openChannel(
     outgoing = [];
     return (
       payloads.length > 0 &&
-      client
-        .query('select pg_notify($1, unnest($2::text[]))', [CHANNEL, payloads])
-        .catch(warn)
+      sendIfOpen(
+        sql`select pg_notify(${CHANNEL}, unnest((select ${payloads}::text[])))`,
+      )
     );
   }
 
   await connect();
+  const pulse = setInterval(() => sendIfOpen(sql`select`), patienceMs).unref();
   return {
     send(topic, message) {
       if (outgoing.push(JSON.stringify({ from: self, topic, message })) === 1) {
@@ -72,7 +82,9 @@ export async function openChannel(
       await flush();
       stopped = true;
       clearTimeout(retry);
-      await client.end();
+      clearInterval(pulse);
+      await connecting;
+      await connection?.close();
     },
   };
 }

@@ -1,12 +1,8 @@
 import { EventEmitter } from 'node:events';
-import { sql } from 'kysely';
 import { createQueries } from './queries.js';
 
-export { sql };
+export { json, sql } from './sql.js';
 export { together } from './transaction.js';
-
-/** A jsonb parameter. Without it, the driver would send an array as a SQL array. */
-export const json = value => sql`${JSON.stringify(value)}::text::jsonb`;
 
 /** Heard in a process that was cut off from the others for a while, and has missed their messages. */
 export const LISTENING_AGAIN = 'listeningAgain';

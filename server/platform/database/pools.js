@@ -1,11 +1,8 @@
-import { Socket } from 'node:net';
-import pg from 'pg';
 import { connectionsOf, LANES } from '../lanes.js';
-import { isConnectionLost } from './outage.js';
-import { isScript, readResult } from './rows.js';
-import { isBackendAtWork, watchConnection } from './watchdog.js';
-
-const MAX_PREPARED_STATEMENTS = 2000;
+import { openConnection } from './connection.js';
+import { createPool } from './pool.js';
+import { json, sql } from './sql.js';
+import { isBackendAtWork, watched } from './watchdog.js';
 
 // A frozen process loses its locks before a shopper who waits for them runs out of time.
 const IDLE_PART_OF_LIMIT = 0.8;
@@ -14,139 +11,90 @@ const BULK_IDLE_LIMITS = 3;
 // PostgreSQL ends a slow query itself, so one that stays silent for longer has lost its connection.
 const SILENT_PART_OF_LIMIT = 1.3;
 
-// Sent as statements, since PgBouncer refuses them as start-up parameters.
-const sessionSettings = ({ limitMs, idleMs }) =>
-  Object.entries({
-    // Compiling a query costs far more than running any of ours.
-    jit: 'off',
-    tcp_keepalives_idle: 15,
-    tcp_keepalives_interval: 5,
-    tcp_keepalives_count: 3,
-    statement_timeout: limitMs,
-    idle_in_transaction_session_timeout: Math.round(idleMs),
-  })
-    .map(([name, value]) => `set ${name} = ${value}`)
-    .join('; ');
+const sessionSettings = ({ limitMs, idleMs }) => ({
+  // Compiling a query costs far more than running any of ours.
+  jit: 'off',
+  tcp_keepalives_idle: 15,
+  tcp_keepalives_interval: 5,
+  tcp_keepalives_count: 3,
+  statement_timeout: limitMs,
+  idle_in_transaction_session_timeout: Math.round(idleMs),
+});
 
-const prepared = new Map();
-
-// A named statement is parsed and planned once for each connection.
-function statementFor(text) {
-  let statement = prepared.get(text);
-  if (!statement) {
-    statement = { text, rowMode: 'array' };
-    if (prepared.size < MAX_PREPARED_STATEMENTS) {
-      statement.name = `s${prepared.size}`;
-      prepared.set(text, statement);
-    }
-  }
-  return statement;
-}
-
-// A write costs more than all else about a short query, so those of one turn share it.
-function gatherWrites({ connection: { stream } }) {
-  if (!stream.writableCorked) {
-    stream.cork();
-    process.nextTick(() => stream.uncork());
-  }
-}
-
-/** pg's own `end` waits for a goodbye, which a silent server never sends. */
-export class SeverableClient extends pg.Client {
-  constructor(config) {
-    const socket = new Socket();
-    super({ ...config, stream: () => socket });
-    this.sever = () => socket.destroy();
-    this.bytesRead = () => socket.bytesRead;
-  }
-}
-
-function lend(client, onLost) {
-  let isLost = false;
-  function fail(error) {
-    if (!isLost && isConnectionLost(error)) {
-      isLost = true;
-      client.sever();
-      onLost();
-    }
+/** By a statement, since PgBouncer refuses these as start-up parameters. Gives the backend's process id. */
+async function configure(connection, settings, withinMs) {
+  const timeUp = setTimeout(connection.sever, withinMs);
+  const setting = sql`
+    select pg_backend_pid() as pid, set_config(key, value, false) from jsonb_each_text(${json(settings)})`;
+  try {
+    const [{ rows }] = await connection.send([setting]);
+    return rows[0].pid;
+  } catch (error) {
+    connection.sever();
     throw error;
+  } finally {
+    clearTimeout(timeUp);
   }
-  return {
-    query(text, values) {
-      gatherWrites(client);
-      const answer = isScript(text, values)
-        ? client.query(text).then(() => ({ rows: [] }), fail)
-        : client.query(statementFor(text), values).then(readResult, fail);
-      client.watchdog?.track(answer);
-      return answer;
-    },
-    release() {
-      client.watchdog?.rest();
-      client.release(isLost);
-    },
-  };
 }
 
-/** A pool for each lane. `connect(lane)` lends `{query, release}`. */
-export function openPools(config, settings, warn) {
+/** A pool for each lane, on the `server` that `openConnection` takes. `connect(lane)` lends `{send, release}`. */
+export function openPools(server, settings, warn) {
   const usualLimitMs = settings.QUERY_TIMEOUT_SECONDS * 1000;
-  const promptly = { query_timeout: usualLimitMs * SILENT_PART_OF_LIMIT };
-  const idle = new Set();
+  const usualSilenceMs = usualLimitMs * SILENT_PART_OF_LIMIT;
 
   // What befell one connection, such as a failover, has likely befallen the others.
-  function dropIdle() {
-    idle.forEach(client => client.sever());
+  function onLost(error) {
+    warn(error);
+    pools.forEach(pool => pool.dropIdle());
   }
 
-  function open(lane) {
+  async function open(lane) {
     const isBulk = lane === LANES.bulk;
     const limitMs = isBulk ? 0 : lane.patience * usualLimitMs;
     const idleMs =
       usualLimitMs * (isBulk ? BULK_IDLE_LIMITS : IDLE_PART_OF_LIMIT);
-    const pool = new pg.Pool({
-      ...config,
-      Client: SeverableClient,
-      pipeline: true,
-      max: connectionsOf(lane, settings.DATABASE_POOL_SIZE),
-      query_timeout: limitMs * SILENT_PART_OF_LIMIT,
-      async onConnect(client) {
-        // A connection that drops while lent out would otherwise end the process.
-        client.on('error', warn);
-        const answers = await client.query({
-          text: `${sessionSettings({ limitMs, idleMs })}; select pg_backend_pid() as pid`,
-          ...promptly,
-        });
-        if (lane.patience > 1) {
-          const [{ pid }] = answers.at(-1).rows;
-          client.watchdog = watchConnection(client, {
-            quietMs: usualLimitMs,
-            keepsAlive: isBulk,
-            isAtWork: () =>
-              isBackendAtWork(
-                new SeverableClient({ ...config, ...promptly }),
-                pid,
-              ),
-          });
-        }
-      },
+    const connection = await openConnection({
+      ...server,
+      silentAfterMs: limitMs * SILENT_PART_OF_LIMIT,
+      onLost,
     });
-    pool.on('error', () => {});
-    pool.on('release', (_error, client) => idle.add(client));
-    pool.on('acquire', client => idle.delete(client));
-    pool.on('remove', client => idle.delete(client));
-    return pool;
+    const pid = await configure(
+      connection,
+      sessionSettings({ limitMs, idleMs }),
+      usualSilenceMs,
+    );
+    if (lane.patience === 1) {
+      return connection;
+    }
+    return watched(connection, {
+      quietMs: usualLimitMs,
+      keepsAlive: isBulk,
+      isAtWork: () =>
+        isBackendAtWork({ ...server, silentAfterMs: usualSilenceMs }, pid),
+    });
   }
 
   const pools = new Map(
-    Object.entries(LANES).map(([name, lane]) => [name, open(lane)]),
+    Object.entries(LANES).map(([name, lane]) => [
+      name,
+      createPool(connectionsOf(lane, settings.DATABASE_POOL_SIZE), () =>
+        open(lane),
+      ),
+    ]),
   );
   return {
-    connect: (lane = 'bulk') =>
-      pools
-        .get(lane)
-        .connect()
-        .then(client => lend(client, dropIdle)),
-    dropIdle,
+    async connect(lane = 'bulk') {
+      const pool = pools.get(lane);
+      const connection = await pool.borrow();
+      return {
+        send: connection.send,
+        release() {
+          connection.rest?.();
+          pool.giveBack(connection);
+        },
+      };
+    },
+    onLost,
     end: () => Promise.all([...pools.values()].map(pool => pool.end())),
   };
 }

@@ -1,64 +1,79 @@
-const MAY_WRITE = /^(?!\s*(select|with)\b)|\b(insert|update|delete)\b/i;
+import { sql } from './sql.js';
 
-// What PostgreSQL answers to every statement after the one that failed.
-const ALREADY_FAILED = '25P02';
+// What each of a failed transaction's statements gives, but for the one that caused it.
+const ROLLED_BACK = new Error('The transaction was rolled back');
 
-const isCause = error => error && error.code !== ALREADY_FAILED;
+const isCause = error => error && error !== ROLLED_BACK;
+
+const failureOf = statement =>
+  statement.then(
+    () => null,
+    error => error,
+  );
 
 /**
- * One transaction on a connection that takes statements without waiting for earlier answers.
- * `opening` is its `begin`. Reads travel with that, but a write waits for its answer: had it
- * failed, the write would commit by itself.
+ * One transaction on a connection. Statements that are made before any must be waited for share a
+ * round trip, `begin` and `commit` among them. None is run after one has failed.
  */
-export function beginTransaction(connection, opening) {
-  const failures = [];
-  let hasWritten = false;
+export function beginTransaction(connection) {
+  const unwaited = [];
+  let unsent = [];
+  let isSending = false;
+  let hasEnded = false;
+  let failure = null;
 
-  function watch(statement) {
-    failures.push(
-      statement.then(
-        () => null,
-        error => error,
-      ),
+  async function sendAll() {
+    let sent;
+    try {
+      while (unsent.length > 0) {
+        [sent, unsent] = [unsent, []];
+        const results = await connection.send(sent.map(each => each.statement));
+        sent.forEach(({ resolve }, place) => resolve(results[place]));
+      }
+    } catch (error) {
+      failure = error;
+      sent[error.index ?? 0].reject(error);
+      [...sent, ...unsent].forEach(({ reject }) => reject(ROLLED_BACK));
+    }
+    isSending = false;
+  }
+
+  function query(statement) {
+    if (failure || hasEnded) {
+      return Promise.reject(ROLLED_BACK);
+    }
+    if (!isSending) {
+      isSending = true;
+      process.nextTick(sendAll);
+    }
+    return new Promise((resolve, reject) =>
+      unsent.push({ statement, resolve, reject }),
     );
   }
 
-  const begun = connection.query(opening, []);
-  watch(begun);
+  const watch = statement => unwaited.push(failureOf(statement));
 
-  function query(text, values) {
-    hasWritten ||= MAY_WRITE.test(text);
-    return hasWritten
-      ? begun.then(() => connection.query(text, values))
-      : connection.query(text, values);
-  }
-
+  watch(query(sql`begin`));
   return {
     query,
     watch,
+    commit: () => query(sql`commit`),
 
-    /** PostgreSQL turns the commit into a rollback if any statement failed, so it waits for none. */
-    async commit() {
-      const { command } = await query('commit', []);
-      if (command === 'ROLLBACK') {
-        throw new Error(
-          'A query failed unnoticed, so the transaction was rolled back',
-        );
-      }
-    },
-
-    /** Gives the first failure that nobody waited for, which is the cause of any that followed. */
-    async rollBack() {
-      // Writes that wait for `begun` must go first, or they would follow the rollback and commit.
-      const failure = (await Promise.all(failures)).find(isCause);
-      await connection.query('rollback', []).catch(() => {});
-      return failure;
+    /** Gives the error to throw: the first that nobody waited for comes before the `noticed` one. */
+    async rollBack(noticed) {
+      const rollback = query(sql`rollback`);
+      hasEnded = true;
+      await rollback
+        .catch(() => connection.send([sql`rollback`]))
+        .catch(() => {});
+      return [...(await Promise.all(unwaited)), noticed, failure].find(isCause);
     },
   };
 }
 
 /** Waits for queries that travel together, and throws the first failure in the order given. */
 export async function together(...queries) {
-  await Promise.allSettled(queries);
-  return Promise.all(queries);
+  const outcomes = await Promise.allSettled(queries);
+  const cause = outcomes.map(({ reason }) => reason).find(isCause);
+  return cause ? Promise.reject(cause) : Promise.all(queries);
 }

@@ -24,7 +24,7 @@ test('the copy has every row of every table that holds a user’s data', async (
     where table_schema = 'public' and table_type = 'BASE TABLE' and column_name = 'user_id'`;
   for (const { name } of tables) {
     const { count } = await db.one`
-      select count(*) from ${sql.table(name)} where user_id = ${owner.userId}`;
+      select count(*) from ${sql.id(name)} where user_id = ${owner.userId}`;
     assert.equal(copy[name]?.length, count, name);
     assert.ok(
       copy[name].every(row => row.user_id === owner.userId),

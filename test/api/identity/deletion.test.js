@@ -60,7 +60,7 @@ async function tablesHolding(pattern) {
   const holding = [];
   for (const name of await tablesWhere(sql`true`)) {
     const row = await potli.ctx.db.one`
-      select 1 from ${sql.table(name)} t where t::text ~* ${pattern}`;
+      select 1 from ${sql.id(name)} t where t::text ~* ${pattern}`;
     holding.push(...(row ? [name] : []));
   }
   return holding;

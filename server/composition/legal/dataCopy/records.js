@@ -37,7 +37,7 @@ async function shapeOf(ctx, table) {
 /** The user's rows as JSON text, a few at a time, so that neither memory nor a connection is held. */
 export async function* recordsIn(ctx, table, userId) {
   const { shown, key } = await shapeOf(ctx, table);
-  const name = sql.table(table);
+  const name = sql.id(table);
   const isWithheld =
     collectNamed(partsOf(ctx), 'withholdsRows')[table] ?? sql`false`;
   for (let isUnread = sql`true`; ;) {

@@ -6,7 +6,7 @@ export function periodOf(month) {
   const firstDay = `${month}-01`;
   const dayAfter = `${addMonths(month, 1)}-01`;
   const between = (from, to) => column =>
-    sql`${sql.ref(column)} >= ${from} and ${sql.ref(column)} < ${to}`;
+    sql`${sql.id(column)} >= ${from} and ${sql.id(column)} < ${to}`;
   return {
     month,
     endsAt: startOfIstDay(dayAfter),

@@ -1,0 +1,128 @@
+import postgres from 'postgres';
+import { isConnectionLost } from './outage.js';
+import { camelCase, columnParsers } from './rows.js';
+import { isScript, oneByOne } from './statements.js';
+
+const GOODBYE_WITHIN_S = 1;
+
+const DRIVER_OPTIONS = {
+  max: 1,
+  max_lifetime: null,
+  keep_alive: 15,
+  fetch_types: false,
+  onnotice: false,
+  transform: { undefined: null, column: { from: camelCase } },
+  types: Object.fromEntries(
+    Object.entries(columnParsers).map(([oid, parse]) => [
+      oid,
+      { from: [Number(oid)], parse },
+    ]),
+  ),
+};
+
+// Left to itself, the driver takes `sslmode=require` as leave to trust any certificate.
+const tlsFor = url =>
+  /[?&]sslmode=(?!disable)/.test(url) ? 'verify-full' : undefined;
+
+// Any other kind may give different columns next time, as `fetch` does.
+const CAN_BE_PREPARED =
+  /^[\s(]*(select|with|insert|update|delete|begin|commit|rollback)\b/;
+
+function queryOn(session, { text, values }) {
+  const simple = isScript(text, values);
+  const prepare = !simple && CAN_BE_PREPARED.test(text);
+  return { query: session.unsafe(text, values, { simple, prepare }), prepare };
+}
+
+function runOn(session, statements) {
+  const made = statements.map(statement => queryOn(session, statement));
+  const queries = made.map(({ query }) => query);
+  return made.length > 1 && made.every(({ prepare }) => prepare)
+    ? session.batch(queries)
+    : oneByOne(queries, query => query);
+}
+
+const readResult = rows => ({ rows: rows.slice(), rowCount: rows.count });
+
+/**
+ * One session with PostgreSQL, which never reconnects: what followed in a transaction would commit
+ * by itself. `send(statements)` runs them in order, in one round trip. It gives `{rows, rowCount}`
+ * for each, or stops at the first failure, whose `index` says which.
+ */
+export async function openConnection({
+  url,
+  name = 'potli',
+  connectWithinS = 10,
+  silentAfterMs,
+  onNotify,
+  onLost,
+}) {
+  const connection = { isOpen: false, send, giveUp, sever, close };
+  let unanswered = 0;
+  let silence;
+  const client = postgres(url, {
+    ...DRIVER_OPTIONS,
+    ssl: tlsFor(url),
+    connect_timeout: connectWithinS,
+    connection: { application_name: name },
+    onnotify: onNotify,
+    onclose: (_id, error) => lose(error),
+  });
+
+  function end(timeout) {
+    connection.isOpen = false;
+    clearTimeout(silence);
+    return client.end({ timeout });
+  }
+
+  /** Hangs up without the goodbye that a silent server would never answer. */
+  function sever() {
+    return end(0);
+  }
+
+  function close() {
+    session.release();
+    return end(GOODBYE_WITHIN_S);
+  }
+
+  function lose(error) {
+    if (connection.isOpen) {
+      sever();
+      onLost?.(error);
+    }
+  }
+
+  function giveUp() {
+    lose(new Error('The connection went silent'));
+  }
+
+  async function send(statements) {
+    if (unanswered++ === 0) {
+      silence?.refresh();
+    }
+    try {
+      return (await runOn(session, statements)).map(readResult);
+    } catch (error) {
+      if (isConnectionLost(error)) {
+        lose(error);
+      }
+      throw Object.assign(error, { constraint: error.constraint_name });
+    } finally {
+      unanswered -= 1;
+      silence?.refresh();
+    }
+  }
+
+  const session = await client.reserve().catch(error => {
+    sever();
+    throw error;
+  });
+  connection.isOpen = true;
+  if (silentAfterMs) {
+    silence = setTimeout(
+      () => unanswered > 0 && giveUp(),
+      silentAfterMs,
+    ).unref();
+  }
+  return connection;
+}

@@ -1,5 +1,5 @@
 import { rupees } from './money.js';
-import { addDays, addSeconds, HOUR_S, istDay } from './time.js';
+import { addSeconds, HOUR_S, IST_OFFSET_S } from './time.js';
 
 export const DELIVERY_TYPES = ['standard', 'twoDay', 'oneDay', 'slot'];
 export const OPTIONAL_SPEEDS = DELIVERY_TYPES.slice(1);
@@ -39,17 +39,15 @@ export function deliveryFee(type, { subtotalP, memberPerk }, fastFeesP) {
   return subtotalP < FREE_DELIVERY_FROM_P ? STANDARD_FEE_P : 0;
 }
 
-const isWorkingDay = ({ closedWeekdays, holidays }, day) =>
-  !holidays.includes(day) &&
-  !closedWeekdays.includes(new Date(day).getUTCDay());
-
 /** The next `count` days on which a zone delivers. An order made after its cut-off hour counts as the next day's. */
 export function workingDays(zone, orderedAt, count) {
+  const { cutOffHour, closedWeekdays, holidays } = zone;
   const days = [];
-  let day = istDay(addSeconds(orderedAt, (24 - zone.cutOffHour) * HOUR_S));
+  const date = addSeconds(orderedAt, (24 - cutOffHour) * HOUR_S + IST_OFFSET_S);
   while (days.length < count) {
-    day = addDays(day, 1);
-    if (isWorkingDay(zone, day)) {
+    date.setUTCDate(date.getUTCDate() + 1);
+    const day = date.toISOString().slice(0, 10);
+    if (!closedWeekdays.includes(date.getUTCDay()) && !holidays.includes(day)) {
       days.push(day);
     }
   }

@@ -23,25 +23,29 @@ export const PAY_METHODS = Object.keys(METHODS).filter(
 export const COD_LIMIT_P = rupees(50_000);
 export const EMI_MINIMUM_P = rupees(3_000);
 
+const AMOUNT_LIMITS = {
+  cod: {
+    refuses: amountP => amountP > COD_LIMIT_P,
+    code: 'codAboveLimit',
+    message: `Cash on delivery is for orders up to ${formatRupees(COD_LIMIT_P)}.`,
+  },
+  emi: {
+    refuses: amountP => amountP < EMI_MINIMUM_P,
+    code: 'emiBelowMinimum',
+    message: `EMI needs a card payment of ${formatRupees(EMI_MINIMUM_P)} or more.`,
+  },
+};
+
 /** Why `method` cannot pay `amountP`, or null when it can. */
 export function methodRefusal(method, amountP) {
-  if (method === 'cod' && amountP > COD_LIMIT_P) {
-    return new Refusal(
-      'codAboveLimit',
-      `Cash on delivery is for orders up to ${formatRupees(COD_LIMIT_P)}.`,
-    );
-  }
-  if (method === 'emi' && amountP < EMI_MINIMUM_P) {
-    return new Refusal(
-      'emiBelowMinimum',
-      `EMI needs a card payment of ${formatRupees(EMI_MINIMUM_P)} or more.`,
-    );
-  }
-  return null;
+  const limit = AMOUNT_LIMITS[method];
+  return limit?.refuses(amountP)
+    ? new Refusal(limit.code, limit.message)
+    : null;
 }
 
 export const methodsFor = amountP =>
-  PAY_METHODS.filter(method => !methodRefusal(method, amountP));
+  PAY_METHODS.filter(method => !AMOUNT_LIMITS[method]?.refuses(amountP));
 
 /** Reducing-balance EMI, worked in whole numbers and rounded to the nearest paisa. */
 export function emiPlan(principalP, { months, yearlyRateBp }) {

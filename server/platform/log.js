@@ -19,7 +19,8 @@ export const createLog = (level, destination) =>
 export const bufferedDestination = options =>
   pino.destination({
     sync: false,
-    minLength: 4096,
+    minLength: 32 * 1024,
+    maxWrite: 64 * 1024,
     periodicFlush: 1000,
     ...options,
   });

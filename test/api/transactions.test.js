@@ -76,7 +76,8 @@ test('a failure that was caught still fails the transaction', async () => {
 
 test('a name or a value that is written into a statement stays text', async () => {
   const text = `a'b"c\\d; --`;
-  const row = await db.one`select ${sql.lit(text)} as ${sql.id(text)} where ${true}`;
+  const row =
+    await db.one`select ${sql.lit(text)} as ${sql.id(text)} where ${true}`;
   assert.deepEqual(row, { [text]: text });
 });
 

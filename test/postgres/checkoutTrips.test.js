@@ -1,22 +1,22 @@
 import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
+import { Socket } from 'node:net';
 import { test } from 'node:test';
-import pg from 'pg';
 import { fillCart, orderRequest } from '../../harness/orders.js';
 import { addProducts } from '../../harness/products.js';
 import { potliForTests } from '../support/suite.js';
 
 const potli = await potliForTests();
 
-test('saving a cart takes two round trips to the database, ordering it three, and paying by wallet four', async t => {
+test('saving a cart takes two round trips to the database, ordering it two, and paying by wallet three', async t => {
   const products = await addProducts(potli, [{}, {}]);
   await potli.ctx.jobs.stop();
-  const { query } = pg.Client.prototype;
+  const databasePort = Number(new URL(potli.env.DATABASE_URL).port);
+  const { write } = Socket.prototype;
   let trips;
-  t.mock.method(pg.Client.prototype, 'query', function (...args) {
-    // A query that finds others waiting to be written travels with them.
-    trips += this.connection.stream.writableLength === 0 ? 1 : 0;
-    return query.apply(this, args);
+  t.mock.method(Socket.prototype, 'write', function (...args) {
+    trips += this.remotePort === databasePort ? 1 : 0;
+    return write.apply(this, args);
   });
   // The fewest of several tries, since the server's own timers query too.
   const fewest = { cart: Infinity, order: Infinity, payment: Infinity };
@@ -42,5 +42,5 @@ test('saving a cart takes two round trips to the database, ordering it three, an
       }),
     );
   }
-  assert.deepEqual(fewest, { cart: 2, order: 3, payment: 4 });
+  assert.deepEqual(fewest, { cart: 2, order: 2, payment: 3 });
 });

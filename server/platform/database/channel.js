@@ -4,7 +4,7 @@ import { sql } from './sql.js';
 
 const CHANNEL = 'potli';
 const RECONNECT_MS = 1000;
-const GATHER_MS = 5;
+const GATHER_MS = 25;
 
 /**
  * Messages between processes, over one connection of their own. It is asked for a sign of life

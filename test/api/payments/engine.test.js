@@ -6,6 +6,7 @@ import { addProducts } from '../../../harness/products.js';
 import { DAY_S, HOUR_S } from '../../../rules/time.js';
 import { checkBooks } from '../../../server/domains/money/index.js';
 import { potliForTests } from '../../support/suite.js';
+import { recordPayment } from '../../../server/domains/money/payments/record.js';
 
 const potli = await potliForTests();
 const { bank } = potli;
@@ -254,4 +255,18 @@ test('a request that makes no sense names its field and records nothing', async 
     });
   }
   assert.deepEqual((await shopper.get('/payments')).items, []);
+});
+
+test('a new payment is known before it is stored, exactly as it is then read', async () => {
+  const { userId } = await potli.shopper();
+  const record = () =>
+    recordPayment(potli.ctx, {
+      userId,
+      key: 'receipt',
+      purpose: 'membership',
+      title: 'Membership',
+      amountP: 100,
+      method: 'store',
+    });
+  assert.deepEqual(await record(), await record());
 });

@@ -31,7 +31,7 @@ describe('work that may take minutes', { concurrency: true }, () => {
       const ask = () => db.inLane(lane, () => db.one`select 1 as answer`);
       await ask();
       proxy.silence();
-      await assert.rejects(ask(), /Connection terminated/);
+      await assert.rejects(ask(), isConnectionLost);
       assert.deepEqual(await ask(), { answer: 1 });
     });
   }

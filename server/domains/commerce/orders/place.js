@@ -7,27 +7,31 @@ import { cancelReplacedOrders, takeHolds } from './holds.js';
 import { insertOrder, orderOfRequest } from './queries.js';
 import { readOrderRequest } from './request.js';
 
-const requestIdReused = () =>
-  conflict(
-    'requestIdReused',
-    'That clientRequestId was used for a different order.',
-  );
-
+/** Gives the order as a promise, `storing`, so that its holds and the commit travel with it. */
 async function storeOrder(ctx, draft) {
-  const made = await insertOrder(ctx, draft);
-  if (!made) {
-    throw requestIdReused();
-  }
-  const order = made.payMethod === 'cod' ? await markPlaced(ctx, made) : made;
-  await cancelReplacedOrders(ctx, draft.replaces, order);
-  await takeHolds(ctx, order);
-  return order;
+  const { id, request, totals, coupon, delivery } = draft;
+  const inserting = insertOrder(ctx, draft);
+  await ctx.db.withoutWaiting(inserting);
+  const unpaid = {
+    id,
+    userId: request.userId,
+    lines: totals.lines,
+    couponCode: coupon?.code,
+    slotStart: delivery.start,
+  };
+  const placed = request.payMethod === 'cod' && (await markPlaced(ctx, unpaid));
+  await cancelReplacedOrders(ctx, draft.replaces, unpaid);
+  await takeHolds(ctx, placed || unpaid);
+  return { storing: placed || inserting };
 }
 
 async function repeatOf(ctx, request) {
   const earlier = await orderOfRequest(ctx, request);
   if (earlier && earlier.requestFingerprint !== request.fingerprint) {
-    throw requestIdReused();
+    throw conflict(
+      'requestIdReused',
+      'That clientRequestId was used for a different order.',
+    );
   }
   return earlier;
 }
@@ -50,10 +54,11 @@ export async function createOrder(ctx, userId, body) {
   const request = await readOrderRequest(ctx, userId, body);
   let draft;
   try {
-    return await ctx.db.transactionFor(userId, async () => {
+    const { storing } = await ctx.db.transactionFor(userId, async () => {
       draft = await draftOrder(ctx, request);
       return storeOrder(ctx, draft);
     });
+    return storing;
   } catch (error) {
     const repeat = await repeatOf(ctx, request);
     if (repeat) {

@@ -54,7 +54,7 @@ const lineRow = (
   gst_rate_bp: product.gstRateBp,
 });
 
-/** Stores an unpaid order with a copy of its lines. Gives nothing if its request's id has been used. */
+/** Stores an unpaid order with a copy of its lines. It fails if its request's id has been used. */
 export function insertOrder({ db }, draft) {
   const { id, request, delivery, totals, coupon, createdAt } = draft;
   const { userId } = request;
@@ -79,7 +79,6 @@ export function insertOrder({ db }, draft) {
         ${totals.subtotalP}, ${totals.couponP}, ${totals.deliveryFeeP}, ${totals.totalP}, ${totals.cashbackP},
         ${coupon?.code ?? null}, ${coupon?.minimumP ?? 0}, ${draft.freeDeliveryMinimumP},
         ${request.buyerGstin}, ${request.buyerName}, ${Boolean(request.buyNow)}, ${draft.holdUntil}, ${createdAt})
-      on conflict (client_request_id, user_id) do nothing
       returning *
     ), order_lines as (
       insert into order_lines select line.* from o, jsonb_populate_recordset(null::order_lines, ${lines}) line

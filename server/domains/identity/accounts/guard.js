@@ -34,15 +34,22 @@ export function createShopperGuard(app, ctx) {
     return liveSessions.get(id);
   }
 
-  return async request => {
+  // With a callback, since nearly every request is answered from memory and needs no promise.
+  return (request, _reply, done) => {
     const session = verified.memo(String(tokenOf(request)));
-    if (
-      session.expiresAt <= ctx.clock.now() ||
-      !(liveSessions.get(session.id) ?? (await lookUp(session.id)))
-    ) {
-      throw signedOut();
+    function admitIf(isLive) {
+      if (isLive) {
+        request.userId = session.userId;
+        request.session = session;
+      }
+      done(isLive ? null : signedOut());
     }
-    request.userId = session.userId;
-    request.session = session;
+    const isLive =
+      session.expiresAt > ctx.clock.now() && liveSessions.get(session.id);
+    if (isLive === undefined) {
+      lookUp(session.id).then(admitIf, done);
+    } else {
+      admitIf(isLive);
+    }
   };
 }

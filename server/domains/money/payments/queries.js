@@ -1,32 +1,49 @@
-import { json, sql } from '../../../platform/database/index.js';
+import { json } from '../../../platform/database/index.js';
 import { found } from '../../../platform/errors.js';
 import { newId } from '../../../platform/ids.js';
 
-export function insertPayment({ db, clock }, payment) {
-  const now = clock.now();
+const COLUMN_DEFAULTS = {
+  refundedP: 0,
+  claimsRef: true,
+  responseCode: null,
+  handle: null,
+  nextAction: null,
+  sentAt: null,
+  statusChecks: 0,
+};
+
+/** Gives the row without waiting for it, so that what follows from a payment travels with it. */
+export async function insertPayment({ db, clock }, given) {
+  const createdAt = clock.now();
   const row = {
-    user_id: payment.userId,
+    userId: given.userId,
     id: newId(),
-    client_request_id: payment.clientRequestId,
-    request_fingerprint: payment.requestFingerprint,
-    purpose: payment.purpose,
-    ref_id: payment.refId ?? null,
-    title: payment.title,
-    subject: json(payment.subject ?? {}),
-    method: payment.method,
-    provider: payment.provider ?? null,
-    amount_p: payment.amountP,
-    wallet_p: payment.walletP,
-    stage: payment.stage,
-    source: json(payment.source ?? {}),
-    bank_request: json(payment.bankRequest ?? null),
-    gateway_ref: payment.gatewayRef ?? null,
-    history: json([{ stage: payment.stage, at: now }]),
-    created_at: now,
+    clientRequestId: given.clientRequestId,
+    requestFingerprint: given.requestFingerprint,
+    purpose: given.purpose,
+    refId: given.refId ?? null,
+    title: given.title,
+    subject: given.subject ?? {},
+    method: given.method,
+    provider: given.provider ?? null,
+    amountP: given.amountP,
+    walletP: given.walletP,
+    stage: given.stage,
+    source: given.source ?? {},
+    bankRequest: given.bankRequest ?? null,
+    gatewayRef: given.gatewayRef ?? null,
+    history: [{ stage: given.stage, at: createdAt.toISOString() }],
+    createdAt,
+    ...COLUMN_DEFAULTS,
   };
-  return db.one`
-    insert into payments (${sql.raw(Object.keys(row).join(', '))})
-    values (${sql.join(Object.values(row))}) returning *`;
+  await db.withoutWaiting(db.run`
+    insert into payments (user_id, id, client_request_id, request_fingerprint, purpose, ref_id, title, subject,
+      method, provider, amount_p, wallet_p, stage, source, bank_request, gateway_ref, history, created_at)
+    values (${row.userId}, ${row.id}, ${row.clientRequestId}, ${row.requestFingerprint}, ${row.purpose},
+      ${row.refId}, ${row.title}, ${json(row.subject)}, ${row.method}, ${row.provider}, ${row.amountP},
+      ${row.walletP}, ${row.stage}, ${json(row.source)}, ${json(row.bankRequest)}, ${row.gatewayRef},
+      ${json(row.history)}, ${createdAt})`);
+  return row;
 }
 
 export const getPayment = async ({ db }, userId, id) =>

@@ -48,27 +48,36 @@ export async function enterStage(ctx, payment, before) {
   }
 }
 
-function saveReport({ db, clock }, payment, { stage, keepsClaim }, report) {
-  const isNew = stage !== payment.stage;
-  const source = {
-    ...payment.source,
-    ...(report.source && { label: report.source }),
+async function saveReport(
+  { db, clock },
+  before,
+  { stage, keepsClaim },
+  report,
+) {
+  const step = { stage, at: clock.now().toISOString() };
+  const after = {
+    ...before,
+    stage,
+    claimsRef: before.claimsRef && keepsClaim,
+    responseCode:
+      report.code ?? (awaitsBank({ stage }) ? before.responseCode : null),
+    gatewayRef: report.ref ?? before.gatewayRef,
+    handle: report.handle ?? before.handle,
+    nextAction:
+      (stage === 'pending' && (before.nextAction ?? report.nextAction)) || null,
+    source: report.source
+      ? { ...before.source, label: report.source }
+      : before.source,
+    history:
+      stage === before.stage ? before.history : [...before.history, step],
   };
-  const code =
-    report.code ?? (awaitsBank({ stage }) ? payment.responseCode : null);
-  const nextAction =
-    stage === 'pending' && (payment.nextAction ?? report.nextAction);
-  return db.one`
-    update payments set stage = ${stage},
-      claims_ref = claims_ref and ${keepsClaim},
-      response_code = ${code},
-      gateway_ref = ${report.ref ?? payment.gatewayRef},
-      handle = ${report.handle ?? payment.handle},
-      next_action = nullif(${json(nextAction || null)}, 'null'),
-      source = ${json(source)},
-      history = history || ${json(isNew ? [{ stage, at: clock.now() }] : [])}
-    where user_id = ${payment.userId} and id = ${payment.id}
-    returning *`;
+  await db.withoutWaiting(db.run`
+    update payments set stage = ${stage}, claims_ref = ${after.claimsRef},
+      response_code = ${after.responseCode}, gateway_ref = ${after.gatewayRef}, handle = ${after.handle},
+      next_action = nullif(${json(after.nextAction)}, 'null'), source = ${json(after.source)},
+      history = ${json(after.history)}
+    where user_id = ${after.userId} and id = ${after.id}`);
+  return after;
 }
 
 const saveCard = (
@@ -97,7 +106,8 @@ async function applyReversal(ctx, before, stage, report) {
   const isInTime =
     before.stage === 'paidLate' ? await withdrawLateRefund(ctx, before) : stage;
   if (isInTime) {
-    return moveOn(ctx, before, stage, report);
+    const unrefunded = await getPayment(ctx, before.userId, before.id);
+    return moveOn(ctx, unrefunded, stage, report);
   }
   if (before.stage !== 'reversed') {
     await listReversal(ctx, before);

@@ -39,7 +39,7 @@ const misbehaviour = (seed, callbackUrls) => ({
 
 async function shopThroughFaults(system, options) {
   const { potli, fleet, findings } = system;
-  const { payments, kills, seed, onProgress } = options;
+  const { payments, kills, seed, signal, onProgress } = options;
   const routing = seededRandom(`${seed}:routing`);
   const market = await openMarket(potli, {
     payments,
@@ -58,6 +58,7 @@ async function shopThroughFaults(system, options) {
   let isCutShort = false;
   const isDone = () =>
     isCutShort ||
+    signal?.aborted ||
     findings.sentences.length >= ENOUGH_FINDINGS ||
     (market.paymentIds.size >= payments && faults.kills >= kills);
   const run = { ...system, market, faults, payments, kills, isDone };

@@ -23,8 +23,15 @@ setGlobalDispatcher(new Agent({ headersTimeout: 0 }));
 
 const say = text => console.log(new Date().toISOString(), text);
 
+const interruption = new AbortController();
+process.on('SIGINT', () => {
+  say('Ending the shopping. What was done so far will be settled and audited.');
+  interruption.abort();
+});
+
 const { findings, evidence, ...totals } = await chaosRun({
   ...program.opts(),
+  signal: interruption.signal,
   keepsEvidence: !program.opts().plantFault,
   onProgress: summary => say(JSON.stringify(summary)),
   onFinding: sentence => say(`Finding: ${sentence}`),

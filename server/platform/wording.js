@@ -1,6 +1,7 @@
 import { readFileSync } from 'node:fs';
 import i18next from 'i18next';
 import { formatRupees } from '../../rules/index.js';
+import { remembering } from './remembering.js';
 
 export const LANGUAGES = ['en', 'hi'];
 
@@ -47,9 +48,12 @@ export function createWording(modules) {
       );
     }
   }
-  return lng =>
-    (key, values = {}) =>
+  return remembering(lng => {
+    const fill = (key, values = {}) =>
       i18n
         .t(key, { lng, count: values.count, replace: values })
         .replaceAll(TYPED_BRACE, '{');
+    const withoutBlanks = remembering(fill);
+    return (key, values) => (values ? fill(key, values) : withoutBlanks(key));
+  });
 }

@@ -1,12 +1,22 @@
 import assert from 'node:assert/strict';
 import { once } from 'node:events';
 import { test } from 'node:test';
-import { fillCart, payFor, placeOrder, startOrder, statusOf } from '../../../harness/orders.js';
+import {
+  fillCart,
+  payFor,
+  placeOrder,
+  startOrder,
+  statusOf,
+} from '../../../harness/orders.js';
 import { addProducts } from '../../../harness/products.js';
 import { shopperClient } from '../../../harness/shopper.js';
 import { newPhone } from '../../../harness/signIn.js';
 import { startTransfer } from '../../../harness/transfers.js';
-import { approveWithPin, bindPhone, payInUpiApp } from '../../../harness/upi.js';
+import {
+  approveWithPin,
+  bindPhone,
+  payInUpiApp,
+} from '../../../harness/upi.js';
 import { openContext } from '../../../server/context.js';
 import { demo, serve, SETTINGS, sms } from './setUp.js';
 

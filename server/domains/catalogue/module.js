@@ -23,6 +23,7 @@ export default defineModule({
   ],
   views: [
     'product_listings',
+    'product_stamps',
     'products_lacking_gst_rate',
     'category_listings',
     'deal_listings',

@@ -34,6 +34,15 @@ test('the stock on a page is read fresh, though the index is not told of each sa
   }
 });
 
+test('a change that search does not index shows on the next page', async () => {
+  await potli.ctx.db
+    .run`update products set try_on_model_url = '/u.usdz' where title = 'Umbrella'`;
+  assert.equal(
+    (await search(shopper, 'umbrella')).items[0].tryOnModelUrl,
+    '/u.usdz',
+  );
+});
+
 test('a variant that moves to another group is counted there, once', async () => {
   const mug = (sku, group) => ({ sku, group, title: 'Mug' });
   const counts = async () =>
@@ -116,15 +125,38 @@ test('a process that was away for longer than changes are logged builds its inde
   });
 });
 
-test('documents that another version of the analyser stored are made again at the start', async () => {
-  await potli.ctx.db
-    .run`update search_documents set index_version = 'earlier', variants = 'unreadable'`;
+test('segments that another version of the analyser stored are made again at the start', async () => {
+  const { db } = potli.ctx;
+  const spoilt =
+    await db.run`update search_segments set index_version = 'earlier', content = 'unreadable'`;
+  assert.ok(spoilt > 0);
   await potli.restart();
   assert.deepEqual(await titlesFound(shopper, 'umbrella'), ['Umbrella']);
-  await potli.advance(DAY_S);
   assert.deepEqual(
     await potli.ctx.db
-      .many`select group_id from search_documents where index_version = 'earlier'`,
+      .many`select after from search_segments where index_version = 'earlier'`,
     [],
+  );
+});
+
+test('a start from segments that are out of date finds the products as they are', async () => {
+  await addProducts(potli, [{ sku: 'LATE', group: 'b', title: 'Mug' }]);
+  await potli.ctx.db
+    .run`update products set title = 'Trivet' where title = 'Coaster'`;
+  await potli.ctx.db
+    .run`update products set status = 'withdrawn' where sku = 'M2'`;
+  await potli.restart();
+  const mugs = await search(shopper, 'mug');
+  assert.deepEqual(mugs.items.map(item => item.variantCount).sort(), [1, 3]);
+  assert.equal((await search(shopper, 'trivet')).total, 2100);
+  assert.equal((await search(shopper, 'coaster')).total, 0);
+
+  await potli.advance(DAY_S);
+  await eventually(async () =>
+    assert.deepEqual(
+      await potli.ctx.db
+        .many`select after from search_segments where content like '%coaster%'`,
+      [],
+    ),
   );
 });

@@ -95,6 +95,32 @@ test(
   }),
 );
 
+test('a title that only mentions the word follows every match, uncounted, until a filter or sort is chosen', async () => {
+  const many = (count, title) =>
+    Array.from({ length: count }, () => ({ title }));
+  await addProducts(potli, [
+    ...many(22, 'Gluten flakes'),
+    ...many(3, 'Gluten-free flakes'),
+  ]);
+  const { items, total, closestFrom, facets } = await search(shopper, {
+    q: 'gluten',
+    page: 2,
+  });
+  assert.deepEqual([total, closestFrom, facets.inStock], [25, 22, 22]);
+  assert.deepEqual(
+    items.map(({ title }) => title.includes('free')),
+    [false, false, true, true, true],
+  );
+  for (const choice of [{ inStock: true }, { sort: 'priceAsc' }]) {
+    assert.equal((await search(shopper, { q: 'gluten', ...choice })).total, 22);
+  }
+});
+
+test(
+  'a number is found in words or in digits',
+  finds({ '2 seater sofa': 'Two-seater sofa' }),
+);
+
 test(
   'colour and gender come from attributes or the title, and a description only describes',
   finds({

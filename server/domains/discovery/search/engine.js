@@ -1,6 +1,5 @@
 import { codeOf } from './indexing/analyser.js';
 import { Follower } from './indexing/follower.js';
-import { storeMissingDocuments } from './indexing/missingDocuments.js';
 import { Prices } from './indexing/offers.js';
 import { createPageReader } from './results/pages.js';
 import { searchIndex } from './search.js';
@@ -75,15 +74,4 @@ export async function startEngine(ctx) {
   });
 
   return () => Promise.all([follower.stop(), counter.stop()]);
-}
-
-/** After an import has committed. Its caller waits for the indexing, so that no shopper has to. */
-export async function indexSavedProducts(ctx) {
-  if (!ctx.db.inTransaction()) {
-    await (
-      engineOf(ctx)?.follower.catchUp() ?? storeMissingDocuments(ctx)
-    ).catch(err =>
-      ctx.log.warn({ err }, 'the saved products will be indexed later'),
-    );
-  }
 }

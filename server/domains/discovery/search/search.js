@@ -7,7 +7,6 @@ import { Tally } from './results/counting.js';
 import { facetsOf } from './results/facets.js';
 import { filtersOf } from './results/filters.js';
 import { findMatches } from './results/matching.js';
-import { sliceOf } from './results/ordering.js';
 import { rankedSlice, SHORTLIST } from './results/ranking.js';
 import { scan } from './results/scan.js';
 
@@ -15,6 +14,7 @@ const PAGE_SIZE = 20;
 
 /** With fewer matches than this, close ones make up the number. */
 const FEW_MATCHES = 10;
+const CLOSE_SHORTLIST = 40;
 const LEAST_SHARE_OF_CLOSE_MATCH = 0.45;
 
 // A plain word or a short number is more likely meant as text than as a SKU.
@@ -31,15 +31,11 @@ function* closeMatchesAfter(index, shown, search, { exact }) {
     exact,
     leastShare: LEAST_SHARE_OF_CLOSE_MATCH,
   });
-  const { hits } = yield* scan(
-    index,
-    blocks,
-    { ...search, tally: null },
-    4 * FEW_MATCHES,
-  );
+  const uncounted = { ...search, tally: null, showsMentions: false };
+  const { best } = yield* scan(index, blocks, uncounted, CLOSE_SHORTLIST);
   const groups = shown.map(doc => index.group[doc]);
-  const others = hits.filter(({ doc }) => !groups.includes(index.group[doc]));
-  return rankedSlice(index, others, query, 0, FEW_MATCHES - shown.length);
+  best.hits = best.hits.filter(({ doc }) => !groups.includes(index.group[doc]));
+  return rankedSlice(index, best, query, 0, FEW_MATCHES - shown.length);
 }
 
 /**
@@ -64,17 +60,17 @@ export function* searchIndex(index, request, { prices, staffSynonyms }) {
   );
   const filters = filtersOf(index, request, query, prices);
   const tally = new Tally(index);
-  const search = { query, filters, prices, sort, tally };
+  const showsMentions = hasNoChoices(request);
+  const search = { query, filters, prices, sort, tally, showsMentions };
   const [start, end] = [(page - 1) * PAGE_SIZE, page * PAGE_SIZE];
-  const found = yield* scan(index, blocks, search, Math.max(end, SHORTLIST));
-  yield;
-  const facets = facetsOf(index, search, request, found.total);
-  const docs =
-    sort === 'relevance'
-      ? rankedSlice(index, found.hits, query, start, end)
-      : sliceOf(index, found.hits, start, end);
+  const isRanked = sort === 'relevance';
+  const wanted = isRanked ? Math.max(end, SHORTLIST) : end;
+  const found = yield* scan(index, blocks, search, wanted);
+  const facets = facetsOf(index, search, request);
+  const docs = isRanked
+    ? rankedSlice(index, found.best, query, start, end)
+    : found.best.takeFrom(start);
   const needsMore =
-    !areClosest &&
     docs.length > 0 &&
     found.total < FEW_MATCHES &&
     coded.length === 0 &&
@@ -84,7 +80,7 @@ export function* searchIndex(index, request, { prices, staffSynonyms }) {
     : [];
 
   const total = found.total + close.length;
-  const exactCount = areClosest ? 0 : found.total;
+  const exactCount = areClosest ? 0 : tally.total;
   return {
     docs: [...docs, ...close],
     reply: {
@@ -112,8 +108,10 @@ const CHOICES =
     ' ',
   );
 
-/** Whether this is the first page of a search with no filter or sort chosen. */
-export const isPlain = request =>
-  (request.page ?? 1) === 1 &&
+const hasNoChoices = request =>
   (request.sort ?? 'relevance') === 'relevance' &&
   !CHOICES.some(name => request[name]);
+
+/** Whether this is the first page of a search with no filter or sort chosen. */
+export const isPlain = request =>
+  (request.page ?? 1) === 1 && hasNoChoices(request);

@@ -3,9 +3,9 @@ import {
   docOf,
   intersection,
   NO_POSTINGS,
-  ROLE,
   roleOf,
 } from './indexing/postings.js';
+import { ROLE } from './indexing/roles.js';
 import { completionsOf, listedCompletionsOf } from './query/guesses.js';
 import { understand, written } from './query/understand.js';
 import {

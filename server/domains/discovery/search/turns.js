@@ -21,10 +21,12 @@ export async function inTurns(steps) {
   }
 }
 
-function* stepsOver(items, work) {
+function* mapping(items, work) {
+  const results = [];
   for (const item of items) {
-    yield work(item);
+    yield results.push(work(item));
   }
+  return results;
 }
 
-export const eachInTurns = (items, work) => inTurns(stepsOver(items, work));
+export const mapInTurns = (items, work) => inTurns(mapping(items, work));

@@ -1,39 +1,23 @@
 import { hash } from 'node:crypto';
-import { readdirSync, readFileSync } from 'node:fs';
 import { crc32 } from 'node:zlib';
 import { nichesOf } from '../text/niches.js';
-import { lazily } from '../text/wordLists.js';
 import { isNumber, wordsOf } from '../text/words.js';
 import { FACET, isLeafFacet, nameKey } from './facetValues.js';
-import { ROLES } from './postings.js';
-import { asRow, SEPARATOR } from './rows.js';
-import { AUDIENCES, joined, placesOf, termsByRole } from './roles.js';
+import {
+  AUDIENCES,
+  factsOf,
+  joined,
+  placesOf,
+  ROLE,
+  ROLES,
+  termsByRole,
+} from './roles.js';
 
 const MAX_TITLE_WORDS = 40;
 const MAX_FILTER_VALUE_LENGTH = 60;
 
-/** A hash of the code and word lists that documents are made by. One of another version is made again. */
-export const indexVersion = lazily(() => {
-  const sources = ['../text/', '../data/'].flatMap(folder =>
-    readdirSync(new URL(folder, import.meta.url))
-      .filter(name => /\.(js|txt)$/.test(name))
-      .map(name => folder + name),
-  );
-  const files = [
-    'analyser.js',
-    'facetValues.js',
-    'postings.js',
-    'roles.js',
-    'rows.js',
-    ...sources.sort(),
-  ];
-  return hash(
-    'sha1',
-    Buffer.concat(
-      files.map(file => readFileSync(new URL(file, import.meta.url))),
-    ),
-  ).slice(0, 8);
-});
+// As in "Rice 5 kg + Sunflower oil 1 L".
+const BUNDLE = /\d ?(k?g|gm|ml|l|pcs?) ?\+ ?[a-z]{3}/i;
 
 /** A SKU or barcode as a number. Scanners pad a barcode with zeros as they please. */
 export const codeOf = text =>
@@ -43,39 +27,29 @@ export const codeOf = text =>
   );
 
 /** Each term under its best role. `5 kg` is also found as `5` and as `kg`. */
-function packTerms(byRole) {
+function underBestRoles(byRole) {
   const seen = new Set();
-  const packed = {};
-  let fresh;
-  function add(term) {
-    if (!seen.has(term)) {
-      seen.add(term);
-      fresh.push(term);
-    }
-  }
-  for (const role of ROLES) {
-    fresh = [];
+  return ROLES.slice(0, ROLE.otherForm).map(role => {
+    const fresh = [];
+    const add = term => seen.size < seen.add(term).size && fresh.push(term);
     for (const term of byRole[role]) {
-      add(term);
-      if (isNumber(term)) {
+      if (add(term) && isNumber(term)) {
         term.split(' ').forEach(add);
       }
     }
-    packed[role] = fresh.join(SEPARATOR);
-  }
-  return packed;
+    return fresh;
+  });
 }
 
-const packLabels = pairs =>
-  [
-    ...new Set(
-      pairs
-        .filter(([facet, name]) => name || isLeafFacet(facet))
-        .map(pair =>
-          pair.map(text => text.replace(/[^\S ]|\p{Cc}/gu, ' ')).join('\t'),
-        ),
-    ),
-  ].join(SEPARATOR);
+const onOneLine = text => text.replace(/[^\S ]|\p{Cc}/gu, ' ');
+
+const asLabels = pairs => [
+  ...new Set(
+    pairs
+      .filter(([facet, name]) => name || isLeafFacet(facet))
+      .map(([facet, name]) => `${onOneLine(facet)}\t${onOneLine(name)}`),
+  ),
+];
 
 const attributeLabels = values =>
   Object.entries(values)
@@ -89,11 +63,10 @@ const placeLabels = ({ category, subcategory }) => [
   [FACET.subcategory, subcategory],
 ];
 
-/** All that the index needs of a product's text. Each list is one string. */
+/** All that the index needs of a product's text. */
 export function analyse(product) {
-  const { title, brand, options, attributes } = product;
-  const facts = Object.assign({}, attributes, options);
-  const byRole = termsByRole(product, Object.values(facts));
+  const { title, brand } = product;
+  const byRole = termsByRole(product);
   const titleKey = nameKey(title);
   const fullTitle = titleKey.includes(nameKey(brand))
     ? title
@@ -102,14 +75,13 @@ export function analyse(product) {
   return {
     id: product.id,
     textHash: product.textHash,
-    isGrocery: product.isGrocery,
+    isGrocery: Number(product.isGrocery),
     sku: codeOf(product.sku),
     barcode: product.barcode ? codeOf(product.barcode) : 0,
     titleHash: crc32(titleKey),
     title: wordsOf(fullTitle)
       .slice(0, MAX_TITLE_WORDS)
-      .map(({ word, term, parts }) => (parts ? term : word))
-      .join(SEPARATOR),
+      .map(({ word, term, parts }) => (parts ? term : word)),
     kind: heads[0] ?? '',
     niches: nichesOf(
       [
@@ -117,28 +89,20 @@ export function analyse(product) {
         ...byRole.purpose.filter(term => !AUDIENCES.has(term)),
         ...byRole.category,
         ...byRole.attribute,
+        BUNDLE.test(title) && 'combo',
       ],
       heads.slice(0, 1),
     ),
-    places: packLabels(joined(placesOf(product).map(placeLabels))),
-    facts: packLabels([[FACET.brand, brand], ...attributeLabels(facts)]),
-    ...packTerms(byRole),
+    labels: asLabels([
+      ...joined(placesOf(product).map(placeLabels)),
+      [FACET.brand, brand],
+      ...attributeLabels(factsOf(product)),
+    ]),
+    termsByRole: underBestRoles(byRole),
   };
 }
 
-export const documentOf = products => ({
-  groupId: products[0].groupId,
-  products,
-  variants: products.map(analyse).map(asRow),
+export const analyseGroup = products => ({
+  id: products[0].groupId,
+  variants: products.map(analyse),
 });
-
-/** Documents as rows of `search_documents`, in JSON. */
-export const asStoredRows = documents =>
-  JSON.stringify(
-    documents.map(({ groupId, products, variants }) => ({
-      group_id: groupId,
-      index_version: indexVersion(),
-      text_hashes: products.map(product => product.textHash),
-      variants: JSON.stringify(variants),
-    })),
-  );

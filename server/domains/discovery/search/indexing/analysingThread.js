@@ -1,6 +1,7 @@
 import { parentPort } from 'node:worker_threads';
-import { asStoredRows, documentOf } from './analyser.js';
+import { analyseGroup } from './analyser.js';
+import { packSegment } from './segments.js';
 
 parentPort.on('message', groups =>
-  parentPort.postMessage(asStoredRows(groups.map(documentOf))),
+  parentPort.postMessage(packSegment(JSON.parse(groups).map(analyseGroup))),
 );

@@ -1,74 +1,86 @@
-import { MAX, NIL } from 'uuid';
 import { sql } from '../../../../platform/database/index.js';
 
+export const BATCH_ROWS = 500;
+
+const textHash = sql`hash_record(row(group_id, sku, barcode, title, brand, category, subcategory,
+  other_categories, options, attributes, keywords, description, is_grocery))`;
+
 /** All that the analyser reads. */
-const TEXT = sql`p.group_id, p.sku, p.barcode, p.title, p.brand, p.category, p.subcategory,
-  p.other_categories, p.options, p.attributes, p.keywords, p.description, p.is_grocery`;
+const TEXT = sql`id, group_id as "groupId", sku, barcode, title, brand, category, subcategory,
+  other_categories as "otherCategories", options, attributes, keywords, left(description, 1000) as description,
+  is_grocery as "isGrocery", ${textHash} as "textHash"`;
 
-export const textHash = sql`hash_record(row(${TEXT}))`;
-
-const offer = ({ clock }) => sql`
-  p.id, ${textHash} as "textHash", p.status = 'active' as "isOnSale", p.price_p as "priceP", p.mrp_p as "mrpP",
-  p.stock > 0 as "isInStock", p.prime_eligible as "primeEligible", p.images <> '{}' as "hasPicture", p.rating,
-  p.rating_count as "ratingCount", p.sold, date_part('epoch', p.created_at) as "createdAt",
+// A start reads a million of these, and an array is the quickest JSON to write and to read.
+const packedOffer = ({ clock }) => sql`json_build_array(id,
+  array[${textHash}, (status = 'active')::int, price_p, mrp_p, stock, prime_eligible::int, cardinality(images),
+    rating * 1e6, rating_count, sold, date_part('epoch', created_at) * 1e3]::bigint[],
   (select json_agg(json_build_object('id', id, 'priceP', price_p,
       'membersFrom', date_part('epoch', members_from), 'startsAt', date_part('epoch', starts_at),
       'endsAt', date_part('epoch', ends_at)) order by ends_at)
-    from deal_listings where product_id = p.id and ends_at > ${clock.now()} and claimed < quantity) as deals`;
+    from deal_listings where product_id = p.id and ends_at > ${clock.now()} and claimed < quantity))`;
+
+const unpackOffer = ([id, numbers, deals]) => ({
+  id,
+  textHash: numbers[0],
+  isOnSale: numbers[1] === 1,
+  priceP: numbers[2],
+  mrpP: numbers[3],
+  isInStock: numbers[4] > 0,
+  primeEligible: numbers[5] === 1,
+  hasPicture: numbers[6] > 0,
+  rating: numbers[7] / 1e6,
+  ratingCount: numbers[8],
+  sold: numbers[9],
+  createdAt: numbers[10],
+  deals,
+});
 
 // `offset 0` keeps each look-up on its index while an import is outgrowing the statistics.
 const listingsBy = (column, ids) => sql`
-  unnest(${ids}::uuid[]) as wanted (id),
-  lateral (select * from product_listings where ${sql.id(column)} = wanted.id offset 0) p`;
+  unnest(${ids}::uuid[]) as wanted,
+  lateral (select * from product_listings where ${sql.id(column)} = wanted offset 0) p`;
 
-// As one JSON text, which is read several times faster than so many rows.
+// So does `order by` for a range.
+const listingsIn = ({ after, upTo }) =>
+  sql`(select * from product_listings where id > ${after} and id <= ${upTo} order by id) p`;
+
+const groupsOf = listings => sql`
+  ${listingsBy('group_id', sql`array(select distinct group_id from ${listings} where status = 'active')`)}
+  where status = 'active'`;
+
 async function offersFrom(ctx, listings) {
   const { offers } = await ctx.db.one`
-    select json_agg(offer) as offers from (select p.group_id as "groupId", ${offer(ctx)} from ${listings}) offer`;
-  return offers ?? [];
+    select json_agg(${packedOffer(ctx)}) as offers from ${listings}`;
+  return offers?.map(unpackOffer) ?? [];
 }
 
 export const readOffers = (ctx, ids) => offersFrom(ctx, listingsBy('id', ids));
 
-export const readOffersIn = (ctx, { after, upTo }) =>
-  offersFrom(
-    ctx,
-    listingsBy(
-      'id',
-      sql`array(select id from product_listings where id > ${after} and id <= ${upTo} order by id)`,
-    ),
-  );
+export const readOffersIn = (ctx, range) => offersFrom(ctx, listingsIn(range));
 
 export const countProducts = async ({ db }) =>
   (await db.one`select count(*) from product_listings`).count;
 
-/** Ranges of ids that cover the catalogue, with `size` products in each. */
-export async function* idRanges({ db }, size) {
-  for (let after = NIL; after !== MAX;) {
-    const [last] = await db.many`
-      select id from product_listings where id > ${after} order by id offset ${size - 1} limit 1`;
-    const upTo = last?.id ?? MAX;
-    yield { after, upTo };
-    after = upTo;
-  }
+/** The groups that these products are in. Each is a list of its variants on sale, with their text and `offer`. */
+export async function readGroupsOf(ctx, ids) {
+  const groups = await ctx.db.many`
+    select json_agg(product order by id) as products
+    from (select ${TEXT}, ${packedOffer(ctx)} as offer from ${groupsOf(listingsBy('id', ids))}) product
+    group by "groupId"`;
+  return groups.map(({ products }) =>
+    products.map(each => ({ ...each, offer: unpackOffer(each.offer) })),
+  );
 }
 
-async function variantsOnSale(ctx, groupIds, columns) {
-  const groups = new Map();
-  const products = await ctx.db.many`
-    select ${TEXT}, ${columns} from ${listingsBy('group_id', groupIds)}
-    where p.status = 'active' order by p.id`;
-  products.forEach(({ groupId }) => groups.set(groupId, []));
-  products.forEach(product => groups.get(product.groupId).push(product));
-  return [...groups.values()];
-}
+export const textHashesIn = range =>
+  sql`select ${textHash} from ${listingsIn(range)} where status = 'active'`;
 
-/** The text and the offer of each variant on sale, as a list for each group. */
-export const readGroups = (ctx, groupIds) =>
-  variantsOnSale(ctx, groupIds, offer(ctx));
-
-export const readGroupTexts = (ctx, groupIds) =>
-  variantsOnSale(ctx, groupIds, sql`p.id, ${textHash} as text_hash`);
+/** The `groups` whose first variant on sale is in the range, as JSON, and the range's `textHashes`. */
+export const readGroupsStartingIn = ({ db }, range) => db.one`
+  select coalesce(json_agg(products), '[]')::text as groups, array(${textHashesIn(range)})::text as text_hashes
+  from (
+    select json_agg(product order by id) as products from (select ${TEXT} from ${groupsOf(listingsIn(range))}) product
+    group by "groupId" having bool_and(id > ${range.after})) starting`;
 
 // A snapshot says which transactions had committed. A change is new to it if its transaction
 // began later, or was still running.

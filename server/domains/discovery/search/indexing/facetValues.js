@@ -37,12 +37,13 @@ export class FacetValues {
 
   /** A label is a facet and a name, with a tab between them. */
   add(label) {
-    if (!this.#byLabel.has(label)) {
+    let value = this.#byLabel.get(label);
+    if (!value) {
       const [facet, name] = label.split('\t');
-      const value = this.get(facet, name) ?? this.#create(facet, name);
+      value = this.get(facet, name) ?? this.#create(facet, name);
       this.#byLabel.set(label, Object.assign(value, { name }));
     }
-    return this.#byLabel.get(label);
+    return value;
   }
 
   #create(facet, name) {

@@ -1,7 +1,6 @@
 import { MINUTE_S } from '../../../../../rules/time.js';
 import { applyOffers, buildIndex } from './build.js';
-import { readChanges, readOffers } from './catalogueReads.js';
-import { BATCH_ROWS } from './documents.js';
+import { BATCH_ROWS, readChanges, readOffers } from './catalogueReads.js';
 
 const POLL_MS = 500;
 const UUID_LENGTH = 36;

@@ -1,25 +1,5 @@
 /* eslint-disable no-bitwise -- A posting is one integer: a document's number, then four bits for a role. */
 
-/** What a term can be to a product. Where it is several of these, the first counts. */
-export const ROLES = [
-  'type',
-  'widerType',
-  'headNoun',
-  'possibleType',
-  'negated',
-  'brand',
-  'name',
-  'attribute',
-  'category',
-  'detail',
-  'partOfBrand',
-  'purpose',
-  'mixedCategory',
-  'description',
-];
-
-export const ROLE = Object.fromEntries(ROLES.map((name, role) => [name, role]));
-
 export const posting = (doc, role) => (doc << 4) | role;
 export const docOf = entry => entry >> 4;
 export const roleOf = entry => entry & 15;
@@ -51,24 +31,51 @@ export class IntegerList {
   }
 }
 
-/**
- * The documents that have a term, in order. Removed ones are dropped when the list is next read, into
- * a new array, since a search that is paused may still be reading the old one.
- */
-export class PostingList extends IntegerList {
-  removalsSeen = 0;
+const NO_BYTES = new Uint8Array(0);
+const LONGEST_ENTRY = 5;
 
-  read({ isListed, removals }) {
-    const postings = this.items.subarray(0, this.length);
-    const isKept = entry => isListed[docOf(entry)] === 1;
-    const isCurrent = this.removalsSeen === removals || postings.every(isKept);
-    this.removalsSeen = removals;
-    if (isCurrent) {
-      return postings;
+/**
+ * The documents that have a term, in order. Each is kept as its distance from the one before, seven
+ * bits to a byte, which takes a third of the room.
+ */
+export class PostingList {
+  length = 0;
+  #bytes = NO_BYTES;
+  #used = 0;
+  #lastDoc = 0;
+
+  push(doc, role) {
+    if (this.#used + LONGEST_ENTRY > this.#bytes.length) {
+      this.#bytes = withRoom(this.#bytes, this.#used + LONGEST_ENTRY);
     }
-    this.items = postings.filter(isKept);
-    this.length = this.items.length;
-    return this.items;
+    let rest = posting(doc - this.#lastDoc, role);
+    for (; rest > 127; rest >>= 7) {
+      this.#bytes[this.#used++] = rest | 128;
+    }
+    this.#bytes[this.#used++] = rest;
+    this.#lastDoc = doc;
+    this.length++;
+  }
+
+  /** The postings of the documents that the index still lists. */
+  read(index) {
+    return index.remember(this, () => this.#unpack(index.isListed));
+  }
+
+  #unpack(isListed) {
+    const bytes = this.#bytes;
+    const postings = new Int32Array(this.length);
+    let kept = 0;
+    for (let at = 0, doc = 0; at < this.#used;) {
+      let entry = bytes[at] & 127;
+      for (let shift = 7; bytes[at++] > 127; shift += 7) {
+        entry |= (bytes[at] & 127) << shift;
+      }
+      doc += docOf(entry);
+      postings[kept] = posting(doc, roleOf(entry));
+      kept += isListed[doc];
+    }
+    return kept < this.length ? postings.subarray(0, kept) : postings;
   }
 }
 

@@ -4,7 +4,28 @@ import { lineageOf, typeNamed } from '../text/productTypes.js';
 import { COLOURS, headOf, readTitle } from '../text/titles.js';
 import { termsOf } from '../text/words.js';
 
-const MAX_DESCRIPTION_LENGTH = 1000;
+/** What a term can be to a product. Where it is several of these, the first counts. */
+export const ROLES = [
+  'type',
+  'widerType',
+  'headNoun',
+  'possibleType',
+  'negated',
+  'brand',
+  'name',
+  'attribute',
+  'category',
+  'detail',
+  'partOfBrand',
+  'purpose',
+  'mixedCategory',
+  'description',
+  // Only close matches give these.
+  'otherForm',
+  'partOfWord',
+];
+
+export const ROLE = Object.fromEntries(ROLES.map((name, role) => [name, role]));
 
 /** Whom a product can be for, and whom each implies. */
 export const AUDIENCES = new Map(
@@ -21,19 +42,22 @@ export const AUDIENCES = new Map(
 
 // Variants and neighbouring products repeat most of their text.
 const termsIn = remembering(termsOf);
+const FEW = 20;
+const titleUnder = remembering(
+  brand => remembering(title => readTitle(title, termsIn(brand)), 1),
+  FEW,
+);
 
 const isStatedFact = term => COLOURS.has(term) || AUDIENCES.has(term);
 
 const readDescription = remembering(description => {
   // Exports often lose the breaks between a description's lines: "zip closureMachine wash".
-  const text = description
-    .slice(0, MAX_DESCRIPTION_LENGTH)
-    .replace(/[A-Z][a-z](?<=[a-z]{2}..)/g, '. $&');
+  const text = description.replace(/[A-Z][a-z](?<=[a-z]{2}..)/g, '. $&');
   return {
     terms: termsOf(text).filter(term => !isStatedFact(term)),
     negated: negatedIn(text),
   };
-});
+}, FEW);
 
 /** Rice that is filed under "Atta, rice & dal" is not atta, so such a category is `mixed`. */
 const readCategory = remembering(name => {
@@ -68,22 +92,24 @@ const isOutfit = (type, title) =>
   isClothing(type) &&
   isClothing(headOf(termsOf(title.split(/ with /i)[1])).type);
 
+export const factsOf = ({ attributes, options }) =>
+  Object.assign({}, attributes, options);
+
 export const placesOf = ({ category, subcategory, otherCategories }) => [
   { category, subcategory },
   ...otherCategories,
 ];
 
-/** What each of a product's terms is to it, given the `values` of its attributes and options. postings.js lists the roles. */
-export function termsByRole(product, values) {
+/** What each of a product's terms is to it. */
+export function termsByRole(product) {
+  const values = Object.values(factsOf(product));
   const brand = termsIn(product.brand);
   const negated = negatedIn(
     [product.title, product.brand, ...values].join(' | '),
   );
-  const { name, head, type, possible, details, purpose } = readTitle(
-    product.title,
-    brand,
-    negated,
-  );
+  const { name, head, type, possible, details, purpose } = titleUnder(
+    product.brand,
+  )(product.title);
   const stated = joined([...values, product.keywords].map(termsIn));
   const inTitle = [...name, ...details, ...purpose];
   const categories = joined(placesOf(product).map(Object.values)).map(

@@ -1,19 +1,15 @@
-import { LRUCache } from 'lru-cache';
 import { FacetValues } from './facetValues.js';
 import {
   docOf,
   IntegerList,
   intersection,
   NO_POSTINGS,
-  posting,
   PostingList,
-  ROLE,
-  ROLES,
   union,
   withRoom,
 } from './postings.js';
-import { FIRST_ROLE, itemsOf } from './rows.js';
-import { KeyColumn, UuidColumn } from './uuidColumn.js';
+import { ROLE } from './roles.js';
+import { UuidColumn } from './uuidColumn.js';
 import { Vocabulary } from './vocabulary.js';
 
 const SPARE_ROOM = 1000;
@@ -64,18 +60,14 @@ export class SearchIndex {
   facetValues = new FacetValues();
   everything = new PostingList();
   deals = new Map();
-  #groupIds;
-  #memory = new LRUCache({
-    maxSize: MEMORY_BYTES,
-    sizeCalculation: known =>
-      1000 + ((known.postings ?? known).byteLength ?? 0),
-  });
+  #memory = new Map();
+  #memoryBytes = 0;
 
   /** Room for the `expected` products is made at once, since growing into it would leave as much again unused. */
   constructor(expected = 0) {
     const room = expected + SPARE_ROOM;
-    this.ids = new KeyColumn(room);
-    this.#groupIds = new UuidColumn(room);
+    this.ids = new UuidColumn(room);
+    this.groupIds = new UuidColumn(room);
     this.titleTerms = new IntegerList(new Int32Array(USUAL_LIST_LENGTH * room));
     this.values = new IntegerList(new Int32Array(USUAL_LIST_LENGTH * room));
     // Assigning so many by name would make V8 keep them in a slow dictionary.
@@ -87,75 +79,50 @@ export class SearchIndex {
     );
   }
 
-  /** Each variant is a row: see rows.js. */
-  addGroup(groupId, variants) {
+  /** Takes what `analyseGroup` gives. */
+  addGroup({ id, variants }) {
     const group = this.size;
     if (group + variants.length >= this.isListed.length) {
-      Object.keys(COLUMNS).forEach(
-        name =>
-          (this[name] = withRoom(this[name], group + variants.length + 1)),
-      );
-    }
-    this.#groupIds.set(group, groupId);
-    const { vocabulary, facetValues } = this;
-    const addTerm = text => vocabulary.add(text);
-    const addTitleWord = word => vocabulary.addTitleWord(word);
-    const addValue = label => facetValues.add(label);
-    const terms = [];
-    let kind, title, places, facts;
-    for (const row of variants) {
-      const [
-        id,
-        textHash,
-        titleHash,
-        sku,
-        barcode,
-        isGrocery,
-        niches,
-        newKind,
-        newTitle,
-        newPlaces,
-        newFacts,
-      ] = row;
-      const doc = this.size++;
-      this.remove(this.ids.replace(doc, id));
-      this.isListed[doc] = 1;
-      this.group[doc] = group;
-      this.textHash[doc] = textHash ?? this.textHash[doc - 1];
-      this.titleHash[doc] = titleHash ?? this.titleHash[doc - 1];
-      this.sku[doc] = sku ?? this.sku[doc - 1];
-      this.barcode[doc] = barcode ?? this.barcode[doc - 1];
-      this.isGrocery[doc] = Number(isGrocery ?? this.isGrocery[doc - 1]);
-      this.niches[doc] = niches ?? this.niches[doc - 1];
-
-      kind = itemsOf(newKind, addTerm) ?? kind;
-      title = itemsOf(newTitle, addTitleWord) ?? title;
-      places = itemsOf(newPlaces, addValue) ?? places;
-      facts = itemsOf(newFacts, addValue) ?? facts;
-      this.kind[doc] = kind.length > 0 ? kind[0].id : -1;
-      this.leafCategory[doc] = places[0].id;
-      for (let role = 0; role < ROLES.length; role++) {
-        terms[role] = itemsOf(row[FIRST_ROLE + role], addTerm) ?? terms[role];
-        for (const term of terms[role]) {
-          term.push(posting(doc, role));
-        }
+      for (const name of Object.keys(COLUMNS)) {
+        this[name] = withRoom(this[name], group + variants.length + 1);
       }
-      this.everything.push(posting(doc, ROLE.category));
-      title.forEach(term => this.titleTerms.push(term.id));
-      this.#addValues(doc, places);
-      this.#addValues(doc, facts);
-      this.titleStart[doc + 1] = this.titleTerms.length;
-      this.valuesStart[doc + 1] = this.values.length;
     }
+    this.groupIds.replace(group, id);
+    variants.forEach(variant => this.#add(variant, group));
     this.#textChanged();
   }
 
-  #addValues(doc, values) {
-    for (const value of values) {
+  #add(variant, group) {
+    const { vocabulary, facetValues } = this;
+    const doc = this.size++;
+    this.remove(this.ids.replace(doc, variant.id));
+    this.isListed[doc] = 1;
+    this.group[doc] = group;
+    this.textHash[doc] = variant.textHash;
+    this.titleHash[doc] = variant.titleHash;
+    this.sku[doc] = variant.sku;
+    this.barcode[doc] = variant.barcode;
+    this.isGrocery[doc] = variant.isGrocery;
+    this.niches[doc] = variant.niches;
+    this.kind[doc] = variant.kind ? vocabulary.add(variant.kind).id : -1;
+    this.everything.push(doc, ROLE.category);
+    variant.termsByRole.forEach((texts, role) => {
+      for (const text of texts) {
+        vocabulary.add(text).push(doc, role);
+      }
+    });
+    for (const word of variant.title) {
+      this.titleTerms.push(vocabulary.addTitleWord(word).id);
+    }
+    for (const label of variant.labels) {
+      const value = facetValues.add(label);
       value.products++;
-      value.postings?.push(posting(doc, ROLE.category));
+      value.postings?.push(doc, ROLE.category);
       this.values.push(value.id);
     }
+    this.leafCategory[doc] = this.values.items[this.valuesStart[doc]];
+    this.titleStart[doc + 1] = this.titleTerms.length;
+    this.valuesStart[doc + 1] = this.values.length;
   }
 
   remove(doc) {
@@ -171,22 +138,32 @@ export class SearchIndex {
 
   #textChanged() {
     this.revision++;
-    if (this.#memory.size > 0) {
+    this.#forget();
+  }
+
+  #forget() {
+    if (this.#memoryBytes > 0) {
       this.#memory.clear();
+      this.#memoryBytes = 0;
     }
   }
 
-  /** Keeps what `work()` finds out about the catalogue's words, until they change. */
+  /** Keeps what `work()` finds out about the catalogue's words, until they change or its room is used up. */
   remember(key, work) {
     let known = this.#memory.get(key);
     if (known === undefined) {
-      this.#memory.set(key, (known = work()));
+      known = work();
+      if (this.#memoryBytes > MEMORY_BYTES) {
+        this.#forget();
+      }
+      this.#memory.set(key, known);
+      this.#memoryBytes += 500 + ((known.postings ?? known).byteLength ?? 0);
     }
     return known;
   }
 
   groupIdOf(doc) {
-    return this.#groupIds.at(this.group[doc]);
+    return this.groupIds.at(this.group[doc]);
   }
 
   titleOf(doc) {

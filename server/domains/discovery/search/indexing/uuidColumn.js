@@ -10,36 +10,47 @@ const HEX = Uint8Array.from({ length: 128 }, (_, code) =>
   parseInt(String.fromCharCode(code), 16),
 );
 
-/** A UUID for each document. A million strings would take five times the memory. */
-export class UuidColumn {
-  constructor(room) {
-    this.words = new Uint32Array(room * WORDS);
-  }
-
-  set(doc, uuid) {
-    this.words = withRoom(this.words, (doc + 1) * WORDS);
-    for (let at = 0; at < WORDS; at++) {
-      let word = 0;
-      for (let digit = 8 * at; digit < 8 * at + 8; digit++) {
-        word = (word << 4) | HEX[uuid.charCodeAt(DIGIT_PLACES[digit])];
-      }
-      this.words[doc * WORDS + at] = word;
+function write(words, place, uuid) {
+  for (let at = 0; at < WORDS; at++) {
+    let word = 0;
+    for (let digit = 8 * at; digit < 8 * at + 8; digit++) {
+      word = (word << 4) | HEX[uuid.charCodeAt(DIGIT_PLACES[digit])];
     }
+    words[place * WORDS + at] = word;
+  }
+  return words;
+}
+
+const emptySlots = least =>
+  new Int32Array(2 ** Math.ceil(Math.log2(least))).fill(-1);
+
+/**
+ * The documents' UUIDs, with a hash table that finds the latest document of each by linear probing.
+ * A Map of a million strings would take five times the memory.
+ */
+export class UuidColumn {
+  #words;
+  #slots;
+  #sought = new Uint32Array(WORDS);
+
+  constructor(room) {
+    this.#words = new Uint32Array(room * WORDS);
+    this.#slots = emptySlots(2 * room);
   }
 
   at(doc) {
     const bytes = Buffer.allocUnsafe(4 * WORDS);
     for (let at = 0; at < WORDS; at++) {
-      bytes.writeUInt32BE(this.words[doc * WORDS + at], 4 * at);
+      bytes.writeUInt32BE(this.#words[doc * WORDS + at], 4 * at);
     }
     return bytes
       .toString('hex')
       .replace(/(.{8})(.{4})(.{4})(.{4})/, '$1-$2-$3-$4-');
   }
 
-  compare(doc, otherDoc, otherWords = this.words) {
+  compare(doc, otherDoc, otherWords = this.#words) {
     for (let at = 0; at < WORDS; at++) {
-      const one = this.words[doc * WORDS + at];
+      const one = this.#words[doc * WORDS + at];
       const other = otherWords[otherDoc * WORDS + at];
       if (one !== other) {
         return one < other ? -1 : 1;
@@ -47,16 +58,28 @@ export class UuidColumn {
     }
     return 0;
   }
-}
 
-/** A column that also finds the latest document with a UUID, in a hash table with linear probing. */
-export class KeyColumn extends UuidColumn {
-  #slots;
-  #sought = new UuidColumn(1);
+  /** Gives -1 for a UUID that no document has had. */
+  find(uuid) {
+    return this.#slots[this.#slotFor(write(this.#sought, 0, uuid), 0)];
+  }
 
-  constructor(room) {
-    super(room);
-    this.#slots = new Int32Array(2 ** Math.ceil(Math.log2(2 * room))).fill(-1);
+  /** Gives the document that had this UUID before, or -1. */
+  replace(doc, uuid) {
+    this.#words = write(withRoom(this.#words, (doc + 1) * WORDS), doc, uuid);
+    if (2 * doc > this.#slots.length) {
+      const entered = this.#slots.filter(each => each >= 0);
+      this.#slots = emptySlots(2 * doc);
+      entered.forEach(each => this.#enter(each));
+    }
+    return this.#enter(doc);
+  }
+
+  #enter(doc) {
+    const slot = this.#slotFor(this.#words, doc);
+    const earlier = this.#slots[slot];
+    this.#slots[slot] = doc;
+    return earlier;
   }
 
   // A UUID ends in random bits, so they serve as its hash.
@@ -68,30 +91,5 @@ export class KeyColumn extends UuidColumn {
       slot = (slot + 1) & mask;
     }
     return slot;
-  }
-
-  #enter(doc) {
-    const slot = this.#slotFor(this.words, doc);
-    const earlier = this.#slots[slot];
-    this.#slots[slot] = doc;
-    return earlier;
-  }
-
-  /** Gives the document that had this UUID before, or -1. */
-  replace(doc, uuid) {
-    this.set(doc, uuid);
-    if (doc * 2 > this.#slots.length) {
-      this.#slots = new Int32Array(this.#slots.length * 2).fill(-1);
-      for (let earlier = 0; earlier < doc; earlier++) {
-        this.#enter(earlier);
-      }
-    }
-    return this.#enter(doc);
-  }
-
-  /** Gives -1 for a UUID that was never set. */
-  find(uuid) {
-    this.#sought.set(0, uuid);
-    return this.#slots[this.#slotFor(this.#sought.words, 0)];
   }
 }

@@ -1,4 +1,5 @@
-import { union } from '../indexing/postings.js';
+import { roleOf, union } from '../indexing/postings.js';
+import { ROLE } from '../indexing/roles.js';
 import { halvesOf, relatedForms, stem } from '../text/inflections.js';
 import { lineageOf, typeNamed } from '../text/productTypes.js';
 import {
@@ -11,9 +12,20 @@ import { findPhrases, isEnglish, isNumber } from '../text/words.js';
 
 const distinct = items => [...new Set(items)];
 
-/** People say `pampers` for any diapers, but in a shop that has Pampers they mean those. */
-const isStockedBrand = (index, phrase) =>
-  isIndianEnglish(phrase) && index.facetValues.brandPhrases.has(phrase);
+const LEAST_SOLD = 10;
+
+/** Whether the shop has a range of products that are this, by their titles. */
+function isSoldAs(index, term) {
+  let count = 0;
+  return index
+    .postingsOf(term)
+    .some(entry => roleOf(entry) <= ROLE.headNoun && ++count === LEAST_SOLD);
+}
+
+/** People say `pampers` for diapers and `ornaments` for jewellery, but not in a shop that has Pampers or ornaments. */
+const meansItself = (index, phrase) =>
+  (isIndianEnglish(phrase) && index.facetValues.brandPhrases.has(phrase)) ||
+  (isEnglish(phrase) && !typeNamed(phrase) && isSoldAs(index, phrase));
 
 /** The phrase and its translations. `atta` is a type of its own, and so is not widened to all flour. */
 function meaningsOf(index, phrase, staffSynonyms) {
@@ -23,8 +35,7 @@ function meaningsOf(index, phrase, staffSynonyms) {
     ...(staffSynonyms.get(phrase) ?? []),
     phrase,
     ...translationsOf(phrase).filter(
-      name =>
-        !wider.includes(typeNamed(name)) && !isStockedBrand(index, phrase),
+      name => !wider.includes(typeNamed(name)) && !meansItself(index, phrase),
     ),
   ];
 }
@@ -94,6 +105,7 @@ function readingOf(index, word, around, staffSynonyms) {
   return {
     expansions,
     postings: union(expansions.map(phrase => index.postingsOf(phrase))),
+    isSold: isSoldAs(index, word.term),
     isListed: Boolean(unit) || meanings.length > own.length,
     isTranslated:
       senses.length > 1 &&
@@ -120,8 +132,9 @@ export function expand(index, words, staffSynonyms) {
       !word.guess &&
       !word.negation &&
       !staffSynonyms.has(word.term);
+    const reading = isAlone ? index.remember(word.word, read) : read();
     const { expansions, postings, isListed, isTranslated, english, unit } =
-      isAlone ? index.remember(word.word, read) : read();
+      reading;
     const endsUnit = unit?.end === at + 1;
     return {
       word: word.word,
@@ -133,6 +146,7 @@ export function expand(index, words, staffSynonyms) {
       expansions,
       postings,
       isListed,
+      isSold: reading.isSold,
       isTranslated: isTranslated && (!unit || endsUnit),
       english: unit && !endsUnit ? '' : english,
       compound: endsUnit ? withOtherNames(index, unit.found) : null,

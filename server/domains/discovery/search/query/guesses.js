@@ -18,7 +18,7 @@ import {
 import { isEnglish } from '../text/words.js';
 
 // A guess is `{kind, meanings, cost}`. Its cost is in edits: 1 is one wrong letter.
-export const COSTS = {
+const COSTS = {
   doubledLetter: 0.4,
   sameSound: 0.7,
   otherInitial: 0.3,
@@ -169,7 +169,7 @@ function candidatesFor(index, typed, isLast) {
   const respelt = spellings(typed, termsNear(index, typed)).filter(
     ({ meanings }) => !isLast || !meanings[0].startsWith(word),
   );
-  const heard = translationsBySound(word);
+  const heard = word.length > 2 ? translationsBySound(word) : [];
   return [
     ...respelt,
     ...transliterations(index, typed),
@@ -202,7 +202,7 @@ function candidatesFor(index, typed, isLast) {
 
 /** What a word may have been meant as, each with its `odds` by itself, the likeliest first. */
 export const guessesFor = (index, typed, isLast) =>
-  index.remember(`guesses ${typed.word} ${typed.term} ${isLast}`, () =>
+  index.remember(`guesses ${typed.word} ${isLast}`, () =>
     candidatesFor(index, typed, isLast)
       .flatMap(guess => {
         const counts = guess.meanings.map(

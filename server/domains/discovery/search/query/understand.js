@@ -6,6 +6,7 @@ import { translationsOf } from '../text/synonyms.js';
 import { COLOURS, headOf, partsOf } from '../text/titles.js';
 import {
   findPhrases,
+  isEnglish,
   isNumber,
   phraseOf,
   readPhrases,
@@ -18,9 +19,7 @@ import { guessesFor, likeliestBeside } from './guesses.js';
 const MAX_WORDS = 16;
 const STOP_PHRASES = readPhrases('stop-phrases.txt');
 
-// Sellers misspell too. A word that few products have gives way to a far commoner one that sounds the same.
 const RARE_PRODUCTS = 12;
-const FAR_COMMONER = 10;
 
 // The `no` of `ghau no lot` negates nothing.
 const withoutGujaratiOf = text =>
@@ -72,6 +71,15 @@ function withoutStopPhrases(index, words) {
     : words;
 }
 
+/** Sellers misspell too, so a rare word gives way to a far commoner type, or long word, that sounds the same. */
+function givesWay({ word, postings }, { meanings: [meant], products, cost }) {
+  const timesCommoner = products / postings.length;
+  return (
+    (typeNamed(meant) && word.length > 3 && cost < 1.5 && timesCommoner > 10) ||
+    (isEnglish(meant) && word.length > 6 && cost < 1 && timesCommoner > 3)
+  );
+}
+
 function withGuess(index, word, at, words) {
   const products = word.postings.length;
   if (
@@ -83,13 +91,7 @@ function withGuess(index, word, at, words) {
     return word;
   }
   const guesses = guessesFor(index, word, at === words.length - 1).filter(
-    guess =>
-      products === 0 ||
-      (guess.kind !== 'completion' &&
-        guess.cost < 1.5 &&
-        guess.products > products * FAR_COMMONER &&
-        typeNamed(guess.meanings[0]) &&
-        word.word.length > 3),
+    guess => products === 0 || givesWay(word, guess),
   );
   const guess = likeliestBeside(index, guesses, [words[at - 1], words[at + 1]]);
   return guess ? { ...word, guess, term: guess.meanings[0] } : word;

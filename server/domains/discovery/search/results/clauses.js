@@ -1,19 +1,20 @@
 import { sumOf } from '../../../../../rules/money.js';
-import { docOf, roleOf, ROLES, seek, union } from '../indexing/postings.js';
+import { docOf, roleOf, seek, union } from '../indexing/postings.js';
+import { ROLES } from '../indexing/roles.js';
 import { HEAD_SHARE, POINTS } from './weights.js';
 
 export const NO_MATCH = -Infinity;
 const LEAST_WEIGHT = 3;
 
-// "Pepe Jeans" shirts are not jeans, and salt under "Oil & Masala" is not oil.
-export const NEVER_THE_THING = ['partOfBrand', 'mixedCategory', 'description'];
+/** Whether a product has a word in a way that does not count, as "sugar-free" has `sugar`. */
+export const isOnlyMention = score => score < POINTS.onlyMentioned / 2;
 
 /** A clause scores a document by its role in the `postings`, or gives it `absent`. */
-export const clause = (postings, pointsFor, absent) => ({
-  postings,
-  points: ROLES.map(pointsFor),
-  absent,
-});
+export function clause(postings, pointsFor, absent) {
+  const points = new Float32Array(ROLES.length);
+  ROLES.forEach((role, at) => (points[at] = pointsFor(role)));
+  return { postings, points, absent };
+}
 
 const BLOCK_SIZE = 2048;
 
@@ -55,12 +56,20 @@ export function* blocksOf(candidates, clauses) {
   }
 }
 
-const PROBE_SIZE = 64;
+const PROBE_SIZE = 32;
 
-export function hasMatch(candidates, clauses) {
+export function hasMatch(candidates, clauses, { orMention } = {}) {
   for (let start = 0; start < candidates.length; start += PROBE_SIZE) {
-    if (scoreBlock(candidates, start, PROBE_SIZE, clauses).count > 0) {
-      return true;
+    const { scores, count } = scoreBlock(
+      candidates,
+      start,
+      PROBE_SIZE,
+      clauses,
+    );
+    for (let at = 0; at < count; at++) {
+      if (orMention || !isOnlyMention(scores[at])) {
+        return true;
+      }
     }
   }
   return false;
@@ -88,10 +97,11 @@ export function sharesOf(index, words, lists) {
 }
 
 export function pointsForWord(word, share, query, role, scale = 1) {
-  if (word.negation || role === 'negated') {
-    return word.negation && role === 'negated'
-      ? POINTS.saysItIsWithout
-      : NO_MATCH;
+  if (word.negation) {
+    return role === 'negated' ? POINTS.saysItIsWithout : NO_MATCH;
+  }
+  if (role === 'negated') {
+    return POINTS.onlyMentioned;
   }
   const asAsked =
     word.isAfterName && (role === 'purpose' || role === 'detail')

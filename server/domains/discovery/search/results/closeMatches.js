@@ -1,5 +1,5 @@
-import { sumOf } from '../../../../../rules/money.js';
-import { union } from '../indexing/postings.js';
+import { docOf, posting, union } from '../indexing/postings.js';
+import { ROLE } from '../indexing/roles.js';
 import { guessesFor } from '../query/guesses.js';
 import { halvesOf, relatedForms } from '../text/inflections.js';
 import { isNumber } from '../text/words.js';
@@ -7,91 +7,76 @@ import {
   asBlocks,
   blocksOf,
   clause,
-  NEVER_THE_THING,
   pointsForWord,
   sharesOf,
   sideClauses,
   soughtWords,
 } from './clauses.js';
 import { BestHits } from './ordering.js';
-import { HEAD_SHARE, POINTS } from './weights.js';
+import { CLOSENESS, HEAD_SHARE, POINTS } from './weights.js';
 
 const MAX_CLOSEST = 200;
+const RARE_PRODUCTS = 30;
 
-/** A word's other `forms` with the commoner words that it may be a slip for, and its `parts`: its halves, or a quantity's number. */
-function looseFormsOf(index, word) {
-  const isKnown = term => index.postingsOf(term).length > 0;
-  const products = index.postingsOf(word.term).length;
-  return index.remember(`loose ${word.word} ${word.term}`, () =>
-    isNumber(word.term)
-      ? { forms: [], parts: word.parts?.slice(0, 1) ?? [] }
-      : {
-          forms: [
-            ...relatedForms(word.term),
-            ...(products > 30 ? [] : guessesFor(index, word, true)).flatMap(
-              guess => (guess.products > products * 10 ? guess.meanings : []),
-            ),
-          ].filter(isKnown),
-          parts: halvesOf(word.word, 3)
-            .filter(halves => halves[0].length > 3 && halves.every(isKnown))
-            .flat(),
-        },
-  );
+/** The word's other forms, and the far commoner words that it may be a slip for. */
+function formsOf(index, word) {
+  const { length } = word.postings;
+  const mayBeSlip =
+    length <= RARE_PRODUCTS && !word.guess && !isNumber(word.term);
+  return (mayBeSlip ? guessesFor(index, word, true) : [])
+    .flatMap(guess => (guess.products > 10 * length ? guess.meanings : []))
+    .concat(relatedForms(word.term));
 }
 
-export const hasOnlyLooseForms = (index, word) =>
-  word.postings.length === 0 &&
-  Object.values(looseFormsOf(index, word)).flat().length > 0;
+/** A quantity's number, or the two words that a word is made of. */
+const partsOf = (index, { word, parts }) =>
+  parts?.slice(0, 1) ??
+  halvesOf(word, 3)
+    .filter(halves => halves[0].length > 3 && !isNumber(word))
+    .filter(halves => halves.every(half => index.postingsOf(half).length > 0))
+    .flat();
 
-/** The products that have at least `leastShare` of the query's meaning, counting loose forms of its words. */
+/** The `postings` of a word, its forms and its parts. Parts bring `candidates` only when nothing else does. */
+function loosely(index, word) {
+  const widened = (postings, role, terms) =>
+    union([
+      postings,
+      ...terms.map(term =>
+        index.postingsOf(term).map(entry => posting(docOf(entry), role)),
+      ),
+    ]);
+  const key = `loose ${word.word} ${word.term} ${word.expansions}`;
+  return index.remember(key, () => {
+    const whole = widened(word.postings, ROLE.otherForm, formsOf(index, word));
+    const postings = widened(whole, ROLE.partOfWord, partsOf(index, word));
+    return { postings, candidates: whole.length > 0 ? whole : postings };
+  });
+}
+
+/** The products that may have `leastShare` of the query's meaning, counting loose forms of its words. */
 export function matchSomeWords(index, query, { leastShare, exact }) {
-  const widened = (postings, terms = []) =>
-    union([postings, ...terms.map(term => index.postingsOf(term))]);
   const words = soughtWords(query)
     .map(word => {
-      const { forms, parts } =
-        exact || word.negation ? {} : looseFormsOf(index, word);
-      const loose = widened(word.postings, forms);
-      return { word, loose, partial: widened(loose, parts) };
+      const { postings, candidates = postings } =
+        exact || word.negation ? word : loosely(index, word);
+      return { word, postings, candidates };
     })
-    .filter(({ partial }) => partial.length > 0)
-    .sort((a, b) => b.loose.length - a.loose.length);
+    .filter(({ postings }) => postings.length > 0)
+    .sort((a, b) => b.candidates.length - a.candidates.length);
   const shares = sharesOf(
     index,
     words.map(({ word }) => word),
-    words.map(({ loose }) => loose),
+    words.map(({ candidates }) => candidates),
   );
-  const clauses = words.flatMap(({ word, loose, partial }, at) => {
-    const tiers = [
-      [partial, POINTS.hasPartOfWord],
-      [loose, POINTS.hasLooseForm - POINTS.hasPartOfWord],
-      [word.postings, POINTS.hasWord - POINTS.hasLooseForm],
-    ];
-    return [...new Set(tiers.map(([postings]) => postings))].map(postings => {
-      const points =
-        shares[at] *
-        sumOf(tiers, ([list, gain]) => (list === postings ? gain : 0));
-      // With nothing better, a "wrinkle-free" shirt is the closest to `wrinkle`.
-      const isLastResort = role =>
-        role === 'negated' && !word.negation && leastShare === 0;
-      const byRole = role =>
-        postings === partial && !isLastResort(role)
-          ? pointsForWord(
-              word,
-              shares[at],
-              query,
-              role,
-              HEAD_SHARE.inCloseMatch,
-            )
-          : 0;
-      return clause(
-        postings,
-        role =>
-          points * (NEVER_THE_THING.includes(role) ? 0.5 : 1) + byRole(role),
-        0,
-      );
-    });
-  });
+  const clauses = words.map(({ word, postings }, at) =>
+    clause(
+      postings,
+      role =>
+        shares[at] * POINTS.hasWord * (CLOSENESS[role] ?? 1) +
+        pointsForWord(word, shares[at], query, role, HEAD_SHARE.inCloseMatch),
+      0,
+    ),
+  );
   // A product with only the commonest words cannot reach the share, so they bring no candidates.
   let share = 0;
   const rarest = words.filter((_, at) => (share += shares[at]) >= leastShare);
@@ -100,27 +85,23 @@ export function matchSomeWords(index, query, { leastShare, exact }) {
     ({ word }) => word === query.head && word.compound && words.length === 2,
   );
   const telling = heads.length > 0 ? heads : rarest;
-  return blocksOf(
-    union(
-      telling.map(({ loose, partial }) => (loose.length > 0 ? loose : partial)),
-    ),
-    [...clauses, ...sideClauses(index, query, HEAD_SHARE.inCloseMatch)],
-  );
+  return blocksOf(union(telling.map(({ candidates }) => candidates)), [
+    ...clauses,
+    ...sideClauses(index, query, HEAD_SHARE.inCloseMatch),
+  ]);
 }
 
 /** What takes the place of the matches when there are none. Of equals, the shorter title is kept. */
 export function* closestMatches(index, query, exact) {
   const { titleStart } = index;
   const best = new BestHits(index, MAX_CLOSEST);
-  for (const { docs, scores, count } of matchSomeWords(index, query, {
-    exact,
-    leastShare: 0,
-  })) {
+  const blocks = matchSomeWords(index, query, { exact, leastShare: 0 });
+  for (const { docs, scores, count } of blocks) {
     for (let at = 0; at < count; at++) {
       const doc = docs[at];
       best.offer(doc, scores[at] - (titleStart[doc + 1] - titleStart[doc]));
     }
     yield;
   }
-  return asBlocks(best.take());
+  return asBlocks(best.hits);
 }

@@ -13,6 +13,9 @@ export class Tally {
   steps = STEPS.map(() => 0);
   /** The catalogue's values that have a count. */
   met = [];
+  /** The groups that pass every filter. */
+  total = 0;
+  #passedGroup = -1;
   #group = -1;
   #groupSteps = 0;
 
@@ -31,6 +34,11 @@ export class Tally {
     const { items } = index.values;
     const group = index.group[doc];
     const passes = verdict === PASSES;
+    if (passes && group !== this.#passedGroup) {
+      this.#passedGroup = group;
+      this.total++;
+    }
+
     const isInStock = index.isInStock[doc] === 1;
     const end = index.valuesStart[doc + 1];
     for (let at = index.valuesStart[doc]; at < end; at++) {

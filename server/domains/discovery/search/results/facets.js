@@ -1,6 +1,7 @@
 import quickselect from 'quickselect';
 import { sumOf } from '../../../../../rules/money.js';
 import { compareOptionValues } from '../../../../../rules/variants.js';
+import { remembering } from '../../../../platform/remembering.js';
 import { FACET, nameKey } from '../indexing/facetValues.js';
 import { STEPS } from '../indexing/steps.js';
 import { categoryNamed, subcategoryFacetFor } from './filters.js';
@@ -54,6 +55,8 @@ function suitedAttributes(byFacet, counts, { filters, total }) {
     .slice(0, MAX_ATTRIBUTES);
 }
 
+const isMeasure = remembering(name => compareOptionValues(name, '') < 0);
+
 function countedSteps(counts, facet) {
   const counted = [];
   STEPS.forEach((step, place) => {
@@ -65,8 +68,8 @@ function countedSteps(counts, facet) {
 }
 
 /** The reply's `facets`, from the tally. */
-export function facetsOf(index, { tally, filters }, request, total) {
-  const counts = tally.values;
+export function facetsOf(index, { tally, filters }, request) {
+  const { values: counts, total } = tally;
   const steps = facet => countedSteps(tally.steps, facet);
   const byFacet = valuesByFacet(tally.met);
   const listed = (values, limit = MAX_NAMES) =>
@@ -97,10 +100,9 @@ export function facetsOf(index, { tally, filters }, request, total) {
     attributes: suitedAttributes(byFacet, counts, { filters, total }).map(
       ({ name, values }) => {
         const commonest = listed(values, MAX_ATTRIBUTE_VALUES);
-        const isMeasured = compareOptionValues(commonest[0].name, '') < 0;
         return {
           name,
-          values: isMeasured
+          values: isMeasure(commonest[0].name)
             ? commonest.sort((a, b) => compareOptionValues(a.name, b.name))
             : commonest,
         };

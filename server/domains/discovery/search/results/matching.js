@@ -6,18 +6,18 @@ import {
   blocksOf,
   clause,
   hasMatch,
-  NEVER_THE_THING,
   NO_MATCH,
   pointsForWord,
   sharesOf,
   sideClauses,
   soughtWords,
 } from './clauses.js';
-import { closestMatches, hasOnlyLooseForms } from './closeMatches.js';
+import { closestMatches } from './closeMatches.js';
 import { categoryNamed } from './filters.js';
 import { POINTS } from './weights.js';
 
-function clausesForEveryWord(index, query, words, notTheThing) {
+/** Salt under "Oil & Masala" is not oil, and a "Pepe Jeans" shirt only mentions jeans, unless its `brandCounts`. */
+function clausesForEveryWord(index, query, words, { brandCounts } = {}) {
   const shares = sharesOf(
     index,
     words,
@@ -25,22 +25,25 @@ function clausesForEveryWord(index, query, words, notTheThing) {
   );
   const clauses = words.map((word, at) => {
     const isThing = word === query.head && query.namesType;
-    const isRefused = role =>
-      (isThing && notTheThing.includes(role)) ||
-      (role === 'mixedCategory' && (word.isListed || typeNamed(word.term)));
-    return clause(
-      word.postings,
-      role =>
-        isRefused(role)
-          ? NO_MATCH
-          : pointsForWord(word, shares[at], query, role),
-      NO_MATCH,
-    );
+    const namesGoods = isThing || word.isListed || typeNamed(word.term);
+    const isSold = isThing || (word === query.head && word.isSold);
+    function pointsFor(role) {
+      if (
+        (role === 'mixedCategory' && namesGoods) ||
+        (role === 'description' && isSold)
+      ) {
+        return NO_MATCH;
+      }
+      return role === 'partOfBrand' && isThing && !brandCounts
+        ? POINTS.onlyMentioned
+        : pointsForWord(word, shares[at], query, role);
+    }
+    return clause(word.postings, pointsFor, NO_MATCH);
   });
   return [...clauses, ...sideClauses(index, query)];
 }
 
-const ONLY_MENTIONED = ['name', 'detail', 'purpose'];
+const NOT_WHAT_IT_IS = ['name', 'detail', 'purpose'];
 const NOT_IN_TITLE = ['category', 'mixedCategory', 'description'];
 
 const refusing = (roles, { postings }) =>
@@ -83,39 +86,34 @@ export function* findMatches(index, { category, exact }, query, coded) {
       areClosest: false,
     };
   }
-  const words = sought
-    .filter(({ postings }) => postings.length > 0)
-    .sort((a, b) => a.postings.length - b.postings.length);
-  const lacksWord = words.length < sought.length;
+  const words = sought.toSorted(
+    (a, b) => a.postings.length - b.postings.length,
+  );
   const candidates = words[0]?.postings ?? NO_POSTINGS;
-  const clauses = clausesForEveryWord(index, query, words, NEVER_THE_THING);
+  const clauses = clausesForEveryWord(index, query, words);
   const blocks = blocksOf(candidates, clauses);
   if (coded.length > 0) {
-    return {
-      blocks: withCoded(lacksWord ? [] : blocks, coded),
-      areClosest: false,
-    };
+    return { blocks: withCoded(blocks, coded), areClosest: false };
   }
-  // A "whisky glass" only mentions `whisky`, so a shop with nothing else lacks it.
-  const beingIt = query.namesType ? [refusing(ONLY_MENTIONED, query.head)] : [];
-  if (!lacksWord && hasMatch(candidates, [...clauses, ...beingIt])) {
+  // A "whisky glass" is not whisky, so a shop with nothing else lacks it.
+  const beingIt = query.namesType ? [refusing(NOT_WHAT_IT_IS, query.head)] : [];
+  if (hasMatch(candidates, [...clauses, ...beingIt])) {
     return { blocks, areClosest: false };
   }
-  // But whoever types more of its title, as in `crystal whisky`, is looking for that product.
-  if (!lacksWord && query.namesType && saysMoreThanType(query)) {
-    const inTitle = [
-      ...clausesForEveryWord(index, query, words, []),
-      ...words.map(word => refusing(NOT_IN_TITLE, word)),
-    ];
-    if (hasMatch(candidates, inTitle)) {
-      return { blocks: blocksOf(candidates, inTitle), areClosest: false };
-    }
+  if (!hasMatch(candidates, clauses, { orMention: true })) {
+    return {
+      blocks: yield* closestMatches(index, query, exact),
+      areClosest: true,
+    };
   }
-  const willDo =
-    hasMatch(candidates, clauses) &&
-    !sought.some(word => hasOnlyLooseForms(index, word));
-  return {
-    blocks: willDo ? blocks : yield* closestMatches(index, query, exact),
-    areClosest: true,
-  };
+  // But whoever types more of its title, as in `crystal whisky`, is looking for that product.
+  const inTitle = [
+    ...clausesForEveryWord(index, query, words, { brandCounts: true }),
+    ...words.map(word => refusing(NOT_IN_TITLE, word)),
+  ];
+  return query.namesType &&
+    saysMoreThanType(query) &&
+    hasMatch(candidates, inTitle)
+    ? { blocks: blocksOf(candidates, inTitle), areClosest: false }
+    : { blocks, areClosest: true };
 }

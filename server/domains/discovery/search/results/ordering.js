@@ -1,56 +1,73 @@
-import quickselect from 'quickselect';
-
-// A hit is `{doc, key}`, and the highest key comes first. The product's id settles ties, so pages
-// agree whichever process serves them.
-const byKey =
-  ({ ids }) =>
-  (a, b) =>
-    b.key - a.key || ids.compare(a.doc, b.doc);
-
-/** Moves the first `count` hits to the front, with the last of them in its place. It sorts nothing. */
-function bringForward(index, hits, count) {
-  if (count > 0 && count < hits.length) {
-    quickselect(hits, count - 1, 0, hits.length - 1, byKey(index));
-  }
-  return hits;
-}
-
-/** The documents from place `start` up to `end`, in order. */
-export function sliceOf(index, hits, start, end) {
-  const upToEnd = bringForward(index, hits, end).slice(0, end);
-  return bringForward(index, upToEnd, start)
-    .slice(start)
-    .sort(byKey(index))
-    .map(({ doc }) => doc);
-}
-
-/** Keeps the first `count` of the hits that it is offered. */
+/**
+ * Keeps the `count` best of the hits that it is offered, in a heap with the worst on top. A hit is
+ * `{doc, key}`, and the highest key is best. The product's id settles ties, so pages agree whichever
+ * process serves them.
+ */
 export class BestHits {
-  #hits = [];
-  #last = { doc: 0, key: -Infinity };
+  hits = [];
 
-  constructor(index, count) {
-    this.index = index;
+  constructor({ ids }, count) {
+    this.ids = ids;
     this.count = count;
   }
 
   offer(doc, key) {
-    const last = this.#last;
-    const isAhead =
-      key > last.key ||
-      (key === last.key && this.index.ids.compare(doc, last.doc) < 0);
-    if (isAhead && this.#hits.push({ doc, key }) === 2 * this.count) {
-      this.#hits = this.take();
-      this.#last = this.#hits.at(-1);
+    if (this.hits.length < this.count) {
+      this.#add({ doc, key });
+    } else if (this.#beats(doc, key, this.hits[0])) {
+      this.#replaceWorst({ doc, key });
     }
   }
 
-  /** In no order. */
-  take() {
-    return bringForward(this.index, this.#hits, this.count).slice(
-      0,
-      this.count,
+  /** Takes out the documents from place `start` on, and gives them in order. */
+  takeFrom(start) {
+    const docs = [];
+    while (this.hits.length > start) {
+      docs.push(this.hits[0].doc);
+      const last = this.hits.pop();
+      if (this.hits.length > 0) {
+        this.#replaceWorst(last);
+      }
+    }
+    return docs.reverse();
+  }
+
+  #beats(doc, key, other) {
+    return (
+      key > other.key ||
+      (key === other.key && this.ids.compare(doc, other.doc) < 0)
     );
+  }
+
+  #add(hit) {
+    const { hits } = this;
+    let at = hits.length;
+    while (at > 0) {
+      const parent = Math.floor((at - 1) / 2);
+      if (this.#beats(hit.doc, hit.key, hits[parent])) {
+        break;
+      }
+      hits[at] = hits[parent];
+      at = parent;
+    }
+    hits[at] = hit;
+  }
+
+  #replaceWorst(hit) {
+    const { hits } = this;
+    let at = 0;
+    for (let child = 1; child < hits.length; child = 2 * at + 1) {
+      const { doc, key } = hits[child];
+      if (child + 1 < hits.length && this.#beats(doc, key, hits[child + 1])) {
+        child++;
+      }
+      if (!this.#beats(hit.doc, hit.key, hits[child])) {
+        break;
+      }
+      hits[at] = hits[child];
+      at = child;
+    }
+    hits[at] = hit;
   }
 }
 
@@ -58,5 +75,5 @@ export class BestHits {
 export function highestOf(index, docs, count, keyOf) {
   const best = new BestHits(index, count);
   docs.forEach(doc => best.offer(doc, keyOf(doc)));
-  return sliceOf(index, best.take(), 0, count);
+  return best.takeFrom(0);
 }

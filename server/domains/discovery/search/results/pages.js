@@ -8,96 +8,64 @@ import {
 import { hasChangedAfter } from '../indexing/catalogueReads.js';
 
 // A document's card has one place, so it takes that of any other whose number leaves the same remainder.
-const CARDS_KEPT = 2 ** 15;
+const CARDS_KEPT = 2 ** 14;
 
 // Two batches are then under way at once, so the database works while this process does.
 const PAGES_IN_A_BATCH = 8;
 
-const COLUMNS = Object.keys(productFields).map(field => [
-  field,
-  field.replace(/[A-Z]/g, '_$&').toLowerCase(),
-]);
+const NO_STAMP = '0';
 
-// PostgreSQL hashes JSON only as text.
-const HASH = sql.raw(
-  `hash_record_extended(row(${COLUMNS.map(([, column]) => `product.${column}${column === 'deal' ? '::text' : ''}`)}), 0)`,
+const FIELDS = sql.raw(
+  Object.keys(productFields)
+    .map(name => `${name.replace(/[A-Z]/g, '_$&')} as "${name}"`)
+    .join(),
 );
 
-/** A Product as JSON, without its closing brace. */
-const openJsonOf = row =>
-  JSON.stringify(
-    Object.fromEntries(COLUMNS.map(([field, column]) => [field, row[column]])),
-  ).slice(0, -1);
-
-/** For each page `[isMember, spentDeals, changed]`, where `changed` are the products that are not as their cards say. */
+/**
+ * For each page `[isMember, spentDeals, changed]`, where `changed` has `[place, stamp, json]` for each
+ * product that is not as its card says. One with a deal is priced for each shopper, and so has no stamp.
+ */
 function readDifferences(ctx, snapshot, pages) {
   const now = ctx.clock.now();
   const asked = pages.map(
     ({ userId = '', cards }) =>
-      `${userId};{${cards.map(card => card.id)}};{${cards.map(card => card.hash)}}`,
+      `${userId};{${cards.map(card => card.id)}};{${cards.map(card => card.stamp)}}`,
   );
   return ctx.db.one`
     select ${hasChangedAfter(snapshot)} as is_behind, json_agg(json_build_array(
       (select is_member_at(member_until, ${now}) from user_profiles where id = page.user_id),
       array(select deal_id from spent_deals where user_id = page.user_id and ends_at > ${now}),
-      (select json_agg(json_build_array(card.place, ${HASH}::text, product))
-        from unnest(ids, hashes) with ordinality as card (id, hash, place), lateral (
-          select ${productColumns} from product_listings p ${joinDeal(ctx, sql`page.user_id`)}
-          where p.id = card.id offset 0) product
-        where ${HASH} <> card.hash)) order by page.place) as answers
+      (select json_agg(json_build_array(card.place, case when deal is null then stamp::text end,
+          case when status = 'active' then to_json(product)::text end))
+        from unnest(ids, stamps) with ordinality as card (id, known, place),
+        lateral (
+          select id, stamp from product_stamps where id = card.id and (stamp <> known
+            or exists (select from deal_listings where product_id = card.id and ends_at > ${now})) offset 0) changed,
+        lateral (
+          select ${FIELDS} from (select ${productColumns} from product_listings p ${joinDeal(ctx, sql`page.user_id`)}) priced
+          where id = changed.id offset 0) product)) order by page.place) as answers
     from (
       select place, nullif(split_part(asked, ';', 1), '')::uuid as user_id,
-        split_part(asked, ';', 2)::uuid[] as ids, split_part(asked, ';', 3)::bigint[] as hashes
+        split_part(asked, ';', 2)::uuid[] as ids, split_part(asked, ';', 3)::integer[] as stamps
       from string_to_table((select ${asked.join(' ')}::text), ' ') with ordinality as pages (asked, place)
       offset 0) page`;
 }
 
 /**
- * Step 4: gives `readPage(index, docs, userId)`. Every product on a page is read from the database,
- * priced for this shopper, but is sent back and serialised only if it differs from its last card.
- * The same query says whether the index is behind, and how the shopper stands with deals.
+ * Step 4: gives `readPage(index, docs, userId)`. Every product on a page is checked in the database,
+ * but is read whole only if it has changed since its last card was made. The same query says whether
+ * the index is behind, and how the shopper stands with deals.
  */
 export function createPageReader(ctx, follower) {
   const keptByIndex = new WeakMap();
 
-  function cardOf(index, kept, doc) {
-    if (kept[doc % CARDS_KEPT]?.doc !== doc) {
-      kept[doc % CARDS_KEPT] = {
-        doc,
-        id: index.ids.at(doc),
-        hash: '0',
-        json: '',
-      };
-    }
-    return kept[doc % CARDS_KEPT];
-  }
-
-  function withChanges({ kept, cards }, changed) {
-    for (const [place, hash, row] of changed ?? []) {
-      const old = cards[place - 1];
-      cards[place - 1] = {
-        doc: old.doc,
-        id: old.id,
-        hash,
-        json: row.status === 'active' ? openJsonOf(row) : '',
-      };
-      if (kept[old.doc % CARDS_KEPT] === old) {
-        kept[old.doc % CARDS_KEPT] = cards[place - 1];
-      }
-    }
-    return cards;
-  }
-
   async function readPages(pages) {
-    const { isBehind, answers } = await readDifferences(
-      ctx,
-      follower.position.snapshot,
-      pages,
-    );
-    return answers.map(([isMember, spentDeals, changed], at) => ({
+    const { snapshot } = follower.position;
+    const { isBehind, answers } = await readDifferences(ctx, snapshot, pages);
+    return answers.map(([isMember, spentDeals, changed]) => ({
       isBehind,
       shopper: { isMember, spentDeals },
-      cards: withChanges(pages[at], changed),
+      changed: changed ?? [],
     }));
   }
 
@@ -112,18 +80,27 @@ export function createPageReader(ctx, follower) {
       keptByIndex.set(index, new Array(CARDS_KEPT));
     }
     const kept = keptByIndex.get(index);
-    const variantCounts = docs.map(doc => index.variantCountOf(doc));
-    const { cards, isBehind, shopper } = await loader.load({
-      userId,
-      kept,
-      cards: docs.map(doc => cardOf(index, kept, doc)),
-    });
+    const cards = docs.map(doc =>
+      kept[doc % CARDS_KEPT]?.doc === doc
+        ? kept[doc % CARDS_KEPT]
+        : { doc, id: index.ids.at(doc), stamp: NO_STAMP, openJson: '' },
+    );
+    const { isBehind, shopper, changed } = await loader.load({ userId, cards });
+    for (const [place, stamp, json] of changed) {
+      const { doc, id } = cards[place - 1];
+      cards[place - 1] = kept[doc % CARDS_KEPT] = {
+        doc,
+        id,
+        stamp: stamp ?? NO_STAMP,
+        openJson: json?.slice(0, -1) ?? '',
+      };
+    }
     const items = cards
+      .filter(({ openJson }) => openJson)
       .map(
-        ({ json }, at) =>
-          json && `${json},"variantCount":${variantCounts[at]}}`,
-      )
-      .filter(Boolean);
+        ({ doc, openJson }) =>
+          `${openJson},"variantCount":${index.variantCountOf(doc)}}`,
+      );
     return { items, isBehind, shopper };
   };
 }

@@ -1,8 +1,9 @@
 /* eslint-disable no-bitwise -- A set of the query's words is an integer, with a bit for each. */
-import { docOf, ROLE, roleOf, withRoom } from '../indexing/postings.js';
+import { docOf, roleOf, withRoom } from '../indexing/postings.js';
+import { ROLE } from '../indexing/roles.js';
 import { withEachUnit } from '../text/units.js';
 import { isNumber } from '../text/words.js';
-import { sliceOf } from './ordering.js';
+import { BestHits } from './ordering.js';
 import { POINTS } from './weights.js';
 
 /** A whole number of pages, so that none is part ranked and part not. */
@@ -152,12 +153,15 @@ function rerank(index, shortlist, query) {
 }
 
 /** Step 3: a page by relevance. The shortlist gets a closer look, and later pages follow as they are. */
-export function rankedSlice(index, hits, query, start, end) {
-  if (start < SHORTLIST) {
-    if (query.words.length > 0) {
-      rerank(index, hits, query);
-    }
-    lowerRepeatedTitles(index, hits);
+export function rankedSlice(index, best, query, start, end) {
+  if (start >= SHORTLIST) {
+    return best.takeFrom(start);
   }
-  return sliceOf(index, hits, start, end);
+  if (query.words.length > 0) {
+    rerank(index, best.hits, query);
+  }
+  lowerRepeatedTitles(index, best.hits);
+  const ranked = new BestHits(index, end);
+  best.hits.forEach(({ doc, key }) => ranked.offer(doc, key));
+  return ranked.takeFrom(start);
 }

@@ -1,4 +1,5 @@
 import { isUnaskedAccessory, isUnaskedNiche } from '../text/niches.js';
+import { isOnlyMention } from './clauses.js';
 import { PASSES, verdictOn } from './filters.js';
 import { BestHits } from './ordering.js';
 import { POINTS } from './weights.js';
@@ -28,18 +29,21 @@ const quickPoints = (index, doc, niches) =>
   (isUnaskedNiche(index.niches[doc], niches) ? POINTS.unaskedNiche : 0);
 
 function scanBlock(index, { docs, scores, count }, search, found) {
-  const { query, filters, prices, sort, tally } = search;
+  const { query, filters, prices, sort, tally, showsMentions } = search;
   const { best, leader } = found;
   const keyOf = SORT_KEYS[sort];
   const hasWords = query.words.length > 0;
   for (let at = 0; at < count; at++) {
     const doc = docs[at];
     const verdict = filters.length > 0 ? verdictOn(filters, doc) : PASSES;
-    if (verdict === undefined) {
+    const isMatch = !isOnlyMention(scores[at]);
+    if (verdict === undefined || !(isMatch || showsMentions)) {
       continue;
     }
     const priceP = prices.of(doc);
-    tally?.add(doc, verdict, priceP);
+    if (isMatch) {
+      tally?.add(doc, verdict, priceP);
+    }
     if (verdict !== PASSES) {
       continue;
     }
@@ -68,7 +72,7 @@ function scanBlock(index, { docs, scores, count }, search, found) {
 
 /**
  * One pass over the matches, which fills the search's `tally` and pauses after each block. Gives the
- * `total` of groups that pass the filters, and as `hits` the best variant of the first `wanted` groups.
+ * `total` of groups that pass the filters, and in `best` the best variant of the first `wanted` groups.
  */
 export function* scan(index, blocks, search, wanted) {
   // The best variant so far of the group that is being read.
@@ -81,5 +85,5 @@ export function* scan(index, blocks, search, wanted) {
   if (found.total > 0) {
     best.offer(leader.doc, leader.key);
   }
-  return { total: found.total, hits: best.take() };
+  return { total: found.total, best };
 }

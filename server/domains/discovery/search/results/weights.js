@@ -15,6 +15,8 @@ export const POINTS = {
     purpose: 0,
     mixedCategory: -500,
     description: -2000,
+    otherForm: 1500,
+    partOfWord: 1500,
   },
   // For the query's head noun alone.
   headRole: {
@@ -26,12 +28,13 @@ export const POINTS = {
     name: 700,
     attribute: 800,
     category: 1200,
+    otherForm: 1200,
+    partOfWord: 1200,
   },
   saysItIsWithout: 2500,
-  // Where not every word is found, these are shared out too.
+  // Where not every word is found, this is shared out too.
   hasWord: 15_000,
-  hasLooseForm: 12_500,
-  hasPartOfWord: 7500,
+  onlyMentioned: -200_000,
 
   eachDoublingOfLength: -700,
   unaskedAccessory: -2000,
@@ -46,6 +49,15 @@ export const POINTS = {
   categoryNamesWord: 800,
   categoryIsFullOfIt: 1500,
   repeatedTitle: -3000,
+};
+
+/** The part of `hasWord` that is given for a role, where it is not all. */
+export const CLOSENESS = {
+  otherForm: 0.8,
+  partOfWord: 0.5,
+  partOfBrand: 0.5,
+  mixedCategory: 0.5,
+  description: 0.5,
 };
 
 /** The part of `headRole` that is given for the last word of a compound, and where not every word is found. */

@@ -10,7 +10,7 @@ const NEGATIONS = new RegExp(
   [
     `(?:without|no|zero|free from|free of|bina|बिना) (?:added |any )?(${LIST})`,
     `non[ -]?(${WORD})`,
-    `((?:${WORD} (?:&|and) )?${WORD})[ -]?free\\b(?! (?:size|from|of|delivery|shipping))`,
+    `((?:${WORD} (?:&|and) )?${WORD})[ -]?free\\b(?! (?:size|from|of|delivery|shipping|standing))`,
     `(${WORD})(?:less\\b| ke bina| के बिना)`,
   ]
     .map(pattern => START + pattern)

@@ -81,8 +81,10 @@ function inUsualUnit(amount, unit) {
 function quantityOf(amount, unitWord) {
   const unit = UNITS.get(unitWord.term);
   const digits =
-    (THOUSANDTH.has(unit) && AMOUNTS_IN_WORDS.get(amount.word)) || amount.term;
-  if (!unit || amount.parts || !/^\d/.test(digits)) {
+    ((THOUSANDTH.has(unit) || unit === 'ton') &&
+      AMOUNTS_IN_WORDS.get(amount.word)) ||
+    amount.term;
+  if (amount.parts || !/^\d/.test(digits)) {
     return null;
   }
   const parts = /^[\d.]{1,9}$/.test(digits)
@@ -96,7 +98,8 @@ function quantityOf(amount, unitWord) {
 export function joinQuantities(words) {
   const joined = [];
   for (const word of words) {
-    const quantity = joined.length > 0 && quantityOf(joined.at(-1), word);
+    const quantity =
+      joined.length > 0 && isUnit(word.term) && quantityOf(joined.at(-1), word);
     if (quantity) {
       joined.pop();
     }

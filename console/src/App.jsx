@@ -85,7 +85,7 @@ function Workspace({ signedInAs }) {
   const staff = useRecord('/me').data ?? signedInAs;
   return (
     <div className="frame">
-      <Sidebar staff={staff} />
+      <Sidebar staff={staff} paths={Object.keys(PAGES[staff.role])} />
       <main>
         <CrashBoundary>
           <Switch>

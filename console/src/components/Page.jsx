@@ -24,6 +24,7 @@ export function Page({ title, badge, back, actions, children }) {
     <div className="page">
       <title>{`${title} · Potli console`}</title>
       <header className="row">
+        <div className="page-title">
         {back && (
           <Link
             className="back"
@@ -37,6 +38,7 @@ export function Page({ title, badge, back, actions, children }) {
           {title}
         </h1>
         {badge}
+</div>
         <div className="row end">{actions}</div>
       </header>
       {children}

@@ -6,9 +6,9 @@ import {
   mdiBullhornOutline,
   mdiCommentTextOutline,
   mdiCurrencyInr,
-  mdiFingerprint,
   mdiForumOutline,
   mdiHistory,
+  mdiKeyOutline,
   mdiLightningBoltOutline,
   mdiLogout,
   mdiMagnify,
@@ -31,18 +31,60 @@ import { Count } from './Filters.jsx';
 import { Icon } from './Icon.jsx';
 import { TwoLines } from './Table.jsx';
 
-function Item({ href, icon, count, children }) {
+const MENU = [
+  [
+    { href: '/overview', label: 'Overview', icon: mdiViewDashboardOutline },
+    { href: '/tickets', label: 'Tickets', icon: mdiForumOutline, counted: 'tickets' },
+    { href: '/orders', label: 'Orders', icon: mdiPackageVariantClosed, counted: 'placed' },
+    { href: '/payments', label: 'Payments', icon: mdiCurrencyInr },
+    { href: '/problems', label: 'Problems', icon: mdiAlertOutline, counted: 'problems' },
+    { href: '/shoppers', label: 'Shoppers', icon: mdiAccountOutline },
+    { href: '/reviews', label: 'Reviews', icon: mdiCommentTextOutline },
+  ],
+  [
+    { href: '/products', label: 'Catalogue', icon: mdiTagOutline },
+    { href: '/categories', label: 'Categories', icon: mdiShapeOutline },
+    { href: '/searches', label: 'Searches', icon: mdiMagnify },
+    { href: '/banners', label: 'Banners', icon: mdiBullhornOutline },
+    { href: '/deals', label: 'Deals', icon: mdiLightningBoltOutline },
+    { href: '/coupons', label: 'Coupons', icon: mdiTicketPercentOutline },
+    { href: '/zones', label: 'Delivery zones', icon: mdiTruckOutline },
+  ],
+  [
+    { href: '/settlements', label: 'Settlements', icon: mdiBankTransferIn },
+    { href: '/month-end', label: 'Month’s end', icon: mdiCalendarCheckOutline },
+    { href: '/log', label: 'Action log', icon: mdiHistory },
+  ],
+];
+
+function MenuLink({ href, ...link }) {
   const [path] = useLocation();
   return (
-    <Link href={href} aria-current={path.startsWith(href) && 'page'}>
-      <Icon path={icon} /> {children} <Count value={count} />
-    </Link>
+    <Link href={href} aria-current={path.startsWith(href) && 'page'} {...link} />
   );
 }
 
-export function Sidebar({ staff }) {
+function Menu({ paths }) {
   const { data: counts = {} } = useRecord('/counts');
-  const isPacker = staff.role === 'packer';
+  const groups = MENU.map(group =>
+    group.filter(({ href }) => paths.includes(href)),
+  ).filter(group => group.length > 0);
+  return (
+    <nav aria-label="Main">
+      {groups.map(group => (
+        <div key={group[0].href}>
+          {group.map(({ href, label, icon, counted }) => (
+            <MenuLink key={href} href={href}>
+              <Icon path={icon} /> {label} <Count value={counts[counted]} />
+            </MenuLink>
+          ))}
+        </div>
+      ))}
+    </nav>
+  );
+}
+
+function Account({ staff }) {
   const signOut = useMutation({
     mutationFn: () =>
       api
@@ -50,99 +92,30 @@ export function Sidebar({ staff }) {
         .finally(() => useSession.setState({ token: null, staff: null })),
   });
   return (
-    <header className="sidebar">
-      <div>
-        <Brand />
-        <nav aria-label="Main">
-          {staff.role === 'admin' && (
-            <Item href="/overview" icon={mdiViewDashboardOutline}>
-              Overview
-            </Item>
-          )}
-          {!isPacker && (
-            <Item href="/tickets" icon={mdiForumOutline} count={counts.tickets}>
-              Tickets
-            </Item>
-          )}
-          <Item
-            href="/orders"
-            icon={mdiPackageVariantClosed}
-            count={counts.placed}
-          >
-            Orders
-          </Item>
-          {!isPacker && (
-            <>
-              <Item href="/payments" icon={mdiCurrencyInr}>
-                Payments
-              </Item>
-              <Item
-                href="/problems"
-                icon={mdiAlertOutline}
-                count={counts.problems}
-              >
-                Problems
-              </Item>
-              <Item href="/shoppers" icon={mdiAccountOutline}>
-                Shoppers
-              </Item>
-              <Item href="/reviews" icon={mdiCommentTextOutline}>
-                Reviews
-              </Item>
-            </>
-          )}
-          {staff.role === 'admin' && (
-            <>
-              <Item href="/products" icon={mdiTagOutline}>
-                Catalogue
-              </Item>
-              <Item href="/categories" icon={mdiShapeOutline}>
-                Categories
-              </Item>
-              <Item href="/searches" icon={mdiMagnify}>
-                Searches
-              </Item>
-              <Item href="/banners" icon={mdiBullhornOutline}>
-                Banners
-              </Item>
-              <Item href="/deals" icon={mdiLightningBoltOutline}>
-                Deals
-              </Item>
-              <Item href="/coupons" icon={mdiTicketPercentOutline}>
-                Coupons
-              </Item>
-              <Item href="/zones" icon={mdiTruckOutline}>
-                Delivery zones
-              </Item>
-              <Item href="/settlements" icon={mdiBankTransferIn}>
-                Settlements
-              </Item>
-              <Item href="/month-end" icon={mdiCalendarCheckOutline}>
-                Month’s end
-              </Item>
-              <Item href="/log" icon={mdiHistory}>
-                Action log
-              </Item>
-            </>
-          )}
-        </nav>
-        <div className="account">
-          <TwoLines below={ROLES[staff.role]}>{staff.name}</TwoLines>
-          <nav aria-label="Your account">
-            <Item href="/passkeys" icon={mdiFingerprint}>
-              Passkeys
-            </Item>
-          </nav>
-          <Button
-            kind="quiet"
-            icon={mdiLogout}
-            busy={signOut.isPending}
-            onClick={() => signOut.mutate()}
-          >
-            Sign out
-          </Button>
-        </div>
-      </div>
-    </header>
+    <div className="account">
+      <TwoLines below={ROLES[staff.role]}>{staff.name}</TwoLines>
+      <MenuLink href="/passkeys" aria-label="Passkeys" title="Passkeys">
+        <Icon path={mdiKeyOutline} />
+      </MenuLink>
+      <Button
+        kind="quiet"
+        icon={mdiLogout}
+        aria-label="Sign out"
+        title="Sign out"
+        busy={signOut.isPending}
+        onClick={() => signOut.mutate()}
+      />
+    </div>
   );
 }
+
+/** `paths` are the pages that this person's role may open. */
+export const Sidebar = ({ staff, paths }) => (
+  <header className="sidebar">
+    <div>
+      <Brand />
+      <Menu paths={paths} />
+      <Account staff={staff} />
+    </div>
+  </header>
+);

@@ -90,6 +90,10 @@ h1:focus-visible {
   gap: 8px;
 }
 
+.stack > .row:empty {
+  display: none;
+}
+
 .row.end {
   justify-content: end;
   margin-left: auto;
@@ -100,7 +104,7 @@ h1:focus-visible {
 }
 
 .row.links {
-  gap: 20px;
+  gap: 8px 20px;
 }
 
 .typed {

@@ -81,6 +81,10 @@ td:not(.end) > .two-lines {
   display: block;
 }
 
+.unbroken {
+  display: inline-block;
+}
+
 .clamped {
   display: -webkit-box;
   max-width: 60ch;
@@ -288,8 +292,4 @@ td:not(.end) > .two-lines {
 
 .rows b {
   white-space: nowrap;
-}
-
-.rows .picture {
-  background: var(--paper);
 }

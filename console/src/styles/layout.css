@@ -18,7 +18,6 @@
   gap: 24px;
   height: 100vh;
   padding: 24px 16px;
-  overflow-y: auto;
 }
 
 .sidebar small {
@@ -26,12 +25,20 @@
 }
 
 .sidebar nav {
-  display: grid;
-  gap: 4px;
+  margin: -4px;
+  padding: 4px;
+  overflow-y: auto;
+  scrollbar-color: var(--quiet) transparent;
+  scrollbar-width: thin;
 }
 
-.sidebar nav a,
-.sidebar .button {
+.sidebar nav > div + div {
+  margin-top: 6px;
+  padding-top: 6px;
+  border-top: 1px solid var(--tint);
+}
+
+.sidebar :is(a, .button) {
   display: flex;
   align-items: center;
   justify-content: start;
@@ -51,21 +58,16 @@
     padding-block: 16px 8px;
   }
 
-  .sidebar nav {
-    gap: 0;
-  }
-
-  .sidebar nav a,
-  .sidebar .button {
+  .sidebar :is(a, .button) {
     min-height: 36px;
   }
 }
 
-.sidebar nav a:hover {
+.sidebar a:hover {
   background: var(--tint);
 }
 
-.sidebar nav a[aria-current='page'] {
+.sidebar a[aria-current='page'] {
   background: var(--brass);
   color: var(--navy);
 }
@@ -75,15 +77,16 @@
 }
 
 .sidebar .account {
-  display: grid;
-  gap: 8px;
+  display: flex;
+  align-items: center;
   margin-top: auto;
-  padding-top: 16px;
+  padding-top: 12px;
   border-top: var(--hairline);
 }
 
 .sidebar .two-lines {
-  padding: 0 12px;
+  flex: 1;
+  padding-left: 12px;
 }
 
 .brand {
@@ -112,8 +115,17 @@
   min-height: 44px;
 }
 
+/* A long title wraps beside the back button and the actions, and does not push them aside. */
+.page-title {
+  display: flex;
+  flex: 1 1 240px;
+  align-items: center;
+  gap: 12px;
+}
+
 .back {
   display: grid;
+  flex: none;
   place-items: center;
   width: 44px;
   height: 44px;
@@ -137,8 +149,9 @@
 }
 
 .card {
+  border: var(--hairline);
   border-radius: var(--radius-card);
-  background: var(--panel);
+  background: var(--paper);
 }
 
 .card > header {
@@ -147,6 +160,7 @@
   align-items: center;
   gap: 8px;
   min-height: 44px;
+  margin: -1px -1px 0;
   padding: 8px 16px;
   border-radius: var(--radius-card) var(--radius-card) 0 0;
   background: var(--band);
@@ -209,7 +223,8 @@ dialog::backdrop {
     height: auto;
   }
 
-  .sidebar nav {
+  .sidebar nav > div {
+    display: grid;
     grid-template-columns: repeat(auto-fill, minmax(160px, 1fr));
   }
 

@@ -1,5 +1,11 @@
+.column-name {
+  display: block;
+  width: max-content;
+  max-width: 180px;
+}
+
 .picker {
-  width: 220px;
+  width: 200px;
 }
 
 .preview {

@@ -25,12 +25,10 @@ export const ItemCards = ({ order }) => (
       <RepackNotice order={order} />
       <Lines lines={order.lines} />
       <Facts facts={totalsOf(order)} />
-      {canCancelPart(order) && (
-        <div className="row">
-          <CancelItems order={order} />
-        </div>
-      )}
-      <GuaranteeRefund order={order} />
+      <div className="row">
+        {canCancelPart(order) && <CancelItems order={order} />}
+        <GuaranteeRefund order={order} />
+      </div>
     </Card>
     {order.cancellations.map(
       ({ id, lines, reason, amountP, refundP, createdAt }) => (

@@ -1,6 +1,7 @@
 import { mdiCheckAll, mdiPackageVariantClosed } from '@mdi/js';
 import { formatRupees } from '@potli/rules';
 import { formatAddress } from '@potli/rules/address.js';
+import { unitsIn } from '@potli/rules/cart.js';
 import { useState } from 'react';
 import { useList, useRecord } from '../../api/queries.js';
 import { SearchBox, Tabs, useFilters } from '../../components/Filters.jsx';
@@ -37,10 +38,12 @@ const COLUMNS = [
   },
   {
     title: 'Items',
-    cell: ({ lines }) => (
-      <span className="clamped typed">
-        {lines.map(({ qty, title }) => `${qty} × ${title}`).join(', ')}
-      </span>
+    cell: ({ lines: [first, ...others] }) => (
+      <TwoLines below={others.length > 0 && `and ${unitsIn(others)} more`}>
+        <span className="clamped typed">
+          {first.qty} × {first.title}
+        </span>
+      </TwoLines>
     ),
   },
   {

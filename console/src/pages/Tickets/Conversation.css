@@ -14,7 +14,7 @@
   padding: 12px 16px;
   border-radius: var(--radius-card);
   border-bottom-left-radius: 4px;
-  background: var(--paper);
+  background: var(--panel);
 }
 
 .messages .support {

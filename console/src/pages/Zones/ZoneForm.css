@@ -1,7 +1,7 @@
 .ticks {
   display: flex;
   flex-wrap: wrap;
-  gap: 8px 16px;
+  gap: 8px;
   margin: 0;
   padding: 0;
   border: 0;
@@ -16,7 +16,7 @@
 .ticks label {
   display: flex;
   align-items: center;
-  gap: 6px;
+  gap: 4px;
 }
 
 .ticks input {

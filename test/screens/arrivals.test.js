@@ -1,5 +1,5 @@
-import { act, screen } from '@testing-library/react-native';
-import { Linking, NativeModules, Platform } from 'react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { Linking, NativeModules, Platform, Text } from 'react-native';
 import { listenToPush } from '../../app/src/api/push';
 import { endSession, startSession } from '../../app/src/api/session';
 import { config } from '../../app/src/config';
@@ -42,10 +42,10 @@ const opened = () =>
     .routes.slice(1)
     .map(({ name }) => name);
 
-async function signIn() {
+async function signIn(routes = ROUTES) {
   await startSession(TOKENS);
   await renderInApp(
-    <Stack routes={ROUTES}>
+    <Stack routes={routes}>
       <LiveUpdates />
       <ProductLinks />
       <UpiLinks />
@@ -143,6 +143,30 @@ test.each([
   expect(
     requests.filter(({ route }) => route === 'POST /notices/n1/read'),
   ).toHaveLength(1);
+});
+
+describe('while the phone’s lock is shut', () => {
+  const lock = NativeModules.ReactNativeBiometrics.authenticateWithOptions;
+  const Receipt = () => <Text>Paid to Rohan</Text>;
+  const routes = [...ROUTES, { name: 'Payment', component: Receipt }];
+
+  test('a receipt that a notice opens stays hidden until it is unlocked', async () => {
+    lock.mockResolvedValueOnce({ success: false });
+    await signIn(routes);
+    await tapNotification({ id: 'n1', data: { paymentId: 'pay-1' } });
+    await screen.findByText('Pay is locked');
+    expect(screen.queryByText('Paid to Rohan')).toBeNull();
+    fireEvent.press(screen.getByRole('button', { name: 'Unlock' }));
+    expect(await screen.findByText('Paid to Rohan')).toBeOnTheScreen();
+  });
+
+  test('the payment that is being made shows without it', async () => {
+    lock.mockClear();
+    await signIn(routes);
+    await act(async () => navigationRef.navigate('Payment', { id: 'pay-1', attempt: {} }));
+    expect(screen.getByText('Paid to Rohan')).toBeOnTheScreen();
+    expect(lock).not.toHaveBeenCalled();
+  });
 });
 
 describe('with no screen at all', () => {

@@ -17,7 +17,9 @@ const LOCKED_ROUTES = [
   Routes.ToSelf,
   Routes.Person,
   Routes.Amount,
+  Routes.Payment,
   Routes.Received,
+  Routes.RedirectRefund,
   Routes.Transactions,
   Routes.Complaint,
   Routes.BankAccounts,
@@ -65,9 +67,13 @@ function Locked({ onBack, children }) {
   );
 }
 
+// A payment that is under way comes with its attempt. Checkout asks for no lock, so nor does its outcome.
+const needsLock = ({ name, params }) =>
+  LOCKED_ROUTES.includes(name) && !params?.attempt;
+
 /** Puts the screens that show or send money behind the phone's own lock. */
 export const behindLock = ({ route, navigation, children }) =>
-  LOCKED_ROUTES.includes(route.name) ? (
+  needsLock(route) ? (
     <Locked onBack={route.name === Routes.Pay ? undefined : navigation.goBack}>
       {children}
     </Locked>

@@ -22,19 +22,19 @@ export const hermesProgram = (folder, name) =>
 
 const run = promisify(execFile);
 
-export const reactNative = (args, host = HOST) =>
+export const reactNative = (args, env) =>
   run(
     process.execPath,
     [ROOMY_HEAP, join(ROOT, 'node_modules/react-native/cli.js'), ...args],
     {
       cwd: join(ROOT, 'app'),
-      env: { ...process.env, POTLI_HOST: host },
+      env: { ...process.env, POTLI_HOST: HOST, ...env },
       maxBuffer: Infinity,
     },
   );
 
 /** Writes a bundle to `path`, and its source map beside it, as Gradle and Xcode do for a release. */
-export function bundle(path, { host, ...given }) {
+export function bundle(path, { host = HOST, ...given }) {
   const options = {
     dev: false,
     minify: false,
@@ -50,7 +50,7 @@ export function bundle(path, { host, ...given }) {
       'bundle',
       ...Object.entries(options).map(([name, value]) => `--${name}=${value}`),
     ],
-    host,
+    { POTLI_HOST: host },
   );
 }
 

@@ -145,7 +145,8 @@ test('every native library links on both platforms', async () => {
 
 test('codegen reads every library’s spec, for both platforms', async () => {
   const folder = join(scratch, 'codegen');
-  await reactNative(['codegen', '--platform=all', `--outputPath=${folder}`]);
+  // It leaves a temporary folder behind for each library.
+  await reactNative(['codegen', '--platform=all', `--outputPath=${folder}`], { TMPDIR: scratch });
   const generated = readdirSync(folder, { recursive: true });
 
   const manifestOf = path =>

@@ -4,6 +4,7 @@ import { analyseGrownTables } from './database/statistics.js';
 import { defineModule } from './defineModule.js';
 import { ageGauge } from './gauges.js';
 import { forgetSpentLimits } from './rateLimits.js';
+import { array, object, string } from './schemas.js';
 
 async function tidy(ctx) {
   await forgetSpentLimits(ctx);
@@ -33,7 +34,7 @@ export default defineModule({
       '/health',
       {
         config: { access: 'public' },
-        schema: { summary: 'Whether the server is ready, and its features' },
+        schema: { summary: 'Whether the server is ready, and its features', response: { 200: object({ status: string, features: array(string) }) } },
       },
       async () => {
         // Changes nothing, but fails on a database that has turned read-only.

@@ -1,9 +1,26 @@
-import { mismatchesOf } from './support/schemas';
+import { asServerWouldReply } from './support/schemas';
 
-test('a canned reply may leave a field out, but not invent one or change its type', () => {
-  const mismatches = reply => mismatchesOf('get', '/products/7', reply);
-  expect(mismatches({ priceP: 100 })).toEqual([]);
-  expect(mismatches({ price: 100 })).toHaveLength(1);
-  expect(mismatches({ priceP: '100' })).toHaveLength(1);
-  expect(mismatchesOf('get', '/nowhere', {})).toHaveLength(1);
+const product = fields => asServerWouldReply('get', '/products/7', fields);
+
+test('a canned reply reaches the app with every field that the server always sends', () => {
+  const { reply, mismatches } = product({ priceP: 100, variants: [{}] });
+  expect(mismatches).toEqual([]);
+  expect(reply).toMatchObject({
+    priceP: 100,
+    images: [],
+    deal: null,
+    variants: [{ stock: 0 }],
+  });
+});
+
+test('a canned reply may not invent a field, a type or a route', () => {
+  for (const fields of [
+    { price: 100 },
+    { priceP: '100' },
+    { priceP: null },
+    { variants: [{ colour: 'Red' }] },
+  ]) {
+    expect(product(fields).mismatches).toHaveLength(1);
+  }
+  expect(asServerWouldReply('get', '/nowhere', {}).mismatches).toHaveLength(1);
 });

@@ -1,6 +1,6 @@
 import { AxiosError } from 'axios';
 import { http } from '../../../app/src/api/http';
-import { mismatchesOf } from './schemas';
+import { asServerWouldReply } from './schemas';
 
 export const USER = {
   id: 'user-1',
@@ -30,7 +30,7 @@ export const refuse = (status, code, details) =>
 /**
  * Answers the app's requests from `routes`, such as `{'GET /orders/7': body}`. An answer may be
  * a function of `{body, params, headers}`. Gives the list of requests, which grows as they come.
- * A reply that does not fit the server's schema fails the test.
+ * A reply is made whole from the server's schema, and one that then does not fit fails the test.
  */
 export function serve(routes) {
   const answers = {
@@ -57,8 +57,9 @@ export function serve(routes) {
         reply,
       );
     }
-    mismatches.push(...mismatchesOf(method, url, reply));
-    return { status: 200, data: reply, config };
+    const checked = asServerWouldReply(method, url, reply);
+    mismatches.push(...checked.mismatches);
+    return { status: 200, data: checked.reply, config };
   };
   return requests;
 }

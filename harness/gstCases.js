@@ -15,9 +15,9 @@ export async function orderCase(potli, { lines, coupon, shipTo, ...terms }) {
   const shopper = await potli.shopper();
   const products = await addProducts(
     potli,
-    lines.map(({ sku, title, price, hsn, rate }) => ({
+    lines.map(({ sku, brand = sku, title, price, hsn, rate }) => ({
       sku: `${sku}:${randomUUID()}`,
-      brand: sku,
+      brand,
       title,
       priceP: paiseFromDecimal(price),
       hsn,

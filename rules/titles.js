@@ -37,6 +37,22 @@ export const withoutBrand = (title, brand) =>
     ? title.slice(brand.length + 1)
     : title;
 
+const asWords = text =>
+  ` ${text
+    .toLowerCase()
+    .replace(/[\s,.()'’-]+/g, ' ')
+    .trim()} `;
+
+/** The title after its brand, unless it names the brand. Many catalogues call every maker's pack just "Toor Dal". */
+export const brandedTitle = ({ title, brand }) =>
+  !brand || asWords(title).includes(asWords(brand))
+    ? title
+    : `${brand} ${title}`;
+
+/** The brand, title and options: all that it takes to find an item on a shelf. */
+export const wholeName = item =>
+  fullTitle({ ...item, title: brandedTitle(item) });
+
 /** A card shows the brand and a grocery's pack on lines of their own, so a long title gives them up. */
 export function cardTitle(product) {
   const title = product.isGrocery ? bareTitle(product) : product.title;

@@ -34,7 +34,12 @@ export default defineModule({
       '/health',
       {
         config: { access: 'public' },
-        schema: { summary: 'Whether the server is ready, and its features', response: { 200: object({ status: string, features: array(string) }) } },
+        schema: {
+          summary: 'Whether the server is ready, and its features',
+          response: {
+            200: object({ status: string, features: array(string) }),
+          },
+        },
       },
       async () => {
         // Changes nothing, but fails on a database that has turned read-only.

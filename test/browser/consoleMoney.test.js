@@ -46,7 +46,7 @@ test('an admin starts at the overview, and takes the month’s register', async 
   ]);
   assert.match(
     readFileSync(await download.path(), 'utf8'),
-    new RegExp(`${order.number},.*,Copper jug,.*,1234\\.50\n`),
+    new RegExp(`${order.number},.*,Gharana Copper jug,.*,1234\\.50\n`),
   );
   await desk.press('Previous month');
   await desk.see('No money moved in this month.');

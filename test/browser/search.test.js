@@ -96,7 +96,7 @@ test('results can be sorted, and filtered by several brands and a price', async 
   await app.tap('Show 2 results');
   await seeShoes(app, ['Road', 'Trail']);
   await app.tap('Price');
-  await app.tap('₹500.00 to ₹1,000.00, 1 product', 'radio');
+  await app.tap('₹500–₹1,000, 1 product', 'radio');
   await app.tap('Show 1 result');
   await seeShoes(app, ['Trail']);
   await app.tap('Filters (3)');
@@ -105,7 +105,7 @@ test('results can be sorted, and filtered by several brands and a price', async 
   await app.fill('Highest price', '9,9');
   await app.see('Enter a price such as 999.');
   await app.fill('Highest price', '999.00');
-  await app.see('Up to ₹999.00');
+  await app.see(/Up to ₹999$/);
   await app.tap('Show 1 result');
   await seeShoes(app, ['Trail']);
 });

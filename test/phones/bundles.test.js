@@ -146,7 +146,9 @@ test('every native library links on both platforms', async () => {
 test('codegen reads every library’s spec, for both platforms', async () => {
   const folder = join(scratch, 'codegen');
   // It leaves a temporary folder behind for each library.
-  await reactNative(['codegen', '--platform=all', `--outputPath=${folder}`], { TMPDIR: scratch });
+  await reactNative(['codegen', '--platform=all', `--outputPath=${folder}`], {
+    TMPDIR: scratch,
+  });
   const generated = readdirSync(folder, { recursive: true });
 
   const manifestOf = path =>

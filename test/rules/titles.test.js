@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { cardTitle, fullTitle } from '../../rules/titles.js';
+import { cardTitle, fullTitle, wholeName } from '../../rules/titles.js';
 
 test('a title gains only the options that it does not already name', () => {
   for (const [title, values, gained] of [
@@ -31,5 +31,19 @@ test('a long title on a card leaves out its brand, where the rest still reads we
     ['', 'Lloyd 1.5 Ton 3 Star Inverter Split AC'],
   ]) {
     assert.equal(cardTitle({ brand, title }), shown);
+  }
+});
+
+test('an item’s whole name has its brand once', () => {
+  for (const [brand, title, name] of [
+    ['BB Royal', 'Toor Dal', 'BB Royal Toor Dal'],
+    ['Tata', 'TATA Salt', 'TATA Salt'],
+    ['Amul', 'Butter (Amul)', 'Butter (Amul)'],
+    ["Haldiram's", 'Haldiram’s Bhujia', 'Haldiram’s Bhujia'],
+    ['W', 'Women Kurta', 'W Women Kurta'],
+    ['', 'Onion', 'Onion'],
+  ]) {
+    const options = { Pack: '1 kg' };
+    assert.equal(wholeName({ brand, title, options }), `${name}, 1 kg`);
   }
 });

@@ -163,7 +163,9 @@ describe('while the phone’s lock is shut', () => {
   test('the payment that is being made shows without it', async () => {
     lock.mockClear();
     await signIn(routes);
-    await act(async () => navigationRef.navigate('Payment', { id: 'pay-1', attempt: {} }));
+    await act(async () =>
+      navigationRef.navigate('Payment', { id: 'pay-1', attempt: {} }),
+    );
     expect(screen.getByText('Paid to Rohan')).toBeOnTheScreen();
     expect(lock).not.toHaveBeenCalled();
   });

@@ -78,7 +78,7 @@ test('a filter opens on the counts that came with the results, and a brand beyon
     screen.getByRole('checkbox', { name: 'Likho, 1,000 products' }),
   ).toBeOnTheScreen();
   expect(requests).toHaveLength(1);
-  fireEvent.changeText(screen.getByLabelText('Find one'), 'kal');
+  fireEvent.changeText(screen.getByLabelText('Find a brand'), 'kal');
   expect(
     await screen.findByRole('checkbox', { name: 'Kalam, 1 product' }),
   ).toBeOnTheScreen();

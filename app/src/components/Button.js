@@ -18,6 +18,7 @@ const LOOKS = {
   disabled: { ground: 'well', ink: 'quiet' },
 };
 
+/** A `narrow` one shares a row, so its label shrinks to fit. */
 export function Button({
   label,
   amountP,
@@ -63,6 +64,8 @@ export function Button({
           <Text
             variant={textVariant}
             color={ink}
+            numberOfLines={narrow ? 1 : undefined}
+            adjustsFontSizeToFit={narrow}
             style={detail ? styles.labelBeside : styles.labelAlone}
           >
             {label}

@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { colors, radii, space, tones } from '../constants/theme';
 import { useAnnouncement } from '../hooks/useAnnouncement';
+import { useTextScale } from '../hooks/useTextScale';
 import { errorMessage } from '../i18n';
 import { Icon } from './Icon';
 import { LinkButton } from './LinkButton';
@@ -15,7 +16,10 @@ const ICONS = {
   neutral: 'information-outline',
 };
 
-/** `action` is `{label, onPress}`. */
+// About three lines on a small phone. Each letter of an action takes one from every line beside it.
+const ROOM = { lines: 3, letters: 100 };
+
+/** `action` is `{label, onPress}`. It stands beside a short message, and beneath a long one. */
 export function Notice({
   tone = 'caution',
   icon = ICONS[tone],
@@ -28,6 +32,9 @@ export function Notice({
   useAnnouncement(
     tone === 'negative' && [title, message].filter(Boolean).join('. '),
   );
+  const letters =
+    action && message ? message.length + ROOM.lines * action.label.length : 0;
+  const isActionBeneath = letters * useTextScale() > ROOM.letters;
   return (
     <Row
       gap="md"
@@ -43,8 +50,11 @@ export function Notice({
           </Text>
         )}
         {Boolean(message) && <Text variant="caption">{message}</Text>}
+        {isActionBeneath && <LinkButton style={styles.beneath} {...action} />}
       </View>
-      {action && <LinkButton inline style={styles.action} {...action} />}
+      {action && !isActionBeneath && (
+        <LinkButton inline style={styles.beside} {...action} />
+      )}
     </Row>
   );
 }
@@ -74,5 +84,10 @@ const styles = StyleSheet.create({
     borderColor: colors.hairline,
   },
   words: { flex: 1 },
-  action: { maxWidth: '32%' },
+  beside: { maxWidth: '32%' },
+  beneath: {
+    alignSelf: 'flex-start',
+    marginTop: -space.xs,
+    marginBottom: -space.md,
+  },
 });

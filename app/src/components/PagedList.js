@@ -58,7 +58,12 @@ export function PagedList({
       onEndReached={loadMore}
       onEndReachedThreshold={1}
       ListEmptyComponent={
-        <QueryState query={query} skeleton={skeleton} empty={empty} />
+        <QueryState
+          compact={empty?.compact}
+          query={query}
+          skeleton={skeleton}
+          empty={empty}
+        />
       }
       ListFooterComponent={<NextPage query={query} />}
       contentContainerStyle={[

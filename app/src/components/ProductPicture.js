@@ -4,10 +4,11 @@ import { pictureUrl } from '../api/client';
 import { colors, radii } from '../constants/theme';
 import { Disc } from './Disc';
 import { Icon } from './Icon';
+import { Text } from './Text';
 
 /**
- * A picture `size` points square, or a placeholder when it is missing or broken. With `wide` its
- * ground stretches across the parent. It is decoration: the product's name is always beside it.
+ * A picture `size` points square, or an icon or an `initial` when it is missing or broken. With
+ * `wide` its ground stretches across the parent. It is decoration: the name is always beside it.
  */
 export function ProductPicture({
   image,
@@ -16,6 +17,7 @@ export function ProductPicture({
   ground = 'paper',
   radius = 'field',
   placeholderIcon = 'shopping-outline',
+  initial,
   onLoad,
   style,
 }) {
@@ -41,7 +43,13 @@ export function ProductPicture({
         />
       ) : (
         <Disc testID="placeholder" size={size * 0.7} color="canvas">
-          <Icon name={placeholderIcon} size={size * 0.38} color="brass" />
+          {initial ? (
+            <Text variant="title" color="link" allowFontScaling={false}>
+              {initial}
+            </Text>
+          ) : (
+            <Icon name={placeholderIcon} size={size * 0.38} color="brass" />
+          )}
         </Disc>
       )}
     </View>

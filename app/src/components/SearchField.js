@@ -62,6 +62,8 @@ const styles = StyleSheet.create({
     gap: space.sm,
     paddingHorizontal: space.lg,
     borderRadius: radii.card,
+    borderWidth: 1,
+    borderColor: colors.hairline,
     backgroundColor: colors.paper,
   },
   label: { flex: 1 },

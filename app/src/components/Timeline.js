@@ -9,7 +9,7 @@ const MARK_SIZE = 24;
 
 const MARKS = {
   done: { ground: 'positive', ink: 'white', icon: 'check-bold' },
-  current: { ground: 'navy', ink: 'brass', icon: 'circle-medium' },
+  current: { ground: 'navy', ink: 'brass' },
   pending: { ground: 'caution', ink: 'white', icon: 'clock-outline' },
   failed: { ground: 'negative', ink: 'white', icon: 'close-thick' },
 };
@@ -19,13 +19,18 @@ function Mark({ state, icon }) {
     return <Disc size={16} style={styles.upcoming} />;
   }
   const mark = MARKS[state];
+  const name = icon ?? mark.icon;
   return (
     <Disc
       size={MARK_SIZE}
       color={mark.ground}
       style={state === 'current' && styles.halo}
     >
-      <Icon name={icon ?? mark.icon} size={15} color={mark.ink} />
+      {name ? (
+        <Icon name={name} size={15} color={mark.ink} />
+      ) : (
+        <Disc size={8} color={mark.ink} />
+      )}
     </Disc>
   );
 }
@@ -51,25 +56,24 @@ function Step({ step: { title, detail, time, state, icon, content }, next }) {
       </View>
       <View style={[styles.words, next && styles.spaced]}>
         <View style={styles.step}>
-          <View style={styles.words}>
-            <Text
-              variant={state === 'current' ? 'strong' : 'label'}
-              color={state === 'upcoming' ? 'quiet' : 'navy'}
-            >
-              {title}
-            </Text>
-            {Boolean(detail) && (
-              <Text variant="caption" color="quiet">
-                {detail}
-              </Text>
-            )}
-          </View>
+          <Text
+            variant={state === 'current' ? 'strong' : 'label'}
+            color={state === 'upcoming' ? 'quiet' : 'navy'}
+            style={styles.words}
+          >
+            {title}
+          </Text>
           {Boolean(time) && (
             <Text variant="caption" color="quiet" align="right">
               {time}
             </Text>
           )}
         </View>
+        {Boolean(detail) && (
+          <Text variant="caption" color="quiet">
+            {detail}
+          </Text>
+        )}
         {content}
       </View>
     </View>

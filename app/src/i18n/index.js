@@ -19,6 +19,9 @@ i18n.use(initReactI18next).init({
   interpolation: { escapeValue: false },
 });
 i18n.services.formatter.add('rupees', formatRupees);
+i18n.services.formatter.add('priceLimit', paise =>
+  formatRupees(paise).replace('.00', ''),
+);
 i18n.services.formatter.add('minutes', seconds => Math.ceil(seconds / 60));
 
 /** Words a server's or a rule's error by its code, with its details as the values. */

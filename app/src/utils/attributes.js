@@ -6,10 +6,17 @@ const TRANSLATED =
   pack pattern processor size sleeve storage warranty weight`.split(/\s+/);
 
 /** A merchant may give an option or attribute any name, and only the usual ones are translated. */
-export const attributeName = name =>
-  TRANSLATED.includes(name.toLowerCase())
-    ? i18n.t(`product:options.${name.toLowerCase()}`)
-    : name;
+export function attributeName(name) {
+  // Grocers call the pack's size its quantity, which on a product's page is how many to buy.
+  const key = name.toLowerCase().replace(/^quantity$/, 'pack');
+  return TRANSLATED.includes(key) ? i18n.t(`product:options.${key}`) : name;
+}
+
+/** Plain colours, and whom a thing is for, are translated. Any other value is as the merchant wrote it. */
+export const attributeValue = value =>
+  /^[A-Z][a-z]+$/.test(value)
+    ? i18n.t(`product:values.${value}`, { defaultValue: value })
+    : value;
 
 export const isColour = name => /^colou?r$/i.test(name);
 

@@ -1,10 +1,16 @@
-import { fullTitle } from '@potli/rules/titles.js';
+import { fullTitle, variantWords } from '@potli/rules/titles.js';
+import { compareOptionValues } from '@potli/rules/variants.js';
+import { attributeValue } from './attributes';
 
 /** A stock this low is worth telling. */
 export const FEW_LEFT = 5;
 
 /** "Blue · M", or '' for a product without options. */
-export const describeOptions = options => Object.values(options).join(' · ');
+export const describeOptions = options =>
+  Object.values(options).map(attributeValue).join(' · ');
+
+/** The options that an item's title leaves out, in the shopper's language. */
+export const variantFacts = item => variantWords(item).map(attributeValue);
 
 const unique = values => [...new Set(values)];
 
@@ -24,15 +30,17 @@ function nearestTo(chosen, variants) {
 }
 
 const choicesOn = (name, chosen, variants) =>
-  unique(variants.flatMap(({ options }) => options[name] ?? [])).map(value => {
-    const isChosen = value === chosen.options[name];
-    const having = variants.filter(({ options }) => options[name] === value);
-    return {
-      value,
-      isChosen,
-      variant: isChosen ? chosen : nearestTo(chosen, having),
-    };
-  });
+  unique(variants.flatMap(({ options }) => options[name] ?? []))
+    .sort(compareOptionValues)
+    .map(value => {
+      const isChosen = value === chosen.options[name];
+      const having = variants.filter(({ options }) => options[name] === value);
+      return {
+        value,
+        isChosen,
+        variant: isChosen ? chosen : nearestTo(chosen, having),
+      };
+    });
 
 /**
  * Each option of a product, such as Size, with its `choices`: a value and the variant that it

@@ -25,20 +25,20 @@ export function Page({ title, badge, back, actions, children }) {
       <title>{`${title} · Potli console`}</title>
       <header className="row">
         <div className="page-title">
-        {back && (
-          <Link
-            className="back"
-            href={lastAddresses.get(back.href) ?? back.href}
-            aria-label={`Back to ${back.label}`}
-          >
-            <Icon path={mdiChevronLeft} />
-          </Link>
-        )}
-        <h1 ref={heading} tabIndex={-1}>
-          {title}
-        </h1>
-        {badge}
-</div>
+          {back && (
+            <Link
+              className="back"
+              href={lastAddresses.get(back.href) ?? back.href}
+              aria-label={`Back to ${back.label}`}
+            >
+              <Icon path={mdiChevronLeft} />
+            </Link>
+          )}
+          <h1 ref={heading} tabIndex={-1}>
+            {title}
+          </h1>
+          {badge}
+        </div>
         <div className="row end">{actions}</div>
       </header>
       {children}

@@ -34,10 +34,25 @@ import { TwoLines } from './Table.jsx';
 const MENU = [
   [
     { href: '/overview', label: 'Overview', icon: mdiViewDashboardOutline },
-    { href: '/tickets', label: 'Tickets', icon: mdiForumOutline, counted: 'tickets' },
-    { href: '/orders', label: 'Orders', icon: mdiPackageVariantClosed, counted: 'placed' },
+    {
+      href: '/tickets',
+      label: 'Tickets',
+      icon: mdiForumOutline,
+      counted: 'tickets',
+    },
+    {
+      href: '/orders',
+      label: 'Orders',
+      icon: mdiPackageVariantClosed,
+      counted: 'placed',
+    },
     { href: '/payments', label: 'Payments', icon: mdiCurrencyInr },
-    { href: '/problems', label: 'Problems', icon: mdiAlertOutline, counted: 'problems' },
+    {
+      href: '/problems',
+      label: 'Problems',
+      icon: mdiAlertOutline,
+      counted: 'problems',
+    },
     { href: '/shoppers', label: 'Shoppers', icon: mdiAccountOutline },
     { href: '/reviews', label: 'Reviews', icon: mdiCommentTextOutline },
   ],
@@ -60,7 +75,11 @@ const MENU = [
 function MenuLink({ href, ...link }) {
   const [path] = useLocation();
   return (
-    <Link href={href} aria-current={path.startsWith(href) && 'page'} {...link} />
+    <Link
+      href={href}
+      aria-current={path.startsWith(href) && 'page'}
+      {...link}
+    />
   );
 }
 

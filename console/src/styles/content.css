@@ -81,8 +81,8 @@ td:not(.end) > .two-lines {
   display: block;
 }
 
-.unbroken {
-  display: inline-block;
+td .pictured .two-lines {
+  min-width: 240px;
 }
 
 .clamped {

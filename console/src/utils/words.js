@@ -132,4 +132,4 @@ export const rupeesIfAny = paise => paise > 0 && formatRupees(paise);
 export const joinFacts = (...facts) => facts.filter(Boolean).join(' · ');
 
 export const describeVariant = ({ sku, options }) =>
-  joinFacts(...Object.entries(options).map(pair => pair.join(' ')), sku);
+  joinFacts(...Object.values(options), `SKU ${sku}`);

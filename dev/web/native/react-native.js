@@ -15,7 +15,7 @@ import { UpiCaller } from '../system/upiCaller.js';
 export * from 'react-native-web';
 export { AppState } from '../system/appState.js';
 export { Linking } from '../system/linking.js';
-export { Text } from '../system/textSize.js';
+export { Text, useWindowDimensions } from '../system/textSize.js';
 export { BackHandler };
 
 // Imported on every platform, and called only on Android.

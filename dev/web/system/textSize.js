@@ -1,10 +1,19 @@
-import { StyleSheet, Text as WebText } from 'react-native-web';
+import {
+  StyleSheet,
+  Text as WebText,
+  useWindowDimensions as useWebDimensions,
+} from 'react-native-web';
 import { create } from 'zustand';
 
 const useTextSize = create(() => ({ scale: 1 }));
 
 /** Stands for the phone's text size setting, which react-native-web lacks. */
 export const setTextScale = scale => useTextSize.setState({ scale });
+
+export const useWindowDimensions = () => ({
+  ...useWebDimensions(),
+  fontScale: useTextSize(size => size.scale),
+});
 
 function scaled(style, scale) {
   const { fontSize, lineHeight } = StyleSheet.flatten(style);

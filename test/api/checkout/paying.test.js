@@ -218,7 +218,7 @@ test('a placed order is confirmed by one e-mail, in the shopper’s language', a
   assert.equal(mail.subject, `Your Potli order ${order.number} is confirmed`);
   assert.match(
     mail.text,
-    /2 × Mixer <750 W>: ₹7,980.20\nDelivery: ₹0.00\nTotal paid: ₹7,980.20/,
+    /2 × Gharana Mixer <750 W>: ₹7,980.20\nDelivery: ₹0.00\nTotal paid: ₹7,980.20/,
   );
 
   await shopper.patch('/me', { language: 'hi' });

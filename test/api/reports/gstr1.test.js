@@ -49,7 +49,9 @@ test('the worked month gives each file exactly', async () => {
 test('what people typed stays text, and each GSTIN has its own return', async () => {
   await skipTo(potli, `${YEAR}-02-01T00:01+05:30`);
   const names = ['=HYPERLINK("x")', 'शर्मा ट्रेडर्स', 'Rao, Sons; Co'];
-  const lines = [{ ...simple.lines[0], title: '@SUM(1+1)', hsn: '0902' }];
+  const lines = [
+    { ...simple.lines[0], brand: '', title: '@SUM(1+1)', hsn: '0902' },
+  ];
   for (const buyerName of names) {
     await ship({ ...simple, lines, buyerName, buyerGstin: '27ZZZCY0000Y1Z4' });
   }

@@ -41,8 +41,8 @@ test('orders go out as CSV, and the same file comes back with tracking numbers',
   assert.deepEqual(
     rows.map(row => [row.order, row.payment, row.cash_to_collect, row.items]),
     [
-      [sales[0].number, 'COD', '1200.00', '2 x Diya, "brass"'],
-      [sales[1].number, 'Prepaid', '0.00', '2 x Diya, "brass"'],
+      [sales[0].number, 'COD', '1200.00', '2 x Gharana Diya, "brass"'],
+      [sales[1].number, 'Prepaid', '0.00', '2 x Gharana Diya, "brass"'],
     ],
   );
   assert.equal(rows[0].name, "'=1+1");

@@ -55,6 +55,11 @@ export default {
       .evaluate(element => element.scrollIntoView({ block: 'center' }));
   },
 
+  async emiPlans(stage) {
+    const app = await openProduct(stage, 'smartphone');
+    await app.tap(stage.t('product:offers.plans'));
+  },
+
   async whichSize(stage) {
     const app = await openProduct(stage, 'shirt');
     await app.tap(stage.t('product:cart.add'));

@@ -45,7 +45,9 @@ export default {
 
   async colours(stage) {
     const app = await tapping(t => t('product:options.colour'))(stage);
-    await app.tap(/^Blue,/, 'checkbox');
-    await app.tap(/^Green,/, 'checkbox');
+    for (const colour of ['Blue', 'Green']) {
+      const name = stage.t(`product:values.${colour}`);
+      await app.tap(new RegExp(`^${name},`), 'checkbox');
+    }
   },
 };

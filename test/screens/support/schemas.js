@@ -30,7 +30,11 @@ const PLAINEST = {
 };
 
 const plainestOf = schema =>
-  schema.nullable ? null : (schema.enum?.[0] ?? schema.minimum ?? PLAINEST[schema.format ?? schema.type]);
+  schema.nullable
+    ? null
+    : (schema.enum?.[0] ??
+      schema.minimum ??
+      PLAINEST[schema.format ?? schema.type]);
 
 /** `value` with every field that the server always sends. Those that it lacked get their plainest values. */
 function completed(schema, value = plainestOf(schema)) {
@@ -54,10 +58,14 @@ function completed(schema, value = plainestOf(schema)) {
 export function asServerWouldReply(method, url, fields) {
   const [path] = url.split('?');
   const operation = operationAt(method, path);
-  const schema = operation?.responses[200]?.content?.['application/json'].schema;
+  const schema =
+    operation?.responses[200]?.content?.['application/json'].schema;
   if (!schema) {
     const mismatch = `${method} ${path} is no route with a reply schema`;
-    return { reply: fields, mismatches: MADE_UP.includes(path) ? [] : [mismatch] };
+    return {
+      reply: fields,
+      mismatches: MADE_UP.includes(path) ? [] : [mismatch],
+    };
   }
   const reply = completed(schema, JSON.parse(JSON.stringify(fields)));
   ajv.validate(schema, reply);

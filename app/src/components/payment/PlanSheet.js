@@ -15,14 +15,20 @@ export function PlanSheet({ choice, onPick, ...sheet }) {
     <Sheet
       {...sheet}
       title={t('picker.choosePlan')}
-      subtitle={t('emi.whichBank')}
+      subtitle={
+        names.size > 1
+          ? t('emi.whichBank')
+          : t('emi.onlyBank', { bank: names.get(issuer) })
+      }
     >
-      <Segments
-        choices={[...names.keys()]}
-        chosen={issuer}
-        labelOf={id => names.get(id)}
-        onChoose={setIssuer}
-      />
+      {names.size > 1 && (
+        <Segments
+          choices={[...names.keys()]}
+          chosen={issuer}
+          labelOf={id => names.get(id)}
+          onChoose={setIssuer}
+        />
+      )}
       <Card paper divided>
         {plans
           .filter(plan => plan.issuer === issuer)

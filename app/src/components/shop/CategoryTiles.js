@@ -2,7 +2,8 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import * as Routes from '../../constants/routes.js';
-import { colors, MAX_TEXT_SCALE, space } from '../../constants/theme';
+import { colors, space } from '../../constants/theme';
+import { useTextScale } from '../../hooks/useTextScale';
 import { inOwnLanguage, placeOf } from '../../utils/categories';
 import { ProductPicture } from '../ProductPicture';
 import { Text } from '../Text';
@@ -28,6 +29,7 @@ export function PictureTile({
         size={size}
         radius="round"
         placeholderIcon={icon}
+        initial={icon ? undefined : [...name][0]}
         style={styles.picture}
       />
       <Text
@@ -67,10 +69,9 @@ export function CategoryTile({ category, ...look }) {
 
 /** The sizes that put four tiles across the screen, or three if a word would break. */
 export function useTileGrid(categories) {
-  const { width: screenWidth, fontScale } = useWindowDimensions();
+  const { width: screenWidth } = useWindowDimensions();
   const widthAt = across => Math.floor((screenWidth - 2 * space.md) / across);
-  const letterWidth =
-    CAPTION_LETTER_WIDTH * Math.min(fontScale, MAX_TEXT_SCALE);
+  const letterWidth = CAPTION_LETTER_WIDTH * useTextScale();
   const fitsFour = categories
     .flatMap(({ name }) => name.split(/[ -]/))
     .every(word => word.length * letterWidth <= widthAt(4) - space.sm);

@@ -1,6 +1,6 @@
 import { discountPercent, formatRupees } from '@potli/rules';
 import { rupees } from '@potli/rules/money.js';
-import { fullTitle } from '@potli/rules/titles.js';
+import { wholeName } from '@potli/rules/titles.js';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { space } from '../../constants/theme';
@@ -28,7 +28,7 @@ export function DealCard({ product, width }) {
       <Touchable onPress={open} style={styles.body}>
         <View style={styles.words}>
           <Text variant="label" color="white" numberOfLines={2}>
-            {fullTitle(product)}
+            {wholeName(product)}
           </Text>
           <Amount
             amountP={deal.priceP}

@@ -1,4 +1,4 @@
-import { bareTitle, withoutBrand } from '@potli/rules/titles.js';
+import { bareTitle, brandedTitle } from '@potli/rules/titles.js';
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { prefetchProduct } from '../../api/storefront';
@@ -35,7 +35,7 @@ function Line({ product: listed, isFirst, isLast }) {
         />
         <View style={styles.words}>
           <Text variant="label" numberOfLines={2}>
-            {`${brand} ${withoutBrand(bareTitle(product), brand)}`.trim()}
+            {brandedTitle({ brand, title: bareTitle(product) })}
           </Text>
           <PackLine product={product} />
           <View style={styles.prices}>

@@ -1,5 +1,6 @@
 import { formatRupees } from '@potli/rules';
-import { variantWords } from '@potli/rules/titles.js';
+import { brandedTitle } from '@potli/rules/titles.js';
+import { variantFacts } from '../../utils/variants';
 import { ListRow } from '../ListRow';
 import { ProductPicture } from '../ProductPicture';
 
@@ -13,8 +14,8 @@ export function LineRow({ line, ...row }) {
   return (
     <ListRow
       left={<LinePicture line={line} />}
-      title={line.title}
-      subtitle={[...variantWords(line), amount].join(' · ')}
+      title={brandedTitle(line)}
+      subtitle={[...variantFacts(line), amount].join(' · ')}
       numberOfLines={2}
       {...row}
     />

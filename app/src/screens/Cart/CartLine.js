@@ -1,6 +1,6 @@
 import { discountPercent, formatRupees } from '@potli/rules';
 import { isShort, MAX_LINE_QTY, maxQtyOf } from '@potli/rules/cart.js';
-import { fullTitle, variantWords } from '@potli/rules/titles.js';
+import { brandedTitle, fullTitle } from '@potli/rules/titles.js';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -12,6 +12,7 @@ import { space } from '../../constants/theme';
 import { useOpenProduct } from '../../hooks/useOpenProduct';
 import { showToast } from '../../utils/alerts';
 import { unbroken } from '../../utils/unbroken';
+import { variantFacts } from '../../utils/variants';
 
 const PICTURE_SIZE = 72;
 
@@ -59,7 +60,7 @@ function Line({ line }) {
   });
   const percent = discountPercent(mrpP, priceP);
   const details = [
-    ...variantWords(product),
+    ...variantFacts(product),
     qty > 1 && unbroken(t('line.each', { priceP })),
     percent > 0 && unbroken(t('product:percentOff', { percent })),
   ];
@@ -85,7 +86,7 @@ function Line({ line }) {
         />
         <View>
           <Text variant="label" numberOfLines={2}>
-            {product.title}
+            {brandedTitle(product)}
           </Text>
           <Text variant="caption" color="quiet">
             {details.filter(Boolean).join(' · ')}

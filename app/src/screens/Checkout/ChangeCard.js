@@ -1,6 +1,6 @@
 import { formatRupees } from '@potli/rules';
 import { formatAddress } from '@potli/rules/address.js';
-import { variantWords } from '@potli/rules/titles.js';
+import { brandedTitle } from '@potli/rules/titles.js';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Card, Icon, Row, StatusPill, Text } from '../../components';
@@ -8,6 +8,7 @@ import { ProductPicture } from '../../components/ProductPicture';
 import { colors, radii, space } from '../../constants/theme';
 import { formatDate } from '../../utils/dates';
 import { formatPhone } from '../../utils/phone';
+import { variantFacts } from '../../utils/variants';
 
 function WasAndNow({ was, now, variant }) {
   const { t } = useTranslation('checkout');
@@ -67,10 +68,10 @@ function ChangedLine({ change, isOutOfStock }) {
       <ProductPicture image={product.images[0]} size={68} ground="canvas" />
       <View style={styles.words}>
         <Text variant="strong" numberOfLines={2}>
-          {product.title}
+          {brandedTitle(product)}
         </Text>
         <Text variant="caption" color="quiet">
-          {[...variantWords(product), t('changed.qty', { qty })].join(' · ')}
+          {[...variantFacts(product), t('changed.qty', { qty })].join(' · ')}
         </Text>
         <StatusPill tone="caution" {...noteOn(change, isOutOfStock, t)} />
       </View>

@@ -1,4 +1,4 @@
-import { fullTitle } from '@potli/rules/titles.js';
+import { wholeName } from '@potli/rules/titles.js';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -45,7 +45,7 @@ export function ItemsRow({ totals }) {
         ))}
         <View style={[styles.words, lines.length === 1 && styles.named]}>
           <Text variant="strong" align={align} numberOfLines={2}>
-            {lines.length === 1 ? fullTitle(lines[0].product) : items}
+            {lines.length === 1 ? wholeName(lines[0].product) : items}
           </Text>
           {savedP > 0 && (
             <Text variant="caption" color="positive" align={align}>

@@ -1,12 +1,13 @@
 import { formatRupees } from '@potli/rules';
 import { grossOf } from '@potli/rules/orderPricing.js';
-import { variantWords } from '@potli/rules/titles.js';
+import { brandedTitle } from '@potli/rules/titles.js';
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
-import { Amount, Text, Touchable } from '../../components';
+import { Amount, Row, Text, Touchable } from '../../components';
 import { ProductPicture } from '../../components/ProductPicture';
 import * as Routes from '../../constants/routes.js';
 import { colors, radii, space } from '../../constants/theme';
+import { variantFacts } from '../../utils/variants';
 
 /** A line of an order. With `cancelledAs`, the words for why, it is struck out. */
 export function ItemRow({ line, note, cancelledAs }) {
@@ -14,7 +15,7 @@ export function ItemRow({ line, note, cancelledAs }) {
   const { productId, qty, priceP } = line;
   const ink = cancelledAs ? 'quiet' : 'navy';
   const facts = [
-    ...variantWords(line),
+    ...variantFacts(line),
     qty > 1 && `${qty} × ${formatRupees(priceP)}`,
   ]
     .filter(Boolean)
@@ -31,14 +32,26 @@ export function ItemRow({ line, note, cancelledAs }) {
         style={cancelledAs && styles.faded}
       />
       <View style={styles.words}>
-        <Text variant="label" color={ink} numberOfLines={3}>
-          {line.title}
+        <Text variant="label" color={ink} numberOfLines={2}>
+          {brandedTitle(line)}
         </Text>
-        {[facts, note].filter(Boolean).map(words => (
-          <Text key={words} variant="caption" color="quiet">
-            {words}
+        <Row spread wrap style={styles.figures}>
+          <Text variant="caption" color="quiet" style={styles.facts}>
+            {facts}
           </Text>
-        ))}
+          {cancelledAs ? (
+            <Text struck color={ink}>
+              {formatRupees(grossOf(line))}
+            </Text>
+          ) : (
+            <Amount variant="strong" amountP={grossOf(line)} />
+          )}
+        </Row>
+        {Boolean(note) && (
+          <Text variant="caption" color="quiet">
+            {note}
+          </Text>
+        )}
         {cancelledAs && (
           <View style={styles.cancelled}>
             <Text variant="caption" weight="medium" color="negative">
@@ -47,13 +60,6 @@ export function ItemRow({ line, note, cancelledAs }) {
           </View>
         )}
       </View>
-      {cancelledAs ? (
-        <Text struck color={ink}>
-          {formatRupees(grossOf(line))}
-        </Text>
-      ) : (
-        <Amount variant="strong" amountP={grossOf(line)} />
-      )}
     </Touchable>
   );
 }
@@ -66,6 +72,8 @@ const styles = StyleSheet.create({
     paddingVertical: space.sm,
   },
   words: { flex: 1 },
+  figures: { rowGap: 0 },
+  facts: { flexShrink: 1 },
   faded: { opacity: 0.45 },
   cancelled: {
     alignSelf: 'flex-start',

@@ -1,5 +1,5 @@
 import { formatRupees } from '@potli/rules';
-import { fullTitle } from '@potli/rules/titles.js';
+import { wholeName } from '@potli/rules/titles.js';
 import { StyleSheet, View } from 'react-native';
 import { Disc, Row, Text } from '../../components';
 import { LinePicture } from '../../components/shop';
@@ -40,7 +40,7 @@ function LinePictures({ lines }) {
 
 export const LineTitles = ({ lines, numberOfLines }) => (
   <Text variant="caption" color="quiet" numberOfLines={numberOfLines}>
-    {lines.map(fullTitle).join(' · ')}
+    {lines.map(wholeName).join(' · ')}
   </Text>
 );
 

@@ -1,4 +1,4 @@
-import { fullTitle } from '@potli/rules/titles.js';
+import { wholeName } from '@potli/rules/titles.js';
 import { useTranslation } from 'react-i18next';
 import { AmountRow, BandedCard, Divider, Notice, Text } from '../../components';
 import { formatDay } from '../../utils/dates';
@@ -18,7 +18,7 @@ export function ReturnCard({ order, entry }) {
       {lines.map(({ productId, qty }) => (
         <AmountRow
           key={productId}
-          label={`${qty} × ${fullTitle(lineOf(productId))}`}
+          label={`${qty} × ${wholeName(lineOf(productId))}`}
           amountP={qty * lineOf(productId).priceP}
         />
       ))}

@@ -14,8 +14,8 @@ export function ScanCard() {
       style={styles.card}
     >
       <View style={styles.gleam} />
-      <Disc size={88} color="navy" style={styles.tile}>
-        <Icon name="qrcode-scan" size={52} color="brass" />
+      <Disc size={80} color="navy" style={styles.tile}>
+        <Icon name="qrcode-scan" size={48} color="brass" />
       </Disc>
       <View style={styles.words}>
         <Text variant="hero">{t('scan:title')}</Text>

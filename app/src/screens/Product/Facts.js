@@ -6,7 +6,7 @@ import { StyleSheet } from 'react-native';
 import { Card, ListRow, Row, SectionTitle, Text } from '../../components';
 import * as Routes from '../../constants/routes.js';
 import { space } from '../../constants/theme';
-import { attributeName } from '../../utils/attributes';
+import { attributeName, attributeValue } from '../../utils/attributes';
 import { Description } from './Description';
 
 const FIRST_SPECIFICATIONS = 7;
@@ -52,7 +52,7 @@ export function Facts({ product, unchosenSize }) {
         shownAtFirst={FIRST_SPECIFICATIONS}
         facts={Object.entries(attributes)
           .filter(([name]) => name !== unchosenSize)
-          .map(([name, value]) => [attributeName(name), value])}
+          .map(([name, value]) => [attributeName(name), attributeValue(value)])}
       />
       {Boolean(description) && <Description text={description} />}
       <FactTable

@@ -8,14 +8,14 @@ import { setCartCoupon, useCart } from '../../api/cartStore';
 import { usePaymentOptions } from '../../api/payments';
 import { Card, ListRow, Sheet, Text } from '../../components';
 import { colors } from '../../constants/theme';
+import { emiFacts } from '../../utils/payments';
 
 function Instalments({ priceP }) {
   const { t } = useTranslation('product');
   const [isOpen, setOpen] = useState(false);
-  const plans = (usePaymentOptions().data?.emiRates ?? []).map(rate => ({
-    ...emiPlan(priceP, rate),
-    rate: rate.yearlyRateBp / 100,
-  }));
+  const plans = (usePaymentOptions().data?.emiRates ?? []).map(rate =>
+    emiFacts(emiPlan(priceP, rate)),
+  );
   const longest = plans.at(-1);
   if (!longest) {
     return null;

@@ -5,6 +5,7 @@ import { Chip, Touchable } from '../../components';
 import { Swatch } from '../../components/shop';
 import { colors, radii, sizes } from '../../constants/theme';
 import { useCurrentProduct } from '../../hooks/useCurrentProduct';
+import { attributeValue } from '../../utils/attributes';
 import { changesFrom, FEW_LEFT } from '../../utils/variants';
 
 /** One value of an option. A size that is left only in another colour says so, since choosing it changes the colour too. */
@@ -18,6 +19,7 @@ export function OptionChoice({
 }) {
   const { t } = useTranslation('product');
   const { value } = choice;
+  const label = attributeValue(value);
   const variant = useCurrentProduct(choice.variant);
   const { stock } = variant;
   const isSoldOut = stock === 0;
@@ -28,14 +30,15 @@ export function OptionChoice({
   const notes = [
     look.showsPrice && formatRupees(variant.priceP),
     isScarce && t('left', { stock }),
-    others.length > 0 && t('comesIn', { others: others.join(', ') }),
+    others.length > 0 &&
+      t('comesIn', { others: others.map(attributeValue).join(', ') }),
   ];
   const detail = isSoldOut ? t('soldOut') : notes.filter(Boolean).join(' · ');
   const control = { disabled: isSoldOut, onPress: () => onChoose(variant) };
   return look.isSwatch ? (
     <Touchable
       role="radio"
-      label={detail ? `${value}, ${detail}` : value}
+      label={detail ? `${label}, ${detail}` : label}
       checked={selected}
       style={[styles.ring, selected && styles.chosen]}
       {...control}
@@ -46,7 +49,7 @@ export function OptionChoice({
   ) : (
     <Chip
       outlined
-      label={value}
+      label={label}
       detail={detail}
       detailColor={isScarce ? 'caution' : 'quiet'}
       selected={selected}

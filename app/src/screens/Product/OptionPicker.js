@@ -4,6 +4,7 @@ import { QueryState, Row, Skeleton, Text } from '../../components';
 import { sizes, space } from '../../constants/theme';
 import {
   attributeName,
+  attributeValue,
   isColour,
   sizeOptionOf,
   swatchOf,
@@ -37,7 +38,8 @@ function Axis({ axis, product, unchosenSize, choose }) {
         <Text variant="strong">{t('chooseSize')}</Text>
       ) : (
         <Text color="quiet">
-          {title} <Text variant="strong">{chosen?.value}</Text>
+          {title}{' '}
+          <Text variant="strong">{chosen && attributeValue(chosen.value)}</Text>
         </Text>
       )}
       {choices.some(each => each !== chosen) && (

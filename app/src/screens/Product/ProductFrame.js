@@ -1,3 +1,4 @@
+import { brandedTitle } from '@potli/rules/titles.js';
 import { useIsFocused } from '@react-navigation/native';
 import { useState } from 'react';
 import { ScrollView, StatusBar, StyleSheet, View } from 'react-native';
@@ -14,6 +15,7 @@ import { ProductPicture } from '../../components/ProductPicture';
 import { CartButton, Mrp } from '../../components/shop';
 import { sizes, space } from '../../constants/theme';
 import { usePullToRefresh } from '../../hooks/usePullToRefresh';
+import { useTextScale } from '../../hooks/useTextScale';
 import { useGalleryShape } from './Gallery';
 import { ShareButton } from './ShareButton';
 
@@ -30,24 +32,30 @@ function OverPicture({ product, top }) {
   );
 }
 
-const Reminder = ({ product: { images, title, priceP, mrpP } }) => (
-  <View style={styles.header}>
-    <Header right={<CartButton />}>
-      <Row>
-        <ProductPicture image={images[0]} size={40} />
-        <View style={styles.fill}>
-          <Text variant="label" color="white" numberOfLines={1}>
-            {title}
-          </Text>
-          <Text numberOfLines={1}>
-            <Amount amountP={priceP} color="white" />{' '}
-            {mrpP > priceP && <Mrp mrpP={mrpP} color="dim" />}
-          </Text>
-        </View>
-      </Row>
-    </Header>
-  </View>
-);
+function Reminder({ product }) {
+  const { images, priceP, mrpP } = product;
+  const hasRoomForMrp = useTextScale() <= 1;
+  return (
+    <View style={styles.header}>
+      <Header right={<CartButton />}>
+        <Row>
+          <ProductPicture image={images[0]} size={40} />
+          <View style={styles.fill}>
+            <Text variant="label" color="white" numberOfLines={1}>
+              {brandedTitle(product)}
+            </Text>
+            <Text numberOfLines={1}>
+              <Amount amountP={priceP} color="white" />{' '}
+              {hasRoomForMrp && mrpP > priceP && (
+                <Mrp mrpP={mrpP} color="dim" />
+              )}
+            </Text>
+          </View>
+        </Row>
+      </Header>
+    </View>
+  );
+}
 
 /** The gallery runs to the top of the screen. Once it has scrolled away, a header keeps the name and price in view. */
 export function ProductFrame({

@@ -19,9 +19,9 @@ import { PriceRange } from './PriceRange';
 const SEARCHABLE_FROM = 10;
 const LONGEST_NAME = 60;
 
-function Option({ option, hasSwatch, onChange }) {
+function Option({ option, onChange }) {
   const { t } = useTranslation('search');
-  const { label, count, control, checked, changes } = option;
+  const { label, swatch, count, control, checked, changes } = option;
   const total = formatCount(count);
   return (
     <Touchable
@@ -32,7 +32,7 @@ function Option({ option, hasSwatch, onChange }) {
       style={styles.option}
     >
       <ChoiceMark kind={control} checked={checked} />
-      {hasSwatch && <Swatch name={label} size={26} />}
+      {Boolean(swatch) && <Swatch name={swatch} size={26} />}
       <Text variant={checked ? 'strong' : 'body'} style={styles.fill}>
         {label}
       </Text>
@@ -48,13 +48,17 @@ export function FilterPane({ section, draft, onChange }) {
   const wanted = typed.trim();
   const unlisted = useBrandsLike(draft, section.hasUnlisted ? wanted : '');
   const listed = wanted
-    ? findByName(section.options, wanted, option => option.label)
+    ? findByName(
+        section.options,
+        wanted,
+        ({ label, swatch }) => `${label} ${swatch || ''}`,
+      )
     : section.options;
   return (
     <View style={styles.fill}>
       {(section.options.length >= SEARCHABLE_FROM || section.hasUnlisted) && (
         <SearchField
-          label={t('filters.find')}
+          label={t('filters.find', { context: section.lists })}
           value={typed}
           maxLength={LONGEST_NAME}
           onChangeText={setTyped}
@@ -67,13 +71,7 @@ export function FilterPane({ section, draft, onChange }) {
         keyboardShouldPersistTaps="handled"
         initialNumToRender={14}
         windowSize={5}
-        renderItem={({ item }) => (
-          <Option
-            option={item}
-            hasSwatch={section.hasSwatches}
-            onChange={onChange}
-          />
-        )}
+        renderItem={({ item }) => <Option option={item} onChange={onChange} />}
         ListHeaderComponent={
           section.key === 'price' ? (
             <PriceRange draft={draft} onChange={onChange} />

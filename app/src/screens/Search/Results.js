@@ -57,9 +57,10 @@ export const Results = memo(({ search, scope, onChange, onFilter }) => {
   const chosen = chosenIn(sections);
   const name = search.q && scopeName(scope, categoryName);
   const isEmpty = results?.total === 0;
+  const hasFailed = !results && !query.isLoading;
   return (
     <>
-      {(!isEmpty || chosen.length > 0) && (
+      {!hasFailed && (!isEmpty || chosen.length > 0) && (
         <FilterBar
           sections={sections}
           within={name ? { name, onLeave: () => change(NO_SCOPE) } : undefined}
@@ -72,7 +73,7 @@ export const Results = memo(({ search, scope, onChange, onFilter }) => {
       ) : (
         <>
           {results && <Reading {...shared} />}
-          {layout !== 'rows' && (
+          {!hasFailed && layout !== 'rows' && (
             <Summary
               search={search}
               query={query}

@@ -1,8 +1,13 @@
-import { attributeName, isColour } from '../../utils/attributes';
+import {
+  attributeName,
+  attributeValue,
+  isColour,
+} from '../../utils/attributes';
 import { anyOf, oneOf, setting } from './filterOptions';
 import { describePrices } from './filters';
 
 const ASKED_FIRST = ['Gender', 'Size', 'Colour'];
+const ASKED_LAST = ['Care', 'In the box', 'Warranty'];
 const LEADING_ATTRIBUTES = 3;
 
 const section = (key, title, options, more) => ({
@@ -36,11 +41,12 @@ function attributeSections({ facets, search, keptAttributes = [] }) {
     return section(
       `${name}:`,
       attributeName(name),
-      anyOf(search, 'attribute', values, `${name}:`),
-      {
-        isAttribute: true,
-        hasSwatches: isColour(name),
-      },
+      anyOf(search, 'attribute', values, `${name}:`).map(option => ({
+        ...option,
+        label: attributeValue(option.label),
+        swatch: isColour(name) && option.label,
+      })),
+      { isAttribute: true, lists: isColour(name) ? 'colours' : undefined },
     );
   });
 }
@@ -79,6 +85,7 @@ const priceAndBrand = (t, { facets, search }) => [
     t('search:filter.brand'),
     anyOf(search, 'brand', facets.brands),
     {
+      lists: 'brands',
       hasUnlisted: facets.brandCount > facets.brands.length,
     },
   ),
@@ -131,15 +138,18 @@ const lastSections = (t, { facets, search }) => [
  */
 export function filterSections(t, given) {
   const attributes = attributeSections(given);
+  const leading = attributes
+    .filter(({ key }) => !ASKED_LAST.some(name => key === `${name}:`))
+    .slice(0, LEADING_ATTRIBUTES);
   const isOfUse = ({ key, isAttribute, options }) =>
     isAttribute ||
     key === 'price' ||
     options.some(each => each.count > 0 || each.checked);
   return [
-    ...attributes.slice(0, LEADING_ATTRIBUTES),
+    ...leading,
     ...placeSections(t, given),
     ...priceAndBrand(t, given),
-    ...attributes.slice(LEADING_ATTRIBUTES),
+    ...attributes.filter(each => !leading.includes(each)),
     ...lastSections(t, given),
   ].filter(each => isOfUse(each) && !given.scope[each.key]);
 }

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { useServerNow } from '../../api/serverClock';
+import { serverNow, useServerNow } from '../../api/serverClock';
 import { useDeals } from '../../api/storefront';
 import {
   PagedList,
@@ -11,9 +11,14 @@ import {
 import { CartButton, DealCard, DealCountdown } from '../../components/shop';
 import { space } from '../../constants/theme';
 import { useRefetchOnFocus } from '../../hooks/useRefetchOnFocus';
+import { formatDateTime } from '../../utils/dates';
 import { dealTime } from '../../utils/deals';
 
-const hoursOf = product => `${product?.deal.startsAt} ${product?.deal.endsAt}`;
+/** Deals that a heading would describe alike share one. */
+function minuteOf({ deal: { startsAt, endsAt } }) {
+  const hasStarted = new Date(startsAt) <= serverNow();
+  return `${hasStarted} ${formatDateTime(hasStarted ? endsAt : startsAt)}`;
+}
 
 function Heading({ deal }) {
   const { t } = useTranslation('shop');
@@ -38,7 +43,7 @@ export function DealsScreen({ navigation }) {
   useRefetchOnFocus(query);
   const renderDeal = ({ item, index }) => (
     <View style={styles.deal}>
-      {hoursOf(item) !== hoursOf(query.data[index - 1]) && (
+      {(index === 0 || minuteOf(item) !== minuteOf(query.data[index - 1])) && (
         <Heading deal={item.deal} />
       )}
       <DealCard product={item} />

@@ -2,7 +2,7 @@ import { daysOfMonth, istMonth } from '@potli/rules/months.js';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
-import { useMonthTotals } from '../../api/history';
+import { useMonthTotals, useTransactions } from '../../api/history';
 import {
   Card,
   Chip,
@@ -62,17 +62,24 @@ export function ByMonth({ onSearch }) {
     other => other.month < month && other.inP + other.outP > 0,
   );
 
+  const filters = { ...daysOfMonth(month), ...VIEWS[view] };
+  const history = useTransactions(filters);
+  // When the list has failed too, its message serves for both.
+  const showsTotals = Boolean(totals.data || totals.isLoading || history.data);
+
   const above = (
     <>
-      <QueryState
-        compact
-        query={totals}
-        skeleton={<Skeleton height={176} radius="card" />}
-      >
-        {months => (
-          <MonthCard months={months} month={month} onChange={setMonth} />
-        )}
-      </QueryState>
+      {showsTotals && (
+        <QueryState
+          compact
+          query={totals}
+          skeleton={<Skeleton height={176} radius="card" />}
+        >
+          {months => (
+            <MonthCard months={months} month={month} onChange={setMonth} />
+          )}
+        </QueryState>
+      )}
       <ViewChips view={view} onChange={setView} />
     </>
   );
@@ -96,7 +103,7 @@ export function ByMonth({ onSearch }) {
       footer={<StatementButton month={month} />}
     >
       <HistoryList
-        filters={{ ...daysOfMonth(month), ...VIEWS[view] }}
+        filters={filters}
         empty={{
           compact: true,
           icon: 'receipt-text-outline',

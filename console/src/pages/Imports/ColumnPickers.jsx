@@ -59,7 +59,10 @@ export function mapOf(columns) {
 }
 
 const tableColumns = (columns, onPick) => [
-  { title: 'Column', cell: ({ column }) => <b className="typed column-name">{column}</b> },
+  {
+    title: 'Column',
+    cell: ({ column }) => <b className="typed column-name">{column}</b>,
+  },
   {
     title: 'Holds',
     cell: ({ samples }) => (

@@ -2,6 +2,7 @@ import { mdiCheckAll, mdiPackageVariantClosed } from '@mdi/js';
 import { formatRupees } from '@potli/rules';
 import { formatAddress } from '@potli/rules/address.js';
 import { unitsIn } from '@potli/rules/cart.js';
+import { brandedTitle } from '@potli/rules/titles.js';
 import { useState } from 'react';
 import { useList, useRecord } from '../../api/queries.js';
 import { SearchBox, Tabs, useFilters } from '../../components/Filters.jsx';
@@ -41,7 +42,7 @@ const COLUMNS = [
     cell: ({ lines: [first, ...others] }) => (
       <TwoLines below={others.length > 0 && `and ${unitsIn(others)} more`}>
         <span className="clamped typed">
-          {first.qty} × {first.title}
+          {first.qty} × {brandedTitle(first)}
         </span>
       </TwoLines>
     ),

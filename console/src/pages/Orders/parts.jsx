@@ -1,5 +1,6 @@
 import { formatRupees } from '@potli/rules';
 import { reachedAt } from '@potli/rules/returns.js';
+import { brandedTitle } from '@potli/rules/titles.js';
 import { Field } from '../../components/Form.jsx';
 import { Pictured } from '../../components/Picture.jsx';
 import { Pill } from '../../components/Pill.jsx';
@@ -103,7 +104,7 @@ export const Lines = ({ lines }) => (
             line.guaranteedQty > 0 && `${line.guaranteedQty} refunded`,
           )}
         >
-          {line.title}
+          {brandedTitle(line)}
         </Pictured>
         <b>
           {line.qty} × {formatRupees(line.priceP)}

@@ -1,5 +1,5 @@
 import { Refusal } from '@potli/rules';
-import { fullTitle } from '@potli/rules/titles.js';
+import { wholeName } from '@potli/rules/titles.js';
 import { tryParse } from '@potli/rules/tryParse.js';
 import { useWatch } from 'react-hook-form';
 import { Field } from '../../components/Form.jsx';
@@ -33,7 +33,7 @@ export function unitFields(prefix, lines) {
           <Field
             key={line.productId}
             name={nameOf(line)}
-            label={fullTitle(line)}
+            label={wholeName(line)}
             hint={`Of ${line.qty}`}
             inputMode="numeric"
             placeholder="0"

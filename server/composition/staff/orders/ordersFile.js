@@ -1,6 +1,6 @@
 import { unitsIn } from '../../../../rules/cart.js';
 import { decimalFromPaise } from '../../../../rules/money.js';
-import { fullTitle } from '../../../../rules/titles.js';
+import { wholeName } from '../../../../rules/titles.js';
 import { ordersByIds } from '../../../domains/commerce/index.js';
 import { csvLines } from '../../../platform/tables/index.js';
 import { recordAction } from '../log/actions.js';
@@ -26,7 +26,7 @@ const CELLS = {
   value: order => decimalFromPaise(order.totalP),
   units: order => unitsIn(order.lines),
   items: ({ lines }) =>
-    lines.map(line => `${line.qty} x ${fullTitle(line)}`).join(' | '),
+    lines.map(line => `${line.qty} x ${wholeName(line)}`).join(' | '),
   invoice: order => order.invoices[0]?.number,
 };
 

@@ -7,7 +7,7 @@ import {
 import { stateOfGstin } from '../../../../rules/gstin.js';
 import { qtyIn } from '../../../../rules/refunds.js';
 import { stateNamed } from '../../../../rules/states.js';
-import { fullTitle } from '../../../../rules/titles.js';
+import { wholeName } from '../../../../rules/titles.js';
 import { conflict } from '../../../platform/errors.js';
 import { findPlace } from '../../identity/index.js';
 import { gstRateOf, lacksGstRate, sellerOf } from '../seller/index.js';
@@ -22,7 +22,7 @@ async function ratedLines(ctx, order) {
     const product = products.find(({ id }) => id === line.productId);
     return {
       ...line,
-      title: fullTitle(line),
+      title: wholeName(line),
       hsn: product?.hsn ?? line.hsn,
       gstRateBp: product?.gstRateBp ?? gstRateOf(ctx, line),
     };

@@ -1,7 +1,7 @@
 import { formatAddress } from '../../../../rules/address.js';
 import { formatRupees } from '../../../../rules/index.js';
 import { startOfIstDay } from '../../../../rules/time.js';
-import { fullTitle } from '../../../../rules/titles.js';
+import { wholeName } from '../../../../rules/titles.js';
 import { sendMailNow } from '../../../platform/outbox.js';
 import { orderColumns } from './queries.js';
 
@@ -30,8 +30,8 @@ const arrival = ({ deliveryDay, slotStart, slotEnd }, language) =>
 
 const amount = (label, paise) => `${label}: ${formatRupees(paise)}`;
 
-const describe = ({ qty, title, options, priceP }) =>
-  amount(`${qty} × ${fullTitle({ title, options })}`, qty * priceP);
+const describe = line =>
+  amount(`${line.qty} × ${wholeName(line)}`, line.qty * line.priceP);
 
 function confirmationText(t, order, { name, language }) {
   const paragraphs = [

@@ -75,5 +75,5 @@ const styles = StyleSheet.create({
     backgroundColor: colors.paper,
   },
   foot: { paddingVertical: space.xs },
-  standing: { flexGrow: 1, flexShrink: 1 },
+  standing: { flexGrow: 1, flexShrink: 1, marginRight: space.md },
 });

@@ -1,6 +1,6 @@
 import { unitsIn } from '../../../../../rules/cart.js';
 import { startOfIstDay } from '../../../../../rules/time.js';
-import { fullTitle } from '../../../../../rules/titles.js';
+import { wholeName } from '../../../../../rules/titles.js';
 import {
   drawTable,
   printEach,
@@ -22,7 +22,7 @@ function totalsBySku(lines) {
 
 const GOODS = [
   { title: 'SKU', width: 120, cell: line => line.sku },
-  { title: 'Item', cell: fullTitle },
+  { title: 'Item', cell: wholeName },
   { title: 'Units', isFigure: true, cell: line => line.qty },
   { title: 'Done', width: 40, cell: () => '' },
 ];

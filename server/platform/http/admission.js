@@ -9,7 +9,10 @@ export const busy = () =>
  * Gives `admit(caller, onTurn)`, which calls `onTurn(refusal, leave)`. Callers who wait are served
  * in turns, one request each, so that one who asks for much slows only themself.
  */
-export function createAdmission({ atOnce, queued, waitMs }) {
+export function createAdmission(
+  { atOnce, queued, waitMs },
+  startSoon = setImmediate,
+) {
   const waitingBy = new Map();
   // One error serves for all, since making its stack costs more than the rest of a refusal.
   const refusal = busy();
@@ -37,7 +40,7 @@ export function createAdmission({ atOnce, queued, waitMs }) {
     waitingBy.set(caller, theirs);
     stopWaiting(caller, waiter);
     // Not at once, or a queue of requests that need no I/O would keep the sockets from being read.
-    setImmediate(waiter.onTurn, null, passTurnOn);
+    startSoon(() => waiter.onTurn(null, passTurnOn));
   }
 
   return (caller, onTurn) => {

@@ -1,6 +1,7 @@
 import { LANES } from '../lanes.js';
 import { createAdmission } from './admission.js';
 import { callerOf } from './limits.js';
+import { createPacing } from './pacing.js';
 
 function leaveLane(request) {
   const { leave } = request;
@@ -8,10 +9,19 @@ function leaveLane(request) {
   leave?.();
 }
 
-function hooksOf(db, lane) {
-  const admit = createAdmission(LANES[lane]);
+function hooksOf(db, lane, pacing) {
+  const goesFirst = lane === 'paying';
+  const admit = createAdmission(
+    LANES[lane],
+    goesFirst ? setImmediate : pacing.startSoon,
+  );
   return {
-    onRequest: (_request, _reply, done) => db.inLane(lane, done),
+    onRequest(_request, _reply, done) {
+      if (goesFirst) {
+        pacing.notePayment();
+      }
+      db.inLane(lane, done);
+    },
     preHandler: (request, reply, done) =>
       admit(callerOf(request), (refusal, leave) => {
         if (refusal) {
@@ -36,10 +46,11 @@ function hooksOf(db, lane) {
 /** Gives `putInLane(route, lane)`, which makes a route wait its turn there and query from there. */
 export function createLanes(app, db) {
   app.decorateRequest('leave', null);
+  const pacing = createPacing();
   const hooks = new Map(
     Object.keys(LANES)
       .filter(lane => LANES[lane].atOnce)
-      .map(lane => [lane, hooksOf(db, lane)]),
+      .map(lane => [lane, hooksOf(db, lane, pacing)]),
   );
   return (route, lane) => {
     if (!hooks.has(lane)) {

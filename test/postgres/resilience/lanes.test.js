@@ -5,6 +5,7 @@ import { eventually } from '../../../harness/eventually.js';
 import { addProducts } from '../../../harness/products.js';
 import { sendMoney } from '../../../harness/transfers.js';
 import { createAdmission } from '../../../server/platform/http/admission.js';
+import { createPacing } from '../../../server/platform/http/pacing.js';
 import { potliForTests } from '../../support/suite.js';
 
 const potli = await potliForTests({
@@ -70,4 +71,28 @@ test('a caller with a long queue does not keep another waiting behind it', async
     'greedy',
     'greedy',
   ]);
+});
+
+test('while payments are being made, costly requests that queued start one in each turn, in order', async t => {
+  let nowMs = 1;
+  t.mock.method(performance, 'now', () => nowMs);
+  const pacing = createPacing();
+  async function startsByTurn() {
+    const started = [];
+    for (const request of ['a', 'b', 'c']) {
+      pacing.startSoon(() => {
+        started.push(request);
+        nowMs += 1;
+      });
+    }
+    const turns = [];
+    while (turns.flat().length < 3) {
+      await nextTurn();
+      turns.push(started.splice(0));
+    }
+    return turns;
+  }
+  assert.deepEqual(await startsByTurn(), [['a', 'b', 'c']]);
+  pacing.notePayment();
+  assert.deepEqual(await startsByTurn(), [['a'], ['b'], ['c']]);
 });

@@ -178,9 +178,10 @@ test('what the shop lacks is not offered as a match, and a real word is not corr
     const { total, closestFrom, guesses } = await search(shopper, q);
     assert.deepEqual([closestFrom ?? total, guesses], [0, []], q);
   }
-  assert.equal(
-    (await search(shopper, 'wrinkle')).items[0].title,
-    'Wrinkle-free trousers',
+  const { items, facets } = await search(shopper, 'wrinkle');
+  assert.deepEqual(
+    [items[0].title, facets.inStock],
+    ['Wrinkle-free trousers', 1],
   );
   const { closestFrom, missingWords } = await search(shopper, 'zzyzx phone');
   assert.deepEqual([closestFrom, missingWords], [0, ['zzyzx']]);

@@ -31,7 +31,7 @@ function* closeMatchesAfter(index, shown, search, { exact }) {
     exact,
     leastShare: LEAST_SHARE_OF_CLOSE_MATCH,
   });
-  const uncounted = { ...search, tally: null, showsMentions: false };
+  const uncounted = { ...search, tally: null, mentions: 'hidden' };
   const { best } = yield* scan(index, blocks, uncounted, CLOSE_SHORTLIST);
   const groups = shown.map(doc => index.group[doc]);
   best.hits = best.hits.filter(({ doc }) => !groups.includes(index.group[doc]));
@@ -60,8 +60,12 @@ export function* searchIndex(index, request, { prices, staffSynonyms }) {
   );
   const filters = filtersOf(index, request, query, prices);
   const tally = new Tally(index);
-  const showsMentions = hasNoChoices(request);
-  const search = { query, filters, prices, sort, tally, showsMentions };
+  const mentions = areClosest
+    ? 'counted'
+    : hasNoChoices(request)
+      ? 'last'
+      : 'hidden';
+  const search = { query, filters, prices, sort, tally, mentions };
   const [start, end] = [(page - 1) * PAGE_SIZE, page * PAGE_SIZE];
   const isRanked = sort === 'relevance';
   const wanted = isRanked ? Math.max(end, SHORTLIST) : end;

@@ -29,15 +29,15 @@ const quickPoints = (index, doc, niches) =>
   (isUnaskedNiche(index.niches[doc], niches) ? POINTS.unaskedNiche : 0);
 
 function scanBlock(index, { docs, scores, count }, search, found) {
-  const { query, filters, prices, sort, tally, showsMentions } = search;
+  const { query, filters, prices, sort, tally, mentions } = search;
   const { best, leader } = found;
   const keyOf = SORT_KEYS[sort];
   const hasWords = query.words.length > 0;
   for (let at = 0; at < count; at++) {
     const doc = docs[at];
     const verdict = filters.length > 0 ? verdictOn(filters, doc) : PASSES;
-    const isMatch = !isOnlyMention(scores[at]);
-    if (verdict === undefined || !(isMatch || showsMentions)) {
+    const isMatch = mentions === 'counted' || !isOnlyMention(scores[at]);
+    if (verdict === undefined || !(isMatch || mentions === 'last')) {
       continue;
     }
     const priceP = prices.of(doc);
@@ -73,6 +73,7 @@ function scanBlock(index, { docs, scores, count }, search, found) {
 /**
  * One pass over the matches, which fills the search's `tally` and pauses after each block. Gives the
  * `total` of groups that pass the filters, and in `best` the best variant of the first `wanted` groups.
+ * Products that only mention a word are, by the search's `mentions`, `counted`, put `last` or `hidden`.
  */
 export function* scan(index, blocks, search, wanted) {
   // The best variant so far of the group that is being read.

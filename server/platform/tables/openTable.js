@@ -1,3 +1,4 @@
+import { setImmediate as letOthersRun } from 'node:timers/promises';
 import { csvReadings } from './csv.js';
 import { identify } from './fileKinds.js';
 import {
@@ -9,6 +10,8 @@ import {
 import { badFile, HEAD, MAX_COLUMNS, tooWide } from './limits.js';
 
 const HEADER_WITHIN_ROWS = 50;
+// One piece of a price list holds hundreds of rows, and a payment would wait for them at each of its queries.
+const TURN_MS = 1;
 const NOT_THE_DATA = /example|sample|instruction|help|definition|valid values/i;
 
 async function readingsOf(file) {
@@ -44,9 +47,14 @@ async function tablesIn(readings, isColumnName) {
 }
 
 async function* recordsAfter(line, records, fitted) {
+  let turnEndsAt = performance.now() + TURN_MS;
   for await (const record of records) {
     if (record.line > line) {
       yield fitted(record);
+    }
+    if (performance.now() > turnEndsAt) {
+      await letOthersRun();
+      turnEndsAt = performance.now() + TURN_MS;
     }
   }
 }

@@ -1,6 +1,7 @@
 import { mkdtempSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
+import { openLogFile } from '../../dev/demo.js';
 import { FAULTS } from '../../dev/standIns/bank/process/behaviour.js';
 import { seededRandom } from '../../dev/support/random.js';
 import { startPostgres } from '../../harness/postgres.js';
@@ -103,6 +104,7 @@ export async function chaosRun(options) {
   let fleet;
   try {
     potli = await startPotli({
+      logDestination: openLogFile({ DATA_DIR: folder }),
       settings: {
         DATABASE_URL: postgres.url,
         DATA_DIR: folder,

@@ -19,12 +19,11 @@ export async function addFullTickets({ ctx }, shopper, count) {
     where user_id = ${shopper.userId} and length(messages #>> '{0,text}') = ${MAX_MESSAGE_LENGTH} returning id`;
 }
 
-/** One item with the most variants. Each has the fields in `shared`. */
-export const addMostVariants = (potli, shared) =>
+/** One item with the most variants. */
+export const addMostVariants = potli =>
   addProducts(
     potli,
     Array.from({ length: PRODUCT_LIMITS.variants }, (_, n) => ({
-      ...shared,
       group: 'thread',
       options: { Shade: `No ${n % 32}`, Size: String(Math.floor(n / 32)) },
     })),

@@ -13,9 +13,10 @@ import { fillRows, ROW_LENGTH } from './rows.js';
 const WHOLE_ROW_LENGTH = 40;
 const CAROUSEL_DEALS = 8;
 const MAX_TILES = 16;
+const MAX_LISTED_SECTIONS = 1000;
 
 const tilesOf = ({ sections }, grocery) =>
-  sections.map(section => ({
+  sections.slice(0, MAX_LISTED_SECTIONS).map(section => ({
     name: section.name,
     hindiName: section.hindiName,
     parent: section.parent,
@@ -126,9 +127,9 @@ export function createPages(ctx, recommender) {
       if (!name) {
         return {
           categories: tilesOf(store, store.grocery),
-          subcategories: store.sections.flatMap(each =>
-            tilesOf(each, store.grocery),
-          ),
+          subcategories: store.sections
+            .flatMap(each => tilesOf(each, store.grocery))
+            .slice(0, MAX_LISTED_SECTIONS),
           rows: [],
         };
       }

@@ -24,7 +24,10 @@ export async function listOperations(potli) {
     .filter(route => !DEMO_ONLY.test(route))
     .flatMap(route =>
       Object.entries(paths[route]).map(
-        ([verb, { parameters = [], requestBody, 'x-access': access }]) => {
+        ([
+          verb,
+          { parameters = [], requestBody, responses, 'x-access': access },
+        ]) => {
           const method = verb.toUpperCase();
           const body = requestBody?.content['application/json'].schema;
           const properties = {
@@ -37,7 +40,15 @@ export async function listOperations(potli) {
             properties,
             required: Object.keys(properties),
           };
-          return { name: `${method} ${route}`, method, route, access, schema };
+          const reply = responses[200]?.content?.['application/json']?.schema;
+          return {
+            name: `${method} ${route}`,
+            method,
+            route,
+            access,
+            schema,
+            reply,
+          };
         },
       ),
     );
@@ -93,6 +104,14 @@ export const kindsIn = route =>
 const matcherOf = ({ route }) =>
   new RegExp(`^${route.replace(/\{(\w+)\}/g, '(?<$1>[^/]+)')}$`);
 
+/** The operation that a recorded call reached. As in the router, a fixed word wins over a parameter. */
+export const operationOf = (operations, { method, url }) =>
+  operations
+    .filter(
+      each => each.method === method && matcherOf(each).test(url.pathname),
+    )
+    .sort((a, b) => kindsIn(a.route).length - kindsIn(b.route).length)[0];
+
 /** Requests that get as far as can be: those really made, or else a made-up one about real records. */
 export function samplesFor(operation, calls, ids) {
   const real = calls.flatMap(({ method, url, body }) => {
@@ -118,15 +137,18 @@ export function samplesFor(operation, calls, ids) {
   return real.length > 0 ? [...oneOfEachPurpose.values()] : [madeUp];
 }
 
-/** The same shopper, with each request noted in `calls`. */
-export function recording(shopper, calls) {
-  const client = jsonClient((method, path, body) => {
-    calls.push({ method, url: new URL(path, 'http://localhost'), body });
-    return shopper.send(method, path, body);
+/** The same shopper or member of staff, with each request and its `reply` noted in `calls`. */
+export function recording(caller, calls) {
+  const root = caller.role ? '/staff' : '';
+  const client = jsonClient(async (method, path, body) => {
+    const reply = await caller.send(method, path, body);
+    const url = new URL(root + path, 'http://localhost');
+    calls.push({ method, url, body, reply });
+    return reply;
   });
   const pay = request =>
     client.post('/payments', { clientRequestId: randomUUID(), ...request });
-  return Object.assign(Object.create(shopper), client, { pay });
+  return Object.assign(Object.create(caller), client, { pay });
 }
 
 export function sendAs(
@@ -141,7 +163,8 @@ export function sendAs(
   const headers = token ? { authorization: `Bearer ${token}` } : {};
   return sendJson(
     method,
-    `${apiUrl}${filled}?${new URLSearchParams(query)}`,
+    // A refused request often costs its connection, and each new one would look up the name.
+    `${apiUrl.replace('localhost', '127.0.0.1')}${filled}?${new URLSearchParams(query)}`,
     body,
     headers,
   );

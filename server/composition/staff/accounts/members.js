@@ -9,9 +9,10 @@ export const ROLES = ['packer', 'agent', 'admin'];
 export const findStaff = ({ db }, email) =>
   db.one`select * from staff where email = ${email} and removed_at is null`;
 
-/** Everyone who ever had an account. */
-export const listStaff = ({ db }) =>
-  db.many`select id, email, name, role, removed_at from staff order by name, id`;
+/** Everyone who ever had an account. A `limit` leaves out those who were removed longest ago. */
+export const listStaff = ({ db }, { limit = null } = {}) => db.many`
+  select id, email, name, role, removed_at
+  from (select * from staff order by removed_at desc nulls first, id limit ${limit}) latest order by name, id`;
 
 const recordChange = (ctx, action, { id, email, role }) =>
   recordAction(ctx, null, {

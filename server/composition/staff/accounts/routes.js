@@ -16,6 +16,8 @@ import { passkeyRoutes } from './passkeyRoutes.js';
 import { MAX_PASSWORD_LENGTH } from './passwords.js';
 import { signIn, signOut } from './sessions.js';
 
+const MEMBERS_LISTED = 1000;
+
 const member = object(
   { id: string, email: string, name: string, role: enumOf(ROLES) },
   { removedAt: nullable(time) },
@@ -58,7 +60,10 @@ export function accountRoutes(app, ctx) {
 
   app.get(
     '/staff/members',
-    forAdmins('Staff accounts, past and present', { reply: listOf(member) }),
-    async () => ({ items: await listStaff(ctx) }),
+    forAdmins(
+      `Up to ${MEMBERS_LISTED} staff accounts, present and lately removed`,
+      { reply: listOf(member) },
+    ),
+    async () => ({ items: await listStaff(ctx, { limit: MEMBERS_LISTED }) }),
   );
 }

@@ -3,7 +3,7 @@ import { test } from 'node:test';
 import fc from 'fast-check';
 import { formatRupees } from '../../rules/index.js';
 import { Vocabulary } from '../../server/domains/discovery/search/indexing/vocabulary.js';
-import { transliterations } from '../../server/domains/discovery/search/query/guesses.js';
+import { transliterations } from '../../server/domains/discovery/search/query/spelling.js';
 import { takePriceLimits } from '../../server/domains/discovery/search/text/prices.js';
 import { readTitle } from '../../server/domains/discovery/search/text/titles.js';
 import {

@@ -1,8 +1,7 @@
 import { FacetValues } from './facetValues.js';
+import { sideBySide } from './phrases.js';
 import {
-  docOf,
   IntegerList,
-  intersection,
   NO_POSTINGS,
   PostingList,
   union,
@@ -208,36 +207,8 @@ export class SearchIndex {
     const own = this.vocabulary.get(phrase)?.read(this) ?? NO_POSTINGS;
     return /^\D.* /.test(phrase)
       ? this.remember(`phrase ${phrase}`, () =>
-          union([own, this.#sideBySide(phrase)]),
+          union([own, sideBySide(this, phrase)]),
         )
       : own;
-  }
-
-  #sideBySide(phrase) {
-    const terms = phrase.split(' ').map(text => this.vocabulary.get(text));
-    if (terms.includes(undefined)) {
-      return NO_POSTINGS;
-    }
-    const { items } = this.titleTerms;
-    const isInTitle = doc => {
-      for (
-        let at = this.titleStart[doc];
-        at + terms.length <= this.titleStart[doc + 1];
-        at++
-      ) {
-        if (
-          items[at] === terms[0].id &&
-          terms.every(({ id }, step) => items[at + step] === id)
-        ) {
-          return true;
-        }
-      }
-      return false;
-    };
-    const [first, last] = [terms[0].read(this), terms.at(-1).read(this)];
-    const found = intersection(last, first).filter(entry =>
-      isInTitle(docOf(entry)),
-    );
-    return union([found, intersection(first, found)]);
   }
 }

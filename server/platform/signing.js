@@ -1,4 +1,4 @@
-import { createHash, createHmac, timingSafeEqual } from 'node:crypto';
+import { createHmac, hash, timingSafeEqual } from 'node:crypto';
 
 /** The first of `parts` names the use, so that one kind of signature never passes as another. */
 export const sign = (secret, ...parts) =>
@@ -6,7 +6,7 @@ export const sign = (secret, ...parts) =>
     .update(JSON.stringify(parts))
     .digest('base64url');
 
-const digest = text => createHash('sha256').update(String(text)).digest();
+const digest = text => hash('sha256', String(text), 'buffer');
 
 export const sameSecret = (given, expected) =>
   timingSafeEqual(digest(given), digest(expected));

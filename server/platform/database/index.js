@@ -1,7 +1,7 @@
 import { EventEmitter } from 'node:events';
 import { createQueries } from './queries.js';
 
-export { json, sql } from './sql.js';
+export { arrayOf, idList, json, sql } from './sql.js';
 export { together } from './transaction.js';
 
 /** Heard in a process that was cut off from the others for a while, and has missed their messages. */

@@ -35,3 +35,9 @@ sql.join = (parts, separator) => join(parts, separator?.text ?? ', ');
 
 /** A jsonb parameter. Without it, the driver would send an array as a SQL array. */
 export const json = value => sql`${JSON.stringify(value)}::text::jsonb`;
+
+/** An array parameter. PostgreSQL plans a query afresh whenever it can see an array's length, which this hides. */
+export const arrayOf = (type, values) =>
+  sql`(select ${values}::${raw(type)}[])::${raw(type)}[]`;
+
+export const idList = ids => arrayOf('uuid', ids);

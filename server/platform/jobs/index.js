@@ -7,7 +7,7 @@ import * as queue from './queue.js';
 const MAX_AT_ONCE = 16;
 const POLL_MS = 1000;
 // Under load, jobs are then claimed and deleted many at a time.
-const GATHER_MS = 20;
+const GATHER_MS = 40;
 const RENEW_AFTER_S = queue.LEASE_S / 3;
 
 const countNamed = (jobs, name) => jobs.filter(job => job.name === name).length;

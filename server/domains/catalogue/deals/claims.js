@@ -1,14 +1,19 @@
-import { sql } from '../../../platform/database/index.js';
+import { arrayOf, idList, sql } from '../../../platform/database/index.js';
 import { conflict } from '../../../platform/errors.js';
-import { idList, qtyList } from '../lists.js';
 
 const onDeals = lines => lines.filter(line => line.dealId);
 
-const lockDeals = claims => sql`
-  select deals.*, wanted.qty from deals
-  join unnest(${idList(claims.map(claim => claim.dealId))},
-    ${qtyList(claims)}) as wanted (id, qty) using (id)
-  order by id for no key update of deals`;
+function lockDeals(claims) {
+  const ids = idList(claims.map(claim => claim.dealId));
+  const quantities = arrayOf(
+    'integer',
+    claims.map(claim => claim.qty),
+  );
+  return sql`
+    select deals.*, wanted.qty from deals
+    join unnest(${ids}, ${quantities}) as wanted (id, qty) using (id)
+    order by id for no key update of deals`;
+}
 
 /** Takes deal quantity for the lines that have a `dealId`: all of it or none. Call it inside `transactionFor`. */
 export async function claimDeals({ db }, { userId, lines }) {

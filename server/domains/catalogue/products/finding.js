@@ -1,6 +1,5 @@
-import { sql } from '../../../platform/database/index.js';
+import { idList, sql } from '../../../platform/database/index.js';
 import { PAGE_ROWS, pageOf, startAfter } from '../../../platform/paging.js';
-import { idList } from '../lists.js';
 
 const LAST_CHARACTER = '\u{10ffff}';
 const FOLDED_SKU = sql`lower(sku) collate "C"`;

@@ -1,10 +1,9 @@
-import DataLoader from 'dataloader';
 import { inReadingOrder } from '../../../../rules/attributes.js';
 import { inNaturalOrder, nearestVariants } from '../../../../rules/variants.js';
-import { sql } from '../../../platform/database/index.js';
+import { idList, sql } from '../../../platform/database/index.js';
 import { found } from '../../../platform/errors.js';
+import { gathered } from '../../../platform/gathered.js';
 import { joinDeal } from '../deals/offer.js';
-import { idList } from '../lists.js';
 import { productColumns } from './read.js';
 
 export const VARIANTS_ON_A_PAGE = 100;
@@ -55,17 +54,11 @@ async function crowdedPage(ctx, request) {
   return pageOf(request, variants, all.length);
 }
 
-/** Requests that arrive together share one query. Nothing is kept, so price and stock are never stale. */
-export function createProductPageReader(ctx) {
-  const loader = new DataLoader(requests => variantsForEach(ctx, requests), {
-    cache: false,
-    maxBatchSize: 32,
-    batchScheduleFn: setImmediate,
-  });
-  return async request => {
-    const variants = await loader.load(request);
-    return variants.length > VARIANTS_ON_A_PAGE
-      ? crowdedPage(ctx, request)
-      : pageOf(request, variants);
-  };
+const variantsFor = gathered(variantsForEach);
+
+export async function readProductPage(ctx, request) {
+  const variants = await variantsFor(ctx, request);
+  return variants.length > VARIANTS_ON_A_PAGE
+    ? crowdedPage(ctx, request)
+    : pageOf(request, variants);
 }

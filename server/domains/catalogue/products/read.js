@@ -1,7 +1,6 @@
-import { sql } from '../../../platform/database/index.js';
+import { idList, sql } from '../../../platform/database/index.js';
 import { found } from '../../../platform/errors.js';
 import { joinDeal } from '../deals/offer.js';
-import { idList } from '../lists.js';
 
 /** A Product's columns, for `select ${productColumns} from product_listings p ${joinDeal(ctx, userId)}`. */
 export const productColumns = sql`

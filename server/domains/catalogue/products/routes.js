@@ -1,12 +1,10 @@
 import { idParams } from '../../../platform/schemas.js';
 import { pictureRoute } from './pictureRoute.js';
 import { resizedPicture } from './pictures.js';
-import { createProductPageReader } from './page.js';
+import { readProductPage } from './page.js';
 import { productPageSchema } from './schemas.js';
 
 export function routes(app, ctx) {
-  const readProductPage = createProductPageReader(ctx.replica);
-
   app.get(
     '/products/:id',
     {
@@ -16,7 +14,8 @@ export function routes(app, ctx) {
         response: { 200: productPageSchema },
       },
     },
-    ({ userId, params }) => readProductPage({ userId, id: params.id }),
+    ({ userId, params }) =>
+      readProductPage(ctx.replica, { userId, id: params.id }),
   );
 
   app.get(

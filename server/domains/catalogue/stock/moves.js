@@ -1,6 +1,5 @@
-import { sql } from '../../../platform/database/index.js';
+import { arrayOf, idList, sql } from '../../../platform/database/index.js';
 import { conflict } from '../../../platform/errors.js';
-import { idList, qtyList } from '../lists.js';
 
 function explainShortage(error) {
   throw error.constraint === 'stock_is_short'
@@ -19,10 +18,14 @@ const stockMove =
   ({ held = 0, sold = 0 }) =>
   ({ db }, lines) => {
     const ids = idList(lines.map(line => line.productId));
+    const quantities = arrayOf(
+      'integer',
+      lines.map(line => line.qty),
+    );
     const move = db.run`
       with wanted as (
         select id, sum(qty) * ${sql.lit(held)} as holds, sum(qty) * ${sql.lit(sold)} as sells
-        from unnest(${ids}, ${qtyList(lines)}) as line (id, qty) group by id
+        from unnest(${ids}, ${quantities}) as line (id, qty) group by id
       ), locked as materialized (
         select id, holds, sells, held, sold, sold + sold_elsewhere as sales,
           case when status = 'active' then greatest(stock_base + adjusted - sold - held, 0) else 0 end as stock

@@ -2,6 +2,8 @@ import { formatAddress } from '../../../../rules/address.js';
 import { formatRupees } from '../../../../rules/index.js';
 import { startOfIstDay } from '../../../../rules/time.js';
 import { wholeName } from '../../../../rules/titles.js';
+import { idList } from '../../../platform/database/index.js';
+import { gathered } from '../../../platform/gathered.js';
 import { sendMailNow } from '../../../platform/outbox.js';
 import { orderColumns } from './queries.js';
 
@@ -59,11 +61,18 @@ function confirmationText(t, order, { name, language }) {
   return paragraphs.map(lines => lines.filter(Boolean).join('\n')).join('\n\n');
 }
 
-/** A job, so that wording the mail can never undo the payment that placed the order. */
-export async function mailConfirmation(ctx, { userId, orderId }) {
-  const order = await ctx.db.one`
+const orderWithShopper = gathered(
+  ({ db }, ids) => db.many`
     select ${orderColumns}, json_build_object('name', u.name, 'email', u.email, 'language', u.language) as shopper
-    from orders o join user_profiles u on u.id = o.user_id where o.user_id = ${userId} and o.id = ${orderId}`;
+    from unnest(${idList(ids)}) with ordinality as asked (id, place),
+      lateral (select * from orders where id = asked.id offset 0) o,
+      lateral (select * from user_profiles where id = o.user_id offset 0) u
+    order by place`,
+);
+
+/** A job, so that wording the mail can never undo the payment that placed the order. */
+export async function mailConfirmation(ctx, { orderId }) {
+  const order = await orderWithShopper(ctx, orderId);
   const { shopper } = order;
   if (shopper.email) {
     const t = ctx.wordingIn(shopper.language);

@@ -38,20 +38,18 @@ async function* givingWay(pieces) {
   }
 }
 
-async function* piecesOf({ db }, { name, query, headings, cellsOf }) {
-  const cursor = sql.id(name);
-  await db.run`declare ${cursor} no scroll cursor for ${query}`;
+async function* piecesOf({ db }, { query, headings, cellsOf }) {
+  await db.run`declare exported no scroll cursor for ${query}`;
   yield csvLines([headings]);
   let rows;
   do {
-    rows = await db.many`fetch ${sql.lit(ROWS_AT_ONCE)} from ${cursor}`;
+    rows = await db.many`fetch ${sql.lit(ROWS_AT_ONCE)} from exported`;
     yield csvLines(rows.map(cellsOf));
   } while (rows.length === ROWS_AT_ONCE);
 }
 
 /**
- * Takes `{name, query, headings, cellsOf(row)}`, and gives the CSV text of any number of rows, a
- * piece at a time. Call it in a transaction. A prepared `fetch` must always give the same columns,
- * so each kind of file needs a `name` of its own.
+ * Takes `{query, headings, cellsOf(row)}`, and gives the CSV text of any number of rows, a piece at
+ * a time. Call it once in a transaction.
  */
 export const csvOfQuery = (ctx, file) => givingWay(piecesOf(ctx, file));

@@ -19,7 +19,6 @@ async function* linesOf(ctx, name, filing) {
     yield BYTE_ORDER_MARK;
   }
   yield* csvOfQuery(ctx, {
-    name,
     query: rows(filing),
     headings: Object.keys(columns),
     cellsOf: row => cells.map(cellOf => cellOf(row)),

@@ -75,7 +75,6 @@ async function* csvText(ctx) {
       greatest(stock_base + adjusted - sold + unshipped, 0) as on_shelf
     from products p join (${await stockCounts(ctx)}) counts on product_id = id order by id`;
   yield* csvOfQuery(ctx, {
-    name: 'catalogue',
     query: everyProduct,
     headings: [...Object.keys(CELLS), ...optionNames],
     cellsOf,

@@ -11,7 +11,7 @@ export const busy = () =>
  */
 export function createAdmission(
   { atOnce, queued, waitMs },
-  startSoon = setImmediate,
+  runSoon = setImmediate,
 ) {
   const waitingBy = new Map();
   // One error serves for all, since making its stack costs more than the rest of a refusal.
@@ -40,7 +40,7 @@ export function createAdmission(
     waitingBy.set(caller, theirs);
     stopWaiting(caller, waiter);
     // Not at once, or a queue of requests that need no I/O would keep the sockets from being read.
-    startSoon(() => waiter.onTurn(null, passTurnOn));
+    runSoon(() => waiter.onTurn(null, passTurnOn));
   }
 
   return (caller, onTurn) => {
@@ -49,15 +49,16 @@ export function createAdmission(
       onTurn(null, passTurnOn);
       return;
     }
+    const refuse = () => runSoon(() => onTurn(refusal));
     const theirs = waitingBy.get(caller) ?? new Set();
     if (waiting >= queued || theirs.size >= queued / 2) {
-      onTurn(refusal);
+      refuse();
       return;
     }
     const waiter = { onTurn };
     waiter.timer = setTimeout(() => {
       stopWaiting(caller, waiter);
-      onTurn(refusal);
+      refuse();
     }, waitMs);
     waitingBy.set(caller, theirs.add(waiter));
     waiting += 1;

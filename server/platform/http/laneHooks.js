@@ -13,7 +13,7 @@ function hooksOf(db, lane, pacing) {
   const goesFirst = lane === 'paying';
   const admit = createAdmission(
     LANES[lane],
-    goesFirst ? setImmediate : pacing.startSoon,
+    goesFirst ? setImmediate : pacing.runSoon,
   );
   return {
     onRequest(_request, _reply, done) {

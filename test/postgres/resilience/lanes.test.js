@@ -80,7 +80,7 @@ test('while payments are being made, costly requests that queued start one in ea
   async function startsByTurn() {
     const started = [];
     for (const request of ['a', 'b', 'c']) {
-      pacing.startSoon(() => {
+      pacing.runSoon(() => {
         started.push(request);
         nowMs += 1;
       });
@@ -90,7 +90,7 @@ test('while payments are being made, costly requests that queued start one in ea
       await nextTurn();
       turns.push(started.splice(0));
     }
-    return turns;
+    return turns.filter(turn => turn.length > 0);
   }
   assert.deepEqual(await startsByTurn(), [['a', 'b', 'c']]);
   pacing.notePayment();

@@ -14,13 +14,15 @@ create view gateway_attempts as
 select method, stage, created_at from payments where provider = 'gateway';
 
 -- A settlement is booked after its day has ended, and belongs to that day's month all the same.
+-- `offset 0` keeps the planner from reading every month's entries to find one month's.
 create view ledger_lines as
 select id, created_at as dated_at, journal_entry, reason, account, amount_p, user_id, payment_id
 from ledger_entries where reason <> 'settlement'
 union all
-select e.id, timezone('Asia/Kolkata', l.day::timestamp), journal_entry, reason, account, amount_p, e.user_id, e.payment_id
-from settlement_lines l join ledger_entries e on (e.user_id, e.journal_entry) = (l.user_id, 'settlement:' || l.id)
-where reason = 'settlement';
+select e.id, timezone('Asia/Kolkata', l.day::timestamp), journal_entry, 'settlement', account, amount_p, e.user_id, e.payment_id
+from settlement_lines l, lateral (
+  select * from ledger_entries where (user_id, journal_entry) = (l.user_id, 'settlement:' || l.id) offset 0) e
+where l.user_id is not null;
 
 create view settlement_summaries as
 select day, utr, payments_p, refunds_p, chargebacks_p, fees_p, tax_p, other_p, net_p from settlements;

@@ -20,7 +20,7 @@ export const suppliesIn = period => sql`
       when d.taxes = 'IGST' and d.invoice_amount_p > ${sql.lit(LARGE_INVOICE_P)}
         then case d.kind when 'invoice' then 'b2cl' else 'cdnur' end
       else 'b2cs' end as section
-  from (${documentsIn(period)}) d join invoiced_items l on l.invoice_id = d.id`;
+  from (${documentsIn(period)}) d, lateral (select * from invoiced_items where invoice_id = d.id offset 0) l`;
 
 /** The GSTINs under which the shop issued the month's documents, the latest first. */
 export async function gstinsIn({ db }, period) {

@@ -13,6 +13,7 @@ import { paiseFromDecimal, sumOf } from '../../../rules/money.js';
 import { daysOfMonth } from '../../../rules/months.js';
 import { addDays, DAY_S, istDay, MINUTE_S } from '../../../rules/time.js';
 import { refundUnderGuarantee } from '../../../server/domains/commerce/index.js';
+import { LATEST_ROWS } from '../../../server/domains/money/history/history.js';
 import { potliForTests } from '../../support/suite.js';
 
 const potli = await potliForTests();
@@ -323,17 +324,21 @@ test('a long history is searched newest first, and totalled and written out by I
     insert into received_transfers (user_id, id, payer_name, payer_vpa, account, vpa, amount_p, note, created_at)
     select ${shopper.userId}, gen_random_uuid(), 'Lata Nair', 'lata@ybl', '', '', 100, n,
       timestamptz '2025-03-01 00:00+05:30' + n * interval '1 minute'
-    from generate_series(-1, 600) as n`;
-  assert.equal((await found(shopper, 'lata'))[0].note, '600');
+    from generate_series(-1, ${LATEST_ROWS}::integer) as n`;
+  assert.equal((await found(shopper, 'lata'))[0].note, String(LATEST_ROWS));
+  assert.deepEqual(
+    (await found(shopper, 'lata -1')).map(({ note }) => note),
+    ['-1'],
+  );
   assert.deepEqual(
     (await shopper.get('/transactions/months')).items.slice(-2),
     [
-      { month: '2025-03', inP: 60_100, outP: 0 },
+      { month: '2025-03', inP: 100 * (LATEST_ROWS + 1), outP: 0 },
       { month: '2025-02', inP: 100, outP: 0 },
     ],
   );
   assert.equal(
     (await statementOf(shopper, daysOfMonth('2025-03'))).length,
-    601,
+    LATEST_ROWS + 1,
   );
 });

@@ -5,33 +5,24 @@ import { allOf, kindsFor, passes, transactionId } from './filters.js';
 import { IS_REFUNDED, readSearch, searchConditions } from './search.js';
 import { SOURCES } from './sources.js';
 
-const LATEST_ROWS = 60;
-const MANY_MATCHES = sql.lit(120);
+// In a large shop, reading this many of a user's rows costs about as much as asking the index of words.
+export const LATEST_ROWS = 2000;
 
 // Shown the limit, the planner expects a user's whole history to fit in it, and so sorts all of it.
 const newest = (rows, limit) =>
   sql`(${rows} order by created_at desc, key desc limit (select ${sql.lit(limit)}))`;
 
-/**
- * A common word fills the page from the latest rows. Otherwise the index of words gives a rare
- * word's few rows, in no order. Once it has given many, reading on back from the newest is quicker.
- */
+/** Asks the index of words only if the latest rows neither fill the page nor are all that there is. */
 function searched({ own, indexed, isMatch, limit }) {
-  const amongLatest = count =>
-    newest(
-      sql`select * from ${newest(own, count)} as latest where ${isMatch}`,
-      limit,
-    );
-  const isFull = sql`(select count(*) from recent) = ${sql.lit(limit)}`;
-  const areMany = sql`(select count(*) from matches) = ${MANY_MATCHES}`;
+  const recent = sql`select * from ${newest(own, LATEST_ROWS)} as latest where ${isMatch}`;
   return sql`(
-    with recent as materialized ${amongLatest(LATEST_ROWS)},
-      matches as materialized (${indexed} and ${isMatch} and not ${isFull} limit ${MANY_MATCHES})
-    select * from recent where ${isFull}
+    with recent as materialized ${newest(recent, limit)},
+      may_be_more as (
+        select (select count(*) from recent) < ${sql.lit(limit)}
+          and exists (select from ${newest(own, LATEST_ROWS + 1)} as latest offset ${sql.lit(LATEST_ROWS)}))
+    select * from recent where not (table may_be_more)
     union all
-    ${newest(sql`select * from matches where not ${areMany}`, limit)}
-    union all
-    select * from ${amongLatest(Number.MAX_SAFE_INTEGER)} as whole where ${areMany})`;
+    ${newest(sql`${indexed} and ${isMatch} and (table may_be_more)`, limit)})`;
 }
 
 function pageOfKind(kind, { userId, filters, search, limit }) {

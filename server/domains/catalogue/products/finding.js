@@ -59,8 +59,10 @@ export async function findProductsForStaff(ctx, search, query) {
   if (!q || isNarrowed(query)) {
     return pageOf(
       await ctx.db.many`
-        select * from product_listings where ${productsMatching(query)} and id < ${startAfter(query)}
-        order by id desc limit ${PAGE_ROWS}`,
+        select * from product_listings where id = any(array(
+          select id from products where ${productsMatching(query)} and id < ${startAfter(query)}
+          order by id desc limit ${PAGE_ROWS}))
+        order by id desc`,
     );
   }
   const rows = await bySku(ctx, q, query.cursor);

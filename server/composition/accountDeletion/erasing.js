@@ -2,12 +2,13 @@ import { sql, together } from '../../platform/database/index.js';
 import { collectHooks } from '../../platform/modules.js';
 
 /**
- * A feature says what deleting an account means for it under `deletion` in its feature.js:
+ * A feature says what deleting an account means for it under `deletion` in its module.js:
  *
  *   obstacles            `{name: (ctx, userId) => …}`; a truthy answer refuses the deletion
  *   scrub(ctx, userId)   runs first: blanks what is personal in the rows that stay
  *   erases               tables whose rows with that user_id are deleted, in this order
  *   keeps                tables whose rows stay, for the books
+ *   hasLongRows          tables in which a row can pass a megabyte, of which a data copy reads few at once
  *
  * A switched-off feature counts too, since its tables are still there.
  */

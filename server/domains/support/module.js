@@ -21,6 +21,7 @@ export default defineModule({
         select id from tickets where user_id = ${userId} and status = 'open' and claim is not null limit 1`,
     },
     erases: ['tickets'],
+    hasLongRows: ['tickets'],
   },
   wording: new URL('wording/', import.meta.url),
 });

@@ -14,6 +14,10 @@ const copyFor = shopper => shopper.get('/me/data-copy');
 const owner = await potli.shopper(OPENING_WALLET);
 await liveFully(potli, owner);
 await potli.ctx.jobs.stop();
+// More than are read at once.
+await db.run`
+  insert into received_transfers (user_id, id, payer_name, payer_vpa, account, vpa, amount_p, created_at)
+  select ${owner.userId}, gen_random_uuid(), 'Lata Nair', 'lata@ybl', '', '', 100, now() from generate_series(1, 501)`;
 const copy = await copyFor(owner);
 
 test('the copy has every row of every table that holds a user’s data', async () => {
@@ -31,7 +35,7 @@ test('the copy has every row of every table that holds a user’s data', async (
       name,
     );
   }
-  assert.ok(new Set(copy.ledger_entries.map(({ id }) => id)).size > 25);
+  assert.ok(new Set(copy.received_transfers.map(({ id }) => id)).size > 500);
   assert.equal(copy.account.phone, owner.phone);
   assert.equal(copy.tickets[0].messages[0].text, 'When is the pick-up?');
 });

@@ -1,8 +1,8 @@
 import { json, sql } from '../../../platform/database/index.js';
 import { collectHooks, collectNamed } from '../../../platform/modules.js';
 
-// Few, since one ticket can pass a megabyte.
-const ROWS_AT_ONCE = 25;
+const ROWS_AT_ONCE = 500;
+const LONG_ROWS_AT_ONCE = 25;
 
 /** Credentials, and references that mean something only to a partner or to the server. */
 const INTERNAL_COLUMN =
@@ -34,19 +34,24 @@ async function shapeOf(ctx, table) {
   };
 }
 
-/** The user's rows as JSON text, a few at a time, so that neither memory nor a connection is held. */
+/** The user's rows as JSON text, a page at a time, so that neither memory nor a connection is held. */
 export async function* recordsIn(ctx, table, userId) {
   const { shown, key } = await shapeOf(ctx, table);
   const name = sql.id(table);
   const isWithheld =
     collectNamed(partsOf(ctx), 'withholdsRows')[table] ?? sql`false`;
+  const limit = collectHooks(partsOf(ctx), 'hasLongRows').includes(table)
+    ? LONG_ROWS_AT_ONCE
+    : ROWS_AT_ONCE;
   for (let isUnread = sql`true`; ;) {
     const rows = await ctx.db.many`
       select (select row_to_json(shown)::text from (select ${shown}) shown) as record,
         (select to_jsonb(place) from (select ${key}) place) as place
-      from ${name} where user_id = ${userId} and not (${isWithheld}) and ${isUnread} order by ${key} limit ${ROWS_AT_ONCE}`;
-    yield* rows.map(({ record }) => record);
-    if (rows.length < ROWS_AT_ONCE) {
+      from ${name} where user_id = ${userId} and not (${isWithheld}) and ${isUnread} order by ${key} limit ${limit}`;
+    if (rows.length > 0) {
+      yield rows.map(({ record }) => record);
+    }
+    if (rows.length < limit) {
       return;
     }
     isUnread = sql`(${key}) > (select ${key} from jsonb_populate_record(null::${name}, ${json(rows.at(-1).place)}))`;

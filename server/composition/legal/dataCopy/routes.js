@@ -20,8 +20,8 @@ async function* copyOf(ctx, user) {
   for (const table of userTables(ctx)) {
     yield `,\n  "${table}": [`;
     let comma = '';
-    for await (const record of recordsIn(ctx, table, user.id)) {
-      yield `${comma}\n    ${record}`;
+    for await (const records of recordsIn(ctx, table, user.id)) {
+      yield `${comma}\n    ${records.join(',\n    ')}`;
       comma = ',';
     }
     yield comma ? '\n  ]' : ']';

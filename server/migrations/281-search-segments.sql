@@ -11,7 +11,8 @@ create table search_segments (
 -- Compressing it would slow every import and start.
 alter table search_segments alter content set storage external;
 
--- A number that changes whenever the product's row or its stock does.
+-- A number that changes whenever the product's row, its stock or its listed status does.
 create view product_stamps as
-select id, hash_record(row(products.xmin, adjusted - sold - held)) as stamp
+select id, hash_record(row(products.xmin, adjusted - sold - held,
+  gst_rate_bp is null and (select needs_gst_rate from listing_rules))) as stamp
 from products left join stock_counters on product_id = id;

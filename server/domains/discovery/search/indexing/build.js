@@ -1,32 +1,63 @@
 import { mapInTurns } from '../turns.js';
 import { analyseGroup } from './analyser.js';
-import { countProducts, readGroupsOf, readOffersIn } from './catalogueReads.js';
+import {
+  countProducts,
+  readGroupsOf,
+  readOffers,
+  readOffersIn,
+} from './catalogueReads.js';
+import { uuidFrom } from './integers.js';
 import { setOffer } from './offers.js';
 import { SearchIndex } from './searchIndex.js';
-import { unpackSegment } from './segments.js';
+import { packSegment, unpackSegment } from './segments.js';
 import { segmentFor, segmentRanges } from './storedSegments.js';
 
 const RANGES_READ_AHEAD = 3;
+
+/** A group that has changed may be in two segments, and must not be split between them. */
+function addStored(index, segment) {
+  const { groups, dictionary } = unpackSegment(index, segment);
+  return mapInTurns(groups, group => {
+    if (index.groupIds.findIntegers(group.id) < 0) {
+      index.addGroup(group, dictionary);
+    }
+  });
+}
+
+/** Analyses the groups that these products are in, and adds each together with its offers. */
+async function addAnew(ctx, index, ids) {
+  const texts = await readGroupsOf(ctx, ids);
+  const offers = await readOffers(
+    ctx,
+    texts.flat().map(({ id }) => id),
+  );
+  const offersById = new Map(offers.map(offer => [uuidFrom(offer.id), offer]));
+  await mapInTurns(texts, products => {
+    const segment = packSegment([analyseGroup(products)]);
+    const { groups, dictionary } = unpackSegment(index, segment);
+    const first = index.size;
+    index.addGroup(groups[0], dictionary);
+    products.forEach(({ id }, at) =>
+      setOffer(index, first + at, offersById.get(id)),
+    );
+  });
+}
 
 /** Brings the index in line with these products. Only those whose text is new are analysed. */
 export async function applyOffers(ctx, index, offers) {
   const reworded = [];
   for (const offer of offers) {
-    const doc = index.ids.find(offer.id);
+    const doc = index.ids.findIntegers(offer.id);
     if (!offer.isOnSale) {
       index.remove(doc);
     } else if (index.isListed[doc] && index.textHash[doc] === offer.textHash) {
       setOffer(index, doc, offer);
     } else {
-      reworded.push(offer.id);
+      reworded.push(uuidFrom(offer.id));
     }
   }
   if (reworded.length > 0) {
-    await mapInTurns(await readGroupsOf(ctx, reworded), products => {
-      const first = index.size;
-      index.addGroup(analyseGroup(products));
-      products.forEach(({ offer }, at) => setOffer(index, first + at, offer));
-    });
+    await addAnew(ctx, index, reworded);
   }
 }
 
@@ -57,11 +88,7 @@ export async function buildIndex(ctx, signal) {
   }));
   for await (const { segment, offers } of parts) {
     signal.throwIfAborted();
-    // A group that has changed may be in two segments, and must not be split between them.
-    await mapInTurns(
-      unpackSegment(segment),
-      group => index.groupIds.find(group.id) < 0 && index.addGroup(group),
-    );
+    await addStored(index, segment);
     await applyOffers(ctx, index, offers);
   }
   for (let doc = 0; doc < index.size; doc++) {

@@ -1,4 +1,5 @@
 import { sql } from '../../../../platform/database/index.js';
+import { IntegerReader, integersFrom } from './integers.js';
 
 export const BATCH_ROWS = 500;
 
@@ -10,29 +11,25 @@ const TEXT = sql`id, group_id as "groupId", sku, barcode, title, brand, category
   other_categories as "otherCategories", options, attributes, keywords, left(description, 1000) as description,
   is_grocery as "isGrocery", ${textHash} as "textHash"`;
 
-// A start reads a million of these, and an array is the quickest JSON to write and to read.
-const packedOffer = ({ clock }) => sql`json_build_array(id,
-  array[${textHash}, (status = 'active')::int, price_p, mrp_p, stock, prime_eligible::int, cardinality(images),
-    rating * 1e6, rating_count, sold, date_part('epoch', created_at) * 1e3]::bigint[],
-  (select json_agg(json_build_object('id', id, 'priceP', price_p,
-      'membersFrom', date_part('epoch', members_from), 'startsAt', date_part('epoch', starts_at),
-      'endsAt', date_part('epoch', ends_at)) order by ends_at)
-    from deal_listings where product_id = p.id and ends_at > ${clock.now()} and claimed < quantity))`;
+const OFFER = sql`uuid_send(id) || int4send(${textHash}) || int4send((status = 'active')::int)
+  || int8send(price_p) || int8send(mrp_p) || int4send(stock) || int4send(prime_eligible::int)
+  || int4send(cardinality(images)) || int4send((rating::float8 * 1e6)::int) || int4send(rating_count)
+  || int4send(sold) || timestamptz_send(created_at)`;
 
-const unpackOffer = ([id, numbers, deals]) => ({
-  id,
-  textHash: numbers[0],
-  isOnSale: numbers[1] === 1,
-  priceP: numbers[2],
-  mrpP: numbers[3],
-  isInStock: numbers[4] > 0,
-  primeEligible: numbers[5] === 1,
-  hasPicture: numbers[6] > 0,
-  rating: numbers[7] / 1e6,
-  ratingCount: numbers[8],
-  sold: numbers[9],
-  createdAt: numbers[10],
-  deals,
+const readOffer = reader => ({
+  id: reader.uuid(),
+  textHash: reader.integer(),
+  isOnSale: reader.integer() === 1,
+  priceP: reader.long(),
+  mrpP: reader.long(),
+  isInStock: reader.integer() > 0,
+  primeEligible: reader.integer() === 1,
+  hasPicture: reader.integer() > 0,
+  rating: reader.integer() / 1e6,
+  ratingCount: reader.integer(),
+  sold: reader.integer(),
+  createdAt: reader.long(),
+  deals: null,
 });
 
 // `offset 0` keeps each look-up on its index while an import is outgrowing the statistics.
@@ -40,18 +37,31 @@ const listingsBy = (column, ids) => sql`
   unnest(${ids}::uuid[]) as wanted,
   lateral (select * from product_listings where ${sql.id(column)} = wanted offset 0) p`;
 
-// So does `order by` for a range.
+// Asked for the rows directly, the planner expects thousands and starts parallel workers.
 const listingsIn = ({ after, upTo }) =>
-  sql`(select * from product_listings where id > ${after} and id <= ${upTo} order by id) p`;
+  listingsBy(
+    'id',
+    sql`array(select id from product_listings where id > ${after} and id <= ${upTo} order by id)`,
+  );
 
 const groupsOf = listings => sql`
-  ${listingsBy('group_id', sql`array(select distinct group_id from ${listings} where status = 'active')`)}
-  where status = 'active'`;
+  select json_agg(product order by id) as products from (
+    select ${TEXT}
+    from ${listingsBy('group_id', sql`array(select distinct group_id from ${listings} where status = 'active')`)}
+    where status = 'active') product
+  group by "groupId"`;
 
-async function offersFrom(ctx, listings) {
-  const { offers } = await ctx.db.one`
-    select json_agg(${packedOffer(ctx)}) as offers from ${listings}`;
-  return offers?.map(unpackOffer) ?? [];
+async function offersFrom({ db, clock }, listings) {
+  const { packed, deals } = await db.one`
+    select coalesce(string_agg(${OFFER}, ''), '') as packed, json_agg(nullif(array(
+      select jsonb_build_object('id', id, 'priceP', price_p, 'membersFrom', date_part('epoch', members_from),
+        'startsAt', date_part('epoch', starts_at), 'endsAt', date_part('epoch', ends_at))
+      from deal_listings where product_id = p.id and ends_at > ${clock.now()} and claimed < quantity
+      order by ends_at), '{}')) as deals
+    from ${listings}`;
+  const offers = new IntegerReader(integersFrom(packed)).all(readOffer);
+  offers.forEach((offer, at) => (offer.deals = deals[at]));
+  return offers;
 }
 
 export const readOffers = (ctx, ids) => offersFrom(ctx, listingsBy('id', ids));
@@ -61,15 +71,10 @@ export const readOffersIn = (ctx, range) => offersFrom(ctx, listingsIn(range));
 export const countProducts = async ({ db }) =>
   (await db.one`select count(*) from product_listings`).count;
 
-/** The groups that these products are in. Each is a list of its variants on sale, with their text and `offer`. */
-export async function readGroupsOf(ctx, ids) {
-  const groups = await ctx.db.many`
-    select json_agg(product order by id) as products
-    from (select ${TEXT}, ${packedOffer(ctx)} as offer from ${groupsOf(listingsBy('id', ids))}) product
-    group by "groupId"`;
-  return groups.map(({ products }) =>
-    products.map(each => ({ ...each, offer: unpackOffer(each.offer) })),
-  );
+/** The groups that these products are in. Each is a list of its variants on sale, with their text. */
+export async function readGroupsOf({ db }, ids) {
+  const groups = await db.many`${groupsOf(listingsBy('id', ids))}`;
+  return groups.map(({ products }) => products);
 }
 
 export const textHashesIn = range =>
@@ -78,9 +83,7 @@ export const textHashesIn = range =>
 /** The `groups` whose first variant on sale is in the range, as JSON, and the range's `textHashes`. */
 export const readGroupsStartingIn = ({ db }, range) => db.one`
   select coalesce(json_agg(products), '[]')::text as groups, array(${textHashesIn(range)})::text as text_hashes
-  from (
-    select json_agg(product order by id) as products from (select ${TEXT} from ${groupsOf(listingsIn(range))}) product
-    group by "groupId" having bool_and(id > ${range.after})) starting`;
+  from (${groupsOf(listingsIn(range))} having bool_and(id > ${range.after})) starting`;
 
 // A snapshot says which transactions had committed. A change is new to it if its transaction
 // began later, or was still running.

@@ -1,9 +1,11 @@
 import { FacetValues } from './facetValues.js';
 import { sideBySide } from './phrases.js';
 import {
+  docOf,
   IntegerList,
   NO_POSTINGS,
   PostingList,
+  roleOf,
   union,
   withRoom,
 } from './postings.js';
@@ -78,8 +80,8 @@ export class SearchIndex {
     );
   }
 
-  /** Takes what `analyseGroup` gives. */
-  addGroup({ id, variants }) {
+  /** Takes a group and the dictionary of its segment. */
+  addGroup({ id, variants }, dictionary) {
     const group = this.size;
     if (group + variants.length >= this.isListed.length) {
       for (const name of Object.keys(COLUMNS)) {
@@ -87,12 +89,11 @@ export class SearchIndex {
       }
     }
     this.groupIds.replace(group, id);
-    variants.forEach(variant => this.#add(variant, group));
+    variants.forEach(variant => this.#add(variant, group, dictionary));
     this.#textChanged();
   }
 
-  #add(variant, group) {
-    const { vocabulary, facetValues } = this;
+  #add(variant, group, dictionary) {
     const doc = this.size++;
     this.remove(this.ids.replace(doc, variant.id));
     this.isListed[doc] = 1;
@@ -103,18 +104,19 @@ export class SearchIndex {
     this.barcode[doc] = variant.barcode;
     this.isGrocery[doc] = variant.isGrocery;
     this.niches[doc] = variant.niches;
-    this.kind[doc] = variant.kind ? vocabulary.add(variant.kind).id : -1;
+    this.kind[doc] = variant.kind < 0 ? -1 : dictionary.term(variant.kind).id;
     this.everything.push(doc, ROLE.category);
-    variant.termsByRole.forEach((texts, role) => {
-      for (const text of texts) {
-        vocabulary.add(text).push(doc, role);
-      }
-    });
-    for (const word of variant.title) {
-      this.titleTerms.push(vocabulary.addTitleWord(word).id);
+    const { terms, title, labels } = variant;
+    for (let at = 0; at < terms.length; at++) {
+      dictionary.term(docOf(terms[at])).push(doc, roleOf(terms[at]));
     }
-    for (const label of variant.labels) {
-      const value = facetValues.add(label);
+    for (let at = 0; at < title.length; at++) {
+      const term = dictionary.termOfWord(title[at]);
+      term.voteFor(dictionary.texts[title[at]]);
+      this.titleTerms.push(term.id);
+    }
+    for (let at = 0; at < labels.length; at++) {
+      const value = dictionary.value(labels[at]);
       value.products++;
       value.postings?.push(doc, ROLE.category);
       this.values.push(value.id);

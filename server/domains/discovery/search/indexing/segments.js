@@ -1,63 +1,98 @@
-// A segment is the analysis of some hundreds of products, as JSON. Neighbouring products repeat
-// most of their words, so it holds each text and each list of texts once, and refers to them by place.
+import {
+  bytesFrom,
+  IntegerReader,
+  integersFrom,
+  longAsIntegers,
+  uuidAsIntegers,
+} from './integers.js';
+import { posting } from './postings.js';
 
-function placeIn(places, key) {
-  let place = places.get(key);
-  if (place === undefined) {
-    places.set(key, (place = places.size));
-  }
-  return place;
-}
-
-/** Takes groups as `analyseGroup` gives them. */
+/**
+ * A segment is the analysis of some groups of products, as JSON. It holds each of their `texts` once,
+ * and all else as integers, where a text is given by its place. The groups are from `analyseGroup`.
+ */
 export function packSegment(groups) {
-  const [texts, listPlaces, lists] = [new Map(), new Map(), []];
-  const placeOfText = text => placeIn(texts, text);
-  function placeOfList(list) {
-    const packed = list.map(placeOfText);
-    const place = placeIn(
-      listPlaces,
-      packed.length > 1 ? packed.join() : packed[0],
-    );
-    lists[place] = packed;
+  const places = new Map();
+  const integers = [];
+  function placeOf(text) {
+    let place = places.get(text);
+    if (place === undefined) {
+      places.set(text, (place = places.size));
+    }
     return place;
   }
-  const asRow = variant => [
-    variant.id,
-    variant.textHash,
-    variant.titleHash,
-    variant.sku,
-    variant.barcode,
-    variant.isGrocery,
-    variant.niches,
-    placeOfText(variant.kind),
-    placeOfList(variant.title),
-    placeOfList(variant.labels),
-    variant.termsByRole.map(placeOfList),
-  ];
+  function addList(list) {
+    integers.push(list.length);
+    list.forEach(item => integers.push(item));
+  }
+  function addVariant(variant) {
+    const terms = [];
+    variant.termsByRole.forEach((texts, role) =>
+      texts.forEach(text => terms.push(posting(placeOf(text), role))),
+    );
+    integers.push(
+      ...uuidAsIntegers(variant.id),
+      variant.textHash,
+      variant.titleHash,
+      ...longAsIntegers(variant.sku),
+      ...longAsIntegers(variant.barcode),
+      variant.isGrocery,
+      variant.niches,
+      variant.kind ? placeOf(variant.kind) : -1,
+    );
+    addList(variant.title.map(placeOf));
+    addList(variant.labels.map(placeOf));
+    addList(terms);
+  }
+  for (const { id, variants } of groups) {
+    integers.push(...uuidAsIntegers(id), variants.length);
+    variants.forEach(addVariant);
+  }
   return JSON.stringify({
-    groups: groups.map(({ id, variants }) => [id, variants.map(asRow)]),
-    lists,
-    texts: [...texts.keys()],
+    texts: [...places.keys()],
+    integers: bytesFrom(integers).toString('base64'),
   });
 }
 
-export function unpackSegment(content) {
-  const { groups, lists: packed, texts } = JSON.parse(content);
-  const lists = packed.map(list => list.map(place => texts[place]));
-  const listAt = place => lists[place];
-  const fromRow = row => ({
-    id: row[0],
-    textHash: row[1],
-    titleHash: row[2],
-    sku: row[3],
-    barcode: row[4],
-    isGrocery: row[5],
-    niches: row[6],
-    kind: texts[row[7]],
-    title: listAt(row[8]),
-    labels: listAt(row[9]),
-    termsByRole: row[10].map(listAt),
-  });
-  return groups.map(([id, rows]) => ({ id, variants: rows.map(fromRow) }));
+const readVariant = reader => ({
+  id: reader.uuid(),
+  textHash: reader.integer(),
+  titleHash: reader.integer(),
+  sku: reader.long(),
+  barcode: reader.long(),
+  isGrocery: reader.integer(),
+  niches: reader.integer(),
+  kind: reader.integer(),
+  title: reader.list(),
+  labels: reader.list(),
+  terms: reader.list(),
+});
+
+function readGroup(reader) {
+  const group = { id: reader.uuid(), variants: [] };
+  for (let left = reader.integer(); left > 0; left--) {
+    group.variants.push(readVariant(reader));
+  }
+  return group;
+}
+
+/** The segment's `groups`, and the `dictionary` that gives what each place stands for in this index. */
+export function unpackSegment({ vocabulary, facetValues }, segment) {
+  const { texts, integers } = JSON.parse(segment);
+  function onceForEach(read) {
+    const known = new Array(texts.length);
+    return place => (known[place] ??= read(texts[place]));
+  }
+  const reader = new IntegerReader(
+    integersFrom(Buffer.from(integers, 'base64')),
+  );
+  return {
+    groups: reader.all(readGroup),
+    dictionary: {
+      texts,
+      term: onceForEach(text => vocabulary.add(text)),
+      termOfWord: onceForEach(word => vocabulary.addTitleWord(word)),
+      value: onceForEach(label => facetValues.add(label)),
+    },
+  };
 }

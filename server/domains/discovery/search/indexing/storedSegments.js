@@ -6,15 +6,13 @@ import { MAX, NIL } from 'uuid';
 import { lazily } from '../text/wordLists.js';
 import { mapInTurns } from '../turns.js';
 import { analyseGroup } from './analyser.js';
-import {
-  BATCH_ROWS,
-  readGroupsStartingIn,
-  textHashesIn,
-} from './catalogueReads.js';
+import { readGroupsStartingIn, textHashesIn } from './catalogueReads.js';
 import { packSegment } from './segments.js';
 
+const SEGMENT_SIZE = 1000;
+
 // So many of a segment's products may be new or reworded before it is made again. Each start analyses those.
-const TOLERATED_CHANGES = 15;
+const TOLERATED_CHANGES = 30;
 
 // A thread has a heap of its own, and an import must stay under 300 MB. So there is one, and it is small.
 const THREAD_LIMITS = {
@@ -28,7 +26,14 @@ const indexVersion = lazily(() => {
   const files = ['../text/', '../data/']
     .flatMap(folder => readdirSync(urlOf(folder)).map(name => folder + name))
     .filter(path => /\.(js|txt)$/.test(path))
-    .concat('analyser.js', 'facetValues.js', 'roles.js', 'segments.js');
+    .concat(
+      'analyser.js',
+      'facetValues.js',
+      'integers.js',
+      'postings.js',
+      'roles.js',
+      'segments.js',
+    );
   const sources = files.sort().map(path => readFileSync(urlOf(path)));
   return hash('sha1', Buffer.concat(sources)).slice(0, 8);
 });
@@ -39,7 +44,7 @@ export async function* segmentRanges({ db }) {
     const { upTo } = await db.one`
       select least(${MAX}::uuid,
         (select after from search_segments where after > ${after} order by after limit 1),
-        (select id from product_listings where id > ${after} order by id offset ${BATCH_ROWS - 1} limit 1)) as up_to`;
+        (select id from product_listings where id > ${after} order by id offset ${SEGMENT_SIZE - 1} limit 1)) as up_to`;
     yield { after, upTo };
     after = upTo;
   }

@@ -1,22 +1,10 @@
-/* eslint-disable no-bitwise -- A UUID is kept as four 32-bit words. */
-import { NIL } from 'uuid';
+/* eslint-disable no-bitwise -- The hash table's size is a power of two. */
+import { UUID_LENGTH as WORDS, uuidAsIntegers, uuidFrom } from './integers.js';
 import { withRoom } from './postings.js';
 
-const WORDS = 4;
-const DIGIT_PLACES = Uint8Array.from(NIL.matchAll(/0/g), ({ index }) => index);
-
-// By character code. Buffer's own parser takes several times as long for so few bytes.
-const HEX = Uint8Array.from({ length: 128 }, (_, code) =>
-  parseInt(String.fromCharCode(code), 16),
-);
-
-function write(words, place, uuid) {
+function write(words, place, integers) {
   for (let at = 0; at < WORDS; at++) {
-    let word = 0;
-    for (let digit = 8 * at; digit < 8 * at + 8; digit++) {
-      word = (word << 4) | HEX[uuid.charCodeAt(DIGIT_PLACES[digit])];
-    }
-    words[place * WORDS + at] = word;
+    words[place * WORDS + at] = integers[at];
   }
   return words;
 }
@@ -39,13 +27,7 @@ export class UuidColumn {
   }
 
   at(doc) {
-    const bytes = Buffer.allocUnsafe(4 * WORDS);
-    for (let at = 0; at < WORDS; at++) {
-      bytes.writeUInt32BE(this.#words[doc * WORDS + at], 4 * at);
-    }
-    return bytes
-      .toString('hex')
-      .replace(/(.{8})(.{4})(.{4})(.{4})/, '$1-$2-$3-$4-');
+    return uuidFrom(this.#words.subarray(doc * WORDS, (doc + 1) * WORDS));
   }
 
   compare(doc, otherDoc, otherWords = this.#words) {
@@ -61,12 +43,20 @@ export class UuidColumn {
 
   /** Gives -1 for a UUID that no document has had. */
   find(uuid) {
-    return this.#slots[this.#slotFor(write(this.#sought, 0, uuid), 0)];
+    return this.findIntegers(uuidAsIntegers(uuid));
+  }
+
+  findIntegers(integers) {
+    return this.#slots[this.#slotFor(write(this.#sought, 0, integers), 0)];
   }
 
   /** Gives the document that had this UUID before, or -1. */
-  replace(doc, uuid) {
-    this.#words = write(withRoom(this.#words, (doc + 1) * WORDS), doc, uuid);
+  replace(doc, integers) {
+    this.#words = write(
+      withRoom(this.#words, (doc + 1) * WORDS),
+      doc,
+      integers,
+    );
     if (2 * doc > this.#slots.length) {
       const entered = this.#slots.filter(each => each >= 0);
       this.#slots = emptySlots(2 * doc);

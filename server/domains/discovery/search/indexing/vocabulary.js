@@ -62,9 +62,9 @@ export class Vocabulary {
     let term = this.#byTitleWord.get(word);
     if (!term) {
       term = this.add(isNumber(word) ? word : stem(word));
+      term.voteFor(word);
       this.#byTitleWord.set(word, term);
     }
-    term.voteFor(word);
     return term;
   }
 

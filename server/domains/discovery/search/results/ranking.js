@@ -29,12 +29,15 @@ function fullnessByCategory(index, expansions) {
   const counts = new Int32Array(byId.length);
   const leaves = [];
   for (const phrase of expansions) {
-    index.postingsOf(phrase).forEach(entry => {
-      const leaf = index.leafCategory[docOf(entry)];
-      if (roleOf(entry) <= ROLE.possibleType && counts[leaf]++ === 0) {
-        leaves.push(byId[leaf]);
+    const postings = index.postingsOf(phrase);
+    for (let at = 0; at < postings.length; at++) {
+      if (roleOf(postings[at]) <= ROLE.possibleType) {
+        const leaf = index.leafCategory[docOf(postings[at])];
+        if (counts[leaf]++ === 0) {
+          leaves.push(byId[leaf]);
+        }
       }
-    });
+    }
   }
   const shares = leaves
     .filter(({ terms }) => terms.length > 0)

@@ -21,12 +21,10 @@ export async function inTurns(steps) {
   }
 }
 
-function* mapping(items, work) {
-  const results = [];
+function* stepsOver(items, work) {
   for (const item of items) {
-    yield results.push(work(item));
+    yield work(item);
   }
-  return results;
 }
 
-export const mapInTurns = (items, work) => inTurns(mapping(items, work));
+export const eachInTurns = (items, work) => inTurns(stepsOver(items, work));

@@ -101,8 +101,3 @@ export function analyse(product) {
     termsByRole: underBestRoles(byRole),
   };
 }
-
-export const analyseGroup = products => ({
-  id: products[0].groupId,
-  variants: products.map(analyse),
-});

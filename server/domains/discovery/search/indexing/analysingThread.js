@@ -1,7 +1,7 @@
 import { parentPort } from 'node:worker_threads';
-import { analyseGroup } from './analyser.js';
-import { packSegment } from './segments.js';
+import { inTurns } from '../turns.js';
+import { segmentOf } from './segments.js';
 
-parentPort.on('message', groups =>
-  parentPort.postMessage(packSegment(JSON.parse(groups).map(analyseGroup))),
+parentPort.on('message', async groups =>
+  parentPort.postMessage(await inTurns(segmentOf(JSON.parse(groups)))),
 );

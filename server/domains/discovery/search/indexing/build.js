@@ -1,5 +1,4 @@
-import { mapInTurns } from '../turns.js';
-import { analyseGroup } from './analyser.js';
+import { eachInTurns, inTurns } from '../turns.js';
 import {
   countProducts,
   readGroupsOf,
@@ -9,7 +8,7 @@ import {
 import { uuidFrom } from './integers.js';
 import { setOffer } from './offers.js';
 import { SearchIndex } from './searchIndex.js';
-import { packSegment, unpackSegment } from './segments.js';
+import { segmentOf, unpackSegment } from './segments.js';
 import { segmentFor, segmentRanges } from './storedSegments.js';
 
 const RANGES_READ_AHEAD = 3;
@@ -17,7 +16,7 @@ const RANGES_READ_AHEAD = 3;
 /** A group that has changed may be in two segments, and must not be split between them. */
 function addStored(index, segment) {
   const { groups, dictionary } = unpackSegment(index, segment);
-  return mapInTurns(groups, group => {
+  return eachInTurns(groups, group => {
     if (index.groupIds.findIntegers(group.id) < 0) {
       index.addGroup(group, dictionary);
     }
@@ -32,12 +31,12 @@ async function addAnew(ctx, index, ids) {
     texts.flat().map(({ id }) => id),
   );
   const offersById = new Map(offers.map(offer => [uuidFrom(offer.id), offer]));
-  await mapInTurns(texts, products => {
-    const segment = packSegment([analyseGroup(products)]);
-    const { groups, dictionary } = unpackSegment(index, segment);
+  const segment = await inTurns(segmentOf(texts));
+  const { groups, dictionary } = unpackSegment(index, segment);
+  await eachInTurns(groups.keys(), place => {
     const first = index.size;
-    index.addGroup(groups[0], dictionary);
-    products.forEach(({ id }, at) =>
+    index.addGroup(groups[place], dictionary);
+    texts[place].forEach(({ id }, at) =>
       setOffer(index, first + at, offersById.get(id)),
     );
   });

@@ -1,3 +1,4 @@
+import { analyse } from './analyser.js';
 import {
   bytesFrom,
   IntegerReader,
@@ -9,9 +10,10 @@ import { posting } from './postings.js';
 
 /**
  * A segment is the analysis of some groups of products, as JSON. It holds each of their `texts` once,
- * and all else as integers, where a text is given by its place. The groups are from `analyseGroup`.
+ * and all else as integers, where a text is given by its place. Each group is a list of its variants.
+ * It is a generator, so that `inTurns` can pause it.
  */
-export function packSegment(groups) {
+export function* segmentOf(groups) {
   const places = new Map();
   const integers = [];
   function placeOf(text) {
@@ -44,9 +46,11 @@ export function packSegment(groups) {
     addList(variant.labels.map(placeOf));
     addList(terms);
   }
-  for (const { id, variants } of groups) {
-    integers.push(...uuidAsIntegers(id), variants.length);
-    variants.forEach(addVariant);
+  for (const products of groups) {
+    integers.push(...uuidAsIntegers(products[0].groupId), products.length);
+    for (const product of products) {
+      yield addVariant(analyse(product));
+    }
   }
   return JSON.stringify({
     texts: [...places.keys()],

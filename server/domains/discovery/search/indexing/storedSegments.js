@@ -4,10 +4,9 @@ import { readdirSync, readFileSync } from 'node:fs';
 import { Worker } from 'node:worker_threads';
 import { MAX, NIL } from 'uuid';
 import { lazily } from '../text/wordLists.js';
-import { mapInTurns } from '../turns.js';
-import { analyseGroup } from './analyser.js';
+import { inTurns } from '../turns.js';
 import { readGroupsStartingIn, textHashesIn } from './catalogueReads.js';
-import { packSegment } from './segments.js';
+import { segmentOf } from './segments.js';
 
 const SEGMENT_SIZE = 1000;
 
@@ -50,8 +49,7 @@ export async function* segmentRanges({ db }) {
   }
 }
 
-const analyseHere = async groups =>
-  packSegment(await mapInTurns(JSON.parse(groups), analyseGroup));
+const analyseHere = groups => inTurns(segmentOf(JSON.parse(groups)));
 
 async function makeSegment(ctx, range, analyse) {
   const { groups, textHashes } = await readGroupsStartingIn(ctx, range);

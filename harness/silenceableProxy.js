@@ -27,6 +27,10 @@ export async function silenceableProxy(url) {
     silence() {
       [...pairs].flat().forEach(socket => socket.unpipe());
     },
+    /** PostgreSQL still hears its clients, but they no longer hear it. */
+    silenceReplies() {
+      pairs.forEach(([, far]) => far.unpipe());
+    },
     close() {
       [...pairs].flat().forEach(socket => socket.destroy());
       server.close();

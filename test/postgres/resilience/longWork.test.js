@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { describe, test } from 'node:test';
 import { setTimeout as wait } from 'node:timers/promises';
+import { eventually } from '../../../harness/eventually.js';
 import { silenceableProxy } from '../../../harness/silenceableProxy.js';
 import { openDatabase } from '../../../server/platform/database/index.js';
 import { isConnectionLost } from '../../../server/platform/database/outage.js';
@@ -8,10 +9,15 @@ import { isConnectionLost } from '../../../server/platform/database/outage.js';
 const QUERY_TIMEOUT_SECONDS = 2;
 const LONGER_THAN_A_FREEZE_MAY_LAST_S = 3 * QUERY_TIMEOUT_SECONDS + 1;
 
-async function openThroughProxy(t) {
+async function openThroughProxy(t, settings) {
   const proxy = await silenceableProxy(process.env.TEST_POSTGRES_URL);
   const db = await openDatabase(
-    { DATABASE_URL: proxy.url, DATABASE_POOL_SIZE: 30, QUERY_TIMEOUT_SECONDS },
+    {
+      DATABASE_URL: proxy.url,
+      DATABASE_POOL_SIZE: 30,
+      QUERY_TIMEOUT_SECONDS,
+      ...settings,
+    },
     { warn() {} },
   );
   t.after(() => {
@@ -22,7 +28,8 @@ async function openThroughProxy(t) {
 }
 
 const inBulk = (db, work) => db.inLane('bulk', () => db.transaction(work));
-const lock = db => db.run`select pg_advisory_xact_lock(${process.pid}::bigint)`;
+const lock = (db, key = 0) =>
+  db.run`select pg_advisory_xact_lock(${process.pid}::integer, ${key}::integer)`;
 
 describe('work that may take minutes', { concurrency: true }, () => {
   for (const lane of ['staff', 'jobs', 'bulk']) {
@@ -67,4 +74,34 @@ describe('work that may take minutes', { concurrency: true }, () => {
       isConnectionLost,
     );
   });
+
+  test(
+    'a transaction that is cut off halfway through preparing a statement loses its lock',
+    { timeout: 120_000 },
+    async t => {
+      const { db, proxy } = await openThroughProxy(t, {
+        QUERY_TIMEOUT_SECONDS: 600,
+      });
+      const healthy = await openThroughProxy(t);
+      const cutOff = db.inLane('paying', () =>
+        db.transaction(async () => {
+          await lock(db, 1);
+          const { pid } = await db.one`select pg_backend_pid() as pid`;
+          proxy.silenceReplies();
+          async function outwait() {
+            await eventually(async () =>
+              assert.ok(
+                await healthy.db
+                  .run`select from pg_stat_activity where pid = ${pid} and state = 'active'`,
+              ),
+            );
+            await lock(healthy.db, 1);
+            proxy.close();
+          }
+          await Promise.all([db.run`select ${'new'}::text`, outwait()]);
+        }),
+      );
+      await assert.rejects(cutOff, isConnectionLost);
+    },
+  );
 });

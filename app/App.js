@@ -1,38 +1,48 @@
 import 'react-native-url-polyfill/auto';
-import { PersistQueryClientProvider } from '@tanstack/react-query-persist-client';
-import { useEffect } from 'react';
+import { QueryClientProvider } from '@tanstack/react-query';
+import { useEffect, useState } from 'react';
 import { AppRegistry, StatusBar } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
-import { SafeAreaProvider } from 'react-native-safe-area-context';
+import {
+  initialWindowMetrics,
+  SafeAreaProvider,
+} from 'react-native-safe-area-context';
 import { name } from './app.json';
 import { watchConnection } from './src/api/connection';
 import { listenToPush } from './src/api/push';
-import { persistOptions, queryClient } from './src/api/queryClient';
-import { restoreSession } from './src/api/session';
+import { queryClient, restoreQueries } from './src/api/queryClient';
+import { currentSignIn, restoreSession } from './src/api/session';
 import { keepSendingSignOuts } from './src/api/signOuts';
+import { prefetchHome } from './src/api/storefront';
 import { AlertHost } from './src/components/AlertHost';
+import { Splash } from './src/components/Splash';
 import { config } from './src/config';
 import { collectLinks } from './src/device/links';
 import { collectOpeningTap, collectTaps } from './src/device/notifications';
 import { CrashBoundary } from './src/navigation/CrashBoundary';
 import { RootNavigator } from './src/navigation/RootNavigator';
 
-export function App() {
+function OnceRestored({ restored }) {
+  const [isRestored, setRestored] = useState(false);
+  useEffect(() => {
+    restored.then(() => setRestored(true));
+  }, [restored]);
+  return isRestored ? <RootNavigator /> : <Splash />;
+}
+
+function App({ restored }) {
   useEffect(collectLinks, []);
   useEffect(collectOpeningTap, []);
   return (
     <GestureHandlerRootView>
-      <SafeAreaProvider>
-        <PersistQueryClientProvider
-          client={queryClient}
-          persistOptions={persistOptions}
-        >
+      <SafeAreaProvider initialMetrics={initialWindowMetrics}>
+        <QueryClientProvider client={queryClient}>
           <StatusBar barStyle="light-content" />
           <CrashBoundary>
-            <RootNavigator />
+            <OnceRestored restored={restored} />
           </CrashBoundary>
           <AlertHost />
-        </PersistQueryClientProvider>
+        </QueryClientProvider>
       </SafeAreaProvider>
     </GestureHandlerRootView>
   );
@@ -43,8 +53,11 @@ export function registerApp(given) {
   Object.assign(config, given);
   watchConnection();
   const sessionRestored = restoreSession();
+  const restored = Promise.all([sessionRestored, restoreQueries()]);
+  // Its reply is then on the way while the navigators are drawn.
+  sessionRestored.then(() => currentSignIn() && prefetchHome());
   sessionRestored.then(keepSendingSignOuts);
   listenToPush(sessionRestored);
   collectTaps();
-  AppRegistry.registerComponent(name, () => App);
+  AppRegistry.registerComponent(name, () => () => <App restored={restored} />);
 }

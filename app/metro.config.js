@@ -9,7 +9,7 @@ if (!/^[a-z0-9-]+(\.[a-z0-9-]+)*$/i.test(host)) {
   );
 }
 
-// Metro puts off each import until its first use. The app's own modules must run at start, as they
+// Metro puts off each import until its first use. The app's own imports must run at once, as they
 // do in a browser, since a store restores itself and joins sign-out as it loads. What device/
 // imports still waits: on Android, the camera's library finds no camera if it loads at start.
 function importingAtStart() {

@@ -13,6 +13,7 @@ import { chooseLanguage } from '../../app/src/stores/language';
 import { hideToast } from '../../app/src/utils/alerts';
 import { goToTab, navigationRef } from '../../app/src/utils/navigation';
 import { pressBack } from './system/backButton.js';
+import { hasLateComponents } from './system/lateComponents.js';
 import { openLink } from './system/linking.js';
 import { setTextScale } from './system/textSize.js';
 import { openLinkForResult, switchToCaller } from './system/upiCaller.js';
@@ -20,7 +21,7 @@ import { openLinkForResult, switchToCaller } from './system/upiCaller.js';
 // The persister is throttled, so its promise does not say that the write has happened.
 async function saveQueries() {
   const askedAt = Date.now();
-  await persistQueryClientSave({ queryClient, ...persistOptions });
+  await persistQueryClientSave(persistOptions);
   let saved;
   do {
     saved = await persistOptions.persister.restoreClient();
@@ -39,7 +40,7 @@ function showAlone(name, params) {
 
 /** `window.potli`: how tests and the browser's console drive the app. */
 export const remote = {
-  isReady: () => navigationRef.isReady(),
+  isReady: () => navigationRef.isReady() && hasLateComponents(),
   isIdle: () => queryClient.isFetching() + queryClient.isMutating() === 0,
   isOnline: () => onlineManager.isOnline(),
   route: () =>

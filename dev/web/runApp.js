@@ -5,6 +5,7 @@ import { i18n } from '../../app/src/i18n';
 import { navigationRef } from '../../app/src/utils/navigation';
 import { standInServices } from '../phone/services/index.js';
 import { remote } from './remote.js';
+import { loadLateComponents } from './system/lateComponents.js';
 import { phoneSettings } from './system/phoneSettings.js';
 import { apiUrl, controlsUrl } from './urls.js';
 
@@ -16,6 +17,10 @@ BackHandler.addEventListener('hardwareBackPress', () => {
   }
   return canGoBack;
 });
+
+navigationRef.addListener('ready', () =>
+  requestIdleCallback(loadLateComponents, { timeout: 500 }),
+);
 
 i18n.on('languageChanged', language => {
   document.documentElement.lang = language;

@@ -2,6 +2,7 @@ import { fileURLToPath } from 'node:url';
 import { transformAsync } from '@babel/core';
 import { defineConfig } from 'vite';
 import { packageFiles } from '../support/packageFiles.js';
+import { lateComponents, plainGestureRoot } from './lateLoading.js';
 
 const here = path => fileURLToPath(new URL(path, import.meta.url));
 
@@ -34,7 +35,7 @@ const worklets = {
 export default defineConfig({
   root: here('.'),
   logLevel: 'warn',
-  plugins: [worklets],
+  plugins: [worklets, lateComponents, plainGestureRoot],
   define: { __DEV__: 'false', global: 'globalThis' },
   resolve: {
     alias: twins,

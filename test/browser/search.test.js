@@ -177,8 +177,11 @@ test('a next page that a refresh interrupts is asked for again', async () => {
     },
   );
   await eventually(() => assert.equal(held.length, 1));
-  await app.refreshAll();
-  await app.see('Notebook no. 21');
+  const [reply] = await Promise.all([
+    app.page.waitForResponse(/page=2/),
+    app.refreshAll(),
+  ]);
+  assert.equal((await reply.json()).items[0].title, 'Notebook no. 21');
 });
 
 test('the list loads as it scrolls, and keeps its place under a product and under the suggestions', async () => {

@@ -87,6 +87,20 @@ describe('the release bundle', { concurrency: true }, () => {
         assert.ok(later.includes('NativeModules.CameraDevices'));
       });
 
+      test('starts without the code that Home does not need', () => {
+        const later = loadedLater(readFileSync(path, 'utf8'));
+        const loadedEarly = [
+          'function CheckoutScreen(',
+          'function PayMethodPicker(',
+          'function useForm(',
+          'function HubConnectionBuilder(',
+          'function useSharedValue(',
+          'function RecyclerViewManager(',
+          'कार्ट',
+        ].filter(code => !later.includes(code));
+        assert.deepEqual(loadedEarly, []);
+      });
+
       test(
         'starts in Hermes, signs in to the real server and opens the link that waited',
         { skip: !hasHermesCompiler && 'No Hermes for this processor' },

@@ -4,8 +4,11 @@ import {
   screen,
   userEvent,
 } from '@testing-library/react-native';
+import { useState } from 'react';
 import { PixelRatio, ScrollView } from 'react-native';
+import { queryClient } from '../../app/src/api/queryClient';
 import { setServerClock } from '../../app/src/api/serverClock';
+import { STOREFRONT } from '../../app/src/api/storefront';
 import { ProductPicture } from '../../app/src/components/ProductPicture';
 import { CartLoader } from '../../app/src/screens/Cart/CartLoader';
 import { ProductScreen } from '../../app/src/screens/Product/ProductScreen';
@@ -116,6 +119,28 @@ test('Home offers Retry when it fails, and asks a new shopper for an address', a
   ).toBeOnTheScreen();
   await press(/Add your address/);
   expect(currentRoute().name).toBe('AddressForm');
+});
+
+test('an old copy of Home shows its prices only once the server has failed to give new ones', async () => {
+  let fail;
+  const refusal = new Promise(resolve => {
+    fail = () => resolve(refuse(429, 'tooManyRequests', { retryAfterS: 60 }));
+  });
+  serveShop({ 'GET /home': () => refusal });
+  setServerClock(HOME);
+  function SavedHome(props) {
+    useState(() =>
+      queryClient.setQueryData([...STOREFRONT, '/home', undefined], HOME, {
+        updatedAt: Date.now() - 3_600_000,
+      }),
+    );
+    return <HomeScreen {...props} />;
+  }
+  await renderScreen(SavedHome);
+  await screen.findByText('Add your address');
+  expect(screen.queryByText(/₹/)).toBeNull();
+  fail();
+  expect(await screen.findByText('₹1,999.00')).toBeOnTheScreen();
 });
 
 test('the price is asked for again the moment a deal opens', async () => {

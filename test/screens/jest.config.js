@@ -22,9 +22,10 @@ const projectFor = platform => ({
     ],
   },
   transformIgnorePatterns: [
-    'node_modules/(?!@?react-native|@react-navigation|@gorhom|@notifee|@sbaiahmed1)',
+    'node_modules/(?!@?react-native|@react-navigation|@gorhom|@notifee|@shopify|@sbaiahmed1)',
   ],
   setupFiles: [
+    '@shopify/flash-list/jestSetup',
     'react-native-gesture-handler/jestSetup',
     at('support/nativeModules.js'),
   ],

@@ -1,5 +1,5 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { FlatList } from 'react-native';
+import { LongList } from '../../app/src/components/LongList';
 import { ProductPicture } from '../../app/src/components/ProductPicture';
 import { SearchScreen } from '../../app/src/screens/Search/SearchScreen';
 import { renderScreen } from './support/render';
@@ -63,7 +63,7 @@ async function searchForPens() {
 
 test('of 1,000 results only those near the screen are drawn, each once', async () => {
   await searchForPens();
-  const list = () => screen.UNSAFE_getByType(FlatList).props;
+  const list = () => screen.UNSAFE_getByType(LongList).props;
   await act(() => list().onEndReached());
   await waitFor(() => expect(list().data).toHaveLength(1000));
   const drawn = ProductPicture.mock.calls.map(([{ image }]) => image);

@@ -7,6 +7,7 @@ import { queryClient } from '../../app/src/api/queryClient';
 import { Text } from '../../app/src/components/Text';
 import { CrashBoundary } from '../../app/src/navigation/CrashBoundary';
 import { UpdateNeeded } from '../../app/src/navigation/UpdateNeeded';
+import { stackRoutes, tabRoutes } from '../../app/src/navigation/routes';
 import { Stack } from '../../app/src/navigation/Stack';
 import { useUpdate } from '../../app/src/stores/update';
 import { navigationRef } from '../../app/src/utils/navigation';
@@ -83,4 +84,11 @@ test('requests carry the version, and one that is too old leads to the store', a
   Linking.openURL.mockResolvedValue(true);
   await press('Update now');
   expect(Linking.openURL).toHaveBeenCalledWith(storeUrl);
+});
+
+test('every route requires a screen that exists', () => {
+  const broken = [...tabRoutes, ...stackRoutes].filter(
+    route => !route.getComponent(),
+  );
+  expect(broken.map(route => route.name)).toEqual([]);
 });

@@ -1,8 +1,3 @@
-import {
-  HttpTransportType,
-  HubConnectionBuilder,
-  LogLevel,
-} from '@microsoft/signalr';
 import { liveAccessToken, serverUrl } from './client';
 
 const FIRST_RETRY_MS = 1000;
@@ -12,8 +7,13 @@ const LONGEST_RETRY_MS = 30_000;
 const retryDelayMs = failures =>
   Math.random() * Math.min(FIRST_RETRY_MS * 2 ** failures, LONGEST_RETRY_MS);
 
-const buildConnection = () =>
-  new HubConnectionBuilder()
+function buildConnection() {
+  const {
+    HttpTransportType,
+    HubConnectionBuilder,
+    LogLevel,
+  } = require('@microsoft/signalr');
+  return new HubConnectionBuilder()
     .withUrl(serverUrl('/hubs/orderStatus'), {
       accessTokenFactory: liveAccessToken,
       // Negotiating costs a round trip, and sets a URL's pathname, which React Native's own cannot.
@@ -22,6 +22,7 @@ const buildConnection = () =>
     })
     .configureLogging(LogLevel.None)
     .build();
+}
 
 /**
  * Stays connected until the function that it gives is called. The client's own reconnecting is

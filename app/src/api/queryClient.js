@@ -1,5 +1,9 @@
 import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
 import { QueryClient } from '@tanstack/react-query';
+import {
+  persistQueryClientRestore,
+  persistQueryClientSave,
+} from '@tanstack/react-query-persist-client';
 import { version } from '../../package.json';
 import { storage } from '../device/storage';
 import { showError } from '../utils/alerts';
@@ -44,6 +48,7 @@ const persister = createAsyncStoragePersister({
 });
 
 export const persistOptions = {
+  queryClient,
   persister,
   buster: version,
   maxAge: Infinity,
@@ -54,6 +59,23 @@ export const persistOptions = {
   },
   hydrateOptions: { defaultOptions: { queries: { gcTime: Infinity } } },
 };
+
+const changesWhatIsKept = ({ type, query, action }) =>
+  query.meta?.keptOffline &&
+  (type === 'removed' || ['success', 'invalidate'].includes(action?.type));
+
+/**
+ * Reads the kept queries back, and saves them whenever one changes. The library's own subscription
+ * would write them all out again at every event of any query, such as each key of a search.
+ */
+export async function restoreQueries() {
+  await persistQueryClientRestore(persistOptions).catch(() => {});
+  queryClient.getQueryCache().subscribe(event => {
+    if (changesWhatIsKept(event)) {
+      persistQueryClientSave(persistOptions);
+    }
+  });
+}
 
 /** One lost connection fails several queries, and one Retry should bring them all back. */
 export const retryFailedQueries = () =>

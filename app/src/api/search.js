@@ -52,15 +52,16 @@ const startingFrom = (queryKey, convert) => ({
   staleTime: RESULTS_FRESH_MS,
 });
 
-/** `data` is the first page's reply, with the items of all the pages so far. */
-export const useSearchResults = search =>
+const firstPage = ({ pages }) => pages[0];
+
+const usePages = (search, select) =>
   useInfiniteQuery({
     queryKey: resultsKey(search),
     queryFn: ({ pageParam, signal }) =>
       getProducts({ ...search, page: pageParam }, signal),
     initialPageParam: 1,
     getNextPageParam: page => page.nextPage,
-    select: asOneList,
+    select,
     ...startingFrom(countsKey(search), page => ({
       pages: [page],
       pageParams: [1],
@@ -70,13 +71,19 @@ export const useSearchResults = search =>
     refetchOnWindowFocus: false,
   });
 
+/** `data` is the first page's reply, which further pages leave as it is. */
+export const useSearchResults = search => usePages(search, firstPage);
+
+/** The same, with the items of all the pages so far. */
+export const useSearchItems = search => usePages(search, asOneList);
+
 /** The total and the filters' counts that a search would give. */
 export const useSearchCounts = search =>
   useQuery({
     queryKey: countsKey(search),
     queryFn: ({ signal }) => getProducts(search, signal),
     placeholderData: keepPreviousData,
-    ...startingFrom(resultsKey(search), ({ pages }) => pages[0]),
+    ...startingFrom(resultsKey(search), firstPage),
   });
 
 /** The brands of a search that match what was typed, or undefined while nothing is typed or known. */

@@ -2,22 +2,30 @@ import { DAY_S } from '@potli/rules/time.js';
 import { useEffect, useReducer } from 'react';
 import { createSavedStore } from '../stores/savedStore';
 
+// Replies differ by this much in the time that they take, and each setting redraws every deal.
+const JITTER_MS = 500;
+
 const useClock = createSavedStore('serverClock', () => ({ aheadMs: 0 }));
 
 /** Sets the clock by a reply that has the server's `now`, and passes the reply on. */
 export function setServerClock(reply) {
-  useClock.setState({ aheadMs: new Date(reply.now) - Date.now() });
+  const aheadMs = new Date(reply.now) - Date.now();
+  if (Math.abs(aheadMs - useClock.getState().aheadMs) > JITTER_MS) {
+    useClock.setState({ aheadMs });
+  }
   return reply;
 }
 
-/** The server's time in milliseconds, each second, however wrong the phone's own clock is. */
-export function useServerNow() {
+/** The server's time in milliseconds, each second while `isTicking`, however wrong the phone's own clock is. */
+export function useServerNow(isTicking = true) {
   const aheadMs = useClock(clock => clock.aheadMs);
   const [, tick] = useReducer(ticks => ticks + 1, 0);
   useEffect(() => {
-    const timer = setInterval(tick, 1000);
-    return () => clearInterval(timer);
-  }, []);
+    if (isTicking) {
+      const timer = setInterval(tick, 1000);
+      return () => clearInterval(timer);
+    }
+  }, [isTicking]);
   return Date.now() + aheadMs;
 }
 

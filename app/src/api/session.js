@@ -9,7 +9,7 @@ import { forgetQueries } from './queryClient';
 import { queueSignOut, sendSignOuts } from './signOuts';
 
 /** `signIn` is one `{accessToken, refreshing}` for as long as a sign-in lasts, and otherwise null. */
-export const useSession = create(() => ({ isRestored: false, signIn: null }));
+export const useSession = create(() => ({ signIn: null }));
 
 export const currentSignIn = () => useSession.getState().signIn;
 
@@ -42,7 +42,6 @@ export async function restoreSession() {
   // A keychain that cannot be read, as after a restore onto a new phone, means signing in again.
   const tokens = await loadOwnTokens().catch(() => null);
   useSession.setState({
-    isRestored: true,
     signIn: tokens && { accessToken: tokens.accessToken },
   });
 }

@@ -6,8 +6,8 @@ import { setServerClock } from './serverClock';
 
 export const STOREFRONT = ['storefront'];
 
-// Long enough that a page does not ask again for what its card's touch fetched.
-const TAP_MS = 1000;
+// Long enough that a page does not ask again for what was fetched ahead of it.
+const AHEAD_MS = 1000;
 
 const page = (path, params) => ({
   queryKey: [...STOREFRONT, path, params],
@@ -28,9 +28,17 @@ export const refreshStorefront = () =>
     { cancelRefetch: false },
   );
 
+const frontQuery = front => ({ ...timedPage(`/${front}`), ...keptOffline });
+
+export const prefetchHome = () => queryClient.prefetchQuery(frontQuery('home'));
+
 /** `front` is home or grocery. */
 export const useFront = (front, options) =>
-  useQuery({ ...timedPage(`/${front}`), ...keptOffline, ...options });
+  useQuery({
+    ...frontQuery(front),
+    refetchOnMount: query => query.isStaleByTime(AHEAD_MS),
+    ...options,
+  });
 
 export const useWholeRow = (front, kind) =>
   useQuery({ ...page(`/${front}/rows/${kind}`), select: itemsOf });
@@ -57,7 +65,10 @@ export function useCategoryName(grocery) {
 export const useDeals = () =>
   useQuery({ ...timedPage('/deals'), select: itemsOf });
 
-const productQuery = id => ({ ...page(`/products/${id}`), staleTime: TAP_MS });
+const productQuery = id => ({
+  ...page(`/products/${id}`),
+  staleTime: AHEAD_MS,
+});
 
 /** For when a finger comes down on a card, so that the reply is on its way before the page opens. */
 export const prefetchProduct = id =>

@@ -1,6 +1,7 @@
-import { FlatList, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { space } from '../constants/theme';
 import { Band, QueryState, useBottomSpace } from '.';
+import { LongList } from './LongList';
 import { PanelItem } from './PanelItem';
 
 /**
@@ -18,12 +19,11 @@ export function BandedList({
 }) {
   const paddingBottom = useBottomSpace();
   return (
-    <FlatList
+    <LongList
       data={rows}
       keyExtractor={keyOf}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
-      windowSize={7}
       ListHeaderComponent={
         <View style={styles.header}>
           {above}

@@ -8,7 +8,8 @@ export function Carousel({ gap = 'md', ...list }) {
       horizontal
       showsHorizontalScrollIndicator={false}
       initialNumToRender={3}
-      windowSize={5}
+      maxToRenderPerBatch={2}
+      windowSize={3}
       style={styles.list}
       contentContainerStyle={[styles.content, { gap: space[gap] }]}
       {...list}

@@ -1,6 +1,5 @@
-import { BottomSheetTextInput } from '@gorhom/bottom-sheet';
 import { cleanTyped } from '@potli/rules/typedInput.js';
-import { useContext, useState } from 'react';
+import { createContext, useContext, useState } from 'react';
 import { StyleSheet, TextInput, View } from 'react-native';
 import { formatWithMask } from 'react-native-mask-input';
 import {
@@ -15,8 +14,10 @@ import {
 import { useAnnouncement } from '../hooks/useAnnouncement';
 import { Icon } from './Icon';
 import { Row } from './Row';
-import { InSheet } from './Sheet';
 import { Text } from './Text';
+
+/** A sheet gives its fields an input of its own, which lifts it above the keyboard. */
+export const FieldInput = createContext(TextInput);
 
 /** A labelled TextInput. `mask` is one of react-native-mask-input's, and `error` is already in words. */
 export function Field({
@@ -38,7 +39,7 @@ export function Field({
   ...input
 }) {
   const [isFocused, setFocused] = useState(false);
-  const Input = useContext(InSheet) ? BottomSheetTextInput : TextInput;
+  const Input = useContext(FieldInput);
   const masked = text =>
     mask ? formatWithMask({ text: cleanTyped(text), mask }).masked : text;
   return (

@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -19,7 +20,7 @@ function HeaderGround({ radius, children }) {
   return <View style={[styles.ground, shape]}>{children}</View>;
 }
 
-export function BackButton({ variant = 'paper', onPress }) {
+export const BackButton = memo(({ variant = 'paper', onPress }) => {
   const { t } = useTranslation('common');
   const navigation = useNavigation();
   return (
@@ -30,7 +31,7 @@ export function BackButton({ variant = 'paper', onPress }) {
       onPress={onPress ?? navigation.goBack}
     />
   );
-}
+});
 
 /** `children` take the title's place, and `left` the back button's. `back={false}` leaves that out. */
 export function Header({ title, left, right, back = true, onBack, children }) {

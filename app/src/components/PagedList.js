@@ -39,8 +39,9 @@ function useLoadMore(query) {
   return () => setEndedAt(data?.length);
 }
 
-/** A FlatList of an infinite query whose `data` is its items, with every state and pull to refresh. */
+/** A list of an infinite query whose `data` is its items, with every state and pull to refresh. `as` may be LongList. */
 export function PagedList({
+  as: List = FlatList,
   query,
   skeleton,
   empty,
@@ -51,7 +52,7 @@ export function PagedList({
   const refreshControl = usePullToRefresh(query.refetch);
   const loadMore = useLoadMore(query);
   return (
-    <FlatList
+    <List
       data={query.data}
       keyboardShouldPersistTaps="handled"
       refreshControl={refreshControl}

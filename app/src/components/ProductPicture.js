@@ -2,9 +2,20 @@ import { useState } from 'react';
 import { Image, PixelRatio, StyleSheet, View } from 'react-native';
 import { pictureUrl } from '../api/client';
 import { colors, radii } from '../constants/theme';
+import { sharedStyle } from '../utils/sharedStyle';
 import { Disc } from './Disc';
 import { Icon } from './Icon';
 import { Text } from './Text';
+
+const frameOf = sharedStyle((width, height, radius, ground) => ({
+  width,
+  height,
+  alignItems: 'center',
+  justifyContent: 'center',
+  borderRadius: radii[radius],
+  overflow: 'hidden',
+  backgroundColor: colors[ground],
+}));
 
 /**
  * A picture `size` points square, or an icon or an `initial` when it is missing or broken. With
@@ -22,16 +33,13 @@ export function ProductPicture({
   style,
 }) {
   const [brokenImage, setBrokenImage] = useState(null);
-  const frame = {
-    width: wide ? undefined : size,
-    height: size,
-    borderRadius: radii[radius],
-    backgroundColor: colors[ground],
-  };
+  const frame = frameOf(wide ? undefined : size, size, radius, ground);
   return (
-    <View aria-hidden style={[styles.frame, frame, style]}>
+    <View aria-hidden style={[frame, style]}>
       {image && image !== brokenImage ? (
         <Image
+          // A reused card would otherwise show its last product until the new picture came.
+          key={image}
           testID="picture"
           source={{
             uri: pictureUrl(image, PixelRatio.getPixelSizeForLayoutSize(size)),
@@ -57,6 +65,5 @@ export function ProductPicture({
 }
 
 const styles = StyleSheet.create({
-  frame: { alignItems: 'center', justifyContent: 'center', overflow: 'hidden' },
   picture: { width: '100%', height: '100%' },
 });

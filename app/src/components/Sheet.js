@@ -1,122 +1,29 @@
-import {
-  BottomSheetBackdrop,
-  BottomSheetModal,
-  BottomSheetScrollView,
-} from '@gorhom/bottom-sheet';
 import { NavigationContext } from '@react-navigation/native';
 import {
-  createContext,
   useContext,
-  useEffect,
-  useRef,
-  useState,
+  useId,
+  useLayoutEffect,
   useSyncExternalStore,
 } from 'react';
-import { useTranslation } from 'react-i18next';
-import { Keyboard, StyleSheet, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { colors, radii, space } from '../constants/theme';
-import { useBackButton } from '../hooks/useBackButton';
+import { create } from 'zustand';
 import { navigationRef } from '../utils/navigation';
-import { Footer } from './Footer';
-import { IconButton } from './IconButton';
-import { Row } from './Row';
-import { Text } from './Text';
 
-export const InSheet = createContext(false);
+/** `sheets` is null until the first one opens. */
+const useOpen = create(() => ({ sheets: null }));
 
-// The library's own three announce themselves in English; the title and the close button speak for the sheet.
-const Backdrop = props => (
-  <BottomSheetBackdrop
-    {...props}
-    appearsOnIndex={0}
-    disappearsOnIndex={-1}
-    opacity={0.6}
-    accessible={false}
-    accessibilityRole={null}
-    accessibilityLabel={null}
-  />
-);
-const Background = ({ style }) => <View style={[style, styles.background]} />;
-const Handle = () => <View style={styles.handle} />;
+const show = (id, props) =>
+  useOpen.setState(({ sheets }) => ({ sheets: { ...sheets, [id]: props } }));
 
-function Heading({ title, subtitle, onClose }) {
-  const { t } = useTranslation('common');
-  return (
-    <Row style={styles.heading}>
-      <View style={styles.fill}>
-        <Text role="heading" variant="title">
-          {title}
-        </Text>
-        {Boolean(subtitle) && <Text color="quiet">{subtitle}</Text>}
-      </View>
-      <IconButton
-        icon="close"
-        variant="paper"
-        label={t('close')}
-        onPress={onClose}
-      />
-    </Row>
-  );
+function hide(id) {
+  const { [id]: hidden, ...sheets } = useOpen.getState().sheets;
+  useOpen.setState({ sheets });
 }
 
-function OpenSheet({ title, subtitle, footer, onClose, children }) {
-  const modal = useRef(null);
-  const { top, bottom } = useSafeAreaInsets();
-  const [footerHeight, setFooterHeight] = useState(0);
-  useBackButton(onClose);
-  useEffect(() => {
-    Keyboard.dismiss();
-    modal.current.present();
-  }, []);
-
-  return (
-    <BottomSheetModal
-      ref={modal}
-      accessible={false}
-      accessibilityRole={null}
-      accessibilityLabel={null}
-      stackBehavior="push"
-      topInset={top + space.xxl}
-      keyboardBlurBehavior="restore"
-      backdropComponent={Backdrop}
-      backgroundComponent={Background}
-      handleComponent={Handle}
-      // Once unmounted, it slides away by itself and has nothing left to report.
-      onDismiss={() => modal.current && onClose()}
-    >
-      <View role="dialog" aria-modal aria-label={title} style={styles.fill}>
-        <InSheet value>
-          <BottomSheetScrollView
-            keyboardShouldPersistTaps="handled"
-            stickyHeaderIndices={[0]}
-          >
-            <View>
-              <Heading title={title} subtitle={subtitle} onClose={onClose} />
-            </View>
-            <View
-              style={[
-                styles.content,
-                { paddingBottom: space.lg + (footer ? footerHeight : bottom) },
-              ]}
-            >
-              {children}
-            </View>
-          </BottomSheetScrollView>
-          {footer && (
-            <Footer
-              style={styles.footer}
-              onLayout={({ nativeEvent }) =>
-                setFooterHeight(nativeEvent.layout.height)
-              }
-            >
-              {footer}
-            </Footer>
-          )}
-        </InSheet>
-      </View>
-    </BottomSheetModal>
-  );
+function Shown(props) {
+  const id = useId();
+  useLayoutEffect(() => show(id, props), [id, props]);
+  useLayoutEffect(() => () => hide(id), [id]);
+  return null;
 }
 
 const onNavigation = listener => navigationRef.addListener('state', listener);
@@ -133,31 +40,15 @@ function useIsCovered() {
 /** As tall as its content, which scrolls once it fills the screen. `onClose` must turn `visible` off. */
 export function Sheet({ visible, ...props }) {
   const isCovered = useIsCovered();
-  return visible && !isCovered ? <OpenSheet {...props} /> : null;
+  return visible && !isCovered ? <Shown {...props} /> : null;
 }
 
-const styles = StyleSheet.create({
-  fill: { flex: 1 },
-  background: {
-    borderTopLeftRadius: radii.sheet,
-    borderTopRightRadius: radii.sheet,
-    backgroundColor: colors.canvas,
-  },
-  handle: {
-    alignSelf: 'center',
-    width: 40,
-    height: 4,
-    marginTop: space.sm,
-    marginBottom: space.md,
-    borderRadius: radii.round,
-    backgroundColor: colors.dim,
-  },
-  heading: {
-    paddingLeft: space.gutter,
-    paddingRight: space.md,
-    paddingBottom: space.md,
-    backgroundColor: colors.canvas,
-  },
-  content: { gap: space.md, paddingHorizontal: space.gutter },
-  footer: { position: 'absolute', right: 0, bottom: 0, left: 0 },
-});
+/** Draws the open sheets. Their library starts Reanimated, so it is loaded only for the first. */
+export function SheetHost() {
+  const { sheets } = useOpen();
+  if (!sheets) {
+    return null;
+  }
+  const { SheetLayer } = require('./SheetLayer');
+  return <SheetLayer sheets={sheets} />;
+}

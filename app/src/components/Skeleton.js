@@ -1,14 +1,10 @@
+import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import Animated, { useReducedMotion } from 'react-native-reanimated';
 import { colors, radii, space } from '../constants/theme';
 
-const PULSE = {
-  animationName: { to: { opacity: 0.5 } },
-  animationDuration: '800ms',
-  animationDirection: 'alternate',
-  animationIterationCount: 'infinite',
-};
+// Most waits are over sooner, and those need no animation.
+const STILL_MS = 800;
 
 /** A block in the shape of content that is on its way. `radius` and `color` are names from the theme. */
 export function Skeleton({
@@ -18,9 +14,14 @@ export function Skeleton({
   color = 'well',
   style,
 }) {
-  const isStill = useReducedMotion();
+  const [isSlow, setSlow] = useState(false);
+  useEffect(() => {
+    const timer = setTimeout(() => setSlow(true), STILL_MS);
+    return () => clearTimeout(timer);
+  }, []);
+  const Block = isSlow ? require('./Pulse').Pulse : View;
   return (
-    <Animated.View
+    <Block
       style={[
         {
           width,
@@ -28,7 +29,6 @@ export function Skeleton({
           borderRadius: radii[radius],
           backgroundColor: colors[color],
         },
-        !isStill && PULSE,
         style,
       ]}
     />

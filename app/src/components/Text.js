@@ -1,6 +1,15 @@
 import { Platform, StyleSheet, Text as NativeText } from 'react-native';
 import { colors, fonts, MAX_TEXT_SCALE, type } from '../constants/theme';
 import { i18n } from '../i18n';
+import { sharedStyle } from '../utils/sharedStyle';
+
+const lookOf = sharedStyle((variant, color, weight, textAlign) => ({
+  ...type[variant],
+  ...(weight && { fontFamily: fonts[weight] }),
+  color: colors[color],
+  textAlign,
+  includeFontPadding: false,
+}));
 
 /** `variant`, `color` and `weight` are names from the theme. */
 export function Text({
@@ -20,10 +29,7 @@ export function Text({
       // React Native reads aria-live on a View, but not on a Text.
       accessibilityLiveRegion={props['aria-live']}
       style={[
-        styles.text,
-        type[variant],
-        { color: colors[color], textAlign: align },
-        weight && { fontFamily: fonts[weight] },
+        lookOf(variant, color, weight, align),
         isSpaced && styles.spaced,
         struck && styles.struck,
         style,
@@ -35,7 +41,6 @@ export function Text({
 }
 
 const styles = StyleSheet.create({
-  text: { includeFontPadding: false },
   // iOS shrinks the letters until the line fits its box, so a fixed line that is a hair too tall
   // takes them down to 4 points.
   shrinking: Platform.OS === 'ios' ? { lineHeight: undefined } : {},

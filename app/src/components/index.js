@@ -18,6 +18,7 @@ export { BackButton, Header, TabHeader, useTopSpace } from './Header';
 export { Hint } from './Hint';
 export { Icon } from './Icon';
 export { IconButton } from './IconButton';
+export { Later } from './Later';
 export { LinkButton } from './LinkButton';
 export { ListRow } from './ListRow';
 export { Logo } from './Logo';

@@ -3,7 +3,6 @@ import { formatRupees } from '@potli/rules';
 import { createInstance } from 'i18next';
 import { initReactI18next } from 'react-i18next';
 import * as en from './en';
-import * as hi from './hi';
 
 /** Each language by its own name for itself. */
 export const LANGUAGES = { en: 'English', hi: 'हिन्दी' };
@@ -11,12 +10,19 @@ export const LANGUAGES = { en: 'English', hi: 'हिन्दी' };
 export const i18n = createInstance();
 
 i18n.use(initReactI18next).init({
-  resources: { en: { ...en }, hi: { ...hi } },
+  resources: { en: { ...en } },
   lng: 'en',
   fallbackLng: 'en',
   defaultNS: 'common',
   initAsync: false,
   interpolation: { escapeValue: false },
+});
+i18n.on('languageChanging', language => {
+  if (language === 'hi' && !i18n.hasResourceBundle('hi', 'common')) {
+    for (const [namespace, strings] of Object.entries(require('./hi'))) {
+      i18n.addResourceBundle('hi', namespace, strings);
+    }
+  }
 });
 i18n.services.formatter.add('rupees', formatRupees);
 i18n.services.formatter.add('priceLimit', paise =>

@@ -1,7 +1,8 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, StyleSheet, View } from 'react-native';
+import { Keyboard } from 'react-native';
+import { Covered } from '../components/Covered';
 import { MessagePage } from '../components/MessagePage';
 import * as Routes from '../constants/routes.js';
 import { unlockPay, useLock } from '../stores/lock';
@@ -59,9 +60,7 @@ function Locked({ onBack, children }) {
   }
   return (
     <>
-      {hasStarted && (
-        <View style={isLocked ? styles.hidden : styles.shown}>{children}</View>
-      )}
+      {hasStarted && <Covered isCovered={isLocked}>{children}</Covered>}
       {isLocked && <LockPage onBack={onBack} />}
     </>
   );
@@ -80,8 +79,3 @@ export const behindLock = ({ route, navigation, children }) =>
   ) : (
     children
   );
-
-const styles = StyleSheet.create({
-  shown: { flex: 1 },
-  hidden: { display: 'none' },
-});

@@ -1,8 +1,7 @@
-import { useIsRestoring, usePrefetchQuery } from '@tanstack/react-query';
+import { usePrefetchQuery } from '@tanstack/react-query';
 import { useMe } from '../api/account';
 import { featuresQuery } from '../api/features';
 import { useSession } from '../api/session';
-import { Splash } from '../components/Splash';
 import * as Routes from '../constants/routes.js';
 import {
   nameRoutes,
@@ -44,14 +43,10 @@ function SignedIn() {
 }
 
 export function RootNavigator() {
-  const { isRestored, signIn } = useSession();
-  const isRestoringQueries = useIsRestoring();
+  const { signIn } = useSession();
   const update = useUpdate();
   if (update.isNeeded) {
     return <UpdateNeeded storeUrl={update.storeUrl} />;
-  }
-  if (!isRestored || isRestoringQueries) {
-    return <Splash />;
   }
   return signIn ? <SignedIn /> : <Stack routes={signedOutRoutes} />;
 }

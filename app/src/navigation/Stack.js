@@ -1,7 +1,7 @@
-import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
 import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { useState } from 'react';
+import { memo, startTransition, useState } from 'react';
+import { SheetHost } from '../components/Sheet';
 import { colors } from '../constants/theme';
 import { navigationRef } from '../utils/navigation';
 import { screenLayout } from './screenLayout';
@@ -13,7 +13,18 @@ const theme = {
   colors: { ...DefaultTheme.colors, background: colors.canvas },
 };
 
-/** A stack of `routes` that starts at the first. `children` mount above it once it can navigate. */
+const Screens = memo(({ routes }) => (
+  <Navigator
+    screenLayout={screenLayout}
+    screenOptions={{ headerShown: false, orientation: 'portrait' }}
+  >
+    {routes.map(route => (
+      <Screen key={route.name} {...route} />
+    ))}
+  </Navigator>
+));
+
+/** A stack of `routes` that starts at the first. `children` mount above it once it can navigate, and its first paint does not wait for them. */
 export function Stack({ routes, children }) {
   const [isReady, setReady] = useState(false);
   return (
@@ -21,19 +32,11 @@ export function Stack({ routes, children }) {
       ref={navigationRef}
       theme={theme}
       documentTitle={{ enabled: false }}
-      onReady={() => setReady(true)}
+      onReady={() => startTransition(() => setReady(true))}
     >
-      <BottomSheetModalProvider>
-        <Navigator
-          screenLayout={screenLayout}
-          screenOptions={{ headerShown: false, orientation: 'portrait' }}
-        >
-          {routes.map(route => (
-            <Screen key={route.name} {...route} />
-          ))}
-        </Navigator>
-        {isReady && children}
-      </BottomSheetModalProvider>
+      <Screens routes={routes} />
+      {isReady && children}
+      <SheetHost />
     </NavigationContainer>
   );
 }

@@ -12,12 +12,13 @@ const TAB_ICONS = {
   [Routes.Account]: 'account',
 };
 
-// A feature's `screens` gives each route name a component, or the props of a Stack.Screen.
+// A feature's `screens` gives each route name its `getComponent`, or all the props of a Stack.Screen,
+// so that a screen's code is loaded only when it is first opened.
 const routes = features
   .flatMap(feature => Object.entries(feature.screens))
   .map(([name, screen]) => ({
     name,
-    ...(screen.component ? screen : { component: screen }),
+    ...(screen.getComponent ? screen : { getComponent: screen }),
   }));
 
 export const stackRoutes = routes.filter(({ name }) => !(name in TAB_ICONS));

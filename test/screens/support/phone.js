@@ -29,6 +29,8 @@ const ROUTES = [
   ...stackRoutes,
   ...tabRoutes,
 ];
+// Loaded now, so that Babel's first pass over them is not part of a test's time.
+ROUTES.forEach(route => route.getComponent?.());
 
 const launch = () =>
   renderInApp(

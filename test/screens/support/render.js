@@ -5,6 +5,9 @@ import { startSession } from '../../../app/src/api/session';
 import { AlertHost } from '../../../app/src/components/AlertHost';
 import { Stack } from '../../../app/src/navigation/Stack';
 import { navigationRef } from '../../../app/src/utils/navigation';
+// The app requires these late. Babel's first pass over them must not eat into a test's wait.
+import '../../../app/src/components/Pulse';
+import '../../../app/src/components/SheetLayer';
 
 const Elsewhere = () => null;
 

@@ -1,6 +1,5 @@
 export { PartnerCheckout } from './PartnerCheckout';
 export { PartnerOrderScreen } from './PartnerOrderScreen';
-export { partnerOrderPurpose } from './purpose';
 export { RecentPartnerOrders } from './RecentPartnerOrders';
 export { SavedBillerRow } from './SavedBillerRow';
 export { PartnerOrderPill } from './status';

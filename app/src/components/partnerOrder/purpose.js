@@ -3,7 +3,7 @@ import {
   partnerOrdersKey,
   usePartnerOrder,
 } from '../../api/partnerOrders';
-import { Notice } from '..';
+import { Notice } from '../Notice';
 import { outcomeWords } from './outcomeWords';
 
 function WhyRefunded({ path, namespace, id }) {

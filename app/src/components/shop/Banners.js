@@ -1,6 +1,7 @@
 import { bannerSearch } from '@potli/rules/banners.js';
 import { addSeconds } from '@potli/rules/time.js';
 import { useNavigation } from '@react-navigation/native';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import * as Routes from '../../constants/routes.js';
@@ -17,7 +18,7 @@ import { Touchable } from '../Touchable';
 const NEXT_BANNER_PEEK = 8;
 const PICTURE_SHARE = 0.32;
 
-function Banner({ banner, width }) {
+const Banner = memo(({ banner, width }) => {
   const { t } = useTranslation('shop');
   const navigation = useNavigation();
   const { picture, endsAt } = banner;
@@ -61,22 +62,22 @@ function Banner({ banner, width }) {
       )}
     </Touchable>
   );
-}
+});
 
-export function Banners({ banners }) {
+export const Banners = memo(({ banners }) => {
   const peek = banners.length > 1 ? NEXT_BANNER_PEEK : 0;
   const width = useWindowDimensions().width - 2 * space.gutter - peek;
   return (
     <Carousel
       data={banners}
       gap="sm"
-      initialNumToRender={2}
+      initialNumToRender={1}
       renderItem={({ item }) => <Banner banner={item} width={width} />}
       snapToInterval={width + space.sm}
       decelerationRate="fast"
     />
   );
-}
+});
 
 const styles = StyleSheet.create({
   banner: {

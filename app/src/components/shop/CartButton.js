@@ -1,10 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useCart } from '../../api/cartStore';
 import * as Routes from '../../constants/routes.js';
 import { IconButton } from '../IconButton';
 
-export function CartButton({ variant }) {
+export const CartButton = memo(({ variant }) => {
   const { t } = useTranslation('cart');
   const navigation = useNavigation();
   const { itemCount } = useCart();
@@ -17,4 +18,4 @@ export function CartButton({ variant }) {
       onPress={() => navigation.navigate(Routes.Cart)}
     />
   );
-}
+});

@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import * as Routes from '../../constants/routes.js';
@@ -47,7 +48,7 @@ export function PictureTile({
 }
 
 /** Opens the category's own page, or its products when it has no subcategories. */
-export function CategoryTile({ category, ...look }) {
+export const CategoryTile = memo(({ category, ...look }) => {
   const navigation = useNavigation();
   // A change of language draws the name again.
   useTranslation();
@@ -65,7 +66,7 @@ export function CategoryTile({ category, ...look }) {
       {...look}
     />
   );
-}
+});
 
 /** The sizes that put four tiles across the screen, or three if a word would break. */
 export function useTileGrid(categories) {

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { useState } from 'react';
+import { memo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import * as Routes from '../../constants/routes.js';
@@ -8,10 +8,10 @@ import { Carousel } from '../Carousel';
 import { Shelf } from '../Shelf';
 import { DealCountdown, DealStrip } from './DealStatus';
 import { ProductCard } from './ProductCard';
-import { useCardWidth } from './ProductList';
+import { useCardWidth } from './ProductGrid';
 
 /** The countdown above and the strip below are those of the first card in view. */
-export function DealCarousel({ products }) {
+export const DealCarousel = memo(({ products }) => {
   const { t } = useTranslation('shop');
   const navigation = useNavigation();
   const [inView, setInView] = useState(0);
@@ -26,6 +26,7 @@ export function DealCarousel({ products }) {
     >
       <Carousel
         data={products}
+        initialNumToRender={2}
         renderItem={({ item }) => (
           <ProductCard asDeal product={item} width={width} />
         )}
@@ -38,6 +39,6 @@ export function DealCarousel({ products }) {
       <DealStrip product={first} style={styles.strip} />
     </Shelf>
   );
-}
+});
 
 const styles = StyleSheet.create({ strip: { borderRadius: radii.field } });

@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useMe } from '../../api/account';
@@ -19,10 +20,13 @@ const BEFORE_OPENING = [
   'early',
 ];
 
+// A screen that lies beneath another stands still.
+const useNow = () => useServerNow(useIsFocused());
+
 export function DealCountdown({ deal }) {
   const { t } = useTranslation('product');
   const isMember = useMe().data?.isMember;
-  const { isOpen, leftS } = dealCountdown(deal, isMember, useServerNow());
+  const { isOpen, leftS } = dealCountdown(deal, isMember, useNow());
   const { largest, ...parts } = timeParts(leftS);
   const time = t(`deal.left.${largest}`, parts);
   const label = isOpen
@@ -41,7 +45,7 @@ export function DealCountdown({ deal }) {
 export function DealStrip({ product, style }) {
   const { t } = useTranslation('product');
   const join = useJoinAction();
-  const stage = dealStage(product, useMe().data?.isMember, useServerNow());
+  const stage = dealStage(product, useMe().data?.isMember, useNow());
   const isAboutMembers = BEFORE_OPENING.includes(stage);
   const { left, limitPerShopper } = product.deal;
   return (

@@ -21,7 +21,7 @@ import { WishButton } from './WishButton';
 const TALL = 4 / 3;
 
 /** `asDeal` shows the price of a deal that has yet to open, and says when it does. */
-function Card({ product: listed, width, isTall, asDeal }) {
+function Card({ product: listed, width, isTall, asDeal, style }) {
   const { t } = useTranslation('product');
   const product = useCurrentProduct(listed);
   const open = useOpenProduct(product, { pictureSize: width });
@@ -30,7 +30,7 @@ function Card({ product: listed, width, isTall, asDeal }) {
   const { priceP } = isUpcoming ? deal : product;
   const discount = stock > 0 ? discountWords({ priceP, mrpP }) : '';
   return (
-    <View style={{ width }}>
+    <View style={[{ width }, style]}>
       <Touchable
         onPressIn={() => prefetchProduct(product.id)}
         onPress={open}
@@ -90,7 +90,7 @@ function Card({ product: listed, width, isTall, asDeal }) {
         </View>
       </Touchable>
       <WishButton product={product} style={styles.heart} />
-      {isGrocery && !asDeal && <AddPack product={product} />}
+      {isGrocery && !asDeal && <AddPack key={product.id} product={product} />}
     </View>
   );
 }

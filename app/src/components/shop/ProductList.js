@@ -1,108 +1,93 @@
-import { useCallback } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useCallback, useMemo } from 'react';
+import { StyleSheet } from 'react-native';
 import { space } from '../../constants/theme';
 import { layoutFor } from '../../utils/layouts';
+import { LongList } from '../LongList';
 import { PagedList } from '../PagedList';
-import { Row } from '../Row';
-import { Skeleton, SkeletonRows } from '../Skeleton';
-import { GroceryRow } from './GroceryRow';
-import { ProductCard } from './ProductCard';
+import { SectionTitle } from '../SectionTitle';
+import { SkeletonRows } from '../Skeleton';
+import { ProductCell, ProductGridSkeleton, useCardWidth } from './ProductGrid';
 
-/** The width that puts two cards across the screen. */
-export const useCardWidth = () =>
-  Math.floor((useWindowDimensions().width - 2 * space.gutter - space.md) / 2);
+const HEADING = { id: 'heading' };
 
-export const ProductGridSkeleton = ({ rows = 2 }) =>
-  Array.from({ length: rows }, (_, index) => (
-    <Row key={index} gap="md">
-      <Skeleton height={230} radius="product" style={styles.half} />
-      <Skeleton height={230} radius="product" style={styles.half} />
-    </Row>
-  ));
+const idOf = item => item.id;
+const typeOf = item => (item === HEADING ? 'heading' : 'product');
 
-function useRenderItem(layout, count) {
-  const width = useCardWidth();
-  // Cards do not depend on the count, so a new page leaves those on show alone.
-  const lastRow = layout === 'rows' ? count - 1 : null;
-  return useCallback(
-    ({ item, index }) =>
-      layout === 'rows' ? (
-        <GroceryRow
-          key={item.id}
-          product={item}
-          isFirst={index === 0}
-          isLast={index === lastRow}
-        />
-      ) : (
-        <ProductCard
-          key={item.id}
-          product={item}
-          width={width}
-          isTall={layout === 'tall'}
-        />
-      ),
-    [layout, width, lastRow],
-  );
+function spanOf(cell, item, _index, columns) {
+  cell.span = item === HEADING ? columns : 1;
 }
 
-/** A few products, inside a screen that scrolls. */
-export function ProductGrid({ products, layout = layoutFor(products) }) {
-  const renderItem = useRenderItem(layout, products.length);
-  return (
-    <View style={layout !== 'rows' && styles.grid}>
-      {products.map((item, index) => renderItem({ item, index }))}
-    </View>
-  );
-}
-
-const idOf = product => product.id;
-
-/** Any number of products, as a PagedList in the layout that suits them. */
+/**
+ * Any number of products, as a PagedList in the layout that suits them. A `heading` comes before
+ * the product whose index is `headingAt`.
+ */
 export function ProductList({
   query,
   layout = layoutFor(query.data ?? []),
+  heading,
+  headingAt = Infinity,
   contentContainerStyle,
   ...list
 }) {
-  const renderItem = useRenderItem(layout, query.data?.length);
-  const shape =
-    layout === 'rows'
-      ? {
-          initialNumToRender: 7,
-          maxToRenderPerBatch: 3,
-          skeleton: <SkeletonRows count={6} height={88} />,
-        }
-      : {
-          numColumns: 2,
-          initialNumToRender: 3,
-          maxToRenderPerBatch: 1,
-          columnWrapperStyle: styles.pair,
-          skeleton: <ProductGridSkeleton />,
-        };
+  const width = useCardWidth();
+  const products = query.data;
+  const isRows = layout === 'rows';
+  const data = useMemo(
+    () =>
+      products?.flatMap((product, index) =>
+        index === headingAt ? [HEADING, product] : product,
+      ),
+    [products, headingAt],
+  );
+  // Cards do not depend on the count, so a new page leaves those on show alone.
+  const total = isRows ? products?.length : 0;
+  const renderItem = useCallback(
+    ({ item, index: place }) => {
+      if (item === HEADING) {
+        return <SectionTitle title={heading} style={styles.heading} />;
+      }
+      const [index, count] =
+        place < headingAt
+          ? [place, Math.min(headingAt, total)]
+          : [place - headingAt - 1, total - headingAt];
+      return (
+        <ProductCell
+          product={item}
+          cardStyle={index % 2 === 0 ? styles.left : styles.right}
+          {...{ layout, width, index, count }}
+        />
+      );
+    },
+    [layout, width, total, heading, headingAt],
+  );
   return (
     <PagedList
-      key={shape.numColumns}
+      key={layout}
+      as={LongList}
       query={query}
+      data={data}
       keyExtractor={idOf}
+      getItemType={typeOf}
       renderItem={renderItem}
-      // Without it FlatList wraps renderItem afresh each time, and every cell is drawn again.
-      strictMode
-      windowSize={7}
-      updateCellsBatchingPeriod={16}
+      numColumns={isRows ? 1 : 2}
+      overrideItemLayout={spanOf}
       onEndReachedThreshold={3}
-      contentContainerStyle={[
-        layout === 'rows' && styles.joined,
-        contentContainerStyle,
-      ]}
-      {...shape}
+      skeleton={
+        isRows ? (
+          <SkeletonRows count={6} height={88} />
+        ) : (
+          <ProductGridSkeleton />
+        )
+      }
+      contentContainerStyle={[styles.content, contentContainerStyle]}
       {...list}
     />
   );
 }
 
 const styles = StyleSheet.create({
-  grid: { flexDirection: 'row', flexWrap: 'wrap', gap: space.md },
-  pair: { gap: space.md },
-  joined: { gap: 0 },
-  half: { flex: 1 },
+  content: { gap: 0 },
+  heading: { paddingVertical: space.md },
+  left: { flexGrow: 1, marginBottom: space.md },
+  right: { flexGrow: 1, marginBottom: space.md, alignSelf: 'flex-end' },
 });

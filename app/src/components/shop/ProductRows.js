@@ -1,12 +1,20 @@
-import { useDeferredValue } from 'react';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { inOwnLanguage } from '../../utils/categories';
 import { Carousel } from '../Carousel';
 import { Shelf } from '../Shelf';
 import { ProductCard } from './ProductCard';
-import { ProductGrid } from './ProductList';
+import { ProductGrid } from './ProductGrid';
 
 const renderCard = ({ item }) => <ProductCard product={item} width={156} />;
+
+const Cards = memo(({ products }) => (
+  <Carousel
+    data={products}
+    keyExtractor={product => product.groupId}
+    renderItem={renderCard}
+  />
+));
 
 /** One of the server's rows: `{kind, about, items}`. */
 function ProductRow({
@@ -21,31 +29,18 @@ function ProductRow({
       subtitle={kind === 'becauseYouViewed' && about}
       onSeeAll={onSeeAll}
     >
-      {asGrid ? (
-        <ProductGrid products={items} />
-      ) : (
-        <Carousel
-          data={items}
-          keyExtractor={item => item.groupId}
-          renderItem={renderCard}
-        />
-      )}
+      {asGrid ? <ProductGrid products={items} /> : <Cards products={items} />}
     </Shelf>
   );
 }
 
 /** Each row scrolls sideways, except that of the kind `gridRow`. */
-export function ProductRows({ rows, gridRow, onSeeAll }) {
-  // The rows below the first are out of sight, so the first paint does not wait for them.
-  const shownCount = useDeferredValue(Infinity, 1);
-  return rows
-    .slice(0, shownCount)
-    .map(row => (
-      <ProductRow
-        key={`${row.kind} ${row.about}`}
-        row={row}
-        asGrid={row.kind === gridRow}
-        onSeeAll={onSeeAll && (() => onSeeAll(row))}
-      />
-    ));
-}
+export const ProductRows = ({ rows, gridRow, onSeeAll }) =>
+  rows.map(row => (
+    <ProductRow
+      key={`${row.kind} ${row.about}`}
+      row={row}
+      asGrid={row.kind === gridRow}
+      onSeeAll={onSeeAll && (() => onSeeAll(row))}
+    />
+  ));

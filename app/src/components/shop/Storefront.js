@@ -4,14 +4,31 @@ import { useTranslation } from 'react-i18next';
 import * as Routes from '../../constants/routes.js';
 import { useRefetchOnFocus } from '../../hooks/useRefetchOnFocus';
 import { placeOf } from '../../utils/categories';
+import { Later } from '../Later';
 import { QueryState } from '../QueryState';
 import { Row } from '../Row';
 import { Screen } from '../Screen';
-import { Skeleton } from '../Skeleton';
+import { Loading, Skeleton } from '../Skeleton';
 import { Banners } from './Banners';
 import { DealCarousel } from './DealCarousel';
-import { ProductGridSkeleton } from './ProductList';
+import { ProductGridSkeleton } from './ProductGrid';
 import { ProductRows } from './ProductRows';
+
+const PRICES_HOLD_MS = 60_000;
+
+// A saved copy's prices may have changed, so they show only if the server cannot give newer ones.
+const awaitsPrices = query =>
+  !query.isFetchedAfterMount &&
+  query.isFetching &&
+  query.failureCount === 0 &&
+  Date.now() - query.dataUpdatedAt > PRICES_HOLD_MS;
+
+const ShelfSkeleton = () => (
+  <>
+    <Skeleton width={140} height={24} />
+    <ProductGridSkeleton rows={1} />
+  </>
+);
 
 export const StorefrontSkeleton = () => (
   <>
@@ -21,8 +38,7 @@ export const StorefrontSkeleton = () => (
         <Skeleton key={index} width={60} height={60} radius="round" />
       ))}
     </Row>
-    <Skeleton width={140} height={24} />
-    <ProductGridSkeleton rows={1} />
+    <ShelfSkeleton />
   </>
 );
 
@@ -41,6 +57,7 @@ export function Storefront({
   useScrollToTop(scroll);
   useRefetchOnFocus(query);
 
+  const showsPrices = !awaitsPrices(query);
   const grocery = front === 'grocery' || undefined;
   const seeAll = ({ kind, about, parent }) =>
     kind === 'category'
@@ -72,19 +89,33 @@ export function Storefront({
         {page => (
           <>
             {page.banners?.length > 0 && <Banners banners={page.banners} />}
-            <ProductRows
-              rows={page.rows.filter(row => row.kind === leadingRow)}
-              onSeeAll={seeAll}
-            />
+            {showsPrices && (
+              <ProductRows
+                rows={page.rows.filter(row => row.kind === leadingRow)}
+                onSeeAll={seeAll}
+              />
+            )}
             {children(page)}
-            {page.deals.length > 0 && <DealCarousel products={page.deals} />}
-            {belowDeals}
-            <ProductRows
-              rows={page.rows.filter(row => row.kind !== leadingRow)}
-              // With no categories, one row would leave the page half empty.
-              gridRow={page.categories.length === 0 && 'topSellers'}
-              onSeeAll={seeAll}
-            />
+            {showsPrices ? (
+              <>
+                {page.deals.length > 0 && (
+                  <DealCarousel products={page.deals} />
+                )}
+                <Later>
+                  {belowDeals}
+                  <ProductRows
+                    rows={page.rows.filter(row => row.kind !== leadingRow)}
+                    // With no categories, one row would leave the page half empty.
+                    gridRow={page.categories.length === 0 && 'topSellers'}
+                    onSeeAll={seeAll}
+                  />
+                </Later>
+              </>
+            ) : (
+              <Loading>
+                <ShelfSkeleton />
+              </Loading>
+            )}
           </>
         )}
       </QueryState>

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { setWished, useIsWished } from '../../api/wishlist';
@@ -5,6 +6,16 @@ import { haptics } from '../../device/haptics';
 import { Disc } from '../Disc';
 import { Icon } from '../Icon';
 import { Touchable } from '../Touchable';
+
+const Heart = memo(({ isWished }) => (
+  <Disc size={36} color="canvas">
+    <Icon
+      name={isWished ? 'heart' : 'heart-outline'}
+      size={20}
+      color={isWished ? 'negative' : 'navy'}
+    />
+  </Disc>
+));
 
 export function WishButton({ product, style }) {
   const { t } = useTranslation('shop');
@@ -20,13 +31,7 @@ export function WishButton({ product, style }) {
       }}
       style={[styles.target, style]}
     >
-      <Disc size={36} color="canvas">
-        <Icon
-          name={isWished ? 'heart' : 'heart-outline'}
-          size={20}
-          color={isWished ? 'negative' : 'navy'}
-        />
-      </Disc>
+      <Heart isWished={isWished} />
     </Touchable>
   );
 }

@@ -1,14 +1,11 @@
 import * as Routes from '../../constants/routes.js';
-import { AccountScreen } from './AccountScreen';
-import { DeleteAccountScreen } from './DeleteAccountScreen';
-import { PhonesScreen } from './PhonesScreen';
-import { ProfileScreen } from './ProfileScreen';
 
 export const screens = {
-  [Routes.Account]: AccountScreen,
-  [Routes.Profile]: ProfileScreen,
-  [Routes.Phones]: PhonesScreen,
-  [Routes.DeleteAccount]: DeleteAccountScreen,
+  [Routes.Account]: () => require('./AccountScreen').AccountScreen,
+  [Routes.Profile]: () => require('./ProfileScreen').ProfileScreen,
+  [Routes.Phones]: () => require('./PhonesScreen').PhonesScreen,
+  [Routes.DeleteAccount]: () =>
+    require('./DeleteAccountScreen').DeleteAccountScreen,
 };
 
 export { LanguageSync as Host } from './LanguageSync';

@@ -1,12 +1,9 @@
 import * as Routes from '../../constants/routes.js';
-import { BankAccountsScreen } from './BankAccountsScreen';
-import { SavedCardsScreen } from './SavedCardsScreen';
-import { SetUpiPinScreen } from './SetUpiPinScreen';
-import { VerifyPhoneScreen } from './VerifyPhoneScreen';
 
 export const screens = {
-  [Routes.BankAccounts]: BankAccountsScreen,
-  [Routes.SavedCards]: SavedCardsScreen,
-  [Routes.SetUpiPin]: SetUpiPinScreen,
-  [Routes.VerifyPhone]: VerifyPhoneScreen,
+  [Routes.BankAccounts]: () =>
+    require('./BankAccountsScreen').BankAccountsScreen,
+  [Routes.SavedCards]: () => require('./SavedCardsScreen').SavedCardsScreen,
+  [Routes.SetUpiPin]: () => require('./SetUpiPinScreen').SetUpiPinScreen,
+  [Routes.VerifyPhone]: () => require('./VerifyPhoneScreen').VerifyPhoneScreen,
 };

@@ -1,14 +1,10 @@
 import * as Routes from '../../constants/routes.js';
-import { BillersScreen } from './BillersScreen';
-import { BillsScreen } from './BillsScreen';
-import { BillStatusScreen } from './BillStatusScreen';
-import { PayBillScreen } from './PayBillScreen';
 
 export { purposes } from './purpose';
 
 export const screens = {
-  [Routes.Bills]: BillsScreen,
-  [Routes.Billers]: BillersScreen,
-  [Routes.PayBill]: PayBillScreen,
-  [Routes.BillStatus]: BillStatusScreen,
+  [Routes.Bills]: () => require('./BillsScreen').BillsScreen,
+  [Routes.Billers]: () => require('./BillersScreen').BillersScreen,
+  [Routes.PayBill]: () => require('./PayBillScreen').PayBillScreen,
+  [Routes.BillStatus]: () => require('./BillStatusScreen').BillStatusScreen,
 };

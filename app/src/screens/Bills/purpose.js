@@ -1,5 +1,5 @@
 import { SAVED_BILLERS } from '../../api/bills';
-import { partnerOrderPurpose } from '../../components/partnerOrder';
+import { partnerOrderPurpose } from '../../components/partnerOrder/purpose';
 import * as Routes from '../../constants/routes.js';
 
 export const purposes = {

@@ -1,6 +1,7 @@
 import * as Routes from '../../constants/routes.js';
-import { CartScreen } from './CartScreen';
 
-export const screens = { [Routes.Cart]: CartScreen };
+export const screens = {
+  [Routes.Cart]: () => require('./CartScreen').CartScreen,
+};
 
 export { CartLoader as Host } from './CartLoader';

@@ -1,12 +1,9 @@
 import * as Routes from '../../constants/routes.js';
-import { CheckoutScreen } from './CheckoutScreen';
-import { OrderPlacedScreen } from './OrderPlacedScreen';
-import { PayOrderScreen } from './PayOrderScreen';
 
 export { purposes } from './purpose';
 
 export const screens = {
-  [Routes.Checkout]: CheckoutScreen,
-  [Routes.PayOrder]: PayOrderScreen,
-  [Routes.OrderPlaced]: OrderPlacedScreen,
+  [Routes.Checkout]: () => require('./CheckoutScreen').CheckoutScreen,
+  [Routes.PayOrder]: () => require('./PayOrderScreen').PayOrderScreen,
+  [Routes.OrderPlaced]: () => require('./OrderPlacedScreen').OrderPlacedScreen,
 };

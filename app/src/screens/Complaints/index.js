@@ -1,4 +1,5 @@
 import * as Routes from '../../constants/routes.js';
-import { ComplaintScreen } from './ComplaintScreen';
 
-export const screens = { [Routes.Complaint]: ComplaintScreen };
+export const screens = {
+  [Routes.Complaint]: () => require('./ComplaintScreen').ComplaintScreen,
+};

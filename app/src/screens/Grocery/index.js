@@ -1,4 +1,5 @@
 import * as Routes from '../../constants/routes.js';
-import { GroceryScreen } from './GroceryScreen';
 
-export const screens = { [Routes.Grocery]: GroceryScreen };
+export const screens = {
+  [Routes.Grocery]: () => require('./GroceryScreen').GroceryScreen,
+};

@@ -1,7 +1,8 @@
 import * as Routes from '../../constants/routes.js';
-import { MembershipScreen } from './MembershipScreen';
 
 export { purposes } from './purpose';
 
-export const screens = { [Routes.Membership]: MembershipScreen };
+export const screens = {
+  [Routes.Membership]: () => require('./MembershipScreen').MembershipScreen,
+};
 export { StorePurchases as Host } from './StorePurchases';

@@ -1,5 +1,6 @@
 import * as Routes from '../../constants/routes.js';
-import { NoticesScreen } from './NoticesScreen';
 
-export const screens = { [Routes.Notices]: NoticesScreen };
+export const screens = {
+  [Routes.Notices]: () => require('./NoticesScreen').NoticesScreen,
+};
 export { LiveUpdates as Host } from './LiveUpdates';

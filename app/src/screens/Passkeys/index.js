@@ -1,4 +1,5 @@
 import * as Routes from '../../constants/routes.js';
-import { PasskeysScreen } from './PasskeysScreen';
 
-export const screens = { [Routes.Passkeys]: PasskeysScreen };
+export const screens = {
+  [Routes.Passkeys]: () => require('./PasskeysScreen').PasskeysScreen,
+};

@@ -1,6 +1,6 @@
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Notice } from '../../components';
+import { Notice } from '../../components/Notice';
 import { lockAfterAbsence, useLock } from '../../stores/lock';
 
 export function LockKeeper() {

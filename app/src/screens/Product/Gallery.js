@@ -7,7 +7,7 @@ import {
   useWindowDimensions,
   View,
 } from 'react-native';
-import { Touchable, useTopSpace } from '../../components';
+import { Later, Touchable, useTopSpace } from '../../components';
 import { ProductPicture } from '../../components/ProductPicture';
 import { RatingPill, WishButton } from '../../components/shop';
 import * as Routes from '../../constants/routes.js';
@@ -66,7 +66,7 @@ export function Gallery({ product, previewSize }) {
       index,
     });
   return (
-    <View style={[styles.gallery, { paddingTop: top }]}>
+    <View style={[styles.gallery, { height: top + height, paddingTop: top }]}>
       {images.length === 0 && <ProductPicture wide size={PLACEHOLDER_HEIGHT} />}
       {images.length > 0 && !isSharp && (
         <ProductPicture
@@ -75,38 +75,40 @@ export function Gallery({ product, previewSize }) {
           style={[styles.page, styles.preview, { top, width, height }]}
         />
       )}
-      <ScrollView
-        ref={pager}
-        horizontal
-        pagingEnabled
-        showsHorizontalScrollIndicator={false}
-        scrollEventThrottle={32}
-        onScroll={({ nativeEvent }) =>
-          setShown(Math.round(nativeEvent.contentOffset.x / width))
-        }
-      >
-        {images.map((image, index) => (
-          <Touchable
-            key={index}
-            label={t('gallery.enlarge', { number: index + 1 })}
-            onPress={() => enlarge(index)}
-            style={{ width, height }}
-          >
-            {index <= shown + 1 && (
-              <ProductPicture
-                image={image}
-                size={width}
-                ground="clear"
-                onLoad={() => index === 0 && setSharp(true)}
-                style={[styles.page, { height }]}
-              />
-            )}
-          </Touchable>
-        ))}
-      </ScrollView>
-      {images.length > 1 && (
-        <Dots total={images.length} shown={shown} onPress={showNext} />
-      )}
+      <Later>
+        <ScrollView
+          ref={pager}
+          horizontal
+          pagingEnabled
+          showsHorizontalScrollIndicator={false}
+          scrollEventThrottle={32}
+          onScroll={({ nativeEvent }) =>
+            setShown(Math.round(nativeEvent.contentOffset.x / width))
+          }
+        >
+          {images.map((image, index) => (
+            <Touchable
+              key={index}
+              label={t('gallery.enlarge', { number: index + 1 })}
+              onPress={() => enlarge(index)}
+              style={{ width, height }}
+            >
+              {index <= shown + 1 && (
+                <ProductPicture
+                  image={image}
+                  size={width}
+                  ground="clear"
+                  onLoad={() => index === 0 && setSharp(true)}
+                  style={[styles.page, { height }]}
+                />
+              )}
+            </Touchable>
+          ))}
+        </ScrollView>
+        {images.length > 1 && (
+          <Dots total={images.length} shown={shown} onPress={showNext} />
+        )}
+      </Later>
       <RatingPill product={product} style={styles.rating} />
       <WishButton product={product} style={styles.heart} />
     </View>

@@ -1,23 +1,13 @@
-import { useDeferredValue, useState } from 'react';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useCouponOffers } from '../../api/cart';
-import { useRatings } from '../../api/ratings';
-import { useDeliveryEstimate, useRelated } from '../../api/storefront';
-import { QueryState, Screen, Skeleton } from '../../components';
-import { CartButton, ProductRows } from '../../components/shop';
-import { useAskedPincode } from '../../stores/askedPincode';
+import { Later, QueryState, Screen, Skeleton } from '../../components';
+import { CartButton } from '../../components/shop';
 import { BuyBar } from './BuyBar';
-import { Delivery } from './Delivery';
-import { Facts } from './Facts';
+import { Details } from './Details';
 import { Gallery } from './Gallery';
 import { Headline } from './Headline';
-import { Offers } from './Offers';
-import { OptionPicker } from './OptionPicker';
 import { ProductDeal } from './ProductDeal';
 import { ProductFrame } from './ProductFrame';
-import { Quantity } from './Quantity';
-import { Ratings } from './Ratings';
-import { TryOnButton } from './TryOnButton';
 import { useProductChoice } from './useProductChoice';
 
 const skeleton = (
@@ -35,12 +25,6 @@ function ProductPage({ opened }) {
   const choice = useProductChoice(opened);
   const { query, product, unchosenSize } = choice;
   const [wanted, setWanted] = useState(1);
-  const delivery = useDeliveryEstimate(choice.variantId, useAskedPincode());
-  const coupons = useCouponOffers();
-  const ratings = useRatings(id);
-  const related = useRelated(id);
-  // What the card knew is painted first, without waiting for all that lies beneath it.
-  const isWhole = useDeferredValue(true, false);
 
   if (!product) {
     return (
@@ -66,27 +50,9 @@ function ProductPage({ opened }) {
     >
       <Headline product={product} unchosenSize={unchosenSize} />
       {product.deal && <ProductDeal product={product} />}
-      {isWhole && (
-        <>
-          <OptionPicker {...choice} />
-          <Quantity
-            product={product}
-            isSettled={!unchosenSize}
-            wanted={wanted}
-            onChange={setWanted}
-          />
-          <TryOnButton product={product} />
-          {product.stock > 0 && (
-            <>
-              <Delivery product={product} query={delivery} />
-              <Offers product={product} coupons={coupons.data ?? []} />
-            </>
-          )}
-          <Facts product={product} unchosenSize={unchosenSize} />
-          <Ratings productId={id} product={product} query={ratings} />
-          <ProductRows rows={related.data?.rows ?? []} />
-        </>
-      )}
+      <Later>
+        <Details id={id} choice={choice} wanted={wanted} onWant={setWanted} />
+      </Later>
     </ProductFrame>
   );
 }

@@ -1,12 +1,9 @@
 import * as Routes from '../../constants/routes.js';
-import { PicturesScreen } from './PicturesScreen';
-import { ProductScreen } from './ProductScreen';
-import { RateScreen } from './RateScreen';
 
 export const screens = {
-  [Routes.Product]: ProductScreen,
-  [Routes.Pictures]: PicturesScreen,
-  [Routes.Rate]: RateScreen,
+  [Routes.Product]: () => require('./ProductScreen').ProductScreen,
+  [Routes.Pictures]: () => require('./PicturesScreen').PicturesScreen,
+  [Routes.Rate]: () => require('./RateScreen').RateScreen,
 };
 
 export { ProductLinks as Host } from './ProductLinks';

@@ -1,5 +1,5 @@
-import { useEffect, useState } from 'react';
-import { reportView, useProduct } from '../../api/storefront';
+import { useState } from 'react';
+import { useProduct } from '../../api/storefront';
 import { useCurrentProduct } from '../../hooks/useCurrentProduct';
 import { useRefetchOnFocus } from '../../hooks/useRefetchOnFocus';
 import { sizeOptionOf } from '../../utils/attributes';
@@ -25,9 +25,6 @@ export function useProductChoice({ id, card, isChosen }) {
   const query = useProduct(variantId);
   const product = useCurrentProduct(query.data ?? known);
   useRefetchOnFocus(query);
-  useEffect(() => {
-    reportView(variantId);
-  }, [variantId]);
 
   /** `optionName` is null where a variant is chosen as a whole. */
   function choose(variant, optionName) {

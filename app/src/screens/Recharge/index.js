@@ -1,16 +1,12 @@
 import * as Routes from '../../constants/routes.js';
-import { ContactsScreen } from './ContactsScreen';
-import { PayRechargeScreen } from './PayRechargeScreen';
-import { PlansScreen } from './PlansScreen';
-import { RechargeScreen } from './RechargeScreen';
-import { RechargeStatusScreen } from './RechargeStatusScreen';
 
 export { purposes } from './purpose';
 
 export const screens = {
-  [Routes.Recharge]: RechargeScreen,
-  [Routes.RechargeContacts]: ContactsScreen,
-  [Routes.RechargePlans]: PlansScreen,
-  [Routes.PayRecharge]: PayRechargeScreen,
-  [Routes.RechargeStatus]: RechargeStatusScreen,
+  [Routes.Recharge]: () => require('./RechargeScreen').RechargeScreen,
+  [Routes.RechargeContacts]: () => require('./ContactsScreen').ContactsScreen,
+  [Routes.RechargePlans]: () => require('./PlansScreen').PlansScreen,
+  [Routes.PayRecharge]: () => require('./PayRechargeScreen').PayRechargeScreen,
+  [Routes.RechargeStatus]: () =>
+    require('./RechargeStatusScreen').RechargeStatusScreen,
 };

@@ -1,4 +1,4 @@
-import { partnerOrderPurpose } from '../../components/partnerOrder';
+import { partnerOrderPurpose } from '../../components/partnerOrder/purpose';
 import * as Routes from '../../constants/routes.js';
 
 export const purposes = {

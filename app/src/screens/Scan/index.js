@@ -1,4 +1,5 @@
 import * as Routes from '../../constants/routes.js';
-import { ScanScreen } from './ScanScreen';
 
-export const screens = { [Routes.Scan]: ScanScreen };
+export const screens = {
+  [Routes.Scan]: () => require('./ScanScreen').ScanScreen,
+};

@@ -1,10 +1,10 @@
 import { memo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
-import { useSearchResults } from '../../api/search';
+import { StyleSheet } from 'react-native';
+import { useSearchItems, useSearchResults } from '../../api/search';
 import { useCategoryName } from '../../api/storefront';
-import { Footer, SectionTitle } from '../../components';
-import { ProductGrid, ProductList, useBasketBar } from '../../components/shop';
+import { Footer } from '../../components';
+import { ProductList, useBasketBar } from '../../components/shop';
 import { space } from '../../constants/theme';
 import { layoutFor } from '../../utils/layouts';
 import { FilterBar } from './FilterBar';
@@ -15,26 +15,17 @@ import { NO_SCOPE, scopeName } from './scope';
 import { SortSheet } from './SortSheet';
 import { Summary } from './Summary';
 
-function Found({ query, layout }) {
+function Found({ search, layout }) {
   const { t } = useTranslation('search');
+  const query = useSearchItems(search);
   const { items, closestFrom } = query.data ?? {};
-  const endsWithClose = closestFrom > 0;
   return (
     <ProductList
-      query={{
-        ...query,
-        data: endsWithClose ? items.slice(0, closestFrom) : items,
-      }}
+      query={{ ...query, data: items }}
       layout={layout}
       contentContainerStyle={layout === 'rows' ? styles.rows : styles.cards}
-      {...(endsWithClose && {
-        ListFooterComponent: (
-          <View style={styles.close}>
-            <SectionTitle title={t('closeMatches')} />
-            <ProductGrid products={items.slice(closestFrom)} layout={layout} />
-          </View>
-        ),
-      })}
+      heading={t('closeMatches')}
+      headingAt={closestFrom || undefined}
     />
   );
 }
@@ -81,7 +72,7 @@ export const Results = memo(({ search, scope, onChange, onFilter }) => {
               onSort={sort}
             />
           )}
-          <Found key={JSON.stringify(search)} query={query} layout={layout} />
+          <Found key={JSON.stringify(search)} search={search} layout={layout} />
         </>
       )}
       {basketBar && <Footer>{basketBar}</Footer>}
@@ -102,5 +93,4 @@ export const Results = memo(({ search, scope, onChange, onFilter }) => {
 const styles = StyleSheet.create({
   cards: { paddingTop: 0 },
   rows: { paddingTop: space.sm },
-  close: { gap: space.md, paddingTop: space.md },
 });

@@ -10,6 +10,7 @@ import { Start } from './Start';
 import { SuggestionRow } from './SuggestionRow';
 
 const MOST_RECENTS = 3;
+const FIRST_ROWS = 4;
 
 const ICONS = {
   query: 'magnify',
@@ -31,24 +32,28 @@ function Completions({ typed, within, onSearch, onFill }) {
     ...recents.map(text => ({ text, kind: 'query', icon: 'history' })),
     ...offered.filter(item => !recents.some(text => isQuery(item, text))),
   ];
+  // The rows nearest the field are painted without waiting for more to be built.
+  const shown = Math.max(FIRST_ROWS, useDeferredValue(items.length));
   return (
     <Card paper divided>
-      {items.map(({ text, kind, icon = ICONS[kind] }, place) => (
-        // By place, so that each key typed rewrites the rows instead of building new ones.
-        <SuggestionRow
-          key={place}
-          icon={icon}
-          text={text}
-          typed={typed}
-          note={kind === 'query' ? undefined : t(`filter.${kind}`)}
-          onPress={() => onSearch(text, kind)}
-          button={{
-            icon: 'arrow-top-left',
-            label: t('fill', { q: text }),
-            onPress: () => onFill(`${text} `),
-          }}
-        />
-      ))}
+      {items
+        .slice(0, shown)
+        .map(({ text, kind, icon = ICONS[kind] }, place) => (
+          // By place, so that each key typed rewrites the rows instead of building new ones.
+          <SuggestionRow
+            key={place}
+            icon={icon}
+            text={text}
+            typed={typed}
+            note={kind === 'query' ? undefined : t(`filter.${kind}`)}
+            onPress={() => onSearch(text, kind)}
+            button={{
+              icon: 'arrow-top-left',
+              label: t('fill', { q: text }),
+              onPress: () => onFill(`${text} `),
+            }}
+          />
+        ))}
       {!items.some(item => isQuery(item, typed)) && (
         <SuggestionRow
           icon="magnify"

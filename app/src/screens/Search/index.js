@@ -1,4 +1,5 @@
 import * as Routes from '../../constants/routes.js';
-import { SearchScreen } from './SearchScreen';
 
-export const screens = { [Routes.Search]: SearchScreen };
+export const screens = {
+  [Routes.Search]: () => require('./SearchScreen').SearchScreen,
+};

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { useTransfer } from '../../api/transfers';
-import { Notice } from '../../components';
+import { Notice } from '../../components/Notice';
 import * as Routes from '../../constants/routes.js';
 import { formatTime } from '../../utils/dates';
 

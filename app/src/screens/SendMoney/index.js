@@ -1,20 +1,14 @@
 import * as Routes from '../../constants/routes.js';
-import { AmountScreen } from './AmountScreen';
-import { SendMoneyScreen } from './SendMoneyScreen';
-import { PersonScreen } from './thread/PersonScreen';
-import { ToAccountScreen } from './ToAccountScreen';
-import { ToSelfScreen } from './ToSelfScreen';
-import { ToUpiIdScreen } from './ToUpiIdScreen';
 
 export { UpiLinks as Host } from './UpiLinks';
 
 export { purposes } from './purpose';
 
 export const screens = {
-  [Routes.SendMoney]: SendMoneyScreen,
-  [Routes.ToUpiId]: ToUpiIdScreen,
-  [Routes.ToAccount]: ToAccountScreen,
-  [Routes.ToSelf]: ToSelfScreen,
-  [Routes.Person]: PersonScreen,
-  [Routes.Amount]: AmountScreen,
+  [Routes.SendMoney]: () => require('./SendMoneyScreen').SendMoneyScreen,
+  [Routes.ToUpiId]: () => require('./ToUpiIdScreen').ToUpiIdScreen,
+  [Routes.ToAccount]: () => require('./ToAccountScreen').ToAccountScreen,
+  [Routes.ToSelf]: () => require('./ToSelfScreen').ToSelfScreen,
+  [Routes.Person]: () => require('./thread/PersonScreen').PersonScreen,
+  [Routes.Amount]: () => require('./AmountScreen').AmountScreen,
 };

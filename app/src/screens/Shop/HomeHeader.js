@@ -1,17 +1,16 @@
 import { useNavigation } from '@react-navigation/native';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import {
-  Icon,
-  IconButton,
-  Logo,
-  Row,
-  SearchButton,
-  TabHeader,
-  Text,
-  Touchable,
-} from '../../components';
-import { CartButton } from '../../components/shop';
+import { TabHeader } from '../../components/Header';
+import { Icon } from '../../components/Icon';
+import { IconButton } from '../../components/IconButton';
+import { Logo } from '../../components/Logo';
+import { Row } from '../../components/Row';
+import { SearchButton } from '../../components/SearchField';
+import { Text } from '../../components/Text';
+import { Touchable } from '../../components/Touchable';
+import { CartButton } from '../../components/shop/CartButton';
 import * as Routes from '../../constants/routes.js';
 import { colors, radii, space } from '../../constants/theme';
 
@@ -49,7 +48,7 @@ function DeliverTo({ address }) {
 }
 
 /** `address` is null for a shopper who has none, and undefined until that is known. */
-export function HomeHeader({ address }) {
+export const HomeHeader = memo(({ address }) => {
   const { t } = useTranslation('shop');
   const navigation = useNavigation();
   return (
@@ -91,7 +90,7 @@ export function HomeHeader({ address }) {
       </Row>
     </TabHeader>
   );
-}
+});
 
 const styles = StyleSheet.create({
   deliverTo: { flex: 1, justifyContent: 'center' },

@@ -1,10 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions } from 'react-native';
 import { useFront } from '../../api/storefront';
-import { Card, ListRow } from '../../components';
+import { Card } from '../../components/Card';
+import { ListRow } from '../../components/ListRow';
 import { Carousel } from '../../components/Carousel';
-import { CategoryTile, PictureTile, Storefront } from '../../components/shop';
+import { CategoryTile, PictureTile } from '../../components/shop/CategoryTiles';
+import { Storefront } from '../../components/shop/Storefront';
 import * as Routes from '../../constants/routes.js';
 import { inOwnLanguage } from '../../utils/categories';
 import { HomeHeader } from './HomeHeader';
@@ -14,7 +17,7 @@ const SHORT_NAME = 8;
 // Not a whole number, so that a cut tile shows that there are more.
 const WIDE_TILES_IN_VIEW = 3.8;
 
-function CategoryStrip({ categories }) {
+const CategoryStrip = memo(({ categories }) => {
   const { t } = useTranslation('common');
   const navigation = useNavigation();
   const hasLongNames = categories.some(
@@ -29,7 +32,7 @@ function CategoryStrip({ categories }) {
     <Carousel
       data={categories}
       gap={hasLongNames ? 'xs' : 'sm'}
-      initialNumToRender={6}
+      initialNumToRender={Math.ceil(width / look.width)}
       keyExtractor={category => category.name}
       renderItem={({ item }) => <CategoryTile category={item} {...look} />}
       ListFooterComponent={
@@ -42,7 +45,7 @@ function CategoryStrip({ categories }) {
       }
     />
   );
-}
+});
 
 export function HomeScreen({ navigation }) {
   const { t } = useTranslation('shop');

@@ -1,10 +1,7 @@
 import * as Routes from '../../constants/routes.js';
-import { NewTicketScreen } from './NewTicketScreen';
-import { SupportScreen } from './SupportScreen';
-import { TicketScreen } from './TicketScreen';
 
 export const screens = {
-  [Routes.Support]: SupportScreen,
-  [Routes.NewTicket]: NewTicketScreen,
-  [Routes.Ticket]: TicketScreen,
+  [Routes.Support]: () => require('./SupportScreen').SupportScreen,
+  [Routes.NewTicket]: () => require('./NewTicketScreen').NewTicketScreen,
+  [Routes.Ticket]: () => require('./TicketScreen').TicketScreen,
 };

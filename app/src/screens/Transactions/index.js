@@ -1,4 +1,6 @@
 import * as Routes from '../../constants/routes.js';
-import { TransactionsScreen } from './TransactionsScreen';
 
-export const screens = { [Routes.Transactions]: TransactionsScreen };
+export const screens = {
+  [Routes.Transactions]: () =>
+    require('./TransactionsScreen').TransactionsScreen,
+};

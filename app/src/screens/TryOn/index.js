@@ -1,4 +1,5 @@
 import * as Routes from '../../constants/routes.js';
-import { TryOnScreen } from './TryOnScreen';
 
-export const screens = { [Routes.TryOn]: TryOnScreen };
+export const screens = {
+  [Routes.TryOn]: () => require('./TryOnScreen').TryOnScreen,
+};

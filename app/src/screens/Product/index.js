@@ -1,4 +1,5 @@
 import * as Routes from '../../constants/routes.js';
+import '../../stores/askedPincode';
 
 export const screens = {
   [Routes.Product]: () => require('./ProductScreen').ProductScreen,

@@ -91,7 +91,7 @@ describe('the release bundle', { concurrency: true }, () => {
         const later = loadedLater(readFileSync(path, 'utf8'));
         const loadedEarly = [
           'function CheckoutScreen(',
-          'function PayMethodPicker(',
+          'function PhoneVerification(',
           'function useForm(',
           'function HubConnectionBuilder(',
           'function useSharedValue(',

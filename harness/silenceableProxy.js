@@ -27,9 +27,12 @@ export async function silenceableProxy(url) {
     silence() {
       [...pairs].flat().forEach(socket => socket.unpipe());
     },
-    /** PostgreSQL still hears its clients, but they no longer hear it. */
+    /** PostgreSQL still hears what its clients say, but not that they hang up. They no longer hear it. */
     silenceReplies() {
-      pairs.forEach(([, far]) => far.unpipe());
+      for (const [near, far] of pairs) {
+        far.unpipe();
+        near.unpipe().pipe(far, { end: false });
+      }
     },
     close() {
       [...pairs].flat().forEach(socket => socket.destroy());

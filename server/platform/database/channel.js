@@ -1,18 +1,14 @@
 import { randomUUID } from 'node:crypto';
 import { openConnection } from './connection.js';
 import { sql } from './sql.js';
-import { endingStrandedBackends } from './watchdog.js';
 
 const CHANNEL = 'potli';
 const RECONNECT_MS = 1000;
 const GATHER_MS = 25;
-// Together these end a stranded backend before a query that waits for its locks runs out of time.
-const PULSE_PART_OF_PATIENCE = 0.2;
-const STRANDED_PART_OF_PATIENCE = 0.6;
 
 /**
- * Messages between processes, over one connection of their own. It also looks for stranded backends,
- * which it can do while they hold up every pool, and without which it would never notice going silent.
+ * Messages between processes, over one connection of their own. It is asked for a sign of life
+ * every `patienceMs`, since a connection that only listens would never notice going silent.
  */
 export async function openChannel(
   url,
@@ -75,11 +71,7 @@ export async function openChannel(
   }
 
   await connect();
-  const check = endingStrandedBackends(patienceMs * STRANDED_PART_OF_PATIENCE);
-  const pulse = setInterval(
-    () => sendIfOpen(check),
-    patienceMs * PULSE_PART_OF_PATIENCE,
-  ).unref();
+  const pulse = setInterval(() => sendIfOpen(sql`select`), patienceMs).unref();
   return {
     send(topic, message) {
       if (outgoing.push(JSON.stringify({ from: self, topic, message })) === 1) {

@@ -28,10 +28,31 @@ const tlsFor = url =>
 const CAN_BE_PREPARED =
   /^[\s(]*(select|with|insert|update|delete|begin|commit|rollback)\b/;
 
+const BYTEA = 17;
+const UNKNOWN = 705;
+
+/**
+ * Given no type, the driver asks PostgreSQL for one halfway through a new statement. A backend
+ * that loses its client there keeps its locks, since no time limit applies. `unknown` spares the question.
+ */
+function parameterOf(session, value) {
+  if (value instanceof Uint8Array) {
+    return session.typed(value, BYTEA);
+  }
+  return session.typed(
+    Array.isArray(value) ? value.map(each => each ?? null) : value,
+    UNKNOWN,
+  );
+}
+
 function queryOn(session, { text, values }) {
   const simple = isScript(text, values);
   const prepare = !simple && CAN_BE_PREPARED.test(text);
-  return { query: session.unsafe(text, values, { simple, prepare }), prepare };
+  const parameters = values.map(value => parameterOf(session, value));
+  return {
+    query: session.unsafe(text, parameters, { simple, prepare }),
+    prepare,
+  };
 }
 
 function runOn(session, statements) {

@@ -68,17 +68,3 @@ export async function isBackendAtWork(server, pid) {
   const [{ rowCount }] = await probe.send([question]).finally(probe.close);
   return rowCount > 0;
 }
-
-/**
- * The driver asks for a new statement's types before it sends the values. If its process freezes or
- * is cut off in between, the backend is neither idle nor running, so none of PostgreSQL's time limits
- * applies. This statement ends those of Potli's that have waited so for `ms`, and that block others.
- */
-export const endingStrandedBackends = ms => sql`
-  select pg_terminate_backend(pid) from pg_stat_activity stranded
-  where datname = current_database() and usename = current_user and application_name = 'potli'
-    and state = 'active' and wait_event = 'ClientRead'
-    and state_change < now() - ${sql.lit(ms)} * interval '1 millisecond'
-    and exists (
-      select from pg_stat_activity waiting
-      where wait_event_type = 'Lock' and stranded.pid = any(pg_blocking_pids(waiting.pid)))`;

@@ -25,20 +25,21 @@ async function* linesOf(ctx, name, filing) {
   });
 }
 
-/** Gives a stream of one of the month's files. `signal` stops the work. */
-export const exportFile = (ctx, staff, { name, period, gstin, signal }) =>
-  spool(ctx, async file => {
-    await inSnapshot(ctx, async () => {
+/** Gives a stream of one of the month's files. */
+export async function exportFile(ctx, staff, { name, period, gstin }) {
+  await ctx.db.transaction(() =>
+    recordAction(ctx, staff, {
+      action: 'month.exported',
+      subject: period.month,
+      details: { name },
+    }),
+  );
+  return spool(ctx, file =>
+    inSnapshot(ctx, async () => {
       if (name in GSTR1_FILES) {
         gstin ??= (await gstinsIn(ctx, period))[0] ?? null;
       }
-      await pipeline(linesOf(ctx, name, { period, gstin }), file, { signal });
-    });
-    await ctx.db.transaction(() =>
-      recordAction(ctx, staff, {
-        action: 'month.exported',
-        subject: period.month,
-        details: { name },
-      }),
-    );
-  });
+      await pipeline(linesOf(ctx, name, { period, gstin }), file);
+    }),
+  );
+}

@@ -75,23 +75,12 @@ export function monthEndRoutes(app, ctx) {
       reply: { content: { 'text/csv': { schema: string } } },
     }),
     async ({ staff, query }, reply) => {
-      const leaving = new AbortController();
-      const { signal } = leaving;
-      reply.raw.once('close', () => leaving.abort());
-      try {
-        const csv = await exportFile(ctx, staff, {
-          ...query,
-          period: periodIn(query),
-          signal,
-        });
-        reply.raw.setTimeout(STALLED_MS, () => reply.raw.destroy());
-        return reply.type('text/csv; charset=utf-8').send(csv);
-      } catch (error) {
-        if (!signal.aborted) {
-          throw error;
-        }
-        return reply.hijack();
-      }
+      const csv = await exportFile(ctx, staff, {
+        ...query,
+        period: periodIn(query),
+      });
+      reply.raw.setTimeout(STALLED_MS, () => reply.raw.destroy());
+      return reply.type('text/csv; charset=utf-8').send(csv);
     },
   );
 }

@@ -31,13 +31,12 @@ export function importFile(ctx, staff, bytes, { dryRun, ...options }) {
     : importCatalogue(ctx, [bytes], { ...options, beforeSaving });
 }
 
-export const exportFile = (ctx, staff) =>
-  spool(ctx, async file => {
-    await exportCatalogue(ctx, file);
-    await ctx.db.transaction(() =>
-      recordAction(ctx, staff, {
-        action: 'catalogue.exported',
-        subject: 'The catalogue',
-      }),
-    );
-  });
+export async function exportFile(ctx, staff) {
+  await ctx.db.transaction(() =>
+    recordAction(ctx, staff, {
+      action: 'catalogue.exported',
+      subject: 'The catalogue',
+    }),
+  );
+  return spool(ctx, file => exportCatalogue(ctx, file));
+}

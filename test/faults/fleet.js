@@ -20,7 +20,7 @@ export async function startFleet(
   const ports = [await reservePorts(), await reservePorts()];
   const servers = [];
   const proxies = [];
-  let frozenUrl;
+  let stalledUrl;
 
   async function start(index) {
     const settings = {
@@ -56,16 +56,17 @@ export async function startFleet(
   return {
     urls,
     /** As a load balancer would, this leaves out a process that answers nothing. */
-    awakeUrls: () => urls.filter(url => url !== frozenUrl),
+    awakeUrls: () => urls.filter(url => url !== stalledUrl),
+    hasStalledProcess: () => Boolean(stalledUrl),
     start,
     kill,
     async freezeAWhile(index) {
       const { pid, url } = servers[index];
-      frozenUrl = url;
+      stalledUrl = url;
       process.kill(pid, 'SIGSTOP');
       await wait(stallMs);
       process.kill(pid, 'SIGCONT');
-      frozenUrl = null;
+      stalledUrl = null;
     },
     /** The connections stay silent for as long as the process lives, so it has to recover by itself. */
     async startAndSilence(index) {
@@ -73,7 +74,9 @@ export async function startFleet(
       await start(index);
       await wait(UNTIL_BUSY_MS);
       proxies[index].silence();
+      stalledUrl = urls[index];
       await wait(stallMs);
+      stalledUrl = null;
       await findings.attempt('Recovering from silence', () =>
         eventually(() => clientFor(urls[index]).get('/health'), PATIENCE_MS),
       );

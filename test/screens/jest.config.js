@@ -1,12 +1,6 @@
 import { fileURLToPath } from 'node:url';
-import { packageFiles } from '../../dev/support/packageFiles.js';
 
 const at = path => fileURLToPath(new URL(path, import.meta.url));
-
-const mocks = packageFiles(at('mocks')).map(([name, path]) => [
-  `^${name}$`,
-  path,
-]);
 
 const projectFor = platform => ({
   displayName: platform,
@@ -14,7 +8,6 @@ const projectFor = platform => ({
   rootDir: at('../..'),
   roots: ['<rootDir>/test/screens', '<rootDir>/app/src'],
   haste: { defaultPlatform: platform, platforms: [platform, 'native'] },
-  moduleNameMapper: Object.fromEntries(mocks),
   transform: {
     '^.+\\.(js|ts|tsx)$': [
       'babel-jest',
@@ -23,10 +16,11 @@ const projectFor = platform => ({
   },
   transformIgnorePatterns: [
     'node_modules/(?!@?react-native|@react-navigation|@gorhom|@notifee|@shopify|@sbaiahmed1)',
+    // These are compiled already.
+    'node_modules/.*/lib/commonjs/.*\\.js$',
   ],
   setupFiles: [
     '@shopify/flash-list/jestSetup',
-    'react-native-gesture-handler/jestSetup',
     at('support/nativeModules.js'),
   ],
   setupFilesAfterEnv: [at('support/setup.js')],

@@ -36,6 +36,24 @@ function keychain() {
   };
 }
 
+function storage() {
+  const entries = new Map();
+  return {
+    getKeys: async () => [...entries.keys()],
+    getValues: async (_name, keys) =>
+      keys.map(key => ({ key, value: entries.get(key) ?? null })),
+    setValues: async (_name, given) =>
+      given.forEach(({ key, value }) => entries.set(key, value)),
+    removeValues: async (_name, keys) => keys.forEach(key => entries.delete(key)),
+    clearStorage: async () => entries.clear(),
+  };
+}
+
+const WINDOW = {
+  frame: { x: 0, y: 0, width: 360, height: 640 },
+  insets: { top: 44, right: 0, bottom: 24, left: 0 },
+};
+
 const pickerDialog = () => ({
   open: resolving({ action: 'dismissedAction' }),
   dismiss: resolving(true),
@@ -88,11 +106,27 @@ Object.assign(NativeModules, Platform.OS === 'android' && androidOnly, {
     get: jest.fn(),
     signalUnknownCredential: resolving(),
   },
+  RNAsyncStorage: storage(),
+  RNCClipboard: { ...sendsEvents, setString: jest.fn() },
+  RNCNetInfo: {
+    ...sendsEvents,
+    configure() {},
+    getCurrentState: resolving({ type: 'wifi', isConnected: true, isInternetReachable: true }),
+  },
+  RNCSafeAreaContext: { getConstants: () => ({ initialWindowMetrics: WINDOW }) },
   RNCWebViewModule: { shouldStartLoadWithLockIdentifier: jest.fn() },
   RNDeviceInfo: {
     ...sendsEvents,
     model: 'Pixel 9',
     isPinOrFingerprintSet: resolving(true),
+  },
+  RNGestureHandlerModule: {
+    install: () => true,
+    createGestureHandler: jest.fn(),
+    attachGestureHandler() {},
+    updateGestureHandler() {},
+    dropGestureHandler() {},
+    flushOperations() {},
   },
   RNHapticFeedback: { trigger: jest.fn() },
   RNKeychainManager: keychain(),

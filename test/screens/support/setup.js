@@ -7,21 +7,13 @@ import { i18n } from '../../../app/src/i18n';
 import { hideToast } from '../../../app/src/utils/alerts';
 import { DEMO_DEVICE } from '../../../dev/standIns/bank/demoPhone';
 
-// The mocks that libraries publish. Our own are the files of ../mocks.
+// These two have no native module to replace. Reanimated's native side is a second JavaScript
+// engine, which it never calls under Jest, and a sheet moves only by Reanimated and by layout.
+jest.mock('react-native-reanimated', () => require('./reanimated'));
 jest.mock('@gorhom/bottom-sheet', () => require('@gorhom/bottom-sheet/mock'));
-jest.mock('@react-native-async-storage/async-storage', () =>
-  require('@react-native-async-storage/async-storage/jest'),
-);
-jest.mock('@react-native-clipboard/clipboard', () =>
-  require('@react-native-clipboard/clipboard/jest/clipboard-mock'),
-);
-jest.mock('@react-native-community/netinfo', () =>
-  require('@react-native-community/netinfo/jest/netinfo-mock'),
-);
-jest.mock(
-  'react-native-safe-area-context',
-  () => require('react-native-safe-area-context/jest/mock').default,
-);
+
+// Jest asks for 100 frames, and React takes a stack trace for each element that it makes.
+Error.stackTraceLimit = 10;
 
 configure({ asyncUtilTimeout: 20_000 });
 notifyManager.setNotifyFunction(notify => act(notify));

@@ -1,5 +1,0 @@
-import { View } from 'react-native';
-
-export const useReducedMotion = () => true;
-
-export default { View };

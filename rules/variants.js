@@ -14,6 +14,11 @@ function magnitudeOf(value) {
     const steps = 1 + Number(size[1] ?? size[2].length);
     return ('sml'.indexOf(size[3]) - 1) * steps - 100;
   }
+  const [, packs, each] =
+    /^(\d+) ?x ?(\d[\d.]* ?(?:k?g|m?l))\b/.exec(text) ?? [];
+  if (packs) {
+    return packs * magnitudeOf(each);
+  }
   const measure =
     /^(?:uk|us|eu|ind|size|pack of|set of)? ?(\d+(?:\.\d+)?)(?: ?- ?\d+)? ?([a-z]*)/.exec(
       text,

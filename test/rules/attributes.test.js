@@ -44,6 +44,7 @@ test('sizes and measures sort from the smallest', () => {
     ['Small', 'Medium', 'Large', 'Extra Large'],
     ['UK 6', 'UK 7.5', 'UK 10'],
     ['250 g', '500 g', '1 kg', '5 kg'],
+    ['500 ml', '3x250 ml', '1 L', '2 x 1 L'],
     ['64 GB', '512 GB', '1 TB'],
   ]) {
     assert.deepEqual(values.toReversed().sort(compareOptionValues), values);

@@ -9,9 +9,13 @@ import { space } from '../../constants/theme';
 
 const MAX_PICTURES = 3;
 
-const asOrderLine = ({ product: { title, options, images }, ...line }) => ({
+const asOrderLine = ({
+  product: { title, brand, options, images },
+  ...line
+}) => ({
   ...line,
   title,
+  brand,
   options,
   image: images[0],
 });

@@ -1,7 +1,7 @@
 .ticks {
   display: flex;
   flex-wrap: wrap;
-  gap: 8px;
+  gap: 8px 12px;
   margin: 0;
   padding: 0;
   border: 0;
@@ -17,6 +17,7 @@
   display: flex;
   align-items: center;
   gap: 4px;
+  font-size: var(--text-small);
 }
 
 .ticks input {

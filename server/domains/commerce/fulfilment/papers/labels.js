@@ -62,6 +62,7 @@ async function drawLabel(pdf, order, seller) {
   rule(pdf, 4);
   if (courier) {
     write(pdf, courier, { ...banner, size: 10, height: 16 });
+    pdf.y += 3;
   }
   if (trackingNumber) {
     await drawBarcode(pdf, trackingNumber, 48);

@@ -19,10 +19,7 @@ const projectFor = platform => ({
     // These are compiled already.
     'node_modules/.*/lib/commonjs/.*\\.js$',
   ],
-  setupFiles: [
-    '@shopify/flash-list/jestSetup',
-    at('support/nativeModules.js'),
-  ],
+  setupFiles: ['@shopify/flash-list/jestSetup', at('support/nativeModules.js')],
   setupFilesAfterEnv: [at('support/setup.js')],
 });
 

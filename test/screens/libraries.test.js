@@ -11,20 +11,29 @@ import { renderInApp } from './support/render';
 // Each of these goes between the app and a native module, through the library's own JavaScript.
 
 test('the app is online once its own server answers, even with an error, and offline without a network', async () => {
+  // The library probes again on a timer for ever, which would keep Jest from exiting.
+  jest.useFakeTimers();
   const url = 'https://potli.test/health';
   const probe = jest.spyOn(global, 'fetch').mockResolvedValue({ status: 503 });
   const onChange = jest.fn();
   const stop = watchNetwork(url, onChange);
   await waitFor(() => expect(onChange).toHaveBeenLastCalledWith(true));
-  expect(new Set(probe.mock.calls.map(([asked]) => asked))).toEqual(new Set([url]));
-  DeviceEventEmitter.emit('netInfo.networkStatusDidChange', { type: 'none', isConnected: false });
+  expect(new Set(probe.mock.calls.map(([asked]) => asked))).toEqual(
+    new Set([url]),
+  );
+  DeviceEventEmitter.emit('netInfo.networkStatusDidChange', {
+    type: 'none',
+    isConnected: false,
+  });
   expect(onChange).toHaveBeenLastCalledWith(false);
   stop();
 });
 
 test('copied text reaches the phone’s clipboard', () => {
   copyText('meera@potli');
-  expect(NativeModules.RNCClipboard.setString).toHaveBeenCalledWith('meera@potli');
+  expect(NativeModules.RNCClipboard.setString).toHaveBeenCalledWith(
+    'meera@potli',
+  );
 });
 
 test('a footer makes room when the phone’s navigation bar grows', async () => {
@@ -38,7 +47,8 @@ test('a footer makes room when the phone’s navigation bar grows', async () => 
 test('a long swipe turns a picture, and a short one does not', async () => {
   const onSwipe = jest.fn();
   await renderInApp(<Zoomable size={300} onSwipe={onSwipe} />);
-  const [, handlerTag] = NativeModules.RNGestureHandlerModule.createGestureHandler.mock.lastCall;
+  const [, handlerTag] =
+    NativeModules.RNGestureHandlerModule.createGestureHandler.mock.lastCall;
   for (const translationX of [20, -120]) {
     await act(async () =>
       DeviceEventEmitter.emit('onGestureHandlerStateChange', {

@@ -44,7 +44,8 @@ function storage() {
       keys.map(key => ({ key, value: entries.get(key) ?? null })),
     setValues: async (_name, given) =>
       given.forEach(({ key, value }) => entries.set(key, value)),
-    removeValues: async (_name, keys) => keys.forEach(key => entries.delete(key)),
+    removeValues: async (_name, keys) =>
+      keys.forEach(key => entries.delete(key)),
     clearStorage: async () => entries.clear(),
   };
 }
@@ -111,9 +112,15 @@ Object.assign(NativeModules, Platform.OS === 'android' && androidOnly, {
   RNCNetInfo: {
     ...sendsEvents,
     configure() {},
-    getCurrentState: resolving({ type: 'wifi', isConnected: true, isInternetReachable: true }),
+    getCurrentState: resolving({
+      type: 'wifi',
+      isConnected: true,
+      isInternetReachable: true,
+    }),
   },
-  RNCSafeAreaContext: { getConstants: () => ({ initialWindowMetrics: WINDOW }) },
+  RNCSafeAreaContext: {
+    getConstants: () => ({ initialWindowMetrics: WINDOW }),
+  },
   RNCWebViewModule: { shouldStartLoadWithLockIdentifier: jest.fn() },
   RNDeviceInfo: {
     ...sendsEvents,

@@ -1,6 +1,9 @@
 import { QueryClientProvider } from '@tanstack/react-query';
 import { renderAsync } from '@testing-library/react-native';
-import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
+import {
+  initialWindowMetrics,
+  SafeAreaProvider,
+} from 'react-native-safe-area-context';
 import { queryClient } from '../../../app/src/api/queryClient';
 import { startSession } from '../../../app/src/api/session';
 import { AlertHost } from '../../../app/src/components/AlertHost';
@@ -16,10 +19,12 @@ export const currentRoute = () => navigationRef.getCurrentRoute();
 
 export const renderInApp = children =>
   renderAsync(
-<SafeAreaProvider initialMetrics={initialWindowMetrics}><QueryClientProvider client={queryClient}>
-      {children}
-      <AlertHost />
-    </QueryClientProvider></SafeAreaProvider>,
+    <SafeAreaProvider initialMetrics={initialWindowMetrics}>
+      <QueryClientProvider client={queryClient}>
+        {children}
+        <AlertHost />
+      </QueryClientProvider>
+    </SafeAreaProvider>,
   );
 
 /** Shows one screen to a signed-in user. `leadsTo` names the routes that it may open. */

@@ -6,13 +6,14 @@ import { join } from 'node:path';
 import { test } from 'node:test';
 import { copyEmptyDatabase } from '../../harness/embedded.js';
 import { openEmbedded } from '../../server/platform/database/embedded.js';
+import { sql } from '../../server/platform/database/sql.js';
 
 test('the embedded database flushes its log to disk before a commit returns', async t => {
   const DATA_DIR = fs.mkdtempSync(join(tmpdir(), 'potli-'));
   await copyEmptyDatabase(DATA_DIR);
   const { pool, close } = await openEmbedded({ DATA_DIR });
   t.after(() => close().then(() => fs.rmSync(DATA_DIR, { recursive: true })));
-  await pool.query('create table paise (amount bigint)', []);
+  await pool.send([sql`create table paise (amount bigint)`]);
 
   const flushed = [];
   const { fsyncSync } = fs;
@@ -21,7 +22,7 @@ test('the embedded database flushes its log to disk before a commit returns', as
     fsyncSync(descriptor);
   });
   syncBuiltinESMExports();
-  await pool.query('insert into paise values (1)', []);
+  await pool.send([sql`insert into paise values (1)`]);
 
   const log = join(DATA_DIR, 'database/pg_wal');
   const segments = fs

@@ -1,7 +1,7 @@
 import postgres from 'postgres';
 import { isConnectionLost } from './outage.js';
 import { camelCase, columnParsers } from './rows.js';
-import { isScript, oneByOne } from './statements.js';
+import { isScript } from './sql.js';
 
 const GOODBYE_WITHIN_S = 1;
 
@@ -49,26 +49,29 @@ function queryOn(session, { text, values }) {
   const simple = isScript(text, values);
   const prepare = !simple && CAN_BE_PREPARED.test(text);
   const parameters = values.map(value => parameterOf(session, value));
-  return {
-    query: session.unsafe(text, parameters, { simple, prepare }),
-    prepare,
-  };
+  return session.unsafe(text, parameters, { simple, prepare });
 }
 
-function runOn(session, statements) {
-  const made = statements.map(statement => queryOn(session, statement));
-  const queries = made.map(({ query }) => query);
-  return made.length > 1 && made.every(({ prepare }) => prepare)
-    ? session.batch(queries)
-    : oneByOne(queries, query => query);
+const readResult = rows => ({ rows: [...rows], rowCount: rows.count });
+
+function failAt(index, error) {
+  throw Object.assign(error, { index, constraint: error.constraint_name });
 }
 
-const readResult = rows => ({ rows: rows.slice(), rowCount: rows.count });
+// Not the driver's `batch`, whose results outlive minor collections and so double the heap.
+const runOn = (session, statements) =>
+  Promise.all(
+    statements.map((statement, index) =>
+      queryOn(session, statement).then(readResult, error =>
+        failAt(index, error),
+      ),
+    ),
+  );
 
 /**
  * One session with PostgreSQL, which never reconnects: what followed in a transaction would commit
  * by itself. `send(statements)` runs them in order, in one round trip. It gives `{rows, rowCount}`
- * for each, or stops at the first failure, whose `index` says which.
+ * for each, or throws the first failure, whose `index` says which.
  */
 export async function openConnection({
   url,
@@ -122,12 +125,12 @@ export async function openConnection({
       silence?.refresh();
     }
     try {
-      return (await runOn(session, statements)).map(readResult);
+      return await runOn(session, statements);
     } catch (error) {
       if (isConnectionLost(error)) {
         lose(error);
       }
-      throw Object.assign(error, { constraint: error.constraint_name });
+      throw error;
     } finally {
       unanswered -= 1;
       silence?.refresh();

@@ -41,3 +41,7 @@ export const arrayOf = (type, values) =>
   sql`(select ${values}::${raw(type)}[])::${raw(type)}[]`;
 
 export const idList = ids => arrayOf('uuid', ids);
+
+/** Migrations hold several statements, which only the simple protocol takes. */
+export const isScript = (text, values) =>
+  values.length === 0 && text.includes(';');

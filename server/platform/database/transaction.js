@@ -3,6 +3,16 @@ import { sql } from './sql.js';
 // What each of a failed transaction's statements gives, but for the one that caused it.
 const ROLLED_BACK = new Error('The transaction was rolled back');
 
+const MAY_WRITE = /^(?!\s*(begin|select|with)\b)|\b(insert|update|delete)\b/i;
+
+/** A write must not travel with `begin`: had that failed, the write would commit by itself. */
+function countBeforeFirstWrite(queued) {
+  const place = queued.findIndex(({ statement }) =>
+    MAY_WRITE.test(statement.text),
+  );
+  return place < 0 ? queued.length : place;
+}
+
 const isCause = error => error && error !== ROLLED_BACK;
 
 const failureOf = statement =>
@@ -13,11 +23,13 @@ const failureOf = statement =>
 
 /**
  * One transaction on a connection. Statements that are made before any must be waited for share a
- * round trip, `begin` and `commit` among them. None is run after one has failed.
+ * round trip, `begin` and `commit` among them. Once one has failed, PostgreSQL refuses the
+ * rest and turns the commit into a rollback.
  */
 export function beginTransaction(connection) {
   const unwaited = [];
-  let unsent = [];
+  const unsent = [];
+  let hasBegun = false;
   let isSending = false;
   let hasEnded = false;
   let failure = null;
@@ -26,8 +38,12 @@ export function beginTransaction(connection) {
     let sent;
     try {
       while (unsent.length > 0) {
-        [sent, unsent] = [unsent, []];
+        sent = unsent.splice(
+          0,
+          hasBegun ? Infinity : countBeforeFirstWrite(unsent),
+        );
         const results = await connection.send(sent.map(each => each.statement));
+        hasBegun = true;
         sent.forEach(({ resolve }, place) => resolve(results[place]));
       }
     } catch (error) {

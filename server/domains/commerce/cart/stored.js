@@ -1,4 +1,4 @@
-import { json, sql } from '../../../platform/database/index.js';
+import { arrayOf, json, sql } from '../../../platform/database/index.js';
 import { conflict, found } from '../../../platform/errors.js';
 import { productsWhereIdIn } from '../../catalogue/index.js';
 
@@ -56,15 +56,20 @@ export async function saveCart({ db }, cart, ifVersion = null) {
 
 /** Takes these quantities and this coupon out of the cart, and leaves whatever else is in it. */
 export function takeFromCart({ db }, { userId, lines, couponCode = null }) {
-  const taken = json(
-    Object.fromEntries(lines.map(line => [line.productId, line.qty])),
+  const ids = arrayOf(
+    'text',
+    lines.map(line => line.productId),
+  );
+  const taken = arrayOf(
+    'integer',
+    lines.map(line => line.qty),
   );
   return db.withoutWaiting(db.run`
     update carts set version = version + 1, coupon_code = nullif(coupon_code, ${couponCode}), lines = (
       select coalesce(jsonb_agg(line || jsonb_build_object('qty', kept) order by place), '[]')
       from jsonb_array_elements(lines) with ordinality as stored (line, place),
         lateral (select (line ->> 'qty')::integer
-          - coalesce((${taken} ->> (line ->> 'productId'))::integer, 0) as kept) as counted
+          - coalesce((${taken})[array_position(${ids}, line ->> 'productId')], 0) as kept) as counted
       where kept > 0)
     where user_id = ${userId}`);
 }

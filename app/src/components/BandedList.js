@@ -1,3 +1,4 @@
+import { useEffect, useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { space } from '../constants/theme';
 import { Band, QueryState, useBottomSpace } from '.';
@@ -18,8 +19,14 @@ export function BandedList({
   empty,
 }) {
   const paddingBottom = useBottomSpace();
+  const list = useRef(null);
+  // A search puts its best matches first.
+  useEffect(() => {
+    list.current.scrollToOffset({ offset: 0, animated: false });
+  }, [rows.length]);
   return (
     <LongList
+      ref={list}
       data={rows}
       keyExtractor={keyOf}
       keyboardShouldPersistTaps="handled"

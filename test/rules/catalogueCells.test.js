@@ -176,3 +176,13 @@ test('a list of pictures is split between addresses, not inside one', () => {
   );
   assert.throws(() => readAddresses('C:\\photos\\1.jpg'), RowProblem);
 });
+
+test('a title that a web shop escaped reads as it was shown there', () => {
+  const cells = {
+    'Men&#39;s 32&quot; belt': 'Men\'s 32" belt',
+    'Men&amp;#x27;s&nbsp; Lycra&reg;': "Men's Lycra®",
+    'Salt &#038; pepper': 'Salt & pepper',
+    'Hat&cap;Gloves': 'Hat&cap;Gloves',
+  };
+  assert.deepEqual(Object.keys(cells).map(tidy), Object.values(cells));
+});

@@ -1,4 +1,5 @@
 import { stripVTControlCharacters } from 'node:util';
+import { decodeHTMLStrict } from 'entities';
 import { PRODUCT_LIMITS } from '../../../../../rules/products.js';
 import { unguardText } from '../../../../platform/tables/index.js';
 import { refuse } from '../problems.js';
@@ -7,7 +8,10 @@ import { refuse } from '../problems.js';
 const UNPRINTED =
   /[^\P{Cc}\s]|[\u00ad\u200b\u200e\u200f\u202a-\u202e\u2060\ufeff]/gu;
 const BEYOND_ASCII = /[^ -~]/;
-const UNTIDY = /[^ -~]| {2}|&amp;/;
+const UNTIDY = /[^ -~]| {2}|&#?\w+;/;
+// Not every entity, since "Hat&cap;" may be part of a list.
+const ENTITY =
+  /&(#\d+|#x[\da-f]+|quot|apos|nbsp|lt|gt|reg|trade|copy|deg|[lr][sd]quo|[mn]dash);/gi;
 export const UNUSUAL_SPACE = /\s{2,}|[^\S ]/g;
 const ROUNDED_BY_SPREADSHEET = /^\d([.,]\d+)?E\+\d+$/i;
 const NOTHING = /^([-–—]*|n\/?a|n\.a\.|nan|null|none)$/i;
@@ -25,8 +29,10 @@ export function tidy(cell) {
   if (!UNTIDY.test(cell)) {
     return unguardText(cell.trim());
   }
-  const line = printable(cell).replace(UNUSUAL_SPACE, ' ').trim();
-  return unguardText(line).replace(/&(amp;)+/g, '&');
+  const text = cell
+    .replace(/&(amp;)+/g, '&')
+    .replace(ENTITY, entity => decodeHTMLStrict(entity));
+  return unguardText(printable(text).replace(UNUSUAL_SPACE, ' ').trim());
 }
 
 export const meansNothing = text => NOTHING.test(text);

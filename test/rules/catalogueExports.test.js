@@ -195,3 +195,26 @@ test('the grand total tells a group at its items’ rate from an item like the n
   assert.equal(await titlesWith('\nGrand Total,10,,100'), 'Pens,Blue Pen');
   assert.match(await titlesWith(''), /as a stock group’s are. See line 2/);
 });
+
+test('rows of totals are no products, though a product may be named Total', async () => {
+  const { products, skipped } = await readCatalogue(
+    `Product,Price,Stock
+Assam Tea,200,5
+Green Tea,300,6
+Tea Total,500,11
+Colgate Total,150,7
+Total Care Brush,50,3
+Total for Oral Care,200,10
+TOTAL (4 Items),700,21
+Total Items: 4,700,21
+Net Total,700,21`,
+  );
+  assert.deepEqual(
+    products.map(({ title }) => title),
+    ['Assam Tea', 'Green Tea', 'Colgate Total', 'Total Care Brush'],
+  );
+  assert.deepEqual(
+    skipped.map(({ reason }) => reason),
+    Array(5).fill('It is a row of totals.'),
+  );
+});

@@ -23,7 +23,7 @@ import { galleryOf } from './pictures.js';
 import { createPlaceReader } from './places.js';
 import { createPriceReader } from './prices.js';
 import { stockOf } from './stock.js';
-import { TOTAL } from './subtotals.js';
+import { createSumCheck, refuseAsTotal, TOTAL } from './totals.js';
 
 const RUPEES = /^(inr|rs\.?|₹|rupees?|)$/i;
 
@@ -33,7 +33,7 @@ const readBrand = text =>
 
 function checkIsProduct(row, name) {
   if (TOTAL.test(name || row.cells.find(Boolean)?.trim())) {
-    refuse('It is a row of totals');
+    refuseAsTotal();
   }
   if (!name) {
     refuse(row.plan.fields.title ? 'It has no title' : 'It has no SKU');
@@ -89,6 +89,7 @@ const descriptionOf = row =>
 export function createProductReader(plan, settings) {
   const pricesOf = createPriceReader(plan, settings);
   const placesIn = createPlaceReader(plan);
+  const checkIsNoSum = createSumCheck();
 
   function pricesIn(row, { title, status, gstRateBp }) {
     // Whatever its price, a row that says so must still take its product off sale.
@@ -110,6 +111,8 @@ export function createProductReader(plan, settings) {
     const status = statusOf(row);
     const { hsn, gstRateBp } = taxOf(row);
     const prices = pricesIn(row, { title, status, gstRateBp });
+    const stock = stockOf(row, settings);
+    checkIsNoSum({ code, title, priceP: prices?.priceP, stock });
     const group = groupOf(row, item, options);
     const places = placesIn(row, item);
     // Every product has the same keys, since objects of one shape are far quicker to copy and read.
@@ -126,7 +129,7 @@ export function createProductReader(plan, settings) {
       upcomingPrices: prices?.upcomingPrices,
       options,
       attributes: attributesOf(row, options),
-      stock: stockOf(row, settings),
+      stock,
       lot: row.text('lot'),
       stockExported: row.read('stockExported', readCount),
       isGrocery:

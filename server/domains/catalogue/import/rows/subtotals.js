@@ -1,7 +1,7 @@
+import { TOTAL } from './totals.js';
+
 const LONGEST_GROUP = 2000;
 const NEARLY = 0.005;
-
-export const TOTAL = /^(grand |sub ?)?totals? ?:?$/i;
 
 const MAY_BE_A_GROUP = {
   text: 'A row was read as a product, but its figures are the sum of those below it, as a stock group’s are.',

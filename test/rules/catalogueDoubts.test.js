@@ -82,6 +82,18 @@ const DOUBTS = {
     { map: 'stock=Stock (cartons)' },
     { stock: 3 },
   ],
+  'stock in kilograms': [
+    'Name,Price,Stock (Kg)\nAlmonds,240,12',
+    /kilograms/,
+    { map: 'stock=Stock (Kg)' },
+    { stock: 12 },
+  ],
+  'an opening stock that has since moved': [
+    'Item,Price,Opening Qty,Qty (IN),Qty (OUT),Net Qty\nPlate,320,10,20,12,18',
+    /“Opening Qty” was read as the stock, but goods have since come or gone/,
+    { map: 'stock=Net Qty' },
+    { stock: 18 },
+  ],
   'two counts of the stock': [
     'SKU,Title,Price,Shop stock,Godown stock\nM,Mug,99,4,30',
     /was read as the stock.*could equally be/,

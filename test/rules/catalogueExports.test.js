@@ -115,6 +115,16 @@ tee,LS-1,Tee,Size,S,200,499,Hidden Traders,1,5,10`,
 ER-1,Stapler,0,1,10,200,499,Nos,50`,
     ['ER-1|Stapler|499||10||active'],
   ],
+  'Amazon’s newer template': [
+    `SKU,Item Name,Quantity (IN),"Your Price INR (Sell on Amazon, IN)","Maximum Retail Price (Sell on Amazon, IN)"
+AN-1,Copper Bottle,14,699,1199`,
+    ['AN-1|Copper Bottle|699|1199|14'],
+  ],
+  'a stock register': [
+    `Code,Item,Price,Opening Qty,In Qty,Qty Dispatched,Stock Days,Left
+SR-1,Brass Bell,220,10,20,12,30,18`,
+    ['SR-1|Brass Bell|220||18'],
+  ],
   'a list of revisions': [
     'SKU,Name,Old Price,New Price,Old MRP,New MRP,Current Stock,New Stock\nRV-1,Pen,100,120,110,130,4,9',
     ['RV-1|Pen|120|130|9'],

@@ -5,7 +5,7 @@ import { anyWord } from './names.js';
 import { filledFirst } from './plan.js';
 import { holdsPackSizes, measuresColumn } from './planOptions.js';
 import { REVISED } from './priceNames.js';
-import { stockKindOf } from './stockNames.js';
+import { MOVED, stockKindOf } from './stockNames.js';
 
 // A shop's software writes many columns, and its Quantity is always the stock.
 const MOST_COLUMNS_BY_HAND = 12;
@@ -13,7 +13,9 @@ const USUAL_PACK =
   /^(100|125|150|180|200|250|300|350|400|450|500|750|900|1000)$/;
 
 const SET_ASIDE = anyWord('committed, reserved, allocated');
-const IN_BULK = anyWord('cartons, ctns?, cases, dozens?, doz');
+const IN_BULK = anyWord(
+  'cartons, ctns?, cases, dozens?, doz, kgs?, ltrs?, litres, mtrs?, metres',
+);
 
 const isCount = text => /^[(\-−]*\d/.test(text);
 const countIn = text => unlessRefused(() => readStock(text));
@@ -23,9 +25,17 @@ const holdsOnlyFlags = column =>
   /^(is )?(in ?stock|availab)\w*$/.test(column.words) &&
   column.mostly(isFlag, 1);
 
+// A marketplace's "Quantity (IN)" is the one for India.
+const kindOf = (plan, { name, words }) =>
+  stockKindOf(
+    name.endsWith('(IN)') && !plan.mentions(/ out$/)
+      ? words.replace(/ in$/, '')
+      : words,
+  );
+
 const ofKind = (plan, kind) =>
   plan.unread
-    .filter(column => stockKindOf(column.words) === kind)
+    .filter(column => kindOf(plan, column) === kind)
     .filter(column => !holdsOnlyFlags(column))
     .filter(
       column =>
@@ -119,8 +129,26 @@ function doubtBulk(plan) {
   const [column] = plan.fields.stock ?? [];
   if (column && !plan.chosen.includes(column) && IN_BULK.test(column.words)) {
     plan.findings.doubt({
-      text: `${quoted(column.name)} was read as the number that shoppers can buy, but it counts whole cartons or dozens.`,
+      text: `${quoted(column.name)} was read as the number that shoppers can buy, but it counts whole cartons, dozens, kilograms or the like.`,
       advice: 'If you sell single pieces, give the stock in pieces.',
+    });
+  }
+}
+
+function doubtOpening(plan) {
+  const [column] = plan.fields.stock ?? [];
+  const moves = plan.unread.filter(
+    other => MOVED.test(other.words) && other.numbers.some(Boolean),
+  );
+  if (
+    column &&
+    !plan.chosen.includes(column) &&
+    kindOf(plan, column) === 'opening' &&
+    moves.length > 0
+  ) {
+    plan.findings.doubt({
+      text: `${quoted(column.name)} was read as the stock, but goods have since come or gone, by ${quotedNames(moves)}.`,
+      advice: 'Give the number on the shelf in a column named Stock.',
     });
   }
 }
@@ -144,4 +172,5 @@ export function planStock(plan) {
   }
   ofKind(plan, 'bare').forEach(column => planBareQuantity(plan, column));
   doubtBulk(plan);
+  doubtOpening(plan);
 }

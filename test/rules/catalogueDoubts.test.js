@@ -94,6 +94,30 @@ const DOUBTS = {
     { map: 'stock=Net Qty' },
     { stock: 18 },
   ],
+  'a price for the kilogram of goods sold in packs': [
+    'Item,Rate/Kg,Pack Size\nAlmonds,900,250 g',
+    /“Rate\/Kg”.*its name says otherwise/,
+    { map: 'price=Rate/Kg' },
+    { priceP: 90_000 },
+  ],
+  'a column that says that the price is for a dozen': [
+    'Item,Rate,Per\nHanky,240,Dozen',
+    /“Per” says otherwise/,
+    { map: 'price=Rate' },
+    { priceP: 24_000 },
+  ],
+  'an Offer that may be per cent off': [
+    'Product,MRP,Offer\nFace Wash,200,20',
+    /may be per cent off/,
+    { map: 'discount=Offer' },
+    { priceP: 16_000 },
+  ],
+  'a footnote that tax is extra': [
+    'Item,Rate,GST\nSwitch,100,18\nNote: GST will be charged extra',
+    /leave out tax.*See line 3\./,
+    { addTax: true },
+    { priceP: 11_800 },
+  ],
   'two counts of the stock': [
     'SKU,Title,Price,Shop stock,Godown stock\nM,Mug,99,4,30',
     /was read as the stock.*could equally be/,

@@ -125,6 +125,16 @@ AN-1,Copper Bottle,14,699,1199`,
 SR-1,Brass Bell,220,10,20,12,30,18`,
     ['SR-1|Brass Bell|220||18'],
   ],
+  'a WooCommerce plug-in’s products, with a sale that has ended': [
+    `post_title,ID,sku,parent_sku,stock,regular_price,sale_price,meta:attribute_pa_size,sale_price_dates_from,sale_price_dates_to
+Khadi Shirt,20,KS,,,,,,,
+Khadi Shirt - S,21,KS-S,KS,4,900,700,S,2026-01-01,2026-01-31`,
+    ['KS-S|Khadi Shirt|900|900|4|S'],
+  ],
+  'a list with a purchase rate and a price for the kilogram': [
+    'Code,Item,P.Rate,Rate,Rate/Kg,Offer Price,Offer Valid Upto\nPR-1,Almonds,150,225,900,199,31/12/2026',
+    ['PR-1|Almonds|225|225'],
+  ],
   'a list of revisions': [
     'SKU,Name,Old Price,New Price,Old MRP,New MRP,Current Stock,New Stock\nRV-1,Pen,100,120,110,130,4,9',
     ['RV-1|Pen|120|130|9'],

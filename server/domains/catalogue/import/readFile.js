@@ -7,6 +7,7 @@ import { planColumns } from './columns/planColumns.js';
 import { unlessRefused } from './problems.js';
 import { soldRows } from './rows/families.js';
 import { withListedChildren } from './rows/parents.js';
+import { checkRemark } from './rows/prices.js';
 import { createProductReader } from './rows/product.js';
 import { wellFormedRows } from './rows/shape.js';
 import { withoutSubtotals } from './rows/subtotals.js';
@@ -34,7 +35,9 @@ async function* productsIn(table, plan, options) {
     // Spreadsheets write semicolons where the comma is the decimal sign.
     pointMayGroup: table.delimiter === ';',
   });
-  let rows = wellFormedRows(table, plan);
+  let rows = wellFormedRows(table, plan, remark =>
+    checkRemark(remark, plan, options),
+  );
   rows = plan.valuation ? withoutSubtotals(rows) : rows;
   rows = plan.fields.children ? withListedChildren(rows) : rows;
   for await (const row of soldRows(rows)) {

@@ -160,8 +160,16 @@ export const MEANINGS = {
     many: true,
   },
   stockExported: { names: names('stock exported') },
-  saleStarts: { names: names(`${SALE} (starts?|from|begins?) (date|at|on)?`) },
-  saleEnds: { names: names(`${SALE} (ends?|to|until|till) (date|at|on)?`) },
+  saleStarts: {
+    names: names(
+      `${SALE} (dates?|valid)? (starts?|from|begins?) (date|time|at|on)?`,
+    ),
+  },
+  saleEnds: {
+    names: names(
+      `${SALE} (dates?|valid)? (ends?|(up)? to|until|till|expiry|expires) (date|time|at|on)?`,
+    ),
+  },
   saleDates: { names: names(`${SALE} (effective date|dates|period)`) },
   saleIsOn: { names: names('on sale'), holds: isFlag },
   upcomingPrices: { names: names('upcoming prices') },

@@ -4,7 +4,11 @@ const WITH_TAX = `(inc|incl|including|inclusive|with|after) ${TAX}|${TAX} (inc|i
 const WITHOUT_TAX = `(ex|exc|excl|excluding|exclusive|without|wo|before|pre|plus) ${TAX}|${TAX} (exc|excl|excluded|exclusive|extra)`;
 const TAX_REMARK = new RegExp(`(?<=. )(${WITH_TAX}|${WITHOUT_TAX})\\b`, 'g');
 const SAYS_WITHOUT_TAX = new RegExp(`\\b(${WITHOUT_TAX}|taxable|basic)\\b`);
-const OWNER = /^(googleshopping|product|item|variant(?!title|name|id))+(?=.)/;
+const TAX_IS_EXTRA = new RegExp(
+  `\\b(${WITHOUT_TAX}|${TAX}( \\w+){1,4} extra)\\b`,
+);
+const OWNER =
+  /^(googleshopping|metaattribute(pa)?|product|item|variant(?!title|name|id))+(?=.)/;
 
 /** `M.R.P. (Rs.)` gives `mrp rs`, and `option1Name` gives `option 1 name`. */
 export const phraseOf = name =>
@@ -38,6 +42,8 @@ export function keysOf(name) {
 export const saysPaise = name => /\bpais[ae]\b/.test(phraseOf(name));
 
 export const saysWithoutTax = name => SAYS_WITHOUT_TAX.test(phraseOf(name));
+
+export const remarksThatTaxIsExtra = text => TAX_IS_EXTRA.test(phraseOf(text));
 
 /** Makes patterns for whole keys from a list such as `sku (code|id)?, item code`. Spaces mean nothing. */
 export const names = list =>

@@ -1,7 +1,13 @@
 import { quoted, quotedNames } from '../problems.js';
 import { numberIn } from './columns.js';
 import { anyWord, names, saysWithoutTax } from './names.js';
-import { doubtPaise, doubtScale, lacksTax } from './priceUnits.js';
+import {
+  doubtPaise,
+  doubtPercentOff,
+  doubtScale,
+  lacksTax,
+  PER_MEASURE,
+} from './priceUnits.js';
 import {
   NOT_THE_PRESENT,
   priceKindOf,
@@ -18,13 +24,16 @@ const NO_PRICE_AT_ALL = anyWord(
 
 const hasPrices = column => Boolean(column?.numbers.some(Boolean));
 const isRevised = column => REVISED.test(column.words);
+const isPerMeasure = column => PER_MEASURE.test(column.words);
 const pricePairs = (a, b) => a.pairsWith(b).filter(pair => !pair.includes(0));
 const differ = (a, b) =>
   hasPrices(a) &&
   hasPrices(b) &&
   b.numbers.some((number, row) => number && number !== a.numbers[row]);
 const areRivals = (chosen, other) =>
-  differ(chosen, other) && isRevised(chosen) <= isRevised(other);
+  differ(chosen, other) &&
+  isRevised(chosen) <= isRevised(other) &&
+  isPerMeasure(chosen) >= isPerMeasure(other);
 const isMostlyAbove = (a, b) =>
   pricePairs(a, b).filter(([x, y]) => x > y).length >
   pricePairs(a, b).length / 2;
@@ -201,4 +210,5 @@ export function planPrices(plan, mapped, { paise }) {
     doubtPaise(plan);
   }
   doubtScale(plan);
+  doubtPercentOff(plan);
 }

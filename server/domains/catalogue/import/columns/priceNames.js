@@ -3,7 +3,8 @@ import { anyWord } from './names.js';
 /** What is the merchant's own business, and neither a selling price nor for shoppers to see. */
 export const PRIVATE =
   anyWord(`cost*, purc*, pur, buy*, wholesale*, dealer*, distributor*, suppl*, vendor*,
-  procure*, factory, inward, moving, landing*, landed, trade*, margin, profit, commission, settlement, cp, pp, ptr, pts`);
+  procure*, factory, inward, moving, landing*, landed, trade*, margin, profit, commission, settlement, cp, pp, ptr, pts,
+  p ?rate, p price`);
 
 /** Words that show a price or a count to be some other one than today's. */
 export const NOT_THE_PRESENT =

@@ -3,7 +3,7 @@ import { MAX_PRICE_P } from '../../products/schemas.js';
 import { readFlag, taxInclusionOf } from '../cells/flags.js';
 import { readPaise, readRupees } from '../cells/numbers.js';
 import { meansNothing } from '../cells/text.js';
-import { saysPaise } from '../columns/names.js';
+import { remarksThatTaxIsExtra, saysPaise } from '../columns/names.js';
 import { refuse } from '../problems.js';
 import {
   createPeriodReader,
@@ -16,6 +16,13 @@ const WITHOUT_TAX = {
   text: 'The file says that its prices leave out tax, but shoppers pay the price that is shown and no more.',
   advice: 'Use --add-tax to add each row’s GST rate.',
 };
+
+/** A price list may say only in a footnote that tax is extra. */
+export function checkRemark({ line, text }, { findings, prices }, { addTax }) {
+  if (prices.length > 0 && !addTax && remarksThatTaxIsExtra(text)) {
+    findings.doubt(WITHOUT_TAX, line);
+  }
+}
 
 function moneyReaderFor(column, { paise }) {
   if (paise || saysPaise(column.name)) {

@@ -3,6 +3,7 @@ import { tidy } from '../cells/text.js';
 import { countHelpRows, numberIn } from '../columns/columns.js';
 import { Row } from './row.js';
 
+const LONGEST_REMARK = 500;
 const DITTO = /^(-+ ?do ?-+|ditto|["”〃]|same as above) *$/i;
 
 /** Gives what is wrong with a row's shape, if anything: its cells would land in the wrong columns. */
@@ -39,11 +40,16 @@ function createShapeCheck({ header, delimiter, sample }, plan) {
   };
 }
 
-export async function* wellFormedRows(table, plan) {
+/** `onRemark({line, text})` hears of each row that has only one cell filled. */
+export async function* wellFormedRows(table, plan, onRemark) {
   const problemOf = createShapeCheck(table, plan);
   let above = [];
   let helpRows = countHelpRows(table);
   for await (const record of table.rows) {
+    const filled = record.cells.filter(Boolean);
+    if (filled.length === 1) {
+      onRemark({ line: record.line, text: filled[0].slice(0, LONGEST_REMARK) });
+    }
     const problem =
       helpRows-- > 0 ? 'It explains the columns' : problemOf(record);
     if (problem) {

@@ -135,6 +135,30 @@ Khadi Shirt - S,21,KS-S,KS,4,900,700,S,2026-01-01,2026-01-31`,
     'Code,Item,P.Rate,Rate,Rate/Kg,Offer Price,Offer Valid Upto\nPR-1,Almonds,150,225,900,199,31/12/2026',
     ['PR-1|Almonds|225|225'],
   ],
+  'Meesho’s inventory, whose sizes have the same ids in every product': [
+    `PRODUCT NAME,PRODUCT ID,VARIATION ID,VARIATION,Meesho Price,STOCK,SYSTEM STOCK COUNT,YOUR STOCK COUNT
+Anarkali Kurti,5501,2,S,399,ALL,10,
+Straight Kurti,5502,2,S,349,ALL,5,`,
+    ['5501 2|Anarkali Kurti|399||10|S', '5502 2|Straight Kurti|349||5|S'],
+  ],
+  'Zoho’s item groups': [
+    `Product Name,AttributeName1,Selling Price,SKU,AttributeOption1,Stock On Hand
+Polo Shirt,Size,INR 599.00,ZG-1,S,4`,
+    ['ZG-1|Polo Shirt|599||4|S'],
+  ],
+  'Unicommerce’s inventory': [
+    `Facility,Item Type Name,Item SkuCode,MRP,Open Sale,Inventory,Inventory Blocked,Bad Inventory
+BLR,Denim Jacket,UI-1,1999,1,7,1,2`,
+    ['UI-1|Denim Jacket|1999|1999|7'],
+  ],
+  'a flat file that deletes a listing': [
+    'item_sku,item_name,standard_price,update_delete\nAF-1,Tiffin,499,PartialUpdate\nAF-2,Glass,199,Delete',
+    ['AF-1|Tiffin|499||||active', 'AF-2|Glass|199||||withdrawn'],
+  ],
+  'a list with the units of GST returns': [
+    'Code,Name,Rate,Stock\nUQ-1,Wire,1850.00/Coil,12.0 UNT',
+    ['UQ-1|Wire|1850||12'],
+  ],
   'a list of revisions': [
     'SKU,Name,Old Price,New Price,Old MRP,New MRP,Current Stock,New Stock\nRV-1,Pen,100,120,110,130,4,9',
     ['RV-1|Pen|120|130|9'],

@@ -31,9 +31,10 @@ export const readFlag = text =>
 
 // Magento writes 2 for a product that is switched off.
 export const statusOf = meaningAmong({
-  active: `${YES}, published, publish, enabled, live, visible, listed, online, approved, incomplete`,
+  active: `${YES}, published, publish, enabled, live, visible, listed, online, approved, incomplete,
+    update, partial update`,
   withdrawn: `${NO}, 2, withdrawn, inactive, not active, draft, archived, unpublished, disabled, hidden, private,
-    pending, proposed, rejected, blocked, paused, deleted, trash, discontinued, delisted, unlisted, offline`,
+    pending, proposed, rejected, blocked, paused, delete, deleted, trash, discontinued, delisted, unlisted, offline`,
 });
 
 export const readStatus = text =>

@@ -11,7 +11,7 @@ const RUPEE_SIGNS =
 const PAISE_SIGN = / ?(p|paise)$/i;
 const PIECE =
   `pc piece unit no number item ea each box boxe pkt packet pack pac btl bottle set pair pr strip
-  bag tin can jar tube sachet pouch pouche vial roll bundle bdl ream sheet copy copie`.replace(
+  bag tin can jar tube sachet pouch pouche vial roll bundle bdl ream sheet copy copie unt drm drum coil rol tub kit`.replace(
     /\s+/g,
     '|',
   );

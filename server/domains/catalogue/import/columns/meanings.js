@@ -48,7 +48,7 @@ export const MEANINGS = {
   title: {
     names:
       names(`product title, product name, item name, title, name, display name,
-      name of (the)? (item|product|goods), stock item (name)?, (vendor)? (article|medicine|book|style|post) (name|title),
+      name of (the)? (item|product|goods), stock item (name)?, item type name, (vendor)? (article|medicine|book|style|post) (name|title),
       product service (name)?, (material|article) description,
       description of goods, item details, products?, items?, particulars, (उत्पाद|सामान|वस्तु|आइटम)? (का)? नाम,
       उत्पाद, सामान, वस्तु`),
@@ -136,7 +136,7 @@ export const MEANINGS = {
   status: {
     names:
       names(`(listing|post)? status, (is)? (published|active|enabled|visible), published on online store,
-      product online, allow purchases, available for (order|sale), can be sold, sellable`),
+      product online, allow purchases, available for (order|sale), can be sold, sellable, update delete`),
     holds: statusOf,
     many: true,
   },
@@ -155,7 +155,7 @@ export const MEANINGS = {
   outOfStock: { names: names('out of stock, sold out'), holds: isFlag },
   lot: {
     names: names(
-      '(batch|lot) (no|number|code)?, (location|warehouse|godown|branch|outlet) (name|code)?',
+      '(batch|lot) (no|number|code)?, (location|warehouse|godown|branch|outlet|facility) (name|code)?',
     ),
     many: true,
   },

@@ -9,6 +9,7 @@ import { findValuation, planPrices } from './planPrices.js';
 import { planStock, remarkOnStockChanges } from './planStock.js';
 
 const WORTH_A_WARNING = ['sku', 'title', 'category'];
+const OF_A_VARIANT = anyWord('variant, variation');
 const OF_PURCHASING = anyWord('purchase, reorder');
 
 function planMapped(plan, mapped) {
@@ -86,6 +87,21 @@ function takeDescriptionAsTitle(plan) {
   }
 }
 
+// A marketplace may number its sizes once for all products, so that only both ids name a variant.
+function joinIds(plan) {
+  const [own] = plan.fields.id ?? [];
+  const item = plan.named(MEANINGS.id.names).find(({ isFilled }) => isFilled);
+  if (!item || !OF_A_VARIANT.test(own?.words) || plan.chosen.includes(own)) {
+    return;
+  }
+  const pairs = own.cells.flatMap((id, row) =>
+    id ? `${item.cells[row]} ${id}` : [],
+  );
+  if (new Set(pairs).size > new Set(own.cells.filter(Boolean)).size) {
+    plan.setField('id', [item, ...plan.dropField('id')]);
+  }
+}
+
 // A count made with a scanner names its products in no other way.
 function takeBarcodeAsSku(plan) {
   const { title, sku, id } = plan.fields;
@@ -130,6 +146,7 @@ export function planColumns(columns, mapped, options, findings) {
       planField(plan, field, meaning);
     }
   }
+  joinIds(plan);
   doubtUnreadStatus(plan);
   findValuation(plan);
   planOptions(plan);

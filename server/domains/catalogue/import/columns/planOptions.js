@@ -6,7 +6,7 @@ import { anyWord, names } from './names.js';
 const MEASURE =
   /\d ?(k?g|gms?|grams?|ml|l|ltrs?|litres?|liters?)\b|pack|combo|dozen/i;
 const PAIR_PART =
-  /^(?:option|attribute|variation)(\d*|one|two|three)(name|values?|description|choices)(\d*)$/;
+  /^(?:option|attribute|variation)(\d*|one|two|three)(name|values?|option|description|choices)(\d*)$/;
 const A_SIZE = /^(\d?x*[sl]|m|(uk ?|size ?)?\d\d?)$/i;
 const WEIGHT = names('(weight|wt) (in)? (g|gms|grams)?, volume');
 const UNIT = names('unit, size quantity');

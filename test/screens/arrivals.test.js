@@ -2,6 +2,7 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import { Linking, NativeModules, Platform, Text } from 'react-native';
 import { listenToPush } from '../../app/src/api/push';
 import { endSession, startSession } from '../../app/src/api/session';
+import { Sheet } from '../../app/src/components/Sheet';
 import { config } from '../../app/src/config';
 import { collectLinks } from '../../app/src/device/links';
 import {
@@ -12,6 +13,8 @@ import { Stack } from '../../app/src/navigation/Stack';
 import { LiveUpdates } from '../../app/src/screens/Notices/LiveUpdates';
 import { ProductLinks } from '../../app/src/screens/Product/ProductLinks';
 import { UpiLinks } from '../../app/src/screens/SendMoney/UpiLinks';
+import { useLock } from '../../app/src/stores/lock';
+import { confirm } from '../../app/src/utils/alerts';
 import { navigationRef } from '../../app/src/utils/navigation';
 import { tapNotification } from './support/nativeViews';
 import { renderInApp } from './support/render';
@@ -168,6 +171,31 @@ describe('while the phone’s lock is shut', () => {
     );
     expect(screen.getByText('Paid to Rohan')).toBeOnTheScreen();
     expect(lock).not.toHaveBeenCalled();
+  });
+
+  async function openThenLock(component, meanwhile) {
+    await signIn([...ROUTES, { name: 'BankAccounts', component }]);
+    await act(async () => navigationRef.navigate('BankAccounts'));
+    await screen.findByText('Paid to Rohan');
+    await act(async () => meanwhile?.());
+    lock.mockResolvedValueOnce({ success: false });
+    await act(async () => useLock.setState(useLock.getInitialState()));
+  }
+
+  test('a sheet that was left open steps aside until it is unlocked', async () => {
+    await openThenLock(() => <Sheet visible title="Paid to Rohan" />);
+    expect(screen.queryByText('Paid to Rohan')).toBeNull();
+    fireEvent.press(screen.getByRole('button', { name: 'Unlock' }));
+    expect(await screen.findByText('Paid to Rohan')).toBeOnTheScreen();
+  });
+
+  test('a question that was left open is answered no', async () => {
+    const answered = jest.fn();
+    await openThenLock(Receipt, () => {
+      confirm({ title: 'Unlink?', confirmLabel: 'Unlink' }).then(answered);
+    });
+    expect(answered.mock.calls).toEqual([[false]]);
+    expect(screen.queryByText('Unlink?')).toBeNull();
   });
 });
 

@@ -7,6 +7,7 @@ import {
 } from 'react';
 import { create } from 'zustand';
 import { navigationRef } from '../utils/navigation';
+import { UnderCover } from './Covered';
 
 /** `sheets` is null until the first one opens. */
 const useOpen = create(() => ({ sheets: null }));
@@ -28,13 +29,15 @@ function Shown(props) {
 
 const onNavigation = listener => navigationRef.addListener('state', listener);
 
-// A sheet lies above every screen, so it must step aside when a link or a notification opens another.
+// A sheet lies above every screen, so it must step aside for the lock, and when a link or a
+// notification opens another screen.
 function useIsCovered() {
   const navigation = useContext(NavigationContext);
-  return useSyncExternalStore(
+  const isBeneathAnother = useSyncExternalStore(
     onNavigation,
     () => navigation?.isFocused() === false,
   );
+  return useContext(UnderCover) || isBeneathAnother;
 }
 
 /** As tall as its content, which scrolls once it fills the screen. `onClose` must turn `visible` off. */

@@ -6,6 +6,7 @@ import { Covered } from '../components/Covered';
 import { MessagePage } from '../components/MessagePage';
 import * as Routes from '../constants/routes.js';
 import { unlockPay, useLock } from '../stores/lock';
+import { dismissDialog } from '../utils/alerts';
 
 const LOCKED_ROUTES = [
   Routes.Pay,
@@ -33,6 +34,7 @@ function LockPage({ onBack }) {
   useEffect(() => {
     if (isFocused) {
       Keyboard.dismiss();
+      dismissDialog();
       unlockPay();
     }
   }, [isFocused]);

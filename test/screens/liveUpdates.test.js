@@ -3,6 +3,7 @@ import { act } from '@testing-library/react-native';
 import { NativeModules, Platform } from 'react-native';
 // eslint-disable-next-line @react-native/no-deep-imports -- it has no other export
 import { URL as PhoneUrl } from 'react-native/Libraries/Blob/URL';
+import { useMe } from '../../app/src/api/account';
 import { useOrders } from '../../app/src/api/orders';
 import { listenToPush } from '../../app/src/api/push';
 import { endSession, startSession } from '../../app/src/api/session';
@@ -44,6 +45,7 @@ Object.assign(global, { URL: PhoneUrl, WebSocket: PhoneSocket });
 const pass = ms => act(() => jest.advanceTimersByTimeAsync(ms));
 
 function ShowsOrders() {
+  useMe();
   useOrders();
   return null;
 }
@@ -86,6 +88,17 @@ test('connects with React Native’s own URL, and then fetches orders only when 
   const ship = () =>
     hub.socket.call('orderStatus', { orderId: '7', status: 'shipped' });
   expect(await orderFetchesIn(100, ship)).toBe(1);
+});
+
+test('shares the screens’ request for the user, and checks the token anew only to reconnect', async () => {
+  const { requests } = await openApp();
+  const asked = () => requests.filter(({ route }) => route === 'GET /me');
+  expect(asked()).toHaveLength(1);
+  const first = hub.socket;
+  await act(async () => first.onclose({}));
+  await pass(1100);
+  expect(hub.socket).not.toBe(first);
+  expect(asked()).toHaveLength(2);
 });
 
 test('polls every 30 s while the hub is down, and stops once it is back', async () => {

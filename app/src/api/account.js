@@ -11,13 +11,17 @@ const FRESH_MS = 5000;
 
 const rememberMe = user => queryClient.setQueryData(ME, user);
 
-export const useMe = () =>
-  useQuery({
-    queryKey: ME,
-    queryFn: () => api.get('/me'),
-    staleTime: FRESH_MS,
-    ...keptOffline,
-  });
+const meQuery = {
+  queryKey: ME,
+  queryFn: () => api.get('/me'),
+  staleTime: FRESH_MS,
+  ...keptOffline,
+};
+
+export const useMe = () => useQuery(meQuery);
+
+/** Shares a request that is under way, or was answered a moment ago. */
+export const fetchMe = () => queryClient.fetchQuery(meQuery);
 
 /** For when the wallet or the membership may have changed. */
 export const refreshMe = () => queryClient.invalidateQueries({ queryKey: ME });

@@ -45,12 +45,6 @@ export const api = {
   delete: (url, data) => call({ method: 'delete', url, data }),
 };
 
-/** A token that the server has just accepted, for a connection that `api` does not make. */
-export async function liveAccessToken() {
-  await api.get('/me');
-  return currentSignIn().accessToken;
-}
-
 const isOurs = address => address.startsWith('/');
 
 /** The full form of an address that the server gave relative to itself. */

@@ -1,4 +1,6 @@
-import { liveAccessToken, serverUrl } from './client';
+import { fetchMe } from './account';
+import { api, serverUrl } from './client';
+import { currentSignIn } from './session';
 
 const FIRST_RETRY_MS = 1000;
 const LONGEST_RETRY_MS = 30_000;
@@ -6,6 +8,15 @@ const LONGEST_RETRY_MS = 30_000;
 // At random within the limit, so that a restarted server does not get all its phones back at once.
 const retryDelayMs = failures =>
   Math.random() * Math.min(FIRST_RETRY_MS * 2 ** failures, LONGEST_RETRY_MS);
+
+/** Each try gets a token that the server has just accepted. A later one asks anew, since the sign-in may have ended. */
+function liveAccessTokens() {
+  let tries = 0;
+  return async () => {
+    await (tries++ === 0 ? fetchMe() : api.get('/me'));
+    return currentSignIn().accessToken;
+  };
+}
 
 function buildConnection() {
   const {
@@ -15,7 +26,7 @@ function buildConnection() {
   } = require('@microsoft/signalr');
   return new HubConnectionBuilder()
     .withUrl(serverUrl('/hubs/orderStatus'), {
-      accessTokenFactory: liveAccessToken,
+      accessTokenFactory: liveAccessTokens(),
       // Negotiating costs a round trip, and sets a URL's pathname, which React Native's own cannot.
       transport: HttpTransportType.WebSockets,
       skipNegotiation: true,

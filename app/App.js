@@ -54,10 +54,12 @@ export function registerApp(given) {
   watchConnection();
   const sessionRestored = restoreSession();
   const restored = Promise.all([sessionRestored, restoreQueries()]);
-  // Its reply is then on the way while the navigators are drawn.
-  sessionRestored.then(() => currentSignIn() && prefetchHome());
   sessionRestored.then(keepSendingSignOuts);
   listenToPush(sessionRestored);
   collectTaps();
-  AppRegistry.registerComponent(name, () => () => <App restored={restored} />);
+  AppRegistry.registerComponent(name, () => {
+    // Before the navigators are drawn, but not when a push starts the process with no window.
+    sessionRestored.then(() => currentSignIn() && prefetchHome());
+    return () => <App restored={restored} />;
+  });
 }

@@ -1,8 +1,10 @@
+import { onlineManager } from '@tanstack/react-query';
 import {
   act,
   fireEvent,
   screen,
   userEvent,
+  waitFor,
 } from '@testing-library/react-native';
 import { useState } from 'react';
 import { PixelRatio, ScrollView } from 'react-native';
@@ -121,6 +123,15 @@ test('Home offers Retry when it fails, and asks a new shopper for an address', a
   expect(currentRoute().name).toBe('AddressForm');
 });
 
+function SavedHome(props) {
+  useState(() =>
+    queryClient.setQueryData([...STOREFRONT, '/home', undefined], HOME, {
+      updatedAt: Date.now() - 3_600_000,
+    }),
+  );
+  return <HomeScreen {...props} />;
+}
+
 test('an old copy of Home shows its prices only once the server has failed to give new ones', async () => {
   let fail;
   const refusal = new Promise(resolve => {
@@ -128,19 +139,26 @@ test('an old copy of Home shows its prices only once the server has failed to gi
   });
   serveShop({ 'GET /home': () => refusal });
   setServerClock(HOME);
-  function SavedHome(props) {
-    useState(() =>
-      queryClient.setQueryData([...STOREFRONT, '/home', undefined], HOME, {
-        updatedAt: Date.now() - 3_600_000,
-      }),
-    );
-    return <HomeScreen {...props} />;
-  }
   await renderScreen(SavedHome);
   await screen.findByText('Add your address');
   expect(screen.queryByText(/₹/)).toBeNull();
   fail();
   expect(await screen.findByText('₹1,999.00')).toBeOnTheScreen();
+});
+
+test('the rows of an old copy of Home stay on show when the connection comes back', async () => {
+  let answer;
+  serveShop({ 'GET /home': () => new Promise(resolve => (answer = resolve)) });
+  setServerClock(HOME);
+  onlineManager.setOnline(false);
+  await renderScreen(SavedHome);
+  await screen.findByText('₹1,999.00');
+  await act(async () => onlineManager.setOnline(true));
+  await waitFor(() => expect(answer).toBeDefined());
+  await act(() => new Promise(resolve => setTimeout(resolve)));
+  expect(screen.getByText('₹1,999.00')).toBeOnTheScreen();
+  answer({ ...HOME, rows: [{ kind: 'trending', items: [CARD] }] });
+  expect(await screen.findByText('₹4,499.00')).toBeOnTheScreen();
 });
 
 test('the price is asked for again the moment a deal opens', async () => {

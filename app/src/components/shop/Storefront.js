@@ -1,5 +1,5 @@
 import { useNavigation, useScrollToTop } from '@react-navigation/native';
-import { useRef } from 'react';
+import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import * as Routes from '../../constants/routes.js';
 import { useRefetchOnFocus } from '../../hooks/useRefetchOnFocus';
@@ -22,6 +22,15 @@ const awaitsPrices = query =>
   query.isFetching &&
   query.failureCount === 0 &&
   Date.now() - query.dataUpdatedAt > PRICES_HOLD_MS;
+
+// Rows that went away again would take the shopper's place in the page with them.
+function useShowsPrices(query) {
+  const [hasShown, setShown] = useState(false);
+  if (!hasShown && !awaitsPrices(query)) {
+    setShown(true);
+  }
+  return hasShown;
+}
 
 const ShelfSkeleton = () => (
   <>
@@ -57,7 +66,7 @@ export function Storefront({
   useScrollToTop(scroll);
   useRefetchOnFocus(query);
 
-  const showsPrices = !awaitsPrices(query);
+  const showsPrices = useShowsPrices(query);
   const grocery = front === 'grocery' || undefined;
   const seeAll = ({ kind, about, parent }) =>
     kind === 'category'

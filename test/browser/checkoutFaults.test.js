@@ -48,6 +48,15 @@ test('a line that sells out is removed and named, and the rest can be ordered', 
   assert.equal((await onlyOrder(shopper)).totalP, 60_000);
 });
 
+test('a line that is withdrawn is not said to have sold out', async () => {
+  const { app, lamp } = await atCheckout();
+  await updateProduct(potli.ctx, lamp.id, { status: 'withdrawn' });
+  await placeByCash(app, '₹900.00');
+  await app.see('No longer sold');
+  await app.tap('Accept and pay ₹600.00');
+  await app.see('Thank you for your order');
+});
+
 test('a changed price is shown, old and new, before anything is charged', async () => {
   const { shopper, app, pan } = await atCheckout({ walletP: 100_000 });
   await updateProduct(potli.ctx, pan.id, { priceP: 65_000 });

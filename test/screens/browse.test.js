@@ -1,3 +1,4 @@
+import { cartLine } from '@potli/rules/cart.js';
 import { onlineManager } from '@tanstack/react-query';
 import {
   act,
@@ -12,13 +13,16 @@ import { queryClient } from '../../app/src/api/queryClient';
 import { setServerClock } from '../../app/src/api/serverClock';
 import { STOREFRONT } from '../../app/src/api/storefront';
 import { ProductPicture } from '../../app/src/components/ProductPicture';
+import { i18n } from '../../app/src/i18n';
 import { CartLoader } from '../../app/src/screens/Cart/CartLoader';
+import { CartScreen } from '../../app/src/screens/Cart/CartScreen';
 import { ProductScreen } from '../../app/src/screens/Product/ProductScreen';
 import { RateScreen } from '../../app/src/screens/Product/RateScreen';
 import { SearchScreen } from '../../app/src/screens/Search/SearchScreen';
 import { DealsScreen } from '../../app/src/screens/Shop/DealsScreen';
 import { HomeScreen } from '../../app/src/screens/Shop/HomeScreen';
 import { Watchers } from '../../app/src/screens/Shop/Watchers';
+import { WishlistScreen } from '../../app/src/screens/Shop/WishlistScreen';
 import { dealStage } from '../../app/src/utils/deals';
 import { optionAxes } from '../../app/src/utils/variants';
 import { currentRoute, renderInApp, renderScreen } from './support/render';
@@ -186,6 +190,33 @@ test('a sold-out product cannot be added, and promises no delivery', async () =>
   expect(screen.queryByText('Add to cart')).toBeNull();
   await screen.findByText('Buyers’ ratings');
   expect(screen.queryByText(/deliver/i)).toBeNull();
+});
+
+describe.each([
+  ['unrated', 'en', 'Not on sale'],
+  ['unrated', 'hi', 'बिक्री पर नहीं'],
+  ['withdrawn', 'en', 'No longer sold'],
+  ['withdrawn', 'hi', 'अब नहीं बिकता'],
+])('a product that is %s, in %s', (status, language, words) => {
+  test.each([
+    ['its page', ProductScreen],
+    ['the wishlist', WishlistScreen],
+    ['the cart', CartScreen],
+  ])('is not called sold out on %s', async (_, component) => {
+    const product = { ...ON_DEAL, isGrocery: true, stock: 0, status };
+    serveShop({
+      'GET /products/p1': { ...PRODUCT, ...product },
+      'GET /wishlist': { items: [product] },
+      ...(component === CartScreen && {
+        'GET /cart': { lines: [cartLine(product, 1)], version: 1 },
+      }),
+    });
+    setServerClock(HOME);
+    await i18n.changeLanguage(language);
+    await renderScreen(component, { params: { id: 'p1' } });
+    expect((await screen.findAllByText(words))[0]).toBeOnTheScreen();
+    expect(screen.queryAllByText(/sold out|run low|स्टॉक/i)).toHaveLength(0);
+  });
 });
 
 test.each([

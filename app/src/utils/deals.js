@@ -1,12 +1,17 @@
 import { DAY_S, HOUR_S, istDay, MINUTE_S } from '@potli/rules/time.js';
+import { isOffSale } from './availability';
 import { formatDate, formatTime } from './dates';
 
 const hasPassed = (time, now) => new Date(time) <= now;
 
 /** Where a product's deal stands for this shopper at `now`. */
-export function dealStage({ deal, stock }, isMember, now) {
+export function dealStage(product, isMember, now) {
+  const { deal, stock } = product;
   if (hasPassed(deal.endsAt, now)) {
     return 'ended';
+  }
+  if (isOffSale(product)) {
+    return 'offSale';
   }
   if (deal.left === 0 || stock === 0) {
     return 'soldOut';

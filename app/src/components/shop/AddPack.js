@@ -37,6 +37,6 @@ export function AddPack({ product }) {
 
 const styles = StyleSheet.create({
   row: { minHeight: sizes.touch, marginTop: space.xs },
-  add: { flexGrow: 1 },
+  add: { flexGrow: 1, flexShrink: 1 },
   others: { marginRight: -space.xs },
 });

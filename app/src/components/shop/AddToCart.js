@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { setCartQty, useCartQty } from '../../api/cartStore';
 import { colors, radii, space } from '../../constants/theme';
 import { haptics } from '../../device/haptics';
+import { whyUnavailable } from '../../utils/availability';
 import { Stepper } from '../Stepper';
 import { Text } from '../Text';
 import { Touchable } from '../Touchable';
@@ -17,7 +18,7 @@ export function AddToCart({ product, style }) {
   const { t } = useTranslation('product');
   const qty = useCartQty(product.id);
   const title = fullTitle(product);
-  const isSoldOut = product.stock === 0;
+  const hasNoStock = product.stock === 0;
   if (qty > 0) {
     return (
       <Stepper
@@ -33,20 +34,23 @@ export function AddToCart({ product, style }) {
   }
   return (
     <Touchable
-      label={isSoldOut ? t('soldOut') : t('cart.addNamed', { title })}
-      disabled={isSoldOut}
+      label={
+        hasNoStock ? whyUnavailable(product) : t('cart.addNamed', { title })
+      }
+      disabled={hasNoStock}
       onPress={() => {
         haptics.tap();
         setCartQty(product, 1);
       }}
       style={[styles.target, style]}
     >
-      <View style={[styles.box, isSoldOut && styles.disabled]}>
+      <View style={[styles.box, hasNoStock && styles.disabled]}>
         <Text
-          variant={isSoldOut ? 'caption' : 'strong'}
-          color={isSoldOut ? 'quiet' : 'navy'}
+          variant={hasNoStock ? 'caption' : 'strong'}
+          color={hasNoStock ? 'quiet' : 'navy'}
+          align="center"
         >
-          {isSoldOut ? t('soldOut') : t('cart.addShort')}
+          {hasNoStock ? whyUnavailable(product) : t('cart.addShort')}
         </Text>
       </View>
     </Touchable>

@@ -7,6 +7,7 @@ import { prefetchProduct } from '../../api/storefront';
 import { colors, space } from '../../constants/theme';
 import { useCurrentProduct } from '../../hooks/useCurrentProduct';
 import { useOpenProduct } from '../../hooks/useOpenProduct';
+import { whyUnavailable } from '../../utils/availability';
 import { dealTime } from '../../utils/deals';
 import { ProductPicture } from '../ProductPicture';
 import { StatusPill } from '../StatusPill';
@@ -51,7 +52,7 @@ function Card({ product: listed, width, isTall, asDeal, style }) {
           {stock === 0 && (
             <StatusPill
               tone="negative"
-              label={t('soldOut')}
+              label={whyUnavailable(product)}
               style={styles.pill}
             />
           )}

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { keepWhatIsLeft, useCart } from '../../api/cartStore';
 import { Button, Notice } from '../../components';
 import * as Routes from '../../constants/routes.js';
+import { isOffSale } from '../../utils/availability';
 import { asSeen } from '../../utils/checkout';
 
 export function CartAction() {
@@ -23,9 +24,15 @@ export function CartAction() {
       />
     );
   }
+  const context = short.some(line => isOffSale(line.product))
+    ? 'offSale'
+    : undefined;
   return (
     <>
-      <Notice title={t('short.title')} message={t('short.message')} />
+      <Notice
+        title={t('short.title', { context })}
+        message={t('short.message', { context })}
+      />
       <Button
         needsNetwork
         label={t('short.action')}

@@ -11,20 +11,21 @@ import { Stepper } from '../../components/Stepper';
 import { space } from '../../constants/theme';
 import { useOpenProduct } from '../../hooks/useOpenProduct';
 import { showToast } from '../../utils/alerts';
+import { whyUnavailable } from '../../utils/availability';
 import { unbroken } from '../../utils/unbroken';
 import { variantFacts } from '../../utils/variants';
 
 const PICTURE_SIZE = 72;
 
 function stockNote(line, t) {
-  const { stock, status } = line.product;
-  if (status === 'withdrawn') {
-    return { tone: 'negative', label: t('line.withdrawn') };
+  const { stock } = line.product;
+  if (stock === 0) {
+    return { tone: 'negative', label: whyUnavailable(line.product) };
   }
   return (
     line.qty >= stock && {
       tone: isShort(line) ? 'negative' : 'caution',
-      label: stock === 0 ? t('product:soldOut') : t('line.onlyLeft', { stock }),
+      label: t('line.onlyLeft', { stock }),
     }
   );
 }

@@ -3,9 +3,11 @@ import { formatAddress } from '@potli/rules/address.js';
 import { brandedTitle } from '@potli/rules/titles.js';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { useProduct } from '../../api/storefront';
 import { Card, Icon, Row, StatusPill, Text } from '../../components';
 import { ProductPicture } from '../../components/ProductPicture';
 import { colors, radii, space } from '../../constants/theme';
+import { whyUnavailable } from '../../utils/availability';
 import { formatDate } from '../../utils/dates';
 import { formatPhone } from '../../utils/phone';
 import { variantFacts } from '../../utils/variants';
@@ -52,12 +54,21 @@ function noteOn({ kind, was, now }, isOutOfStock, t) {
           label: t('changed.down', { byP }),
         };
   }
-  if (!isOutOfStock) {
-    return { label: t(`changed.elsewhere.${kind}`) };
-  }
-  return now
+  return isOutOfStock
     ? { label: t('cart:line.onlyLeft', { stock: now.qty }) }
-    : { tone: 'negative', label: t('product:soldOut') };
+    : { label: t(`changed.elsewhere.${kind}`) };
+}
+
+// The line has left the order, so only the product itself can say whether it sold out or was taken off sale.
+function WhyGone({ productId }) {
+  const { t } = useTranslation('product');
+  const product = useProduct(productId).data;
+  return (
+    <StatusPill
+      tone="negative"
+      label={product?.stock === 0 ? whyUnavailable(product) : t('unavailable')}
+    />
+  );
 }
 
 function ChangedLine({ change, isOutOfStock }) {
@@ -73,7 +84,11 @@ function ChangedLine({ change, isOutOfStock }) {
         <Text variant="caption" color="quiet">
           {[...variantFacts(product), t('changed.qty', { qty })].join(' · ')}
         </Text>
-        <StatusPill tone="caution" {...noteOn(change, isOutOfStock, t)} />
+        {isOutOfStock && !change.now ? (
+          <WhyGone productId={change.productId} />
+        ) : (
+          <StatusPill tone="caution" {...noteOn(change, isOutOfStock, t)} />
+        )}
       </View>
     </Row>
   );

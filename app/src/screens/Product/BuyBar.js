@@ -8,6 +8,7 @@ import { Button, Row, Sheet } from '../../components';
 import * as Routes from '../../constants/routes.js';
 import { haptics } from '../../device/haptics';
 import { useBuyNow } from '../../hooks/useBuyNow';
+import { whyUnavailable } from '../../utils/availability';
 import { OptionPicker } from './OptionPicker';
 
 /** While no size is chosen, either button asks for one and then carries on. */
@@ -41,7 +42,7 @@ export function BuyBar({ choice, wanted, onAdded }) {
 
   const candidates = (unchosenSize && product.variants) || [];
   if ([product, ...candidates].every(each => maxQtyOf(each) === 0)) {
-    return <Button disabled label={t('soldOut')} />;
+    return <Button disabled label={whyUnavailable(product)} />;
   }
   const cartAction =
     inCart(product) && !unchosenSize

@@ -6,6 +6,7 @@ import { Swatch } from '../../components/shop';
 import { colors, radii, sizes } from '../../constants/theme';
 import { useCurrentProduct } from '../../hooks/useCurrentProduct';
 import { attributeValue } from '../../utils/attributes';
+import { whyUnavailable } from '../../utils/availability';
 import { changesFrom, FEW_LEFT } from '../../utils/variants';
 
 /** One value of an option. A size that is left only in another colour says so, since choosing it changes the colour too. */
@@ -33,7 +34,9 @@ export function OptionChoice({
     others.length > 0 &&
       t('comesIn', { others: others.map(attributeValue).join(', ') }),
   ];
-  const detail = isSoldOut ? t('soldOut') : notes.filter(Boolean).join(' · ');
+  const detail = isSoldOut
+    ? whyUnavailable(variant)
+    : notes.filter(Boolean).join(' · ');
   const control = { disabled: isSoldOut, onPress: () => onChoose(variant) };
   return look.isSwatch ? (
     <Touchable

@@ -45,7 +45,7 @@ export async function openDatabase(settings, log, requireName) {
     close: () => engine.close(),
   };
   db.replica = engine.replicaPool
-    ? { ...db, ...createQueries(engine.replicaPool) }
+    ? { ...db, ...createQueries(engine.replicaPool, queries) }
     : db;
   return db;
 }

@@ -8,8 +8,9 @@ const lockUser = userId =>
 /**
  * Queries are tagged templates, and rows come back with camelCase keys.
  * A query made anywhere inside `transaction` joins it, as does a nested `transaction`.
+ * A replica's queries run in the lane that their caller has on the `primary`.
  */
-export function createQueries(pool) {
+export function createQueries(pool, primary) {
   const storage = new AsyncLocalStorage();
 
   // Work that outlives a committed transaction is no longer part of it.
@@ -18,7 +19,7 @@ export function createQueries(pool) {
     return open?.transaction ? open : null;
   }
 
-  const currentLane = () => storage.getStore()?.lane;
+  const currentLane = () => storage.getStore()?.lane ?? primary?.currentLane();
 
   async function sendAlone(statement) {
     const [result] = await pool.send([statement], currentLane());
@@ -82,6 +83,7 @@ export function createQueries(pool) {
       current() ? current().transaction.watch(statement) : statement,
     /** Gives `work` the connections and time limit of a lane. A transaction stays in the one where it began. */
     inLane: (lane, work) => storage.run({ lane, open: current() }, work),
+    currentLane,
     inTransaction: () => Boolean(current()),
     afterCommit: step => (current() ? current().afterwards.push(step) : step()),
   };

@@ -1,5 +1,5 @@
 import { LANES } from '../lanes.js';
-import { createAdmission } from './admission.js';
+import { busy, createAdmission } from './admission.js';
 import { callerOf } from './limits.js';
 import { createPacing } from './pacing.js';
 
@@ -9,12 +9,42 @@ function leaveLane(request) {
   leave?.();
 }
 
+/** The work goes on after its caller has hung up, so it keeps its turn. It may then never reach `onSend`. */
+function leaveOnceHandled(request) {
+  if (request.leave) {
+    Promise.allSettled([request.handling]).then(() => leaveLane(request));
+  }
+}
+
+const notingItsWork = handler =>
+  function (request, reply) {
+    request.handling = handler.call(this, request, reply);
+    return request.handling;
+  };
+
+const UNWANTED = busy();
+
 function hooksOf(db, lane, pacing) {
   const goesFirst = lane === 'paying';
   const admit = createAdmission(
     LANES[lane],
     goesFirst ? setImmediate : pacing.runSoon,
   );
+
+  function takeTurn(request, { raw: response }, done) {
+    // A write is still done, since an app may send one as it closes.
+    if (response.closed && request.method === 'GET') {
+      done(UNWANTED);
+      return;
+    }
+    db.inLane(lane, done);
+    if (response.closed) {
+      leaveOnceHandled(request);
+    } else {
+      response.once('close', () => leaveOnceHandled(request));
+    }
+  }
+
   return {
     onRequest(_request, _reply, done) {
       if (goesFirst) {
@@ -29,11 +59,7 @@ function hooksOf(db, lane, pacing) {
           return;
         }
         request.leave = leave;
-        reply.raw.once('close', () => leaveLane(request));
-        if (reply.raw.closed) {
-          leaveLane(request);
-        }
-        db.inLane(lane, done);
+        takeTurn(request, reply, done);
       }),
     // The turn ends here, so that a client who reads slowly keeps nobody waiting.
     onSend(request, _reply, payload, done) {
@@ -46,6 +72,7 @@ function hooksOf(db, lane, pacing) {
 /** Gives `putInLane(route, lane)`, which makes a route wait its turn there and query from there. */
 export function createLanes(app, db) {
   app.decorateRequest('leave', null);
+  app.decorateRequest('handling', null);
   const pacing = createPacing();
   const hooks = new Map(
     Object.keys(LANES)
@@ -65,6 +92,9 @@ export function createLanes(app, db) {
       : { onRequest, ...turnTaking };
     for (const [name, hook] of Object.entries(wanted)) {
       route[name] = [hook, route[name] ?? []].flat();
+    }
+    if (!route.websocket) {
+      route.handler = notingItsWork(route.handler);
     }
   };
 }

@@ -1,11 +1,16 @@
 import assert from 'node:assert/strict';
+import { request as httpRequest } from 'node:http';
 import { test } from 'node:test';
 import { setImmediate as nextTurn } from 'node:timers/promises';
 import { eventually } from '../../../harness/eventually.js';
 import { addProducts } from '../../../harness/products.js';
 import { sendMoney } from '../../../harness/transfers.js';
+import { openDatabase } from '../../../server/platform/database/index.js';
 import { createAdmission } from '../../../server/platform/http/admission.js';
+import { createLanes } from '../../../server/platform/http/laneHooks.js';
 import { createPacing } from '../../../server/platform/http/pacing.js';
+import { createHttpServer } from '../../../server/platform/http/server.js';
+import { LANES } from '../../../server/platform/lanes.js';
 import { potliForTests } from '../../support/suite.js';
 
 const potli = await potliForTests({
@@ -46,6 +51,73 @@ test('while browsing is swamped it is refused with Retry-After, and money still 
     new Set([200, 503]),
   );
   assert.equal((await browser.get(`/products/${id}`)).title, 'Kettle');
+});
+
+test('a read from the replica has the time limit of its lane', async t => {
+  const { settings, log } = potli.ctx;
+  const primary = await openDatabase(
+    { ...settings, REPLICA_URL: settings.DATABASE_URL },
+    log,
+  );
+  t.after(primary.close);
+  const { statementTimeout } = await primary.inLane(
+    'browsing',
+    () => primary.replica.one`show statement_timeout`,
+  );
+  assert.equal(statementTimeout, '2min');
+});
+
+/** A server whose one route, in the staff lane, works until `finish()` and then sends nothing. */
+async function startSlowServer(t) {
+  const app = createHttpServer(potli.ctx.log);
+  const putInLane = createLanes(app, db);
+  const server = { arrived: [], started: [] };
+  const finished = new Promise(resolve => (server.finish = resolve));
+  app.addHook('onRoute', route => putInLane(route, 'staff'));
+  app.addHook('preHandler', (_request, reply, done) => {
+    server.arrived.push(reply.raw);
+    done();
+  });
+  app.route({
+    method: ['GET', 'PUT'],
+    url: '/',
+    async handler({ method }) {
+      server.started.push(method);
+      await finished;
+    },
+  });
+  server.url = await app.listen({ host: '127.0.0.1', port: 0 });
+  t.after(() => {
+    server.finish();
+    return app.close();
+  });
+  return server;
+}
+
+async function askAndHangUp({ url, arrived }, method, times) {
+  const expected = arrived.length + times;
+  const requests = Array.from({ length: times }, () =>
+    httpRequest(url, { method })
+      .on('error', () => {})
+      .end(),
+  );
+  await eventually(() => assert.equal(arrived.length, expected));
+  requests.forEach(request => request.destroy());
+  await eventually(() => assert.ok(arrived.every(({ closed }) => closed)));
+}
+
+test('callers who give up keep their turns while their work runs, and only what they wrote is still done', async t => {
+  const { atOnce } = LANES.staff;
+  const server = await startSlowServer(t);
+  await askAndHangUp(server, 'GET', 2 * atOnce);
+  await askAndHangUp(server, 'PUT', 1);
+  assert.equal(server.started.length, atOnce);
+
+  server.finish();
+  assert.equal((await fetch(server.url)).status, 200);
+  await eventually(() =>
+    assert.deepEqual(server.started.slice(atOnce).sort(), ['GET', 'PUT']),
+  );
 });
 
 test('a caller with a long queue does not keep another waiting behind it', async () => {

@@ -5,10 +5,12 @@ export const countGauge = (help, countQuery) => ({
   read: async ({ db }) => (await db.one`select (${countQuery}) as value`).value,
 });
 
+export async function secondsSince({ db, clock }, timeQuery) {
+  const { since } = await db.one`select (${timeQuery}) as since`;
+  return since ? Math.max((clock.now() - since) / 1000, 0) : 0;
+}
+
 export const ageGauge = (help, timeQuery) => ({
   help,
-  async read({ db, clock }) {
-    const { since } = await db.one`select (${timeQuery}) as since`;
-    return since ? Math.max((clock.now() - since) / 1000, 0) : 0;
-  },
+  read: ctx => secondsSince(ctx, timeQuery),
 });

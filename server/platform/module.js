@@ -1,8 +1,8 @@
 import { MINUTE_S } from '../../rules/time.js';
-import { LISTENING_AGAIN, sql } from './database/index.js';
+import { LISTENING_AGAIN } from './database/index.js';
 import { analyseGrownTables } from './database/statistics.js';
 import { defineModule } from './defineModule.js';
-import { ageGauge } from './gauges.js';
+import { longestWaitS } from './jobs/problems.js';
 import { forgetSpentLimits } from './rateLimits.js';
 import { array, object, string } from './schemas.js';
 
@@ -19,15 +19,10 @@ export default defineModule({
   jobs: { 'platform.tidy': tidy, 'platform.analyse': analyseGrownTables },
   schedules: { 'platform.tidy': 30 * MINUTE_S, 'platform.analyse': 5 },
   gauges: {
-    oldest_due_job_age_seconds: ageGauge(
-      'How long the oldest due job has waited',
-      sql`with recursive heads as (
-        (select name, run_at from jobs order by name, run_at limit 1)
-        union all
-        select next.* from heads, lateral (
-          select name, run_at from jobs where name > heads.name order by name, run_at limit 1) next)
-      select min(run_at) from heads`,
-    ),
+    oldest_due_job_age_seconds: {
+      help: 'How long the oldest due job has waited',
+      read: longestWaitS,
+    },
   },
   routes(app, ctx) {
     app.get(

@@ -145,6 +145,8 @@ export function createJobs(ctx) {
     Promise.all([...running.values()].map(({ finishing }) => finishing));
 
   return {
+    names: allNames,
+
     async enqueue(name, payload, { at } = {}) {
       ctx.requireName('job', name);
       await db.withoutWaiting(

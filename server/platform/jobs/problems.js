@@ -1,4 +1,5 @@
 import { sql } from '../database/index.js';
+import { secondsSince } from '../gauges.js';
 
 // The condition of the index jobs_failing.
 const failing = sql`from jobs where failures >= 3`;
@@ -11,3 +12,11 @@ export const failingJobs = ({ db }, limit = 50) => db.many`
 
 export const countFailingJobs = async ({ db }) =>
   (await db.one`select count(*) ${failing}`).count;
+
+/** Leaves out the jobs of a module that is switched off, which no worker will take. */
+export const longestWaitS = ctx =>
+  secondsSince(
+    ctx,
+    sql`select min(run_at) from unnest(${ctx.jobs.names}::text[]) as worked (name), lateral (
+      select run_at from jobs where name = worked.name order by run_at limit 1) oldest`,
+  );

@@ -4,9 +4,10 @@ import { sell } from '../../../harness/afterSale.js';
 import { eventually } from '../../../harness/eventually.js';
 import { startMailRelay } from '../../../harness/mailRelay.js';
 import { bankMovements } from '../../../harness/orders.js';
-import { DAY_S, MINUTE_S } from '../../../rules/time.js';
+import { addSeconds, DAY_S, MINUTE_S } from '../../../rules/time.js';
 import { createJobs } from '../../../server/platform/jobs/index.js';
 import { failingJobs } from '../../../server/platform/jobs/problems.js';
+import platform from '../../../server/platform/module.js';
 import { sendMail, sendNotice } from '../../../server/platform/outbox.js';
 import { potliForTests } from '../../support/suite.js';
 
@@ -99,6 +100,19 @@ test('a job that runs for minutes is run once, though another worker is free', a
     await other.runDue();
   }
   assert.equal(runs.length, 1);
+});
+
+test('the job of a module that is switched off does not count as waiting for a worker', async () => {
+  const { read } = platform.gauges.oldest_due_job_age_seconds;
+  const serverWith = modules => ({
+    ...ctx,
+    jobs: createJobs({ ...ctx, modules, requireName() {} }),
+  });
+  const [on, off] = [serverWith([{ jobs: { idle() {} } }]), serverWith([])];
+  const at = addSeconds(ctx.clock.now(), -DAY_S);
+  await on.jobs.enqueue('idle', {}, { at });
+  assert.ok((await read(on)) >= DAY_S);
+  assert.equal(await read(off), 0);
 });
 
 test('notices are forgotten after half a year', async () => {

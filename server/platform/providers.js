@@ -2,10 +2,10 @@ import { ApiError } from './errors.js';
 
 const ANSWER_WITHIN_MS = 10_000;
 
-export function withinTime(promise) {
+export function withinTime(promise, limitMs = ANSWER_WITHIN_MS) {
   let timer;
   const timeUp = new Promise((_resolve, reject) => {
-    timer = setTimeout(() => reject(new Error('timed out')), ANSWER_WITHIN_MS);
+    timer = setTimeout(() => reject(new Error('timed out')), limitMs);
   });
   return Promise.race([promise, timeUp]).finally(() => clearTimeout(timer));
 }

@@ -6,6 +6,7 @@ import {
   shorten,
 } from '../../../dev/standIns/bank/adapters/shortIds.js';
 import { TEST_PASSWORD } from '../../../dev/standIns/bank/process/directory.js';
+import { eventually } from '../../../harness/eventually.js';
 import {
   bankMovements,
   payFor,
@@ -318,6 +319,27 @@ test('a bank or method that is down is listed, and refused before anything is re
   await misbehave({});
   await potli.advance(MINUTE_S);
   assert.deepEqual((await shopper.get('/payment-options')).down, []);
+});
+
+test('while the gateway hangs, the ways to pay are given as they last stood', async t => {
+  const shopper = await potli.shopper();
+  const before = await shopper.get('/payment-options');
+  await potli.advance(MINUTE_S);
+  const { providers } = potli.ctx;
+  const { gateway } = providers;
+  let giveUp;
+  providers.gateway = {
+    listOptions: () => new Promise((_answer, fail) => (giveUp = fail)),
+  };
+  t.after(() => {
+    providers.gateway = gateway;
+    giveUp(new Error('timed out'));
+  });
+
+  let meanwhile;
+  shopper.get('/payment-options').then(options => (meanwhile = options));
+  await eventually(() => assert.ok(meanwhile));
+  assert.deepEqual(meanwhile, before);
 });
 
 test('a sign-in code names its template, and the carrier drops any other text', async () => {

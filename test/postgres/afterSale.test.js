@@ -1,8 +1,11 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { BASKET, listenToHub, sell } from '../../harness/afterSale.js';
+import { addCoupon } from '../../harness/coupons.js';
 import { giveEmail } from '../../harness/email.js';
-import { placeOrder } from '../../harness/orders.js';
+import { eventually } from '../../harness/eventually.js';
+import { orderRequest, placeOrder, startOrder } from '../../harness/orders.js';
+import { addDeal, addProducts } from '../../harness/products.js';
 import { staffClient } from '../../harness/staff.js';
 import { rupees } from '../../rules/money.js';
 import {
@@ -59,6 +62,42 @@ test('a return and two guarantee refunds at once give back no more than was paid
     const { status, refundedP } = await sale.read();
     assert.deepEqual([status, refundedP], ['refunded', rupees(1890)]);
   }));
+
+test('staff write off an order while a shopper checks out again with its deal and coupon, and both get through', async () => {
+  const agent = await staffClient(potli);
+  const goods = await addProducts(potli, [{ priceP: rupees(900) }]);
+  await addDeal(potli, { productId: goods[0].id, priceP: rupees(700) });
+  const { code: coupon } = await addCoupon(potli, { percent: 10, maxUses: 5 });
+  const [first, second] = [await potli.shopper(), await potli.shopper()];
+  const lost = await placeOrder(first, goods, { coupon, payMethod: 'cod' });
+  await startOrder(second, goods, { coupon });
+  const again = await orderRequest(second);
+  const untilWaiting = count =>
+    eventually(async () =>
+      assert.equal(
+        await ctx.db.run`
+          select from pg_locks where not granted and pid in (
+            select pid from pg_locks join pg_database d on d.oid = database where datname = current_database())`,
+        count,
+      ),
+    );
+
+  const racing = await ctx.db.transaction(async () => {
+    await ctx.db
+      .run`select from coupons where code = ${coupon} for no key update`;
+    const ordering = second.post('/orders', again);
+    await untilWaiting(1);
+    const writingOff = agent.post(`/orders/${lost.id}/fail-delivery`, {
+      reason: 'Lost',
+    });
+    await untilWaiting(2);
+    return [ordering, writingOff];
+  });
+  assert.deepEqual(
+    (await Promise.all(racing)).map(({ status }) => status),
+    ['awaitingPayment', 'cancelled'],
+  );
+});
 
 test('mail and pushes sent by another process reach the inboxes', async t => {
   const { shopper, orderId, advance } = await sell(potli, BASKET);

@@ -6,8 +6,7 @@ import { formatRupees } from '../../../../rules/index.js';
 import { json } from '../../../platform/database/index.js';
 import { badField, conflict } from '../../../platform/errors.js';
 import { newId } from '../../../platform/ids.js';
-import { releaseDeals, restock } from '../../catalogue/index.js';
-import { reduceOrder } from '../orders/index.js';
+import { reduceOrder, takeBackSold } from '../orders/index.js';
 import { payBack } from './money.js';
 import {
   areAmong,
@@ -79,6 +78,5 @@ export async function cancelPart(ctx, order, request, checkRest) {
       ${order.asOf})`;
   await reduceOrder(ctx, order, rest);
   await payBack(ctx, order, { key: id, reason: 'itemsCancelled', refundP });
-  await restock(ctx, sellableOf(lines, request));
-  await releaseDeals(ctx, { userId, lines });
+  await takeBackSold(ctx, { userId, lines }, sellableOf(lines, request));
 }

@@ -16,6 +16,12 @@ import { releaseSlotPlace, takeSlotPlace } from '../delivery/index.js';
 import { getOrder, unpaidOrder } from './queries.js';
 import { setOrderStatus } from './status.js';
 
+const lockProductsOf = (ctx, lines) =>
+  lockProducts(
+    ctx,
+    lines.map(line => line.productId),
+  );
+
 /** Takes a new order's stock, deal quantity, coupon use and slot. Other buyers wait on these locks, so it comes last. */
 export async function takeHolds(ctx, order) {
   await (order.placedAt ? sellStock : holdStock)(ctx, order.lines);
@@ -28,16 +34,28 @@ export async function takeHolds(ctx, order) {
   }
 }
 
+/**
+ * Gives cancelled `lines` back to their deals, and `restockLines` of them to the shelf. Those that are
+ * written off are locked too: a checkout that holds a product counts on nobody holding its deal.
+ */
+export async function takeBackSold(ctx, { userId, lines }, restockLines) {
+  await ctx.db.withoutWaiting(lockProductsOf(ctx, lines));
+  await restock(ctx, restockLines);
+  await releaseDeals(ctx, { userId, lines });
+}
+
 /** Gives back what an order holds when all of it is cancelled. Of a placed one's goods, only `restockLines` go on sale again. */
 export async function giveBackHolds(
   ctx,
   order,
   { restockLines = order.lines } = {},
 ) {
-  await (order.placedAt
-    ? restock(ctx, restockLines)
-    : releaseHeldStock(ctx, order.lines));
-  await releaseDeals(ctx, order);
+  if (order.placedAt) {
+    await takeBackSold(ctx, order, restockLines);
+  } else {
+    await releaseHeldStock(ctx, order.lines);
+    await releaseDeals(ctx, order);
+  }
   if (order.couponCode) {
     await releaseCouponUse(ctx, order);
   }
@@ -58,10 +76,7 @@ export async function cancelReplacedOrders(ctx, replaced, newOrder) {
   // Locked together, since one order's products and then another's would not be in id order.
   const orders = [...cancelled, newOrder];
   const lines = orders.flatMap(order => order.lines);
-  await lockProducts(
-    ctx,
-    lines.map(line => line.productId),
-  );
+  await lockProductsOf(ctx, lines);
   await lockCoupons(
     ctx,
     orders.flatMap(order => order.couponCode ?? []),

@@ -1,5 +1,5 @@
 export { findRequestedOrder } from './byRequest.js';
-export { giveBackHolds } from './holds.js';
+export { giveBackHolds, takeBackSold } from './holds.js';
 export { getOrder, getOrderById, orderColumns } from './queries.js';
 export { reduceOrder } from './reduce.js';
 export { order as orderSchema, orderView } from './schemas.js';

@@ -8,6 +8,7 @@ import {
 } from '../../../platform/errors.js';
 import { consumeRateLimit } from '../../../platform/rateLimits.js';
 import { fingerprint } from '../../../platform/signing.js';
+import { getUser, numberHash } from '../../identity/index.js';
 import { createPartnerOrder } from '../partnerOrders/index.js';
 import { noteBill } from './dueBills.js';
 import { orderKind, paidThrough } from './orderKind.js';
@@ -22,7 +23,7 @@ function blameBiller(error) {
     : error;
 }
 
-/** Asks the biller about a consumer. Limited, since the answer has a person's name in it. */
+/** Asks the biller about a consumer. Limited for each mobile number, since the answer has a person's name in it. */
 export async function lookUpAccount(ctx, userId, request) {
   const { billers } = ctx.providers;
   const { billerId } = request;
@@ -38,7 +39,8 @@ export async function lookUpAccount(ctx, userId, request) {
     max: ctx.settings.BILL_LOOKUPS_PER_HOUR,
     windowS: HOUR_S,
   };
-  await consumeRateLimit(ctx, limit, userId);
+  const { phone } = await getUser(ctx, userId);
+  await consumeRateLimit(ctx, limit, numberHash(ctx, phone));
   const bill = await billers
     .fetchBill({ billerId, consumerNo })
     .catch(blameBiller);

@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { describe, test } from 'node:test';
 import { confirmEmail, giveEmail } from '../../../harness/email.js';
+import { eventually } from '../../../harness/eventually.js';
 import {
   buy,
   flightsPath,
@@ -10,11 +11,15 @@ import {
   TRAVELLERS,
   whilePartner,
 } from '../../../harness/partnerOrders.js';
+import { signInByApi } from '../../../harness/signIn.js';
 import { rupees } from '../../../rules/money.js';
 import { addDays, DAY_S, istDay } from '../../../rules/time.js';
 import { potliForTests } from '../../support/suite.js';
 
-const potli = await potliForTests();
+const LOOKUPS = 10;
+const potli = await potliForTests({
+  settings: { BILL_LOOKUPS_PER_HOUR: String(LOOKUPS) },
+});
 const walletP = rupees(90_000);
 const newShopper = () => potli.shopper({ walletP });
 const now = () => potli.ctx.clock.now();
@@ -78,6 +83,15 @@ describe('bills', () => {
       whilePartner(potli, 'billers', { down: true }, fetch),
       { code: 'billerUnavailable' },
     );
+  });
+
+  test('a mobile number can look up only so many bills, even with a new account', async () => {
+    const collector = await potli.shopper();
+    const lookUp = user => user.post('/bills', newAccount());
+    await Promise.all(Array.from({ length: LOOKUPS }, () => lookUp(collector)));
+    await collector.delete('/me');
+    const afresh = await signInByApi(potli, collector.phone);
+    await assert.rejects(lookUp(afresh), { status: 429 });
   });
 
   test('a paid bill cannot be paid again by anyone, even before the biller has heard', async () => {
@@ -314,6 +328,46 @@ describe('flights', () => {
     await potli.advance(60);
     assert.equal((await booking.read()).status, 'cancelled');
     assert.equal(await shopper.walletP(), walletP - booking.cancelFeeP);
+  });
+
+  /** Each `tap()` asks to cancel a booking, and gives `answer(outcome)` for the airline's reply to it. */
+  async function withSlowAirline(t) {
+    const shopper = await newShopper();
+    const booking = await buy(potli, shopper, 'flight');
+    const { providers } = potli.ctx;
+    const { airline } = providers;
+    const asked = [];
+    providers.airline = { cancel: () => new Promise(end => asked.push(end)) };
+    t.after(() => (providers.airline = airline));
+    async function tap() {
+      const replied = cancel(shopper, booking).catch(() => {});
+      await eventually(() => assert.equal(asked.length, 1));
+      const end = asked.pop();
+      return outcome => {
+        end({ outcome });
+        return replied;
+      };
+    }
+    return { shopper, booking, tap };
+  }
+
+  test('a cancellation that the airline confirms after refusing its repeat is refunded', async t => {
+    const { shopper, booking, tap } = await withSlowAirline(t);
+    const [answerFirst, answerRepeat] = [await tap(), await tap()];
+    await answerRepeat('failed');
+    await answerFirst('success');
+    assert.equal((await booking.read()).status, 'cancelled');
+    assert.equal(await shopper.walletP(), walletP - booking.cancelFeeP);
+  });
+
+  test('the late refusal of an earlier request does not end a newer one', async t => {
+    const { booking, tap } = await withSlowAirline(t);
+    const [answerFirst, answerRepeat] = [await tap(), await tap()];
+    await answerFirst('failed');
+    const answerNewer = await tap();
+    await answerNewer('pending');
+    await answerRepeat('failed');
+    assert.equal((await booking.read()).status, 'cancelling');
   });
 
   test('a flight cannot be cancelled unpaid or after departure, and ends as flown', async () => {

@@ -34,6 +34,21 @@ const keepTicket = (ctx, booking) =>
     notice: 'flightNotCancelled',
   });
 
+const isSameRequest = (asked, latest) =>
+  latest.status === 'cancelling' &&
+  latest.statusAt.getTime() === asked.statusAt.getTime();
+
+/** Answers can cross. A cancellation is final, but a refusal ends only the request that it answers. */
+const applyAnswer = (ctx, asked, outcome) =>
+  ctx.db.transactionFor(asked.userId, async () => {
+    const latest = await getPartnerOrder(ctx, orderKind, asked);
+    if (outcome === 'success' && latest.status !== 'cancelled') {
+      await refundCancelled(ctx, latest);
+    } else if (isSameRequest(asked, latest)) {
+      await keepTicket(ctx, latest);
+    }
+  });
+
 export async function followCancellation(ctx, key) {
   const booking = await findPartnerOrder(ctx, orderKind, key);
   if (booking?.status !== 'cancelling') {
@@ -46,11 +61,10 @@ export async function followCancellation(ctx, key) {
       requestedAt: booking.statusAt,
     }),
   );
-  const end = { success: refundCancelled, failed: keepTicket }[outcome];
-  if (!end) {
+  if (!['success', 'failed'].includes(outcome)) {
     return askAgainLater(ctx, booking);
   }
-  await ctx.db.transactionFor(booking.userId, () => end(ctx, booking));
+  await applyAnswer(ctx, booking, outcome);
   return null;
 }
 

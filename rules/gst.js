@@ -1,3 +1,4 @@
+import { stateOfGstin } from './gstin.js';
 import { rupees, sumOf } from './money.js';
 import {
   netOf,
@@ -39,6 +40,14 @@ export function taxesBetween(sellerState, placeOfSupply) {
   return TERRITORIES_WITHOUT_LEGISLATURE.includes(sellerState)
     ? 'CGST+UTGST'
     : 'CGST+SGST';
+}
+
+/** A sale's `placeOfSupply` and `taxes`. A business is supplied in the state of its GSTIN, wherever the goods go. */
+export function supplyOf({ sellerGstin, buyerGstin, deliveryState }) {
+  const sellerState = sellerGstin && stateOfGstin(sellerGstin).code;
+  const buyerState = buyerGstin ? stateOfGstin(buyerGstin) : deliveryState;
+  const placeOfSupply = buyerState?.code ?? sellerState;
+  return { placeOfSupply, taxes: taxesBetween(sellerState, placeOfSupply) };
 }
 
 function rateCharged({ hsn, gstRateBp, amountP, qty }, taxes) {

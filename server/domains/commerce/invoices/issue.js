@@ -2,9 +2,8 @@ import {
   creditNoteLines,
   invoiceLines,
   invoicesFor,
-  taxesBetween,
+  supplyOf,
 } from '../../../../rules/gst.js';
-import { stateOfGstin } from '../../../../rules/gstin.js';
 import { qtyIn } from '../../../../rules/refunds.js';
 import { stateNamed } from '../../../../rules/states.js';
 import { wholeName } from '../../../../rules/titles.js';
@@ -41,15 +40,8 @@ async function ratedLines(ctx, order) {
 }
 
 // An address from before states were coded may name none, and then its pincode tells.
-async function buyersState({ buyerGstin, address }) {
-  if (buyerGstin) {
-    return stateOfGstin(buyerGstin);
-  }
-  return (
-    stateNamed(address.state) ??
-    stateNamed((await findPlace(address.pincode))?.state)
-  );
-}
+const stateOfAddress = async ({ state, pincode }) =>
+  stateNamed(state) ?? stateNamed((await findPlace(pincode))?.state);
 
 async function issue(ctx, order, documents) {
   const ids = [];
@@ -67,9 +59,11 @@ export async function issueInvoices(ctx, order) {
   // An invoice is kept for years, so it holds no more of the buyer than the law asks for.
   const { phone, label, ...address } = order.address;
   const seller = sellerOf(ctx);
-  const sellersState = seller.gstin && stateOfGstin(seller.gstin).code;
-  const placeOfSupply = (await buyersState(order))?.code ?? sellersState;
-  const taxes = taxesBetween(sellersState, placeOfSupply);
+  const { placeOfSupply, taxes } = supplyOf({
+    sellerGstin: seller.gstin,
+    buyerGstin,
+    deliveryState: await stateOfAddress(address),
+  });
   const lines = invoiceLines(
     { lines: await ratedLines(ctx, order), deliveryFeeP },
     taxes,

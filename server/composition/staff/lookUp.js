@@ -1,5 +1,6 @@
 import { validate as isId } from 'uuid';
 import { parseMobile } from '../../../rules/index.js';
+import { tryParse } from '../../../rules/tryParse.js';
 import { cleanTyped } from '../../../rules/typedInput.js';
 import { sql } from '../../platform/database/index.js';
 import { PAGE_ROWS, pageQuery, startAfter } from '../../platform/paging.js';
@@ -7,27 +8,20 @@ import { text } from '../../platform/schemas.js';
 
 export const lookUpQuery = pageQuery({ q: text(100, 0) });
 
-function asMobile(typed) {
-  try {
-    return parseMobile(typed);
-  } catch {
-    return null;
-  }
-}
-
 // Every reading is tried, since a bank's reference that starts with 91 is also a mobile number.
 function conditionsFor(typed, byReference) {
   const reference = cleanTyped(typed).replace(/^#| /g, '');
   if (!reference) {
     return [sql`true`];
   }
+  const mobile = tryParse(parseMobile, typed).value ?? null;
   return [
-    ...[byReference(reference, asMobile(typed))].flat(),
+    ...[byReference(reference, mobile)].flat(),
     sql`id = ${isId(reference) ? reference : null}`,
     // A detached account has no number, so its own id finds its records.
     isId(reference)
       ? sql`user_id = ${reference}`
-      : sql`user_id = (select id from user_profiles where phone = ${asMobile(typed)})`,
+      : sql`user_id = (select id from user_profiles where phone = ${mobile})`,
   ];
 }
 

@@ -1,4 +1,5 @@
 import { conflict } from '../../../platform/errors.js';
+import { paymentInProgress } from '../../money/index.js';
 import { issueCreditNotes } from '../invoices/index.js';
 import { giveBackHolds, setOrderStatus } from '../orders/index.js';
 import { changeOrder } from './detail.js';
@@ -30,13 +31,7 @@ function requireCancellable(order) {
   }
   const pending = order.payments.find(({ status }) => status === 'pending');
   if (pending) {
-    throw conflict(
-      'paymentInProgress',
-      'A payment for this is still with the bank.',
-      {
-        paymentId: pending.id,
-      },
-    );
+    throw paymentInProgress(pending.id);
   }
 }
 

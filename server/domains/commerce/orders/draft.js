@@ -8,6 +8,7 @@ import { addSeconds, MINUTE_S } from '../../../../rules/time.js';
 import { ApiError, conflict, found } from '../../../platform/errors.js';
 import { newId } from '../../../platform/ids.js';
 import { postalPart } from '../../identity/index.js';
+import { paymentInProgress } from '../../money/index.js';
 import {
   getCart,
   orderInTheWay,
@@ -16,7 +17,7 @@ import {
 } from '../cart/index.js';
 import { chosenDelivery, deliveryRefusal } from '../delivery/index.js';
 import { refuseIfNotAsShown } from './asShown.js';
-import { checkPayMethod, paymentInProgress } from './payment.js';
+import { checkPayMethod } from './payment.js';
 
 const MAX_WAITING_ORDERS = 3;
 
@@ -52,7 +53,7 @@ function checkWaitingOrders(ctx, cart) {
   }
   const inTheWay = waiting.length > 0 && orderInTheWay(ctx, cart);
   if (inTheWay) {
-    throw paymentInProgress({ paymentId: inTheWay.pendingPaymentId });
+    throw paymentInProgress(inTheWay.pendingPaymentId);
   }
 }
 

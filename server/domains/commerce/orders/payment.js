@@ -1,18 +1,15 @@
 import { methodRefusal } from '../../../../rules/payMethods.js';
 import { badField, conflict } from '../../../platform/errors.js';
-import { canPayOrdersBy, requireOpenAttempt } from '../../money/index.js';
+import {
+  canPayOrdersBy,
+  paymentInProgress,
+  requireOpenAttempt,
+} from '../../money/index.js';
 import { getUser } from '../../identity/index.js';
 import { cashRefusals } from './cash.js';
 import { confirmOrder } from './confirm.js';
 import { cancelIfExpired, isHoldOver } from './holds.js';
 import { getOrder, unpaidOrder } from './queries.js';
-
-export const paymentInProgress = details =>
-  conflict(
-    'paymentInProgress',
-    'A payment for this is still with the bank.',
-    details,
-  );
 
 /** `shopper` is `{userId, phone, address}`. */
 export async function checkPayMethod(ctx, shopper, { payMethod, totalP }) {
@@ -83,7 +80,7 @@ export const switchToCash = (ctx, userId, id, clientRequestId) =>
     );
     const { pendingPaymentId: paymentId } = await unpaidOrder(ctx, order);
     if (paymentId) {
-      throw paymentInProgress({ paymentId });
+      throw paymentInProgress(paymentId);
     }
     return confirmOrder(ctx, { ...order, payMethod: 'cod' });
   });

@@ -14,7 +14,6 @@ export { findPendingPayout, payOutWallet, sendPayout } from './payouts.js';
 export {
   findPaymentById,
   getPayment,
-  hasPendingPayment,
   listPaymentsAndRefunds,
   listPaymentsFor,
 } from './queries.js';
@@ -34,5 +33,6 @@ export {
   subject as subjectSchema,
 } from './schemas.js';
 export { AWAITS_BANK, stageIs } from './stages.js';
+export { paymentInProgress } from './start.js';
 export { findNoticeTitle, titleIn } from './titles.js';
 export { paymentStatus, paymentView } from './view.js';

@@ -59,12 +59,6 @@ export const findPaymentById = ({ db }, id) =>
 export const listPaymentsFor = ({ db }, { userId, refId }) =>
   db.many`select * from payments where user_id = ${userId} and ref_id = ${refId} order by id`;
 
-export const hasPendingPayment = async ({ db }, { userId, refId }) =>
-  Boolean(
-    await db.one`
-    select id from payments where user_id = ${userId} and ref_id = ${refId} and stage = 'pending'`,
-  );
-
 /** Every attempt to pay for some things of one purpose, and every refund of those attempts. */
 export async function listPaymentsAndRefunds(
   { db },

@@ -25,6 +25,11 @@ function acceptedPurpose(ctx, request) {
   return purposeOf(ctx, request);
 }
 
+export const paymentInProgress = paymentId =>
+  conflict('paymentInProgress', 'A payment for this is still with the bank.', {
+    paymentId,
+  });
+
 /** The payment that this very request made before, if any. Refuses a request that clashes with one. */
 async function findRepeat(
   { db },
@@ -49,11 +54,7 @@ async function findRepeat(
       ? conflict('alreadyPaid', 'This has already been paid.', {
           paymentId: earlier[0].id,
         })
-      : conflict(
-          'paymentInProgress',
-          'A payment for this is still with the bank.',
-          { paymentId: earlier[0].id },
-        );
+      : paymentInProgress(earlier[0].id);
   }
   return repeat;
 }

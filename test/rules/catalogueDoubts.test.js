@@ -118,6 +118,12 @@ const DOUBTS = {
     { addTax: true },
     { priceP: 11_800 },
   ],
+  'a title that says tax is extra': [
+    'Sharma Electricals\nPrice list,GST extra\nItem,Rate,GST\nSwitch,100,18',
+    /leave out tax.*See line 2\./,
+    { addTax: true },
+    { priceP: 11_800 },
+  ],
   'two counts of the stock': [
     'SKU,Title,Price,Shop stock,Godown stock\nM,Mug,99,4,30',
     /was read as the stock.*could equally be/,

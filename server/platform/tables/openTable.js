@@ -68,7 +68,8 @@ const fitting = width => record => ({
 /**
  * Opens a stream of bytes that is a CSV file or an Excel workbook. The header is the early row, and
  * the delimiter or sheet the one, that give the most column names. `sample` holds the first rows'
- * cells, and `rows` streams every filled one as `{line, lastLine, cells}`. Each cell is text.
+ * cells, and `rows` streams every filled one as `{line, lastLine, cells}`. `titleRows` are those
+ * above the header. Each cell is text.
  */
 export async function openTable(bytes, isKnownName, { sheet } = {}) {
   const isColumnName = shortNamesOnly(isKnownName);
@@ -91,6 +92,7 @@ export async function openTable(bytes, isKnownName, { sheet } = {}) {
     delimiter: table.delimiter,
     sheet: table.sheet,
     otherSheets: others.flatMap(other => (other.isData && other.sheet) || []),
+    titleRows: head.slice(0, table.place),
     sample: head.slice(last + 1).map(({ cells }) => cells),
     rows: recordsAfter(head[last].line, table.records(), fit(header.length)),
   };

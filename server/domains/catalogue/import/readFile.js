@@ -35,6 +35,9 @@ async function* productsIn(table, plan, options) {
     // Spreadsheets write semicolons where the comma is the decimal sign.
     pointMayGroup: table.delimiter === ';',
   });
+  for (const { line, cells } of table.titleRows) {
+    checkRemark({ line, text: cells.join(' ') }, plan, options);
+  }
   let rows = wellFormedRows(table, plan, remark =>
     checkRemark(remark, plan, options),
   );

@@ -17,7 +17,7 @@ const WITHOUT_TAX = {
   advice: 'Use --add-tax to add each row’s GST rate.',
 };
 
-/** A price list may say only in a footnote that tax is extra. */
+/** A price list may say only in its title or a footnote that tax is extra. */
 export function checkRemark({ line, text }, { findings, prices }, { addTax }) {
   if (prices.length > 0 && !addTax && remarksThatTaxIsExtra(text)) {
     findings.doubt(WITHOUT_TAX, line);

@@ -1,7 +1,8 @@
+import { fetchMe } from '../../../app/src/api/account';
 import { api } from '../../../app/src/api/client';
 
 // A phone has its own store account. Here each shopper's number stands for one.
-const storeAccount = async () => ({ account: (await api.get('/me')).phone });
+const storeAccount = async () => ({ account: (await fetchMe()).phone });
 
 const tellStore = async (path, details) =>
   api.post(`/stand-ins/store/${path}`, {

@@ -133,6 +133,31 @@ describe('bills', () => {
     );
   });
 
+  test('the later of two payers pays the bill if the earlier has failed meanwhile', async t => {
+    const account = newAccount();
+    const early = await prepare(potli, await newShopper(), 'bill', account);
+    const late = await prepare(potli, await newShopper(), 'bill', account);
+    const { id: paymentId } = await late.pay({ method: 'upi' });
+    const { jobs, db } = potli.ctx;
+    await jobs.stop();
+    t.after(() => jobs.start());
+    await early.pay();
+    const job =
+      await db.one`select * from jobs where payload ->> 'id' = ${early.id}`;
+    await potli.bank.post('/answer', { paymentId, outcome: 'success' });
+    await eventually(async () =>
+      assert.equal((await late.read()).status, 'processing'),
+    );
+    await whilePartner(potli, 'billers', { fails: true }, () =>
+      jobs.performNow(job.name, job.payload),
+    );
+    await potli.advance(0);
+    assert.deepEqual(
+      [(await early.read()).status, (await late.read()).status],
+      ['failed', 'success'],
+    );
+  });
+
   test('a bill that failed can be paid afresh', async () => {
     const shopper = await newShopper();
     const account = newAccount();

@@ -12,6 +12,12 @@ export async function paidThrough({ db }, bill) {
   return paid?.orderId;
 }
 
+const claimBill = ({ db }, { userId, id, details }) => db.run`
+  insert into paid_bills (bill_key, order_id)
+  select ${keyOf(details)}, id from partner_orders
+  where user_id = ${userId} and id = ${id} and status = 'processing' for share
+  on conflict do nothing`;
+
 const ALREADY_PAID = { outcome: 'failed', reason: 'alreadyPaid' };
 
 /** A biller does not say why it refused. With nothing due any more, the bill was paid elsewhere. */
@@ -35,12 +41,12 @@ export const orderKind = {
     }
   },
 
-  onPaid: ({ db }, { id, details }) => db.run`
-    insert into paid_bills (bill_key, order_id)
-    values (${keyOf(details)}, ${id}) on conflict do nothing`,
+  onPaid: claimBill,
 
-  async send(ctx, { id, status, amountP, details }) {
-    // Someone else paid while this payer was at the bank.
+  async send(ctx, order) {
+    const { id, status, amountP, details } = order;
+    // Someone else may have paid while this payer was at the bank, and may have failed since.
+    await claimBill(ctx, order);
     if (status === 'processing' && (await paidThrough(ctx, details)) !== id) {
       return ALREADY_PAID;
     }

@@ -21,8 +21,12 @@ const DRIVER_OPTIONS = {
 };
 
 // Left to itself, the driver takes `sslmode=require` as leave to trust any certificate.
-const tlsFor = url =>
-  /[?&]sslmode=(?!disable)/.test(url) ? 'verify-full' : undefined;
+function tlsFor(url) {
+  const [, mode = process.env.PGSSLMODE] =
+    url.match(/[?&]ssl(?:mode)?=([^&]*)/) ?? [];
+  const isWanted = mode && !['disable', 'false'].includes(mode);
+  return isWanted ? 'verify-full' : undefined;
+}
 
 // Any other kind may give different columns next time, as `fetch` does.
 const CAN_BE_PREPARED =

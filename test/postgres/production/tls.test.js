@@ -46,10 +46,16 @@ test('it checks the database’s certificate', async t => {
     folder,
   );
   t.after(close);
-  const migrateWith = query =>
-    runCommand({ DATABASE_URL: `${url}?${query}` }, 'migrate');
-  const untrusted = await migrateWith('sslmode=require');
-  assert.match(untrusted.stderr, /self-signed certificate/);
+  const migrateWith = (query, env) =>
+    runCommand({ ...env, DATABASE_URL: `${url}?${query}` }, 'migrate');
+  const untrusted = await Promise.all([
+    migrateWith('sslmode=require'),
+    migrateWith('ssl=require'),
+    migrateWith('', { PGSSLMODE: 'require' }),
+  ]);
+  untrusted.forEach(({ stderr }) =>
+    assert.match(stderr, /self-signed certificate/),
+  );
   const trusted = await migrateWith(`sslmode=require&sslrootcert=${cert}`);
   assert.equal(trusted.code, 0, trusted.stderr);
 });

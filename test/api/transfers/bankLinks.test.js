@@ -130,6 +130,11 @@ test('nothing is linked until the SIM is proved, in time, and in three tries a d
   assert.equal(await bindPhone(potli, shopper), 'bound');
   await assert.rejects(bindPhone(potli, shopper), { status: 429 });
   assert.equal((await linkNeelam(shopper)).isPrimary, true);
+  await shopper.delete('/me');
+  const afresh = await signInByApi(potli, shopper.phone);
+  await assert.rejects(afresh.post('/upi/binding', { device: 'mine' }), {
+    status: 429,
+  });
 });
 
 test('a new phone verifies again and takes the old one’s place, as does a new SIM', async () => {

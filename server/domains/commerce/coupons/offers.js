@@ -6,7 +6,7 @@ import {
   consumeRateLimit,
   refundRateLimit,
 } from '../../../platform/rateLimits.js';
-import { accountsOfNumber, getUser, numberHash } from '../../identity/index.js';
+import { accountsOfNumber, numberHashOf } from '../../identity/index.js';
 
 const MAX_LISTED = 50;
 const WRONG_CODES = { name: 'wrongCouponCodes', max: 10, windowS: HOUR_S };
@@ -46,7 +46,7 @@ export const listedCoupons = (ctx, shopper) => ctx.db.many`
  */
 export async function knownCouponCode(ctx, userId, input) {
   const code = parseField(input, 'coupon', parseCouponCode);
-  const guesser = numberHash(ctx, (await getUser(ctx, userId)).phone);
+  const guesser = await numberHashOf(ctx, userId);
   await consumeRateLimit(ctx, WRONG_CODES, guesser);
   if (!(await ctx.db.one`select id from coupons where code = ${code}`)) {
     throw badField('coupon', 'unknownCoupon', 'We have no such coupon.');

@@ -1,7 +1,7 @@
 export { redeemCode, sendCode } from './codes.js';
 export { askToConfirmOnce } from './emails/confirmation.js';
 export { consumeAll, networkOf } from './limits.js';
-export { accountsOfNumber, numberHash } from './numbers.js';
+export { accountsOfNumber, numberHash, numberHashOf } from './numbers.js';
 export { issuePass, readPass } from './passes.js';
 export { restoreAccount } from './recovery/detaching.js';
 export {

@@ -6,18 +6,19 @@ import {
   startOfIstDay,
 } from '../../../../rules/time.js';
 import { consumeRateLimit } from '../../../platform/rateLimits.js';
+import { numberHashOf } from '../../identity/index.js';
 
 export function msLeftToday({ clock }) {
   const now = clock.now();
   return startOfIstDay(addDays(istDay(now), 1)) - now;
 }
 
-/** Counts one use of a limit in DAILY_LIMITS. Each starts afresh at midnight in India. */
-export const consumeNpciLimit = (ctx, name, userId) =>
+/** Counts one use of a limit in DAILY_LIMITS, for the user's mobile number. Each starts afresh at midnight in India. */
+export const consumeNpciLimit = async (ctx, name, userId) =>
   consumeRateLimit(
     ctx,
     { name, max: DAILY_LIMITS[name], windowS: msLeftToday(ctx) / 1000 },
-    userId,
+    await numberHashOf(ctx, userId),
   );
 
 /** A route's hook, for the account requests that NPCI does not count. */

@@ -8,7 +8,7 @@ import {
 } from '../../../platform/errors.js';
 import { consumeRateLimit } from '../../../platform/rateLimits.js';
 import { fingerprint } from '../../../platform/signing.js';
-import { getUser, numberHash } from '../../identity/index.js';
+import { numberHashOf } from '../../identity/index.js';
 import { createPartnerOrder } from '../partnerOrders/index.js';
 import { noteBill } from './dueBills.js';
 import { orderKind, paidThrough } from './orderKind.js';
@@ -39,8 +39,7 @@ export async function lookUpAccount(ctx, userId, request) {
     max: ctx.settings.BILL_LOOKUPS_PER_HOUR,
     windowS: HOUR_S,
   };
-  const { phone } = await getUser(ctx, userId);
-  await consumeRateLimit(ctx, limit, numberHash(ctx, phone));
+  await consumeRateLimit(ctx, limit, await numberHashOf(ctx, userId));
   const bill = await billers
     .fetchBill({ billerId, consumerNo })
     .catch(blameBiller);

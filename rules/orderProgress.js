@@ -1,4 +1,4 @@
-import { DELIVERY_STEPS, reachedAt } from './returns.js';
+import { canCancel, DELIVERY_STEPS, reachedAt } from './returns.js';
 import { istDay } from './time.js';
 
 export const isOnItsWay = ({ status }) =>
@@ -20,10 +20,14 @@ export function expectedDay(order, now) {
   return isLate(order, now) ? null : order.deliveryDay;
 }
 
-/** The parcel still holds units that have since been cancelled. */
-export const needsRepacking = order =>
-  order.status === 'packed' &&
-  order.cancellations.some(
-    ({ createdAt }) =>
-      new Date(createdAt) >= new Date(reachedAt(order, 'packed')),
+/** The parcel may still hold units that were cancelled after they were picked. */
+export function needsRepacking(order) {
+  const pickedAt = order.pickedAt ?? reachedAt(order, 'packed');
+  return (
+    Boolean(pickedAt) &&
+    canCancel(order) &&
+    order.cancellations.some(
+      ({ createdAt }) => new Date(createdAt) >= new Date(pickedAt),
+    )
   );
+}

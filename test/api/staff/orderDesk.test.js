@@ -69,6 +69,35 @@ test('a whole queue is advanced, with a line for each order that could not be', 
   assert.deepEqual([courier, actions.length], ['Dak Express', 1]);
 });
 
+test('units cancelled after the pick list was printed hold the parcel back', async () => {
+  const sales = [await saleAt('placed'), await saleAt('placed')];
+  const [before, after] = sales;
+  await before.cancel(before.units(0, 1));
+  await potli.advance(1);
+  await (await print('pickList', sales)).arrayBuffer();
+  await after.cancel(after.units(0, 1));
+  const orderIds = sales.map(sale => sale.orderId);
+  await packer.post('/orders/advance', { orderIds, status: 'packed' });
+  const { changedIds, refused } = await packer.post('/orders/advance', {
+    orderIds,
+    status: 'shipped',
+    courier: 'Dak Express',
+  });
+  assert.deepEqual(
+    [changedIds, refused.map(({ code }) => code)],
+    [[before.orderId], ['needsRepacking']],
+  );
+});
+
+test('a step is refused when units were cancelled while its form was open', async () => {
+  const sale = await saleAt('placed');
+  const pack = units =>
+    packer.post(`/orders/${sale.orderId}/advance`, { status: 'packed', units });
+  await sale.cancel(sale.units(0, 1));
+  await assert.rejects(pack(3), { code: 'totalChanged' });
+  assert.equal((await pack(2)).status, 'packed');
+});
+
 test('each paper is one PDF, without the orders that it does not apply to', async () => {
   const sales = [
     await saleAt('packed'),

@@ -1,5 +1,6 @@
 import { mdiPencilOutline } from '@mdi/js';
 import { formatRupees } from '@potli/rules';
+import { unitsIn } from '@potli/rules/cart.js';
 import { api } from '../../api/client.js';
 import { Action } from '../../components/Action.jsx';
 import { Field } from '../../components/Form.jsx';
@@ -13,6 +14,7 @@ const advance = (order, status) => tracking =>
     ...tracking,
     status,
     from: order.status,
+    units: unitsIn(order.lines),
   });
 
 const trackingForm = order => ({

@@ -37,7 +37,7 @@ export const LatePill = ({ order }) =>
 export const RepackNotice = ({ order }) =>
   order.needsRepacking && (
     <Notice>
-      Items were cancelled after this was packed. Take them out, and print its
+      Items were cancelled after this was picked. Take them out, and print its
       label again.
     </Notice>
   );

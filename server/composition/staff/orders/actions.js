@@ -1,4 +1,5 @@
 import { isDeepStrictEqual } from 'node:util';
+import { unitsIn } from '../../../../rules/cart.js';
 import { formatRupees } from '../../../../rules/index.js';
 import { cleanTyped } from '../../../../rules/typedInput.js';
 import {
@@ -21,7 +22,8 @@ const stateOf = order => [
 
 /** Runs `change(ctx, request, order)`, and logs it unless it was a repeat that changed nothing. Gives `{order, isChanged}`. */
 export async function actOnOrder(ctx, staff, { action, change }, request) {
-  const { orderId, clientRequestId, from, catchesUp, ...details } = request;
+  const { orderId, clientRequestId, from, units, catchesUp, ...details } =
+    request;
   const { userId, number } = await getOrderById(ctx, orderId);
   return ctx.db.transactionFor(userId, async () => {
     const before = await orderDetail(ctx, { orderId });
@@ -54,10 +56,23 @@ async function movedOn(ctx, { id, status, courier, trackingNumber }) {
   );
 }
 
-/** `from` is the status that staff were shown. It stops a second person from replacing the first one's tracking. */
+const itemsCancelled = details =>
+  conflict(
+    'totalChanged',
+    'Items have been cancelled from this order meanwhile. Check it first.',
+    details,
+  );
+
+/**
+ * `from` and `units` are what staff were shown. They stop a second person from replacing the first
+ * one's tracking, and cancelled units from being sent.
+ */
 export async function advance(ctx, request, before) {
   if (request.from && request.from !== before.status) {
     throw await movedOn(ctx, before);
+  }
+  if (request.units && request.units !== unitsIn(before.lines)) {
+    throw itemsCancelled();
   }
   return advanceOrder(ctx, {
     ...request,
@@ -90,11 +105,7 @@ export async function cancel(ctx, request, before) {
   const after = await cancelLines(ctx, request);
   const isRetry = isDeepStrictEqual(stateOf(before), stateOf(after));
   if (!isRetry && totalP !== (request.totalP ?? totalP)) {
-    throw conflict(
-      'totalChanged',
-      'Items have been cancelled from this order meanwhile. Check it first.',
-      { totalP },
-    );
+    throw itemsCancelled({ totalP });
   }
   return after;
 }

@@ -19,7 +19,7 @@ function advanceUnseen(ctx, request, order) {
   if (isLeaving && order.needsRepacking) {
     throw conflict(
       'needsRepacking',
-      'Items were cancelled after it was packed. Repack it, and ship it from its own page.',
+      'Items were cancelled after it was picked. Repack it, and ship it from its own page.',
     );
   }
   if (isLeaving && !courier) {

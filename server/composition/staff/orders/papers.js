@@ -1,5 +1,6 @@
 import {
   documentsByIds,
+  notePicked,
   ordersByIds,
   printDocuments,
   printLabels,
@@ -42,5 +43,9 @@ export const PAPERS = {
   },
 };
 
-export const printPapers = async (ctx, { paper, orderIds }) =>
-  PAPERS[paper](ctx, await ordersByIds(ctx, orderIds));
+export async function printPapers(ctx, { paper, orderIds }) {
+  if (paper === 'pickList') {
+    await notePicked(ctx, orderIds);
+  }
+  return PAPERS[paper](ctx, await ordersByIds(ctx, orderIds));
+}

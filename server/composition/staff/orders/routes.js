@@ -11,6 +11,7 @@ import { pageSchema } from '../../../platform/paging.js';
 import {
   boolean,
   clientRequestId,
+  count,
   enumOf,
   id,
   idParams,
@@ -53,6 +54,7 @@ const CHANGES = {
       { status: nextStatus },
       {
         from: shownStatus,
+        units: count,
         courier: trackingText,
         trackingNumber: trackingText,
       },

@@ -1,4 +1,5 @@
 import { DELIVERY_STEPS, reachedAt } from '../../../../rules/returns.js';
+import { idList } from '../../../platform/database/index.js';
 import { badField } from '../../../platform/errors.js';
 import { issueInvoices } from '../invoices/index.js';
 import { setOrderStatus } from '../orders/index.js';
@@ -16,6 +17,13 @@ const saveCourier = (
   on conflict (user_id, order_id) do update set
     courier = coalesce(excluded.courier, old.courier),
     tracking_number = coalesce(excluded.tracking_number, old.tracking_number)`;
+
+/** Notes that those of these orders that wait to be packed are going on a pick list. */
+export const notePicked = ({ db, clock }, orderIds) => db.run`
+  insert into fulfilments as old (user_id, order_id, picked_at)
+  select user_id, id, ${clock.now()} from orders
+  where id = any(${idList(orderIds)}) and status = 'placed' order by id
+  on conflict (user_id, order_id) do update set picked_at = coalesce(old.picked_at, excluded.picked_at)`;
 
 /** What each step does besides its status. It gives the code and the values of the shopper's notice. */
 const STEPS = {

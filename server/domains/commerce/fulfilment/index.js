@@ -1,5 +1,5 @@
 export { cancelLines, cancelOrder, failDelivery } from './cancelling.js';
-export { advanceOrder } from './delivery.js';
+export { advanceOrder, notePicked } from './delivery.js';
 export { orderDetail } from './detail.js';
 export { refundUnderGuarantee } from './guarantee.js';
 export { printLabels } from './papers/labels.js';

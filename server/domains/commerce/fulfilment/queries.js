@@ -4,7 +4,7 @@ import { orderColumns } from '../orders/index.js';
 
 /** Orders `o` with all that has befallen them, for a `where` to follow. */
 export const selectOrders = sql`
-  select ${orderColumns}, ${invoicesColumn}, courier, tracking_number, delivery_failure,
+  select ${orderColumns}, ${invoicesColumn}, courier, tracking_number, delivery_failure, picked_at,
     coalesce(cashback_credited_p, 0) as cashback_credited_p,
     paid.payment_id, coalesce(paid.amount_p, 0) as paid_p, coalesce(paid.refunded_p, 0) as refunded_p,
     (select coalesce(json_agg(json_build_object(

@@ -119,11 +119,28 @@ test('loan words and brands in Indian scripts are heard as their English spellin
     चार्जर = charger | कैमरा = camera | फिलिप्स = philips | वॉच = watch | लाइट = light | ब्रश = brush
     சாம்சங் = samsung | ఫిలిప్స్ = philips | ল্যাপটপ = laptop | ಅಡಿಡಾಸ್ = adidas | ചാർജർ = charger | કેમેરા = camera`);
   const vocabulary = new Vocabulary();
-  words.forEach(([, english]) => vocabulary.addTitleWord(english));
+  words.forEach(([, english]) => vocabulary.addTitleWord(english).countUse());
   for (const [typed, english] of words) {
     const [nearest] = transliterations({ vocabulary }, wordsOf(typed)[0]).sort(
       (a, b) => a.cost - b.cost,
     );
     assert.deepEqual(nearest?.meanings, termsOf(english), typed);
+  }
+});
+
+test('a term is written as most titles write it, in whatever order they were read', () => {
+  for (const [words, commonest] of [
+    [['shoe', 'shoe', 'shoes'], 'shoe'],
+    [['shoe', 'shoe', 'shoes', 'shoes'], 'shoes'],
+  ]) {
+    const orders = fc.shuffledSubarray(words, { minLength: words.length });
+    fc.assert(
+      fc.property(orders, read => {
+        const vocabulary = new Vocabulary();
+        read.forEach(word => vocabulary.addTitleWord(word).countUse());
+        assert.equal(vocabulary.get(termsOf('shoe')[0]).word, commonest);
+      }),
+      { seed: 1, numRuns: 12 },
+    );
   }
 });

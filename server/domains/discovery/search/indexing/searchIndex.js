@@ -111,9 +111,9 @@ export class SearchIndex {
       dictionary.term(docOf(terms[at])).push(doc, roleOf(terms[at]));
     }
     for (let at = 0; at < title.length; at++) {
-      const term = dictionary.termOfWord(title[at]);
-      term.voteFor(dictionary.texts[title[at]]);
-      this.titleTerms.push(term.id);
+      const word = dictionary.titleWord(title[at]);
+      word.countUse();
+      this.titleTerms.push(word.term.id);
     }
     for (let at = 0; at < labels.length; at++) {
       const value = dictionary.value(labels[at]);

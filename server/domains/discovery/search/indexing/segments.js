@@ -93,9 +93,8 @@ export function unpackSegment({ vocabulary, facetValues }, segment) {
   return {
     groups: reader.all(readGroup),
     dictionary: {
-      texts,
       term: onceForEach(text => vocabulary.add(text)),
-      termOfWord: onceForEach(word => vocabulary.addTitleWord(word)),
+      titleWord: onceForEach(word => vocabulary.addTitleWord(word)),
       value: onceForEach(label => facetValues.add(label)),
     },
   };

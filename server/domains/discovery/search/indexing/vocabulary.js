@@ -10,13 +10,27 @@ class Term extends PostingList {
     this.id = id;
     this.text = text;
     this.word = text;
-    this.lead = 0;
+    this.wordUses = 0;
+  }
+}
+
+/** One way that titles write a term. */
+class TitleWord {
+  #uses = 0;
+
+  constructor(word, term) {
+    this.word = word;
+    this.term = term;
   }
 
-  /** Keeps in `word` the way that most titles write the term, by Boyer and Moore's majority vote. */
-  voteFor(word) {
-    this.word = this.lead === 0 ? word : this.word;
-    this.lead += word === this.word ? 1 : -1;
+  /** The commonest becomes the term's `word`. A tie goes by the alphabet, so that every process agrees. */
+  countUse() {
+    const { word, term } = this;
+    const uses = ++this.#uses;
+    if (uses > term.wordUses || (uses === term.wordUses && word > term.word)) {
+      term.word = word;
+      term.wordUses = uses;
+    }
   }
 }
 
@@ -31,7 +45,7 @@ function fileUnder(map, key, term) {
 export class Vocabulary {
   byId = [];
   #byText = new Map();
-  #byTitleWord = new Map();
+  #titleWords = new Map();
   #byInitial = new Map();
   #bySound = new Map();
 
@@ -59,13 +73,12 @@ export class Vocabulary {
   }
 
   addTitleWord(word) {
-    let term = this.#byTitleWord.get(word);
-    if (!term) {
-      term = this.add(isNumber(word) ? word : stem(word));
-      term.voteFor(word);
-      this.#byTitleWord.set(word, term);
+    let known = this.#titleWords.get(word);
+    if (!known) {
+      known = new TitleWord(word, this.add(isNumber(word) ? word : stem(word)));
+      this.#titleWords.set(word, known);
     }
-    return term;
+    return known;
   }
 
   startingWith(start) {

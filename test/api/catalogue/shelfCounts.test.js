@@ -55,3 +55,19 @@ test('cancelling an order that the shelf could not fill sells only what is there
   await shopper.post(`/orders/${order.id}/cancel`);
   assert.equal(await stockOf('SH-1'), 1);
 });
+
+test('an edited export is doubted when it is loaded again after a dispatch, and a fresh one is not', async () => {
+  await count('RE-1', 0);
+  const filledIn = async () =>
+    (await exported()).replace(/^(RE-1,.*,100\.00),0,/m, '$1,4,');
+  const csv = await filledIn();
+  await load([csv]);
+  for (const qty of [3, 1]) {
+    await advanceTo(potli, await buy('RE-1', qty), 'shipped');
+    await assert.rejects(load([csv]), { code: 'importInDoubt' });
+  }
+  assert.equal(await stockOf('RE-1'), 0);
+
+  await load([await filledIn()]);
+  assert.equal(await stockOf('RE-1'), 4);
+});

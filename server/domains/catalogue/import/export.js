@@ -4,7 +4,7 @@ import { DECLARATIONS } from '../../../../rules/products.js';
 import { sql } from '../../../platform/database/index.js';
 import { csvOfQuery } from '../../../platform/tables/index.js';
 import { columnOf } from '../products/fields.js';
-import { stockCounts } from '../stock/shelf.js';
+import { ON_SHELF, SOLD_IN_ALL, stockCounts } from '../stock/shelf.js';
 import { placesCell } from './cells/categories.js';
 import { descriptionCell } from './cells/descriptions.js';
 
@@ -71,9 +71,8 @@ async function* csvText(ctx) {
     ];
   }
   const everyProduct = sql`
-    select p.*, greatest(sold + sold_elsewhere, 0) as sold,
-      greatest(stock_base + adjusted - sold + unshipped, 0) as on_shelf
-    from products p join (${await stockCounts(ctx)}) counts on product_id = id order by id`;
+    select p.*, ${SOLD_IN_ALL} as sold, ${ON_SHELF} as on_shelf
+    from products p join (${await stockCounts(ctx)}) stock on product_id = id order by id`;
   yield* csvOfQuery(ctx, {
     query: everyProduct,
     headings: [...Object.keys(CELLS), ...optionNames],

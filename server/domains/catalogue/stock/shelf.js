@@ -15,6 +15,10 @@ export async function stockCounts(ctx) {
     ) waiting using (product_id)`;
 }
 
+/** The export's `stock` and `sold`, for a product `p` and its row `stock` of `stockCounts`. */
+export const ON_SHELF = sql`greatest(p.stock_base + stock.adjusted - stock.sold + stock.unshipped, 0)`;
+export const SOLD_IN_ALL = sql`greatest(stock.sold + p.sold_elsewhere, 0)`;
+
 /** Takes a new `onHand`, or a `change` to it. Call it under the product's lock. */
 export async function adjustStock({ db }, id, wanted) {
   const { onHand, shown, held } = await db.one`

@@ -1,5 +1,6 @@
 import { sql } from '../../../../platform/database/index.js';
 import { knownRows } from '../../products/save.js';
+import { ON_SHELF, SOLD_IN_ALL } from '../../stock/shelf.js';
 import { forEachRow } from './rows.js';
 
 const STALE_COUNT = {
@@ -8,11 +9,15 @@ const STALE_COUNT = {
     'Count afresh, or leave the stock as it is by naming its column, as in --map ignore=Stock.',
 };
 
+// A figure typed into an export that still shows the shop as it stands cannot be an old one.
+const IS_FRESH_EXPORT = sql`
+  (i.exported_count, coalesce(i.sold_elsewhere, ${SOLD_IN_ALL})) is not distinct from (${ON_SHELF}, ${SOLD_IN_ALL})`;
+
 const surprisingCounts = known => sql`
   select * from (
     select i.line, i.last_count as count, stock.held + stock.unshipped as needed,
       stock.sold - stock.unshipped - p.shipped_at_count as shipped,
-      i.exported_count is null and i.last_count = p.last_count and i.last_count > 0 as is_repeated
+      i.last_count = p.last_count and i.last_count > 0 and not (${IS_FRESH_EXPORT}) as is_repeated
     from ${known} where i.last_count is distinct from i.exported_count) counted
   where count < needed or (is_repeated and shipped > 0)`;
 

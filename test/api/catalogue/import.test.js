@@ -4,6 +4,7 @@ import { join } from 'node:path';
 import { test } from 'node:test';
 import { eventually } from '../../../harness/eventually.js';
 import { runCommand, startPotli } from '../../../harness/potli.js';
+import { addDays, istDay } from '../../../rules/time.js';
 import * as catalogue from '../../../server/domains/catalogue/index.js';
 import { importing } from '../../support/importing.js';
 import { potliForTests } from '../../support/suite.js';
@@ -182,6 +183,41 @@ test('a grocery price is raised to the cap, also when a later file does not say 
     ]);
     assert.equal((await page('G1')).priceP, 6501);
   }
+});
+
+test('an MRP that a file gave outlasts a file of prices, even if the product sold at it', async () => {
+  const pricesOf = async sku => {
+    const { priceP, mrpP } = await page(sku);
+    return [priceP, mrpP];
+  };
+  await load(['sku,title,price,mrp', 'M1,Gel pen,10,10']);
+  await load(['sku,title,price', 'M2,Slate,10', 'M3,Chalk,10']);
+  await catalogue.updateProduct(ctx, (await page('M3')).id, { mrpP: 1500 });
+  await load([await exported()]);
+
+  await assert.rejects(load(['sku,price', 'M1,12']), /above the product’s MRP/);
+  await load(['sku,price', 'M1,9', 'M2,9', 'M3,9']);
+  assert.deepEqual(await pricesOf('M1'), [900, 1000]);
+  assert.deepEqual(await pricesOf('M2'), [900, 900]);
+  assert.deepEqual(await pricesOf('M3'), [900, 1500]);
+});
+
+test('a grocery’s sale still ends after a new MRP has raised it to the cap', async () => {
+  const lastDay = addDays(istDay(ctx.clock.now()), 3);
+  await load(
+    [
+      'sku,title,sale price,regular price,date sale price ends',
+      `G3,Besan,70,100,${lastDay}`,
+    ],
+    { grocery: true },
+  );
+  await load(['sku,mrp', 'G3,120']);
+  const { id } = await page('G3');
+  const { priceP, upcomingPrices } = await catalogue.productForStaff(ctx, id);
+  assert.deepEqual(
+    [priceP, ...upcomingPrices.map(planned => planned.priceP)],
+    [7800, 10_000],
+  );
 });
 
 test('an import that fails part of the way changes nothing', async () => {

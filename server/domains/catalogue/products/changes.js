@@ -46,9 +46,11 @@ export const updateProduct = (ctx, id, { onHand, ...changes }) =>
     if (onHand !== undefined) {
       await adjustStock(ctx, id, { onHand });
     }
-    return product.priceP === stored.priceP
-      ? changes
-      : { ...changes, upcomingPrices: [] };
+    return {
+      ...changes,
+      ...(product.priceP !== stored.priceP && { upcomingPrices: [] }),
+      ...(product.mrpP > product.priceP && { hasMrp: true }),
+    };
   });
 
 export const changeStockBy = (ctx, id, change) =>

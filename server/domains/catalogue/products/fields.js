@@ -21,6 +21,10 @@ import { namedValues, placeSchema, price, shortText } from './schemas.js';
 const COUNT = 'nullif(i.last_count, i.exported_count)';
 const SHIPPED = 'stock.sold - stock.unshipped';
 
+// Our export repeats the price of a product that has no MRP.
+const GIVES_MRP =
+  '(i.mrp_p is not null and (i.exported_count is null or i.mrp_p is distinct from i.price_p))';
+
 // A file repeats the same few sizes and colours on every row.
 const tidyJson = remembering(json => tidyAttributes(JSON.parse(json)));
 const tidyNamedValues = values => tidyJson(JSON.stringify(values));
@@ -105,7 +109,12 @@ const DECLARED = {
     schema: price,
     added: 'coalesce(i.mrp_p, i.price_p)',
     merged:
-      'coalesce(i.mrp_p, greatest(i.price_p, nullif(p.mrp_p, p.price_p)), p.mrp_p)',
+      'coalesce(i.mrp_p, greatest(i.price_p, case when p.has_mrp then p.mrp_p end), p.mrp_p)',
+  },
+  hasMrp: {
+    added: GIVES_MRP,
+    merged: `(p.has_mrp or ${GIVES_MRP})`,
+    isBookkeeping: true,
   },
   upcomingPrices: {
     initial: [],

@@ -33,7 +33,7 @@ const surprisingPrices = sql`
   select * from (
     select i.line, i.price_p, p.price_p as old_price_p, p.mrp_p,
       i.price_p >= p.price_p * ${sql.lit(LEAP)} or i.price_p * ${sql.lit(LEAP)} <= p.price_p as leaps,
-      i.mrp_p is null and p.mrp_p > p.price_p and i.price_p > p.mrp_p as passes_mrp
+      i.mrp_p is null and p.has_mrp and i.price_p > p.mrp_p as passes_mrp
     from incoming i join products p using (sku)) repriced
   where leaps or passes_mrp`;
 
@@ -51,7 +51,8 @@ export const doubtSurprisingPrices = (ctx, findings) =>
 
 const belowGroceryCap = sql`
   select * from (
-    select i.line, ${merged('priceP')} as price_p, ${lowestGroceryPrice(merged('mrpP'))} as lowest_p
+    select i.line, ${merged('priceP')} as price_p, ${lowestGroceryPrice(merged('mrpP'))} as lowest_p,
+      case when i.price_p is null then p.upcoming_prices else i.upcoming_prices end as upcoming_prices
     from incoming i left join products p using (sku) where ${merged('isGrocery')}) as groceries
   where price_p < lowest_p`;
 
@@ -69,7 +70,9 @@ export async function capGroceryDiscounts(ctx, findings) {
     findings.warn({
       text: `Grocery prices raised to the cap of ${CAP_PERCENT}% off the MRP: ${count}.`,
     });
+    // A raise is not the merchant's new price, and so calls off no planned one.
     await ctx.db.run`
-      update incoming set price_p = lowest_p from (${belowGroceryCap}) as capped where incoming.line = capped.line`;
+      update incoming set price_p = lowest_p, upcoming_prices = capped.upcoming_prices
+      from (${belowGroceryCap}) as capped where incoming.line = capped.line`;
   }
 }

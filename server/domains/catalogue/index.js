@@ -51,6 +51,7 @@ export {
   productFields,
   productSchema,
 } from './products/schemas.js';
+export { updateAllVariants } from './products/variants.js';
 export {
   holdStock,
   lockProducts,

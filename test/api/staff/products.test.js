@@ -69,6 +69,38 @@ test('a product is added with its variants, and then any field is edited', async
   );
 });
 
+const addPacks = group =>
+  addProducts(
+    potli,
+    ['1 kg', '5 kg'].map(pack => ({
+      group,
+      options: { Pack: pack },
+      attributes: { Weight: pack, Grain: 'Long' },
+      declarations: { netQuantity: pack, origin: 'Nepal' },
+    })),
+  );
+
+test('an edit of all variants leaves each the declarations and attributes that were not changed', async () => {
+  const [small, large] = await addPacks('rice');
+  await edit(small, {
+    attributes: { Weight: '1 kg', Colour: 'white' },
+    declarations: { netQuantity: '1 kg', origin: 'India' },
+    allVariants: true,
+  });
+  const { attributes, declarations } = await admin.get(pathOf(large));
+  assert.deepEqual(declarations, { netQuantity: '5 kg', origin: 'India' });
+  assert.deepEqual(attributes, { Weight: '5 kg', Colour: 'White' });
+});
+
+test('an edit may not give a variant the options of another', async () => {
+  const [small] = await addPacks('atta');
+  await assert.rejects(edit(small, { options: { pack: '5KG' } }), {
+    code: 'variantsAlike',
+  });
+  const { options } = await edit(small, { options: { Pack: '2 kg' } });
+  assert.deepEqual(options, { Pack: '2 kg' });
+});
+
 test('a withdrawn product cannot be bought, even after a cancellation, and old orders show it', async () => {
   const [lamp, other] = await addProducts(potli, [
     { group: 'lamp', stock: 2 },
@@ -144,6 +176,22 @@ test('a category, HSN or rate is set on chosen items, or on all in a list', asyn
   await assert.rejects(setOn({ matching: {} }, { hsn: '6203' }), {
     status: 400,
   });
+});
+
+test('a category set on many takes the subcategory only from those that it moves', async () => {
+  const products = await addProducts(potli, [
+    { category: 'Toys', subcategory: 'Kites' },
+    { category: 'Sports', subcategory: 'Balls' },
+  ]);
+  await admin.post('/catalogue/edit', {
+    ids: products.map(({ id }) => id),
+    changes: { category: 'toys' },
+  });
+  const toys = await everyItem(admin, '/products', { category: 'Toys' });
+  assert.deepEqual(
+    toys.map(({ subcategory }) => subcategory),
+    ['', 'Kites'],
+  );
 });
 
 test('pictures keep the order that staff gave them through an import', async () => {

@@ -37,7 +37,8 @@ export function EditAction({ product, fixed, children, ...action }) {
           type="checkbox"
           label={`Do the same to all ${variantCount} variants`}
           hint={
-            !fixed && 'Each keeps its own options, barcode and grocery mark.'
+            !fixed &&
+            'Only what you change is copied. Each keeps its own options, barcode and grocery mark.'
           }
         />
       )}

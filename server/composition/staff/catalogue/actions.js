@@ -57,18 +57,10 @@ export const editProduct = productAction(
     status: changes.status,
     allVariants,
   }),
-  async (ctx, stored, { allVariants, ...changes }) => {
-    await update(ctx, stored, changes);
-    // Whether a variant may be a grocery depends on its own price.
-    const { options, barcode, isGrocery, ...shared } = changes;
-    if (allVariants) {
-      await catalogue.setFields(
-        ctx,
-        catalogue.productsWithVariants([stored.id]),
-        shared,
-      );
-    }
-  },
+  (ctx, { id }, { allVariants, ...changes }) =>
+    allVariants
+      ? catalogue.updateAllVariants(ctx, id, changes)
+      : catalogue.updateProduct(ctx, id, changes),
 );
 
 /** Takes a difference, not a new count, so that a sale made while the form was open still counts. */

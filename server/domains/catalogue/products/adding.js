@@ -1,13 +1,17 @@
-import { tidyAttributes } from '../../../../rules/attributes.js';
 import { badField, conflict } from '../../../platform/errors.js';
 import { newId } from '../../../platform/ids.js';
 import { lockCatalogue } from './changeLog.js';
+import { checkOptionsDiffer } from './options.js';
 import { checkPrices } from './prices.js';
 import { mergeStaged, stageProducts } from './save.js';
 
-function checkDistinct(variants, keyOf, message) {
-  if (new Set(variants.map(keyOf)).size < variants.length) {
-    throw badField('variants', 'variantsAlike', message);
+function checkSkusDiffer(skus) {
+  if (new Set(skus.map(sku => sku.toLowerCase())).size < skus.length) {
+    throw badField(
+      'variants',
+      'variantsAlike',
+      'Each variant needs a SKU of its own.',
+    );
   }
 }
 
@@ -17,19 +21,11 @@ export async function addProduct(ctx, { variants, ...item }) {
   const group = newId();
   const products = variants.map(variant => ({ ...item, ...variant, group }));
   products.forEach(checkPrices);
-  checkDistinct(
-    variants,
-    ({ sku }) => sku.toLowerCase(),
-    'Each variant needs a SKU of its own.',
-  );
-  checkDistinct(
-    variants,
-    ({ options = {} }) => Object.entries(tidyAttributes(options)).sort().join(),
-    'Two variants have the same options, so a shopper could not choose.',
-  );
+  const skus = variants.map(({ sku }) => sku);
+  checkSkusDiffer(skus);
+  checkOptionsDiffer('variants', variants);
 
   await lockCatalogue(ctx);
-  const skus = variants.map(({ sku }) => sku);
   const taken = await db.one`
     select sku from products
     where lower(sku) collate "C" = any(array(select lower(unnest(${skus}::text[])))) limit 1`;

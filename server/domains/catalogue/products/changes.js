@@ -4,26 +4,25 @@ import { openFiler } from '../categories/filing.js';
 import { adjustStock } from '../stock/shelf.js';
 import { announceChange, markEdited } from './changeLog.js';
 import { asColumns, FIELDS } from './fields.js';
+import { checkOptionsDiffer } from './options.js';
 import { checkPrices } from './prices.js';
 import { lockProduct, productsByIds } from './read.js';
 
 const columns = sql.raw(FIELDS.map(({ column }) => column).join());
 
-// A subcategory means nothing under another category, or under none.
-function withWholePlace(changes) {
+/** Replaces the fields that `changes` has, in each product that `isChosen` is true of. Call it in a transaction. */
+export async function setFields(ctx, isChosen, changes) {
   if (changes.subcategory && !changes.category) {
     throw badField('category', 'badRequest', 'Give the category too.');
   }
-  return 'category' in changes ? { subcategory: '', ...changes } : changes;
-}
-
-/** Replaces the fields that `changes` has, in each product that `isChosen` is true of. Call it in a transaction. */
-export async function setFields(ctx, isChosen, changes) {
   const filer = await openFiler(ctx);
-  const row = json(asColumns(filer.file(withWholePlace(changes))));
+  const row = asColumns(filer.file(changes));
   await filer.saveNewCategories();
+  // A subcategory means nothing under another category.
+  const cleared = sql`case when p.category <> ${row.category ?? null} then '{"subcategory": ""}'::jsonb else '{}' end`;
   const count = await ctx.db.run`
-    update products p set (${columns}) = (select ${columns} from jsonb_populate_record(p, ${row})), ${markEdited(ctx)}
+    update products p
+    set (${columns}) = (select ${columns} from jsonb_populate_record(p, ${cleared} || ${json(row)})), ${markEdited(ctx)}
     where id in (select id from products where ${isChosen} order by id for no key update)`;
   announceChange(ctx);
   return count;
@@ -43,6 +42,11 @@ export const updateProduct = (ctx, id, { onHand, ...changes }) =>
   changeProduct(ctx, id, async stored => {
     const product = { ...stored, ...changes };
     checkPrices(product);
+    if (changes.options) {
+      const others = await ctx.db
+        .many`select options from products where group_id = ${stored.groupId} and id <> ${id}`;
+      checkOptionsDiffer('options', [changes], others);
+    }
     if (onHand !== undefined) {
       await adjustStock(ctx, id, { onHand });
     }

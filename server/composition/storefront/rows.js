@@ -1,4 +1,8 @@
-import { joinDeal, productColumns } from '../../domains/catalogue/index.js';
+import {
+  joinDeal,
+  joinShownVariant,
+  productColumns,
+} from '../../domains/catalogue/index.js';
 
 export const ROW_LENGTH = 10;
 
@@ -15,9 +19,7 @@ async function productsFor(ctx, userId, picks) {
   const products = await ctx.db.many`
     select pick.place, p.variant_count, ${productColumns}
     from unnest(${groupIds}::uuid[], ${productIds}::uuid[]) with ordinality as pick (group_id, product_id, place)
-    cross join lateral (
-      select *, count(*) over () as variant_count from product_listings where group_id = pick.group_id
-      order by stock > 0 desc, id = pick.product_id desc, price_p, id limit 1) p ${offer}
+    ${joinShownVariant} ${offer}
     where p.stock > 0`;
   return new Map(
     products.map(product => [keyOf(picks[product.place - 1]), product]),

@@ -22,7 +22,8 @@ const STYLE = `
 
 function pageOf(product, publicUrl) {
   const title = escapeHtml(fullTitle(product));
-  const price = formatRupees(product.priceP);
+  const isOnSale = product.status === 'active';
+  const offer = isOnSale ? formatRupees(product.priceP) : 'Not on sale';
   const [image = ''] = product.images;
   const picture = escapeHtml(image.startsWith('/') ? publicUrl + image : image);
   return `<!doctype html>
@@ -31,16 +32,16 @@ function pageOf(product, publicUrl) {
 <meta name="viewport" content="width=device-width, initial-scale=1">
 <title>${title}</title>
 <meta property="og:title" content="${title}">
-<meta property="og:description" content="${price} on Potli">
+<meta property="og:description" content="${offer} on Potli">
 ${picture && `<meta property="og:image" content="${picture}">`}
 <style>${STYLE}</style>
 <header>Potli</header>
 <main>
   ${picture && `<img src="${picture}" alt="">`}
   <h1>${title}</h1>
-  <strong>${price}</strong>
+  <strong>${offer}</strong>
   <a href="${productAppLink(product.id)}">Open in Potli</a>
-  <p>To buy it, install Potli from your phone’s app store.</p>
+  <p>${isOnSale ? 'To buy it' : 'For others like it'}, install Potli from your phone’s app store.</p>
 </main>
 </html>`;
 }

@@ -37,6 +37,7 @@ export {
   storePicture,
 } from './products/pictures.js';
 export {
+  joinShownVariant,
   lockProduct,
   productColumns,
   productsByIds,

@@ -251,3 +251,20 @@ test('a shared product’s page needs no sign-in, and the merchant’s words sta
   }
   await assert.rejects(potli.api.get(`/p/${newId()}`), { status: 404 });
 });
+
+test('a withdrawn variant is not counted on a card, and its shared page makes no offer', async () => {
+  const ghee = { title: 'Ghee', isGrocery: true, group: 'ghee', sold: 9000 };
+  const [jar, tin] = await add(ghee, [{}, { status: 'withdrawn' }]);
+  const { items } = rowOf(await shopper.get('/grocery'), 'topSellers');
+  const wishlist = await shopper.put(`/products/${tin.id}/wish`);
+  const page = await potli.api.get(`/p/${tin.id}`);
+  assert.deepEqual(
+    {
+      counts: [items, wishlist.items].map(
+        cards => cards.find(({ id }) => id === jar.id).variantCount,
+      ),
+      words: [...new Set(page.match(/₹|To buy it|Not on sale/g))],
+    },
+    { counts: [1, 1], words: ['Not on sale'] },
+  );
+});

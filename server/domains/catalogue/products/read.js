@@ -8,6 +8,13 @@ export const productColumns = sql`
   p.barcode, coalesce(offer.deal_price_p, p.price_p) as price_p, p.mrp_p, p.stock, p.status, p.hsn, p.gst_rate_bp,
   p.rating, p.rating_count, p.is_grocery, p.prime_eligible, p.try_on_model_url, offer.deal`;
 
+/** Joins, as `p`, the variant for the card of a `pick`: the one that it names if that is in stock, or else the cheapest that is. */
+export const joinShownVariant = sql`
+  cross join lateral (
+    select *, greatest(count(*) filter (where status = 'active') over (), 1) as variant_count from product_listings
+    where group_id = pick.group_id and (status = 'active' or id = pick.product_id)
+    order by stock > 0 desc, id = pick.product_id desc, price_p, id limit 1) p`;
+
 /** Selects Products, priced for this shopper now. `ids` is SQL for a uuid[]. A withdrawn one has no stock. */
 export const productsWhereIdIn = (ctx, userId, ids) => sql`
   select ${productColumns} from product_listings p ${joinDeal(ctx, userId)} where p.id = any(${ids})`;

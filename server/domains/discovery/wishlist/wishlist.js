@@ -1,6 +1,10 @@
 import { sql } from '../../../platform/database/index.js';
 import { conflict, found } from '../../../platform/errors.js';
-import { joinDeal, productColumns } from '../../catalogue/index.js';
+import {
+  joinDeal,
+  joinShownVariant,
+  productColumns,
+} from '../../catalogue/index.js';
 
 const MAX_ITEMS = 200;
 
@@ -11,12 +15,9 @@ const wishesOf = userId => sql`
 /** Newest first. Each item is the variant that was saved, or another if only that is in stock. */
 export const listWishlist = (ctx, userId) => ctx.db.many`
   select p.variant_count, ${productColumns}
-  from (select distinct on (group_id) * from (${wishesOf(userId)}) wishes order by group_id, at) wish
-  cross join lateral (
-    select *, count(*) over () as variant_count from product_listings
-    where group_id = wish.group_id and (status = 'active' or id = wish.product_id)
-    order by stock > 0 desc, id = wish.product_id desc, price_p, id limit 1) p ${joinDeal(ctx, userId)}
-  order by wish.at desc, p.id`;
+  from (select distinct on (group_id) * from (${wishesOf(userId)}) wishes order by group_id, at) pick
+  ${joinShownVariant} ${joinDeal(ctx, userId)}
+  order by pick.at desc, p.id`;
 
 const groupOf = async ({ db }, productId) =>
   found(

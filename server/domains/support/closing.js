@@ -1,13 +1,13 @@
 import { conflict, found } from '../../platform/errors.js';
-import { sendNotice } from '../../platform/outbox.js';
 import { getTicket } from './conversation.js';
+import { openTo, tellWriter } from './ownership.js';
 import { WHOLE } from './view.js';
 
-export const closeTicket = async ({ db, clock }, { ticketId, userId = null }) =>
+export const closeTicket = async ({ db, clock }, { ticketId, userId }) =>
   found(
     await db.one`
       update tickets set status = 'closed', waiting_since = null, updated_at = ${clock.now()}
-      where id = ${ticketId} and user_id = coalesce(${userId}, user_id) returning ${WHOLE}`,
+      where id = ${ticketId} and ${openTo(userId)} returning ${WHOLE}`,
     'ticket',
   );
 
@@ -21,7 +21,7 @@ export async function closeForSupport(ctx, { ticketId, messageCount }) {
   const { userId } = await getTicket(ctx, { ticketId });
   return ctx.db.transactionFor(userId, async () => {
     const ticket = await getTicket(ctx, { ticketId });
-    const { status, messages, number, isRecovery } = ticket;
+    const { status, messages, number } = ticket;
     if (status === 'closed') {
       return ticket;
     }
@@ -32,14 +32,7 @@ export async function closeForSupport(ctx, { ticketId, messageCount }) {
         'The shopper has written again. Read their message before you close this.',
       );
     }
-    if (!isRecovery) {
-      await sendNotice(ctx, {
-        userId,
-        code: 'ticketClosed',
-        params: { number },
-        about: { ticketId },
-      });
-    }
+    await tellWriter(ctx, ticket, 'ticketClosed', { number });
     return closeTicket(ctx, { ticketId });
   });
 }

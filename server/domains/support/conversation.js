@@ -1,8 +1,8 @@
 import { parseMessage } from '../../../rules/tickets.js';
 import { json } from '../../platform/database/index.js';
 import { conflict, found, parseField } from '../../platform/errors.js';
-import { sendNotice } from '../../platform/outbox.js';
 import { requestIdReused } from './open.js';
+import { openTo, tellWriter } from './ownership.js';
 import { previewOf, WHOLE } from './view.js';
 
 // Staff have room to answer after the shopper's last message.
@@ -11,11 +11,10 @@ const MAX_MESSAGES = { user: 200, support: 210 };
 // Whatever the status was: a shopper who writes on a closed ticket opens it again.
 const STATUS_AFTER_MESSAGE = { user: 'open', support: 'answered' };
 
-/** Staff give no `userId`, and reach any ticket. */
-export const getTicket = async ({ db }, { ticketId, userId = null }) =>
+export const getTicket = async ({ db }, { ticketId, userId }) =>
   found(
     await db.one`
-      select ${WHOLE} from tickets where id = ${ticketId} and user_id = coalesce(${userId}, user_id)`,
+      select ${WHOLE} from tickets where id = ${ticketId} and ${openTo(userId)}`,
     'ticket',
   );
 
@@ -74,10 +73,5 @@ export const replyToTicket = (ctx, request) =>
     request,
     { from: 'support', agent: request.agent },
     (ticket, text) =>
-      sendNotice(ctx, {
-        userId: ticket.userId,
-        code: 'ticketAnswered',
-        params: { reply: previewOf(text) },
-        about: { ticketId: ticket.id },
-      }),
+      tellWriter(ctx, ticket, 'ticketAnswered', { reply: previewOf(text) }),
   );

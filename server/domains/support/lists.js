@@ -4,6 +4,7 @@ import { tryParse } from '../../../rules/tryParse.js';
 import { cleanTyped } from '../../../rules/typedInput.js';
 import { sql } from '../../platform/database/index.js';
 import { PAGE_ROWS, pageOf, startAfter } from '../../platform/paging.js';
+import { openTo } from './ownership.js';
 import { SUMMARY, summaryView } from './view.js';
 
 const FOR_STAFF = sql`${SUMMARY},
@@ -11,7 +12,7 @@ const FOR_STAFF = sql`${SUMMARY},
 
 export async function listOwnTickets({ db }, userId, query) {
   const rows = await db.many`
-    select ${SUMMARY} from tickets where user_id = ${userId} and id < ${startAfter(query)}
+    select ${SUMMARY} from tickets where ${openTo(userId)} and id < ${startAfter(query)}
     order by id desc limit ${PAGE_ROWS}`;
   return pageOf(rows.map(summaryView));
 }

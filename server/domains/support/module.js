@@ -1,3 +1,4 @@
+import { sql } from '../../platform/database/index.js';
 import { defineModule } from '../../platform/defineModule.js';
 import { recoveryRoutes } from './recovery.js';
 import { noteGuaranteeRefund } from './refundLine.js';
@@ -22,6 +23,7 @@ export default defineModule({
     },
     erases: ['tickets'],
     hasLongRows: ['tickets'],
+    withholdsRows: { tickets: sql`is_recovery` },
   },
   wording: new URL('wording/', import.meta.url),
 });

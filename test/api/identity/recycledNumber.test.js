@@ -10,9 +10,10 @@ import {
   signInByApi,
 } from '../../../harness/signIn.js';
 import { staffClient } from '../../../harness/staff.js';
-import { typeOnPad } from '../../../harness/upi.js';
+import { bindPhone, typeOnPad } from '../../../harness/upi.js';
 import { rupees } from '../../../rules/money.js';
 import { DAY_S, HOUR_S } from '../../../rules/time.js';
+import { replyToTicket } from '../../../server/domains/support/index.js';
 import { potliForTests } from '../../support/suite.js';
 
 const potli = await potliForTests();
@@ -130,6 +131,34 @@ test('support is asked by a ticket, and reopens it', async () => {
   assert.deepEqual([ticket.number, ticket.isRecovery], [asked.number, true]);
   await agent.post(`/shoppers/${ticket.userId}/reopen`, { reason: 'Knew it' });
   assert.equal((await signInByApi(potli, owner.phone)).user.id, owner.userId);
+});
+
+test('what the number’s holder and support wrote to each other never reaches the account’s owner', async () => {
+  const owner = await potli.shopper(OWNER);
+  const mails = await giveEmail(potli, owner, 'away@example.com');
+  const key = await addPasskey(owner, potli.urls.api);
+  const { recover } = await takeOverNumber(owner);
+  const { number } = await recover('support', { text: 'I am Ravi, of Pune' });
+  const agent = await staffClient(potli);
+  const [{ id }] = (await agent.get(`/tickets?q=${number}`)).items;
+  const path = `/tickets/${id}`;
+  await replyToTicket(potli.ctx, { ticketId: id, text: 'Called Ravi' });
+  await potli.advance(0);
+
+  const signed = await signChallenge(api, key, owner.phone);
+  const back = shopperClient(
+    potli.urls.api,
+    await api.post('/auth/passkey/verify', signed),
+  );
+  for (const page of ['/tickets', '/notices', '/me/data-copy']) {
+    assert.doesNotMatch(JSON.stringify(await back.get(page)), /Ravi/);
+  }
+  assert.doesNotMatch(JSON.stringify(await mails()), /Ravi/);
+  await assert.rejects(back.get(path), { status: 404 });
+  await assert.rejects(back.post(`${path}/close`), { status: 404 });
+  await assert.rejects(back.post(`${path}/messages`, { text: 'Who?' }), {
+    status: 404,
+  });
 });
 
 test('a fresh start is empty, and support restores the old account whole on its owner’s new number', async () => {

@@ -222,3 +222,32 @@ test('a fresh start is empty, and support restores the old account whole on its 
   });
   assert.equal((await stranger.get('/me')).phone, owner.phone);
 });
+
+test('an account restored on its own number takes its UPI ID back from the account that came between', async () => {
+  const owner = await potli.shopper(OWNER);
+  const { phone } = owner;
+  async function linkAccount(shopper) {
+    await bindPhone(potli, shopper);
+    return shopper.post('/bank-links', { accountRef: `tamra:${phone}` });
+  }
+  const { recover } = await takeOverNumber(owner);
+  await linkAccount(
+    shopperClient(potli.urls.api, await recover('new-account')),
+  );
+  const admin = await staffClient(potli, 'admin');
+  await admin.post(`/shoppers/${owner.userId}/restore`, {
+    phone,
+    reason: 'Started afresh by mistake',
+    detachOther: true,
+  });
+  await potli.advance(0);
+
+  const restored = await signInByApi(potli, phone);
+  const { vpa } = await linkAccount(restored);
+  await potli.bank.post('/credit', { vpa, amountP: 700, payerName: 'Ravi' });
+  const { items } = await restored.get('/transactions?type=received');
+  assert.deepEqual(
+    items.map(({ amountP }) => amountP),
+    [700],
+  );
+});

@@ -35,7 +35,7 @@ export async function startAfresh(ctx, request) {
  */
 export const restoreAccount = (ctx, userId, { phone, detachOther }) =>
   ctx.db.transactionFor(userId, async () => {
-    const { detachedAt, formerPhone } = await getUser(ctx, userId);
+    const { detachedAt } = await getUser(ctx, userId);
     if (!detachedAt) {
       throw conflict('notDetached', 'This account is not detached.');
     }
@@ -51,8 +51,7 @@ export const restoreAccount = (ctx, userId, { phone, detachOther }) =>
     await ctx.db.run`
       update users set phone = ${phone}, former_phone = null, detached_at = null, last_active_at = ${ctx.clock.now()}
       where id = ${userId}`;
-    if (phone !== formerPhone) {
-      await runHooks(ctx, 'numberChanged', userId);
-    }
+    // Its former number counts as new too, since another account has had it meanwhile.
+    await runHooks(ctx, 'numberChanged', userId);
     return other;
   });

@@ -33,6 +33,17 @@ test('a new sign-in is announced on the other phones, and not on its own', async
   );
 });
 
+test('the new phone is not shown the news of itself, and cannot mark it as read', async () => {
+  const { first, second } = await withTwoPhones();
+  await potli.advance(0);
+  const [{ id }] = (await first.get('/notices')).items;
+  const { items, unread } = await second.get('/notices');
+  assert.deepEqual([items, unread], [[], 0]);
+  await second.post('/notices/read', { throughId: id });
+  await assert.rejects(second.post(`/notices/${id}/read`), { status: 404 });
+  assert.deepEqual(await first.get('/notices/unread'), { unread: 1 });
+});
+
 test('a user lists their phones and signs one out, but nobody else’s', async () => {
   const { first, second } = await withTwoPhones();
   const { items } = await first.get('/me/sessions');

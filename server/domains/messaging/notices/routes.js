@@ -1,3 +1,4 @@
+import { sql } from '../../../platform/database/index.js';
 import { found } from '../../../platform/errors.js';
 import {
   PAGE_ROWS,
@@ -45,14 +46,18 @@ const unread = object({ unread: count });
 // Plain ASCII, as every push service's is, so that the longest fits in an index entry.
 const deviceToken = { ...text(1000), pattern: '^[!-~]+$' };
 
-const readerOf = ({ db }, userId) => db.one`
-  select language, (select count(*) from notices where user_id = ${userId} and not is_read) as unread
-  from user_profiles where id = ${userId}`;
+/** News of a sign-in is for the other phones, so the new one can neither see it nor mark it as read. */
+const shownTo = session =>
+  sql`user_id = ${session.userId} and about ->> 'sessionId' is distinct from ${session.id}::text`;
 
-async function listNotices(ctx, userId, cursor) {
-  const reader = await readerOf(ctx, userId);
+const readerOf = ({ db }, session) => db.one`
+  select language, (select count(*) from notices where ${shownTo(session)} and not is_read) as unread
+  from user_profiles where id = ${session.userId}`;
+
+async function listNotices(ctx, session, cursor) {
+  const reader = await readerOf(ctx, session);
   const rows = await ctx.db.many`
-    select * from notices where user_id = ${userId} and id < ${cursor}
+    select * from notices where ${shownTo(session)} and id < ${cursor}
     order by id desc limit ${PAGE_ROWS}`;
   const wordsOf = wordsIn(ctx, reader.language);
   const page = pageOf(rows.map(row => ({ ...row, ...wordsOf(row) })));
@@ -72,7 +77,7 @@ export function routes(app, ctx) {
         },
       },
     },
-    ({ userId, query }) => listNotices(ctx, userId, startAfter(query)),
+    ({ session, query }) => listNotices(ctx, session, startAfter(query)),
   );
 
   app.get(
@@ -83,7 +88,7 @@ export function routes(app, ctx) {
         response: { 200: unread },
       },
     },
-    ({ userId }) => readerOf(ctx, userId),
+    ({ session }) => readerOf(ctx, session),
   );
 
   app.post(
@@ -95,11 +100,11 @@ export function routes(app, ctx) {
         response: { 200: unread },
       },
     },
-    async ({ userId, body }) => {
+    async ({ session, body }) => {
       await ctx.db.run`
         update notices set is_read = true
-        where user_id = ${userId} and id <= ${body.throughId} and not is_read`;
-      return readerOf(ctx, userId);
+        where ${shownTo(session)} and id <= ${body.throughId} and not is_read`;
+      return readerOf(ctx, session);
     },
   );
 
@@ -112,13 +117,13 @@ export function routes(app, ctx) {
         response: { 200: unread },
       },
     },
-    async ({ userId, params }) => {
+    async ({ session, params }) => {
       found(
         await ctx.db
-          .run`update notices set is_read = true where user_id = ${userId} and id = ${params.id}`,
+          .run`update notices set is_read = true where ${shownTo(session)} and id = ${params.id}`,
         'notice',
       );
-      return readerOf(ctx, userId);
+      return readerOf(ctx, session);
     },
   );
 

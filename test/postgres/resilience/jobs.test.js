@@ -56,6 +56,8 @@ for (const refusal of [
   [554, '5.7.1 Relay access denied'],
   [530, '5.7.0 Authentication required'],
   [550, '5.4.5 Daily sending quota exceeded'],
+  [550, '5.1.0 Sender address rejected: User unknown in local recipient table'],
+  [550, 'No Such User Here. Sender verify failed'],
 ]) {
   test(`mail that meets "${refusal[1]}" is listed as a problem, and sent once that is mended`, async () => {
     const { accepted } = relay;

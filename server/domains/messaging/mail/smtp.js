@@ -7,10 +7,14 @@ const WAIT_MS = 10_000;
 const NO_SUCH_MAILBOX =
   /\b5\.(1\.([1236]|10)|2\.1)\b|no such (user|mailbox|recipient)|(user|recipient) unknown|unknown (user|recipient)|(mailbox|account) does not exist/i;
 
+// Postfix and Exim refuse an unknown MAIL_FROM at the same step, and in the same words.
+const ABOUT_THE_SENDER = /\bsender (address|verif)/i;
+
 const isAddressRefused = ({ command, responseCode, response }) =>
   command === 'RCPT TO' &&
   responseCode >= 500 &&
-  NO_SUCH_MAILBOX.test(response);
+  NO_SUCH_MAILBOX.test(response) &&
+  !ABOUT_THE_SENDER.test(response);
 
 const transports = new WeakMap();
 

@@ -144,6 +144,15 @@ test('a membership is in the way until it is cancelled in the store', async () =
   assert.equal(await remove(member), 'deleted');
 });
 
+test('a membership is not in the way in a shop that can no longer ask the store about it', async t => {
+  const member = await potli.shopper({ member: true });
+  const { providers } = potli.ctx;
+  const { store } = providers;
+  t.after(() => (providers.store = store));
+  delete providers.store;
+  assert.equal(await remove(member), 'deleted');
+});
+
 test('a wallet with money needs a bank account, and an empty one does not', async () => {
   const rich = await withoutBankLink(await potli.shopper({ walletP: 1 }));
   await assertRefused(rich, 'nowhereToPayOut');

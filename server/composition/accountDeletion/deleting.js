@@ -84,7 +84,10 @@ const beginDeletion = (ctx, userId, { to, giveUpP }) =>
     }
     await ctx.db
       .run`insert into deletion_requests (user_id, wishes) values (${userId}, ${json(wishes)})`;
-    await takeNextStep(ctx, userId, plan);
+    // Money that a stopped deletion left on its way takes this one on when it lands.
+    if (plan.payingOutP === 0) {
+      await takeNextStep(ctx, userId, plan);
+    }
   });
 
 /**

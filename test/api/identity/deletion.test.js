@@ -20,6 +20,7 @@ import { REASONS } from '../../../server/composition/accountDeletion/reasons.js'
 import { isDeleted } from '../../../server/domains/identity/index.js';
 import {
   checkBooks,
+  postJournalEntry,
   walletBalance,
 } from '../../../server/domains/money/index.js';
 import { sql } from '../../../server/platform/database/index.js';
@@ -255,6 +256,33 @@ test('money that arrives during the payout follows it', async () => {
   await letTheBankAnswer();
   assert.ok(await isGone(shopper));
   assert.deepEqual(await bankAmounts(potli, shopper), [-5000, WALLET_P, 5000]);
+});
+
+test('asked again while an earlier payout is on its way, the deletion waits for it', async () => {
+  const shopper = await whilePayingOut();
+  const { userId } = shopper;
+  const { db } = potli.ctx;
+  const first = await db.one`select id from payouts where user_id = ${userId}`;
+  await postJournalEntry(potli.ctx, {
+    userId,
+    key: 'more',
+    reason: 'addMoney',
+    legs: { cash: -700, wallet: 700 },
+  });
+  await misbehave({});
+  await potli.advance(MINUTE_S);
+  await misbehave({ slowPayouts: 1 });
+  await potli.bank.post('/reverse', first);
+
+  assert.equal(await remove(shopper), 'payingOut');
+  await letTheBankAnswer();
+  assert.ok(await isGone(shopper));
+  assert.deepEqual(await bankAmounts(potli, shopper), [
+    WALLET_P,
+    -WALLET_P,
+    700,
+    WALLET_P,
+  ]);
 });
 
 test('money being paid out cannot be spent, and a new order stops the deletion', async () => {

@@ -3,6 +3,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Linking, ScrollView, StyleSheet, View } from 'react-native';
+import { useFeature } from '../../api/features';
 import {
   EmptyState,
   FormField,
@@ -53,7 +54,7 @@ function TypeInstead() {
   );
 }
 
-function NoCamera({ problem, onRetry }) {
+function NoCamera({ problem, pays, onRetry }) {
   const { t } = useTranslation('scan');
   const actions = {
     denied: {
@@ -67,34 +68,50 @@ function NoCamera({ problem, onRetry }) {
       <EmptyState
         icon="camera-off-outline"
         title={t(`camera.${problem}.title`)}
-        message={t(`camera.${problem}.message`)}
+        message={
+          problem === 'missing' && !pays
+            ? t('onlyBarcodes.noCamera')
+            : t(`camera.${problem}.message`)
+        }
         action={actions[problem]}
       />
     </ScrollView>
   );
 }
 
-export function ScanScreen() {
+export function ScanScreen({ route }) {
   const { t } = useTranslation('scan');
+  // Only Home offers the scanner where there is no UPI.
+  const pays = useFeature('transfers') || !route.params?.findsProducts;
+  const paddingBottom = useBottomSpace();
   const camera = useBackCamera();
   const [hasFailed, setFailed] = useState(false);
   const status = hasFailed ? 'failed' : camera.status;
   const hasProblem = status !== 'ready' && status !== 'asking';
   return (
     <Screen
-      title={t('title')}
+      title={pays ? t('title') : t('onlyBarcodes.title')}
       scroll={false}
       ground={hasProblem ? 'canvas' : 'night'}
+      contentStyle={!pays && { paddingBottom }}
     >
       <View style={styles.fill}>
         {status === 'ready' && (
-          <Viewfinder camera={camera} onError={() => setFailed(true)} />
+          <Viewfinder
+            camera={camera}
+            pays={pays}
+            onError={() => setFailed(true)}
+          />
         )}
         {hasProblem && (
-          <NoCamera problem={status} onRetry={() => setFailed(false)} />
+          <NoCamera
+            problem={status}
+            pays={pays}
+            onRetry={() => setFailed(false)}
+          />
         )}
       </View>
-      <TypeInstead />
+      {pays && <TypeInstead />}
     </Screen>
   );
 }

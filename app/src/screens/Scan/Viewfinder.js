@@ -42,7 +42,24 @@ function Tool(button) {
   );
 }
 
-function LiveView({ camera, scan, onError }) {
+function Guidance({ pays, findsProducts }) {
+  const { t } = useTranslation('scan');
+  const whenPaying = findsProducts ? t('shop:scan.point') : t('point');
+  return (
+    <View>
+      <Text variant="heading" color="white" align="center">
+        {pays ? whenPaying : t('onlyBarcodes.point')}
+      </Text>
+      {pays && (
+        <Text color="white" align="center">
+          {t('sendMoney:nameFirst')}
+        </Text>
+      )}
+    </View>
+  );
+}
+
+function LiveView({ camera, pays, scan, onError }) {
   const { t } = useTranslation('scan');
   const navigation = useNavigation();
   const [isTorchOn, setTorchOn] = useState(false);
@@ -55,7 +72,9 @@ function LiveView({ camera, scan, onError }) {
         camera={camera}
         isTorchOn={isTorchOn}
         onRead={(text, kind) =>
-          kind === 'qr' ? scan.read(text) : findsProducts && openBarcode(text)
+          kind === 'qr'
+            ? pays && scan.read(text)
+            : findsProducts && openBarcode(text)
         }
         onError={onError}
       />
@@ -68,14 +87,7 @@ function LiveView({ camera, scan, onError }) {
           style={styles.reason}
         />
       ) : (
-        <View>
-          <Text variant="heading" color="white" align="center">
-            {findsProducts ? t('shop:scan.point') : t('point')}
-          </Text>
-          <Text color="white" align="center">
-            {t('sendMoney:nameFirst')}
-          </Text>
-        </View>
+        <Guidance pays={pays} findsProducts={findsProducts} />
       )}
       <Row>
         {camera.hasTorch && (
@@ -88,11 +100,13 @@ function LiveView({ camera, scan, onError }) {
             onPress={() => setTorchOn(!isTorchOn)}
           />
         )}
-        <Tool
-          icon="qrcode"
-          label={t('myQr')}
-          onPress={() => navigation.navigate(Routes.MyQr)}
-        />
+        {pays && (
+          <Tool
+            icon="qrcode"
+            label={t('myQr')}
+            onPress={() => navigation.navigate(Routes.MyQr)}
+          />
+        )}
       </Row>
     </View>
   );

@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { useFeature } from '../../api/features';
 import { TabHeader } from '../../components/Header';
 import { Icon } from '../../components/Icon';
 import { IconButton } from '../../components/IconButton';
@@ -51,6 +52,7 @@ function DeliverTo({ address }) {
 export const HomeHeader = memo(({ address }) => {
   const { t } = useTranslation('shop');
   const navigation = useNavigation();
+  const hasUpi = useFeature('transfers');
   return (
     <TabHeader
       left={
@@ -78,7 +80,7 @@ export const HomeHeader = memo(({ address }) => {
           />
         </View>
         <Touchable
-          label={t('scan.spoken')}
+          label={hasUpi ? t('scan.spoken') : t('scan:onlyBarcodes.title')}
           onPress={() =>
             navigation.navigate(Routes.Scan, { findsProducts: true })
           }

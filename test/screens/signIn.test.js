@@ -57,6 +57,23 @@ test('the sixth digit signs in, once, and the tokens go to the keychain', async 
   expect(await loadTokens()).toEqual(TOKENS);
 });
 
+test.each(['48', '111111'])(
+  'a code that is pasted after %s takes its place',
+  async typed => {
+    const requests = serve({
+      [REQUEST]: {},
+      'POST /auth/otp/verify': refuse(400, 'wrongCode', { field: 'code' }),
+    });
+    await enterNumber('9876543210');
+    const boxes = await screen.findByLabelText('6-digit code');
+    for (const text of [typed, `${typed}482916`]) {
+      await act(async () => fireEvent.changeText(boxes, text));
+    }
+    expect(boxes).toHaveDisplayValue('482916');
+    expect(requests.at(-1).body.code).toBe('482916');
+  },
+);
+
 test('a new code can be asked for after 30 seconds', async () => {
   jest.useFakeTimers();
   const requests = serve({ [REQUEST]: {} });

@@ -9,10 +9,15 @@ import { Text } from './Text';
 export const CODE_LENGTH = 6;
 
 // A pasted SMS holds other numbers besides the code.
-function digitsOf(text) {
-  const clean = cleanTyped(text);
+const codeIn = text => cleanTyped(text).match(/\d{6}/)?.[0];
+
+// A paste or the keyboard's suggestion lands after the digits that are there, and is meant in their place.
+function digitsOf(text, before) {
+  const added = text.startsWith(before) ? text.slice(before.length) : '';
   return (
-    clean.match(/\d{6}/)?.[0] ?? clean.replace(/\D/g, '').slice(0, CODE_LENGTH)
+    codeIn(added) ??
+    codeIn(text) ??
+    cleanTyped(text).replace(/\D/g, '').slice(0, CODE_LENGTH)
   );
 }
 
@@ -41,7 +46,7 @@ export function CodeBoxes({ label, value, onChangeText, error, ...input }) {
           aria-label={label}
           aria-invalid={Boolean(error)}
           value={value}
-          onChangeText={text => onChangeText(digitsOf(text))}
+          onChangeText={text => onChangeText(digitsOf(text, value))}
           onFocus={() => setFocused(true)}
           onBlur={() => setFocused(false)}
           inputMode="numeric"

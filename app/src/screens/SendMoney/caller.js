@@ -33,8 +33,12 @@ function reportPayments(link) {
   });
 }
 
+let stopAttending = null;
+
 /** Answers the app that opened `link`, and goes back to it once the link's screen has been closed. */
 export function attendCaller(link) {
+  // An earlier caller may have sent the same link, and its payment is no answer to this one.
+  stopAttending?.();
   const stopReporting = reportPayments(link);
   let hasOpened = false;
   const stopWatching = navigationRef.addListener('state', () => {
@@ -42,12 +46,15 @@ export function attendCaller(link) {
       .getRootState()
       ?.routes.some(({ params }) => params?.qrText === link);
     if (hasOpened && !isOpen) {
-      stopReporting();
-      stopWatching();
+      stopAttending();
       returnToUpiCaller(link);
     }
     hasOpened ||= isOpen;
   });
+  stopAttending = () => {
+    stopReporting();
+    stopWatching();
+  };
 }
 
 export const refuseCaller = link =>

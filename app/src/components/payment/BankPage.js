@@ -8,6 +8,9 @@ import { EmptyState } from '../EmptyState';
 import { IconButton } from '../IconButton';
 import { Screen } from '../Screen';
 
+// iOS asks about each frame too, and the library's own list refuses those that a page writes itself.
+const ORIGINS = ['http://*', 'https://*', 'about:srcdoc'];
+
 const isReturn = url => /^[^?#]*\/bank\/return(?:[?#]|$)/.test(url);
 
 // On iOS, a page that opens an empty pop-up to post into would otherwise be replaced by it.
@@ -66,6 +69,7 @@ export function BankPage({ url, onFinish, onClose }) {
         ref={page}
         accessibilityLabel={t('bankPage.title')}
         source={{ uri: url }}
+        originWhitelist={ORIGINS}
         incognito
         startInLoadingState
         // Pop-ups load in this same view. Android would load them in one that is never shown, and

@@ -124,8 +124,6 @@ describe('a link', () => {
 });
 
 test.each([
-  ['while signed out', () => tapNotification(SHOWN)],
-  ['on what the system showed', () => service.open(NOTICE)],
   ...Platform.select({
     ios: [],
     android: [
@@ -140,6 +138,8 @@ test.each([
       ],
     ],
   }),
+  ['while signed out', () => tapNotification(SHOWN)],
+  ['on what the system showed', () => service.open(NOTICE)],
 ])('a tap %s opens its notice once, and reads it', async (_, tap) => {
   await tap();
   await expectOpenedOnce('Ticket');

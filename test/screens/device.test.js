@@ -1,6 +1,7 @@
 import { act, screen } from '@testing-library/react-native';
 import {
   AccessibilityInfo,
+  AppState,
   DeviceEventEmitter,
   NativeModules,
   Platform,
@@ -12,7 +13,10 @@ import { BankPage } from '../../app/src/components/payment/BankPage';
 import { AboveKeyboard } from '../../app/src/device/AboveKeyboard';
 import { VideoStream } from '../../app/src/device/VideoStream';
 import { CodeCamera, useBackCamera } from '../../app/src/device/camera';
-import { showNotification } from '../../app/src/device/notifications';
+import {
+  askToNotify,
+  showNotification,
+} from '../../app/src/device/notifications';
 import { nativeView, sendFromView } from './support/nativeViews';
 import { renderInApp, renderScreen } from './support/render';
 
@@ -46,6 +50,27 @@ test('the bank’s page opens afresh when the phone has killed its process', asy
   );
   expect(killed).not.toBeOnTheScreen();
   expect(page().props.newSource.uri).toBe('https://bank.example/pay');
+});
+
+test('the bank’s page may have a frame that it writes itself', async () => {
+  await renderScreen(() => <BankPage url="https://bank.example/pay" />);
+  await sendFromView('RNCWebView', 'onShouldStartLoadWithRequest', {
+    url: 'about:srcdoc',
+    isTopFrame: false,
+    lockIdentifier: 7,
+  });
+  expect(
+    NativeModules.RNCWebViewModule.shouldStartLoadWithLockIdentifier,
+  ).toHaveBeenLastCalledWith(true, 7);
+});
+
+test('Android is not asked to allow notifications that it already allows', async () => {
+  AppState.currentState = 'active';
+  NativeModules.PermissionsAndroid?.checkPermission.mockResolvedValueOnce(true);
+  await askToNotify();
+  expect(
+    NativeModules.NotifeeApiModule.requestPermission,
+  ).toHaveBeenCalledTimes(Platform.select({ ios: 1, android: 0 }));
 });
 
 test('a notification passes the library’s own checks, and its words stay words', async () => {

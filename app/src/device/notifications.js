@@ -3,7 +3,7 @@ import notifee, {
   AndroidStyle,
   EventType,
 } from '@notifee/react-native';
-import { Platform } from 'react-native';
+import { PermissionsAndroid, Platform } from 'react-native';
 import { colors } from '../constants/theme';
 import { i18n } from '../i18n';
 import { createMailbox } from '../utils/mailbox';
@@ -12,7 +12,12 @@ import { isInFront } from './appState';
 /** Each is `{id, about}`. */
 export const tappedNotices = createMailbox();
 
-const tapped = ({ id, data }) => tappedNotices.put({ id, about: data });
+let lastTappedId = null;
+
+function tapped({ id, data }) {
+  lastTappedId = id;
+  tappedNotices.put({ id, about: data });
+}
 
 async function onEvent({ type, detail }) {
   if (type === EventType.PRESS) {
@@ -29,18 +34,28 @@ export function collectTaps() {
 /** The tap that opened the app's window. iOS reports it as it does any other. */
 export function collectOpeningTap() {
   if (Platform.OS === 'android') {
-    notifee
-      .getInitialNotification()
-      .then(initial => initial && tapped(initial.notification));
+    notifee.getInitialNotification().then(initial => {
+      // notifee gives the process's latest tap, even one that an earlier window has opened.
+      if (initial && initial.notification.id !== lastTappedId) {
+        tapped(initial.notification);
+      }
+    });
   }
 }
+
+// notifee asks Android even for what is granted, and the app would take that for the user's leaving.
+const isGrantedOnAndroid = () =>
+  Platform.OS === 'android' &&
+  PermissionsAndroid.check(PermissionsAndroid.PERMISSIONS.POST_NOTIFICATIONS);
 
 let hasAsked = false;
 
 export async function askToNotify() {
   if (!hasAsked && isInFront()) {
     hasAsked = true;
-    await notifee.requestPermission();
+    if (!(await isGrantedOnAndroid())) {
+      await notifee.requestPermission();
+    }
   }
 }
 

@@ -37,13 +37,17 @@ export const unlockWallet = async () =>
   isWithin(JUST_UNLOCKED_MS, useLock.getState().unlockedAt) ||
   ask(i18n.t('pay:lock.walletPrompt'));
 
-/** Gives a function that stops the watch. */
+/** Gives a function that stops the watch. That locks too, since Android may open a new window on this process much later. */
 export function lockAfterAbsence() {
   let leftAt = null;
-  return watchAppState(isInFront => {
+  const stopWatching = watchAppState(isInFront => {
     if (isInFront && leftAt && !isWithin(AWAY_MS, leftAt)) {
       lock();
     }
     leftAt = isInFront ? null : (leftAt ?? Date.now());
   });
+  return () => {
+    stopWatching();
+    lock();
+  };
 }

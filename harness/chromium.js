@@ -1,5 +1,6 @@
 import { chromium } from 'playwright-core';
 import { openApp } from './appPage.js';
+import { shiftDate } from './clock.js';
 import { findChromium } from './programs.js';
 
 const WAIT_MS = 30_000;
@@ -53,6 +54,9 @@ export async function launchBrowser(potli, { args = [] } = {}) {
     });
     context.setDefaultTimeout(WAIT_MS);
     watch(context, expected, problems);
+    if (potli.startedAheadMs) {
+      await context.addInitScript(shiftDate, potli.startedAheadMs);
+    }
     return context.newPage();
   }
 

@@ -7,6 +7,7 @@ import { startDemo } from '../dev/demo.js';
 import { demoUrls } from '../dev/server.js';
 import { startChild } from '../dev/support/childProcess.js';
 import { clientFor } from '../dev/support/http.js';
+import { setClock } from './clock.js';
 import { copyEmptyDatabase } from './embedded.js';
 import { reservePorts } from './ports.js';
 import { createDatabase } from './postgres.js';
@@ -49,7 +50,7 @@ async function emptyStorage(postgresUrl) {
 /**
  * The whole demo on free ports, and on an empty database unless `settings` name a DATA_DIR.
  * `api`, `controls`, `bank` and shoppers are real HTTP clients. `prepare(env)` may fill the
- * database and the data folder first.
+ * database and the data folder first. The clock runs on from `startsAt`, or is the real one.
  */
 export async function startPotli({
   settings,
@@ -58,6 +59,7 @@ export async function startPotli({
   logDestination,
   launch = startDemo,
   prepare,
+  startsAt,
 } = {}) {
   const port = await reservePorts();
   const storage = settings?.DATA_DIR ? null : await emptyStorage(postgresUrl);
@@ -67,6 +69,7 @@ export async function startPotli({
     LOG_LEVEL: 'error',
     ...settings,
   };
+  const startedAheadMs = startsAt ? setClock(env, startsAt) : 0;
   await prepare?.(env);
   const urls = demoUrls(env, port);
   const start = () => launch({ env, sampleData, logDestination });
@@ -77,6 +80,7 @@ export async function startPotli({
   return {
     env,
     urls,
+    startedAheadMs,
     get pid() {
       return demo.pid;
     },

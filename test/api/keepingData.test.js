@@ -57,8 +57,8 @@ async function signIn(reopened, phone, more) {
 }
 
 /** Starts today's code on what `prepare` leaves. The snapshot's shopper must find all as it was, and shop on. */
-async function carryOn(t, { phone, pages }, prepare) {
-  const reopened = await startPotli({ prepare });
+async function carryOn(t, { phone, pages, takenAt }, prepare) {
+  const reopened = await startPotli({ prepare, startsAt: takenAt });
   t.after(reopened.close);
   const shopper = await signIn(reopened, phone, {
     addressId: pages['/addresses'].items[0].id,

@@ -131,7 +131,7 @@ test('Acceptance check 7: with contacts denied, Send money shows only UPI ID ent
 
 test('a permission request that never returns leaves UPI ID entry usable, and is timed out', async () => {
   const { app } = await open({ beforeLoad: phoneBook('never') });
-  await app.page.clock.install();
+  await app.page.clock.install({ time: potli.ctx.clock.now() });
   await app.go('SendMoney');
   await app.fill('UPI ID', 'zoya@ybl');
   await app.page.clock.fastForward(5000);

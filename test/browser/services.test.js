@@ -142,7 +142,7 @@ test('Acceptance check 11: a flight is booked and cancelled, for the fare less t
     await app.tap(/^Date,/);
     await app.page
       .locator('input[type=date]')
-      .fill(addDays(istDay(new Date()), days));
+      .fill(addDays(istDay(potli.ctx.clock.now()), days));
     await app.tap('Done');
     await app.page.getByRole('dialog').waitFor({ state: 'detached' });
   }

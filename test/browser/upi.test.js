@@ -206,7 +206,8 @@ test('the phone’s lock guards the wallet and Pay, which locks again after a mi
       document.dispatchEvent(new Event('visibilitychange'));
     }, value);
   await setVisibility('hidden');
-  await app.page.clock.setSystemTime(Date.now() + 61_000);
+  const leftAt = await app.page.evaluate(() => Date.now());
+  await app.page.clock.setSystemTime(leftAt + 61_000);
   await setVisibility('visible');
   await app.see('Pay is locked');
   assert.equal(await app.text('zoya@ybl').count(), 0);

@@ -108,7 +108,7 @@ test('Acceptance check 10: an episode left at 12:30 resumes at about 12:30', asy
 
 test('progress is saved every 10 seconds, and on going to the background, which pauses', async () => {
   const { shopper, app } = await openSeriesAt(400, {
-    beforeLoad: page => page.clock.install(),
+    beforeLoad: page => page.clock.install({ time: potli.ctx.clock.now() }),
   });
   await app.tap(/^Resume/);
   await playing(app, FIRST_EPISODE_S, 401.5);

@@ -21,7 +21,8 @@ import {
 import { potliForTests } from '../support/suite.js';
 import { journeyInHermes } from './hermesJourney.js';
 
-const potli = await potliForTests();
+// Hermes has only the real clock.
+const potli = await potliForTests({ startsAt: null });
 
 const MODULE = /^__d\(function ([^]*?)\},(\d+),\[([\d,nul]*)\]\);$/gm;
 const IMPORT_AT_LOAD =

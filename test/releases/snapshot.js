@@ -1,7 +1,7 @@
 import { createHash } from 'node:crypto';
 import { mkdirSync, readdirSync, readFileSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
-import { openMovableClock } from '../../dev/support/movableClock.js';
+import { setClock } from '../../harness/clock.js';
 import { openDatabase, sql } from '../../server/platform/database/index.js';
 import {
   migrate,
@@ -104,12 +104,11 @@ export async function loadSnapshot(
   } finally {
     await db.close();
   }
-  mkdirSync(standInsFolder(env));
+  mkdirSync(standInsFolder(env), { recursive: true });
   for (const [file, text] of Object.entries(standIns)) {
     writeFileSync(join(standInsFolder(env), file), text);
   }
-  const clock = openMovableClock(env.DATA_DIR);
-  clock.advance((new Date(takenAt) - clock.now()) / 1000);
+  setClock(env, takenAt);
 }
 
 const fileOf = name => new URL(name, import.meta.url);

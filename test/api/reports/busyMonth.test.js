@@ -12,8 +12,7 @@ import { potliForTests } from '../../support/suite.js';
 const potli = await potliForTests({
   settings: { STAFF_SIGN_IN_HOURS: '2000' },
 });
-const YEAR = new Date().getFullYear() + 1;
-const [MARCH, APRIL] = [`${YEAR}-03`, `${YEAR}-04`];
+const [MARCH, APRIL] = ['2027-03', '2027-04'];
 const GOODWILL_P = 1234;
 
 await skipTo(potli, `${MARCH}-28T23:00+05:30`);

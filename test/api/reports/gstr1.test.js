@@ -10,20 +10,13 @@ const potli = await potliForTests({
   settings: { STAFF_SIGN_IN_HOURS: '2000' },
 });
 
-// The clock only goes forward, so the worked month is moved to the coming January.
-const YEAR = new Date().getFullYear() + 1;
-const moved = line =>
-  line
-    .replaceAll('-2027', `-${YEAR}`)
-    .replaceAll('26-27', `${(YEAR - 1) % 100}-${YEAR % 100}`);
-
 async function ship(worked) {
   const sale = await orderCase(potli, worked);
   await advanceTo(potli, sale.order, 'shipped');
   return sale;
 }
 
-await skipTo(potli, `${YEAR}-01-05T00:10+05:30`);
+await skipTo(potli, '2027-01-05T00:10+05:30');
 const admin = await staffClient(potli, 'admin');
 const [simple] = GST_CASES.cases;
 
@@ -34,20 +27,20 @@ test('the worked month gives each file exactly', async () => {
   )) {
     sales.push(await ship(worked));
   }
-  await skipTo(potli, `${YEAR}-01-15T12:00+05:30`);
+  await skipTo(potli, '2027-01-15T12:00+05:30');
   for (const { makeReturns } of sales) {
     await makeReturns();
   }
   for (const [name, lines] of Object.entries(GST_CASES.gstr1.files)) {
     assert.equal(
       await monthFile(potli, admin, { name }),
-      `${lines.map(moved).join('\n')}\n`,
+      `${lines.join('\n')}\n`,
     );
   }
 });
 
 test('what people typed stays text, and each GSTIN has its own return', async () => {
-  await skipTo(potli, `${YEAR}-02-01T00:01+05:30`);
+  await skipTo(potli, '2027-02-01T00:01+05:30');
   const names = ['=HYPERLINK("x")', 'शर्मा ट्रेडर्स', 'Rao, Sons; Co'];
   const lines = [
     { ...simple.lines[0], brand: '', title: '@SUM(1+1)', hsn: '0902' },
@@ -72,6 +65,6 @@ test('what people typed stays text, and each GSTIN has its own return', async ()
   const [first, second] = await rowsOf('sales-register.csv');
   assert.deepEqual(
     [first.date, first.buyer, first.item, first.hsn, second.buyer],
-    [`${YEAR}-02-01`, `'${names[0]}`, "'@SUM(1+1)", "'0902", names[1]],
+    ['2027-02-01', `'${names[0]}`, "'@SUM(1+1)", "'0902", names[1]],
   );
 });

@@ -14,7 +14,7 @@ const sellAt = (price, how) =>
   sell(potli, [{ title: `Item at ${price}`, priceP: rupees(price) }], how);
 
 test('the overview sets today beside the same hours a week ago, and counts the work that is late', async () => {
-  const weekAgo = addDays(istDay(new Date()), 1);
+  const weekAgo = addDays(istDay(potli.ctx.clock.now()), 1);
   const today = addDays(weekAgo, 7);
   await skipTo(potli, `${weekAgo}T00:05+05:30`);
   const { shopper, orderId } = await sellAt(500, { deliveryType: 'standard' });

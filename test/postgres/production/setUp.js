@@ -13,7 +13,8 @@ import { reservePorts } from '../../../harness/ports.js';
 import { startPostgres } from '../../../harness/postgres.js';
 import { potliForTests } from '../../support/suite.js';
 
-export const demo = await potliForTests();
+// Its bank serves `potli serve`, which has only the real clock.
+export const demo = await potliForTests({ startsAt: null });
 export const postgres = await startPostgres({ fsync: 'off' });
 
 const smsSender = Fastify({ forceCloseConnections: true });

@@ -17,7 +17,8 @@ import { potliForTests } from '../../support/suite.js';
 
 const STAND_INS = '../../support/standInAdapters.js';
 
-const potli = await potliForTests();
+// The command has only the real clock.
+const potli = await potliForTests({ startsAt: null });
 const { receipt } = await buyPlan(await potli.shopper());
 const env = { ...potli.env, PUBLIC_URL: potli.urls.api };
 

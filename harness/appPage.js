@@ -51,8 +51,18 @@ function watchPictures(page) {
   return loading;
 }
 
+function watchHub(page) {
+  const greeted = new Set();
+  page.on('websocket', socket => {
+    socket.once('framereceived', () => greeted.add(socket));
+    socket.on('close', () => greeted.delete(socket));
+  });
+  return greeted;
+}
+
 function driverOf(page) {
   const loadingPictures = watchPictures(page);
+  const hubSockets = watchHub(page);
   const remote = (name, ...args) =>
     page.evaluate(call => globalThis.potli[call.name](...call.args), {
       name,
@@ -125,6 +135,9 @@ function driverOf(page) {
       await eventually(() => assert.equal(loadingPictures.size, 0));
     },
 
+    /** Until then a notice comes only by push, and the cart is still to be read again. */
+    untilOnHub: () => eventually(() => assert.ok(hubSockets.size > 0)),
+
     async setOffline(offline) {
       isOffline = offline;
       await page.unroute(isServerCall);
@@ -178,10 +191,10 @@ export async function openApp(
   );
   await page.addInitScript(markInstalled);
   await beforeLoad?.(page);
+  const app = driverOf(page);
   await page.goto(
     `${potli.urls.api}/app/${link ? `?${new URLSearchParams({ link })}` : ''}`,
   );
-  const app = driverOf(page);
   await app.untilReady();
   if (language) {
     await app.chooseLanguage(language);

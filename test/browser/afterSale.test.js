@@ -52,6 +52,7 @@ test('Acceptance check 5: an order shipped in the console shows in the timeline,
   const [app, desk] = await Promise.all([openOrder(sale), openDesk(sale)]);
   await seeStep(app, /Shipped, still to come/);
   await untilRegistered(sale.shopper);
+  await app.untilOnHub();
 
   await desk.act('Mark shipped', {
     Courier: 'Dak Express',

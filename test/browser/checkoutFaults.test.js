@@ -28,6 +28,7 @@ async function atCheckout({ route = 'Checkout', walletP } = {}) {
   await fillCart(shopper, [pan, lamp]);
   const app = await browser.openApp({ shopper, route });
   await app.see('₹900.00');
+  await app.untilOnHub();
   await app.settle();
   return { shopper, app, pan, lamp };
 }

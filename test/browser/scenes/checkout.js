@@ -89,6 +89,7 @@ export default {
     const dal = await bestMatch(shopper, 'toor dal');
     await fillCart(shopper, [{ ...dal, qty: 2 }]);
     const app = await open({ shopper, route: 'Cart' });
+    await app.untilOnHub();
     await app.settle();
     await updateProduct(potli.ctx, dal.id, { priceP: dal.priceP + 600 });
     await app.tap(startingWith(t('cart:checkout')));

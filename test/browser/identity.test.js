@@ -119,8 +119,10 @@ test('while the bank is slow the screen says so, and signs out when it is done',
   await confirmDeletion(app);
   await app.see('₹250.50 is on its way to your bank');
   await potli.bank.post('/behaviour', {});
-  await potli.advance(6 * MINUTE_S);
-  await app.see('Your account is deleted.');
+  await Promise.all([
+    app.see('Your account is deleted.'),
+    potli.advance(6 * MINUTE_S),
+  ]);
   await app.see('Enter your mobile number');
 });
 

@@ -36,6 +36,13 @@ function holdShortTimers() {
   };
 }
 
+/** Runs in the page. A toast with an action would otherwise go after seven seconds. */
+function keepUndoOnShow() {
+  const start = window.setTimeout;
+  window.setTimeout = (run, ms, ...args) =>
+    ms === 7000 ? 0 : start(run, ms, ...args);
+}
+
 /** Taps one spot twice, the second time once `hasChanged` has seen something else come under it. */
 async function doubleTap({ page }, name, hasChanged) {
   const button = page.getByRole('button', { name, exact: true });
@@ -51,6 +58,7 @@ async function doubleTap({ page }, name, hasChanged) {
 
 test('a double tap removes one line, counts twice on a stepper, and does not pay on the next screen', async () => {
   const { shopper, app } = await openWithCart('Cart');
+  await app.page.evaluate(keepUndoOnShow);
   await doubleTap(app, 'Remove Pan', () =>
     app.page.getByLabel('Remove Pan').waitFor({ state: 'detached' }),
   );

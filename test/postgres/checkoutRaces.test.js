@@ -138,7 +138,7 @@ test('a zone that staff save in one process is used by the other', async () => {
       `/delivery?productId=${id}&pincode=744301`,
     );
     assert.equal(estimate.served, false);
-  }, 30_000);
+  });
 });
 
 test('one request sent 10 times at once makes one order and one payment', async () => {

@@ -30,7 +30,7 @@ async function layoutProblems(page, language) {
     .map(({ fault, text }) => `${fault}: ${text}`);
 }
 
-// A sheet takes a few frames to grow with its text, and is out of place meanwhile.
+// A sheet takes a few frames to open or to grow with its text, and is out of place meanwhile.
 async function lastingLayoutProblems(app, language) {
   if ((await layoutProblems(app.page, language)).length === 0) {
     return [];
@@ -47,7 +47,7 @@ export async function flawsOf(app, language) {
     ...(await page.evaluate(shownAndSpoken))
       .filter(line => NOT_WORDS.test(line))
       .map(line => `not words: ${line}`),
-    ...(await layoutProblems(page, language)),
+    ...(await lastingLayoutProblems(app, language)),
   ];
   await app.setTextScale(LARGE_TEXT);
   const whenLarge = await lastingLayoutProblems(app, language);

@@ -48,7 +48,7 @@ test('nothing that was read while it lagged outlives the lag', async () => {
     assert.equal((await pageOf(kettle)).priceP, 80_000);
     assert.deepEqual(await found('lantern'), ['Brass lantern']);
     assert.deepEqual(await found('lanturn'), ['Brass lantern']);
-  }, 20_000);
+  });
 });
 
 test('the primary answers while the replica is down', async () => {

@@ -216,3 +216,22 @@ test('an earlier search does not change how a word is read', async () => {
   await search(shopper, 'forrst honey');
   assert.deepEqual(await titlesFound(shopper, 'forrst'), ['Forest honey']);
 });
+
+test('a brand that people say for a thing means the thing only in a shop without that brand', async () => {
+  const pastes = ['Colgate MaxFresh', 'Neem toothpaste'];
+  await addProducts(potli, [{ title: 'Neem toothpaste' }]);
+  await finds({ colgate: 'Neem toothpaste' })();
+  await addProducts(potli, each({}, 'Colgate MaxFresh | Colgate toothbrush'));
+  const found = async q => (await titlesFound(shopper, q)).sort();
+  assert.deepEqual(await found('colgate'), [pastes[0], 'Colgate toothbrush']);
+  assert.deepEqual(await found('toothpaste'), pastes);
+});
+
+test('memory and storage among the options tell a phone, unless the category says otherwise', async () => {
+  const options = { Memory: '6 GB', Storage: '512 GB' };
+  await addProducts(potli, [
+    { title: 'Jamun 30', options },
+    { title: 'Jamun 15', options, category: 'Laptops' },
+  ]);
+  await finds({ 'jamun phone 6gb ram': 'Jamun 30' })();
+});

@@ -94,9 +94,7 @@ function queriesOf(index, doc, earlier, isEnding) {
   const typed = earlier.map(({ guess, term, word }) =>
     guess ? written(index, term) : word,
   );
-  return (
-    at < 0 ? [] : phrasesAt(title, at, index.vocabulary.byId[index.kind[doc]])
-  )
+  return (at < 0 ? [] : phrasesAt(title, at, index.kindOf(doc)))
     .filter(
       terms =>
         terms.every(isNew) && (earlier.length === 0 || terms[0] === title[at]),

@@ -1,6 +1,11 @@
 import { remembering } from '../../../../platform/remembering.js';
 import { negatedIn } from '../text/negation.js';
-import { lineageOf, typeNamed } from '../text/productTypes.js';
+import {
+  capacitiesIn,
+  lineageOf,
+  typeBySpecification,
+  typeNamed,
+} from '../text/productTypes.js';
 import { COLOURS, headOf, readTitle } from '../text/titles.js';
 import { termsOf } from '../text/words.js';
 
@@ -65,7 +70,7 @@ const readCategory = remembering(name => {
   const { type } = headOf(terms);
   return /[,&/]| and /i.test(name)
     ? { own: [], mixed: terms }
-    : { own: [...terms, ...typeTerms(type)], mixed: [] };
+    : { own: [...terms, ...typeTerms(type)], mixed: [], type };
 });
 
 const typeTerms = remembering(type =>
@@ -102,19 +107,26 @@ export const placesOf = ({ category, subcategory, otherCategories }) => [
 
 /** What each of a product's terms is to it. */
 export function termsByRole(product) {
-  const values = Object.values(factsOf(product));
+  const facts = factsOf(product);
+  const values = Object.values(facts);
+  const capacities = capacitiesIn(facts);
   const brand = termsIn(product.brand);
   const negated = negatedIn(
     [product.title, product.brand, ...values].join(' | '),
   );
-  const { name, head, type, possible, details, purpose } = titleUnder(
-    product.brand,
-  )(product.title);
-  const stated = joined([...values, product.keywords].map(termsIn));
+  const title = titleUnder(product.brand)(product.title);
+  const { name, head, possible, details, purpose } = title;
+  const stated = joined([...values, capacities, product.keywords].map(termsIn));
   const inTitle = [...name, ...details, ...purpose];
   const categories = joined(placesOf(product).map(Object.values)).map(
     readCategory,
   );
+  const isUnnamed =
+    !title.type && !possible && !categories.some(category => category.type);
+  const type =
+    isUnnamed && capacities
+      ? typeBySpecification(`${product.title} ${capacities}`)
+      : title.type;
   const description = readDescription(product.description);
   const secondColours = termsOf(SECOND_COLOUR.exec(product.title)?.[1]).filter(
     term => COLOURS.has(term),

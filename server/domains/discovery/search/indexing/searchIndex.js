@@ -175,6 +175,11 @@ export class SearchIndex {
     return Array.from(ids, id => this.vocabulary.byId[id]);
   }
 
+  /** The term for what the product is, if its title tells. */
+  kindOf(doc) {
+    return this.vocabulary.byId[this.kind[doc]];
+  }
+
   valuesOf(doc) {
     const ids = this.values.items.subarray(
       this.valuesStart[doc],

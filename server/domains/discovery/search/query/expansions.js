@@ -1,12 +1,8 @@
-import { roleOf, union } from '../indexing/postings.js';
+import { docOf, roleOf, union } from '../indexing/postings.js';
 import { ROLE } from '../indexing/roles.js';
 import { halvesOf, relatedForms, stem } from '../text/inflections.js';
 import { lineageOf, typeNamed } from '../text/productTypes.js';
-import {
-  isIndianEnglish,
-  otherNamesOf,
-  translationsOf,
-} from '../text/synonyms.js';
+import { isTradeName, otherNamesOf, translationsOf } from '../text/synonyms.js';
 import { asUnit } from '../text/units.js';
 import { findPhrases, isEnglish, isNumber } from '../text/words.js';
 
@@ -24,7 +20,8 @@ function isSoldAs(index, term) {
 
 /** People say `pampers` for diapers and `ornaments` for jewellery, but not in a shop that has Pampers or ornaments. */
 const meansItself = (index, phrase) =>
-  (isIndianEnglish(phrase) && index.facetValues.brandPhrases.has(phrase)) ||
+  (isTradeName(phrase) &&
+    index.postingsOf(phrase).some(entry => roleOf(entry) <= ROLE.name)) ||
   (isEnglish(phrase) && !typeNamed(phrase) && isSoldAs(index, phrase));
 
 /** The phrase and its translations. `atta` is a type of its own, and so is not widened to all flour. */
@@ -57,6 +54,14 @@ const splitsOf = (index, { word, term }) =>
       .map(halves => halves.join(' '))
       .filter(phrase => index.postingsOf(phrase).length * 20 > own);
   });
+
+/** "Colgate MaxFresh" is toothpaste by its trade name alone, but a "Colgate toothbrush" says what it is. */
+const knownOnlyBy = (index, tradeName) =>
+  index.remember(`only ${tradeName}`, () =>
+    index
+      .postingsOf(tradeName)
+      .filter(entry => !typeNamed(index.kindOf(docOf(entry))?.text)),
+  );
 
 const inEnglish = meanings => meanings.find(typeNamed) ?? meanings.at(-1);
 
@@ -92,19 +97,22 @@ function readingOf(index, word, around, staffSynonyms) {
   const meanings = unit
     ? own
     : own.flatMap(phrase => meaningsOf(index, phrase, staffSynonyms));
-  const expansions = distinct([
-    ...withOtherNames(index, [
-      ...meanings,
-      ...around.flatMap(({ found }) => found),
-      ...(word.guess ? [stem(word.word)] : []),
-      ...(word.negation ? meanings.flatMap(relatedForms) : []),
-    ]),
-    ...splitsOf(index, word),
-  ]);
+  const asked = [
+    ...meanings,
+    ...around.flatMap(({ found }) => found),
+    ...(word.guess ? [stem(word.word)] : []),
+    ...(word.negation ? meanings.flatMap(relatedForms) : []),
+  ];
+  const splits = splitsOf(index, word);
+  const expansions = distinct([...withOtherNames(index, asked), ...splits]);
+  const postingsOf = phrase =>
+    isTradeName(phrase) && !asked.includes(phrase) && !splits.includes(phrase)
+      ? knownOnlyBy(index, phrase)
+      : index.postingsOf(phrase);
   const senses = unit?.found ?? meanings;
   return {
     expansions,
-    postings: union(expansions.map(phrase => index.postingsOf(phrase))),
+    postings: union(expansions.map(postingsOf)),
     isSold: isSoldAs(index, word.term),
     isListed: Boolean(unit) || meanings.length > own.length,
     isTranslated:

@@ -43,6 +43,12 @@ const SPECIFICATIONS = [
   ],
 ];
 
+/** A product's memory and storage as a title would give them. Alone, "Memory" may be a pen drive's. */
+export function capacitiesIn({ RAM, Memory, Storage, ROM }) {
+  const [memory, storage] = [RAM ?? Memory, Storage ?? ROM];
+  return memory && storage ? `${memory} RAM, ${storage} storage` : '';
+}
+
 /** The type that a title's specifications give away, as "8GB RAM, 128GB Storage" does a phone. */
 export const typeBySpecification = title =>
   TYPES.get(SPECIFICATIONS.find(([, signs]) => signs.test(title))?.[0]);

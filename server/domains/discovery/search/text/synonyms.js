@@ -5,20 +5,18 @@ import { isEnglish, phrasesIn } from './words.js';
 
 // Titles use the words of these lists too, so `cashew` also looks for `kaju`. A Roman word of
 // another list would mostly meet a brand that happens to be spelt like it.
-const USED_IN_TITLES = /hindi|indian-english/;
+const USED_IN_TITLES = /hindi|indian-english|trade-names/;
 
 const lists = lazily(() => {
   const [toEnglish, fromEnglish] = [new Map(), new Map()];
-  const indianEnglish = new Set();
+  const tradeNames = new Set();
   for (const file of filesIn('synonyms')) {
     const isInTitles = USED_IN_TITLES.test(file);
     for (const line of readLines(file)) {
       const [english, others] = line.split('=').map(phrasesIn);
       const words = others.filter(word => isInTitles || !isEnglish(word));
       words.forEach(word => addTo(toEnglish, word, english));
-      words.forEach(
-        word => file.includes('english') && indianEnglish.add(word),
-      );
+      words.forEach(word => file.includes('trade') && tradeNames.add(word));
       const inTitles = words.filter(
         word =>
           isIndic(word) || (isInTitles && !isEnglish(word) && !typeNamed(word)),
@@ -26,13 +24,13 @@ const lists = lazily(() => {
       english.forEach(name => addTo(fromEnglish, name, inTitles));
     }
   }
-  return { toEnglish, fromEnglish, indianEnglish };
+  return { toEnglish, fromEnglish, tradeNames };
 });
 
 /** The English for a phrase of an Indian language, or of Indian English. */
 export const translationsOf = phrase => lists().toEnglish.get(phrase) ?? [];
 
-export const isIndianEnglish = phrase => lists().indianEnglish.has(phrase);
+export const isTradeName = phrase => lists().tradeNames.has(phrase);
 
 /** What else a title may call the thing that has this English name. */
 export const otherNamesOf = phrase => [

@@ -59,7 +59,7 @@ export function* searchIndex(index, request, { prices, staffSynonyms }) {
     coded,
   );
   const filters = filtersOf(index, request, query, prices);
-  const tally = new Tally(index);
+  const tally = new Tally(index, filters);
   const mentions = areClosest
     ? 'counted'
     : hasNoChoices(request)

@@ -1,5 +1,5 @@
 import { fold, termsOf } from '../text/words.js';
-import { PostingList } from './postings.js';
+import { IntegerList, PostingList } from './postings.js';
 
 export const nameKey = name => fold(name).replace(/\s+/g, ' ').trim();
 
@@ -22,13 +22,18 @@ export const isLeafFacet = facet => facet.startsWith(WITHIN);
 export class FacetValues {
   byId = [];
   brandPhrases = new Set();
+  /** By a value's id, that of its facet. Counting reads it for every match. */
+  facetIdOfValue = new IntegerList();
   #byKey = new Map();
   #byLabel = new Map();
-  // Values share one string for their facet, which then compares without being read.
-  #facets = new Map();
+  #facetIds = new Map();
 
   get(facet, name) {
     return this.#byKey.get(`${nameKey(facet)}\t${nameKey(name)}`);
+  }
+
+  idOfFacet(facet) {
+    return this.#facetIds.get(facet) ?? -1;
   }
 
   categoryOf(leaf) {
@@ -53,7 +58,7 @@ export class FacetValues {
       : null;
     const value = {
       id: this.byId.length,
-      facet: this.#facets.get(facet) ?? facet,
+      facet,
       name,
       products: 0,
       attribute,
@@ -61,7 +66,10 @@ export class FacetValues {
       terms: attribute ? null : termsOf(name || facet.slice(WITHIN.length)),
       postings: isScope ? new PostingList() : null,
     };
-    this.#facets.set(facet, value.facet);
+    if (!this.#facetIds.has(facet)) {
+      this.#facetIds.set(facet, this.#facetIds.size);
+    }
+    this.facetIdOfValue.push(this.idOfFacet(facet));
     this.byId.push(value);
     this.#byKey.set(`${nameKey(facet)}\t${nameKey(name)}`, value);
     if (facet === FACET.brand) {

@@ -19,10 +19,17 @@ export class Tally {
   #group = -1;
   #groupSteps = 0;
 
-  constructor(index) {
+  constructor(index, filters) {
     const { length } = index.facetValues.byId;
     const both = new Int32Array(2 * length);
     this.index = index;
+    // By a filter's place, what a document that fails only that filter still counts for.
+    this.facetIds = filters.map(({ facet }) =>
+      index.facetValues.idOfFacet(facet),
+    );
+    this.facetSteps = filters.map(
+      ({ facet }) => STEPS_OF_FACET.get(facet) ?? 0,
+    );
     /** By the id of a facet's value. */
     this.values = both.subarray(0, length);
     this.lastGroups = both.subarray(length).fill(-1);
@@ -39,13 +46,15 @@ export class Tally {
       this.total++;
     }
 
+    const facetId = passes ? -1 : this.facetIds[verdict];
+    const facetIdOf = index.facetValues.facetIdOfValue.items;
     const isInStock = index.isInStock[doc] === 1;
     const end = index.valuesStart[doc + 1];
     for (let at = index.valuesStart[doc]; at < end; at++) {
       const id = items[at];
       if (
+        (passes || facetIdOf[id] === facetId) &&
         lastGroups[id] !== group &&
-        (passes || verdict === byId[id].facet) &&
         (isInStock || !byId[id].attribute)
       ) {
         lastGroups[id] = group;
@@ -59,7 +68,7 @@ export class Tally {
       (priceP === index.priceP[doc]
         ? index.steps[doc]
         : stepsReached(index, doc, priceP)) &
-      (passes ? -1 : (STEPS_OF_FACET.get(verdict) ?? 0));
+      (passes ? -1 : this.facetSteps[verdict]);
     const counted = group === this.#group ? this.#groupSteps : 0;
     for (let fresh = reached & ~counted; fresh !== 0; fresh &= fresh - 1) {
       this.steps[31 - Math.clz32(fresh & -fresh)]++;

@@ -19,9 +19,10 @@ export const subcategoryFacetFor = (index, { category }) =>
 function hasAnyOf({ values, valuesStart, facetValues }, wanted) {
   const isWanted = new Uint8Array(facetValues.byId.length);
   wanted.filter(Boolean).forEach(({ id }) => (isWanted[id] = 1));
+  const { items } = values;
   return doc => {
     for (let at = valuesStart[doc]; at < valuesStart[doc + 1]; at++) {
-      if (isWanted[values.items[at]]) {
+      if (isWanted[items[at]] === 1) {
         return true;
       }
     }
@@ -92,17 +93,20 @@ export function filtersOf(index, request, { priceInWords }, prices) {
         discountPercent(index.mrpP[doc], prices.of(doc)) >= minDiscount,
     },
     ...attributeFilters(index, request.attribute ?? []),
-  ].filter(Boolean);
+  ]
+    .filter(Boolean)
+    .map(({ facet = null, passes }) => ({ facet, passes }));
 }
 
-export const PASSES = Symbol('passes');
+export const PASSES = -1;
+export const FAILS = -2;
 
-/** PASSES, or the facet of the only filter that the document fails, or else nothing. */
+/** PASSES, or the place of the only filter that the document fails if that has a facet, or else FAILS. */
 export function verdictOn(filters, doc) {
   let verdict = PASSES;
-  for (let at = 0; at < filters.length && verdict; at++) {
+  for (let at = 0; at < filters.length && verdict !== FAILS; at++) {
     if (!filters[at].passes(doc)) {
-      verdict = verdict === PASSES ? filters[at].facet : undefined;
+      verdict = verdict === PASSES && filters[at].facet !== null ? at : FAILS;
     }
   }
   return verdict;

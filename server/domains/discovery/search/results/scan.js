@@ -1,6 +1,6 @@
 import { isUnaskedAccessory, isUnaskedNiche } from '../text/niches.js';
 import { isOnlyMention } from './clauses.js';
-import { PASSES, verdictOn } from './filters.js';
+import { FAILS, PASSES, verdictOn } from './filters.js';
 import { BestHits } from './ordering.js';
 import { POINTS } from './weights.js';
 
@@ -37,7 +37,7 @@ function scanBlock(index, { docs, scores, count }, search, found) {
     const doc = docs[at];
     const verdict = filters.length > 0 ? verdictOn(filters, doc) : PASSES;
     const isMatch = mentions === 'counted' || !isOnlyMention(scores[at]);
-    if (verdict === undefined || !(isMatch || mentions === 'last')) {
+    if (verdict === FAILS || !(isMatch || mentions === 'last')) {
       continue;
     }
     const priceP = prices.of(doc);

@@ -216,6 +216,15 @@ test('an uploaded picture is served to anyone, resized and cacheable', async () 
   }
 });
 
+test('a start in the past hides no recent price from a deal', async () => {
+  const { id } = await addProduct({ priceP: 1500, mrpP: 2000 });
+  const startsAt = ctx.clock.now();
+  await potli.advance(DAY_S);
+  await catalogue.updateProduct(ctx, id, { priceP: 1000 });
+  await addDeal(potli, { productId: id, priceP: 900, startsAt });
+  assert.equal((await page({ id })).deal.lowestPriceP, 1000);
+});
+
 test('a deal shows the lowest price of the 30 days before it, earlier deals included', async () => {
   const { id } = await addProduct({ priceP: 700, mrpP: 2000 });
   async function lowestBesideNewDeal(priceP) {

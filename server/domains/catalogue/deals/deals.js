@@ -73,8 +73,9 @@ export const createDeal = (ctx, deal) =>
     const { membersFrom, startsAt, endsAt } = readDealTimes(deal, now);
     checkDealPrice(await lockProduct(ctx, productId), priceP);
     const created = await ctx.db.one`
-      insert into deals (id, product_id, price_p, members_from, starts_at, ends_at, quantity, limit_per_shopper)
-      select ${newId()}, ${productId}, ${priceP}, ${membersFrom}, ${startsAt}, ${endsAt}, ${quantity}, ${limitPerShopper}
+      insert into deals (id, product_id, price_p, made_at, members_from, starts_at, ends_at, quantity, limit_per_shopper)
+      select ${newId()}, ${productId}, ${priceP}, ${now}, ${membersFrom}, ${startsAt}, ${endsAt},
+        ${quantity}, ${limitPerShopper}
       where not exists (
         select from deals where product_id = ${productId}
           and ends_at > ${now} and ends_at > ${membersFrom} and members_from < ${endsAt})

@@ -20,12 +20,12 @@ export const joinDeal = ({ clock }, userId) => sql`
     select case when is_open and left_for_you > 0 then price_p end as deal_price_p,
       json_build_object(
         'id', id, 'priceP', price_p, 'regularPriceP', p.price_p,
-        'lowestPriceP', lowest_price_before(p.id, p.price_p, starts_at),
+        'lowestPriceP', lowest_price_before(p.id, p.price_p, greatest(starts_at, made_at)),
         'membersFrom', members_from, 'startsAt', starts_at, 'endsAt', ends_at,
         'quantity', quantity, 'left', quantity - claimed, 'limitPerShopper', limit_per_shopper,
         'leftForYou', left_for_you, 'isOpen', is_open, 'applies', is_open and left_for_you > 0) as deal
     from (
-      select d.id, d.members_from, d.starts_at, d.ends_at, d.quantity, d.claimed, d.limit_per_shopper,
+      select d.id, d.made_at, d.members_from, d.starts_at, d.ends_at, d.quantity, d.claimed, d.limit_per_shopper,
         ${offeredPrice} as price_p,
         case ${phaseAt(sql`me.at`)} when 'running' then true
           when 'membersOnly' then coalesce(

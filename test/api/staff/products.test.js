@@ -3,6 +3,7 @@ import { test } from 'node:test';
 import { fillCart, orderRequest, placeOrder } from '../../../harness/orders.js';
 import { addDeal, addProducts } from '../../../harness/products.js';
 import { everyItem, staffClient } from '../../../harness/staff.js';
+import { updateProduct } from '../../../server/domains/catalogue/index.js';
 import { potliForTests } from '../../support/suite.js';
 
 const potli = await potliForTests();
@@ -271,4 +272,20 @@ test('an upload is previewed, its choices are remembered, and its report is kept
   assert.deepEqual((await admin.get(`/imports/${id}`)).examples, examples);
   const next = await send({ dryRun: true, asLastTime: true });
   assert.deepEqual([next.choices, next.unchanged], [choices, 3]);
+});
+
+test('going ahead from a preview accepts only the doubts that it showed', async () => {
+  const [, ladle] = await addProducts(potli, [
+    { sku: 'DK-1', title: 'Tongs', priceP: 10_000 },
+    { sku: 'DK-2', title: 'Ladle', priceP: 10_000 },
+  ]);
+  const csv = 'SKU,Price\nDK-1,1\nDK-2,90';
+  const send = async query =>
+    (await admin.upload(`/catalogue/import?${new URLSearchParams(query)}`, csv))
+      .body;
+  const goAhead = ({ doubtsKey }) => send({ doubtsKey });
+  const stale = await send({ dryRun: true });
+  await updateProduct(potli.ctx, ladle.id, { priceP: 100 });
+  assert.equal((await goAhead(stale)).code, 'importInDoubt');
+  assert.equal((await goAhead(await send({ dryRun: true }))).updated, 2);
 });

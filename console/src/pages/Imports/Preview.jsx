@@ -30,7 +30,7 @@ function NextStep() {
       <Button
         kind={hasDoubts ? 'danger' : 'primary'}
         icon={mdiUpload}
-        onClick={() => startImport({ yes: hasDoubts })}
+        onClick={startImport}
       >
         {hasDoubts ? 'Import as it was read' : 'Import'}
       </Button>

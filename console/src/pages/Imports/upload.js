@@ -47,7 +47,8 @@ export function choose(changes) {
   return send('previewing', { dryRun: true }, preview => ({ preview }));
 }
 
-export async function startImport({ yes }) {
-  await send('importing', { yes }, ({ id }) => ({ reportId: id }));
+export async function startImport() {
+  const { doubtsKey } = useUpload.getState().preview;
+  await send('importing', { doubtsKey }, ({ id }) => ({ reportId: id }));
   await queryClient.invalidateQueries();
 }

@@ -28,6 +28,7 @@ export const importQuery = object(
     asLastTime: boolean,
     dryRun: boolean,
     yes: boolean,
+    doubtsKey: text(100),
   },
 );
 
@@ -72,5 +73,5 @@ export const importReport = object(
     doubts: array(remark),
     warnings: array(remark),
   },
-  { id: string, at: time, missing: remark },
+  { id: string, at: time, missing: remark, doubtsKey: string },
 );

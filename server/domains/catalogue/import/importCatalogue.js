@@ -1,5 +1,6 @@
 import { badField, conflict } from '../../../platform/errors.js';
 import { runHooks } from '../../../platform/modules.js';
+import { fingerprint } from '../../../platform/signing.js';
 import { badFile } from '../../../platform/tables/index.js';
 import { mergeStaged, stageProducts } from '../products/save.js';
 import { placesOf, readPaths } from './cells/categories.js';
@@ -54,6 +55,7 @@ const withReviewedFile = (ctx, bytes, options, finish) =>
       const done = await stageProducts(ctx, products, onProgress);
       onProgress?.({ step: 'comparing', done });
       const outcome = await reviewStaged(ctx, findings, choices);
+      const summary = findings.summary();
       const report = {
         name,
         choices,
@@ -61,18 +63,22 @@ const withReviewedFile = (ctx, bytes, options, finish) =>
         columns: plan.describe(),
         missing: plan.missing,
         ...outcome,
-        ...findings.summary(),
+        ...summary,
+        doubtsKey: fingerprint(summary.doubts.map(({ text }) => text).sort()),
       };
       return finish({ report, columnsKey, defaults });
     });
   });
 
-/** Throws why the import that a report describes cannot go ahead, if it cannot. `yes` accepts its doubts. */
-export function checkCanImport(report, { yes }) {
+/**
+ * Throws why the import that a report describes cannot go ahead, if it cannot. `yes` accepts any
+ * doubts, and a preview's `doubtsKey` only those that it showed.
+ */
+export function checkCanImport(report, { yes, doubtsKey }) {
   if (report.added + report.updated + report.unchanged === 0) {
     throw badFile(describeUnusable(report));
   }
-  if (report.doubts.length > 0 && !yes) {
+  if (report.doubts.length > 0 && !yes && doubtsKey !== report.doubtsKey) {
     const { doubts } = report;
     throw conflict('importInDoubt', describeDoubts(doubts), { doubts });
   }
@@ -91,7 +97,7 @@ export const previewImport = (ctx, bytes, options = {}) =>
 
 /**
  * Loads the bytes of a CSV file or workbook in one transaction, and gives the report. Besides the
- * choices, the options are `name`, `sheet`, `yes`, `asLastTime`, `listedRows`,
+ * choices, the options are `name`, `sheet`, `yes`, `doubtsKey`, `asLastTime`, `listedRows`,
  * `onProgress({step, done})` and `beforeSaving(report)`, which runs inside the transaction.
  */
 export async function importCatalogue(ctx, bytes, options = {}) {

@@ -186,6 +186,21 @@ test('a UPI ID can be chosen, and a taken one brings suggestions', async () => {
   assert.equal((await choose(other, suggestions[0])).vpa, suggestions[0]);
 });
 
+test('a UPI ID that the bank writes in capitals is kept in lower case, as credits are matched', async t => {
+  const { providers } = potli.ctx;
+  const { upi } = providers;
+  const shopper = await potli.shopper();
+  providers.upi = {
+    ...upi,
+    linkAccount: async request => ({
+      ...(await upi.linkAccount(request)),
+      vpa: 'Loud@Potli',
+    }),
+  };
+  t.after(() => (providers.upi = upi));
+  assert.equal((await linkNeelam(shopper)).vpa, 'loud@potli');
+});
+
 test('25 account searches and 50 balance checks a day reach the bank, and no more', async () => {
   const shopper = await potli.shopper();
   const [link] = (await shopper.get('/bank-links')).items;

@@ -52,7 +52,7 @@ const saveLink = ({ db }, userId, account, mapsNumber) =>
       insert into bank_links (user_id, id, account_ref, bank_id, bank_name, masked_account,
         account_type, vpa, has_pin, maps_number, is_primary)
       values (${userId}, ${newId()}, ${account.accountRef}, ${account.bankId}, ${account.bankName},
-        ${account.maskedAccount}, ${account.accountType}, ${account.vpa}, ${account.hasPin},
+        ${account.maskedAccount}, ${account.accountType}, ${account.vpa.toLowerCase()}, ${account.hasPin},
         ${mapsNumber}, not exists (select from bank_links where user_id = ${userId}))
       on conflict (user_id, account_ref) do update
       set vpa = excluded.vpa, has_pin = excluded.has_pin, bank_id = excluded.bank_id

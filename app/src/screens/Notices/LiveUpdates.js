@@ -30,6 +30,7 @@ onSignOut(clearNotifications);
 function catchUp() {
   refreshOrders();
   refreshCart();
+  refreshWallet();
   refreshTickets();
   refreshNotices();
 }
@@ -42,7 +43,6 @@ const followPayment = id =>
 
 function refreshForNotice(notice) {
   refreshMe();
-  refreshWallet();
   catchUp();
   if (notice.about?.paymentId) {
     followPayment(notice.about.paymentId);

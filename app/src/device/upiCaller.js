@@ -3,9 +3,6 @@ import { NativeModules } from 'react-native';
 // The app that opened Potli with the `upi://pay` link `link`. Only Android can answer one.
 const { UpiCaller } = NativeModules;
 
-export const isUpiCallerWaiting = async link =>
-  Boolean(await UpiCaller?.isWaiting(link));
-
 /**
  * Sets what the caller hears when the user is back with it, by whatever way. `status` is `SUCCESS`,
  * `FAILURE`, or `SUBMITTED` from the moment that money may move. With no answer it hears "cancelled".

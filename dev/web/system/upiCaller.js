@@ -18,7 +18,6 @@ export function openLinkForResult(link) {
 }
 
 export const UpiCaller = {
-  isWaiting: async link => waiting?.link === link,
   setResponse(link, response) {
     if (waiting?.link === link) {
       waiting.response = response;

@@ -72,7 +72,6 @@ const androidOnly = {
   },
   UpiApps: { canOpen: resolving(true), open: resolving(null) },
   UpiCaller: {
-    isWaiting: resolving(false),
     setResponse: jest.fn(),
     goBack: jest.fn(),
   },

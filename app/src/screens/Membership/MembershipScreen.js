@@ -8,6 +8,7 @@ import {
   Screen,
   SkeletonRows,
 } from '../../components';
+import { LegalLinks } from '../../components/LegalLinks';
 import { showError } from '../../utils/alerts';
 import { JoinActions } from './JoinActions';
 import { Perks } from './Perks';
@@ -50,6 +51,7 @@ export function MembershipScreen() {
           <>
             <StandingCard membership={membership} />
             <Perks />
+            <LegalLinks />
           </>
         )}
       </QueryState>

@@ -1,10 +1,10 @@
 import { parseMobile } from '@potli/rules';
 import { useTranslation } from 'react-i18next';
 import { requestCode } from '../../api/account';
-import { Button, FormField } from '../../components';
+import { Button, FormField, Hint } from '../../components';
+import { LegalLinks } from '../../components/LegalLinks';
 import * as Routes from '../../constants/routes.js';
 import { useParsedForm } from '../../hooks/useParsedForm';
-import { LegalLinks } from './LegalLinks';
 import { PasskeyLink } from './PasskeyLink';
 import { SignInStep } from './SignInStep';
 
@@ -40,7 +40,9 @@ export function PhoneScreen({ navigation }) {
       <PasskeyLink
         withPhone={signIn => form.submit(({ phone }) => signIn(phone))()}
       />
-      <LegalLinks />
+      <LegalLinks>
+        <Hint>{t('legal:consent.bySigningIn')}</Hint>
+      </LegalLinks>
     </SignInStep>
   );
 }

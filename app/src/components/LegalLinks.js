@@ -1,16 +1,16 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { Hint, LinkButton } from '../../components';
-import * as Routes from '../../constants/routes.js';
-import { space } from '../../constants/theme';
+import * as Routes from '../constants/routes.js';
+import { space } from '../constants/theme';
+import { LinkButton } from './LinkButton';
 
-export function LegalLinks() {
+export function LegalLinks({ children }) {
   const { t } = useTranslation('legal');
   const navigation = useNavigation();
   return (
     <View>
-      <Hint>{t('consent.bySigningIn')}</Hint>
+      {children}
       <View style={styles.links}>
         {['terms', 'privacy'].map(name => (
           <LinkButton

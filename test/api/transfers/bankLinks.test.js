@@ -191,7 +191,7 @@ test('a UPI ID that the bank writes in capitals is kept in lower case, as credit
   const { upi } = providers;
   const shopper = await potli.shopper();
   providers.upi = {
-    ...upi,
+    __proto__: upi,
     linkAccount: async request => ({
       ...(await upi.linkAccount(request)),
       vpa: 'Loud@Potli',

@@ -257,7 +257,7 @@ test('the export reads back to the same catalogue, and its cells stay text', asy
     [again.added, again.updated, again.skipped, again.notes, again.doubts],
     [0, 0, [], [], []],
   );
-  const empty = await startPotli();
+  const empty = await startPotli({ startsAt: potli.ctx.clock.now() });
   try {
     const copy = importing(empty);
     await copy.load([csv]);

@@ -1,3 +1,4 @@
+import { MAX_CART_LINES, MAX_LINE_QTY } from '../../../../rules/cart.js';
 import {
   failDelivery,
   orderDetail,
@@ -11,7 +12,6 @@ import { pageSchema } from '../../../platform/paging.js';
 import {
   boolean,
   clientRequestId,
-  count,
   enumOf,
   id,
   idParams,
@@ -54,7 +54,7 @@ const CHANGES = {
       { status: nextStatus },
       {
         from: shownStatus,
-        units: count,
+        units: integer(1, MAX_CART_LINES * MAX_LINE_QTY),
         courier: trackingText,
         trackingNumber: trackingText,
       },

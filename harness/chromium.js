@@ -54,7 +54,7 @@ export async function launchBrowser(potli, { args = [] } = {}) {
     });
     context.setDefaultTimeout(WAIT_MS);
     watch(context, expected, problems);
-    if (potli.startedAheadMs) {
+    if (potli?.startedAheadMs) {
       await context.addInitScript(shiftDate, potli.startedAheadMs);
     }
     return context.newPage();

@@ -64,9 +64,11 @@ export async function listPaymentsAndRefunds(
   { db },
   { userId, purpose, refIds },
 ) {
+  // Shown the purpose, the planner would read all of the user's payments by its index.
   const payments = await db.many`
-    select * from payments where user_id = ${userId} and ref_id = any(${refIds}::uuid[])
-      and purpose = ${purpose} order by id`;
+    select p.* from unnest(${refIds}::uuid[]) as wanted,
+      lateral (select * from payments where user_id = ${userId} and ref_id = wanted offset 0) p
+    where purpose = ${purpose} order by id`;
   const refundedIds = payments
     .filter(({ refundedP }) => refundedP > 0)
     .map(({ id }) => id);

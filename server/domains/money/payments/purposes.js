@@ -9,8 +9,8 @@ const rowOf = (modules, name) => ({
 /**
  * A module takes money by listing, under `purposes`, a name from rules/paymentPurposes.js with:
  *
- *   owed(ctx, {userId, refId, amountP})   gives `{amountP, title, subject?, payee?, via?}`, or throws. It only reads
- *                                         why not. `subject` holds the values that an app words
+ *   owed(ctx, {userId, refId, amountP})   gives `{amountP, title, subject?, payee?, via?}`, or throws why not.
+ *                                         It only reads. `subject` holds the values that an app words
  *   onSuccess(ctx, payment)               optional. It may give `{notice}`, to replace the engine's
  *   onFailure(ctx, payment)               optional
  *

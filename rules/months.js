@@ -1,7 +1,5 @@
 import { addDays, addMonths, istDay } from './time.js';
 
-export { addMonths };
-
 // A month is YYYY-MM, in India.
 
 export const istMonth = time => istDay(time).slice(0, 7);

@@ -1,5 +1,6 @@
 import { receiveMoney, sendMoney } from '../../../harness/transfers.js';
-import { addMonths, istMonth } from '../../../rules/months.js';
+import { istMonth } from '../../../rules/months.js';
+import { addMonths } from '../../../rules/time.js';
 
 const ROHAN = {
   vpa: 'rohan.vasant.kulkarni@kesar',

@@ -1,4 +1,5 @@
-import { addMonths, daysOfMonth } from '@potli/rules/months.js';
+import { daysOfMonth } from '@potli/rules/months.js';
+import { addMonths } from '@potli/rules/time.js';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSaveDownload } from '../../api/files';

@@ -1,5 +1,5 @@
-import { addMonths, daysOfMonth, istMonth } from '@potli/rules/months.js';
-import { addDays, istDay } from '@potli/rules/time.js';
+import { daysOfMonth, istMonth } from '@potli/rules/months.js';
+import { addDays, addMonths, istDay } from '@potli/rules/time.js';
 import { i18n } from '../../i18n';
 
 const monthsAgo = (today, count) =>

@@ -1,4 +1,5 @@
-import { addMonths, istMonth } from '../../../../rules/months.js';
+import { istMonth } from '../../../../rules/months.js';
+import { addMonths } from '../../../../rules/time.js';
 
 const FEWEST_MONTHS = 6;
 
